@@ -1,0 +1,31 @@
+// `example.com:8080` has a port, not a scheme.
+const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i;
+
+export function normalizeEmail(email) {
+  return email.trim().normalize('NFC').toLowerCase();
+}
+
+/** Removes whitespace, dashes and invisible format characters from a pasted invite or reset code. */
+export function normalizeCode(code) {
+  return code
+    .normalize('NFKC')
+    .replace(/[\s\p{Pd}\p{Cf}]/gu, '')
+    .toUpperCase();
+}
+
+/** Prepends `https://` to a link without a scheme, and lowercases a scheme that a keyboard capitalized. */
+export function normalizeLink(link) {
+  const trimmedLink = link.trim();
+  if (trimmedLink === '') return '';
+  if (!SCHEME_PATTERN.test(trimmedLink)) return `https://${trimmedLink}`;
+  return trimmedLink.replace(SCHEME_PATTERN, (scheme) => scheme.toLowerCase());
+}
+
+function normalizeName(name) {
+  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** Compares the name typed to confirm a deletion, ignoring case, spacing and Unicode form. */
+export function isSameName(typedName, expectedName) {
+  return normalizeName(typedName) === normalizeName(expectedName);
+}

@@ -1,0 +1,67 @@
+// The server enforces these predicates and the app hides the controls that they deny.
+// They assume that the record is visible to `membership`; visibility is enforced in SQL.
+import { STAFF_ROLES } from './enums.js';
+
+export function isAdmin(membership) {
+  return membership.role === 'admin';
+}
+
+export function isStaff(membership) {
+  return STAFF_ROLES.includes(membership.role);
+}
+
+function isAuthor(membership, record) {
+  return record.authorId === membership.userId;
+}
+
+/** Covers projects, workspaces, releases and their downloaders, members, invites and plan usage. */
+export function canManagePanel(membership) {
+  return isAdmin(membership);
+}
+
+/** Covers title, description and photos. */
+export function canEditTicketContent(membership, ticket) {
+  return isAdmin(membership) || isAuthor(membership, ticket);
+}
+
+/** Covers assignee and due date, and priority and category after creation. */
+export function canTriageTickets(membership) {
+  return isAdmin(membership);
+}
+
+export function canChangeStatus(membership, ticket) {
+  return isAdmin(membership) || (isStaff(membership) && ticket.assigneeId === membership.userId);
+}
+
+export function canDeleteTickets(membership) {
+  return isAdmin(membership);
+}
+
+export function canUseInternalNotes(membership) {
+  return isStaff(membership);
+}
+
+export function canEditComment(membership, comment) {
+  return isAuthor(membership, comment);
+}
+
+/** `message` is a comment or a chat message. */
+export function canDeleteMessage(membership, message) {
+  return isAdmin(membership) || isAuthor(membership, message);
+}
+
+export function canManageGoals(membership) {
+  return isAdmin(membership);
+}
+
+export function canCompleteGoals(membership) {
+  return isStaff(membership);
+}
+
+export function canCreateMeetings(membership) {
+  return isStaff(membership);
+}
+
+export function canEditMeeting(membership, meeting) {
+  return isAdmin(membership) || (isStaff(membership) && meeting.organizerId === membership.userId);
+}

@@ -1,0 +1,61 @@
+// Each validator returns null or a field error `{code, limit?}`; `code` is a key of the `fieldErrors` texts.
+import isEmail from 'validator/lib/isEmail.js';
+import isURL from 'validator/lib/isURL.js';
+import {
+  MAX_EMAIL_LENGTH,
+  MAX_LINK_LENGTH,
+  MAX_MEETING_DAYS,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from './limits.js';
+import { normalizeEmail, normalizeLink } from './normalization.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const LINK_OPTIONS = {
+  protocols: ['http', 'https'],
+  require_protocol: true,
+  require_tld: false,
+  allow_underscores: true,
+};
+
+/** Counts Unicode code points, as PostgreSQL's `char_length` does. */
+export function getTextLength(text) {
+  return [...text].length;
+}
+
+export function validateText(text, { isRequired = false, maxLength }) {
+  const textLength = getTextLength(text.trim());
+  if (isRequired && textLength === 0) return { code: 'required' };
+  if (textLength > maxLength) return { code: 'too_long', limit: maxLength };
+  return null;
+}
+
+export function validatePassword(password) {
+  const passwordLength = getTextLength(password);
+  if (passwordLength < MIN_PASSWORD_LENGTH) return { code: 'too_short', limit: MIN_PASSWORD_LENGTH };
+  if (passwordLength > MAX_PASSWORD_LENGTH) return { code: 'too_long', limit: MAX_PASSWORD_LENGTH };
+  return null;
+}
+
+export function validateEmail(email) {
+  const textError = validateText(email, { isRequired: true, maxLength: MAX_EMAIL_LENGTH });
+  if (textError) return textError;
+  // A quoted local part may contain line breaks and commas, which are syntax in mail headers.
+  const isValid = !email.includes('"') && isEmail(normalizeEmail(email));
+  return isValid ? null : { code: 'invalid_email' };
+}
+
+export function validateLink(link, { isRequired = false } = {}) {
+  const normalizedLink = normalizeLink(link);
+  const textError = validateText(normalizedLink, { isRequired, maxLength: MAX_LINK_LENGTH });
+  if (textError || normalizedLink === '') return textError;
+  return isURL(normalizedLink, LINK_OPTIONS) ? null : { code: 'invalid_link' };
+}
+
+/** The returned error belongs to the `endAt` field. */
+export function validateMeetingInterval(startAt, endAt) {
+  const durationMs = new Date(endAt) - new Date(startAt);
+  if (durationMs <= 0) return { code: 'end_not_after_start' };
+  if (durationMs > MAX_MEETING_DAYS * DAY_MS) return { code: 'meeting_too_long', limit: MAX_MEETING_DAYS };
+  return null;
+}

@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { isSameName, normalizeCode, normalizeEmail, normalizeLink } from '../src/index.js';
+
+test('normalizeEmail trims and lowercases', () => {
+  assert.equal(normalizeEmail(' User@Example.com '), 'user@example.com');
+});
+
+for (const code of ['k7mq-4xrd', ' K7MQ 4XRD\n', 'k7mq\u20134xrd', '\u200bK7MQ\u00a04XRD']) {
+  test(`normalizeCode accepts ${JSON.stringify(code)}`, () => {
+    assert.equal(normalizeCode(code), 'K7MQ4XRD');
+  });
+}
+
+for (const [link, expectedLink] of [
+  [' example.com/Path ', 'https://example.com/Path'],
+  ['example.com:8080/a', 'https://example.com:8080/a'],
+  ['Https://example.com', 'https://example.com'],
+  ['http://example.com', 'http://example.com'],
+  ['  ', ''],
+]) {
+  test(`normalizeLink maps "${link}" to "${expectedLink}"`, () => {
+    assert.equal(normalizeLink(link), expectedLink);
+  });
+}
+
+test('isSameName ignores case, spacing and Unicode form', () => {
+  assert.equal(isSameName(' żółty  SKLEP '.normalize('NFD'), 'Żółty sklep'), true);
+});
+
+test('isSameName rejects a prefix of the name', () => {
+  assert.equal(isSameName('Web', 'Website'), false);
+});
