@@ -1,0 +1,47 @@
+import { createFakePermission } from './fakePermission';
+
+const DEFAULT_ASSET = {
+  uri: 'file:///gallery/photo.jpg',
+  fileName: 'photo.jpg',
+  mimeType: 'image/jpeg',
+  width: 1200,
+  height: 900,
+};
+
+export function createFakePhotoPicker() {
+  const cameraPermission = createFakePermission();
+  const assetsByUri = new Map();
+  let nextAssets = [DEFAULT_ASSET];
+  let pendingAssets = [];
+
+  // The native picker can report dimensions of 0, so only `getImageSize` tells the real ones.
+  function deliverAssets(assets) {
+    assets.forEach((asset) => assetsByUri.set(asset.uri, { ...DEFAULT_ASSET, ...asset }));
+    return assets.map((asset) => ({ ...asset, width: 0, height: 0 }));
+  }
+
+  return {
+    getCameraPermission: cameraPermission.getPermission,
+    requestCameraPermission: cameraPermission.requestPermission,
+    async launchCamera() {
+      const status = cameraPermission.getPermissionStatus();
+      if (status !== 'granted') throw new Error(`launchCamera needs camera permission, which is "${status}"`);
+      return deliverAssets(nextAssets.slice(0, 1));
+    },
+    launchGallery: async ({ limit }) => deliverAssets(nextAssets.slice(0, limit)),
+    getPendingAssets: async () => deliverAssets(pendingAssets.splice(0)),
+    async getImageSize(uri) {
+      const { width, height } = assetsByUri.get(uri);
+      return { width, height };
+    },
+    convertImage: async (uri) => uri,
+
+    setCameraPermission: cameraPermission.setPermission,
+    setNextAssets(assets) {
+      nextAssets = assets;
+    },
+    setPendingAssets(assets) {
+      pendingAssets = [...assets];
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Platform } from 'react-native';
+
+import { theme } from '../../constants/theme';
+
+function openAndroidDialog(options) {
+  return new Promise((resolve, reject) => {
+    DateTimePickerAndroid.open({
+      ...options,
+      onValueChange: (event, date) => resolve(date),
+      onDismiss: () => resolve(null),
+      onError: reject,
+    });
+  });
+}
+
+/** Resolves to the chosen date, or `null` on dismissal. Android has no combined date and time dialog. */
+async function openDialog({ value, mode = 'datetime', minimumDate }) {
+  if (mode !== 'datetime') return openAndroidDialog({ value, mode, minimumDate });
+
+  const date = await openAndroidDialog({ value, mode: 'date', minimumDate });
+  return date && openAndroidDialog({ value: date, mode: 'time' });
+}
+
+function InlinePicker({ value, mode = 'datetime', minimumDate, locale, onChange }) {
+  return (
+    <DateTimePicker
+      value={value}
+      mode={mode}
+      minimumDate={minimumDate}
+      locale={locale}
+      display={mode === 'time' ? 'spinner' : 'inline'}
+      themeVariant="dark"
+      accentColor={theme.colors.accent}
+      onValueChange={(event, date) => onChange(date)}
+    />
+  );
+}
+
+export const dateTimePicker =
+  Platform.OS === 'android'
+    ? { presentation: 'dialog', openDialog }
+    : { presentation: 'inline', InlinePicker };
