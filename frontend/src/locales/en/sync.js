@@ -1,0 +1,36 @@
+export default {
+  title: 'Device calendar',
+  toggle: 'Sync to device calendar',
+  calendar: 'Calendar',
+  notChosen: 'Not chosen',
+  noAccess: 'No access',
+  thisPhone: 'This phone',
+  sheetTitle: 'Add meetings to',
+  defaultCalendar: 'Default',
+  newCalendar: 'New calendar',
+  noCalendars: 'This phone has no calendar that can take events. Add a calendar account in its settings.',
+  accessFailed: "Couldn't open your calendars. Try again.",
+  syncAll: 'Sync all my meetings',
+  syncAllHint: 'Adds every meeting that you attend, from all your panels.',
+  intro:
+    'Keep your meetings in Google or Apple Calendar. They move and disappear there when they do in Kwitek.',
+  oneWayHint:
+    'Edit meetings in Kwitek: changes made in the calendar are undone. Your other events never leave this phone.',
+  syncedTo: 'In {{calendar}}',
+  status: {
+    synced: 'Up to date',
+    waiting: 'Waiting to sync',
+    failed: "Couldn't sync. Retry",
+    denied: 'Allow calendar access in settings',
+    setupRequired: 'Choose a calendar on this phone',
+    calendarMissing: 'Your calendar is unavailable. Choose another',
+  },
+  startsIn: {
+    0: 'Starts now',
+    5: 'Starts in 5 minutes',
+    15: 'Starts in 15 minutes',
+    30: 'Starts in 30 minutes',
+    60: 'Starts in 1 hour',
+    1440: 'Starts in 24 hours',
+  },
+};
