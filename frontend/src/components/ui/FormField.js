@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { theme } from '../../constants/theme';
+import AppText from './AppText';
+
+/** Puts a label above a control, and its error or else its hint below. */
+export default function FormField({ label, error, hint, style, children }) {
+  return (
+    <View style={[styles.field, style]}>
+      {Boolean(label) && (
+        <AppText variant="label" color="textMuted">
+          {label}
+        </AppText>
+      )}
+      {children}
+      {Boolean(error) && (
+        <AppText role="alert" aria-live="polite" variant="secondary" color="danger">
+          {error}
+        </AppText>
+      )}
+      {Boolean(hint) && !error && (
+        <AppText variant="secondary" color="textMuted">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: theme.spacing.sm },
+});

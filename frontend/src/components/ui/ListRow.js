@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { theme } from '../../constants/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+export default function ListRow({
+  label,
+  description,
+  value,
+  icon,
+  color,
+  iconColor = color,
+  descriptionColor = 'textMuted',
+  leading,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress),
+  style,
+  ...containerProps
+}) {
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Container onPress={onPress} style={[styles.row, style]} {...containerProps}>
+      {leading}
+      {icon && <Icon name={icon} color={iconColor} />}
+      <View style={styles.texts}>
+        <AppText color={color}>{label}</AppText>
+        {Boolean(description) && (
+          <AppText variant="secondary" color={descriptionColor}>
+            {description}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText color="textMuted" numberOfLines={2} style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={16} style={styles.chevron} />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: theme.sizes.control + 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
+    paddingHorizontal: theme.spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.border,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: theme.spacing.md },
+  value: { maxWidth: '42%', textAlign: 'right' },
+  chevron: { marginLeft: -theme.spacing.xs },
+});

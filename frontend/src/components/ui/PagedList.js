@@ -1,0 +1,68 @@
+import { uniqBy } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { theme } from '../../constants/theme';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import Button from './Button';
+import QueryState from './QueryState';
+import Spinner from './Spinner';
+
+function getItemId(item) {
+  return item.id;
+}
+
+/** A FlatList over the result of an RTK infinite query whose pages are `{items, nextCursor}`. */
+export default function PagedList({
+  query,
+  emptyState,
+  hasFloatingButton = false,
+  contentContainerStyle,
+  ...listProps
+}) {
+  const { t } = useTranslation();
+  const refreshControl = useRefreshControl(query.refetch);
+  const pages = query.currentData?.pages;
+  // An item that moved between two page requests is in both pages.
+  const items = useMemo(() => uniqBy(pages?.flatMap((page) => page.items) ?? [], getItemId), [pages]);
+
+  function handleEndReached() {
+    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+  }
+
+  function renderFooter() {
+    if (!query.hasNextPage) return null;
+    if (query.isFetching) return <Spinner size="small" />;
+    return (
+      <Button label={t('common.loadMore')} variant="link" isCompact onPress={() => query.fetchNextPage()} />
+    );
+  }
+
+  return (
+    <QueryState query={query}>
+      {() => (
+        <FlatList
+          data={items}
+          keyExtractor={getItemId}
+          refreshControl={refreshControl}
+          onEndReached={handleEndReached}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          ListEmptyComponent={emptyState}
+          ListFooterComponent={renderFooter()}
+          contentContainerStyle={[
+            styles.content,
+            contentContainerStyle,
+            hasFloatingButton && styles.floatingButtonInset,
+          ]}
+          {...listProps}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: theme.spacing.lg, paddingBottom: theme.spacing.lg },
+  floatingButtonInset: { paddingBottom: theme.sizes.floatingButtonInset },
+});

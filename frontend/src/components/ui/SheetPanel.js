@@ -1,0 +1,88 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getTint, theme } from '../../constants/theme';
+import AppText from './AppText';
+
+const DISMISS_DISTANCE = 80;
+const DISMISS_VELOCITY = 800;
+
+/** The visible part of a BottomSheet. Dragging its handle or title downwards closes it. */
+export default function SheetPanel({ title, header, footer, contentStyle, onClose, children }) {
+  const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) onClose();
+      else dragOffset.set(withTiming(0));
+    });
+
+  return (
+    <Animated.View
+      entering={SlideInDown.duration(220)}
+      exiting={SlideOutDown.duration(180)}
+      style={styles.container}
+    >
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        style={[styles.panel, { paddingBottom: insets.bottom + theme.spacing.md }, dragStyle]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.dragArea}>
+            <View style={styles.handle} />
+            {Boolean(title) && (
+              <AppText role="heading" variant="heading" numberOfLines={2}>
+                {title}
+              </AppText>
+            )}
+          </View>
+        </GestureDetector>
+        {header && <View style={styles.fixedSection}>{header}</View>}
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, contentStyle]}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.fixedSection}>{footer}</View>}
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexShrink: 1, marginTop: theme.sizes.touchTarget },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: theme.radii.lg,
+    borderTopRightRadius: theme.radii.lg,
+    backgroundColor: theme.colors.surface,
+  },
+  dragArea: { gap: theme.spacing.md, paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.sm },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    borderRadius: theme.radii.pill,
+    backgroundColor: getTint('textMuted', 0.45),
+  },
+  fixedSection: {
+    gap: theme.spacing.sm,
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.sm,
+  },
+  content: { gap: theme.spacing.lg, paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.xs },
+});

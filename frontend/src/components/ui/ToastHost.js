@@ -1,0 +1,57 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { theme } from '../../constants/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+
+function ToastCard({ text, icon, color, isVisible }) {
+  useEffect(() => {
+    if (isVisible) AccessibilityInfo.announceForAccessibility(text);
+  }, [isVisible, text]);
+
+  // The library keeps the card mounted off screen before the first toast and after each one.
+  if (!text) return null;
+
+  return (
+    <View accessible role="alert" aria-hidden={!isVisible} style={styles.card}>
+      <Icon name={icon} size={22} color={color} />
+      <AppText variant="label" style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const TOAST_CONFIG = {
+  success: ({ text1, isVisible }) => (
+    <ToastCard text={text1} icon="checkmark-circle" color="success" isVisible={isVisible} />
+  ),
+  error: ({ text1, isVisible }) => (
+    <ToastCard text={text1} icon="alert-circle" color="danger" isVisible={isVisible} />
+  ),
+};
+
+export default function ToastHost() {
+  const insets = useSafeAreaInsets();
+  // The offset leaves the header's buttons uncovered.
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 60} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    maxWidth: '92%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.sm,
+    paddingHorizontal: theme.spacing.lg,
+    paddingVertical: theme.spacing.md,
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    borderRadius: theme.radii.md,
+    backgroundColor: theme.colors.surfaceRaised,
+    boxShadow: theme.shadow,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,59 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { getFieldErrorText } from '../utils/forms';
+import { triggerHaptic } from '../utils/haptics';
+import { getErrorText, showErrorToast } from '../utils/toast';
+
+/** Returns `[fieldName, message]` pairs for an API error. */
+function listFieldMessages(error, fieldByErrorCode) {
+  if (fieldByErrorCode[error.code]) return [[fieldByErrorCode[error.code], getErrorText(error)]];
+  return Object.entries(error.fields ?? {}).map(([name, fieldError]) => [
+    name,
+    getFieldErrorText(fieldError),
+  ]);
+}
+
+function showSubmitError(form, error, fieldByErrorCode) {
+  const fieldMessages = listFieldMessages(error, fieldByErrorCode).filter(
+    ([name]) => name in form.getValues(),
+  );
+  if (fieldMessages.length === 0) showErrorToast(error);
+  fieldMessages.forEach(([name, message], index) => {
+    form.setError(name, { type: 'server', message }, { shouldFocus: index === 0 });
+  });
+}
+
+/**
+ * Validates a react-hook-form `form` and passes its values to `sendValues(values, {idempotencyKey})`.
+ * The key stays the same until a request succeeds, so a retry after a timeout creates one record.
+ */
+export function useFormSubmit(form, sendValues, { onSuccess, fieldByErrorCode = {} } = {}) {
+  const [idempotencyKey, setIdempotencyKey] = useState(() => randomUUID());
+  const [submission, setSubmission] = useState(null);
+  const handleSuccess = useEffectEvent(({ result, values }) => onSuccess?.(result, values));
+
+  // `onSuccess` usually navigates. As an effect it runs after `isSaved` has disabled the screen's
+  // DiscardGuard, and does not run if the screen has been closed in the meantime.
+  useEffect(() => {
+    if (submission) handleSuccess(submission);
+  }, [submission]);
+
+  async function sendValidValues(values) {
+    try {
+      const result = await sendValues(values, { idempotencyKey });
+      triggerHaptic();
+      setIdempotencyKey(randomUUID());
+      setSubmission({ result, values });
+    } catch (error) {
+      showSubmitError(form, error, fieldByErrorCode);
+    }
+  }
+
+  function submitForm() {
+    // Validation keeps a server error of an unregistered field, which would block every later submit.
+    form.clearErrors();
+    return form.handleSubmit(sendValidValues)();
+  }
+
+  return { submitForm, isSubmitting: form.formState.isSubmitting, isSaved: submission !== null };
+}
