@@ -1,0 +1,63 @@
+import { pick } from 'es-toolkit';
+import { meetingsChanged } from '../store/appEvents';
+import { accountReceived, selectAccount, selectToken, userPatched } from '../store/session.slice';
+import { api } from './baseApi';
+import { announceMeetingChange, patchEndpointData, undoOnFailure } from './cacheUpdates';
+import { getChangedTags } from './changedTags';
+
+// The session slice holds the account, so that a lost cache does not sign the user out.
+export const accountApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getAccount: build.query({
+      query: () => ({ url: '/me' }),
+      providesTags: ['Account'],
+      async onQueryStarted(argument, { dispatch, getState, queryFulfilled }) {
+        const token = selectToken(getState());
+        const response = await queryFulfilled.catch(() => null);
+        if (response) dispatch(accountReceived({ token, account: response.data }));
+      },
+    }),
+    updateAccount: build.mutation({
+      query: (changes) => ({ method: 'PATCH', url: '/me', data: changes }),
+      invalidatesTags: (account) => (account ? getChangedTags({ resource: 'account' }) : []),
+      async onQueryStarted(changes, { dispatch, getState, queryFulfilled }) {
+        const token = selectToken(getState());
+        const previousValues = pick(selectAccount(getState()).user, Object.keys(changes));
+        dispatch(userPatched({ token, changes }));
+        try {
+          await queryFulfilled;
+          dispatch(meetingsChanged());
+        } catch {
+          dispatch(userPatched({ token, changes: previousValues }));
+        }
+      },
+    }),
+    changePassword: build.mutation({
+      query: (data) => ({ method: 'PUT', url: '/me/password', data }),
+    }),
+    getNotificationSettings: build.query({
+      query: () => ({ url: '/me/notification-settings' }),
+      providesTags: ['NotificationSettings'],
+    }),
+    updateNotificationSettings: build.mutation({
+      query: (changes) => ({ method: 'PATCH', url: '/me/notification-settings', data: changes }),
+      invalidatesTags: ['NotificationSettings'],
+      onQueryStarted(changes, lifecycleApi) {
+        const patches = lifecycleApi.dispatch(
+          patchEndpointData('getNotificationSettings', (settings) => Object.assign(settings, changes)),
+        );
+        undoOnFailure(lifecycleApi.queryFulfilled, patches);
+        // Muted meetings have no local reminders.
+        announceMeetingChange(changes, lifecycleApi);
+      },
+    }),
+  }),
+});
+
+export const {
+  useGetAccountQuery,
+  useUpdateAccountMutation,
+  useChangePasswordMutation,
+  useGetNotificationSettingsQuery,
+  useUpdateNotificationSettingsMutation,
+} = accountApi;

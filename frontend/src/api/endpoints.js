@@ -1,0 +1,14 @@
+// The stored cache can be restored only into endpoints that are already injected.
+import './account.api';
+import './calendar.api';
+import './goal.api';
+import './invite.api';
+import './meeting.api';
+import './member.api';
+import './notification.api';
+import './panel.api';
+import './project.api';
+import './release.api';
+import './thread.api';
+import './ticket.api';
+import './workspace.api';

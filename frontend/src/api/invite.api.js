@@ -1,0 +1,34 @@
+import { api } from './baseApi';
+import { getChangedTags } from './changedTags';
+import { getResponseItems } from './lists';
+
+const CHANGED_TAGS = getChangedTags({ resource: 'invite' });
+
+const inviteApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listInvites: build.query({
+      query: () => ({ url: '/invites' }),
+      transformResponse: getResponseItems,
+      providesTags: ['Invite'],
+    }),
+    createInvite: build.mutation({
+      query: (data) => ({ method: 'POST', url: '/invites', data }),
+      invalidatesTags: CHANGED_TAGS,
+    }),
+    resendInvite: build.mutation({
+      query: (inviteId) => ({ method: 'POST', url: `/invites/${inviteId}/resend` }),
+      invalidatesTags: CHANGED_TAGS,
+    }),
+    revokeInvite: build.mutation({
+      query: (inviteId) => ({ method: 'DELETE', url: `/invites/${inviteId}` }),
+      invalidatesTags: CHANGED_TAGS,
+    }),
+  }),
+});
+
+export const {
+  useListInvitesQuery,
+  useCreateInviteMutation,
+  useResendInviteMutation,
+  useRevokeInviteMutation,
+} = inviteApi;

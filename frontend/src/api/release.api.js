@@ -1,0 +1,55 @@
+import { api } from './baseApi';
+import { getChangedTags } from './changedTags';
+import { CURSOR_PAGINATION } from './lists';
+
+const CHANGED_TAGS = getChangedTags({ resource: 'release' });
+
+const releaseApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listReleases: build.infiniteQuery({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: projectId, pageParam: cursor }) => ({
+        url: `/projects/${projectId}/releases`,
+        params: { cursor },
+      }),
+      providesTags: ['Release'],
+    }),
+    getRelease: build.query({
+      query: (releaseId) => ({ url: `/releases/${releaseId}` }),
+      providesTags: ['Release'],
+    }),
+    listDownloads: build.infiniteQuery({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: releaseId, pageParam: cursor }) => ({
+        url: `/releases/${releaseId}/downloads`,
+        params: { cursor },
+      }),
+      providesTags: ['Release'],
+    }),
+    createRelease: build.mutation({
+      query: ({ projectId, ...data }) => ({ method: 'POST', url: `/projects/${projectId}/releases`, data }),
+      invalidatesTags: CHANGED_TAGS,
+    }),
+    updateRelease: build.mutation({
+      query: ({ releaseId, ...changes }) => ({
+        method: 'PATCH',
+        url: `/releases/${releaseId}`,
+        data: changes,
+      }),
+      invalidatesTags: CHANGED_TAGS,
+    }),
+    deleteRelease: build.mutation({
+      query: (releaseId) => ({ method: 'DELETE', url: `/releases/${releaseId}` }),
+      invalidatesTags: CHANGED_TAGS,
+    }),
+  }),
+});
+
+export const {
+  useListReleasesInfiniteQuery,
+  useGetReleaseQuery,
+  useListDownloadsInfiniteQuery,
+  useCreateReleaseMutation,
+  useUpdateReleaseMutation,
+  useDeleteReleaseMutation,
+} = releaseApi;

@@ -1,0 +1,95 @@
+import { mapValues, pickBy } from 'es-toolkit';
+import { api } from './baseApi';
+import {
+  cacheRecord,
+  dispatchOnSuccess,
+  listCachedData,
+  patchEndpointData,
+  undoOnFailure,
+} from './cacheUpdates';
+import { getChangedTags } from './changedTags';
+import { CURSOR_PAGINATION, findPageItem, getPageItems, getResponseItems, removePageItem } from './lists';
+
+/** Joins array values with commas, and omits filters that are empty or false. */
+function serializeFilters(filters = {}) {
+  const parameters = mapValues(filters, (value) => (Array.isArray(value) ? value.join(',') : value));
+  return pickBy(parameters, Boolean);
+}
+
+function getTicketTags(result, error, ticketId) {
+  return [{ type: 'Ticket', id: ticketId }];
+}
+
+export function findListedTicket(state, ticketId) {
+  return listCachedData(state, 'listTickets')
+    .flatMap((data) => getPageItems(data))
+    .find(({ id }) => id === ticketId);
+}
+
+/** Assigns `changes` to every cached copy of a ticket, and returns the patches. */
+export function patchCachedTicket(ticketId, changes) {
+  return (dispatch) => [
+    dispatch(api.util.updateQueryData('getTicket', ticketId, (ticket) => Object.assign(ticket, changes))),
+    ...dispatch(
+      patchEndpointData('listTickets', (draft) => {
+        const ticket = findPageItem(draft, ticketId);
+        if (ticket) Object.assign(ticket, changes);
+      }),
+    ),
+  ];
+}
+
+const ticketApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listTickets: build.infiniteQuery({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: filters, pageParam: cursor }) => ({
+        url: '/tickets',
+        params: { ...serializeFilters(filters), cursor },
+      }),
+      providesTags: ['TicketList'],
+    }),
+    getTicket: build.query({
+      query: (ticketId) => ({ url: `/tickets/${ticketId}` }),
+      providesTags: getTicketTags,
+    }),
+    listStatusChanges: build.query({
+      query: (ticketId) => ({ url: `/tickets/${ticketId}/status-changes` }),
+      transformResponse: getResponseItems,
+      providesTags: getTicketTags,
+    }),
+    createTicket: build.mutation({
+      query: (data) => ({ method: 'POST', url: '/tickets', data }),
+      invalidatesTags: getChangedTags({ resource: 'ticket' }),
+      onQueryStarted: dispatchOnSuccess((ticket) => cacheRecord('getTicket', ticket)),
+    }),
+    updateTicket: build.mutation({
+      // `assignee` is the person of `assigneeId`, for the optimistic update only.
+      query: ({ ticketId, assignee, ...changes }) => ({
+        method: 'PATCH',
+        url: `/tickets/${ticketId}`,
+        data: changes,
+      }),
+      invalidatesTags: (ticket, error, { ticketId }) => getChangedTags({ resource: 'ticket', id: ticketId }),
+      onQueryStarted({ ticketId, ...changes }, { dispatch, queryFulfilled }) {
+        undoOnFailure(queryFulfilled, dispatch(patchCachedTicket(ticketId, changes)));
+      },
+    }),
+    deleteTicket: build.mutation({
+      query: (ticketId) => ({ method: 'DELETE', url: `/tickets/${ticketId}` }),
+      invalidatesTags: (result, error, ticketId) => getChangedTags({ resource: 'ticket', id: ticketId }),
+      onQueryStarted: dispatchOnSuccess((result, ticketId) =>
+        patchEndpointData('listTickets', (draft) => removePageItem(draft, ticketId)),
+      ),
+    }),
+  }),
+});
+
+export const {
+  useListTicketsInfiniteQuery,
+  useGetTicketQuery,
+  useListStatusChangesQuery,
+  useCreateTicketMutation,
+  useUpdateTicketMutation,
+  useDeleteTicketMutation,
+} = ticketApi;

@@ -1,0 +1,7 @@
+import { useSelector } from 'react-redux';
+import { selectAccount } from '../store/session.slice';
+
+/** Returns `{user, panel, membership, panels}`, or null when signed out. */
+export function useAccount() {
+  return useSelector(selectAccount);
+}

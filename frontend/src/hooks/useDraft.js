@@ -1,0 +1,27 @@
+import { cloneDeep } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useStore } from 'react-redux';
+import { draftCleared, draftSaved, selectDraft } from '../store/drafts.slice';
+import { selectMembership } from '../store/session.slice';
+
+/**
+ * Keeps a JSON value under `draftKey` across restarts, for the current account and panel.
+ * `initialDraft` is read once per key, so saving a keystroke renders nothing.
+ */
+export function useDraft(draftKey) {
+  const store = useStore();
+
+  return useMemo(() => {
+    const membership = selectMembership(store.getState());
+    return {
+      initialDraft: selectDraft(store.getState(), membership, draftKey),
+      // The store freezes what it holds, and a form library mutates its values.
+      saveDraft(draft) {
+        store.dispatch(draftSaved({ membership, draftKey, draft: cloneDeep(draft) }));
+      },
+      clearDraft() {
+        store.dispatch(draftCleared({ membership, draftKey }));
+      },
+    };
+  }, [draftKey, store]);
+}

@@ -1,0 +1,23 @@
+import { AppState } from 'react-native';
+import { appBackgrounded, appForegrounded, appStarted } from '../store/appEvents';
+import { selectIsForeground } from '../store/appStatus.slice';
+import { watchConnectivity } from './connectivity';
+import { connectRealtime } from './realtime';
+
+function watchAppState({ store, flushStorage }) {
+  const subscription = AppState.addEventListener('change', (appState) => {
+    // iOS is `inactive` under a system prompt, where the socket lives on, and in the app switcher,
+    // where the user can end the app.
+    if (appState !== 'active') flushStorage();
+    if (appState === 'background') store.dispatch(appBackgrounded());
+    if (appState === 'active' && !selectIsForeground(store.getState())) store.dispatch(appForegrounded());
+  });
+  return () => subscription.remove();
+}
+
+/** Connects a restored `runtime` to the device and the server, and returns a function that disconnects. */
+export function startApp(runtime) {
+  const stopFunctions = [watchConnectivity(runtime), watchAppState(runtime), connectRealtime(runtime)];
+  runtime.store.dispatch(appStarted());
+  return () => stopFunctions.forEach((stopWatcher) => stopWatcher());
+}

@@ -1,0 +1,30 @@
+// Actions that several slices and listeners react to. This module imports nothing from the app,
+// so any layer can use it without an import cycle.
+import { createAction } from '@reduxjs/toolkit';
+
+/** The interface started on a rehydrated store. A background task never dispatches it. */
+export const appStarted = createAction('app/started');
+export const appForegrounded = createAction('app/foregrounded');
+export const appBackgrounded = createAction('app/backgrounded');
+
+/** Payload `{token, account}`. Also follows a sign-up, an accepted invite and a panel switch. */
+export const signedIn = createAction('session/signedIn');
+/** Payload `{userId}`. The user signed out or deleted the account. */
+export const signedOut = createAction('session/signedOut');
+/** Payload `{token}`. The server refused this token, which may already have been replaced. */
+export const tokenRejected = createAction('session/tokenRejected');
+/** Payload `{userId}`. The current token is expired or revoked. */
+export const sessionExpired = createAction('session/expired');
+
+/** A request got no answer from the API, or the socket closed. */
+export const connectionFailed = createAction('connection/failed');
+/** The socket opened. Events before this moment were missed. */
+export const connectionRestored = createAction('connection/restored');
+/** Payload `{event, payload}`: one frame of the socket. */
+export const socketEventReceived = createAction('connection/socketEventReceived');
+
+/** The response of `GET /me/meetings` may have changed. */
+export const meetingsChanged = createAction('meetings/changed');
+
+/** Payload `{title, body, data}`: a remote push that arrived while the app runs. */
+export const pushReceived = createAction('push/received');

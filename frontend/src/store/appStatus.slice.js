@@ -1,0 +1,41 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { appBackgrounded, appForegrounded, connectionRestored } from './appEvents';
+
+const appStatusSlice = createSlice({
+  name: 'appStatus',
+  initialState: {
+    /** `online`, `offline` (no network) or `unreachable` (a network, but no answer from the server). */
+    connectivity: 'online',
+    isForeground: true,
+    /** The ticket, or the project of the chat, that the user is reading. */
+    activeTargetId: null,
+  },
+  reducers: {
+    connectivityChanged(state, { payload: connectivity }) {
+      state.connectivity = connectivity;
+    },
+    targetActivated(state, { payload: targetId }) {
+      state.activeTargetId = targetId;
+    },
+    targetDeactivated(state, { payload: targetId }) {
+      if (state.activeTargetId === targetId) state.activeTargetId = null;
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(connectionRestored, (state) => ({ ...state, connectivity: 'online' }))
+      .addCase(appForegrounded, (state) => ({ ...state, isForeground: true }))
+      .addCase(appBackgrounded, (state) => ({ ...state, isForeground: false }));
+  },
+  selectors: {
+    selectConnectivity: (state) => state.connectivity,
+    selectIsOffline: (state) => state.connectivity === 'offline',
+    selectIsForeground: (state) => state.isForeground,
+    selectActiveTargetId: (state) => state.activeTargetId,
+  },
+});
+
+export const { connectivityChanged, targetActivated, targetDeactivated } = appStatusSlice.actions;
+export const { selectConnectivity, selectIsOffline, selectIsForeground, selectActiveTargetId } =
+  appStatusSlice.selectors;
+export default appStatusSlice.reducer;

@@ -1,0 +1,11 @@
+import { registerOfflineCacheListeners } from './offlineCache.listeners';
+import { registerOfflineQueueListeners } from './offlineQueue.listeners';
+import { registerRealtimeListeners } from './realtime.listeners';
+import { registerSessionListeners } from './session.listeners';
+
+export function registerListeners(startListening) {
+  registerOfflineCacheListeners(startListening);
+  registerOfflineQueueListeners(startListening);
+  registerRealtimeListeners(startListening);
+  registerSessionListeners(startListening);
+}

@@ -1,0 +1,38 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { isSubset } from 'es-toolkit';
+import { api } from '../api/baseApi';
+import { sessionExpired, signedIn, signedOut } from './appEvents';
+import { clearCache, storeCache } from './offlineCache';
+import { accountReceived, selectMembership } from './session.slice';
+
+const CACHE_WRITE_DELAY_MS = 1000;
+
+/** Detects a change of access whose socket event the app missed. */
+function isAccessReduced(action, state, previousState) {
+  const membership = selectMembership(state);
+  if (!accountReceived.match(action) || !membership) return false;
+
+  const { role, projectIds } = selectMembership(previousState);
+  return membership.role !== role || !isSubset(membership.projectIds, projectIds);
+}
+
+function isCacheChanged(action, state, previousState) {
+  return state[api.reducerPath].queries !== previousState[api.reducerPath].queries;
+}
+
+function discardCache(action, { dispatch }) {
+  return dispatch(clearCache());
+}
+
+async function scheduleCacheWrite(action, listenerApi) {
+  listenerApi.unsubscribe();
+  await listenerApi.delay(CACHE_WRITE_DELAY_MS);
+  listenerApi.subscribe();
+  await listenerApi.dispatch(storeCache());
+}
+
+export function registerOfflineCacheListeners(startListening) {
+  startListening({ matcher: isAnyOf(signedIn, signedOut, sessionExpired), effect: discardCache });
+  startListening({ predicate: isAccessReduced, effect: discardCache });
+  startListening({ predicate: isCacheChanged, effect: scheduleCacheWrite });
+}

@@ -1,0 +1,21 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { api } from '../api/baseApi';
+import appStatusReducer from './appStatus.slice';
+import draftsReducer from './drafts.slice';
+import offlineQueueReducer from './offlineQueue.slice';
+import { persistSlice } from './persistence';
+import preferencesReducer from './preferences.slice';
+import sessionReducer from './session.slice';
+
+/** A persisted reducer holds its own write queue, so each store needs a new one. */
+export function createRootReducer() {
+  return combineReducers({
+    [api.reducerPath]: api.reducer,
+    appStatus: appStatusReducer,
+    drafts: persistSlice('drafts', draftsReducer),
+    offlineQueue: persistSlice('offlineQueue', offlineQueueReducer),
+    preferences: persistSlice('preferences', preferencesReducer),
+    // The token is stored in `secureStorage` only.
+    session: persistSlice('session', sessionReducer, { whitelist: ['account'] }),
+  });
+}
