@@ -1,0 +1,37 @@
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { getEnvironment } from './config/environment.js';
+import { getHealth } from './controllers/health.controller.js';
+import { requireSession } from './middleware/auth.middleware.js';
+import { rejectUnknownRoute, sendErrorResponse } from './middleware/error.middleware.js';
+import { createRequestLogger } from './middleware/log.middleware.js';
+import { createAddressRateLimit, createUserRateLimit } from './middleware/rateLimit.middleware.js';
+import { authenticatedRouters, publicRouters } from './routes/index.js';
+
+const MAX_JSON_BODY_SIZE = '256kb';
+
+/** Keeps responses out of the phone's HTTP cache, which signing out does not clear. */
+function disableCaching(_request, response, next) {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+export function createApp({ corsOrigin, requestLogStream }) {
+  const app = express();
+  app.set('trust proxy', getEnvironment().TRUST_PROXY ?? false);
+  app.set('etag', false);
+
+  if (requestLogStream) app.use(createRequestLogger(requestLogStream));
+  if (corsOrigin) app.use(cors({ origin: corsOrigin }));
+  app.use(helmet(), disableCaching);
+  app.get('/health', getHealth);
+
+  app.use('/auth', createAddressRateLimit());
+  app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
+  app.use(publicRouters);
+  app.use(requireSession, createUserRateLimit(), authenticatedRouters);
+
+  app.use(rejectUnknownRoute, sendErrorResponse);
+  return app;
+}

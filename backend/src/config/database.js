@@ -1,0 +1,60 @@
+import { fileURLToPath } from 'node:url';
+import { camelCase, mapKeys, memoize, snakeCase } from 'es-toolkit';
+import { runMigrations } from 'graphile-worker';
+import knex from 'knex';
+import { jobLogger } from '../utils/logger.js';
+import { getDatabaseUrl } from './environment.js';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+const toColumnName = memoize((identifier) => (identifier === '*' ? identifier : snakeCase(identifier)));
+const toPropertyName = memoize(camelCase);
+
+function toRecord(row) {
+  return typeof row === 'object' && row !== null ? mapKeys(row, (_value, key) => toPropertyName(key)) : row;
+}
+
+export function getConnectionOptions() {
+  return {
+    connectionString: getDatabaseUrl(),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  };
+}
+
+/** Identifiers are camelCase in the query builder and in results, and snake_case in raw SQL. */
+export const db = knex({
+  client: 'pg',
+  connection: getConnectionOptions,
+  pool: { min: 0, max: 10 },
+  acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
+  // Keeps bound values, such as codes and password hashes, out of logged error messages.
+  compileSqlOnError: false,
+  migrations: { directory: fileURLToPath(new URL('../../migrations', import.meta.url)) },
+  wrapIdentifier: (identifier, quoteIdentifier) => quoteIdentifier(toColumnName(identifier)),
+  postProcessResponse: (result) => {
+    const rows = result?.rows ?? result;
+    return Array.isArray(rows) ? rows.map(toRecord) : toRecord(rows);
+  },
+});
+
+/** Returns the names of the applied migrations. */
+export async function migrateDatabase() {
+  await runMigrations({ connectionString: getDatabaseUrl(), logger: jobLogger });
+  const [, migrationNames] = await db.migrate.latest();
+  return migrationNames;
+}
+
+export async function assertDatabaseReachable() {
+  const { host } = new URL(getDatabaseUrl());
+  await db.raw('select 1').catch((error) => {
+    throw new Error(`DATABASE_URL: cannot connect to PostgreSQL at ${host} (${error.message || error.code})`);
+  });
+}
+
+export async function assertDatabaseMigrated() {
+  const [, pendingMigrations] = await db.migrate.list();
+  if (pendingMigrations.length > 0) {
+    throw new Error(`DATABASE_URL has ${pendingMigrations.length} pending migrations; run "npm run migrate"`);
+  }
+}

@@ -1,0 +1,34 @@
+import { Cron } from 'croner';
+import { noop } from 'es-toolkit';
+import pLimit from 'p-limit';
+import { enqueueDueDigests } from '../services/digest.service.js';
+import { deleteExpiredUploads } from '../services/media.service.js';
+import { sendDueReminders } from '../services/reminder.service.js';
+import { logError } from '../utils/logger.js';
+
+// Every server process runs these, outside the job queue so that a stalled mail server cannot delay them.
+// Each takes `now`, and must be safe to run in several processes at once.
+const SCHEDULES = [
+  { pattern: '* * * * *', runTask: sendDueReminders },
+  { pattern: '* * * * *', runTask: enqueueDueDigests },
+  { pattern: '0 * * * *', runTask: deleteExpiredUploads },
+];
+
+function startSchedule({ pattern, runTask }) {
+  const runExclusively = pLimit(1);
+  const cron = new Cron(pattern, { utcOffset: 0, catch: (error) => logError(runTask.name, error) }, () =>
+    runExclusively(() => runTask(new Date())),
+  );
+  // Catches up on whatever fell due while no process was running.
+  cron.trigger();
+
+  return function stopSchedule() {
+    cron.stop();
+    return runExclusively(noop);
+  };
+}
+
+export function startSchedules() {
+  const stopFunctions = SCHEDULES.map(startSchedule);
+  return () => Promise.all(stopFunctions.map((stopSchedule) => stopSchedule()));
+}

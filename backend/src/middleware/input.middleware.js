@@ -1,0 +1,21 @@
+import { isUndefined, omitBy } from 'es-toolkit';
+import { matchedData, validationResult } from 'express-validator';
+import { ApiError } from '../utils/errors.js';
+
+/** Runs `rules` and stores the sanitized values in `request.input`, the only input that controllers read. */
+export function parseInput(rules) {
+  return async (request, _response, next) => {
+    for (const rule of rules) await rule.run(request);
+
+    const validationErrors = validationResult(request);
+    if (!validationErrors.isEmpty()) {
+      throw new ApiError('invalid_input', {
+        fields: validationErrors.formatWith((error) => error.msg).mapped(),
+      });
+    }
+
+    // Without `includeOptionals`, a null that clears a field would be dropped.
+    request.input = omitBy(matchedData(request, { includeOptionals: true }), isUndefined);
+    next();
+  };
+}

@@ -1,0 +1,10 @@
+/** Adds one job per payload. The jobs become visible to workers when `transaction` commits. */
+export async function enqueueJobs(transaction, taskName, payloads) {
+  const jobSpecs = payloads.map((payload) => ({ identifier: taskName, payload }));
+  await transaction.raw(
+    `select count(*) from graphile_worker.add_jobs(
+      array(select json_populate_recordset(null::graphile_worker.job_spec, ?))
+    )`,
+    [JSON.stringify(jobSpecs)],
+  );
+}

@@ -1,0 +1,45 @@
+import { hash } from 'node:crypto';
+import { db } from '../config/database.js';
+import { encodeCursor } from '../utils/cursor.js';
+
+const DEFAULT_PAGE_SIZE = 50;
+
+/**
+ * Names the statement, so that each connection parses and plans it once. Apply it last, and only where one
+ * plan suits every parameter value, as in a lookup by key.
+ */
+export function prepareStatement(query) {
+  return query.options({ name: hash('sha1', query.toSQL().sql) });
+}
+
+/** Selects `{id, name, avatarUrl}`, or null, for the user in `userIdColumn`. */
+export function selectPerson(userIdColumn, alias) {
+  return db.raw('(select person from people where people.id = ??) as ??', [userIdColumn, alias]);
+}
+
+/** The database's clock orders rows the same way whichever server process wrote them. */
+export function getDatabaseTime() {
+  return db.raw('clock_timestamp()');
+}
+
+/** Runs `query` for one page, ordered by the instant in `sortField` and by id. `query` must select both. */
+export async function fetchPage(query, { limit = DEFAULT_PAGE_SIZE, cursor }, options) {
+  const { table, sortField = 'createdAt', direction = 'desc', isPrepared = false } = options;
+  const sortColumns = [`${table}.${sortField}`, `${table}.id`];
+
+  query.orderBy(sortColumns.map((column) => ({ column, order: direction })));
+  query.limit(limit + 1, { skipBinding: true });
+  if (cursor) {
+    const operator = direction === 'desc' ? '<' : '>';
+    query.whereRaw(`(??, ??) ${operator} (?, ?)`, [...sortColumns, cursor.instant, cursor.id]);
+  }
+
+  const rows = await (isPrepared ? prepareStatement(query) : query);
+  const items = rows.slice(0, limit);
+  const lastItem = items.at(-1);
+  const hasNextPage = rows.length > limit;
+  return {
+    items,
+    nextCursor: hasNextPage ? encodeCursor({ instant: lastItem[sortField], id: lastItem.id }) : null,
+  };
+}

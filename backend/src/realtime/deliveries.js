@@ -1,0 +1,63 @@
+// Resolves a published event to `{sockets, payload}` pairs. Recipients are read from the database for each
+// event, so an open socket holds no access rights of its own that could go stale.
+import { groupBy, uniq } from 'es-toolkit';
+import { db } from '../config/database.js';
+import { findVisibleComment } from '../models/comment.model.js';
+import { findVisibleMessage } from '../models/message.model.js';
+import { listNotificationsByIds } from '../models/notification.model.js';
+import { listAudienceSessionMemberships } from '../models/session.model.js';
+import { findVisibleTicket } from '../models/ticket.model.js';
+import { renderNotification } from '../utils/notificationText.js';
+
+const RECORD_FINDERS = {
+  'comment.new': findVisibleComment,
+  'chat.message': findVisibleMessage,
+  'ticket.status': findVisibleTicket,
+};
+
+async function listConnectedMemberships(registry, audience) {
+  if (!audience || !registry.hasSockets(audience.panelId)) return [];
+  const memberships = await listAudienceSessionMemberships(db, audience);
+  return memberships.filter(({ sessionId }) => registry.hasSockets(sessionId));
+}
+
+function getSessionSockets(registry, memberships) {
+  return memberships.flatMap(({ sessionId }) => registry.getSockets(sessionId));
+}
+
+async function resolveChange(registry, { audience, userIds = [], payload }) {
+  const memberships = await listConnectedMemberships(registry, audience);
+  const sockets = uniq([
+    ...getSessionSockets(registry, memberships),
+    ...userIds.flatMap(registry.getSockets),
+  ]);
+  return [{ sockets, payload }];
+}
+
+/** Loads the record once per role, with the query that serves that role's requests. */
+async function resolveRecord(registry, { event, id, audience }) {
+  const membershipsByRole = groupBy(await listConnectedMemberships(registry, audience), ({ role }) => role);
+  const deliveries = await Promise.all(
+    Object.values(membershipsByRole).map(async (memberships) => ({
+      sockets: getSessionSockets(registry, memberships),
+      payload: await RECORD_FINDERS[event](db, memberships[0], id),
+    })),
+  );
+  return deliveries.filter(({ payload }) => payload);
+}
+
+async function resolveNotifications(registry, { notifications }) {
+  const notificationIds = notifications
+    .filter(({ userId }) => registry.hasSockets(userId))
+    .map(({ id }) => id);
+  if (notificationIds.length === 0) return [];
+
+  const rows = await listNotificationsByIds(db, notificationIds);
+  return rows.map((row) => ({ sockets: registry.getSockets(row.userId), payload: renderNotification(row) }));
+}
+
+export function resolveDeliveries(registry, message) {
+  if (message.event === 'resource.changed') return resolveChange(registry, message);
+  if (message.event === 'notification.new') return resolveNotifications(registry, message);
+  return resolveRecord(registry, message);
+}

@@ -1,0 +1,72 @@
+import pLimit from 'p-limit';
+import { WebSocketServer } from 'ws';
+import { getMembershipByToken } from '../services/session.service.js';
+import { logError } from '../utils/logger.js';
+import { resolveDeliveries } from './deliveries.js';
+import { startEventListener } from './eventListener.js';
+import { startHeartbeat } from './heartbeat.js';
+import { createSocketRegistry } from './socketRegistry.js';
+
+const CLOSE_SERVICE_RESTART = 1012;
+const CLOSE_SESSION_ENDED = 4401;
+const MAX_CLIENT_FRAME_BYTES = 1024;
+
+export async function startSocketServer(httpServer) {
+  const registry = createSocketRegistry();
+  // Events are delivered one at a time, so that each socket receives them in commit order.
+  const enqueueDelivery = pLimit(1);
+  const socketServer = new WebSocketServer({
+    noServer: true,
+    path: '/ws',
+    maxPayload: MAX_CLIENT_FRAME_BYTES,
+    verifyClient,
+  });
+  const listener = await startEventListener({ onMessage: handleMessage, onDisconnect: closeAllSockets });
+  const stopHeartbeat = startHeartbeat(socketServer);
+
+  async function verifyClient({ req: request }, callback) {
+    try {
+      const token = new URL(request.url, 'ws://localhost').searchParams.get('token');
+      request.membership = await getMembershipByToken(token);
+      callback(listener.isListening(), 503);
+    } catch (error) {
+      callback(false, error.status ?? 503);
+    }
+  }
+
+  /** A client refetches when it reconnects, which recovers any event that this process missed. */
+  function closeAllSockets() {
+    for (const socket of socketServer.clients) socket.close(CLOSE_SERVICE_RESTART);
+  }
+
+  async function deliverMessage(message) {
+    for (const { sockets, payload } of await resolveDeliveries(registry, message)) {
+      const frame = JSON.stringify({ event: message.event, payload });
+      for (const socket of sockets) socket.send(frame);
+    }
+  }
+
+  function handleMessage(message) {
+    if (message.event === 'session.ended') {
+      for (const socket of registry.getSockets(message.id)) socket.close(CLOSE_SESSION_ENDED);
+      return;
+    }
+    enqueueDelivery(deliverMessage, message).catch((error) => {
+      logError(`Delivery of ${message.event}`, error);
+      closeAllSockets();
+    });
+  }
+
+  httpServer.on('upgrade', (request, connection, head) => {
+    socketServer.handleUpgrade(request, connection, head, (socket) => {
+      socket.on('error', () => socket.terminate());
+      registry.addSocket(socket, request.membership);
+    });
+  });
+
+  return async function stopSocketServer() {
+    stopHeartbeat();
+    await listener.stopListener();
+    await enqueueDelivery(closeAllSockets);
+  };
+}

@@ -1,0 +1,46 @@
+import { STAFF_ROLES } from '@kwitek/common';
+import { db } from '../config/database.js';
+import * as accessModel from '../models/access.model.js';
+import * as panelModel from '../models/panel.model.js';
+import * as projectModel from '../models/project.model.js';
+import { ApiError, requireFound } from '../utils/errors.js';
+import {
+  describeChange,
+  describeMeetingChange,
+  describeUserChange,
+  publishChanges,
+} from './event.service.js';
+
+export async function assertProjectVisible(membership, projectId) {
+  requireFound(await projectModel.findVisibleProjectId(db, membership, projectId));
+}
+
+/** Every write to a project's content starts with this, so none can overlap an archival or a deletion. */
+export async function lockWritableProject(transaction, projectId) {
+  const project = requireFound(await projectModel.lockProject(transaction, projectId));
+  if (project.archived) throw new ApiError('project_archived');
+}
+
+/** Waits for the panel's writes in flight and blocks new ones, ahead of a change to a member's access. */
+export async function lockPanelAndProjects(transaction, panelId) {
+  const panel = requireFound(await panelModel.lockPanel(transaction, panelId));
+  await projectModel.lockPanelProjects(transaction, panelId);
+  return panel;
+}
+
+/** Call it after changing the role or projects of `userIds`, or removing them from the panel. */
+export async function applyAccessChange(transaction, panelId, userIds) {
+  if (userIds.length === 0) return;
+
+  await accessModel.deleteInaccessibleNotifications(transaction, panelId, userIds);
+  const unassignedTickets = await accessModel.unassignOpenTicketsOfNonStaff(transaction, panelId, userIds);
+  const meetingIds = await accessModel.leaveInaccessibleFutureMeetings(transaction, panelId, userIds);
+  const changedMeetings = await accessModel.listFutureMeetingAudiences(transaction, { meetingIds });
+
+  await publishChanges(transaction, [
+    ...userIds.map((userId) => describeUserChange('access', userId)),
+    ...userIds.map((userId) => describeChange('member', { id: userId, panelId }, STAFF_ROLES)),
+    ...unassignedTickets.map((ticket) => describeChange('ticket', ticket)),
+    ...changedMeetings.map(describeMeetingChange),
+  ]);
+}

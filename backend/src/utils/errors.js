@@ -1,0 +1,55 @@
+import { SHARED_TRANSLATIONS } from '@kwitek/common';
+
+const STATUS_BY_CODE = {
+  invalid_input: 400,
+  invalid_credentials: 401,
+  wrong_password: 401,
+  account_password_required: 401,
+  unauthenticated: 401,
+  not_allowed: 403,
+  no_panel: 403,
+  invite_invalid: 403,
+  invite_expired: 403,
+  reset_code_invalid: 403,
+  project_limit_reached: 403,
+  staff_limit_reached: 403,
+  storage_limit_reached: 403,
+  not_found: 404,
+  project_archived: 409,
+  email_taken: 409,
+  already_member: 409,
+  workspace_not_empty: 409,
+  last_workspace: 409,
+  file_too_large: 413,
+  image_too_large: 413,
+  request_too_large: 413,
+  unsupported_image: 415,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+};
+
+/** An error that is sent to the client. `details` is `{limit}` or `{fields}`. */
+export class ApiError extends Error {
+  constructor(code, details = {}) {
+    super(SHARED_TRANSLATIONS.en.errors[code].replace('{{limit}}', details.limit));
+    this.status = STATUS_BY_CODE[code];
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** `code` is a key of the `fieldErrors` texts. */
+export function assertValidField(isValid, field, code) {
+  if (!isValid) throw new ApiError('invalid_input', { fields: { [field]: { code } } });
+}
+
+export function assertAllowed(isAllowed) {
+  if (!isAllowed) throw new ApiError('not_allowed');
+}
+
+/** Returns `record`, or throws `not_found` when the lookup had no result. */
+export function requireFound(record) {
+  if (!record) throw new ApiError('not_found');
+  return record;
+}

@@ -1,0 +1,44 @@
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { getEnvironment } from '../config/environment.js';
+
+/** Holds uploads until they have a record. It is inside `MEDIA_DIRECTORY`, so that a rename is atomic. */
+export function getUploadDirectory() {
+  return path.join(getEnvironment().MEDIA_DIRECTORY, 'uploads');
+}
+
+export async function createMediaDirectories() {
+  await mkdir(getUploadDirectory(), { recursive: true }).catch((error) => {
+    throw new Error(`MEDIA_DIRECTORY must be set to a writable directory (${error.message})`);
+  });
+}
+
+export function getMediaPath(mediaId) {
+  return path.join(getEnvironment().MEDIA_DIRECTORY, mediaId);
+}
+
+export function getThumbnailPath(filePath) {
+  return `${filePath}.thumbnail`;
+}
+
+/** Flushes the file first, so that a committed record never points at data lost in a power failure. */
+export async function moveFile(sourcePath, targetPath) {
+  const file = await open(sourcePath, 'r+');
+  await file.sync().finally(() => file.close());
+  await rename(sourcePath, targetPath);
+}
+
+export async function deleteFileWithThumbnail(filePath) {
+  await rm(filePath, { force: true });
+  await rm(getThumbnailPath(filePath), { force: true });
+}
+
+/** Deletes the partial uploads that a killed process left behind. */
+export async function deleteUploadsModifiedBefore(cutoff) {
+  for (const fileName of await readdir(getUploadDirectory())) {
+    const filePath = path.join(getUploadDirectory(), fileName);
+    // An upload that finishes after the listing has already been moved away.
+    const stats = await stat(filePath).catch(() => null);
+    if (stats && stats.mtime < cutoff) await rm(filePath, { force: true });
+  }
+}

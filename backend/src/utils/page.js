@@ -1,0 +1,4 @@
+/** Wraps the rows of a list that is not paged. */
+export function toSinglePage(items) {
+  return { items, nextCursor: null };
+}

@@ -1,0 +1,122 @@
+// Each function extends a `body`, `query` or `param` chain. All use custom validators on the whole value,
+// because express-validator's standard ones coerce it to a string and accept an array of valid elements.
+import {
+  MAX_PHOTO_COUNT,
+  normalizeEmail,
+  normalizeLink,
+  validateEmail,
+  validateLink,
+  validateText,
+} from '@kwitek/common';
+import { uniq } from 'es-toolkit';
+import { isInstant, isMediaUrl, isUuid, normalizeTimeZone } from './formats.js';
+
+/** `getFieldError` returns null or `{code, limit?}`. */
+export function checkWith(chain, getFieldError) {
+  return chain
+    .custom((value) => getFieldError(value) === null)
+    .withMessage((value) => getFieldError(value))
+    .bail();
+}
+
+export function checkThat(chain, isValid, code = 'invalid') {
+  return chain
+    .custom((value) => isValid(value))
+    .withMessage((value) => ({ code: value === undefined ? 'required' : code }))
+    .bail();
+}
+
+/** The field may be absent or null. */
+export function allowNull(chain) {
+  return chain.optional({ values: 'null' });
+}
+
+/** PostgreSQL cannot store NUL, and would store a lone surrogate as another character. */
+export function checkString(chain) {
+  checkThat(chain, (value) => typeof value === 'string');
+  return checkThat(chain, (text) => text.isWellFormed() && !text.includes('\0'), 'invalid_characters');
+}
+
+export function checkText(chain, rule) {
+  return checkWith(checkString(chain), (text) => validateText(text, rule)).customSanitizer((text) =>
+    text.trim(),
+  );
+}
+
+/** The field may be absent; null becomes the empty string. */
+export function checkOptionalText(chain, rule) {
+  return checkText(
+    chain.optional().customSanitizer((value) => value ?? ''),
+    rule,
+  );
+}
+
+/** The field may be absent; a blank string becomes null. */
+export function checkNullableText(chain, rule) {
+  return checkText(allowNull(chain), rule).customSanitizer((text) => text || null);
+}
+
+export function checkEmail(chain) {
+  return checkWith(checkString(chain), validateEmail).customSanitizer(normalizeEmail);
+}
+
+export function checkLink(chain, rule) {
+  return checkWith(checkString(chain), (link) => validateLink(link, rule)).customSanitizer(normalizeLink);
+}
+
+export function checkId(chain) {
+  return checkThat(chain, isUuid).toLowerCase();
+}
+
+export function checkEnum(chain, values) {
+  return checkThat(chain, (value) => values.includes(value));
+}
+
+export function checkBoolean(chain) {
+  return checkEnum(chain, [true, false]);
+}
+
+export function checkQueryBoolean(chain) {
+  return checkEnum(chain, ['true', 'false']).toBoolean(true);
+}
+
+export function checkInteger(chain, { min, max }) {
+  return checkThat(chain, (value) => Number.isInteger(value) && value >= min && value <= max);
+}
+
+export function checkInstant(chain) {
+  return checkThat(chain, isInstant, 'invalid_date').toDate();
+}
+
+export function checkTimeZone(chain) {
+  return checkThat(checkString(chain), normalizeTimeZone, 'invalid_time_zone').customSanitizer(
+    normalizeTimeZone,
+  );
+}
+
+export function checkMediaUrl(chain) {
+  return checkThat(chain, isMediaUrl);
+}
+
+export function checkArray(chain, maxLength) {
+  checkThat(chain, Array.isArray);
+  return checkWith(chain, (items) =>
+    items.length > maxLength ? { code: 'too_many', limit: maxLength } : null,
+  );
+}
+
+/** Drops repeated ids. */
+export function checkIds(chain, maxLength) {
+  checkThat(checkArray(chain, maxLength), (ids) => ids.every(isUuid));
+  return chain.customSanitizer((ids) => uniq(ids.map((id) => id.toLowerCase())));
+}
+
+export function checkPhotoUrls(chain) {
+  checkThat(checkArray(chain, MAX_PHOTO_COUNT), (urls) => urls.every(isMediaUrl));
+  return chain.customSanitizer((urls) => uniq(urls));
+}
+
+/** Turns a comma-separated query value into an array. */
+export function splitCommaList(chain) {
+  return checkString(chain).customSanitizer((text) => text.split(',').map((item) => item.trim()));
+}
