@@ -1,0 +1,86 @@
+import { db } from '../config/database.js';
+import { prepareStatement } from './query.js';
+import { whereVisibleTo } from './visibility.js';
+
+const PROJECT_COLUMNS = [
+  'id',
+  'panelId',
+  'workspaceId',
+  'name',
+  'coverUrl',
+  'archived',
+  'openCount',
+  'doneCount',
+  'createdAt',
+  db.raw(
+    'array(select user_id from project_clients where project_id = projects.id order by position) as client_ids',
+  ),
+  db.raw(`to_json(array(
+    select (select person from people where people.id = user_id)
+    from project_clients where project_id = projects.id order by position
+  )) as clients`),
+];
+
+function queryVisibleProjects(connection, membership) {
+  return connection('projects').modify(whereVisibleTo, membership, 'projects', 'id');
+}
+
+export function listVisibleProjects(connection, membership, { workspaceId, archived }) {
+  const query = queryVisibleProjects(connection, membership).where({ archived });
+  if (workspaceId) query.where({ workspaceId });
+  return query.select(PROJECT_COLUMNS).orderBy('createdAt', 'desc').modify(prepareStatement);
+}
+
+export function findVisibleProject(connection, membership, projectId) {
+  return queryVisibleProjects(connection, membership)
+    .where('id', projectId)
+    .first(PROJECT_COLUMNS)
+    .modify(prepareStatement);
+}
+
+export function findVisibleProjectId(connection, membership, projectId) {
+  return queryVisibleProjects(connection, membership)
+    .where('id', projectId)
+    .first('id')
+    .modify(prepareStatement);
+}
+
+/** `FOR SHARE` would deadlock two transactions that go on to update the project's counters. */
+export function lockProject(transaction, projectId) {
+  return transaction('projects')
+    .where('id', projectId)
+    .first('archived')
+    .forNoKeyUpdate()
+    .modify(prepareStatement);
+}
+
+export async function lockPanelProjects(transaction, panelId) {
+  await transaction('projects').where({ panelId }).select('id').orderBy('id').forNoKeyUpdate();
+}
+
+export async function insertProject(transaction, project) {
+  await transaction('projects').insert(project);
+}
+
+export async function updateProject(transaction, projectId, changes) {
+  await transaction('projects').where('id', projectId).update(changes);
+}
+
+export async function incrementTicketCounters(transaction, projectId, { openCount, doneCount }) {
+  await transaction('projects')
+    .where('id', projectId)
+    .increment({ openCount, doneCount })
+    .modify(prepareStatement);
+}
+
+export async function replaceProjectClients(transaction, project, clientIds) {
+  await transaction('projectClients').where('projectId', project.id).delete();
+  if (clientIds.length === 0) return;
+  await transaction('projectClients').insert(
+    clientIds.map((userId) => ({ panelId: project.panelId, projectId: project.id, userId })),
+  );
+}
+
+export async function deleteProject(transaction, projectId) {
+  await transaction('projects').where('id', projectId).delete();
+}

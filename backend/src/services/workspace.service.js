@@ -1,0 +1,67 @@
+import { canManagePanel, STAFF_ROLES } from '@kwitek/common';
+import { db } from '../config/database.js';
+import * as panelModel from '../models/panel.model.js';
+import * as workspaceModel from '../models/workspace.model.js';
+import { ApiError, assertAllowed, requireFound } from '../utils/errors.js';
+import { toSinglePage } from '../utils/page.js';
+import { describeChange, publishChanges } from './event.service.js';
+import { createOnce } from './idempotency.service.js';
+
+async function getVisibleWorkspace(membership, workspaceId) {
+  return requireFound(await workspaceModel.findVisibleWorkspace(db, membership, workspaceId));
+}
+
+async function publishWorkspaceChange(transaction, workspace) {
+  const clients = await workspaceModel.listWorkspaceClients(transaction, workspace);
+  await publishChanges(transaction, [
+    describeChange('workspace', workspace, STAFF_ROLES),
+    ...clients.map(({ userId }) => ({ resource: 'workspace', id: workspace.id, userIds: [userId] })),
+  ]);
+}
+
+export async function listWorkspaces(membership) {
+  return toSinglePage(await workspaceModel.listVisibleWorkspaces(db, membership));
+}
+
+export async function createWorkspace(membership, { idempotencyKey, name, order }) {
+  assertAllowed(canManagePanel(membership));
+  const { panelId } = membership;
+
+  const workspaceId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
+    await panelModel.lockPanel(transaction, panelId);
+    await workspaceModel.insertWorkspace(transaction, { id, panelId, name });
+    if (order !== undefined)
+      await workspaceModel.moveWorkspace(transaction, { panelId, workspaceId: id, order });
+    await publishWorkspaceChange(transaction, { id, panelId });
+  });
+  return getVisibleWorkspace(membership, workspaceId);
+}
+
+export async function updateWorkspace(membership, workspaceId, { name, order }) {
+  const workspace = await getVisibleWorkspace(membership, workspaceId);
+  assertAllowed(canManagePanel(membership));
+  const { panelId } = membership;
+
+  await db.transaction(async (transaction) => {
+    await panelModel.lockPanel(transaction, panelId);
+    if (name !== undefined) await workspaceModel.renameWorkspace(transaction, workspaceId, name);
+    if (order !== undefined) await workspaceModel.moveWorkspace(transaction, { panelId, workspaceId, order });
+    await publishWorkspaceChange(transaction, workspace);
+  });
+  return getVisibleWorkspace(membership, workspaceId);
+}
+
+export async function deleteWorkspace(membership, workspaceId) {
+  const workspace = await getVisibleWorkspace(membership, workspaceId);
+  assertAllowed(canManagePanel(membership));
+
+  await db.transaction(async (transaction) => {
+    await panelModel.lockPanel(transaction, membership.panelId);
+    const workspaces = await workspaceModel.listVisibleWorkspaces(transaction, membership);
+    if (workspaces.length === 1) throw new ApiError('last_workspace');
+    if (await workspaceModel.hasProjects(transaction, workspace)) throw new ApiError('workspace_not_empty');
+
+    await workspaceModel.deleteWorkspace(transaction, workspaceId);
+    await publishWorkspaceChange(transaction, workspace);
+  });
+}

@@ -1,0 +1,22 @@
+import { TEXT_RULES } from '@kwitek/common';
+import { body, param } from 'express-validator';
+import { checkId, checkInteger, checkText } from './fields.js';
+import { idempotencyKeyRule } from './shared.validation.js';
+
+const MAX_ORDER = 100_000;
+
+const orderRule = checkInteger(body('order').optional(), { min: 0, max: MAX_ORDER });
+
+export const workspaceIdRules = [checkId(param('workspaceId'))];
+
+export const createWorkspaceRules = [
+  checkText(body('name'), TEXT_RULES.workspaceName),
+  orderRule,
+  idempotencyKeyRule,
+];
+
+export const updateWorkspaceRules = [
+  ...workspaceIdRules,
+  checkText(body('name').optional(), TEXT_RULES.workspaceName),
+  orderRule,
+];
