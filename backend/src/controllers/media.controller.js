@@ -1,0 +1,10 @@
+import * as mediaService from '../services/media.service.js';
+import { sendStoredFile } from '../utils/fileResponse.js';
+
+export async function createMedia({ membership, input, file }, response) {
+  response.status(201).json(await mediaService.createMedia(membership, file, input));
+}
+
+export async function getMedia({ membership, input }, response) {
+  sendStoredFile(response, await mediaService.getVisibleMediaFile(membership, input.mediaId, input.variant));
+}
