@@ -1,0 +1,15 @@
+import * as notificationService from '../services/notification.service.js';
+
+export async function listNotifications({ membership, input }, response) {
+  response.json(await notificationService.listNotifications(membership, input));
+}
+
+export async function updateNotification({ membership, input }, response) {
+  const { notificationId, ...fields } = input;
+  response.json(await notificationService.updateNotification(membership, notificationId, fields));
+}
+
+export async function markNotificationsRead({ membership, input }, response) {
+  await notificationService.markNotificationsRead(membership, input);
+  response.status(204).end();
+}

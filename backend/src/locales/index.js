@@ -1,0 +1,39 @@
+import { SHARED_TRANSLATIONS } from '@kwitek/common';
+import { createInstance } from 'i18next';
+import enMail from './en/mail.js';
+import enNotifications from './en/notifications.js';
+import plMail from './pl/mail.js';
+import plNotifications from './pl/notifications.js';
+import ruMail from './ru/mail.js';
+import ruNotifications from './ru/notifications.js';
+
+const PLACEHOLDER_PATTERN = /{{(\w+)}}/;
+
+const i18n = createInstance();
+await i18n.init({
+  resources: {
+    en: { translation: { ...SHARED_TRANSLATIONS.en, mail: enMail, notifications: enNotifications } },
+    pl: { translation: { ...SHARED_TRANSLATIONS.pl, mail: plMail, notifications: plNotifications } },
+    ru: { translation: { ...SHARED_TRANSLATIONS.ru, mail: ruMail, notifications: ruNotifications } },
+  },
+});
+
+/**
+ * Returns the translation as `{text, placeholder?}` parts. The template is split before `values` are
+ * inserted, so a value that looks like a placeholder stays text.
+ */
+export function translateToParts(language, key, values = {}) {
+  return i18n
+    .t(key, { lng: language, count: values.count, skipInterpolation: true })
+    .split(PLACEHOLDER_PATTERN)
+    .map((token, index) =>
+      index % 2 === 0 ? { text: token } : { text: String(values[token]), placeholder: token },
+    )
+    .filter((part) => part.text !== '');
+}
+
+export function translateText(language, key, values) {
+  return translateToParts(language, key, values)
+    .map((part) => part.text)
+    .join('');
+}

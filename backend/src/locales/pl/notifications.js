@@ -1,0 +1,20 @@
+// The present tense does not mark the actor's gender; the past tense would.
+export default {
+  ticket_new: '{{actor}} dodaje zgłoszenie {{ticket}} w projekcie {{project}}',
+  comment: '{{actor}} komentuje {{ticket}} w projekcie {{project}}',
+  internal_note: '{{actor}} dodaje notatkę wewnętrzną do {{ticket}} w projekcie {{project}}',
+  assigned: '{{actor}} przypisuje Ci {{ticket}} w projekcie {{project}}',
+  status: '{{actor}} zmienia status {{ticket}} w projekcie {{project}} na „{{status}}”',
+  chat: '{{actor}} pisze na czacie projektu {{project}}',
+  release: '{{actor}} publikuje wydanie w projekcie {{project}}',
+  ticket_due: 'Termin zgłoszenia {{ticket}} w projekcie {{project}} mija {{remainingTime}}',
+  goal_due: 'Termin celu „{{title}}” w projekcie {{project}} mija {{remainingTime}}',
+  meeting_invited: '{{actor}} zaprasza Cię na spotkanie „{{title}}”',
+  meeting_moved: '{{actor}} zmienia termin spotkania „{{title}}”',
+  meeting_removed: '{{actor}} usuwa Cię ze spotkania „{{title}}”',
+  meeting_cancelled: '{{actor}} odwołuje spotkanie „{{title}}”',
+  meeting_declined: '{{actor}} nie weźmie udziału w spotkaniu „{{title}}”',
+  meeting_reminder: 'Spotkanie „{{title}}” zaczyna się {{remainingTime}}',
+  photo: 'Zdjęcie',
+  deletedUser: 'Usunięty użytkownik',
+};

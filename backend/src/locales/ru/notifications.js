@@ -1,0 +1,20 @@
+// The present tense does not mark the actor's gender; the past tense would.
+export default {
+  ticket_new: '{{actor}} создаёт заявку {{ticket}} в проекте «{{project}}»',
+  comment: '{{actor}} комментирует {{ticket}} в проекте «{{project}}»',
+  internal_note: '{{actor}} оставляет внутреннюю заметку к {{ticket}} в проекте «{{project}}»',
+  assigned: '{{actor}} назначает вам {{ticket}} в проекте «{{project}}»',
+  status: '{{actor}} меняет статус {{ticket}} в проекте «{{project}}» на «{{status}}»',
+  chat: '{{actor}} пишет в чате проекта «{{project}}»',
+  release: '{{actor}} публикует релиз в проекте «{{project}}»',
+  ticket_due: 'Срок заявки {{ticket}} в проекте «{{project}}» истекает {{remainingTime}}',
+  goal_due: 'Срок цели «{{title}}» в проекте «{{project}}» истекает {{remainingTime}}',
+  meeting_invited: '{{actor}} приглашает вас на встречу «{{title}}»',
+  meeting_moved: '{{actor}} переносит встречу «{{title}}»',
+  meeting_removed: '{{actor}} исключает вас из участников встречи «{{title}}»',
+  meeting_cancelled: '{{actor}} отменяет встречу «{{title}}»',
+  meeting_declined: '{{actor}} не придёт на встречу «{{title}}»',
+  meeting_reminder: 'Встреча «{{title}}» начнётся {{remainingTime}}',
+  photo: 'Фото',
+  deletedUser: 'Удалённый пользователь',
+};
