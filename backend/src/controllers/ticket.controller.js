@@ -1,0 +1,27 @@
+import * as ticketService from '../services/ticket.service.js';
+
+export async function listTickets({ membership, input }, response) {
+  response.json(await ticketService.listTickets(membership, input));
+}
+
+export async function getTicket({ membership, input }, response) {
+  response.json(await ticketService.getVisibleTicket(membership, input.ticketId));
+}
+
+export async function listStatusChanges({ membership, input }, response) {
+  response.json(await ticketService.listStatusChanges(membership, input.ticketId));
+}
+
+export async function createTicket({ membership, input }, response) {
+  response.status(201).json(await ticketService.createTicket(membership, input));
+}
+
+export async function updateTicket({ membership, input }, response) {
+  const { ticketId, ...fields } = input;
+  response.json(await ticketService.updateTicket(membership, ticketId, fields));
+}
+
+export async function deleteTicket({ membership, input }, response) {
+  await ticketService.deleteTicket(membership, input.ticketId);
+  response.status(204).end();
+}

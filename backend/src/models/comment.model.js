@@ -1,0 +1,97 @@
+import { canUseInternalNotes } from '@kwitek/common';
+import { db } from '../config/database.js';
+import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
+import { whereVisibleTo } from './visibility.js';
+
+const COMMENT_COLUMNS = [
+  'id',
+  'ticketId',
+  'authorId',
+  'text',
+  'photoUrls',
+  'isInternal',
+  'idempotencyKey',
+  'createdAt',
+  'editedAt',
+  selectPerson('comments.authorId', 'author'),
+];
+
+function selectCommentsForRole(connection, membership) {
+  const query = connection('comments').select(COMMENT_COLUMNS);
+  return canUseInternalNotes(membership) ? query : query.where('isInternal', false);
+}
+
+function getCounterColumn(comment) {
+  return comment.isInternal ? 'internalNoteCount' : 'publicCommentCount';
+}
+
+/** The caller must have checked that the ticket is visible to `membership`. */
+export function listComments(connection, membership, ticketId, page) {
+  const query = selectCommentsForRole(connection, membership).where({ ticketId });
+  return fetchPage(query, page, { table: 'comments', isPrepared: true });
+}
+
+export function findVisibleComment(connection, membership, commentId) {
+  return selectCommentsForRole(connection, membership)
+    .where('id', commentId)
+    .whereExists(
+      db('tickets').whereRaw('tickets.id = comments.ticket_id').modify(whereVisibleTo, membership, 'tickets'),
+    )
+    .first()
+    .modify(prepareStatement);
+}
+
+export async function insertComment(transaction, comment) {
+  await transaction('comments').insert(comment).modify(prepareStatement);
+}
+
+export async function updateComment(transaction, commentId, changes) {
+  await transaction('comments')
+    .where('id', commentId)
+    .update({ ...changes, editedAt: getDatabaseTime() });
+}
+
+export async function deleteComment(transaction, commentId) {
+  const [deletedComment] = await transaction('comments').where('id', commentId).delete().returning('id');
+  return deletedComment;
+}
+
+/** Updates the ticket's summary of its thread, and returns the ids of the people involved in the ticket. */
+export async function addToThreadSummary(transaction, comment) {
+  const changes = {
+    commenterIds: db.raw('array_append(array_remove(commenter_ids, ?), ?)', [
+      comment.authorId,
+      comment.authorId,
+    ]),
+  };
+  if (!comment.isInternal) {
+    changes.updatedAt = getDatabaseTime();
+    changes.lastClientTextAt = comment.isFromClient ? getDatabaseTime() : null;
+  }
+
+  const [ticket] = await transaction('tickets')
+    .where('id', comment.ticketId)
+    .update(changes)
+    .increment(getCounterColumn(comment))
+    .returning(['authorId', 'assigneeId', 'commenterIds'])
+    .modify(prepareStatement);
+  return [ticket.authorId, ticket.assigneeId, ...ticket.commenterIds];
+}
+
+export async function removeFromThreadSummary(transaction, deletedComment) {
+  const lastClientTextAt = db.raw(`(
+    select case when texts.is_from_client then texts.created_at end
+    from (
+      select is_from_client, created_at from comments where ticket_id = tickets.id and not is_internal
+      union all
+      select tickets.is_from_client, tickets.created_at
+    ) as texts
+    order by texts.created_at desc limit 1
+  )`);
+  const commenterIds = db.raw('array(select distinct author_id from comments where ticket_id = tickets.id)');
+
+  await transaction('tickets')
+    .where('id', deletedComment.ticketId)
+    .update({ lastClientTextAt, commenterIds })
+    .decrement(getCounterColumn(deletedComment));
+}

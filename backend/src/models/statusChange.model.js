@@ -1,0 +1,14 @@
+import { prepareStatement, selectPerson } from './query.js';
+
+export function listStatusChanges(connection, ticketId) {
+  return connection('statusChanges')
+    .where({ ticketId })
+    .select('id', 'ticketId', 'fromStatus as from', 'toStatus as to', 'byId', 'createdAt as at')
+    .select(selectPerson('statusChanges.byId', 'by'))
+    .orderBy('createdAt', 'desc')
+    .modify(prepareStatement);
+}
+
+export async function insertStatusChange(transaction, statusChange) {
+  await transaction('statusChanges').insert(statusChange).modify(prepareStatement);
+}

@@ -1,0 +1,99 @@
+import { isStaff, OPEN_TICKET_STATUSES } from '@kwitek/common';
+import { db } from '../config/database.js';
+import { buildSearchQuery, buildSearchVector } from '../utils/searchText.js';
+import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
+import { whereVisibleTo } from './visibility.js';
+
+const TICKET_COLUMNS = [
+  'id',
+  'panelId',
+  'projectId',
+  'number',
+  'title',
+  'description',
+  'status',
+  'priority',
+  'category',
+  'authorId',
+  'assigneeId',
+  'dueAt',
+  'photoUrls',
+  'createdAt',
+  'updatedAt',
+  db.raw('(select name from projects where projects.id = tickets.project_id) as project_name'),
+  selectPerson('tickets.authorId', 'author'),
+  selectPerson('tickets.assigneeId', 'assignee'),
+];
+
+function queryVisibleTickets(connection, membership) {
+  return connection('tickets').modify(whereVisibleTo, membership, 'tickets');
+}
+
+function selectVisibleTickets(connection, membership) {
+  const commentCountSql = isStaff(membership)
+    ? 'public_comment_count + internal_note_count'
+    : 'public_comment_count';
+  return queryVisibleTickets(connection, membership).select(
+    ...TICKET_COLUMNS,
+    db.raw(`${commentCountSql} as comment_count`),
+  );
+}
+
+function applyFilters(query, filters) {
+  if (filters.projectId) query.where('projectId', filters.projectId);
+  if (filters.status) query.whereIn('status', filters.status);
+  if (filters.priority) query.whereIn('priority', filters.priority);
+  if (filters.category) query.whereIn('category', filters.category);
+  if (filters.assigneeId !== undefined) query.where('assigneeId', filters.assigneeId);
+  if (filters.authorId) query.where('authorId', filters.authorId);
+  if (filters.awaitingReply) query.where('isAwaitingReply', true);
+  if (filters.overdue) query.where('dueAt', '<', db.fn.now()).whereIn('status', OPEN_TICKET_STATUSES);
+  if (filters.search) query.whereRaw('search_vector @@ ?::tsquery', [buildSearchQuery(filters.search)]);
+}
+
+export function listVisibleTickets(connection, membership, { sort, limit, cursor, ...filters }) {
+  const query = selectVisibleTickets(connection, membership).modify(applyFilters, filters);
+  return fetchPage(
+    query,
+    { limit, cursor },
+    { table: 'tickets', direction: sort === 'oldest' ? 'asc' : 'desc' },
+  );
+}
+
+export function findVisibleTicket(connection, membership, ticketId) {
+  return selectVisibleTickets(connection, membership).where('id', ticketId).first().modify(prepareStatement);
+}
+
+/** Returns only the columns that identify the ticket and never change. */
+export function findVisibleTicketKeys(connection, membership, ticketId) {
+  return queryVisibleTickets(connection, membership)
+    .where('id', ticketId)
+    .first('id', 'panelId', 'projectId', 'number')
+    .modify(prepareStatement);
+}
+
+export async function insertTicket(transaction, ticket) {
+  await transaction('tickets')
+    .insert({
+      ...ticket,
+      searchVector: buildSearchVector(ticket),
+      dueSetAt: ticket.dueAt ? getDatabaseTime() : null,
+      lastClientTextAt: ticket.isFromClient ? getDatabaseTime() : null,
+    })
+    .modify(prepareStatement);
+}
+
+/** `changes` must hold only values that differ from `ticket`. */
+export async function updateTicket(transaction, ticket, changes) {
+  const row = { ...changes, updatedAt: getDatabaseTime() };
+  if ('title' in changes || 'description' in changes)
+    row.searchVector = buildSearchVector({ ...ticket, ...changes });
+  if ('status' in changes) row.statusChangedAt = getDatabaseTime();
+  if ('dueAt' in changes) row.dueSetAt = getDatabaseTime();
+  await transaction('tickets').where('id', ticket.id).update(row).modify(prepareStatement);
+}
+
+export async function deleteTicket(transaction, ticketId) {
+  const [deletedTicket] = await transaction('tickets').where('id', ticketId).delete().returning('status');
+  return deletedTicket;
+}

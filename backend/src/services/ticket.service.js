@@ -1,0 +1,169 @@
+import {
+  canChangeStatus,
+  canDeleteTickets,
+  canEditTicketContent,
+  canTriageTickets,
+  isStaff,
+  OPEN_TICKET_STATUSES,
+  STAFF_ROLES,
+} from '@kwitek/common';
+import { db } from '../config/database.js';
+import * as memberModel from '../models/member.model.js';
+import * as panelModel from '../models/panel.model.js';
+import * as projectModel from '../models/project.model.js';
+import * as statusChangeModel from '../models/statusChange.model.js';
+import * as ticketModel from '../models/ticket.model.js';
+import { hasAnyField, pickChangedFields } from '../utils/changes.js';
+import { assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
+import { toSinglePage } from '../utils/page.js';
+import { assertProjectVisible, lockWritableProject } from './access.service.js';
+import { replaceAttachments } from './attachment.service.js';
+import { publishRecordEvent, publishResourceChange } from './event.service.js';
+import { createOnce } from './idempotency.service.js';
+import {
+  notifyStatusChanged,
+  notifyTicketAssigned,
+  notifyTicketCreated,
+} from './ticketNotification.service.js';
+
+const CONTENT_FIELDS = ['title', 'description', 'photoUrls'];
+const TRIAGE_FIELDS = ['priority', 'category', 'assigneeId', 'dueAt'];
+const TICKET_DEFAULTS = {
+  description: '',
+  status: 'new',
+  priority: 'normal',
+  photoUrls: [],
+  assigneeId: null,
+  dueAt: null,
+};
+
+function assertCanUpdate(membership, ticket, fields) {
+  if (hasAnyField(fields, CONTENT_FIELDS)) assertAllowed(canEditTicketContent(membership, ticket));
+  if (hasAnyField(fields, TRIAGE_FIELDS)) assertAllowed(canTriageTickets(membership));
+  if ('status' in fields) assertAllowed(canChangeStatus(membership, ticket));
+}
+
+async function assertAssignable(transaction, { panelId, assigneeId }) {
+  const isAssignable = await memberModel.areMembersWithRole(transaction, {
+    panelId,
+    userIds: [assigneeId],
+    roles: STAFF_ROLES,
+  });
+  assertValidField(isAssignable, 'assigneeId', 'assignee_not_staff');
+}
+
+/** `from` is null for a created ticket and `to` is null for a deleted one. */
+async function updateCounters(transaction, projectId, { from, to }) {
+  const openCount = Number(OPEN_TICKET_STATUSES.includes(to)) - Number(OPEN_TICKET_STATUSES.includes(from));
+  const doneCount = Number(to === 'done') - Number(from === 'done');
+  if (openCount === 0 && doneCount === 0) return;
+  await projectModel.incrementTicketCounters(transaction, projectId, { openCount, doneCount });
+}
+
+function replacePhotos(transaction, membership, ticket, previousUrls) {
+  const owner = { projectId: ticket.projectId, ticketId: ticket.id };
+  return replaceAttachments(transaction, membership, {
+    field: 'photoUrls',
+    urls: ticket.photoUrls,
+    previousUrls,
+    owner,
+  });
+}
+
+async function recordStatusChange(transaction, membership, ticket, fromStatus) {
+  const { id: ticketId, projectId, status: toStatus } = ticket;
+  await statusChangeModel.insertStatusChange(transaction, {
+    ticketId,
+    fromStatus,
+    toStatus,
+    byId: membership.userId,
+  });
+  await updateCounters(transaction, projectId, { from: fromStatus, to: toStatus });
+  await publishRecordEvent(transaction, 'ticket.status', ticket);
+  await notifyStatusChanged(transaction, membership, ticket);
+}
+
+export async function listTickets(membership, filters) {
+  if (filters.projectId) await assertProjectVisible(membership, filters.projectId);
+  return ticketModel.listVisibleTickets(db, membership, filters);
+}
+
+export async function getVisibleTicket(membership, ticketId) {
+  return requireFound(await ticketModel.findVisibleTicket(db, membership, ticketId));
+}
+
+export async function getVisibleTicketKeys(membership, ticketId) {
+  return requireFound(await ticketModel.findVisibleTicketKeys(db, membership, ticketId));
+}
+
+export async function listStatusChanges(membership, ticketId) {
+  await getVisibleTicketKeys(membership, ticketId);
+  return toSinglePage(await statusChangeModel.listStatusChanges(db, ticketId));
+}
+
+export async function createTicket(membership, { idempotencyKey, ...fields }) {
+  await assertProjectVisible(membership, fields.projectId);
+  if (fields.assigneeId || fields.dueAt) assertAllowed(canTriageTickets(membership));
+  const { panelId, userId: authorId } = membership;
+
+  const ticketId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
+    const number = await panelModel.allocateTicketNumber(transaction, panelId);
+    await lockWritableProject(transaction, fields.projectId);
+
+    const ticket = {
+      ...TICKET_DEFAULTS,
+      ...fields,
+      id,
+      panelId,
+      number,
+      authorId,
+      isFromClient: !isStaff(membership),
+    };
+    if (ticket.assigneeId) await assertAssignable(transaction, ticket);
+    await ticketModel.insertTicket(transaction, ticket);
+    await replacePhotos(transaction, membership, ticket, []);
+    await updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status });
+
+    await publishResourceChange(transaction, 'ticket', ticket);
+    await notifyTicketCreated(transaction, membership, ticket);
+    if (ticket.assigneeId) await notifyTicketAssigned(transaction, membership, ticket);
+  });
+  return getVisibleTicket(membership, ticketId);
+}
+
+export async function updateTicket(membership, ticketId, fields) {
+  const visibleTicket = await getVisibleTicket(membership, ticketId);
+  assertCanUpdate(membership, visibleTicket, fields);
+
+  await db.transaction(async (transaction) => {
+    await lockWritableProject(transaction, visibleTicket.projectId);
+    // Read again under the lock: history and counters depend on the status that is being replaced.
+    const ticket = requireFound(await ticketModel.findVisibleTicket(transaction, membership, ticketId));
+    const changes = pickChangedFields(ticket, fields);
+    if (!hasAnyField(changes)) return;
+
+    const updatedTicket = { ...ticket, ...changes };
+    if (changes.assigneeId) await assertAssignable(transaction, updatedTicket);
+    await ticketModel.updateTicket(transaction, ticket, changes);
+    await replacePhotos(transaction, membership, updatedTicket, ticket.photoUrls);
+
+    if (changes.status) await recordStatusChange(transaction, membership, updatedTicket, ticket.status);
+    if (changes.assigneeId) await notifyTicketAssigned(transaction, membership, updatedTicket);
+    if (hasAnyField(changes, [...CONTENT_FIELDS, ...TRIAGE_FIELDS])) {
+      await publishResourceChange(transaction, 'ticket', ticket);
+    }
+  });
+  return getVisibleTicket(membership, ticketId);
+}
+
+export async function deleteTicket(membership, ticketId) {
+  const ticket = await getVisibleTicketKeys(membership, ticketId);
+  assertAllowed(canDeleteTickets(membership));
+
+  await db.transaction(async (transaction) => {
+    await lockWritableProject(transaction, ticket.projectId);
+    const { status } = requireFound(await ticketModel.deleteTicket(transaction, ticketId));
+    await updateCounters(transaction, ticket.projectId, { from: status, to: null });
+    await publishResourceChange(transaction, 'ticket', ticket);
+  });
+}

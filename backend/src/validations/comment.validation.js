@@ -1,0 +1,22 @@
+import { TEXT_RULES } from '@kwitek/common';
+import { body, param } from 'express-validator';
+import { checkBoolean, checkId, checkOptionalText, checkPhotoUrls } from './fields.js';
+import { idempotencyKeyRule, pageRules, ticketIdRules } from './shared.validation.js';
+
+const contentRules = [
+  checkOptionalText(body('text'), TEXT_RULES.message),
+  checkPhotoUrls(body('photoUrls').optional()),
+];
+
+export const commentIdRules = [checkId(param('commentId'))];
+
+export const listCommentsRules = [...ticketIdRules, ...pageRules];
+
+export const createCommentRules = [
+  ...ticketIdRules,
+  ...contentRules,
+  checkBoolean(body('isInternal').optional()),
+  idempotencyKeyRule,
+];
+
+export const updateCommentRules = [...commentIdRules, ...contentRules];

@@ -1,0 +1,15 @@
+import { TEXT_RULES } from '@kwitek/common';
+import { body, param } from 'express-validator';
+import { allowNull, checkId, checkMediaUrl, checkNullableText } from './fields.js';
+import { idempotencyKeyRule, pageRules, projectIdRules } from './shared.validation.js';
+
+export const messageIdRules = [checkId(param('messageId'))];
+
+export const listMessagesRules = [...projectIdRules, ...pageRules];
+
+export const createMessageRules = [
+  ...projectIdRules,
+  checkNullableText(body('text'), TEXT_RULES.message),
+  checkMediaUrl(allowNull(body('photoUrl'))),
+  idempotencyKeyRule,
+];

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import argon2 from 'argon2';
+import supertest from 'supertest';
+import { db } from '../../src/config/database.js';
+import { createSession } from '../../src/services/session.service.js';
+import { createTestProject } from './records.js';
+import { serverUrl } from './testServer.js';
+
+export const TEST_PASSWORD = 'correct horse battery';
+
+const DEFAULT_NAMES = { admin: 'Olga', team: 'Marek', client: 'Anna' };
+
+// Members are inserted directly and share one cheap hash, so that a test does not pay for password hashing.
+const passwordHash = await argon2.hash(TEST_PASSWORD, { memoryCost: 1024, timeCost: 2, parallelism: 1 });
+
+/** Returns `{get, post, put, patch, delete}`, which send `token` if there is one. */
+export function createApiClient(token) {
+  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  const entries = ['get', 'post', 'put', 'patch', 'delete'].map((method) => [
+    method,
+    (path) => supertest(serverUrl)[method](path).set(headers),
+  ]);
+  return Object.fromEntries(entries);
+}
+
+async function insertUser(fields) {
+  const [user] = await db('users')
+    .insert({ email: `${randomUUID()}@example.com`, passwordHash, ...fields })
+    .returning(['id', 'email', 'name']);
+  return user;
+}
+
+/** Returns an API client that also has the member's `id`, `email`, `name`, `panelId`, `token` and `pushToken`. */
+export async function signInTestMember({ id, email, name, panelId }) {
+  const token = await createSession(db, { panelId, userId: id });
+  const pushToken = randomUUID();
+  await db('sessions').where({ userId: id, pushToken: null }).update({ pushToken });
+  return { id, email, name, panelId, token, pushToken, ...createApiClient(token) };
+}
+
+/** Adds `user` to a panel and signs them in to it. */
+export async function addTestMembership(user, { panelId, role, projectIds = [] }) {
+  await db('memberships').insert({ panelId, userId: user.id, role });
+  for (const projectId of projectIds)
+    await db('projectClients').insert({ panelId, projectId, userId: user.id });
+  return signInTestMember({ ...user, panelId });
+}
+
+/** `userFields` are columns of `users`, such as `name`, `language` and `timeZone`. */
+export async function createTestMember(panelId, role, { projectIds, ...userFields } = {}) {
+  const user = await insertUser({ name: DEFAULT_NAMES[role], ...userFields });
+  return addTestMembership(user, { panelId, role, projectIds });
+}
+
+/** Creates a panel with the project "Website", its owner Olga, the team member Marek and the client Anna. */
+export async function createTestPanel({ plan = 'free' } = {}) {
+  const owner = await insertUser({ name: DEFAULT_NAMES.admin });
+  const [{ id: panelId }] = await db('panels')
+    .insert({ ownerId: owner.id, name: 'Studio', plan })
+    .returning('id');
+  await db('workspaces').insert({ panelId, name: 'Clients' });
+
+  const admin = await addTestMembership(owner, { panelId, role: 'admin' });
+  const project = await createTestProject(admin, { name: 'Website' });
+  const team = await createTestMember(panelId, 'team');
+  const client = await createTestMember(panelId, 'client', { projectIds: [project.id] });
+  return { panelId, admin, team, client, project };
+}
+
+/** Adds the project "Online shop" and its own client Tomasz to the panel of `admin`. */
+export async function createOtherProject(admin) {
+  const otherProject = await createTestProject(admin, { name: 'Online shop' });
+  const otherClient = await createTestMember(admin.panelId, 'client', {
+    name: 'Tomasz',
+    projectIds: [otherProject.id],
+  });
+  return { otherProject, otherClient };
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { WebSocket } from 'ws';
+import { db } from '../../src/config/database.js';
+import { publishChanges } from '../../src/services/event.service.js';
+import { serverUrl } from './testServer.js';
+import { waitUntil } from './waitUntil.js';
+
+/** Connects as `member`. Frames of changes that committed before the call are discarded. */
+export async function connectTestSocket(member) {
+  const socket = new WebSocket(`${serverUrl}/ws?token=${member.token}`);
+  const frames = [];
+  let closeCode;
+  socket.on('message', (data) => frames.push(JSON.parse(data)));
+  socket.on('close', (code) => (closeCode = code));
+  await once(socket, 'open');
+
+  /**
+   * Returns the frames of all changes committed since the last call. Events arrive in commit order, so a
+   * sentinel event proves that nothing earlier is still on its way.
+   */
+  async function readFrames() {
+    const sentinelId = randomUUID();
+    await publishChanges(db, [{ resource: 'sentinel', id: sentinelId, userIds: [member.id] }]);
+    await waitUntil(() => frames.some((frame) => frame.payload.id === sentinelId));
+    return frames.splice(0).filter((frame) => frame.payload.resource !== 'sentinel');
+  }
+
+  async function readPayloads(event) {
+    return (await readFrames()).filter((frame) => frame.event === event).map((frame) => frame.payload);
+  }
+
+  await readFrames();
+  return { readFrames, readPayloads, waitForCloseCode: () => waitUntil(() => closeCode) };
+}
