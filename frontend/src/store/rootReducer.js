@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { api } from '../api/baseApi';
 import appStatusReducer from './appStatus.slice';
 import draftsReducer from './drafts.slice';
+import meetingSyncReducer from './meetingSync.slice';
 import offlineQueueReducer from './offlineQueue.slice';
 import { persistSlice } from './persistence';
 import preferencesReducer from './preferences.slice';
@@ -13,6 +14,7 @@ export function createRootReducer() {
     [api.reducerPath]: api.reducer,
     appStatus: appStatusReducer,
     drafts: persistSlice('drafts', draftsReducer),
+    meetingSync: persistSlice('meetingSync', meetingSyncReducer, { blacklist: ['runStatus'] }),
     offlineQueue: persistSlice('offlineQueue', offlineQueueReducer),
     preferences: persistSlice('preferences', preferencesReducer),
     // The token is stored in `secureStorage` only.

@@ -1,0 +1,57 @@
+import { groupBy, orderBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { theme } from '../../constants/theme';
+import { selectChosenCalendar, selectSelectableCalendars } from '../../store/meetingSync.selectors';
+import { formatAccountLabel } from '../../utils/deviceCalendarLabels';
+import AppText from '../ui/AppText';
+import OptionSheet from '../ui/OptionSheet';
+
+const NEW_CALENDAR = { id: 'new', title: 'Kwitek', color: theme.colors.accent, isLocal: true };
+
+export default function CalendarSheet({ canCreateCalendar = false, onChoose, onCreate, ...sheetProps }) {
+  const { t } = useTranslation();
+  const calendars = useSelector(selectSelectableCalendars);
+  const chosenCalendar = useSelector(selectChosenCalendar);
+
+  const hasOwnCalendar = calendars.some(({ isLocal, title }) => isLocal && title === NEW_CALENDAR.title);
+  const offeredCalendars = [
+    ...orderBy(calendars, ['isDefault'], ['desc']),
+    ...(canCreateCalendar && !hasOwnCalendar ? [NEW_CALENDAR] : []),
+  ];
+  const calendarsByAccount = groupBy(offeredCalendars, (calendar) => formatAccountLabel(calendar, t));
+
+  function getDescription(calendar) {
+    if (calendar === NEW_CALENDAR) return t('sync.newCalendar');
+    return calendar.isDefault && t('sync.defaultCalendar');
+  }
+
+  const sections = Object.entries(calendarsByAccount).map(([title, accountCalendars]) => ({
+    title,
+    options: accountCalendars.map((calendar) => ({
+      value: calendar.id,
+      label: calendar.title,
+      description: getDescription(calendar),
+      leading: <View style={[styles.swatch, { backgroundColor: calendar.color }]} />,
+    })),
+  }));
+
+  return (
+    <OptionSheet
+      title={t('sync.sheetTitle')}
+      sections={sections}
+      value={chosenCalendar?.id}
+      onChange={(calendarId) =>
+        calendarId === NEW_CALENDAR.id ? onCreate(NEW_CALENDAR) : onChoose(calendarId)
+      }
+      {...sheetProps}
+    >
+      {sections.length === 0 && <AppText color="textMuted">{t('sync.noCalendars')}</AppText>}
+    </OptionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: { width: 12, height: 12, borderRadius: theme.radii.pill },
+});

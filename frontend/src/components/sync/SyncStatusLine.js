@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { theme } from '../../constants/theme';
+import { useServices } from '../../hooks/useServices';
+import { syncMeetings } from '../../store/meetingSync.thunks';
+import AppText from '../ui/AppText';
+import Icon from '../ui/Icon';
+import Touchable from '../ui/Touchable';
+
+const APPEARANCE_BY_STATUS = {
+  synced: { icon: 'checkmark', color: 'success' },
+  waiting: { icon: 'time-outline', color: 'textMuted' },
+  failed: { icon: 'refresh', color: 'danger' },
+  denied: { icon: 'open-outline', color: 'accent' },
+  setupRequired: { icon: 'calendar-outline', color: 'accent' },
+  calendarMissing: { icon: 'warning-outline', color: 'warning' },
+};
+
+/** The line under a sync switch. For a status that needs the user, it is the button of the next step. */
+export default function SyncStatusLine({ status, text, onChooseCalendar }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { systemActions } = useServices();
+  const { icon, color } = APPEARANCE_BY_STATUS[status];
+
+  const handlePress = {
+    failed: () => dispatch(syncMeetings()),
+    denied: () => systemActions.openSettings(),
+    setupRequired: onChooseCalendar,
+    calendarMissing: onChooseCalendar,
+  }[status];
+  const Container = handlePress ? Touchable : View;
+
+  return (
+    <Container
+      onPress={handlePress}
+      aria-live="polite"
+      style={[styles.line, !handlePress && styles.passiveLine]}
+    >
+      <Icon name={icon} size={14} color={color} style={styles.icon} />
+      <AppText variant="secondary" color={color} style={styles.text}>
+        {text ?? t(`sync.status.${status}`)}
+      </AppText>
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Overlaps the padding of the row above, to sit directly under its label and still be a full touch target.
+  line: {
+    minHeight: theme.sizes.touchTarget,
+    flexDirection: 'row',
+    gap: theme.spacing.xs + 2,
+    marginTop: -theme.spacing.lg,
+    marginLeft: 48,
+    marginRight: theme.spacing.lg,
+    paddingTop: theme.spacing.sm,
+    paddingBottom: theme.spacing.md,
+  },
+  passiveLine: { pointerEvents: 'none' },
+  icon: { marginTop: 3 },
+  text: { flexShrink: 1 },
+});

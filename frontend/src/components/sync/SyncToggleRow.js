@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useCalendarPicker } from '../../hooks/useCalendarPicker';
+import { selectCalendarAccess, selectChosenCalendar } from '../../store/meetingSync.selectors';
+import { formatCalendarLabel } from '../../utils/deviceCalendarLabels';
+import ListRow from '../ui/ListRow';
+import SwitchRow from '../ui/SwitchRow';
+import SyncStatusLine from './SyncStatusLine';
+
+function getAccessStatus(access, isChecked) {
+  return access === 'denied' || (isChecked && access !== 'ready') ? access : 'off';
+}
+
+/**
+ * Rows for a ListGroup. `onChange(true)` is called only after the phone has permission and a calendar.
+ * Without `status`, the line under the switch reports only problems with calendar access.
+ */
+export default function SyncToggleRow({
+  label,
+  isChecked,
+  isDisabled = false,
+  hasCalendarRow = isChecked,
+  status,
+  statusText,
+  onChange,
+}) {
+  const { t } = useTranslation();
+  const access = useSelector(selectCalendarAccess);
+  const calendar = useSelector(selectChosenCalendar);
+  const { openPicker, pickerSheet } = useCalendarPicker();
+  const isDenied = access === 'denied';
+  const lineStatus = status ?? getAccessStatus(access, isChecked);
+
+  function handleChange(shouldSync) {
+    if (shouldSync && access !== 'ready') openPicker({ onChosen: () => onChange(true) });
+    else onChange(shouldSync);
+  }
+
+  return (
+    <>
+      <SwitchRow
+        icon="phone-portrait-outline"
+        label={label ?? t('sync.toggle')}
+        isChecked={isChecked && !isDenied}
+        isDisabled={isDisabled || isDenied}
+        onChange={handleChange}
+      />
+      {lineStatus !== 'off' && (
+        <SyncStatusLine status={lineStatus} text={statusText} onChooseCalendar={() => openPicker()} />
+      )}
+      {hasCalendarRow && !isDenied && (
+        <ListRow
+          icon="calendar-outline"
+          label={t('sync.calendar')}
+          value={calendar ? formatCalendarLabel(calendar, t) : t(`sync.access.${access}`)}
+          onPress={() => openPicker()}
+        />
+      )}
+      {pickerSheet}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import DeviceCalendarScreen from '../../screens/sync/DeviceCalendarScreen';
+
+export default { DeviceCalendar: DeviceCalendarScreen };
