@@ -1,0 +1,84 @@
+import { canCompleteGoals, canManageGoals } from '@kwitek/common';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useListGoalsQuery, useUpdateGoalMutation } from '../../api/goal.api';
+import { useMembership } from '../../hooks/useMembership';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { triggerHaptic } from '../../utils/haptics';
+import { showErrorToast } from '../../utils/toast';
+import AppText from '../ui/AppText';
+import BottomSheet from '../ui/BottomSheet';
+import EmptyState from '../ui/EmptyState';
+import FloatingButton from '../ui/FloatingButton';
+import QueryState from '../ui/QueryState';
+import GoalCard from './GoalCard';
+import GoalList from './GoalList';
+
+export default function GoalsTab({ project }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const membership = useMembership();
+  const goalsQuery = useListGoalsQuery(project.id);
+  const refreshControl = useRefreshControl(goalsQuery.refetch);
+  const [updateGoal] = useUpdateGoalMutation();
+  const [viewedGoal, setViewedGoal] = useState(null);
+  const canManage = canManageGoals(membership) && !project.archived;
+  const canComplete = canCompleteGoals(membership) && !project.archived;
+
+  const openEditor = useCallback(
+    (goal) => navigation.navigate('GoalEditor', { projectId: project.id, goalId: goal?.id }),
+    [navigation, project.id],
+  );
+
+  const toggleGoal = useCallback(
+    (goal) => {
+      triggerHaptic();
+      updateGoal({ goalId: goal.id, done: !goal.done }).unwrap().catch(showErrorToast);
+    },
+    [updateGoal],
+  );
+
+  function renderGoal(goal) {
+    const openDescription = goal.description ? setViewedGoal : undefined;
+    return (
+      <GoalCard
+        goal={goal}
+        onOpen={canManage ? openEditor : openDescription}
+        onToggle={canComplete ? toggleGoal : undefined}
+      />
+    );
+  }
+
+  const emptyState = (
+    <EmptyState
+      icon="flag-outline"
+      color="violet"
+      title={t('goals.empty')}
+      {...(canManage && { message: t('goals.emptyHint'), actionLabel: t('goals.new'), onAction: openEditor })}
+    />
+  );
+
+  return (
+    <QueryState query={goalsQuery}>
+      {(goals) => (
+        <>
+          <GoalList
+            goals={goals}
+            renderGoal={renderGoal}
+            refreshControl={refreshControl}
+            ListEmptyComponent={emptyState}
+          />
+          {canManage && goals.length > 0 && (
+            <FloatingButton label={t('goals.new')} onPress={() => openEditor()} />
+          )}
+          {viewedGoal && (
+            <BottomSheet title={viewedGoal.title} onClose={() => setViewedGoal(null)}>
+              <AppText selectable>{viewedGoal.description}</AppText>
+            </BottomSheet>
+          )}
+        </>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,3 @@
+import GoalEditorScreen from '../../screens/goals/GoalEditorScreen';
+
+export default { GoalEditor: GoalEditorScreen };
