@@ -1,4 +1,6 @@
+import { remove } from 'es-toolkit';
 import { api } from './baseApi';
+import { patchEndpointData, undoOnFailure } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
 import { getResponseItems } from './lists';
 
@@ -15,13 +17,30 @@ const workspaceApi = api.injectEndpoints({
       query: (data) => ({ method: 'POST', url: '/workspaces', data }),
       invalidatesTags: CHANGED_TAGS,
     }),
-    updateWorkspace: build.mutation({
-      query: ({ workspaceId, ...changes }) => ({
+    renameWorkspace: build.mutation({
+      query: ({ workspaceId, name }) => ({
         method: 'PATCH',
         url: `/workspaces/${workspaceId}`,
-        data: changes,
+        data: { name },
       }),
       invalidatesTags: CHANGED_TAGS,
+    }),
+    moveWorkspace: build.mutation({
+      query: ({ workspaceId, order }) => ({
+        method: 'PATCH',
+        url: `/workspaces/${workspaceId}`,
+        data: { order },
+      }),
+      invalidatesTags: CHANGED_TAGS,
+      onQueryStarted({ workspaceId, order }, { dispatch, queryFulfilled }) {
+        const patches = dispatch(
+          patchEndpointData('listWorkspaces', (workspaces) => {
+            const movedWorkspaces = remove(workspaces, ({ id }) => id === workspaceId);
+            workspaces.splice(order, 0, ...movedWorkspaces);
+          }),
+        );
+        undoOnFailure(queryFulfilled, patches);
+      },
     }),
     deleteWorkspace: build.mutation({
       query: (workspaceId) => ({ method: 'DELETE', url: `/workspaces/${workspaceId}` }),
@@ -33,6 +52,7 @@ const workspaceApi = api.injectEndpoints({
 export const {
   useListWorkspacesQuery,
   useCreateWorkspaceMutation,
-  useUpdateWorkspaceMutation,
+  useRenameWorkspaceMutation,
+  useMoveWorkspaceMutation,
   useDeleteWorkspaceMutation,
 } = workspaceApi;

@@ -19,3 +19,8 @@ export function createFieldRules(validate) {
 export function getChangedFields(values, initialValues) {
   return pickBy(values, (value, name) => !isEqual(value, initialValues[name]));
 }
+
+/** Returns the input props that make the return key focus the field `name` and keep the keyboard open. */
+export function getNextFieldProps(form, name) {
+  return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(name) };
+}

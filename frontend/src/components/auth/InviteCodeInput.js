@@ -1,0 +1,26 @@
+import { INVITE_CODE_LENGTH, normalizeCode } from '@kwitek/common';
+import { useTranslation } from 'react-i18next';
+import ControlledInput from '../ui/ControlledInput';
+
+function validateInviteCode(code) {
+  const codeLength = normalizeCode(code).length;
+  if (codeLength === 0) return { code: 'required' };
+  return codeLength < INVITE_CODE_LENGTH ? { code: 'too_short', limit: INVITE_CODE_LENGTH } : null;
+}
+
+export default function InviteCodeInput(inputProps) {
+  const { t } = useTranslation();
+
+  return (
+    <ControlledInput
+      name="code"
+      label={t('auth.invite.code')}
+      placeholder="XXXX-XXXX"
+      validate={validateInviteCode}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      {...inputProps}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { canManagePanel } from '@kwitek/common';
+import { useTranslation } from 'react-i18next';
+import { useMembership } from '../../hooks/useMembership';
+import { useProjectRestore } from '../../hooks/useProjectRestore';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
+
+export default function ArchivedBanner({ projectId }) {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const { restoreProject, isRestoring } = useProjectRestore(projectId);
+
+  return (
+    <Banner icon="archive-outline" color="textMuted" text={t('projects.archivedBanner')}>
+      {canManagePanel(membership) && (
+        <Button
+          label={t('projects.restore.shortAction')}
+          variant="link"
+          isCompact
+          isLoading={isRestoring}
+          onPress={restoreProject}
+        />
+      )}
+    </Banner>
+  );
+}

@@ -1,0 +1,49 @@
+import { canCreateMeetings, canManagePanel } from '@kwitek/common';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useMembership } from '../../hooks/useMembership';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useProjectLifecycle } from '../../hooks/useProjectLifecycle';
+import ActionSheet from '../ui/ActionSheet';
+import IconButton from '../ui/IconButton';
+
+export default function ProjectMenu({ project }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const membership = useMembership();
+  const menu = useOverlay();
+  const lifecycle = useProjectLifecycle(project);
+  const canManage = canManagePanel(membership);
+  const isActive = !project.archived;
+
+  const actions = [
+    canManage && {
+      icon: 'create-outline',
+      label: t('projects.editProject'),
+      onPress: () => navigation.navigate('ProjectEditor', { projectId: project.id }),
+    },
+    canManage &&
+      isActive && {
+        icon: 'person-add-outline',
+        label: t('projects.clients.invite'),
+        onPress: () => navigation.navigate('InviteEditor', { role: 'client', projectIds: [project.id] }),
+      },
+    canCreateMeetings(membership) &&
+      isActive && {
+        icon: 'calendar-outline',
+        label: t('projects.planMeeting'),
+        onPress: () => navigation.navigate('MeetingEditor', { projectId: project.id }),
+      },
+    ...(canManage ? lifecycle.actions : []),
+  ];
+
+  if (!actions.some(Boolean)) return null;
+
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.showOverlay} />
+      <ActionSheet title={project.name} actions={actions} {...menu.props} />
+      {lifecycle.dialogs}
+    </>
+  );
+}

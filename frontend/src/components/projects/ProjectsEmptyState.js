@@ -1,0 +1,29 @@
+import { canManagePanel, isStaff } from '@kwitek/common';
+import { useTranslation } from 'react-i18next';
+import { useMembership } from '../../hooks/useMembership';
+import EmptyState from '../ui/EmptyState';
+
+function getEmptyReason({ membership, isArchiveShown, isFiltered, hasArchivedProjects }) {
+  if (isArchiveShown) return 'archive';
+  if (isFiltered) return 'workspace';
+  if (hasArchivedProjects) return 'allArchived';
+  if (canManagePanel(membership)) return 'admin';
+  return isStaff(membership) ? 'team' : 'client';
+}
+
+export default function ProjectsEmptyState({ isArchiveShown, isFiltered, hasArchivedProjects, onCreate }) {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const reason = getEmptyReason({ membership, isArchiveShown, isFiltered, hasArchivedProjects });
+  const canCreate = canManagePanel(membership) && !isArchiveShown;
+
+  return (
+    <EmptyState
+      icon={isArchiveShown ? 'archive-outline' : 'albums-outline'}
+      title={t(`projects.empty.${reason}.title`)}
+      message={t(`projects.empty.${reason}.message`)}
+      actionLabel={t('projects.newProject')}
+      onAction={canCreate ? onCreate : undefined}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { useDeleteWorkspaceMutation } from '../../api/workspace.api';
+import { useOverlay } from '../../hooks/useOverlay';
+import ActionSheet from '../ui/ActionSheet';
+import ConfirmDialog from '../ui/ConfirmDialog';
+import ListRow from '../ui/ListRow';
+import WorkspaceSheet from './WorkspaceSheet';
+
+/** Returns the code with which the server would refuse the deletion, or null. */
+function getDeletionErrorCode({ isOnlyWorkspace, projectCount }) {
+  if (isOnlyWorkspace) return 'last_workspace';
+  return projectCount > 0 ? 'workspace_not_empty' : null;
+}
+
+export default function WorkspaceRow({ workspace, activeCount = 0, archivedCount = 0, isOnlyWorkspace }) {
+  const { t } = useTranslation();
+  const [deleteWorkspace] = useDeleteWorkspaceMutation();
+  const menu = useOverlay();
+  const renameSheet = useOverlay();
+  const deleteDialog = useOverlay();
+  const deletionErrorCode = getDeletionErrorCode({
+    isOnlyWorkspace,
+    projectCount: activeCount + archivedCount,
+  });
+  const countTexts = [t('workspaces.projectCount', { count: activeCount })];
+  if (archivedCount > 0) countTexts.push(t('workspaces.archivedCount', { archivedCount }));
+
+  const actions = [
+    { icon: 'create-outline', label: t('workspaces.rename'), onPress: renameSheet.showOverlay },
+    {
+      icon: 'trash-outline',
+      label: t('common.delete'),
+      description: deletionErrorCode && t(`errors.${deletionErrorCode}`),
+      isDestructive: true,
+      isDisabled: deletionErrorCode !== null,
+      onPress: deleteDialog.showOverlay,
+    },
+  ];
+
+  return (
+    <>
+      <ListRow
+        icon="folder-outline"
+        label={workspace.name}
+        description={countTexts.join(' · ')}
+        onPress={menu.showOverlay}
+      />
+      <ActionSheet title={workspace.name} actions={actions} {...menu.props} />
+      {renameSheet.props.isVisible && (
+        <WorkspaceSheet workspace={workspace} onClose={renameSheet.props.onClose} />
+      )}
+      <ConfirmDialog
+        title={t('workspaces.deleteTitle', { name: workspace.name })}
+        message={t('workspaces.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        onConfirm={() => deleteWorkspace(workspace.id).unwrap()}
+        {...deleteDialog.props}
+      />
+    </>
+  );
+}

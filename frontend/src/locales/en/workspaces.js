@@ -1,0 +1,17 @@
+export default {
+  title: 'Workspaces',
+  manage: 'Manage',
+  manageLabel: 'Manage workspaces',
+  hint: 'Workspaces group your projects. A client sees only the workspaces of their own projects.',
+  newWorkspace: 'New workspace',
+  name: 'Name',
+  rename: 'Rename',
+  reorder: 'Reorder',
+  moveUp: 'Move {{name}} up',
+  moveDown: 'Move {{name}} down',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage: 'This workspace is empty, so no project is affected.',
+  projectCount_one: '{{count}} project',
+  projectCount_other: '{{count}} projects',
+  archivedCount: '{{archivedCount}} archived',
+};

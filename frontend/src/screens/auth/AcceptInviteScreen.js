@@ -1,0 +1,71 @@
+import { TEXT_RULES } from '@kwitek/common';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import AuthScreen from '../../components/auth/AuthScreen';
+import CurrentPasswordInput from '../../components/auth/CurrentPasswordInput';
+import InviteCodeInput from '../../components/auth/InviteCodeInput';
+import NewPasswordInput from '../../components/auth/NewPasswordInput';
+import SubmitButton from '../../components/auth/SubmitButton';
+import Button from '../../components/ui/Button';
+import ControlledInput from '../../components/ui/ControlledInput';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useSessionActions } from '../../hooks/useSessionActions';
+import { getNextFieldProps } from '../../utils/forms';
+
+export default function AcceptInviteScreen({ navigation, route }) {
+  const hasAccount = route.params?.hasAccount ?? false;
+  const { t } = useTranslation();
+  const { acceptInvite } = useSessionActions();
+  const form = useForm({ defaultValues: { code: '', name: '', password: '' } });
+  const { submitForm, isSubmitting } = useFormSubmit(form, sendValues, {
+    fieldByErrorCode: { account_password_required: 'password' },
+  });
+
+  async function sendValues({ name, ...credentials }) {
+    try {
+      await acceptInvite(hasAccount ? credentials : { ...credentials, name });
+    } catch (error) {
+      if (error.code === 'account_password_required') navigation.setParams({ hasAccount: true });
+      throw error;
+    }
+  }
+
+  return (
+    <AuthScreen title={t('auth.invite.title')} description={t('auth.invite.description')}>
+      <InviteCodeInput
+        control={form.control}
+        autoFocus
+        {...getNextFieldProps(form, hasAccount ? 'password' : 'name')}
+      />
+      {hasAccount ? (
+        <CurrentPasswordInput control={form.control} onSubmitEditing={submitForm} />
+      ) : (
+        <>
+          <ControlledInput
+            control={form.control}
+            name="name"
+            label={t('auth.name')}
+            textRule={TEXT_RULES.userName}
+            autoCapitalize="words"
+            autoComplete="name"
+            {...getNextFieldProps(form, 'password')}
+          />
+          <NewPasswordInput
+            control={form.control}
+            hint={t('auth.invite.passwordHint')}
+            onSubmitEditing={submitForm}
+          />
+        </>
+      )}
+      <SubmitButton label={t('auth.invite.submit')} isLoading={isSubmitting} onPress={submitForm} />
+      {hasAccount && (
+        <Button
+          label={t('auth.forgotPassword')}
+          variant="link"
+          isCompact
+          onPress={() => navigation.navigate('PasswordResetRequest')}
+        />
+      )}
+    </AuthScreen>
+  );
+}

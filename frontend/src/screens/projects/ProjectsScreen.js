@@ -1,0 +1,112 @@
+import { canManagePanel } from '@kwitek/common';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { useListProjectsQuery } from '../../api/project.api';
+import { useListWorkspacesQuery } from '../../api/workspace.api';
+import ProjectCard from '../../components/projects/ProjectCard';
+import ProjectsEmptyState from '../../components/projects/ProjectsEmptyState';
+import WorkspaceSwitcher from '../../components/projects/WorkspaceSwitcher';
+import IconButton from '../../components/ui/IconButton';
+import QueryState from '../../components/ui/QueryState';
+import TabScreen from '../../components/ui/TabScreen';
+import { theme } from '../../constants/theme';
+import { useMembership } from '../../hooks/useMembership';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+
+function renderProject({ item }) {
+  return <ProjectCard project={item} />;
+}
+
+export default function ProjectsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const canManage = canManagePanel(useMembership());
+  const [isArchiveShown, setIsArchiveShown] = useState(false);
+  const [selectedWorkspaceId, setSelectedWorkspaceId] = useState(null);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  // Both lists are loaded whole and filtered here, so that switching needs no request and works offline.
+  const activeQuery = useListProjectsQuery();
+  const archivedQuery = useListProjectsQuery({ archived: true });
+  const { data: workspaces = [], refetch: refetchWorkspaces } = useListWorkspacesQuery();
+  const query = isArchiveShown ? archivedQuery : activeQuery;
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), refetchWorkspaces()]));
+
+  // The selected workspace may have been deleted since.
+  const workspaceId = workspaces.find(({ id }) => id === selectedWorkspaceId)?.id ?? null;
+  const hasActiveProjects = activeQuery.data?.length > 0;
+  const hasArchivedProjects = archivedQuery.data?.length > 0;
+  const hasArchiveToggle = isArchiveShown || hasArchivedProjects || (canManage && hasActiveProjects);
+
+  function openEditor() {
+    setIsArchiveShown(false);
+    navigation.navigate('ProjectEditor', { workspaceId });
+  }
+
+  const actions = (
+    <>
+      {hasActiveProjects && (
+        <IconButton
+          icon="search"
+          variant="filled"
+          label={t('projects.allTickets')}
+          onPress={() => navigation.navigate('AllTickets')}
+        />
+      )}
+      {hasArchiveToggle && (
+        <IconButton
+          role="switch"
+          aria-checked={isArchiveShown}
+          icon="archive-outline"
+          variant={isArchiveShown ? 'selected' : 'filled'}
+          label={t('projects.archiveTitle')}
+          onPress={() => setIsArchiveShown(!isArchiveShown)}
+        />
+      )}
+      {canManage && (
+        <IconButton icon="add" variant="primary" label={t('projects.addProject')} onPress={openEditor} />
+      )}
+    </>
+  );
+
+  return (
+    <TabScreen
+      title={isArchiveShown ? t('projects.archiveTitle') : t('common.tabs.projects')}
+      actions={actions}
+    >
+      {(hasActiveProjects || hasArchivedProjects) && (
+        <WorkspaceSwitcher
+          workspaces={workspaces}
+          selectedId={workspaceId}
+          canManage={canManage}
+          onSelect={setSelectedWorkspaceId}
+        />
+      )}
+      <QueryState query={query}>
+        {(projects) => (
+          <FlatList
+            ref={listRef}
+            data={projects.filter((project) => workspaceId === null || project.workspaceId === workspaceId)}
+            renderItem={renderProject}
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.list}
+            ListEmptyComponent={
+              <ProjectsEmptyState
+                isArchiveShown={isArchiveShown}
+                isFiltered={projects.length > 0}
+                hasArchivedProjects={hasArchivedProjects}
+                onCreate={openEditor}
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: theme.spacing.lg, padding: theme.spacing.lg, paddingTop: theme.spacing.sm },
+});

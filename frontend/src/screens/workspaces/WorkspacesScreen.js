@@ -1,0 +1,82 @@
+import { countBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useListProjectsQuery } from '../../api/project.api';
+import { useListWorkspacesQuery } from '../../api/workspace.api';
+import FloatingButton from '../../components/ui/FloatingButton';
+import HeaderButton from '../../components/ui/HeaderButton';
+import IconButton from '../../components/ui/IconButton';
+import ListGroup from '../../components/ui/ListGroup';
+import QueryState from '../../components/ui/QueryState';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import WorkspaceOrderRow from '../../components/workspaces/WorkspaceOrderRow';
+import WorkspaceRow from '../../components/workspaces/WorkspaceRow';
+import WorkspaceSheet from '../../components/workspaces/WorkspaceSheet';
+import { theme } from '../../constants/theme';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+
+function countByWorkspace(projects = []) {
+  return countBy(projects, (project) => project.workspaceId);
+}
+
+export default function WorkspacesScreen() {
+  const { t } = useTranslation();
+  const query = useListWorkspacesQuery();
+  const activeCounts = countByWorkspace(useListProjectsQuery().data);
+  const archivedCounts = countByWorkspace(useListProjectsQuery({ archived: true }).data);
+  const refreshControl = useRefreshControl(query.refetch);
+  const [isReordering, setIsReordering] = useState(false);
+  const [isCreating, setIsCreating] = useState(false);
+
+  const reorderButton = isReordering ? (
+    <HeaderButton label={t('common.done')} onPress={() => setIsReordering(false)} />
+  ) : (
+    <IconButton icon="swap-vertical" label={t('workspaces.reorder')} onPress={() => setIsReordering(true)} />
+  );
+
+  function renderRow(workspace, index, workspaces) {
+    const { id } = workspace;
+    if (isReordering) {
+      return (
+        <WorkspaceOrderRow key={id} workspace={workspace} index={index} workspaceCount={workspaces.length} />
+      );
+    }
+    return (
+      <WorkspaceRow
+        key={id}
+        workspace={workspace}
+        activeCount={activeCounts[id]}
+        archivedCount={archivedCounts[id]}
+        isOnlyWorkspace={workspaces.length === 1}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('workspaces.title')} action={query.data?.length > 1 && reorderButton} />}
+    >
+      <QueryState query={query}>
+        {(workspaces) => (
+          <>
+            <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+              <ListGroup hint={t('workspaces.hint')}>{workspaces.map(renderRow)}</ListGroup>
+            </ScrollView>
+            <FloatingButton label={t('workspaces.newWorkspace')} onPress={() => setIsCreating(true)} />
+          </>
+        )}
+      </QueryState>
+      {isCreating && <WorkspaceSheet onClose={() => setIsCreating(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: theme.spacing.lg,
+    paddingTop: theme.spacing.xs,
+    paddingBottom: theme.sizes.floatingButtonInset,
+  },
+});
