@@ -7,6 +7,7 @@ import RenderErrorScreen from './src/components/ui/RenderErrorScreen';
 import ToastHost from './src/components/ui/ToastHost';
 import { useIsSignedIn } from './src/hooks/useIsSignedIn';
 import { useMembership } from './src/hooks/useMembership';
+import { useNotificationTaps } from './src/hooks/useNotificationTaps';
 import AppNavigator from './src/navigation/AppNavigator';
 import { clearCache } from './src/store/offlineCache';
 
@@ -15,10 +16,11 @@ SplashScreen.preventAutoHideAsync();
 function SessionNavigator() {
   const isSignedIn = useIsSignedIn();
   const membership = useMembership();
+  const { handleNavigationReady } = useNotificationTaps();
   useGetAccountQuery(undefined, { skip: !isSignedIn });
 
   // The key discards the screens of the previous account or panel.
-  return <AppNavigator key={membership?.id} />;
+  return <AppNavigator key={membership?.id} onReady={handleNavigationReady} />;
 }
 
 function renderErrorScreen({ resetErrorBoundary }) {

@@ -1,5 +1,5 @@
 import { AppState } from 'react-native';
-import { appBackgrounded, appForegrounded, appStarted } from '../store/appEvents';
+import { appBackgrounded, appForegrounded, appStarted, pushReceived } from '../store/appEvents';
 import { selectIsForeground } from '../store/appStatus.slice';
 import { watchConnectivity } from './connectivity';
 import { connectRealtime } from './realtime';
@@ -15,9 +15,18 @@ function watchAppState({ store, flushStorage }) {
   return () => subscription.remove();
 }
 
+function watchPushes({ services, store }) {
+  return services.pushService.onReceive((push) => store.dispatch(pushReceived(push)));
+}
+
 /** Connects a restored `runtime` to the device and the server, and returns a function that disconnects. */
 export function startApp(runtime) {
-  const stopFunctions = [watchConnectivity(runtime), watchAppState(runtime), connectRealtime(runtime)];
+  const stopFunctions = [
+    watchConnectivity(runtime),
+    watchAppState(runtime),
+    watchPushes(runtime),
+    connectRealtime(runtime),
+  ];
   runtime.store.dispatch(appStarted());
   return () => stopFunctions.forEach((stopWatcher) => stopWatcher());
 }

@@ -1,6 +1,7 @@
 import { registerMeetingSyncListeners } from './meetingSync.listeners';
 import { registerOfflineCacheListeners } from './offlineCache.listeners';
 import { registerOfflineQueueListeners } from './offlineQueue.listeners';
+import { registerPushListeners } from './push.listeners';
 import { registerRealtimeListeners } from './realtime.listeners';
 import { registerSessionListeners } from './session.listeners';
 
@@ -8,6 +9,7 @@ export function registerListeners(startListening) {
   registerMeetingSyncListeners(startListening);
   registerOfflineCacheListeners(startListening);
   registerOfflineQueueListeners(startListening);
+  registerPushListeners(startListening);
   registerRealtimeListeners(startListening);
   registerSessionListeners(startListening);
 }

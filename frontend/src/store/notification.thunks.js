@@ -1,4 +1,6 @@
 import { getUnreadCount, notificationApi } from '../api/notification.api';
+import { selectPanelId } from './session.slice';
+import { switchPanel } from './session.thunks';
 
 const { listNotifications, markNotificationRead, markTargetRead } = notificationApi.endpoints;
 
@@ -14,5 +16,13 @@ export function readTargetNotifications(targetId) {
     const { data } = listNotifications.select()(getState());
     const mayHaveUnread = data === undefined || getUnreadCount(data) > 0;
     if (mayHaveUnread) dispatch(markTargetRead.initiate(targetId, { track: false }));
+  };
+}
+
+/** Switches to the panel of a tapped system notification if it is another one, and marks it read. */
+export function acceptNotificationTap(notification) {
+  return async (dispatch, getState) => {
+    if (notification.panelId !== selectPanelId(getState())) await dispatch(switchPanel(notification.panelId));
+    dispatch(readNotification(notification));
   };
 }

@@ -8,7 +8,7 @@ import { selectIsSignedIn, selectToken } from './session.slice';
 
 const PUSH_DATA_FIELDS = ['id', 'type', 'template', 'panelId', 'projectId', 'targetId', 'params'];
 
-async function requestPushPermission(action, { dispatch, extra: { pushService }, getState }) {
+async function requestPushPermission(action, { extra: { pushService }, getState }) {
   if (!selectIsSignedIn(getState())) return;
 
   const { status } = await pushService.getPermission();

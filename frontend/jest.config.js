@@ -1,0 +1,23 @@
+import expoPreset from 'jest-expo/jest-preset.js';
+
+// These packages resolve to ES modules, which Jest can load only after Babel has transformed them.
+const ES_MODULE_PACKAGES = [
+  '@reduxjs',
+  'immer',
+  'p-limit',
+  'react-error-boundary',
+  'react-redux',
+  'yocto-queue',
+];
+const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
+
+export default {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', './tests/helpers/nativeMocks.js'],
+  setupFilesAfterEnv: ['./tests/helpers/testLifecycle.js'],
+  transformIgnorePatterns: [`${packagePattern}(?!${ES_MODULE_PACKAGES.join('|')})`, ...otherPatterns],
+  fakeTimers: { enableGlobally: true },
+  // The first test of a file also pays for the transform of the modules that React Native loads lazily.
+  testTimeout: 120_000,
+};

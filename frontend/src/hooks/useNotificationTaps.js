@@ -1,0 +1,48 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { openNotificationTarget } from '../navigation/notificationTarget';
+import { acceptNotificationTap } from '../store/notification.thunks';
+import { selectIsSignedIn, selectPanelId } from '../store/session.slice';
+import { showErrorToast } from '../utils/toast';
+import { useServices } from './useServices';
+
+/**
+ * Opens the target of a tapped system notification. The navigator mounts again for each panel, so a tap
+ * waits until the navigator of its panel has called `handleNavigationReady`.
+ */
+export function useNotificationTaps() {
+  const store = useStore();
+  const { pushService } = useServices();
+  const panelId = useSelector(selectPanelId);
+  const navigatorPanelIdRef = useRef(null);
+  const pendingNotificationRef = useRef(null);
+
+  const openPendingTarget = useCallback(() => {
+    const notification = pendingNotificationRef.current;
+    if (notification?.panelId !== navigatorPanelIdRef.current) return;
+
+    pendingNotificationRef.current = null;
+    openNotificationTarget(notification);
+  }, []);
+
+  useEffect(() => {
+    async function handleTap({ data: notification }) {
+      if (!selectIsSignedIn(store.getState())) return;
+      try {
+        await store.dispatch(acceptNotificationTap(notification));
+        pendingNotificationRef.current = notification;
+        openPendingTarget();
+      } catch (error) {
+        showErrorToast(error);
+      }
+    }
+    return pushService.onOpen(handleTap);
+  }, [openPendingTarget, pushService, store]);
+
+  function handleNavigationReady() {
+    navigatorPanelIdRef.current = panelId;
+    openPendingTarget();
+  }
+
+  return { handleNavigationReady };
+}

@@ -1,0 +1,50 @@
+import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { emitNetworkState } from './fakeNetInfo';
+import { getActiveSocket } from './fakeWebSocket';
+
+// Longer than the delay with which the app coalesces refetches.
+const SETTLE_DURATION_MS = 300;
+
+const appStateListeners = new Set();
+
+export function installFakeAppState() {
+  appStateListeners.clear();
+  AppState.addEventListener.mockImplementation((type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+}
+
+/** Advances the fake clock, and applies the responses and renders that fall due. */
+export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Runs `trigger`, then waits for the refetches that it causes. */
+export async function runAndSettle(trigger) {
+  await act(async () => {
+    trigger();
+  });
+  await advanceTime();
+}
+
+export function setConnectivity(connectivity) {
+  return runAndSettle(() => emitNetworkState(connectivity));
+}
+
+export function setAppState(appState) {
+  return runAndSettle(() => appStateListeners.forEach((listener) => listener(appState)));
+}
+
+export function openSocket() {
+  return runAndSettle(() => getActiveSocket().emitOpen());
+}
+
+export function closeSocket(code = 1006) {
+  return runAndSettle(() => getActiveSocket().close(code));
+}
+
+export function emitSocketEvent(event, payload) {
+  return runAndSettle(() => getActiveSocket().emitFrame({ event, payload }));
+}

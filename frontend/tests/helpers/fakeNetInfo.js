@@ -1,0 +1,23 @@
+const NETWORK_STATES = {
+  online: { isConnected: true, isInternetReachable: true },
+  unreachable: { isConnected: true, isInternetReachable: false },
+  offline: { isConnected: false, isInternetReachable: false },
+};
+
+const listeners = new Set();
+let networkState = NETWORK_STATES.online;
+
+export const fakeNetInfo = {
+  configure: jest.fn(),
+  refresh: jest.fn(async () => networkState),
+  addEventListener(listener) {
+    listeners.add(listener);
+    listener(networkState);
+    return () => listeners.delete(listener);
+  },
+};
+
+export function emitNetworkState(connectivity) {
+  networkState = NETWORK_STATES[connectivity];
+  listeners.forEach((listener) => listener(networkState));
+}

@@ -1,0 +1,3 @@
+import { resetTestEnvironment } from './testEnvironment';
+
+beforeEach(resetTestEnvironment);
