@@ -1,6 +1,6 @@
 import { canUseInternalNotes } from '@kwitek/common';
 import { db } from '../config/database.js';
-import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
+import { addToColumn, fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
 import { whereVisibleTo } from './visibility.js';
 
 const COMMENT_COLUMNS = [
@@ -21,8 +21,9 @@ function selectCommentsForRole(connection, membership) {
   return canUseInternalNotes(membership) ? query : query.where('isInternal', false);
 }
 
-function getCounterColumn(comment) {
-  return comment.isInternal ? 'internalNoteCount' : 'publicCommentCount';
+function buildCounterChange(comment, amount) {
+  const column = comment.isInternal ? 'internalNoteCount' : 'publicCommentCount';
+  return { [column]: addToColumn(column, amount) };
 }
 
 /** The caller must have checked that the ticket is visible to `membership`. */
@@ -59,6 +60,7 @@ export async function deleteComment(transaction, commentId) {
 /** Updates the ticket's summary of its thread, and returns the ids of the people involved in the ticket. */
 export async function addToThreadSummary(transaction, comment) {
   const changes = {
+    ...buildCounterChange(comment, 1),
     commenterIds: db.raw('array_append(array_remove(commenter_ids, ?), ?)', [
       comment.authorId,
       comment.authorId,
@@ -72,7 +74,6 @@ export async function addToThreadSummary(transaction, comment) {
   const [ticket] = await transaction('tickets')
     .where('id', comment.ticketId)
     .update(changes)
-    .increment(getCounterColumn(comment))
     .returning(['authorId', 'assigneeId', 'commenterIds'])
     .modify(prepareStatement);
   return [ticket.authorId, ticket.assigneeId, ...ticket.commenterIds];
@@ -92,6 +93,5 @@ export async function removeFromThreadSummary(transaction, deletedComment) {
 
   await transaction('tickets')
     .where('id', deletedComment.ticketId)
-    .update({ lastClientTextAt, commenterIds })
-    .decrement(getCounterColumn(deletedComment));
+    .update({ ...buildCounterChange(deletedComment, -1), lastClientTextAt, commenterIds });
 }

@@ -1,5 +1,5 @@
 import { db } from '../config/database.js';
-import { prepareStatement } from './query.js';
+import { addToColumn, prepareStatement } from './query.js';
 import { whereVisibleTo } from './visibility.js';
 
 const PROJECT_COLUMNS = [
@@ -69,7 +69,10 @@ export async function updateProject(transaction, projectId, changes) {
 export async function incrementTicketCounters(transaction, projectId, { openCount, doneCount }) {
   await transaction('projects')
     .where('id', projectId)
-    .increment({ openCount, doneCount })
+    .update({
+      openCount: addToColumn('openCount', openCount),
+      doneCount: addToColumn('doneCount', doneCount),
+    })
     .modify(prepareStatement);
 }
 

@@ -12,6 +12,11 @@ export function prepareStatement(query) {
   return query.options({ name: hash('sha1', query.toSQL().sql) });
 }
 
+/** The value for an update that adds to `column`. Knex's `increment` cannot be combined with `prepareStatement`. */
+export function addToColumn(column, amount) {
+  return db.raw('?? + ?', [column, amount]);
+}
+
 /** Selects `{id, name, avatarUrl}`, or null, for the user in `userIdColumn`. */
 export function selectPerson(userIdColumn, alias) {
   return db.raw('(select person from people where people.id = ??) as ??', [userIdColumn, alias]);

@@ -39,8 +39,10 @@ function selectVisibleTickets(connection, membership) {
   );
 }
 
-function applyFilters(query, filters) {
+function applyFilters(query, { panelId }, filters) {
   if (filters.projectId) query.where('projectId', filters.projectId);
+  else query.whereNotIn('projectId', db('projects').where({ panelId, archived: true }).select('id'));
+
   if (filters.status) query.whereIn('status', filters.status);
   if (filters.priority) query.whereIn('priority', filters.priority);
   if (filters.category) query.whereIn('category', filters.category);
@@ -52,7 +54,7 @@ function applyFilters(query, filters) {
 }
 
 export function listVisibleTickets(connection, membership, { sort, limit, cursor, ...filters }) {
-  const query = selectVisibleTickets(connection, membership).modify(applyFilters, filters);
+  const query = selectVisibleTickets(connection, membership).modify(applyFilters, membership, filters);
   return fetchPage(
     query,
     { limit, cursor },

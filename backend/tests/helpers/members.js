@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import argon2 from 'argon2';
-import supertest from 'supertest';
 import { db } from '../../src/config/database.js';
 import { createSession } from '../../src/services/session.service.js';
-import { createTestProject } from './records.js';
+import { createHttpClient } from './httpClient.js';
+import { createTestProject, createTestTicket } from './records.js';
 import { serverUrl } from './testServer.js';
 
 export const TEST_PASSWORD = 'correct horse battery';
@@ -13,14 +13,8 @@ const DEFAULT_NAMES = { admin: 'Olga', team: 'Marek', client: 'Anna' };
 // Members are inserted directly and share one cheap hash, so that a test does not pay for password hashing.
 const passwordHash = await argon2.hash(TEST_PASSWORD, { memoryCost: 1024, timeCost: 2, parallelism: 1 });
 
-/** Returns `{get, post, put, patch, delete}`, which send `token` if there is one. */
 export function createApiClient(token) {
-  const headers = token ? { Authorization: `Bearer ${token}` } : {};
-  const entries = ['get', 'post', 'put', 'patch', 'delete'].map((method) => [
-    method,
-    (path) => supertest(serverUrl)[method](path).set(headers),
-  ]);
-  return Object.fromEntries(entries);
+  return createHttpClient(serverUrl, token);
 }
 
 async function insertUser(fields) {
@@ -75,4 +69,10 @@ export async function createOtherProject(admin) {
     projectIds: [otherProject.id],
   });
   return { otherProject, otherClient };
+}
+
+/** Creates a test panel with one ticket, written by its client. */
+export async function createPanelWithTicket() {
+  const panel = await createTestPanel();
+  return { ...panel, ticket: await createTestTicket(panel.client, panel.project) };
 }

@@ -13,12 +13,20 @@ export async function listItems(member, path, query = {}) {
   return items;
 }
 
+export function createTestWorkspace(admin, name) {
+  return readBody(admin.post('/workspaces').send({ name }));
+}
+
 export function createTestProject(admin, fields) {
   return readBody(admin.post('/projects').send({ name: 'Mobile app', ...fields }));
 }
 
 export function updateTestProject(admin, project, fields) {
   return readBody(admin.patch(`/projects/${project.id}`).send(fields));
+}
+
+export function deleteTestProject(admin, project) {
+  return readBody(admin.delete(`/projects/${project.id}`).query({ confirmName: project.name }));
 }
 
 export function createTestTicket(member, project, fields) {
