@@ -37,7 +37,10 @@ export const pushService = {
   async getPermission() {
     // Before Android 13 the permission is granted at install, so `requestPermission` never runs.
     await ensureAndroidChannel();
-    return Notifications.getPermissionsAsync();
+    const permission = await Notifications.getPermissionsAsync();
+    // From Android 13 the status is `denied` even before the first prompt.
+    const canPrompt = !permission.granted && permission.canAskAgain;
+    return canPrompt ? { ...permission, status: 'undetermined' } : permission;
   },
 
   async requestPermission() {

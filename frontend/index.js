@@ -1,0 +1,7 @@
+import { registerPhoneApp } from './src/registerPhoneApp';
+import { deviceServices } from './src/services/device';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
+
+registerPhoneApp({ apiUrl, services: deviceServices });

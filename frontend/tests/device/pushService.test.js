@@ -1,0 +1,66 @@
+import * as Notifications from 'expo-notifications';
+
+import { pushService } from '../../src/services/device/pushService';
+
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+}));
+
+const CONTENT = { title: 'Website', body: 'Anna commented on #1', data: { type: 'comment' } };
+const REMOTE_NOTIFICATION = { request: { content: CONTENT, trigger: { type: 'push' } } };
+const LOCAL_NOTIFICATION = { request: { content: CONTENT, trigger: null } };
+const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+
+test('shows a foreground banner with sound for a local notification', async () => {
+  const behavior = await handleNotification(LOCAL_NOTIFICATION);
+
+  expect(behavior).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
+});
+
+test('leaves the foreground banner of a remote push to the app', async () => {
+  const behavior = await handleNotification(REMOTE_NOTIFICATION);
+
+  expect(behavior).toMatchObject({ shouldShowBanner: false, shouldShowList: false });
+});
+
+test.each([
+  ['undetermined', true],
+  ['denied', false],
+])('reports a missing permission as %s when canAskAgain is %s', async (expectedStatus, canAskAgain) => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false, canAskAgain });
+
+  expect(await pushService.getPermission()).toMatchObject({ status: expectedStatus });
+});
+
+test('register returns null when the device has no push token', async () => {
+  Notifications.getDevicePushTokenAsync.mockRejectedValue(new Error('Firebase is not initialized'));
+
+  expect(await pushService.register()).toBeNull();
+});
+
+test('onReceive reports remote pushes only', () => {
+  const handler = jest.fn();
+  pushService.onReceive(handler);
+  const [emitNotification] = Notifications.addNotificationReceivedListener.mock.lastCall;
+
+  emitNotification(LOCAL_NOTIFICATION);
+  emitNotification(REMOTE_NOTIFICATION);
+
+  expect(handler.mock.calls).toEqual([[CONTENT]]);
+});
+
+test('onOpen reports the tap that launched the app and clears it', () => {
+  const handler = jest.fn();
+  Notifications.getLastNotificationResponse.mockReturnValue({ notification: LOCAL_NOTIFICATION });
+
+  pushService.onOpen(handler);
+
+  expect(handler.mock.calls).toEqual([[CONTENT]]);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
