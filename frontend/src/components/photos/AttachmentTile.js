@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { theme } from '../../constants/theme';
+import Icon from '../ui/Icon';
+import Touchable from '../ui/Touchable';
+import AuthorizedImage from './AuthorizedImage';
+
+export const PHOTO_TILE_SIZE = 80;
+
+/** A photo in a form or composer, with a remove button. `children` are drawn over the photo. */
+export default function AttachmentTile({ url, removeLabel, onRemove, children }) {
+  return (
+    <View style={styles.tile}>
+      <AuthorizedImage url={url} variant="thumbnail" style={StyleSheet.absoluteFill} />
+      {children}
+      <Touchable aria-label={removeLabel} onPress={onRemove} style={styles.removeButton}>
+        <View style={styles.removeBadge}>
+          <Icon name="close" size={16} color="text" />
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: PHOTO_TILE_SIZE,
+    height: PHOTO_TILE_SIZE,
+    borderRadius: theme.radii.sm,
+    backgroundColor: theme.colors.surfaceRaised,
+    overflow: 'hidden',
+  },
+  removeButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: theme.sizes.touchTarget,
+    height: theme.sizes.touchTarget,
+    alignItems: 'flex-end',
+    padding: theme.spacing.xs,
+  },
+  removeBadge: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radii.pill,
+    backgroundColor: theme.colors.backdrop,
+  },
+});

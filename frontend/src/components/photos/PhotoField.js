@@ -1,0 +1,63 @@
+import { MAX_PHOTO_COUNT } from '@kwitek/common';
+import { without } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getTint, theme } from '../../constants/theme';
+import { usePhotoFieldController } from '../../hooks/usePhotoFieldController';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { usePhotoUploads } from '../../hooks/usePhotoUploads';
+import FormField from '../ui/FormField';
+import IconButton from '../ui/IconButton';
+import { PHOTO_TILE_SIZE } from './AttachmentTile';
+import AttachmentTiles from './AttachmentTiles';
+
+/** Edits the value `name` of a react-hook-form `form`: an array of the URLs of uploaded photos. */
+export default function PhotoField({ form, name, pickerKey }) {
+  const { t } = useTranslation();
+  const setPhotoUrls = (urls) => form.setValue(name, urls, { shouldDirty: true });
+  const photoUploads = usePhotoUploads((url) => setPhotoUrls([...form.getValues(name), url]));
+  const { uploads, blockingReason, startUploads } = photoUploads;
+  const { value: photoUrls, errorText } = usePhotoFieldController({
+    control: form.control,
+    name,
+    blockingReason,
+  });
+  const photoCount = photoUrls.length + uploads.length;
+  const limit = MAX_PHOTO_COUNT - photoCount;
+  const { openPicker, pickerSheet } = usePhotoPicker({ pickerKey, limit, onPick: startUploads });
+
+  return (
+    <FormField label={t('photos.fieldLabel', { photoCount, maxCount: MAX_PHOTO_COUNT })} error={errorText}>
+      <View style={styles.tiles}>
+        <AttachmentTiles
+          photoUrls={photoUrls}
+          photoUploads={photoUploads}
+          onRemove={(url) => setPhotoUrls(without(photoUrls, url))}
+        />
+        {limit > 0 && (
+          <IconButton
+            icon="camera-outline"
+            iconSize={24}
+            color="textMuted"
+            label={t('photos.add')}
+            onPress={openPicker}
+            style={styles.addButton}
+          />
+        )}
+      </View>
+      {pickerSheet}
+    </FormField>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },
+  addButton: {
+    width: PHOTO_TILE_SIZE,
+    height: PHOTO_TILE_SIZE,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: getTint('textMuted', 0.45),
+    borderRadius: theme.radii.sm,
+  },
+});

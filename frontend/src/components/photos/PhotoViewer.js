@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Gallery } from 'react-native-zoom-toolkit';
+import { theme } from '../../constants/theme';
+import IconButton from '../ui/IconButton';
+import Overlay from '../ui/Overlay';
+import Pill from '../ui/Pill';
+import ViewerPhoto from './ViewerPhoto';
+
+const DISMISS_DISTANCE = 120;
+
+function renderPhoto(url) {
+  return <ViewerPhoto url={url} />;
+}
+
+/** Shows `urls` full screen: swipe to change, pinch or double-tap to zoom, drag vertically to close. */
+export default function PhotoViewer({ urls, initialIndex, onClose }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [index, setIndex] = useState(initialIndex);
+
+  function handleVerticalPull({ translateY, released }) {
+    'worklet';
+    if (released && Math.abs(translateY) > DISMISS_DISTANCE) scheduleOnRN(onClose);
+  }
+
+  return (
+    <Overlay onClose={onClose}>
+      <View role="dialog" aria-label={t('photos.title')} style={styles.viewer}>
+        <Gallery
+          data={urls}
+          renderItem={renderPhoto}
+          initialIndex={initialIndex}
+          windowSize={3}
+          gap={theme.spacing.xl}
+          onIndexChange={setIndex}
+          onVerticalPull={handleVerticalPull}
+        />
+        <View style={[styles.toolbar, { top: insets.top }]}>
+          <IconButton icon="close" label={t('common.close')} variant="filled" onPress={onClose} />
+          {urls.length > 1 && (
+            <Pill
+              label={t('photos.position', { position: index + 1, photoCount: urls.length })}
+              color="text"
+              isRaised
+            />
+          )}
+        </View>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { position: 'absolute', inset: 0, backgroundColor: theme.colors.photoBackdrop },
+  toolbar: {
+    position: 'absolute',
+    left: theme.spacing.md,
+    right: theme.spacing.md,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginTop: theme.spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

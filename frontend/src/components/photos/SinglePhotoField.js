@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import { theme } from '../../constants/theme';
+import { usePhotoFieldController } from '../../hooks/usePhotoFieldController';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { usePhotoUploads } from '../../hooks/usePhotoUploads';
+import FormField from '../ui/FormField';
+import Icon from '../ui/Icon';
+import Touchable from '../ui/Touchable';
+import UploadStatusRow from './UploadStatusRow';
+
+/**
+ * Edits the value `name` of a react-hook-form `form`: the URL of one uploaded photo, or null.
+ * `renderPreview(url)` also receives the local URI of a photo that is being uploaded.
+ */
+export default function SinglePhotoField({
+  form,
+  name,
+  pickerKey,
+  label,
+  renderPreview,
+  badgeInset = 0,
+  style,
+}) {
+  const setPhotoUrl = (url) => form.setValue(name, url, { shouldDirty: true });
+  const { uploads, blockingReason, startUploads, retryUpload, cancelUpload } = usePhotoUploads(setPhotoUrl);
+  const { value: photoUrl, errorText } = usePhotoFieldController({
+    control: form.control,
+    name,
+    blockingReason,
+  });
+  const [upload] = uploads;
+
+  function replaceUpload(files) {
+    if (upload && files.length > 0) cancelUpload(upload);
+    startUploads(files);
+  }
+
+  const { openPicker, pickerSheet } = usePhotoPicker({
+    pickerKey,
+    limit: 1,
+    onPick: replaceUpload,
+    onRemove: photoUrl && !upload ? () => setPhotoUrl(null) : undefined,
+  });
+
+  return (
+    <FormField error={errorText}>
+      <Touchable aria-label={label} onPress={openPicker} style={style}>
+        {renderPreview(upload?.file.uri ?? photoUrl)}
+        <View style={[styles.badge, { right: badgeInset, bottom: badgeInset }]}>
+          <Icon name="camera" size={18} color="text" />
+        </View>
+      </Touchable>
+      {upload && <UploadStatusRow upload={upload} onRetry={retryUpload} onCancel={cancelUpload} />}
+      {pickerSheet}
+    </FormField>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radii.pill,
+    backgroundColor: theme.colors.surfaceRaised,
+  },
+});

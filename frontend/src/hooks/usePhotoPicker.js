@@ -1,0 +1,60 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ActionSheet from '../components/ui/ActionSheet';
+import { isCameraOffered, pickPhotos, recoverPendingPhotos, takePhoto } from '../services/photoSelection';
+import { showFailureToast } from '../utils/toast';
+import { useDraft } from './useDraft';
+import { useOverlay } from './useOverlay';
+import { useServices } from './useServices';
+
+/**
+ * Offers the camera and the gallery, and passes at most `limit` resized files to `onPick`.
+ * The caller renders `pickerSheet`, which also has a remove action if `onRemove` is given.
+ *
+ * Android may destroy the app while the system picker is open. `pickerKey` is persisted meanwhile,
+ * so that only the form that opened the picker recovers its result.
+ */
+export function usePhotoPicker({ pickerKey, limit, onPick, onRemove }) {
+  const { t } = useTranslation();
+  const { photoPicker } = useServices();
+  const { initialDraft: interruptedPickerKey, saveDraft, clearDraft } = useDraft('photoPicker');
+  const [hasCamera, setHasCamera] = useState(false);
+  const sheet = useOverlay();
+
+  async function runPicker(getFiles) {
+    saveDraft(pickerKey);
+    try {
+      const files = await getFiles(photoPicker, { limit });
+      onPick(files.slice(0, limit));
+    } catch {
+      showFailureToast(t('photos.pickFailed'));
+    }
+    clearDraft();
+  }
+
+  async function openCamera() {
+    await runPicker(takePhoto);
+    if (!(await isCameraOffered(photoPicker))) showFailureToast(t('photos.cameraDenied'));
+  }
+
+  async function openPicker() {
+    setHasCamera(await isCameraOffered(photoPicker));
+    sheet.showOverlay();
+  }
+
+  const recoverPhotos = useEffectEvent(() => runPicker(recoverPendingPhotos));
+  useEffect(() => {
+    if (interruptedPickerKey === pickerKey) recoverPhotos();
+  }, [interruptedPickerKey, pickerKey]);
+
+  const actions = [
+    hasCamera && { label: t('photos.takePhoto'), icon: 'camera-outline', onPress: openCamera },
+    { label: t('photos.chooseFromGallery'), icon: 'images-outline', onPress: () => runPicker(pickPhotos) },
+    onRemove && { label: t('photos.remove'), icon: 'trash-outline', isDestructive: true, onPress: onRemove },
+  ];
+
+  return {
+    openPicker,
+    pickerSheet: <ActionSheet title={t('photos.title')} actions={actions} {...sheet.props} />,
+  };
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from 'expo-crypto';
+import pLimit from 'p-limit';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { uploadMedia } from '../api/media.api';
+import { showErrorToast } from '../utils/toast';
+
+/**
+ * Uploads photos and passes each URL to `onUploaded`, which must not depend on render-time state.
+ * `uploads` lists the running and failed ones; while it has any, `blockingReason` says why not to submit.
+ */
+export function usePhotoUploads(onUploaded) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [uploads, setUploads] = useState([]);
+  // One transfer at a time keeps the photos in the order in which they were picked.
+  const [enqueueTransfer] = useState(() => pLimit(1));
+
+  function updateUpload(uploadId, changes) {
+    setUploads((current) =>
+      current.map((upload) => (upload.id === uploadId ? { ...upload, ...changes } : upload)),
+    );
+  }
+
+  function removeUpload(uploadId) {
+    setUploads((current) => current.filter(({ id }) => id !== uploadId));
+  }
+
+  async function sendUpload({ id, file, controller: { signal } }) {
+    const onProgress = (progress) => updateUpload(id, { progress });
+    updateUpload(id, { progress: 0, hasFailed: false });
+    try {
+      const { url } = await enqueueTransfer(() => dispatch(uploadMedia({ file, signal, onProgress })));
+      removeUpload(id);
+      if (!signal.aborted) onUploaded(url);
+    } catch (error) {
+      updateUpload(id, { hasFailed: true });
+      showErrorToast(error);
+    }
+  }
+
+  function startUploads(files) {
+    const newUploads = files.map((file) => ({ id: randomUUID(), file, controller: new AbortController() }));
+    setUploads((current) => [...current, ...newUploads]);
+    newUploads.forEach(sendUpload);
+  }
+
+  function cancelUpload({ id, controller }) {
+    controller.abort();
+    removeUpload(id);
+  }
+
+  function getBlockingReason() {
+    if (uploads.length === 0) return null;
+    return uploads.some(({ hasFailed }) => hasFailed)
+      ? t('photos.uploadFailed')
+      : t('photos.uploadInProgress');
+  }
+
+  const abortUploads = useEffectEvent(() => uploads.forEach(({ controller }) => controller.abort()));
+  useEffect(() => () => abortUploads(), []);
+
+  return {
+    uploads,
+    blockingReason: getBlockingReason(),
+    startUploads,
+    retryUpload: sendUpload,
+    cancelUpload,
+  };
+}

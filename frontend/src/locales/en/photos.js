@@ -1,0 +1,18 @@
+export default {
+  title: 'Photo',
+  fieldLabel: 'Photos · {{photoCount}} of {{maxCount}}',
+  add: 'Add photo',
+  takePhoto: 'Take a photo',
+  chooseFromGallery: 'Choose from gallery',
+  remove: 'Remove photo',
+  open: 'Open photo {{position}} of {{photoCount}}',
+  position: '{{position}} of {{photoCount}}',
+  uploading: 'Uploading photo',
+  cancelUpload: 'Cancel upload',
+  retryUpload: 'Retry upload',
+  uploadInProgress: 'A photo is still uploading. Try again in a moment.',
+  uploadFailed: 'A photo was not uploaded. Retry or remove it.',
+  pickFailed: 'This photo could not be opened. Choose another one.',
+  loadFailed: 'This photo could not be loaded',
+  cameraDenied: 'Camera access is off. You can still choose from the gallery.',
+};

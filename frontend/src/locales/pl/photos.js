@@ -1,0 +1,18 @@
+export default {
+  title: 'Zdjęcie',
+  fieldLabel: 'Zdjęcia · {{photoCount}} z {{maxCount}}',
+  add: 'Dodaj zdjęcie',
+  takePhoto: 'Zrób zdjęcie',
+  chooseFromGallery: 'Wybierz z galerii',
+  remove: 'Usuń zdjęcie',
+  open: 'Otwórz zdjęcie {{position}} z {{photoCount}}',
+  position: '{{position}} z {{photoCount}}',
+  uploading: 'Przesyłanie zdjęcia',
+  cancelUpload: 'Anuluj przesyłanie',
+  retryUpload: 'Prześlij ponownie',
+  uploadInProgress: 'Zdjęcie jeszcze się przesyła. Spróbuj za chwilę.',
+  uploadFailed: 'Nie udało się przesłać zdjęcia. Ponów próbę lub je usuń.',
+  pickFailed: 'Nie udało się otworzyć tego zdjęcia. Wybierz inne.',
+  loadFailed: 'Nie udało się wczytać zdjęcia',
+  cameraDenied: 'Brak dostępu do aparatu. Nadal możesz wybrać zdjęcie z galerii.',
+};

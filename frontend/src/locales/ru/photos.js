@@ -1,0 +1,18 @@
+export default {
+  title: 'Фото',
+  fieldLabel: 'Фото · {{photoCount}} из {{maxCount}}',
+  add: 'Добавить фото',
+  takePhoto: 'Сделать фото',
+  chooseFromGallery: 'Выбрать из галереи',
+  remove: 'Удалить фото',
+  open: 'Открыть фото {{position}} из {{photoCount}}',
+  position: '{{position}} из {{photoCount}}',
+  uploading: 'Фото загружается',
+  cancelUpload: 'Отменить загрузку',
+  retryUpload: 'Загрузить ещё раз',
+  uploadInProgress: 'Фото ещё загружается. Подождите немного.',
+  uploadFailed: 'Фото не загрузилось. Повторите попытку или удалите его.',
+  pickFailed: 'Не удалось открыть это фото. Выберите другое.',
+  loadFailed: 'Не удалось загрузить фото',
+  cameraDenied: 'Нет доступа к камере. Фото можно выбрать из галереи.',
+};
