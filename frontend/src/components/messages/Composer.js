@@ -1,0 +1,99 @@
+import { MAX_PHOTO_COUNT } from '@kwitek/common';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { getTint, theme } from '../../constants/theme';
+import { useComposer } from '../../hooks/useComposer';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import AttachmentTiles from '../photos/AttachmentTiles';
+import AppText from '../ui/AppText';
+import Banner from '../ui/Banner';
+import IconButton from '../ui/IconButton';
+import ComposerInput from './ComposerInput';
+
+/** Writes or edits a comment, an internal note or a chat message. See `useComposer` for `onSend`. */
+export default function Composer({
+  draftKey,
+  initialContent,
+  placeholder,
+  maxPhotoCount = MAX_PHOTO_COUNT,
+  hasInternalSwitch = false,
+  onSend,
+}) {
+  const { t } = useTranslation();
+  const composer = useComposer({ draftKey, initialContent, onSend });
+  const { content, photoUploads, errorText, updateContent } = composer;
+  const { isInternal, photoUrls } = content;
+  const isEditing = initialContent !== undefined;
+  const photoCount = photoUrls.length + photoUploads.uploads.length;
+  const { openPicker, pickerSheet } = usePhotoPicker({
+    pickerKey: draftKey,
+    limit: maxPhotoCount - photoCount,
+    onPick: photoUploads.startUploads,
+  });
+
+  function getSendButtonProps() {
+    if (isEditing) return { icon: 'checkmark', label: t('common.save') };
+    if (isInternal) return { icon: 'arrow-up', label: t('messages.internalNote.send') };
+    return { icon: 'arrow-up', label: t('messages.send') };
+  }
+
+  return (
+    <View style={[styles.composer, isInternal && styles.internalComposer]}>
+      {isInternal && <Banner icon="lock-closed" text={t('messages.internalNote.hint')} />}
+      {photoCount > 0 && (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.row}>
+          <AttachmentTiles
+            photoUrls={photoUrls}
+            photoUploads={photoUploads}
+            onRemove={composer.removePhoto}
+          />
+        </ScrollView>
+      )}
+      {errorText && (
+        <AppText role="alert" aria-live="polite" variant="secondary" color="danger" style={styles.error}>
+          {errorText}
+        </AppText>
+      )}
+      <View style={styles.row}>
+        <IconButton
+          icon="image-outline"
+          label={t('photos.add')}
+          variant="filled"
+          isDisabled={photoCount >= maxPhotoCount}
+          onPress={openPicker}
+        />
+        <ComposerInput
+          value={content.text}
+          placeholder={isInternal ? t('messages.internalNote.placeholder') : placeholder}
+          autoFocus={isEditing}
+          isInternal={isInternal}
+          hasInternalSwitch={hasInternalSwitch}
+          onChangeText={(text) => updateContent({ text })}
+          onToggleInternal={() => updateContent({ isInternal: !isInternal })}
+        />
+        <IconButton
+          {...getSendButtonProps()}
+          variant={composer.canSend ? 'primary' : 'filled'}
+          isDisabled={!composer.canSend}
+          onPress={composer.sendContent}
+          style={isInternal && composer.canSend && styles.internalSendButton}
+        />
+      </View>
+      {pickerSheet}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { paddingBottom: theme.spacing.sm, borderTopWidth: 1, borderTopColor: theme.colors.border },
+  internalComposer: { borderTopColor: getTint('warning', 0.5), backgroundColor: getTint('warning', 0.06) },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: theme.spacing.sm,
+    paddingHorizontal: theme.spacing.md,
+    paddingTop: theme.spacing.sm,
+  },
+  error: { paddingHorizontal: theme.spacing.lg, paddingTop: theme.spacing.sm },
+  internalSendButton: { backgroundColor: theme.colors.warning },
+});

@@ -1,0 +1,80 @@
+import { isSameDay } from 'date-fns';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useListStatusChangesQuery } from '../../api/ticket.api';
+import { theme } from '../../constants/theme';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { buildActivityItems } from '../../utils/threadItems';
+import OlderMessagesButton from '../messages/OlderMessagesButton';
+import AppText from '../ui/AppText';
+import QueryState from '../ui/QueryState';
+import SectionTitle from '../ui/SectionTitle';
+import CommentRow from './CommentRow';
+import StatusChangeRow from './StatusChangeRow';
+
+/** Scrolls `summary` together with the ticket's comments and status changes, oldest first. */
+export default function ActivityList({
+  ticketId,
+  thread: { messages, query },
+  actions,
+  summary,
+  onRefresh,
+  ...listProps
+}) {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  const { formatTime, formatDateTime } = useDateFormat();
+  const { currentData: statusChanges, refetch: refetchStatusChanges } = useListStatusChangesQuery(ticketId);
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([onRefresh(), query.refetch(), refetchStatusChanges()]),
+  );
+
+  const items = useMemo(
+    () =>
+      buildActivityItems({
+        comments: messages,
+        statusChanges: statusChanges ?? [],
+        hasOlderComments: query.hasNextPage,
+      }),
+    [messages, query.hasNextPage, statusChanges],
+  );
+
+  function renderItem({ item: { at, comment, statusChange } }) {
+    const time = isSameDay(at, now) ? formatTime(at) : formatDateTime(at, now);
+    if (comment) return <CommentRow comment={comment} time={time} actions={actions} />;
+    return <StatusChangeRow statusChange={statusChange} time={time} />;
+  }
+
+  function renderEmptyText() {
+    return messages.length === 0 && <AppText color="textMuted">{t('messages.comment.empty')}</AppText>;
+  }
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={renderItem}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {summary}
+          <SectionTitle>{t('tickets.detail.activity')}</SectionTitle>
+          <OlderMessagesButton query={query} />
+        </View>
+      }
+      ListFooterComponent={<QueryState query={query}>{renderEmptyText}</QueryState>}
+      ListFooterComponentStyle={styles.footer}
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: theme.spacing.lg },
+  header: { gap: theme.spacing.lg, paddingVertical: theme.spacing.xs },
+  footer: { paddingVertical: theme.spacing.sm },
+});

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { usePersonName } from '../../hooks/usePersonName';
+import { useStaff } from '../../hooks/useStaff';
+import Avatar from '../ui/Avatar';
+import IconHalo from '../ui/IconHalo';
+import OptionSheet from '../ui/OptionSheet';
+import QueryState from '../ui/QueryState';
+
+const AVATAR_SIZE = 32;
+
+/**
+ * Lists `extraOptions`, by default "Unassigned" with the value null, and then the staff.
+ * `onChange` receives `{assigneeId, assignee}`; `assignee` is null for an extra option.
+ */
+export default function AssigneeSheet({ extraOptions, onChange, ...sheetProps }) {
+  const { t } = useTranslation();
+  const getPersonName = usePersonName();
+  const { staff, query } = useStaff();
+  const unassignedOption = { value: null, label: t('tickets.unassigned'), icon: 'person-outline' };
+
+  const options = [
+    ...(extraOptions ?? [unassignedOption]).map(({ icon, ...option }) => ({
+      ...option,
+      leading: <IconHalo icon={icon} color="textMuted" size={AVATAR_SIZE} />,
+    })),
+    ...staff.map((person) => ({
+      value: person.id,
+      label: getPersonName(person),
+      leading: <Avatar person={person} size={AVATAR_SIZE} />,
+    })),
+  ];
+
+  function handleChange(assigneeId) {
+    onChange({ assigneeId, assignee: staff.find(({ id }) => id === assigneeId) ?? null });
+  }
+
+  return (
+    <OptionSheet
+      title={t('tickets.fields.assignee')}
+      options={options}
+      onChange={handleChange}
+      {...sheetProps}
+    >
+      <QueryState query={query}>{() => null}</QueryState>
+    </OptionSheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { pick } from 'es-toolkit';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useUpdateTicketMutation } from '../../api/ticket.api';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { getChangedFields } from '../../utils/forms';
+import PhotoField from '../photos/PhotoField';
+import Button from '../ui/Button';
+import DiscardGuard from '../ui/DiscardGuard';
+import FormScreen from '../ui/FormScreen';
+import TicketTextFields from './TicketTextFields';
+
+/** Edits a ticket's content. Its other fields are changed in place, by `TicketFieldPills`. */
+export default function EditTicketForm({ ticket, header }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [updateTicket] = useUpdateTicketMutation();
+  // Fixed at mount, so that someone else's concurrent edit does not count as a change to revert.
+  const [initialValues] = useState(() => pick(ticket, ['title', 'description', 'photoUrls']));
+  const form = useForm({ defaultValues: initialValues });
+
+  function sendChanges(values) {
+    return updateTicket({ ticketId: ticket.id, ...getChangedFields(values, initialValues) }).unwrap();
+  }
+
+  const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, sendChanges, {
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen
+      header={header}
+      footer={<Button label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <TicketTextFields form={form} />
+      <PhotoField form={form} name="photoUrls" pickerKey={`ticketEdit:${ticket.id}`} />
+      <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,74 @@
+import { canTriageTickets } from '@kwitek/common';
+import { useNavigation } from '@react-navigation/native';
+import { isEqual, omit } from 'es-toolkit';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCreateTicketMutation } from '../../api/ticket.api';
+import { useDraft } from '../../hooks/useDraft';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useMembership } from '../../hooks/useMembership';
+import { showToast } from '../../utils/toast';
+import PhotoField from '../photos/PhotoField';
+import Button from '../ui/Button';
+import DiscardGuard from '../ui/DiscardGuard';
+import FormScreen from '../ui/FormScreen';
+import ScreenHeader from '../ui/ScreenHeader';
+import TicketEnumField from './TicketEnumField';
+import TicketTextFields from './TicketTextFields';
+import TicketTriageFields from './TicketTriageFields';
+
+const EMPTY_VALUES = {
+  title: '',
+  description: '',
+  category: 'bug',
+  priority: 'normal',
+  photoUrls: [],
+  assigneeId: null,
+  dueAt: null,
+};
+
+function hasInput(values) {
+  return !isEqual(values, EMPTY_VALUES);
+}
+
+export default function NewTicketForm({ projectId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canTriage = canTriageTickets(useMembership());
+  const [createTicket] = useCreateTicketMutation();
+  const draftKey = `ticket:${projectId}`;
+  const { initialDraft, saveDraft, clearDraft } = useDraft(draftKey);
+  const form = useForm({ defaultValues: initialDraft ?? EMPTY_VALUES });
+  const hasChanges = useWatch({ control: form.control, compute: hasInput });
+
+  useEffect(() => {
+    const callback = ({ values }) => (hasInput(values) ? saveDraft(values) : clearDraft());
+    return form.subscribe({ formState: { values: true }, callback });
+  }, [clearDraft, form, saveDraft]);
+
+  async function sendTicket(values, { idempotencyKey }) {
+    const fields = canTriage ? values : omit(values, ['assigneeId', 'dueAt']);
+    const ticket = await createTicket({ ...fields, projectId, idempotencyKey }).unwrap();
+    clearDraft();
+    showToast(t('tickets.editor.created', { number: ticket.number }));
+  }
+
+  const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, sendTicket, {
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen
+      header={<ScreenHeader title={t('tickets.editor.newTitle')} hasCloseButton />}
+      footer={<Button label={t('tickets.editor.create')} isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <TicketTextFields form={form} />
+      <TicketEnumField control={form.control} name="category" />
+      <TicketEnumField control={form.control} name="priority" />
+      <PhotoField form={form} name="photoUrls" pickerKey={draftKey} />
+      {canTriage && <TicketTriageFields control={form.control} />}
+      <DiscardGuard hasChanges={hasChanges && !isSaved} onDiscard={clearDraft} />
+    </FormScreen>
+  );
+}

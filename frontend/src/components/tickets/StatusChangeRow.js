@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { theme } from '../../constants/theme';
+import { usePersonName } from '../../hooks/usePersonName';
+import AppText from '../ui/AppText';
+import Avatar from '../ui/Avatar';
+import Icon from '../ui/Icon';
+import TicketStatusChip from './TicketStatusChip';
+
+function StatusChangeRow({ statusChange: { by, from, to }, time }) {
+  const { t } = useTranslation();
+  const name = usePersonName()(by);
+  const description = t('tickets.detail.statusChange', {
+    name,
+    from: t(`ticketStatus.${from}`),
+    to: t(`ticketStatus.${to}`),
+  });
+
+  return (
+    <View accessible aria-label={`${description}, ${time}`} style={styles.row}>
+      <Avatar person={by} size={24} style={styles.avatar} />
+      <View style={styles.content}>
+        <View style={styles.line}>
+          <AppText variant="secondary" color="textMuted" numberOfLines={1} style={styles.name}>
+            {name}
+          </AppText>
+          <AppText variant="caption" color="textMuted">
+            {time}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <TicketStatusChip status={from} />
+          <Icon name="arrow-forward" size={14} />
+          <TicketStatusChip status={to} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export default memo(StatusChangeRow);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: theme.spacing.md, paddingVertical: theme.spacing.sm },
+  avatar: { marginHorizontal: theme.spacing.xs },
+  content: { flex: 1, gap: theme.spacing.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
+  name: { maxWidth: '100%' },
+});

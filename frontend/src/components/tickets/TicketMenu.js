@@ -1,0 +1,59 @@
+import { canCreateMeetings, canDeleteTickets, canEditTicketContent } from '@kwitek/common';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDeleteTicketMutation } from '../../api/ticket.api';
+import { useMembership } from '../../hooks/useMembership';
+import { useOverlay } from '../../hooks/useOverlay';
+import ActionSheet from '../ui/ActionSheet';
+import ConfirmDialog from '../ui/ConfirmDialog';
+import IconButton from '../ui/IconButton';
+
+export default function TicketMenu({ ticket }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const membership = useMembership();
+  const [deleteTicket] = useDeleteTicketMutation();
+  const menu = useOverlay();
+  const deleteDialog = useOverlay();
+  const { id: ticketId, projectId, number } = ticket;
+
+  const actions = [
+    canEditTicketContent(membership, ticket) && {
+      label: t('tickets.editor.editTitle'),
+      icon: 'create-outline',
+      onPress: () => navigation.navigate('TicketEditor', { projectId, ticketId }),
+    },
+    canCreateMeetings(membership) && {
+      label: t('tickets.detail.planMeeting'),
+      icon: 'calendar-outline',
+      onPress: () => navigation.navigate('MeetingEditor', { projectId, ticketIds: [ticketId] }),
+    },
+    canDeleteTickets(membership) && {
+      label: t('tickets.detail.delete'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: deleteDialog.showOverlay,
+    },
+  ];
+
+  async function handleDelete() {
+    await deleteTicket(ticketId).unwrap();
+    navigation.goBack();
+  }
+
+  if (!actions.some(Boolean)) return null;
+
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.showOverlay} />
+      <ActionSheet title={`#${number} ${ticket.title}`} actions={actions} {...menu.props} />
+      <ConfirmDialog
+        title={t('tickets.detail.deleteTitle', { number })}
+        message={t('tickets.detail.deleteMessage')}
+        confirmLabel={t('tickets.detail.delete')}
+        onConfirm={handleDelete}
+        {...deleteDialog.props}
+      />
+    </>
+  );
+}

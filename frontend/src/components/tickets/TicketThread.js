@@ -1,0 +1,78 @@
+import { canUseInternalNotes } from '@kwitek/common';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useDeleteCommentMutation } from '../../api/comment.api';
+import { useActiveTarget } from '../../hooks/useActiveTarget';
+import { useMembership } from '../../hooks/useMembership';
+import { useMessageActions } from '../../hooks/useMessageActions';
+import { useScrollToEnd } from '../../hooks/useScrollToEnd';
+import { useThread } from '../../hooks/useThread';
+import Composer from '../messages/Composer';
+import ScrollToNewestButton from '../messages/ScrollToNewestButton';
+import ActivityList from './ActivityList';
+import CommentEditor from './CommentEditor';
+import TicketSummary from './TicketSummary';
+
+export default function TicketThread({ ticket, isReadOnly, onRefresh }) {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const thread = useThread('comment', ticket.id);
+  const [deleteComment] = useDeleteCommentMutation();
+  const [editedComment, setEditedComment] = useState(null);
+  const { listProps, isFarFromEnd, scrollToEnd } = useScrollToEnd();
+  const { messageActions, overlays } = useMessageActions({
+    thread,
+    threadType: 'comment',
+    isReadOnly,
+    onEdit: setEditedComment,
+    onDelete: (commentId) => deleteComment({ commentId, ticketId: ticket.id }).unwrap(),
+  });
+  useActiveTarget(ticket.id);
+
+  function sendComment(content) {
+    thread.sendMessage(content);
+    scrollToEnd();
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
+      <View style={styles.container}>
+        <ActivityList
+          ticketId={ticket.id}
+          thread={thread}
+          actions={messageActions}
+          summary={<TicketSummary ticket={ticket} isReadOnly={isReadOnly} />}
+          onRefresh={onRefresh}
+          {...listProps}
+        />
+        {isFarFromEnd && <ScrollToNewestButton onPress={scrollToEnd} />}
+      </View>
+      {!isReadOnly && editedComment && (
+        <CommentEditor
+          key={editedComment.id}
+          comment={editedComment}
+          onClose={() => setEditedComment(null)}
+        />
+      )}
+      {!isReadOnly && (
+        // Hidden and not unmounted during an edit, so that its uploads continue.
+        <View style={editedComment && styles.hidden}>
+          <Composer
+            draftKey={`comment:${ticket.id}`}
+            placeholder={t('messages.comment.placeholder')}
+            hasInternalSwitch={canUseInternalNotes(membership)}
+            onSend={sendComment}
+          />
+        </View>
+      )}
+      {overlays}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,42 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { useDueDatePicker } from '../../hooks/useDueDatePicker';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useStaff } from '../../hooks/useStaff';
+import ListGroup from '../ui/ListGroup';
+import ListRow from '../ui/ListRow';
+import AssigneeSheet from './AssigneeSheet';
+
+export default function TicketTriageFields({ control }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useDateFormat();
+  const { staff } = useStaff();
+  const assigneeSheet = useOverlay();
+  const { field: assigneeField, fieldState: assigneeState } = useController({ control, name: 'assigneeId' });
+  const { field: dueAtField, fieldState: dueAtState } = useController({ control, name: 'dueAt' });
+  const { openDueDatePicker, dueDateSheets } = useDueDatePicker(dueAtField.value, dueAtField.onChange);
+
+  return (
+    <ListGroup error={(assigneeState.error ?? dueAtState.error)?.message}>
+      <ListRow
+        icon="person-outline"
+        label={t('tickets.fields.assignee')}
+        value={staff.find(({ id }) => id === assigneeField.value)?.name ?? t('common.none')}
+        onPress={assigneeSheet.showOverlay}
+      />
+      <ListRow
+        icon="calendar-outline"
+        label={t('tickets.fields.dueAt')}
+        value={dueAtField.value ? formatDateTime(dueAtField.value) : t('common.none')}
+        onPress={openDueDatePicker}
+      />
+      <AssigneeSheet
+        value={assigneeField.value}
+        onChange={({ assigneeId }) => assigneeField.onChange(assigneeId)}
+        {...assigneeSheet.props}
+      />
+      {dueDateSheets}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,14 @@
+import { useEffect, useState } from 'react';
+
+const DEBOUNCE_DELAY_MS = 250;
+
+export function useDebouncedValue(value) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [value]);
+
+  return debouncedValue;
+}

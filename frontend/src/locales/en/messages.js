@@ -1,0 +1,32 @@
+export default {
+  send: 'Send',
+  pending: 'Pending',
+  notSent: 'Not sent',
+  edited: 'edited',
+  showActions: 'Show actions',
+  showOlder: 'Show earlier',
+  scrollToNewest: 'Scroll to the newest',
+  tooLong_one: 'Too long by {{count}} character. The limit is {{limit}}.',
+  tooLong_other: 'Too long by {{count}} characters. The limit is {{limit}}.',
+  deleteWarning: 'It will be deleted for everyone. This cannot be undone.',
+  discardWarning: 'It has not been sent and will be lost.',
+  comment: {
+    title: 'Comment',
+    placeholder: 'Write a comment',
+    editing: 'Editing',
+    deleteTitle: 'Delete this comment?',
+    empty: 'No comments yet',
+  },
+  internalNote: {
+    title: 'Internal note',
+    placeholder: 'Write a note',
+    hint: 'Internal note · clients will not see it',
+    send: 'Add internal note',
+  },
+  chat: {
+    title: 'Message',
+    deleteTitle: 'Delete this message?',
+    emptyTitle: 'No messages yet',
+    emptyMessage: 'Everyone on this project can read what you write here.',
+  },
+};

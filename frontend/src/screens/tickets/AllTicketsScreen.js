@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useListTicketsInfiniteQuery } from '../../api/ticket.api';
+import TicketRow from '../../components/tickets/TicketRow';
+import EmptyState from '../../components/ui/EmptyState';
+import PagedList from '../../components/ui/PagedList';
+import Pill from '../../components/ui/Pill';
+import PillRow from '../../components/ui/PillRow';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import SearchInput from '../../components/ui/SearchInput';
+import { theme } from '../../constants/theme';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useMembership } from '../../hooks/useMembership';
+import { getTicketViews } from '../../utils/ticketFilters';
+
+const DEFAULT_VIEW = 'all';
+
+function renderTicket({ item }) {
+  return <TicketRow ticket={item} hasProjectName />;
+}
+
+export default function AllTicketsScreen() {
+  const { t } = useTranslation();
+  const views = getTicketViews(useMembership());
+  const [selectedView, setSelectedView] = useState(DEFAULT_VIEW);
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const query = useListTicketsInfiniteQuery({ ...views[selectedView], search });
+
+  const emptyState = search ? (
+    <EmptyState
+      icon="search"
+      color="textMuted"
+      title={t('tickets.list.noMatchTitle')}
+      message={t('tickets.all.noMatchMessage')}
+      actionLabel={t('tickets.all.searchAll')}
+      actionVariant="secondary"
+      onAction={selectedView === DEFAULT_VIEW ? undefined : () => setSelectedView(DEFAULT_VIEW)}
+    />
+  ) : (
+    <EmptyState icon="file-tray-outline" title={t(`tickets.all.empty.${selectedView}`)} />
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('tickets.all.title')} />}>
+      <SearchInput
+        aria-label={t('tickets.all.search')}
+        placeholder={t('tickets.all.searchPlaceholder')}
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
+      <PillRow role="radiogroup">
+        {Object.keys(views).map((view) => (
+          <Pill
+            key={view}
+            role="radio"
+            aria-checked={view === selectedView}
+            label={t(`tickets.all.views.${view}`)}
+            isSelected={view === selectedView}
+            onPress={() => setSelectedView(view)}
+          />
+        ))}
+      </PillRow>
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.results}>
+        <PagedList query={query} renderItem={renderTicket} emptyState={emptyState} />
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: theme.spacing.lg, marginVertical: theme.spacing.xs },
+  results: { flex: 1 },
+});
