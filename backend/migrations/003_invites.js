@@ -3,6 +3,7 @@ export async function up(knex) {
     create table invites (
       id uuid primary key,
       panel_id uuid not null references panels on delete cascade,
+      inviter_id uuid not null references users,
       email text not null,
       role text not null check (role in ('admin', 'team', 'client')),
       code text not null unique,
@@ -11,6 +12,8 @@ export async function up(knex) {
       created_at timestamptz(3) not null default clock_timestamp()
     );
     create index on invites (panel_id);
+    create index on invites (email);
+    create unique index on invites (panel_id, email) where used_at is null;
 
     create table invite_projects (
       invite_id uuid not null references invites on delete cascade,

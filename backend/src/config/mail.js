@@ -1,6 +1,16 @@
 import nodemailer from 'nodemailer';
 import { getEnvironment } from './environment.js';
 
-export function createSmtpTransport() {
-  return nodemailer.createTransport(getEnvironment().SMTP_URL);
+// With nodemailer's defaults, an unresponsive server would hold a job for up to 10 minutes.
+const CONNECTION_TIMEOUT_MS = 15_000;
+const IDLE_TIMEOUT_MS = 60_000;
+
+export function createSmtpTransport(url = getEnvironment().SMTP_URL) {
+  return nodemailer.createTransport({
+    url,
+    dnsTimeout: CONNECTION_TIMEOUT_MS,
+    connectionTimeout: CONNECTION_TIMEOUT_MS,
+    greetingTimeout: CONNECTION_TIMEOUT_MS,
+    socketTimeout: IDLE_TIMEOUT_MS,
+  });
 }

@@ -1,8 +1,36 @@
+import { db } from '../config/database.js';
 import { prepareStatement } from './query.js';
+
+const PANEL_COLUMNS = ['id', 'name', 'ownerId', 'plan'];
+
+export function findPanel(connection, panelId) {
+  return connection('panels').where('id', panelId).first(PANEL_COLUMNS);
+}
+
+export function findPanelByOwner(connection, ownerId) {
+  return connection('panels').where({ ownerId }).first(PANEL_COLUMNS);
+}
+
+export function listUserPanels(connection, userId) {
+  return connection('memberships')
+    .join('panels', 'panels.id', 'memberships.panelId')
+    .where({ userId })
+    .orderBy('memberships.createdAt')
+    .select(
+      'panels.id',
+      'name',
+      'role',
+      db.raw('owner_id = user_id as is_owner'),
+      db.raw(`(
+        select count(*) from notifications
+        where (user_id, panel_id) = (memberships.user_id, memberships.panel_id) and not read
+      )::integer as unread_count`),
+    );
+}
 
 /** Serializes writes that span a panel. The lock order is panel, project, record. */
 export function lockPanel(transaction, panelId) {
-  return transaction('panels').where('id', panelId).first('id', 'name', 'ownerId', 'plan').forNoKeyUpdate();
+  return findPanel(transaction, panelId).forNoKeyUpdate();
 }
 
 /** Holds the panel's row lock until commit, so that concurrent inserts get distinct numbers with no gap. */
@@ -13,4 +41,17 @@ export async function allocateTicketNumber(transaction, panelId) {
     .returning('ticketSeq')
     .modify(prepareStatement);
   return panel.ticketSeq;
+}
+
+export async function insertPanel(transaction, { ownerId, name }) {
+  const [panel] = await transaction('panels').insert({ ownerId, name }).returning('id');
+  return panel;
+}
+
+export async function updatePanel(transaction, panelId, changes) {
+  await transaction('panels').where('id', panelId).update(changes);
+}
+
+export async function deletePanel(transaction, panelId) {
+  await transaction('panels').where('id', panelId).delete();
 }

@@ -1,4 +1,4 @@
-import { db } from '../config/database.js';
+import { selectProjectIds } from './member.model.js';
 import { prepareStatement } from './query.js';
 import { buildProjectAccessSql } from './visibility.js';
 
@@ -14,11 +14,7 @@ function selectSessionMemberships(connection) {
       'memberships.userId',
       'memberships.role',
       'sessions.id as sessionId',
-      db.raw(`array(
-        select project_id from project_clients
-        where user_id = memberships.user_id and panel_id = memberships.panel_id
-        order by position
-      ) as project_ids`),
+      selectProjectIds(),
     );
 }
 
@@ -36,11 +32,27 @@ export function listAudienceSessionMemberships(connection, { panelId, projectId,
   return prepareStatement(query);
 }
 
-export async function insertSession(connection, { panelId, userId }) {
-  const [session] = await connection('sessions').insert({ panelId, userId }).returning('id');
+export async function insertSession(connection, { panelId, userId, pushToken }) {
+  const [session] = await connection('sessions').insert({ panelId, userId, pushToken }).returning('id');
   return session;
 }
 
 export function listPushTokens(connection, userId) {
   return connection('sessions').where({ userId }).whereNotNull('pushToken').distinct('pushToken');
+}
+
+/** Takes `pushToken` from any other session, so that a phone receives the pushes of one sign-in only. */
+export async function assignPushToken(transaction, sessionId, pushToken) {
+  await transaction.raw('select pg_advisory_xact_lock(hashtext(?))', [pushToken]);
+  await transaction('sessions').where({ pushToken }).update({ pushToken: null });
+  await transaction('sessions').where('id', sessionId).update({ pushToken });
+}
+
+export async function deleteSession(connection, sessionId) {
+  const [session] = await connection('sessions').where('id', sessionId).delete().returning('pushToken');
+  return session;
+}
+
+export async function deleteUserSessions(transaction, userId, { exceptSessionId = null } = {}) {
+  await transaction('sessions').where({ userId }).whereNot('id', exceptSessionId).delete();
 }

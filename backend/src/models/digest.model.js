@@ -1,0 +1,47 @@
+// Its first two lines are the predicate of `notifications_digest_idx`. Reminders are never mailed, and moved
+// or cancelled meetings are mailed at once.
+const IS_DUE_SQL = `
+  not read and not is_mailed
+  and template not in ('meeting_reminder', 'meeting_moved', 'meeting_cancelled')
+  and notifications.created_at between :createdFrom and :createdTo
+  and type <> all(users.muted_notification_types)`;
+
+/** Sets `last_digest_at` of the users whose digest is due and returns their ids. Each is claimed by one caller. */
+export async function claimDueRecipients(transaction, { now, lastDigestTo, createdFrom, createdTo }) {
+  const users = await transaction.raw(
+    `update users set last_digest_at = :now
+    where id = any(array(
+      select id from users
+      where email_digest and (last_digest_at is null or last_digest_at <= :lastDigestTo)
+        and exists (select from notifications where user_id = users.id and ${IS_DUE_SQL})
+      for no key update skip locked
+    ))
+    returning id`,
+    { now, lastDigestTo, createdFrom, createdTo },
+  );
+  return users.map(({ id }) => id);
+}
+
+/** Marks the due notifications of `userIds` as mailed, and returns one `{userId, notificationIds}` per user. */
+export function claimDueNotifications(transaction, { userIds, createdFrom, createdTo }) {
+  return transaction.raw(
+    `with claimed as (
+      update notifications set is_mailed = true
+      where id = any(array(
+        select notifications.id from notifications join users on users.id = user_id
+        where user_id = any(:userIds) and ${IS_DUE_SQL}
+        for no key update of notifications skip locked
+      ))
+      returning id, user_id
+    )
+    select user_id, array_agg(id) as notification_ids from claimed group by user_id`,
+    { userIds, createdFrom, createdTo },
+  );
+}
+
+/** Returns undefined if the user has turned notification mail off or deleted their account. */
+export function findMailRecipient(connection, userId) {
+  return connection('users')
+    .where({ id: userId, emailDigest: true, deletedAt: null })
+    .first('email', 'language');
+}

@@ -1,0 +1,55 @@
+import { getDatabaseTime } from './query.js';
+
+const PROFILE_COLUMNS = [
+  'id',
+  'email',
+  'name',
+  'avatarUrl',
+  'language',
+  'timeZone',
+  'syncAllMeetings',
+  'createdAt',
+];
+const CREDENTIAL_COLUMNS = ['id', 'passwordHash'];
+
+export function findUser(connection, userId) {
+  return connection('users').where('id', userId).first(PROFILE_COLUMNS);
+}
+
+/** `conditions` is `{id}` or `{email}`. */
+export function findCredentials(connection, conditions) {
+  return connection('users').where(conditions).first(CREDENTIAL_COLUMNS);
+}
+
+export function findNotificationPreferences(connection, userId) {
+  return connection('users').where('id', userId).first('mutedNotificationTypes', 'emailDigest');
+}
+
+/** Serializes writes to an account and returns its credentials. Take this lock before any panel's. */
+export function lockUser(transaction, userId) {
+  return findCredentials(transaction, { id: userId }).forNoKeyUpdate();
+}
+
+/** Returns undefined if the address is taken. */
+export async function insertUser(transaction, fields) {
+  const [user] = await transaction('users').insert(fields).onConflict('email').ignore().returning('id');
+  return user;
+}
+
+export async function updateUser(transaction, userId, changes) {
+  await transaction('users').where('id', userId).update(changes);
+}
+
+/** Erases the personal data. The row stays, because the user's tickets and comments reference it. */
+export async function anonymizeUser(transaction, { id, email }) {
+  await transaction('passwordResets').where({ email }).delete();
+  await transaction('invites').where({ email }).whereNotNull('usedAt').delete();
+  await transaction('idempotencyKeys').where('userId', id).delete();
+  await updateUser(transaction, id, {
+    email: null,
+    passwordHash: null,
+    name: '',
+    avatarUrl: null,
+    deletedAt: getDatabaseTime(),
+  });
+}

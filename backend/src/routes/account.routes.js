@@ -1,0 +1,24 @@
+import { Router } from 'express';
+import * as controller from '../controllers/account.controller.js';
+import { parseInput } from '../middleware/input.middleware.js';
+import {
+  changePasswordRules,
+  deleteAccountRules,
+  notificationSettingsRules,
+  updateAccountRules,
+} from '../validations/account.validation.js';
+
+const router = Router();
+
+router.get('/me', controller.getAccount);
+router.patch('/me', parseInput(updateAccountRules), controller.updateAccount);
+router.delete('/me', parseInput(deleteAccountRules), controller.deleteAccount);
+router.put('/me/password', parseInput(changePasswordRules), controller.changePassword);
+router.get('/me/notification-settings', controller.getNotificationSettings);
+router.patch(
+  '/me/notification-settings',
+  parseInput(notificationSettingsRules),
+  controller.updateNotificationSettings,
+);
+
+export default router;

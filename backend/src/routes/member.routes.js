@@ -1,0 +1,12 @@
+import { Router } from 'express';
+import * as controller from '../controllers/member.controller.js';
+import { parseInput } from '../middleware/input.middleware.js';
+import { listMembersRules, updateMemberRules, userIdRules } from '../validations/member.validation.js';
+
+const router = Router();
+
+router.get('/members', parseInput(listMembersRules), controller.listMembers);
+router.patch('/members/:userId', parseInput(updateMemberRules), controller.updateMember);
+router.delete('/members/:userId', parseInput(userIdRules), controller.removeMember);
+
+export default router;

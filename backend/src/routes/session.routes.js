@@ -1,0 +1,12 @@
+import { Router } from 'express';
+import * as controller from '../controllers/session.controller.js';
+import { parseInput } from '../middleware/input.middleware.js';
+import { pushTokenRules, switchPanelRules } from '../validations/session.validation.js';
+
+const router = Router();
+
+router.post('/auth/switch-panel', parseInput(switchPanelRules), controller.switchPanel);
+router.post('/auth/logout', controller.endSession);
+router.put('/me/push-token', parseInput(pushTokenRules), controller.setPushToken);
+
+export default router;

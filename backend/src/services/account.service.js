@@ -1,0 +1,79 @@
+import { NOTIFICATION_SETTING_BY_TYPE } from '@kwitek/common';
+import { invert, mapValues } from 'es-toolkit';
+import { db } from '../config/database.js';
+import * as memberModel from '../models/member.model.js';
+import * as panelModel from '../models/panel.model.js';
+import * as userModel from '../models/user.model.js';
+import { hasAnyField, pickChangedFields } from '../utils/changes.js';
+import { ApiError } from '../utils/errors.js';
+import { replaceAvatar } from './attachment.service.js';
+import { describeUserChange, publishChanges } from './event.service.js';
+import { describeMemberChanges } from './member.service.js';
+
+const TYPE_BY_SETTING = invert(NOTIFICATION_SETTING_BY_TYPE);
+
+async function publishProfileChange(transaction, userId, changes) {
+  const isSeenByOthers = hasAnyField(changes, ['name', 'avatarUrl']);
+  const memberships = isSeenByOthers ? await memberModel.listUserMemberships(transaction, userId) : [];
+  await publishChanges(transaction, [
+    describeUserChange('account', userId),
+    ...memberships.flatMap(describeMemberChanges),
+  ]);
+}
+
+export async function getAccount({ panelId, userId }, connection = db) {
+  const user = await userModel.findUser(connection, userId);
+  const panel = await panelModel.findPanel(connection, panelId);
+  const panels = await panelModel.listUserPanels(connection, userId);
+  const membership = await memberModel.findMembership(connection, { panelId, userId });
+  if (!membership) throw new ApiError('unauthenticated');
+  return { user, panel, membership, panels };
+}
+
+export async function updateAccount(membership, fields) {
+  const { userId } = membership;
+
+  await db.transaction(async (transaction) => {
+    await userModel.lockUser(transaction, userId);
+    const user = await userModel.findUser(transaction, userId);
+    const changes = pickChangedFields(user, fields);
+    if (!hasAnyField(changes)) return;
+
+    await userModel.updateUser(transaction, userId, changes);
+    if ('avatarUrl' in changes) {
+      await replaceAvatar(transaction, membership, {
+        avatarUrl: changes.avatarUrl,
+        previousAvatarUrl: user.avatarUrl,
+      });
+    }
+    await publishProfileChange(transaction, userId, changes);
+  });
+  return getAccount(membership);
+}
+
+export async function getNotificationSettings({ userId }, connection = db) {
+  const { mutedNotificationTypes, emailDigest } = await userModel.findNotificationPreferences(
+    connection,
+    userId,
+  );
+  return { ...mapValues(TYPE_BY_SETTING, (type) => !mutedNotificationTypes.includes(type)), emailDigest };
+}
+
+export function updateNotificationSettings(membership, changes) {
+  const { userId } = membership;
+
+  return db.transaction(async (transaction) => {
+    await userModel.lockUser(transaction, userId);
+    const settings = { ...(await getNotificationSettings(membership, transaction)), ...changes };
+    const mutedNotificationTypes = Object.values(TYPE_BY_SETTING).filter(
+      (type) => !settings[NOTIFICATION_SETTING_BY_TYPE[type]],
+    );
+
+    await userModel.updateUser(transaction, userId, {
+      mutedNotificationTypes,
+      emailDigest: settings.emailDigest,
+    });
+    await publishChanges(transaction, [describeUserChange('account', userId)]);
+    return settings;
+  });
+}

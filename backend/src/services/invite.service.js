@@ -1,0 +1,131 @@
+import { canManagePanel, isStaff } from '@kwitek/common';
+import { addHours, isPast } from 'date-fns';
+import { db } from '../config/database.js';
+import * as inviteModel from '../models/invite.model.js';
+import { enqueueJobs } from '../models/job.model.js';
+import * as memberModel from '../models/member.model.js';
+import * as panelModel from '../models/panel.model.js';
+import * as userModel from '../models/user.model.js';
+import { generateInviteCode } from '../utils/codes.js';
+import { ApiError, assertAllowed, requireFound } from '../utils/errors.js';
+import { composeInviteMail } from '../utils/mailContent.js';
+import { toSinglePage } from '../utils/page.js';
+import { publishResourceChange } from './event.service.js';
+import { createOnce } from './idempotency.service.js';
+import { addMembership, assertProjectsAcceptClients } from './member.service.js';
+import { assertWithinPlan } from './plan.service.js';
+
+const INVITE_LIFETIME_DAYS = 7;
+
+/** Adds hours, because `addDays` would follow the clock changes of the server's time zone. */
+function getNewExpiry() {
+  return addHours(new Date(), INVITE_LIFETIME_DAYS * 24);
+}
+
+function publishInviteChange(transaction, invite) {
+  return publishResourceChange(transaction, 'invite', invite, ['admin']);
+}
+
+async function dispatchInvite(transaction, invite) {
+  await enqueueJobs(transaction, 'sendInviteMail', [{ inviteId: invite.id }]);
+  await publishInviteChange(transaction, invite);
+}
+
+async function assertNotMember(transaction, { panelId, email }) {
+  const user = await userModel.findCredentials(transaction, { email });
+  const member = user && (await memberModel.findMembership(transaction, { panelId, userId: user.id }));
+  if (member) throw new ApiError('already_member');
+}
+
+async function lockUnusedInvite(transaction, { panelId }, inviteId) {
+  await panelModel.lockPanel(transaction, panelId);
+  return requireFound(await inviteModel.findUnusedInvite(transaction, { id: inviteId, panelId }));
+}
+
+async function getInvite({ panelId }, inviteId) {
+  return requireFound(await inviteModel.findInvite(db, { id: inviteId, panelId }));
+}
+
+/** Includes expired invites, which can be resent. */
+export async function listInvites(membership) {
+  assertAllowed(canManagePanel(membership));
+  return toSinglePage(await inviteModel.listUnusedInvites(db, membership.panelId));
+}
+
+/** Replaces an unused invite to the same address. */
+export async function createInvite(membership, { idempotencyKey, email, role, ...fields }) {
+  assertAllowed(canManagePanel(membership));
+  const { panelId, userId: inviterId } = membership;
+  const projectIds = isStaff({ role }) ? [] : (fields.projectIds ?? []);
+
+  const inviteId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
+    const invite = { id, panelId, inviterId, email, role, projectIds };
+    await panelModel.lockPanel(transaction, panelId);
+    await assertNotMember(transaction, invite);
+    await assertProjectsAcceptClients(transaction, membership, projectIds);
+
+    await inviteModel.deleteUnusedInvite(transaction, invite);
+    await inviteModel.insertInvite(transaction, {
+      ...invite,
+      code: generateInviteCode(),
+      expiresAt: getNewExpiry(),
+    });
+    if (isStaff(invite)) await assertWithinPlan(transaction, panelId, 'staff');
+    await dispatchInvite(transaction, invite);
+  });
+  return getInvite(membership, inviteId);
+}
+
+/** Restarts the invite's lifetime. An open invite keeps its code, which the admin may have shared. */
+export async function resendInvite(membership, inviteId) {
+  assertAllowed(canManagePanel(membership));
+
+  await db.transaction(async (transaction) => {
+    const invite = await lockUnusedInvite(transaction, membership, inviteId);
+    const isExpired = isPast(invite.expiresAt);
+    await inviteModel.updateInvite(transaction, inviteId, {
+      inviterId: membership.userId,
+      code: isExpired ? generateInviteCode() : invite.code,
+      expiresAt: getNewExpiry(),
+    });
+    if (isExpired && isStaff(invite)) await assertWithinPlan(transaction, invite.panelId, 'staff');
+    await dispatchInvite(transaction, invite);
+  });
+  return getInvite(membership, inviteId);
+}
+
+export async function revokeInvite(membership, inviteId) {
+  assertAllowed(canManagePanel(membership));
+
+  await db.transaction(async (transaction) => {
+    const invite = await lockUnusedInvite(transaction, membership, inviteId);
+    await inviteModel.deleteUnusedInvite(transaction, invite);
+    await publishInviteChange(transaction, invite);
+  });
+}
+
+export async function getOpenInvite(connection, code) {
+  const invite = await inviteModel.findUnusedInvite(connection, { code });
+  if (!invite) throw new ApiError('invite_invalid');
+  if (isPast(invite.expiresAt)) throw new ApiError('invite_expired');
+  return invite;
+}
+
+/** Adds the user to the invite's panel and returns that panel's id. */
+export async function redeemInvite(transaction, code, userId) {
+  const { panelId } = await getOpenInvite(transaction, code);
+  await panelModel.lockPanel(transaction, panelId);
+  // The previous holder of the lock may have used or revoked the invite.
+  const invite = await getOpenInvite(transaction, code);
+
+  await inviteModel.markInviteUsed(transaction, invite.id);
+  await addMembership(transaction, { panelId, userId, role: invite.role, projectIds: invite.projectIds });
+  await publishInviteChange(transaction, invite);
+  return panelId;
+}
+
+/** Returns null if the invite was used or revoked while its job was queued. */
+export async function prepareInviteMail({ inviteId }) {
+  const invite = await inviteModel.findInviteMailFields(db, inviteId);
+  return invite ? composeInviteMail({ ...invite, lifetimeDays: INVITE_LIFETIME_DAYS }) : null;
+}

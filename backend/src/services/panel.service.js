@@ -1,0 +1,51 @@
+import { canManagePanel } from '@kwitek/common';
+import { db } from '../config/database.js';
+import { PLAN_LIMITS } from '../config/plans.js';
+import * as memberModel from '../models/member.model.js';
+import * as panelModel from '../models/panel.model.js';
+import * as usageModel from '../models/usage.model.js';
+import * as userModel from '../models/user.model.js';
+import * as workspaceModel from '../models/workspace.model.js';
+import { hasAnyField } from '../utils/changes.js';
+import { assertAllowed, requireFound } from '../utils/errors.js';
+import { publishResourceChange } from './event.service.js';
+
+const FIRST_WORKSPACE_NAMES = { en: 'General', pl: 'Ogólne', ru: 'Основное' };
+
+function savePanelChanges(panelId, changes) {
+  return db.transaction(async (transaction) => {
+    await panelModel.updatePanel(transaction, panelId, changes);
+    await publishResourceChange(transaction, 'panel', { id: panelId, panelId });
+  });
+}
+
+/** Creates a panel with one workspace, named after its owner, and returns its id. */
+export async function createPanel(transaction, ownerId) {
+  const { name, language } = await userModel.findUser(transaction, ownerId);
+  const { id: panelId } = await panelModel.insertPanel(transaction, { ownerId, name });
+  await memberModel.insertMembership(transaction, { panelId, userId: ownerId, role: 'admin' });
+  await workspaceModel.insertWorkspace(transaction, { panelId, name: FIRST_WORKSPACE_NAMES[language] });
+  return panelId;
+}
+
+export async function getPanel(membership) {
+  const panel = requireFound(await panelModel.findPanel(db, membership.panelId));
+  if (!canManagePanel(membership)) return panel;
+  return { ...panel, limits: PLAN_LIMITS[panel.plan], usage: await usageModel.getPanelUsage(db, panel.id) };
+}
+
+export async function updatePanel(membership, changes) {
+  assertAllowed(canManagePanel(membership));
+  if (hasAnyField(changes)) await savePanelChanges(membership.panelId, changes);
+  return getPanel(membership);
+}
+
+/** Returns the panel's name. */
+export async function setOwnerPlan(ownerEmail, plan) {
+  const owner = await userModel.findCredentials(db, { email: ownerEmail });
+  const panel = owner && (await panelModel.findPanelByOwner(db, owner.id));
+  if (!panel) throw new Error(`No panel is owned by "${ownerEmail}"`);
+
+  await savePanelChanges(panel.id, { plan });
+  return panel.name;
+}

@@ -1,0 +1,29 @@
+import { LANGUAGES, normalizeCode, TEXT_RULES, validatePassword } from '@kwitek/common';
+import { body } from 'express-validator';
+import {
+  allowNull,
+  checkEmail,
+  checkEnum,
+  checkNullableText,
+  checkString,
+  checkTimeZone,
+  checkWith,
+} from './fields.js';
+
+const emailRule = checkEmail(body('email'));
+const codeRule = checkString(body('code')).customSanitizer(normalizeCode);
+
+export const newPasswordRule = checkWith(checkString(body('password')), validatePassword);
+
+const newAccountRules = [
+  newPasswordRule,
+  checkNullableText(body('name'), { ...TEXT_RULES.userName, isRequired: false }),
+  checkEnum(allowNull(body('language')), LANGUAGES),
+  checkTimeZone(allowNull(body('timeZone'))),
+];
+
+export const signUpRules = [emailRule, ...newAccountRules];
+export const signInRules = [emailRule, checkString(body('password'))];
+export const acceptInviteRules = [codeRule, checkEmail(body('email').optional()), ...newAccountRules];
+export const requestResetRules = [emailRule];
+export const confirmResetRules = [emailRule, codeRule, newPasswordRule];
