@@ -5,19 +5,24 @@ import { sendPush } from '../services/push.service.js';
 import { jobLogger } from '../utils/logger.js';
 import { createMailTasks } from './mail.tasks.js';
 
-const JOB_CONCURRENCY = 5;
-
-/** Runs queued jobs, and retries failed ones with exponential backoff. */
-export async function startJobWorker({ mailTransport }) {
-  const runner = await run({
+function startRunner(taskList) {
+  return run({
+    taskList,
     connectionString: getDatabaseUrl(),
-    concurrency: JOB_CONCURRENCY,
-    maxPoolSize: JOB_CONCURRENCY,
+    concurrency: 4,
+    maxPoolSize: 3,
     // graphile-worker's own signal handler would end the process with requests in flight.
     noHandleSignals: true,
     logger: jobLogger,
     parsedCronItems: [],
-    taskList: { deleteMediaFiles, sendPush, ...createMailTasks(mailTransport) },
   });
-  return () => runner.stop();
+}
+
+/** Runs queued jobs with retries. Mail has a runner of its own, so a stalled SMTP server delays nothing else. */
+export async function startJobWorker({ mailTransport }) {
+  const runners = [
+    await startRunner({ deleteMediaFiles, sendPush }),
+    await startRunner(createMailTasks(mailTransport)),
+  ];
+  return () => Promise.all(runners.map((runner) => runner.stop()));
 }
