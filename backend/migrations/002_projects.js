@@ -15,6 +15,7 @@ export async function up(knex) {
       name text not null,
       cover_url text,
       archived boolean not null default false,
+      archived_at timestamptz(3) check ((archived_at is not null) = archived),
       open_count integer not null default 0 check (open_count >= 0),
       done_count integer not null default 0 check (done_count >= 0),
       created_at timestamptz(3) not null default clock_timestamp(),

@@ -1,5 +1,5 @@
 import { db } from '../config/database.js';
-import { addToColumn, prepareStatement } from './query.js';
+import { addToColumn, getDatabaseTime, prepareStatement } from './query.js';
 import { whereVisibleTo } from './visibility.js';
 
 const PROJECT_COLUMNS = [
@@ -63,7 +63,9 @@ export async function insertProject(transaction, project) {
 }
 
 export async function updateProject(transaction, projectId, changes) {
-  await transaction('projects').where('id', projectId).update(changes);
+  const row = { ...changes };
+  if ('archived' in changes) row.archivedAt = changes.archived ? getDatabaseTime() : null;
+  await transaction('projects').where('id', projectId).update(row);
 }
 
 export async function incrementTicketCounters(transaction, projectId, { openCount, doneCount }) {
