@@ -7,7 +7,7 @@ export default {
   forgotPassword: 'Забыли пароль?',
   signIn: {
     submit: 'Войти',
-    useInvite: 'У меня есть приглашение',
+    useInvite: 'У меня есть код приглашения',
     signUpPrompt: 'Нет аккаунта?',
     signUp: 'Создать аккаунт',
   },

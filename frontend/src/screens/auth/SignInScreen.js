@@ -19,13 +19,17 @@ export default function SignInScreen({ navigation, route }) {
   const { signIn, signUp } = useSessionActions();
   const noPanelSheet = useOverlay();
   const form = useForm({ defaultValues: { email: route.params?.email ?? '', password: '' } });
-  const signInRequest = useFormSubmit(form, (credentials) => signIn(credentials).catch(handleSignInError));
+  const signInRequest = useFormSubmit(form, sendCredentials);
   // Signing up with the credentials of an account without a panel creates a panel for that account.
   const panelRequest = useFormSubmit(form, signUp);
 
-  function handleSignInError(error) {
-    if (error.code !== 'no_panel') throw error;
-    noPanelSheet.showOverlay();
+  async function sendCredentials(credentials) {
+    try {
+      await signIn(credentials);
+    } catch (error) {
+      if (error.code !== 'no_panel') throw error;
+      noPanelSheet.showOverlay();
+    }
   }
 
   function navigateWithEmail(routeName) {

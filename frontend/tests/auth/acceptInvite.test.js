@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { selectIsSignedIn } from '../../src/store/session.slice';
+import { enterText, pressButton } from '../helpers/interactions';
+import { listRequests, mockApi } from '../helpers/mockApi';
+import { mockAuthentication, renderAuthScreen } from './authHelpers';
+
+const ACCEPT_URL = '/auth/invite/accept';
+
+async function submitInvite(code = 'k7mq-4xrd') {
+  const runtime = await renderAuthScreen('AcceptInvite');
+  await enterText('Invite code', code);
+  await enterText('Name', 'Anna');
+  await enterText('Password', 'long enough');
+  await pressButton('Accept invite');
+  return runtime;
+}
+
+test('signs in with a code typed in lower case with a dash', async () => {
+  mockAuthentication(ACCEPT_URL);
+
+  const { store } = await submitInvite();
+
+  expect(selectIsSignedIn(store.getState())).toBe(true);
+});
+
+test('does not count a dash towards the length of the code', async () => {
+  await submitInvite('K7MQ-4XR');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Use at least 8 characters');
+});
+
+test('shows the error for an expired invite', async () => {
+  mockApi.onPost(ACCEPT_URL).reply(403, { code: 'invite_expired' });
+
+  await submitInvite();
+
+  expect(screen.getByText('Invite expired, ask for a new one')).toBeOnTheScreen();
+});
+
+test('asks for the current password when the address has an account', async () => {
+  mockApi.onPost(ACCEPT_URL).reply(401, { code: 'account_password_required' });
+
+  await submitInvite();
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Enter its current password/);
+  expect(screen.getByRole('button', { name: 'Forgot password?' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Name')).toBeNull();
+});
+
+test('sends no name for an existing account', async () => {
+  mockAuthentication(ACCEPT_URL);
+  await renderAuthScreen('AcceptInvite', { hasAccount: true });
+
+  await enterText('Invite code', 'K7MQ4XRD');
+  await enterText('Password', 'long enough');
+  await pressButton('Accept invite');
+
+  expect(listRequests('POST', ACCEPT_URL)[0].body).not.toHaveProperty('name');
+});

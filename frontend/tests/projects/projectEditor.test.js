@@ -1,0 +1,148 @@
+import { screen } from '@testing-library/react-native';
+import ProjectEditorScreen from '../../src/screens/projects/ProjectEditorScreen';
+import { emitSocketEvent, setConnectivity } from '../helpers/deviceEvents';
+import { enterText, pressButton, pressControl } from '../helpers/interactions';
+import { listRequests, mockApi } from '../helpers/mockApi';
+import { buildMember, buildPage, buildPerson, buildProject } from '../helpers/records';
+import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
+import { mockProject, mockWorkspaces, PROJECT_URL } from './projectHelpers';
+
+const MEMBERS = [
+  buildMember(),
+  buildMember({ user: buildPerson({ id: 'user-tomasz', name: 'Tomasz Wolski' }) }),
+  buildMember({ user: buildPerson({ id: 'user-marek', name: 'Marek Nowak' }), role: 'team' }),
+];
+
+beforeEach(() => {
+  mockWorkspaces();
+  mockApi.onGet('/members').reply(200, buildPage(MEMBERS));
+});
+
+async function addClient(name) {
+  await pressButton('Choose clients');
+  await pressControl('checkbox', name);
+  await pressButton('Done');
+}
+
+describe('new project', () => {
+  beforeEach(async () => {
+    mockApi.onPost('/projects').reply(201, buildProject());
+    await renderScreen(ProjectEditorScreen);
+    await enterText('Name', 'Website');
+  });
+
+  test('sends the name, cover, workspace and clients', async () => {
+    await pressButton('Cover photo');
+    await pressButton(/gallery/);
+    await pressButton('Workspace');
+    await pressControl('radio', 'Internal');
+    await addClient('Anna Kowalska');
+
+    await pressButton('Create project');
+
+    expect(listRequests('POST', '/projects')[0].body).toEqual({
+      name: 'Website',
+      coverUrl: expect.stringMatching(/^\/media\//),
+      workspaceId: 'workspace-2',
+      clientIds: ['user-anna'],
+      idempotencyKey: expect.any(String),
+    });
+  });
+
+  test('opens the created project', async () => {
+    await pressButton('Create project');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'ProjectDetail', params: { projectId: 'project-1' } });
+  });
+
+  test('continues to the invite editor on request', async () => {
+    await pressControl('switch', 'Invite a client');
+    await pressButton('Create project');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'InviteEditor', params: { projectIds: ['project-1'] } });
+  });
+
+  test('does not offer staff as clients', async () => {
+    await pressButton('Choose clients');
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(2);
+  });
+
+  test('shows the plan limit of a refusal', async () => {
+    mockApi.onPost('/projects').reply(403, { code: 'project_limit_reached', limit: 5 });
+
+    await pressButton('Create project');
+
+    expect(screen.getByText(/Your plan allows 5 active projects/)).toBeOnTheScreen();
+  });
+
+  test('keeps the form when submitted offline', async () => {
+    await setConnectivity('offline');
+
+    await pressButton('Create project');
+
+    expect(screen.getByRole('alert', { name: "You're offline" })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Website');
+  });
+});
+
+describe('existing project', () => {
+  function renderEditor(projectFields) {
+    mockProject(projectFields);
+    return renderScreen(ProjectEditorScreen, { params: { projectId: 'project-1' } });
+  }
+
+  function getSentChanges() {
+    return listRequests('PATCH', PROJECT_URL)[0].body;
+  }
+
+  test('sends only the changed fields', async () => {
+    await renderEditor({ clientIds: ['user-anna'] });
+
+    await enterText('Name', 'Shop');
+    await pressButton('Save');
+
+    expect(getSentChanges()).toEqual({ name: 'Shop' });
+    expect(getCurrentRoute().name).toBe('Tabs');
+  });
+
+  test('keeps a client who joined while the clients were being edited', async () => {
+    await renderEditor();
+    await addClient('Anna Kowalska');
+
+    mockProject({ clientIds: ['user-tomasz'] });
+    await emitSocketEvent('resource.changed', { resource: 'project', id: 'project-1' });
+    await pressButton('Save');
+
+    expect(getSentChanges()).toEqual({ clientIds: ['user-tomasz', 'user-anna'] });
+  });
+
+  test('makes the fields of an archived project read-only', async () => {
+    await renderEditor({ archived: true });
+
+    expect(screen.getByLabelText('Name')).toHaveProp('readOnly', true);
+    expect(screen.queryByRole('button', { name: /Cover|Workspace|Choose clients|Invite/ })).toBeNull();
+  });
+
+  test('removes a client from an archived project', async () => {
+    await renderEditor({ archived: true, clientIds: ['user-anna', 'user-tomasz'] });
+
+    await pressButton('Remove Anna Kowalska');
+    await pressButton('Save');
+
+    expect(getSentChanges()).toEqual({ clientIds: ['user-tomasz'] });
+  });
+
+  test('deletes a project with unsaved changes without the discard dialog', async () => {
+    mockApi.onDelete(PROJECT_URL).reply(204);
+    await renderEditor();
+    await enterText('Name', 'Shop');
+
+    await pressButton('Delete project');
+    await enterText('Type the project name', 'website');
+    await pressButton('Delete project');
+
+    expect(listRequests('DELETE', PROJECT_URL)[0].params).toEqual({ confirmName: 'website' });
+    expect(getCurrentRoute().name).toBe('Tabs');
+  });
+});

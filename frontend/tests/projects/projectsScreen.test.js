@@ -1,0 +1,129 @@
+import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import ProjectsScreen from '../../src/screens/projects/ProjectsScreen';
+import { formatProjectCounters } from '../../src/utils/projectCounters';
+import { emitSocketEvent } from '../helpers/deviceEvents';
+import { pressButton, pressControl } from '../helpers/interactions';
+import { createDeferredReply, mockApi } from '../helpers/mockApi';
+import { buildProject } from '../helpers/records';
+import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
+import { mockProjectLists, mockWorkspaces, WORKSPACES } from './projectHelpers';
+
+// ProjectCard calls this function once per render.
+jest.mock('../../src/utils/projectCounters', () => ({
+  formatProjectCounters: jest.fn(jest.requireActual('../../src/utils/projectCounters').formatProjectCounters),
+}));
+
+const WEBSITE = buildProject({ openCount: 7, doneCount: 24, coverUrl: '/media/cover' });
+const HANDBOOK = buildProject({ id: 'project-2', name: 'Handbook', workspaceId: 'workspace-2' });
+const OLD_SHOP = buildProject({ id: 'project-3', name: 'Old shop', archived: true });
+
+function renderProjects(options) {
+  mockWorkspaces();
+  mockProjectLists([WEBSITE, HANDBOOK, OLD_SHOP]);
+  return renderScreen(ProjectsScreen, options);
+}
+
+test.each([
+  ['admin', 'Create your first project'],
+  ['team', 'No projects yet'],
+  ['client', 'No projects shared with you yet'],
+])('shows the empty state of the %s role', async (role, expectedTitle) => {
+  await renderScreen(ProjectsScreen, { role });
+
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+test('points to the archive when every project is archived', async () => {
+  mockProjectLists([OLD_SHOP]);
+
+  await renderScreen(ProjectsScreen);
+
+  expect(screen.getByText('Earlier projects are in the archive.')).toBeOnTheScreen();
+});
+
+test.each(['team', 'client'])('shows no management control to the %s role', async (role) => {
+  await renderProjects({ role });
+
+  expect(screen.queryByRole('button', { name: /Add project|Manage/ })).toBeNull();
+});
+
+test('opens a project from its card', async () => {
+  await renderProjects();
+
+  await pressButton('Website, 7 open · 24 done');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ProjectDetail', params: { projectId: 'project-1' } });
+});
+
+test('uses the Polish plural forms in the counters', async () => {
+  await renderProjects({ language: 'pl' });
+
+  expect(screen.getByText('7 otwartych')).toBeOnTheScreen();
+  expect(screen.getByText('24 gotowe')).toBeOnTheScreen();
+});
+
+test('filters by workspace without a request', async () => {
+  await renderProjects();
+  mockApi.resetHistory();
+
+  await pressControl('radio', 'Internal');
+
+  expect(screen.getByText('Handbook')).toBeOnTheScreen();
+  expect(screen.queryByText('Website')).toBeNull();
+  expect(mockApi.history.get).toEqual([]);
+});
+
+test('shows all projects after the selected workspace is deleted', async () => {
+  await renderProjects();
+  await pressControl('radio', 'Internal');
+
+  mockWorkspaces(WORKSPACES.slice(0, 1));
+  await emitSocketEvent('resource.changed', { resource: 'workspace', id: 'workspace-2' });
+
+  expect(screen.getByText('Website')).toBeOnTheScreen();
+});
+
+test('passes the selected workspace to the editor', async () => {
+  await renderProjects();
+  await pressControl('radio', 'Internal');
+
+  await pressButton('Add project');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ProjectEditor', params: { workspaceId: 'workspace-2' } });
+});
+
+test('lists archived projects only under the Archive toggle', async () => {
+  await renderProjects();
+  expect(screen.queryByText('Old shop')).toBeNull();
+
+  await pressControl('switch', 'Archive');
+  expect(screen.getByText('Old shop')).toBeOnTheScreen();
+  expect(screen.queryByText('Website')).toBeNull();
+});
+
+test('loads the thumbnail variant of a cover', async () => {
+  await renderProjects();
+
+  expect(screen.UNSAFE_getByType(Image).props.source.uri).toMatch(/\/media\/cover\?variant=thumbnail$/);
+});
+
+test('renders only the changed card again after a refetch', async () => {
+  await renderProjects();
+  formatProjectCounters.mockClear();
+
+  mockProjectLists([{ ...WEBSITE, openCount: 8 }, HANDBOOK]);
+  await emitSocketEvent('resource.changed', { resource: 'ticket', id: 'ticket-1', projectId: 'project-1' });
+
+  expect(formatProjectCounters.mock.calls.map(([project]) => project.name)).toEqual(['Website']);
+});
+
+test('shows cached projects after a restart before any response', async () => {
+  const { flushStorage, restartApp } = await renderProjects();
+  await flushStorage();
+  mockApi.onGet('/projects').reply(createDeferredReply().waitForReply);
+
+  await restartApp();
+
+  expect(screen.getByText('Website')).toBeOnTheScreen();
+});
