@@ -1,6 +1,6 @@
 /** A system permission whose prompt is always accepted. As on iOS, a denied one never prompts again. */
-export function createFakePermission(initialStatus = 'undetermined') {
-  let status = initialStatus;
+export function createFakePermission() {
+  let status = 'undetermined';
 
   async function getPermission() {
     return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };

@@ -7,13 +7,13 @@ function addHandler(handlers, handler) {
   };
 }
 
-export function createFakePushService({ token = 'fake-push-token', permissionStatus } = {}) {
+export function createFakePushService({ token = 'fake-push-token' } = {}) {
   const receiveHandlers = new Set();
   const openHandlers = new Set();
   const receivedPushes = [];
 
   return {
-    ...createFakePermission(permissionStatus),
+    ...createFakePermission(),
     register: async () => token,
     onReceive: (handler) => addHandler(receiveHandlers, handler),
     onOpen: (handler) => addHandler(openHandlers, handler),

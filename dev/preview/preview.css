@@ -1,0 +1,31 @@
+html {
+  color-scheme: dark;
+}
+
+/* A phone draws neither permanent scroll bars nor a focus ring around text fields. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+.date-time-input {
+  box-sizing: border-box;
+  width: 100%;
+  margin: 8px 0;
+  padding: 16px;
+  border: 0;
+  border-radius: 12px;
+  background: rgb(255 255 255 / 8%);
+  font:
+    18px Roboto,
+    system-ui;
+}

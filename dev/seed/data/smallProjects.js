@@ -1,0 +1,44 @@
+export const studioRebrand = {
+  name: 'Studio rebrand',
+  workspace: 'Internal',
+  cover: 'brandBoard',
+  clients: [],
+  tickets: [
+    {
+      at: '-10d 15:30',
+      by: 'olga',
+      title: 'Write the Ziarno case study',
+      category: 'idea',
+      assignee: 'olga',
+    },
+    {
+      at: '-5d 16:45',
+      by: 'marek',
+      title: 'Our e-mail signature has the old logo',
+      category: 'bug',
+      priority: 'low',
+    },
+  ],
+  doneTickets: [['Choose the colour palette', 'change']],
+  goals: [{ title: 'Publish the new portfolio', deadline: '+22d 12:00' }],
+};
+
+export const summerCampaign = {
+  name: 'Summer campaign',
+  workspace: 'Clients',
+  cover: 'summerBanner',
+  clients: ['anna'],
+  doneTickets: [
+    ['Banner for the guided walks', 'idea'],
+    ['Make the headline shorter', 'change'],
+  ],
+  releases: [
+    {
+      at: '-19d 13:00',
+      title: 'Final artwork',
+      files: [{ name: 'Summer banner.jpg', image: 'summerBanner' }],
+      downloads: [{ at: '-19d 15:20', by: 'anna', fileName: 'Summer banner.jpg' }],
+    },
+  ],
+  messages: [{ at: '-16d 10:15', by: 'anna', text: 'Every walk is fully booked. Thank you both!' }],
+};

@@ -1,0 +1,27 @@
+import { addMinutes } from 'date-fns';
+
+import { parseRelativeTime } from './timeline.js';
+
+export function createMeetingStep({ members, projectIds, ticketIds }, meeting) {
+  const { at, by, project, start, durationMinutes, answers, agenda = [], ...fields } = meeting;
+
+  async function createMeeting() {
+    const startAt = parseRelativeTime(start);
+    const { id } = await members[by].post('/meetings', {
+      reminderMinutes: 15,
+      ...fields,
+      startAt,
+      endAt: addMinutes(startAt, durationMinutes),
+      timeZone: members[by].timeZone,
+      projectId: projectIds[project],
+      participantIds: Object.keys(answers).map((memberKey) => members[memberKey].id),
+      ticketIds: agenda.map((title) => ticketIds[title]),
+    });
+    for (const [memberKey, rsvpStatus] of Object.entries(answers)) {
+      if (rsvpStatus)
+        await members[memberKey].patch(`/meetings/${id}/attendance?scope=following`, { rsvpStatus });
+    }
+  }
+
+  return { at, run: createMeeting };
+}

@@ -1,0 +1,105 @@
+import { renderImage } from './images/index.js';
+import { parseRelativeTime } from './timeline.js';
+
+export async function uploadImage(member, imageName) {
+  const { url } = await member.uploadPhoto(await renderImage(imageName));
+  return url;
+}
+
+function uploadImages(member, imageNames = []) {
+  return Promise.all(imageNames.map((imageName) => uploadImage(member, imageName)));
+}
+
+function listTicketSteps({ members, ticketIds }, projectId, ticket) {
+  const { at, by, photos, assignee, due, activity = [], ...fields } = ticket;
+  let ticketPath;
+
+  async function createTicket() {
+    const photoUrls = await uploadImages(members[by], photos);
+    const { id } = await members[by].post('/tickets', { ...fields, projectId, photoUrls });
+    ticketIds[fields.title] = id;
+    ticketPath = `/tickets/${id}`;
+    if (assignee) await members.olga.patch(ticketPath, { assigneeId: members[assignee].id });
+    if (due) await members.olga.patch(ticketPath, { dueAt: parseRelativeTime(due) });
+  }
+
+  async function addActivity(member, { status, text, isInternal, photos: commentPhotos }) {
+    if (status) return member.patch(ticketPath, { status });
+    const photoUrls = await uploadImages(member, commentPhotos);
+    return member.post(`${ticketPath}/comments`, { text, isInternal, photoUrls });
+  }
+
+  return [
+    { at, run: createTicket },
+    ...activity.map((entry) => ({ at: entry.at, run: () => addActivity(members[entry.by], entry) })),
+  ];
+}
+
+/** Expands `[title, category]` to a ticket that Marek finished, spaced two working days from the previous one. */
+function createDoneTicket(author, [title, category], index) {
+  const dayOffset = index * 2 - 24;
+  const activity = [
+    { at: `${dayOffset}d 13:05`, by: 'marek', status: 'in_progress' },
+    { at: `${dayOffset + 1}d 15:40`, by: 'marek', status: 'done' },
+  ];
+  return { at: `${dayOffset}d 10:20`, by: author, title, category, assignee: 'marek', activity };
+}
+
+function createGoalStep({ members }, projectId, { deadline, done, ...fields }) {
+  async function createGoal() {
+    const goal = { ...fields, deadline: parseRelativeTime(deadline) };
+    const { id } = await members.olga.post(`/projects/${projectId}/goals`, goal);
+    if (done) await members.olga.patch(`/goals/${id}`, { done });
+  }
+  return { at: '-25d 11:00', run: createGoal };
+}
+
+function listReleaseSteps({ members }, projectId, { at, files = [], links = [], downloads = [], ...fields }) {
+  let release;
+
+  async function uploadFile({ name, image, text }) {
+    const buffer = image ? (await renderImage(image)).buffer : Buffer.from(text);
+    const { url } = await members.olga.uploadFile({ name, buffer });
+    return { url };
+  }
+
+  async function createRelease() {
+    const body = { ...fields, links, files: await Promise.all(files.map(uploadFile)) };
+    release = await members.olga.post(`/projects/${projectId}/releases`, body);
+  }
+
+  function downloadFile({ by, fileName }) {
+    return members[by].get(`/releases/${release.id}/files/${encodeURIComponent(fileName)}`);
+  }
+
+  return [
+    { at, run: createRelease },
+    ...downloads.map((download) => ({ at: download.at, run: () => downloadFile(download) })),
+  ];
+}
+
+function createMessageStep({ members }, projectId, { at, by, text, photo }) {
+  async function createMessage() {
+    const photoUrl = photo && (await uploadImage(members[by], photo));
+    await members[by].post(`/projects/${projectId}/messages`, { text, photoUrl });
+  }
+  return { at, run: createMessage };
+}
+
+/** Lists the timeline steps that fill a project with its tickets, goals, releases and chat. */
+export function listProjectSteps(studio, project) {
+  const { name, clients, tickets = [], doneTickets, goals = [], releases = [], messages = [] } = project;
+  const projectId = studio.projectIds[name];
+  const [author = 'olga'] = clients;
+  const allTickets = [
+    ...doneTickets.map((ticket, index) => createDoneTicket(author, ticket, index)),
+    ...tickets,
+  ];
+
+  return [
+    ...allTickets.flatMap((ticket) => listTicketSteps(studio, projectId, ticket)),
+    ...goals.map((goal) => createGoalStep(studio, projectId, goal)),
+    ...releases.flatMap((release) => listReleaseSteps(studio, projectId, release)),
+    ...messages.map((message) => createMessageStep(studio, projectId, message)),
+  ];
+}
