@@ -1,0 +1,75 @@
+// Importing this module starts a browser and a server for the test file.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, afterEach } from 'node:test';
+
+import { waitUntil } from '@kwitek/backend/tests/helpers/waitUntil.js';
+import { inviteMember, signUpAdmin } from '@kwitek/dev/server/apiClient.js';
+
+import { createPhone } from './phone.js';
+import { startStack } from './stack.js';
+
+export { renderImage } from '@kwitek/dev/seed/images/index.js';
+export { waitUntil };
+
+const PASSWORD = 'e2e password';
+
+export const stack = await startStack();
+const openPhones = [];
+
+afterEach(async () => {
+  const phones = openPhones.splice(0);
+  const browserErrors = phones.flatMap((phone) => phone.errors);
+  await Promise.all(phones.map((phone) => phone.closePhone()));
+  assert.ok(browserErrors.length === 0, `The browser logged errors:\n${browserErrors.join('\n')}`);
+});
+
+after(stack.stopStack);
+
+/** Opens the app on a new phone, signed in as `member` if one is given. It closes when the test ends. */
+export async function openPhone(member, options) {
+  const phone = await createPhone(stack, options);
+  openPhones.push(phone);
+  await phone.startApp();
+  if (member) await phone.signIn(member);
+  return phone;
+}
+
+export function createUniqueEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+export function createTestMember(admin, { name, role, projectIds }) {
+  return inviteMember(admin, { email: createUniqueEmail(), password: PASSWORD, name, role, projectIds });
+}
+
+/** Creates a panel with the project "Website" and one member of each role. */
+export async function createTestPanel() {
+  const admin = await signUpAdmin(stack.apiUrl, {
+    email: createUniqueEmail(),
+    password: PASSWORD,
+    name: 'Olga Petrova',
+  });
+  const project = await admin.post('/projects', { name: 'Website' });
+  const team = await createTestMember(admin, { name: 'Marek Nowak', role: 'team' });
+  const client = await createTestMember(admin, {
+    name: 'Anna Kowalska',
+    role: 'client',
+    projectIds: [project.id],
+  });
+  return { admin, team, client, project };
+}
+
+export function createTestTicket(author, project, fields) {
+  return author.post('/tickets', {
+    projectId: project.id,
+    title: 'Checkout is broken',
+    category: 'bug',
+    ...fields,
+  });
+}
+
+/** Resolves to the latest mail to `email` whose text matches `pattern`. */
+export function waitForMail(email, pattern) {
+  return waitUntil(() => stack.sentMails.findLast(({ to, text }) => to === email && pattern.test(text)));
+}

@@ -1,0 +1,109 @@
+import { startNetworkLink } from './networkLink.js';
+
+const ACTION_TIMEOUT_MS = 30_000;
+const NAVIGATION_TIMEOUT_MS = 120_000;
+const LOCALES_BY_LANGUAGE = { en: 'en-GB', pl: 'pl-PL', ru: 'ru-RU' };
+// Chromium itself logs these for a 4xx response or a cut connection, both of which tests cause on purpose.
+const NETWORK_LOG_PATTERN = /^Failed to load resource: (net::|.* status of 4\d\d)|^WebSocket connection to/;
+
+/** Runs in the page before the app. NetInfo reads `navigator.onLine`. */
+function initializePage(previewConfig) {
+  window.kwitekPreviewConfig = previewConfig;
+  Object.defineProperty(navigator, 'onLine', {
+    get: () => sessionStorage.getItem('airplaneMode') !== 'true',
+  });
+}
+
+function collectErrors(page) {
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error.stack || error.message));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) errors.push(message.text());
+  });
+  return errors;
+}
+
+/** Creates one phone: a browser context with its own storage, device state and network. */
+export async function createPhone({ browser, previewUrl, apiUrl, pushGatewayUrl }, options = {}) {
+  const { width = 390, height = 844, scale = 1, language = 'en', timeZone, ...deviceSettings } = options;
+  const links = await Promise.all([apiUrl, pushGatewayUrl].map(startNetworkLink));
+  const context = await browser.newContext({
+    viewport: { width, height },
+    deviceScaleFactor: scale,
+    locale: LOCALES_BY_LANGUAGE[language] ?? language,
+    timezoneId: timeZone,
+    hasTouch: true,
+  });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
+  await context.addInitScript(initializePage, {
+    apiUrl: links[0].url,
+    pushGatewayUrl: links[1].url,
+    deviceSettings,
+  });
+  // Metro's sockets stay unanswered, so that saving a file does not reload a running test.
+  await context.routeWebSocket(
+    (url) => url.host === new URL(previewUrl).host,
+    () => {},
+  );
+  const page = await context.newPage();
+
+  /** Waits for an item of the device state's `listName` that contains `text`, and returns it. */
+  async function waitForNotification(listName, text) {
+    const handle = await page.waitForFunction(
+      ([key, expectedText]) =>
+        window.kwitekDevice
+          .getState()
+          [key].find(({ title, body }) => `${title}\n${body}`.includes(expectedText)),
+      [listName, text],
+    );
+    return handle.jsonValue();
+  }
+
+  return {
+    page,
+    errors: collectErrors(page),
+    startApp: () => page.goto(previewUrl),
+    restartApp: () => page.reload(),
+
+    /** Signs in through the form, in any language. Resolves once the server can push to this phone. */
+    async signIn({ email, password }) {
+      const passwordInput = page.locator('input[type=password]').filter({ visible: true });
+      await page.locator('input[type=email]').filter({ visible: true }).fill(email);
+      await passwordInput.fill(password);
+      await Promise.all([page.waitForResponse('**/me/push-token'), passwordInput.press('Enter')]);
+    },
+
+    async setAirplaneMode(isOn) {
+      links.forEach((link) => link.setConnected(!isOn));
+      await page.evaluate((value) => {
+        sessionStorage.setItem('airplaneMode', value);
+        navigator.connection.dispatchEvent(new Event('change'));
+      }, isOn);
+    },
+
+    /** With `false`, the phone still reports a connection, as on Wi-Fi without internet access. */
+    setServerReachable(isReachable) {
+      links.forEach((link) => link.setConnected(isReachable));
+    },
+
+    /** Clicks `locator`, which opens a photo or document picker, and picks `files`. */
+    async pickFiles(locator, files) {
+      const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), locator.click()]);
+      await fileChooser.setFiles(files);
+    },
+
+    getDeviceState: () => page.evaluate(() => window.kwitekDevice.getState()),
+    setPermission: (name, status) =>
+      page.evaluate((parameters) => window.kwitekDevice.setPermission(...parameters), [name, status]),
+    waitForPush: (text) => waitForNotification('pushes', text),
+    waitForBanner: (text) => waitForNotification('presentedNotifications', text),
+    openNotification: (notification) =>
+      page.evaluate((value) => window.kwitekDevice.openNotification(value), notification),
+
+    async closePhone() {
+      await context.close();
+      links.forEach((link) => link.stopLink());
+    },
+  };
+}

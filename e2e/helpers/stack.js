@@ -1,0 +1,49 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { migrateDatabase } from '@kwitek/backend/src/config/database.js';
+import { createTestDatabase } from '@kwitek/backend/tests/helpers/testDatabase.js';
+import { startDevServer } from '@kwitek/dev/server/devServer.js';
+import { EPHEMERAL_ADDRESS, loadDevEnvironment } from '@kwitek/dev/server/environment.js';
+import express from 'express';
+
+import { launchBrowser } from './browser.js';
+
+const EXPORT_DIRECTORY = path.resolve(import.meta.dirname, '../../dev/dist');
+
+async function serveExportedPreview() {
+  if (!existsSync(EXPORT_DIRECTORY)) {
+    throw new Error(`${EXPORT_DIRECTORY} is missing; run "npm run export-preview -w dev" or set PREVIEW_URL`);
+  }
+  const httpServer = express().use(express.static(EXPORT_DIRECTORY)).listen(0, '127.0.0.1').unref();
+  await once(httpServer, 'listening');
+  return `http://127.0.0.1:${httpServer.address().port}`;
+}
+
+/** Starts Chromium, the preview, and the real server with its own database and media directory. */
+export async function startStack() {
+  const previewUrl = process.env.PREVIEW_URL ?? (await serveExportedPreview());
+  const browser = await launchBrowser();
+  const database = await createTestDatabase();
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'kwitek-e2e-'));
+
+  loadDevEnvironment();
+  Object.assign(process.env, EPHEMERAL_ADDRESS, {
+    DATABASE_URL: database.url,
+    MEDIA_DIRECTORY: mediaDirectory,
+  });
+  await migrateDatabase();
+  const server = await startDevServer({ corsOrigin: new URL(previewUrl).origin });
+
+  async function stopStack() {
+    await browser.close();
+    await server.stopServer();
+    await database.dropDatabase();
+    await rm(mediaDirectory, { recursive: true });
+  }
+
+  return { ...server, browser, previewUrl, stopStack };
+}
