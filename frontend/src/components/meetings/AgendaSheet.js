@@ -1,0 +1,58 @@
+import { OPEN_TICKET_STATUSES } from '@kwitek/common';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getPageItems } from '../../api/lists';
+import { useListTicketsInfiniteQuery } from '../../api/ticket.api';
+import { describeTicketValue } from '../../utils/ticketOptions';
+import AppText from '../ui/AppText';
+import Button from '../ui/Button';
+import OptionSheet from '../ui/OptionSheet';
+import QueryState from '../ui/QueryState';
+import AgendaSearchInput from './AgendaSearchInput';
+
+/** Offers the project's open tickets. A search also finds closed ones. */
+export default function AgendaSheet({ projectId, ...sheetProps }) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const query = useListTicketsInfiniteQuery(
+    search ? { projectId, search } : { projectId, status: OPEN_TICKET_STATUSES },
+  );
+
+  const options = getPageItems(query.currentData).map(({ id, number, title, status }) => ({
+    ...describeTicketValue(t, 'status', status),
+    value: id,
+    label: `#${number} ${title}`,
+  }));
+
+  function renderListEnd() {
+    if (query.hasNextPage) {
+      return (
+        <Button
+          variant="link"
+          label={t('common.loadMore')}
+          isLoading={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      );
+    }
+    return (
+      options.length === 0 && (
+        <AppText color="textMuted">
+          {search ? t('meetings.agenda.noMatch') : t('meetings.agenda.noOpenTickets')}
+        </AppText>
+      )
+    );
+  }
+
+  return (
+    <OptionSheet
+      title={t('meetings.fields.agenda')}
+      header={<AgendaSearchInput onSearch={setSearch} />}
+      options={options}
+      isMultiple
+      {...sheetProps}
+    >
+      <QueryState query={query}>{renderListEnd}</QueryState>
+    </OptionSheet>
+  );
+}

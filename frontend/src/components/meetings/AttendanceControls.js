@@ -1,0 +1,58 @@
+import { RSVP_STATUSES } from '@kwitek/common';
+import { useTranslation } from 'react-i18next';
+import { useUpdateAttendanceMutation } from '../../api/meeting.api';
+import { useSeriesScope } from '../../hooks/useSeriesScope';
+import { triggerHaptic } from '../../utils/haptics';
+import { showErrorToast } from '../../utils/toast';
+import MeetingSyncRow from '../sync/MeetingSyncRow';
+import FormField from '../ui/FormField';
+import ListGroup from '../ui/ListGroup';
+import SegmentedControl from '../ui/SegmentedControl';
+import ReminderRow from './ReminderRow';
+
+/** The signed-in participant's own answer, reminder and sync toggle. */
+export default function AttendanceControls({ meeting, isDisabled }) {
+  const { t } = useTranslation();
+  const [updateAttendance] = useUpdateAttendanceMutation();
+  const { requestScope, scopeSheet } = useSeriesScope();
+  const { attendance } = meeting;
+  const hasDeclined = attendance.rsvpStatus === 'declined';
+
+  async function changeAttendance(changes) {
+    try {
+      const scope = await requestScope(meeting);
+      triggerHaptic();
+      await updateAttendance({ meetingId: meeting.id, scope, ...changes }).unwrap();
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  return (
+    <>
+      <FormField label={t('meetings.rsvpQuestion')} hint={hasDeclined && t('meetings.declinedHint')}>
+        <SegmentedControl
+          label={t('meetings.rsvpQuestion')}
+          options={RSVP_STATUSES.map((value) => ({ value, label: t(`meetings.rsvpAnswers.${value}`) }))}
+          value={attendance.rsvpStatus}
+          isDisabled={isDisabled}
+          onChange={(rsvpStatus) => changeAttendance({ rsvpStatus })}
+        />
+      </FormField>
+      <ListGroup>
+        <ReminderRow
+          label={t('meetings.myReminder')}
+          value={attendance.reminderMinutes}
+          isDisabled={isDisabled || hasDeclined}
+          onChange={(reminderMinutes) => changeAttendance({ reminderMinutes })}
+        />
+        <MeetingSyncRow
+          meeting={meeting}
+          isDisabled={isDisabled}
+          onChange={(syncToDevice) => changeAttendance({ syncToDevice })}
+        />
+      </ListGroup>
+      {scopeSheet}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { validateMeetingInterval } from '@kwitek/common';
+import { useController, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { createFieldRules } from '../../utils/forms';
+import { getShiftedEnd } from '../../utils/meetingForm';
+import DateTimePills from '../ui/DateTimePills';
+import ListGroup from '../ui/ListGroup';
+import ListRow from '../ui/ListRow';
+
+const END_RULES = createFieldRules((endAt, { startAt }) => validateMeetingInterval(startAt, endAt));
+
+export default function IntervalFields({ form }) {
+  const { t } = useTranslation();
+  const { control } = form;
+  const { errors } = useFormState({ control });
+  const { field: startField } = useController({ control, name: 'startAt' });
+  const { field: endField } = useController({ control, name: 'endAt', rules: END_RULES });
+
+  function changeEnd(date) {
+    endField.onChange(date.toISOString());
+    form.trigger('endAt');
+  }
+
+  function changeStart(date) {
+    const shiftedEnd = getShiftedEnd(form.getValues(), date);
+    startField.onChange(date.toISOString());
+    changeEnd(shiftedEnd);
+  }
+
+  function renderRow({ name, value }, onChange) {
+    const label = t(`meetings.fields.${name}`);
+    return (
+      <ListRow
+        label={label}
+        trailing={<DateTimePills label={label} value={new Date(value)} onChange={onChange} />}
+      />
+    );
+  }
+
+  return (
+    <ListGroup error={(errors.startAt ?? errors.endAt ?? errors.timeZone)?.message}>
+      {renderRow(startField, changeStart)}
+      {renderRow(endField, changeEnd)}
+    </ListGroup>
+  );
+}

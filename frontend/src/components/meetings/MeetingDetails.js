@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { theme } from '../../constants/theme';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useServices } from '../../hooks/useServices';
+import { showErrorToast } from '../../utils/toast';
+import LinkedText from '../messages/LinkedText';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
+import ListGroup from '../ui/ListGroup';
+import AgendaList from './AgendaList';
+import AttendanceControls from './AttendanceControls';
+import MeetingSummary from './MeetingSummary';
+import ParticipantList from './ParticipantList';
+
+export default function MeetingDetails({ meeting, isArchived, onRefresh }) {
+  const { t } = useTranslation();
+  const { systemActions } = useServices();
+  const refreshControl = useRefreshControl(onRefresh);
+  const hasEnded = new Date(meeting.endAt) <= useCurrentTime();
+
+  return (
+    <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+      <MeetingSummary meeting={meeting} />
+      {isArchived && <Banner icon="archive-outline" text={t('meetings.archived')} style={styles.banner} />}
+      {hasEnded && (
+        <Banner icon="time-outline" color="textMuted" text={t('meetings.ended')} style={styles.banner} />
+      )}
+      {Boolean(meeting.callUrl) && (
+        // A call can run past the meeting's end, so the button stays.
+        <Button
+          icon="videocam"
+          variant={hasEnded ? 'secondary' : 'primary'}
+          label={t('meetings.joinCall')}
+          onPress={() => systemActions.openExternalLink(meeting.callUrl).catch(showErrorToast)}
+        />
+      )}
+      {meeting.attendance && !hasEnded && <AttendanceControls meeting={meeting} isDisabled={isArchived} />}
+      <ParticipantList participants={meeting.participants} organizerId={meeting.organizerId} />
+      {meeting.tickets.length > 0 && <AgendaList tickets={meeting.tickets} />}
+      {Boolean(meeting.notes) && (
+        <ListGroup title={t('meetings.fields.notes')}>
+          <LinkedText text={meeting.notes} style={styles.notes} />
+        </ListGroup>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: theme.spacing.lg, padding: theme.spacing.lg, paddingTop: theme.spacing.xs },
+  banner: { borderRadius: theme.radii.sm, paddingVertical: theme.spacing.xs },
+  notes: { padding: theme.spacing.lg },
+});

@@ -1,0 +1,91 @@
+import { TEXT_RULES, validateLink } from '@kwitek/common';
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useMeetingForm } from '../../hooks/useMeetingForm';
+import { useMembership } from '../../hooks/useMembership';
+import { getNextFieldProps } from '../../utils/forms';
+import SyncToggleRow from '../sync/SyncToggleRow';
+import ControlledInput from '../ui/ControlledInput';
+import DiscardGuard from '../ui/DiscardGuard';
+import FormScreen from '../ui/FormScreen';
+import HeaderButton from '../ui/HeaderButton';
+import ListGroup from '../ui/ListGroup';
+import ScreenHeader from '../ui/ScreenHeader';
+import AgendaField from './AgendaField';
+import AudienceFields from './AudienceFields';
+import ConflictWarnings from './ConflictWarnings';
+import IntervalFields from './IntervalFields';
+import ScheduleFields from './ScheduleFields';
+
+function renderSyncField({ field }) {
+  return (
+    <ListGroup>
+      <SyncToggleRow isChecked={field.value} onChange={field.onChange} />
+    </ListGroup>
+  );
+}
+
+export default function MeetingForm({ meeting, presets }) {
+  const { t } = useTranslation();
+  const { userId } = useMembership();
+  const { form, scopeSheet, submitForm, isSubmitting, isSaved } = useMeetingForm(meeting, presets);
+  const { control } = form;
+  const isParticipant = useWatch({ control, name: 'participantIds' }).includes(userId);
+
+  const header = (
+    <ScreenHeader
+      title={meeting ? t('meetings.editMeeting') : t('meetings.newMeeting')}
+      hasCloseButton
+      action={<HeaderButton label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />}
+    />
+  );
+
+  return (
+    <FormScreen header={header}>
+      <ControlledInput
+        control={control}
+        name="title"
+        label={t('meetings.fields.title')}
+        placeholder={t('meetings.placeholders.title')}
+        textRule={TEXT_RULES.title}
+        autoFocus={!meeting}
+        returnKeyType="done"
+      />
+      <IntervalFields form={form} />
+      <AudienceFields form={form} organizerId={meeting ? meeting.organizerId : userId} />
+      <ConflictWarnings control={control} meetingId={meeting?.id} />
+      <ScheduleFields control={control} isNew={!meeting} />
+      {isParticipant && <Controller control={control} name="syncToDevice" render={renderSyncField} />}
+      <AgendaField control={control} />
+      <ControlledInput
+        control={control}
+        name="callUrl"
+        type="url"
+        icon="videocam-outline"
+        label={t('meetings.fields.callUrl')}
+        placeholder={t('meetings.placeholders.callUrl')}
+        validate={validateLink}
+        {...getNextFieldProps(form, 'location')}
+      />
+      <ControlledInput
+        control={control}
+        name="location"
+        icon="location-outline"
+        label={t('meetings.fields.location')}
+        placeholder={t('meetings.placeholders.location')}
+        textRule={TEXT_RULES.location}
+        {...getNextFieldProps(form, 'notes')}
+      />
+      <ControlledInput
+        control={control}
+        name="notes"
+        label={t('meetings.fields.notes')}
+        placeholder={t('meetings.placeholders.notes')}
+        textRule={TEXT_RULES.description}
+        multiline
+      />
+      {scopeSheet}
+      <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} />
+    </FormScreen>
+  );
+}

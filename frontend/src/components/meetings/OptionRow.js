@@ -1,0 +1,26 @@
+import { useOverlay } from '../../hooks/useOverlay';
+import ListRow from '../ui/ListRow';
+import OptionSheet from '../ui/OptionSheet';
+
+/** A row that shows the label of the chosen option. `onChange` is called only for a different value. */
+export default function OptionRow({ label, options, value, onChange, ...rowProps }) {
+  const optionSheet = useOverlay();
+
+  return (
+    <>
+      <ListRow
+        label={label}
+        value={options.find((option) => option.value === value)?.label}
+        onPress={optionSheet.showOverlay}
+        {...rowProps}
+      />
+      <OptionSheet
+        {...optionSheet.props}
+        title={label}
+        options={options}
+        value={value}
+        onChange={(newValue) => newValue !== value && onChange(newValue)}
+      />
+    </>
+  );
+}

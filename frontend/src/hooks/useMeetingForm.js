@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useCreateMeetingMutation, useUpdateMeetingMutation } from '../api/meeting.api';
+import { getChangedFields } from '../utils/forms';
+import { buildNewMeetingBody, getMeetingValues, getNewMeetingValues } from '../utils/meetingForm';
+import { useAccount } from './useAccount';
+import { useDateFormat } from './useDateFormat';
+import { useFormSubmit } from './useFormSubmit';
+import { useSeriesScope } from './useSeriesScope';
+
+/** Edits `meeting`, or without one creates a meeting from the route's `presets`. */
+export function useMeetingForm(meeting, presets) {
+  const navigation = useNavigation();
+  const { user } = useAccount();
+  const { timeZone } = useDateFormat();
+  const [createMeeting] = useCreateMeetingMutation();
+  const [updateMeeting] = useUpdateMeetingMutation();
+  const { requestScope, scopeSheet } = useSeriesScope();
+  // A refetched `meeting` must not move this baseline, or a save would revert another user's edit.
+  const [initialValues] = useState(() =>
+    meeting ? getMeetingValues(meeting) : getNewMeetingValues(presets, { user, timeZone, now: new Date() }),
+  );
+  const form = useForm({ defaultValues: initialValues });
+
+  function sendNewMeeting(values, { idempotencyKey }) {
+    return createMeeting({ ...buildNewMeetingBody(values), idempotencyKey }).unwrap();
+  }
+
+  async function sendChanges(values) {
+    const changes = getChangedFields(values, initialValues);
+    if (Object.keys(changes).length === 0) return;
+
+    const scope = await requestScope(meeting);
+    await updateMeeting({ meetingId: meeting.id, scope, ...changes }).unwrap();
+  }
+
+  function closeEditor(createdMeeting) {
+    if (meeting) navigation.goBack();
+    else navigation.replace('MeetingDetail', { meetingId: createdMeeting.id });
+  }
+
+  const submission = useFormSubmit(form, meeting ? sendChanges : sendNewMeeting, { onSuccess: closeEditor });
+  return { form, scopeSheet, ...submission };
+}

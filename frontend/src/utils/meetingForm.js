@@ -1,0 +1,108 @@
+import {
+  isStaff,
+  MAX_AGENDA_TICKET_COUNT,
+  MAX_OCCURRENCE_COUNT,
+  MAX_PARTICIPANT_COUNT,
+  MIN_OCCURRENCE_COUNT,
+  validateMeetingInterval,
+} from '@kwitek/common';
+import {
+  addHours,
+  addMilliseconds,
+  differenceInMilliseconds,
+  isSameDay,
+  roundToNearestMinutes,
+  setHours,
+  startOfDay,
+} from 'date-fns';
+import { pick } from 'es-toolkit';
+
+const DEFAULT_START_HOUR = 10;
+const DEFAULT_REMINDER_MINUTES = 15;
+const DEFAULT_OCCURRENCE_COUNT = 4;
+
+/** Suggests the next half hour if `day` is today, and mid-morning otherwise. */
+export function getDefaultStart(day, now) {
+  if (isSameDay(day, now)) return roundToNearestMinutes(now, { nearestTo: 30, roundingMethod: 'ceil' });
+  return setHours(startOfDay(day), DEFAULT_START_HOUR);
+}
+
+/** `presets` are the parameters of the MeetingEditor route. */
+export function getNewMeetingValues(presets, { user, timeZone, now }) {
+  const { startAt = getDefaultStart(now, now).toISOString(), projectId = null, ticketIds = [] } = presets;
+
+  return {
+    title: '',
+    startAt,
+    endAt: addHours(startAt, 1).toISOString(),
+    timeZone,
+    frequency: null,
+    occurrenceCount: String(DEFAULT_OCCURRENCE_COUNT),
+    reminderMinutes: DEFAULT_REMINDER_MINUTES,
+    projectId,
+    participantIds: [user.id],
+    syncToDevice: user.syncAllMeetings,
+    ticketIds,
+    callUrl: '',
+    location: '',
+    notes: '',
+  };
+}
+
+export function getMeetingValues(meeting) {
+  return {
+    ...pick(meeting, [
+      'title',
+      'startAt',
+      'endAt',
+      'reminderMinutes',
+      'projectId',
+      'participantIds',
+      'ticketIds',
+    ]),
+    syncToDevice: meeting.attendance?.syncToDevice ?? false,
+    callUrl: meeting.callUrl ?? '',
+    location: meeting.location ?? '',
+    notes: meeting.notes ?? '',
+  };
+}
+
+export function buildNewMeetingBody({ frequency, occurrenceCount, ...fields }) {
+  if (!frequency) return fields;
+  return { ...fields, recurrence: { frequency, occurrenceCount: Number(occurrenceCount) } };
+}
+
+/** Returns the end that keeps the duration. An invalid interval keeps its end if `newStart` corrects it. */
+export function getShiftedEnd({ startAt, endAt }, newStart) {
+  if (!validateMeetingInterval(startAt, endAt))
+    return addMilliseconds(newStart, differenceInMilliseconds(endAt, startAt));
+  return validateMeetingInterval(newStart, endAt) ? addHours(newStart, 1) : new Date(endAt);
+}
+
+export function isValidOccurrenceCount(text) {
+  const occurrenceCount = Number(text);
+  return (
+    Number.isInteger(occurrenceCount) &&
+    occurrenceCount >= MIN_OCCURRENCE_COUNT &&
+    occurrenceCount <= MAX_OCCURRENCE_COUNT
+  );
+}
+
+export function canJoinMeeting(member, projectId) {
+  return isStaff(member) || member.projectIds.includes(projectId);
+}
+
+export function validateParticipants(participantIds, projectId, members) {
+  if (participantIds.length > MAX_PARTICIPANT_COUNT)
+    return { code: 'too_many', limit: MAX_PARTICIPANT_COUNT };
+  const participants = members.filter(({ user }) => participantIds.includes(user.id));
+  return participants.every((member) => canJoinMeeting(member, projectId))
+    ? null
+    : { code: 'participant_without_access' };
+}
+
+export function validateAgenda(ticketIds) {
+  return ticketIds.length > MAX_AGENDA_TICKET_COUNT
+    ? { code: 'too_many', limit: MAX_AGENDA_TICKET_COUNT }
+    : null;
+}
