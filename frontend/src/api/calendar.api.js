@@ -1,7 +1,7 @@
 import { api } from './baseApi';
 import { getResponseItems } from './lists';
 
-const calendarApi = api.injectEndpoints({
+export const calendarApi = api.injectEndpoints({
   endpoints: (build) => ({
     listCalendarItems: build.query({
       query: (range) => ({ url: '/calendar', params: range }),
@@ -12,3 +12,15 @@ const calendarApi = api.injectEndpoints({
 });
 
 export const { useListCalendarItemsQuery } = calendarApi;
+
+export function selectCalendarItems(state, range) {
+  return calendarApi.endpoints.listCalendarItems.select(range)(state).data;
+}
+
+/** Refetches every subscribed range, and resolves when the requests have settled. */
+export function refetchCalendar() {
+  return (dispatch) => {
+    dispatch(api.util.invalidateTags(['Calendar']));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  };
+}

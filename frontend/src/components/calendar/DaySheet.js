@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { theme } from '../../constants/theme';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { getItemState } from '../../utils/calendarItems';
+import { getDefaultStart } from '../../utils/meetingForm';
+import BottomSheet from '../ui/BottomSheet';
+import EmptyDay from './EmptyDay';
+import EntryRow from './EntryRow';
+
+export default function DaySheet({ now, dayKey, entries = [], onOpenItem, onPlan, onClose }) {
+  const { formatLongDay } = useDateFormat();
+
+  function openItem(item) {
+    onClose();
+    onOpenItem(item);
+  }
+
+  function planMeeting() {
+    onClose();
+    onPlan(getDefaultStart(dayKey, now));
+  }
+
+  return (
+    <BottomSheet title={formatLongDay(dayKey)} onClose={onClose} contentStyle={styles.content}>
+      {entries.map((entry) => (
+        <EntryRow
+          key={entry.key}
+          entry={entry}
+          itemState={getItemState(entry.item, now)}
+          onOpen={openItem}
+          style={styles.row}
+        />
+      ))}
+      {entries.length === 0 && <EmptyDay onPlan={onPlan && planMeeting} />}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 0 },
+  row: { backgroundColor: theme.colors.surfaceRaised },
+});

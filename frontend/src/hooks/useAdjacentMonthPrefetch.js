@@ -1,0 +1,18 @@
+import { addMonths, startOfMonth } from 'date-fns';
+import { useEffect } from 'react';
+import { calendarApi } from '../api/calendar.api';
+import { getMonthQueryRange } from '../utils/calendarDays';
+import { useDateFormat } from './useDateFormat';
+
+/** Caches the months before and after that of `date`, so that a swipe waits for no request. */
+export function useAdjacentMonthPrefetch(date) {
+  const { weekStartsOn } = useDateFormat();
+  const prefetchItems = calendarApi.usePrefetch('listCalendarItems');
+  const monthTimestamp = startOfMonth(date).getTime();
+
+  useEffect(() => {
+    for (const monthOffset of [-1, 1]) {
+      prefetchItems(getMonthQueryRange(addMonths(monthTimestamp, monthOffset), weekStartsOn));
+    }
+  }, [prefetchItems, monthTimestamp, weekStartsOn]);
+}

@@ -1,0 +1,40 @@
+import { addMonths, endOfMonth, max, startOfMonth } from 'date-fns';
+import { range, takeWhile } from 'es-toolkit';
+import { useState } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { selectCalendarItems } from '../api/calendar.api';
+import { getMonthQueryRange, groupEntriesByDay, listDayKeys } from '../utils/calendarDays';
+import { useDateFormat } from './useDateFormat';
+
+const MONTHS_PER_PAGE = 3;
+
+/** Reads the cached months from `now` on as SectionList sections. The caller loads each of `months`. */
+export function useAgenda(now, projectId) {
+  const { weekStartsOn } = useDateFormat();
+  const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
+  const months = range(monthCount).map((monthOffset) => addMonths(startOfMonth(now), monthOffset));
+  const queryRanges = months.map((month) => getMonthQueryRange(month, weekStartsOn));
+  const itemLists = useSelector(
+    (state) => queryRanges.map((queryRange) => selectCalendarItems(state, queryRange)),
+    shallowEqual,
+  );
+
+  // The list stops at the first missing month, which would otherwise look like a month without items.
+  const loadedItemLists = takeWhile(itemLists, Boolean);
+  const sections = loadedItemLists.flatMap((items, index) => {
+    const entriesByDay = groupEntriesByDay(items, projectId);
+    return listDayKeys({ start: max([months[index], now]), end: endOfMonth(months[index]) })
+      .filter((dayKey) => dayKey in entriesByDay)
+      .map((dayKey) => ({ key: String(dayKey), dayKey, data: entriesByDay[dayKey] }));
+  });
+  const pendingMonth = months[loadedItemLists.length];
+
+  return {
+    sections,
+    months,
+    pendingMonth,
+    // Two empty months end the automatic paging; a short list would otherwise request months forever.
+    isAutoPaging: !pendingMonth && sections.some(({ dayKey }) => dayKey >= months.at(-2)),
+    addPage: () => setMonthCount(monthCount + MONTHS_PER_PAGE),
+  };
+}

@@ -1,0 +1,87 @@
+import { canCreateMeetings } from '@kwitek/common';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useListProjectsQuery } from '../../api/project.api';
+import AgendaView from '../../components/calendar/AgendaView';
+import CalendarToolbar from '../../components/calendar/CalendarToolbar';
+import MonthView from '../../components/calendar/MonthView';
+import WeekView from '../../components/calendar/WeekView';
+import Button from '../../components/ui/Button';
+import IconButton from '../../components/ui/IconButton';
+import TabScreen from '../../components/ui/TabScreen';
+import { useAdjacentMonthPrefetch } from '../../hooks/useAdjacentMonthPrefetch';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useMembership } from '../../hooks/useMembership';
+import { getDayKey } from '../../utils/calendarDays';
+import { getItemRoute } from '../../utils/calendarItems';
+import { getDefaultStart } from '../../utils/meetingForm';
+
+const VIEWS = { month: MonthView, week: WeekView, agenda: AgendaView };
+
+export default function CalendarScreen({ navigation }) {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  const canPlan = canCreateMeetings(useMembership());
+  const { data: projects = [] } = useListProjectsQuery();
+  const [viewName, setViewName] = useState('month');
+  const [filterProjectId, setFilterProjectId] = useState(null);
+  // Null follows the current day, also when the app stays open past midnight.
+  const [chosenDayKey, setChosenDayKey] = useState(null);
+  // A new value remounts the view, which resets its scroll position.
+  const [viewKey, setViewKey] = useState(0);
+
+  const selectedDayKey = chosenDayKey ?? getDayKey(now);
+  // The filter ends when its project is archived, deleted or no longer shared.
+  const selectedProject = projects.find(({ id }) => id === filterProjectId);
+  const projectId = selectedProject?.id ?? null;
+  const CalendarView = VIEWS[viewName];
+  useAdjacentMonthPrefetch(selectedDayKey);
+
+  const openItem = useCallback((item) => navigation.navigate(...getItemRoute(item)), [navigation]);
+  const planMeeting = useCallback(
+    (start) => navigation.navigate('MeetingEditor', { startAt: start.toISOString(), projectId }),
+    [navigation, projectId],
+  );
+
+  function showToday() {
+    setChosenDayKey(null);
+    setViewKey(viewKey + 1);
+  }
+
+  const actions = (
+    <>
+      <Button variant="secondary" isCompact label={t('common.today')} onPress={showToday} />
+      {canPlan && (
+        <IconButton
+          icon="add"
+          variant="primary"
+          label={t('meetings.newMeeting')}
+          onPress={() => planMeeting(getDefaultStart(selectedDayKey, now))}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <TabScreen title={t('common.tabs.calendar')} actions={actions}>
+      <CalendarToolbar
+        viewNames={Object.keys(VIEWS)}
+        viewName={viewName}
+        projects={projects}
+        selectedProject={selectedProject}
+        onChangeView={setViewName}
+        onChangeProject={setFilterProjectId}
+      />
+      <CalendarView
+        key={viewKey}
+        now={now}
+        selectedDayKey={selectedDayKey}
+        projectId={projectId}
+        onSelectDay={setChosenDayKey}
+        onClearFilter={() => setFilterProjectId(null)}
+        onOpenItem={openItem}
+        onPlan={canPlan ? planMeeting : undefined}
+      />
+    </TabScreen>
+  );
+}
