@@ -10,6 +10,7 @@ import {
 } from './appEvents';
 import { calendarChosen } from './meetingSync.slice';
 import { refreshCalendarAccess, syncMeetings } from './meetingSync.thunks';
+import { languageChosen } from './preferences.slice';
 
 export function registerMeetingSyncListeners(startListening) {
   // Independent of the sync, so that a change in system settings also shows while the server is unreachable.
@@ -25,6 +26,7 @@ export function registerMeetingSyncListeners(startListening) {
       connectionRestored,
       meetingsChanged,
       calendarChosen,
+      languageChosen,
       signedIn,
       signedOut,
       sessionExpired,

@@ -7,7 +7,7 @@ const INITIAL_USER_STATE = {
   calendarId: null,
   // True from the choice of a calendar until all events have moved to it.
   isMovePending: false,
-  // The user's device events as of the last run: `{id, calendarId, meetingId, reminderIds}`.
+  // The user's device events as of the last run: `{id, calendarId, meetingId, endAt, reminderIds}`.
   storedEvents: [],
   failedMeetingIds: [],
   heldReminderIds: [],

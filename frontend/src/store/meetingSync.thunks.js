@@ -28,11 +28,11 @@ export function refreshCalendarAccess() {
 function updateDeviceEvents(meetings, windowStart) {
   return async (dispatch, getState, { deviceCalendar }) => {
     await dispatch(refreshCalendarAccess());
-    const { permission, userId, calendars, isMovePending, storedEvents } = selectMeetingSync(getState());
-    if (permission !== 'granted') return;
+    const syncState = selectMeetingSync(getState());
+    if (syncState.permission !== 'granted') return;
 
     const calendarId = selectChosenCalendar(getState())?.id ?? null;
-    const options = { userId, meetings, windowStart, calendars, calendarId, isMovePending, storedEvents };
+    const options = { ...syncState, calendarId, meetings, windowStart };
     dispatch(calendarReconciled({ calendarId, ...(await reconcileCalendar(deviceCalendar, options)) }));
   };
 }

@@ -4,18 +4,27 @@ import { buildEventFields, computeSyncOperations } from './computeSyncOperations
 import { parseMarker } from './eventMarker';
 import { buildReminderId } from './reminderId';
 
+// Longer than the longest series, which is 104 months.
+const FULL_SEARCH_YEARS = 10;
+
 export function isCalendarSelectable(calendar) {
   return !calendar.isReadOnly && !calendar.isHidden;
+}
+
+/** Listing expands every recurring event, so the range is long only when `storedEvents` can be incomplete. */
+function getSearchRangeEnd({ meetings, windowStart, storedEvents, isMovePending, failedMeetingIds }) {
+  const yearCount = isMovePending || failedMeetingIds.length > 0 ? FULL_SEARCH_YEARS : 1;
+  return max([addYears(windowStart, yearCount), ...[...meetings, ...storedEvents].map(({ endAt }) => endAt)]);
 }
 
 /**
  * Searches every writable calendar, because another phone of the user can write to a different one.
  * Stored ids add the events that a listing misses: those in a hidden calendar or beyond the listed range.
  */
-async function listOwnEvents(deviceCalendar, { userId, meetings, windowStart, calendars, storedEvents }) {
+async function listOwnEvents(deviceCalendar, options) {
+  const { userId, windowStart, calendars, storedEvents } = options;
   const calendarIds = calendars.filter((calendar) => !calendar.isReadOnly).map((calendar) => calendar.id);
-  const rangeEnd = max([addYears(windowStart, 1), ...meetings.map((meeting) => meeting.endAt)]);
-  const listedEvents = await deviceCalendar.listEvents(calendarIds, windowStart, rangeEnd);
+  const listedEvents = await deviceCalendar.listEvents(calendarIds, windowStart, getSearchRangeEnd(options));
 
   const unlistedIds = difference(
     storedEvents.map((event) => event.id),
@@ -60,9 +69,9 @@ async function applyOperation(deviceCalendar, { type, meetingId, meeting, event 
   return { ...event, ...fields };
 }
 
-function buildStoredEvent({ id, calendarId, marker: { meetingId }, startDate, alarmMinutes }) {
+function buildStoredEvent({ id, calendarId, marker: { meetingId }, startDate, endDate, alarmMinutes }) {
   const reminderIds = alarmMinutes.map((minutes) => buildReminderId(meetingId, startDate, minutes));
-  return { id, calendarId, meetingId, reminderIds };
+  return { id, calendarId, meetingId, endAt: endDate.toISOString(), reminderIds };
 }
 
 /**

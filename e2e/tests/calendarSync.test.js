@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { isDeepStrictEqual } from 'node:util';
+
+import { createTestPanel, openPhone, waitUntil } from '../helpers/index.js';
+
+const NEXT_YEAR = new Date().getUTCFullYear() + 1;
+const INTERVAL = { startAt: `${NEXT_YEAR}-03-08T14:00:00.000Z`, endAt: `${NEXT_YEAR}-03-08T15:00:00.000Z` };
+const MOVED_INTERVAL = {
+  startAt: `${NEXT_YEAR}-03-09T09:00:00.000Z`,
+  endAt: `${NEXT_YEAR}-03-09T09:30:00.000Z`,
+};
+
+function createMeeting({ admin, client, project }) {
+  return admin.post('/meetings', {
+    ...INTERVAL,
+    title: 'Weekly review',
+    timeZone: 'Europe/Warsaw',
+    projectId: project.id,
+    participantIds: [client.id],
+    reminderMinutes: 15,
+  });
+}
+
+async function openSyncingPhone(member, options) {
+  const phone = await openPhone(member, options);
+  const { page } = phone;
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Device calendar' }).click();
+  await page.getByRole('switch', { name: 'Sync all my meetings' }).click();
+  await page.getByRole('radio', { name: 'Work' }).click();
+  await page.getByText('Up to date').waitFor();
+  return phone;
+}
+
+function waitForEventIntervals(phone, expectedIntervals) {
+  return waitUntil(async () => {
+    const { calendar } = await phone.getDeviceState();
+    const intervals = calendar.events.map((event) => ({ startAt: event.startDate, endAt: event.endDate }));
+    return isDeepStrictEqual(intervals, expectedIntervals);
+  });
+}
+
+test('disables the sync switch and shows the hint when calendar permission is denied', async () => {
+  const { admin } = await createTestPanel();
+  const { page, getDeviceState } = await openPhone(admin, { permissions: { calendar: 'denied' } });
+
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await page.getByRole('button', { name: 'New meeting' }).click();
+  await page.getByRole('switch', { name: 'Sync to device calendar', disabled: true }).waitFor();
+  await page.getByRole('button', { name: 'Allow calendar access in settings' }).click();
+
+  assert.equal((await getDeviceState()).openedSettingsCount, 1);
+});
+
+test("keeps a participant's device calendar in step as the organizer creates, moves and cancels", async () => {
+  const panel = await createTestPanel();
+  const phone = await openSyncingPhone(panel.client, {
+    calendarPlatform: 'ios',
+    timeZone: 'America/New_York',
+  });
+
+  const meeting = await createMeeting(panel);
+  await waitForEventIntervals(phone, [INTERVAL]);
+
+  await panel.admin.patch(`/meetings/${meeting.id}`, MOVED_INTERVAL);
+  await waitForEventIntervals(phone, [MOVED_INTERVAL]);
+
+  await panel.admin.delete(`/meetings/${meeting.id}`);
+  await waitForEventIntervals(phone, []);
+});
+
+test('applies a move that was made while the app was closed', async () => {
+  const panel = await createTestPanel();
+  const meeting = await createMeeting(panel);
+  const phone = await openSyncingPhone(panel.client, { calendarPlatform: 'android' });
+  await waitForEventIntervals(phone, [INTERVAL]);
+
+  await phone.page.goto('about:blank');
+  await panel.admin.patch(`/meetings/${meeting.id}`, MOVED_INTERVAL);
+  await phone.startApp();
+
+  await waitForEventIntervals(phone, [MOVED_INTERVAL]);
+});

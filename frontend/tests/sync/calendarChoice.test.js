@@ -1,0 +1,110 @@
+import { selectMeetingSyncStatus } from '../../src/store/meetingSync.selectors';
+import { calendarChosen } from '../../src/store/meetingSync.slice';
+import { buildMeeting, createSyncedPhone, MOVED_INTERVAL, PLATFORMS } from './syncFixtures';
+
+async function chooseCalendar(store, calendarId) {
+  store.dispatch(calendarChosen(calendarId));
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+function getStatus(store) {
+  return selectMeetingSyncStatus(store.getState(), buildMeeting());
+}
+
+describe.each(PLATFORMS)('the chosen calendar on %s', (platform) => {
+  test('moves events to a newly chosen calendar', async () => {
+    const { store, listEvents } = await createSyncedPhone({ platform });
+
+    await chooseCalendar(store, 'personal');
+
+    expect(listEvents()).toMatchObject([{ calendarId: 'personal', title: 'Weekly review' }]);
+  });
+
+  test('keeps the old event until its replacement is written', async () => {
+    const { store, deviceCalendar, listEvents, runSync } = await createSyncedPhone({ platform });
+    jest.spyOn(deviceCalendar, 'createEvent').mockRejectedValueOnce(new Error('Write failed'));
+
+    await chooseCalendar(store, 'personal');
+    expect(listEvents()).toMatchObject([{ calendarId: 'work' }]);
+
+    await runSync();
+    expect(listEvents()).toMatchObject([{ calendarId: 'personal' }]);
+  });
+
+  test('updates an event in place after another phone moved it to its own calendar', async () => {
+    const { deviceCalendar, listEvents, runSync } = await createSyncedPhone({ platform });
+    deviceCalendar.editEvent(listEvents()[0].id, { id: 'moved', calendarId: 'personal' });
+
+    await runSync([buildMeeting(MOVED_INTERVAL)]);
+
+    expect(listEvents()).toMatchObject([{ calendarId: 'personal', startDate: MOVED_INTERVAL.startAt }]);
+  });
+
+  test('creates no event before a calendar is chosen', async () => {
+    const { store, listEvents } = await createSyncedPhone({ platform, calendarId: null });
+
+    expect(listEvents()).toEqual([]);
+    expect(getStatus(store)).toBe('setupRequired');
+  });
+
+  test('reports a deleted calendar and writes to no other', async () => {
+    const { store, deviceCalendar, listEvents, runSync } = await createSyncedPhone({ platform });
+    deviceCalendar.removeCalendar('work');
+
+    await runSync();
+
+    expect(listEvents()).toEqual([]);
+    expect(getStatus(store)).toBe('calendarMissing');
+  });
+
+  test('reports a calendar that became read-only', async () => {
+    const { store, deviceCalendar, runSync } = await createSyncedPhone({ platform });
+    deviceCalendar.editCalendar('work', { allowsModifications: false });
+
+    await runSync();
+
+    expect(getStatus(store)).toBe('calendarMissing');
+  });
+
+  test('applies missed changes when a revoked permission is granted again', async () => {
+    const { store, deviceCalendar, listEvents, runSync } = await createSyncedPhone({ platform });
+    deviceCalendar.setPermission('blocked');
+    await runSync([buildMeeting(MOVED_INTERVAL)]);
+    expect(getStatus(store)).toBe('denied');
+
+    deviceCalendar.setPermission('granted');
+    await runSync();
+
+    expect(listEvents()).toMatchObject([{ startDate: MOVED_INTERVAL.startAt }]);
+  });
+});
+
+describe('a hidden calendar on android', () => {
+  async function createPhoneWithHiddenCalendar() {
+    const phone = await createSyncedPhone({ platform: 'android' });
+    phone.deviceCalendar.editCalendar('work', { isVisible: false });
+    await phone.runSync();
+    return phone;
+  }
+
+  test('is reported and gets no duplicate event', async () => {
+    const { store, listEvents } = await createPhoneWithHiddenCalendar();
+
+    expect(getStatus(store)).toBe('calendarMissing');
+    expect(listEvents()).toHaveLength(1);
+  });
+
+  test('is not relied on for reminders', async () => {
+    const { listScheduledReminders } = await createPhoneWithHiddenCalendar();
+
+    expect(listScheduledReminders()).toHaveLength(1);
+  });
+
+  test('loses its events to a newly chosen calendar', async () => {
+    const { store, listEvents } = await createPhoneWithHiddenCalendar();
+
+    await chooseCalendar(store, 'personal');
+
+    expect(listEvents()).toMatchObject([{ calendarId: 'personal' }]);
+  });
+});
