@@ -1,6 +1,6 @@
 import { millisecondsToHours, millisecondsToMinutes } from 'date-fns';
 
-/** Formats `remainingMs` in two units, rounded down. A value of 0 or less is overdue. */
+/** Formats `remainingMs` in two units, rounded down. A negative value is overdue. */
 export function formatCountdown(remainingMs, t) {
   const hourCount = millisecondsToHours(Math.abs(remainingMs));
   const minuteCount = millisecondsToMinutes(Math.abs(remainingMs));
@@ -8,5 +8,5 @@ export function formatCountdown(remainingMs, t) {
     hourCount >= 24
       ? t('goals.daysAndHours', { days: Math.floor(hourCount / 24), hours: hourCount % 24 })
       : t('goals.hoursAndMinutes', { hours: hourCount, minutes: minuteCount % 60 });
-  return remainingMs <= 0 ? t('goals.overdueBy', { duration }) : duration;
+  return remainingMs < 0 ? t('goals.overdueBy', { duration }) : duration;
 }

@@ -6,7 +6,7 @@ import { formatCountdown } from '../../utils/countdown';
 import AppText from '../ui/AppText';
 
 function getCountdownColor(remainingMs) {
-  if (remainingMs <= 0) return 'danger';
+  if (remainingMs < 0) return 'danger';
   return remainingMs < millisecondsInDay ? 'accent' : 'text';
 }
 
@@ -15,7 +15,8 @@ export default function GoalCountdown({ deadline }) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormat();
   const currentTime = useCurrentTime();
-  const remainingMs = new Date(deadline) - currentTime;
+  // The text stays for the minute after `currentTime`, so a tick exactly on the minute must round down too.
+  const remainingMs = new Date(deadline) - currentTime - 1;
 
   return (
     <>

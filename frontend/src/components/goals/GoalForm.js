@@ -1,10 +1,10 @@
 import { TEXT_RULES } from '@kwitek/common';
 import { useNavigation } from '@react-navigation/native';
 import { addWeeks, setHours, startOfToday } from 'date-fns';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCreateGoalMutation, useDeleteGoalMutation, useUpdateGoalMutation } from '../../api/goal.api';
+import { useCreateGoalMutation, useUpdateGoalMutation } from '../../api/goal.api';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOverlay } from '../../hooks/useOverlay';
 import { getChangedFields, getNextFieldProps } from '../../utils/forms';
@@ -29,13 +29,12 @@ function getInitialValues(goal) {
 }
 
 /** Creates a goal in `projectId`, or edits `goal`. */
-export default function GoalForm({ projectId, goal }) {
+export default function GoalForm({ projectId, goal, onDelete }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteDialog = useOverlay();
   const [createGoal] = useCreateGoalMutation();
   const [updateGoal] = useUpdateGoalMutation();
-  const [deleteGoal, { isSuccess: isDeleted }] = useDeleteGoalMutation();
   const [initialValues] = useState(() => getInitialValues(goal));
   const form = useForm({ defaultValues: initialValues });
   const deadline = useController({ control: form.control, name: 'deadline' });
@@ -48,11 +47,6 @@ export default function GoalForm({ projectId, goal }) {
   const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, saveGoal, {
     onSuccess: () => navigation.goBack(),
   });
-
-  // As an effect, this runs after `isDeleted` has disabled the DiscardGuard.
-  useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
 
   const saveButton = <HeaderButton label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />;
 
@@ -106,11 +100,11 @@ export default function GoalForm({ projectId, goal }) {
             title={t('goals.deleteTitle')}
             message={t('goals.deleteMessage', { title: goal.title })}
             confirmLabel={t('goals.delete')}
-            onConfirm={() => deleteGoal(goal.id).unwrap()}
+            onConfirm={onDelete}
           />
         </ListGroup>
       )}
-      <DiscardGuard hasChanges={form.formState.isDirty && !isSaved && !isDeleted} />
+      <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} />
     </FormScreen>
   );
 }

@@ -7,7 +7,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { triggerHaptic } from '../../utils/haptics';
 import { showErrorToast } from '../../utils/toast';
-import AppText from '../ui/AppText';
+import LinkedText from '../messages/LinkedText';
 import BottomSheet from '../ui/BottomSheet';
 import EmptyState from '../ui/EmptyState';
 import FloatingButton from '../ui/FloatingButton';
@@ -74,7 +74,7 @@ export default function GoalsTab({ project }) {
           )}
           {viewedGoal && (
             <BottomSheet title={viewedGoal.title} onClose={() => setViewedGoal(null)}>
-              <AppText selectable>{viewedGoal.description}</AppText>
+              <LinkedText text={viewedGoal.description} />
             </BottomSheet>
           )}
         </>

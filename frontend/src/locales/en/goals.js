@@ -13,6 +13,7 @@ export default {
   delete: 'Delete goal',
   deleteTitle: 'Delete this goal?',
   deleteMessage: '“{{title}}” will be deleted for everyone. This cannot be undone.',
+  notFound: 'This goal was deleted',
   daysAndHours: '{{days}} d {{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} m',
   overdueBy: 'Overdue by {{duration}}',

@@ -13,6 +13,7 @@ export default {
   delete: 'Usuń cel',
   deleteTitle: 'Usunąć ten cel?',
   deleteMessage: 'Cel „{{title}}” zostanie usunięty u wszystkich. Tego nie można cofnąć.',
+  notFound: 'Ten cel został usunięty',
   daysAndHours: '{{days}} d {{hours}} godz.',
   hoursAndMinutes: '{{hours}} godz. {{minutes}} min',
   overdueBy: '{{duration}} po terminie',

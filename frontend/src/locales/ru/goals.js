@@ -13,6 +13,7 @@ export default {
   delete: 'Удалить цель',
   deleteTitle: 'Удалить цель?',
   deleteMessage: 'Цель «{{title}}» будет удалена у всех. Это действие нельзя отменить.',
+  notFound: 'Эта цель удалена',
   daysAndHours: '{{days}} д {{hours}} ч',
   hoursAndMinutes: '{{hours}} ч {{minutes}} мин',
   overdueBy: 'Просрочена на {{duration}}',

@@ -1,0 +1,16 @@
+import { milliseconds } from 'date-fns';
+import i18n from '../../src/locales';
+import { formatCountdown } from '../../src/utils/countdown';
+
+test.each([
+  [{ days: 3, hours: 4, minutes: 59 }, '3 d 4 h'],
+  [{ hours: 24 }, '1 d 0 h'],
+  [{ hours: 23, minutes: 59, seconds: 59 }, '23 h 59 m'],
+  [{ hours: 1, minutes: 59, seconds: 59 }, '1 h 59 m'],
+  [{ seconds: 59 }, '0 h 0 m'],
+  [{ seconds: -1 }, 'Overdue by 0 h 0 m'],
+  [{ hours: -2, minutes: -5, seconds: -59 }, 'Overdue by 2 h 5 m'],
+  [{ days: -400, hours: -1 }, 'Overdue by 400 d 1 h'],
+])('formats %j as "%s"', (duration, expectedText) => {
+  expect(formatCountdown(milliseconds(duration), i18n.getFixedT('en'))).toBe(expectedText);
+});

@@ -1,0 +1,141 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import GoalsTab from '../../src/components/goals/GoalsTab';
+import Touchable from '../../src/components/ui/Touchable';
+import { theme } from '../../src/constants/theme';
+import { advanceTime, setAppState } from '../helpers/deviceEvents';
+import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
+import { buildProject } from '../helpers/records';
+import { getCurrentRoute, renderComponent } from '../helpers/renderScreen';
+import { buildGoal, GOALS_URL, mockGoals } from './goalFixtures';
+
+// Every card renders a Touchable, so its calls count the renders of cards.
+jest.mock('../../src/components/ui/Touchable', () => ({
+  __esModule: true,
+  default: jest.fn(),
+}));
+
+beforeEach(() => {
+  Touchable.mockImplementation(jest.requireActual('../../src/components/ui/Touchable').default);
+  mockGoals([buildGoal()]);
+});
+
+function renderTab({ archived = false, ...options } = {}) {
+  return renderComponent(<GoalsTab project={buildProject({ archived })} />, options);
+}
+
+describe('the countdown', () => {
+  beforeEach(() => jest.setSystemTime(new Date('2027-01-12T10:00:30Z')));
+
+  test('ticks without rendering a card again', async () => {
+    await renderTab();
+    expect(screen.getByText('1 h 59 m')).toBeOnTheScreen();
+    Touchable.mockClear();
+
+    await advanceTime(60_000);
+
+    expect(screen.getByText('1 h 58 m')).toBeOnTheScreen();
+    expect(Touchable).not.toHaveBeenCalled();
+  });
+
+  test('is overdue in red as soon as the app returns from the background', async () => {
+    await renderTab();
+    await setAppState('background');
+
+    jest.setSystemTime(new Date('2027-01-12T14:05:10Z'));
+    await setAppState('active');
+
+    expect(screen.getByText('Overdue by 2 h 5 m')).toHaveStyle({ color: theme.colors.danger });
+  });
+
+  test('is absent for a done goal past its deadline', async () => {
+    mockGoals([buildGoal({ deadline: '2026-12-18T12:00:00.000Z', done: true })]);
+
+    await renderTab();
+
+    expect(screen.getByText('18 Dec 2026')).toBeOnTheScreen();
+    expect(screen.queryByText(/Overdue/)).toBeNull();
+  });
+});
+
+describe('marking a goal done', () => {
+  test('shows before the server answers', async () => {
+    mockApi.onPatch('/goals/goal-1').reply(createDeferredReply().waitForReply);
+    await renderTab({ role: 'team' });
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Done: Content freeze' }));
+    await advanceTime();
+
+    expect(screen.getByRole('checkbox')).toBeChecked();
+    expect(listRequests('PATCH', '/goals/goal-1')).toMatchObject([{ body: { done: true } }]);
+  });
+
+  test('is undone with the reason when the server refuses', async () => {
+    mockApi.onPatch('/goals/goal-1').reply(409, { code: 'project_archived' });
+    await renderTab();
+
+    fireEvent.press(screen.getByRole('checkbox'));
+    await advanceTime();
+
+    expect(screen.getByRole('checkbox')).not.toBeChecked();
+    expect(screen.getByText('This project is archived and read-only')).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  { role: 'admin', archived: false, canCreate: true, canComplete: true },
+  { role: 'team', archived: false, canCreate: false, canComplete: true },
+  { role: 'client', archived: false, canCreate: false, canComplete: false },
+  { role: 'admin', archived: true, canCreate: false, canComplete: false },
+])(
+  'shows only the controls of $role when archived is $archived',
+  async ({ canCreate, canComplete, ...options }) => {
+    await renderTab(options);
+
+    expect(screen.getByText('Content freeze')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'New goal' }) !== null).toBe(canCreate);
+    expect(screen.queryByRole('checkbox') !== null).toBe(canComplete);
+  },
+);
+
+test('opens the editor when an admin presses a goal', async () => {
+  await renderTab();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Content freeze' }));
+  await advanceTime();
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'GoalEditor',
+    params: { projectId: 'project-1', goalId: 'goal-1' },
+  });
+});
+
+test('opens the description with its links when a client presses a goal', async () => {
+  mockGoals([buildGoal({ description: 'Texts are at https://example.com/texts' })]);
+  await renderTab({ role: 'client' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Content freeze' }));
+
+  expect(await screen.findByRole('link', { name: 'https://example.com/texts' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['admin', 1],
+  ['client', 0],
+])('offers the %s %i "New goal" buttons in the empty state', async (role, expectedCount) => {
+  mockGoals([]);
+
+  await renderTab({ role });
+
+  expect(screen.getByText('No goals yet')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: 'New goal' })).toHaveLength(expectedCount);
+});
+
+test('loads the goals on Retry after an error', async () => {
+  mockApi.onGet(GOALS_URL).reply(500, { code: 'internal_error' });
+  await renderTab();
+  mockGoals([buildGoal()]);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('Content freeze')).toBeOnTheScreen();
+});
