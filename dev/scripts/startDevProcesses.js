@@ -5,8 +5,7 @@ import qrCode from 'qrcode-terminal';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins.js';
 import { loadDevEnvironment } from '../server/environment.js';
 
-loadDevEnvironment();
-const { PORT, PUSH_GATEWAY_PORT, METRO_PORT, REACT_NATIVE_PACKAGER_HOSTNAME } = process.env;
+const { PORT, PUSH_GATEWAY_PORT, METRO_PORT, REACT_NATIVE_PACKAGER_HOSTNAME } = loadDevEnvironment();
 const lanAddress = REACT_NATIVE_PACKAGER_HOSTNAME ?? (await lanNetwork()).address;
 const phoneUrl = `exp://${lanAddress}:${METRO_PORT}`;
 const loginLines = Object.values(TEST_LOGINS).map(({ role, email }) => `  ${role.padEnd(8)}${email}`);

@@ -15,12 +15,13 @@ const DEFAULT_SETTINGS = {
   METRO_PORT: '8081',
 };
 
-/** Fills `process.env` from the repository's `.env`, then gives each empty setting its dev default. */
+/** Fills `process.env` from the repository's `.env`, then from the dev defaults, and returns it. */
 export function loadDevEnvironment() {
   dotenv.config({ path: new URL('../../.env', import.meta.url), quiet: true });
   for (const [name, value] of Object.entries(DEFAULT_SETTINGS)) {
     process.env[name] ||= value;
   }
+  return process.env;
 }
 
 /** Settings for a temporary server that only this machine can reach. */

@@ -7,7 +7,7 @@ function printMail({ to, subject, text }) {
   console.log(`\nMail to ${to}: ${subject}\n${text.replace(/^/gm, '  | ')}\n`);
 }
 
-loadDevEnvironment();
+const { METRO_PORT } = loadDevEnvironment();
 // The preview is opened under several host names, but always on Metro's port.
-const corsOrigin = new RegExp(`:${process.env.METRO_PORT}$`);
+const corsOrigin = new RegExp(`:${METRO_PORT}$`);
 await runCommand(() => startDevServer({ corsOrigin, onMail: printMail }));
