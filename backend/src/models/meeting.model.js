@@ -1,0 +1,142 @@
+import { isStaff, MAX_MEETING_DAYS } from '@kwitek/common';
+import { addHours } from 'date-fns/addHours';
+import { pick } from 'es-toolkit';
+import { db } from '../config/database.js';
+import { prepareStatement } from './query.js';
+import { whereVisibleTo } from './visibility.js';
+
+const EDITABLE_COLUMNS = [
+  'projectId',
+  'title',
+  'startAt',
+  'endAt',
+  'timeZone',
+  'reminderMinutes',
+  'location',
+  'callUrl',
+  'notes',
+];
+const KEY_COLUMNS = ['id', 'panelId', 'organizerId', 'seriesId'];
+
+const OCCURRENCE_COLUMNS = [
+  ...KEY_COLUMNS,
+  ...EDITABLE_COLUMNS,
+  db.raw(`case when series_id is not null then json_build_object(
+    'frequency', frequency, 'occurrenceCount', occurrence_count, 'occurrenceNumber', occurrence_number
+  ) end as recurrence`),
+  db.raw(`array(
+    select user_id from meeting_participants where meeting_id = meetings.id order by position
+  ) as participant_ids`),
+  db.raw(`array(
+    select ticket_id from meeting_tickets where meeting_id = meetings.id order by position
+  ) as ticket_ids`),
+];
+
+const MEETING_COLUMNS = [
+  ...OCCURRENCE_COLUMNS,
+  db.raw('(select name from projects where projects.id = meetings.project_id) as project_name'),
+  db.raw(`to_json(array(
+    select json_build_object('user', person, 'rsvpStatus', rsvp_status)
+    from meeting_participants join people on people.id = user_id
+    where meeting_id = meetings.id order by position
+  )) as participants`),
+  db.raw(`to_json(array(
+    select json_build_object('id', tickets.id, 'number', number, 'title', tickets.title, 'status', status)
+    from meeting_tickets join tickets on tickets.id = ticket_id
+    where meeting_id = meetings.id order by position
+  )) as tickets`),
+];
+
+// Both give the effective values for the `meeting_participants` and `meetings` rows in scope.
+export const REMINDER_MINUTES_SQL =
+  'coalesce(meeting_participants.reminder_minutes, meetings.reminder_minutes)';
+export const ATTENDANCE_SQL = `json_build_object(
+  'rsvpStatus', rsvp_status,
+  'reminderMinutes', ${REMINDER_MINUTES_SQL},
+  'syncToDevice', coalesce(
+    sync_to_device, (select sync_all_meetings from users where users.id = meeting_participants.user_id)
+  )
+)`;
+
+function queryOwnParticipation(membership) {
+  return db('meetingParticipants').whereRaw('meeting_id = meetings.id').where('userId', membership.userId);
+}
+
+export function queryVisibleMeetings(connection, membership) {
+  const query = connection('meetings').modify(whereVisibleTo, membership, 'meetings');
+  return isStaff(membership) ? query : query.whereExists(queryOwnParticipation(membership));
+}
+
+/** `to` is exclusive. The limit on a meeting's duration bounds the index range on both sides. */
+export function whereOverlaps(query, from, to) {
+  query
+    .where('meetings.startAt', '<', to)
+    .where('meetings.endAt', '>', from)
+    .where('meetings.endAt', '<', addHours(to, MAX_MEETING_DAYS * 24));
+}
+
+export function findVisibleMeeting(connection, membership, meetingId) {
+  const attendance = queryOwnParticipation(membership).select(db.raw(ATTENDANCE_SQL)).as('attendance');
+  return queryVisibleMeetings(connection, membership)
+    .where('id', meetingId)
+    .first(...MEETING_COLUMNS, attendance)
+    .modify(prepareStatement);
+}
+
+/** Returns `meeting` and, for the scope `following`, the later occurrences of its series, in series order. */
+export function listVisibleOccurrences(connection, membership, meeting, scope) {
+  const query = queryVisibleMeetings(connection, membership).select(
+    ...OCCURRENCE_COLUMNS,
+    'isMovedIndividually',
+  );
+  if (scope === 'this' || !meeting.seriesId) return query.where('id', meeting.id);
+  return query
+    .where('seriesId', meeting.seriesId)
+    .where('occurrenceNumber', '>=', meeting.recurrence.occurrenceNumber)
+    .orderBy('occurrenceNumber');
+}
+
+export function listUpcomingTicketMeetings(connection, membership, ticketId) {
+  return queryVisibleMeetings(connection, membership)
+    .whereIn('id', db('meetingTickets').where({ ticketId }).select('meetingId'))
+    .where('endAt', '>', db.fn.now())
+    .select('id', 'title', 'startAt', 'endAt')
+    .orderBy(['startAt', 'id']);
+}
+
+/** Inserts or updates all of `meetings` in one statement. */
+export async function saveMeetings(transaction, meetings) {
+  const updatedColumns = [...EDITABLE_COLUMNS, 'isMovedIndividually'];
+  const rows = meetings.map((meeting) => ({
+    ...pick(meeting, [...KEY_COLUMNS, ...updatedColumns]),
+    ...meeting.recurrence,
+  }));
+  await transaction('meetings').insert(rows).onConflict('id').merge(updatedColumns);
+}
+
+export async function deleteMeetings(transaction, meetingIds) {
+  await transaction('meetings').whereIn('id', meetingIds).delete();
+}
+
+export async function areTicketsInProject(connection, ticketIds, projectId) {
+  const tickets = await connection('tickets').where({ projectId }).whereIn('id', ticketIds).select('id');
+  return tickets.length === ticketIds.length;
+}
+
+export async function replaceAgendas(transaction, meetingIds, ticketIds) {
+  await transaction('meetingTickets').whereIn('meetingId', meetingIds).delete();
+  await transaction.raw(
+    `insert into meeting_tickets (meeting_id, ticket_id, position)
+    select * from unnest(?::uuid[]) as meeting_ids, unnest(?::uuid[]) with ordinality as ticket_ids`,
+    [meetingIds, ticketIds],
+  );
+}
+
+/** Brings the agendas and notifications of `meetingIds` in line with their new `projectId`. */
+export async function applyProjectChange(transaction, meetingIds, projectId) {
+  await transaction('meetingTickets')
+    .whereIn('meetingId', meetingIds)
+    .whereNotExists(db('tickets').whereRaw('tickets.id = ticket_id').where({ projectId }))
+    .delete();
+  await transaction('notifications').whereIn('meetingId', meetingIds).update({ projectId });
+}

@@ -1,0 +1,108 @@
+import { db } from '../config/database.js';
+import { ATTENDANCE_SQL, whereOverlaps } from './meeting.model.js';
+import { selectPerson } from './query.js';
+import { buildProjectAccessSql, whereVisibleTo } from './visibility.js';
+
+const ATTENDED_MEETING_COLUMNS = [
+  ...[
+    'id',
+    'panelId',
+    'projectId',
+    'title',
+    'startAt',
+    'endAt',
+    'timeZone',
+    'location',
+    'callUrl',
+    'notes',
+    'seriesId',
+    'reminderMinutes',
+  ].map((column) => `meetings.${column}`),
+  'projects.name as projectName',
+  db.raw(`${ATTENDANCE_SQL} as attendance`),
+];
+
+/** One row per meeting and participant who has not declined it and may still see it. */
+export function queryAttendees(connection) {
+  return connection('meetings')
+    .join('meetingParticipants', 'meetingParticipants.meetingId', 'meetings.id')
+    .join('memberships', {
+      'memberships.panelId': 'meetings.panelId',
+      'memberships.userId': 'meetingParticipants.userId',
+    })
+    .whereRaw("rsvp_status is distinct from 'declined'")
+    .whereRaw(buildProjectAccessSql('meetings.project_id'));
+}
+
+/** Covers all of the user's panels. An archived project keeps only the meetings that took place. */
+export function listAttendedMeetings(connection, userId, windowStart) {
+  return queryAttendees(connection)
+    .leftJoin('projects', 'projects.id', 'meetings.projectId')
+    .where('memberships.userId', userId)
+    .where('endAt', '>', windowStart)
+    .whereRaw('(projects.archived is not true or end_at <= now())')
+    .select(ATTENDED_MEETING_COLUMNS)
+    .orderBy(['startAt', 'meetings.id']);
+}
+
+export function listConflicts(connection, membership, { startAt, endAt, participantIds, excludeId }) {
+  const query = queryAttendees(connection)
+    .leftJoin('projects', 'projects.id', 'meetings.projectId')
+    .modify(whereVisibleTo, membership, 'meetings')
+    .modify(whereOverlaps, startAt, endAt)
+    .whereIn('memberships.userId', participantIds)
+    .whereRaw('projects.archived is not true');
+  if (excludeId) query.whereNot('meetings.id', excludeId);
+  return query
+    .select(selectPerson('memberships.userId', 'user'), 'meetingId', 'title', 'startAt', 'endAt')
+    .orderBy(['startAt', 'meetingId', 'position']);
+}
+
+/** `userIds` must be distinct. Only staff may join when `projectId` is null. */
+export async function canAllJoin(connection, { panelId, projectId }, userIds) {
+  const members = await connection('memberships')
+    .where({ panelId })
+    .whereIn('userId', userIds)
+    .whereRaw(buildProjectAccessSql('?'), [projectId])
+    .select('id');
+  return members.length === userIds.length;
+}
+
+/** Those who stay keep their attendance. Those who leave lose their notifications about the meetings. */
+export async function replaceParticipants(transaction, meetingIds, userIds) {
+  for (const table of ['meetingParticipants', 'notifications']) {
+    await transaction(table).whereIn('meetingId', meetingIds).whereNotIn('userId', userIds).delete();
+  }
+  await transaction.raw(
+    `insert into meeting_participants (meeting_id, user_id, position)
+    select * from unnest(?::uuid[]) as meeting_ids, unnest(?::uuid[]) with ordinality as user_ids
+    on conflict (meeting_id, user_id) do update set position = excluded.position`,
+    [meetingIds, userIds],
+  );
+}
+
+export async function updateAttendance(transaction, meetingIds, userId, changes) {
+  await transaction('meetingParticipants').whereIn('meetingId', meetingIds).where({ userId }).update(changes);
+}
+
+export async function listDeclinedMeetingIds(connection, meetingIds, userId) {
+  const rows = await connection('meetingParticipants')
+    .whereIn('meetingId', meetingIds)
+    .where({ userId, rsvpStatus: 'declined' })
+    .select('meetingId');
+  return rows.map((row) => row.meetingId);
+}
+
+export async function resetOtherRsvps(transaction, meetingIds, userId) {
+  await transaction('meetingParticipants')
+    .whereIn('meetingId', meetingIds)
+    .whereNot({ userId })
+    .update({ rsvpStatus: null });
+}
+
+/** Call it when the user turns `syncAllMeetings` on, so that the setting covers every meeting. */
+export async function clearSyncOptOuts(transaction, userId) {
+  await transaction('meetingParticipants')
+    .where({ userId, syncToDevice: false })
+    .update({ syncToDevice: null });
+}

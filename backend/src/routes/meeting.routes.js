@@ -1,0 +1,29 @@
+import { Router } from 'express';
+import * as controller from '../controllers/meeting.controller.js';
+import { parseInput } from '../middleware/input.middleware.js';
+import {
+  createMeetingRules,
+  listConflictsRules,
+  meetingIdRules,
+  scopedMeetingRules,
+  updateAttendanceRules,
+  updateMeetingRules,
+} from '../validations/meeting.validation.js';
+import { ticketIdRules } from '../validations/shared.validation.js';
+
+const router = Router();
+
+router.get('/me/meetings', controller.listAttendedMeetings);
+router.get('/tickets/:ticketId/meetings', parseInput(ticketIdRules), controller.listTicketMeetings);
+router.get('/meetings/conflicts', parseInput(listConflictsRules), controller.listConflicts);
+router.post('/meetings', parseInput(createMeetingRules), controller.createMeeting);
+router.get('/meetings/:meetingId', parseInput(meetingIdRules), controller.getMeeting);
+router.patch('/meetings/:meetingId', parseInput(updateMeetingRules), controller.updateMeeting);
+router.delete('/meetings/:meetingId', parseInput(scopedMeetingRules), controller.deleteMeeting);
+router.patch(
+  '/meetings/:meetingId/attendance',
+  parseInput(updateAttendanceRules),
+  controller.updateAttendance,
+);
+
+export default router;

@@ -1,0 +1,170 @@
+import { tzOffset } from '@date-fns/tz';
+import { canCreateMeetings, canEditMeeting, validateMeetingInterval } from '@kwitek/common';
+import { compact, difference, range, uniq, uniqBy } from 'es-toolkit';
+import { v7 as createUuid } from 'uuid';
+import { db } from '../config/database.js';
+import * as meetingModel from '../models/meeting.model.js';
+import * as panelModel from '../models/panel.model.js';
+import * as participantModel from '../models/participant.model.js';
+import { ApiError, assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
+import { computeMeetingEdits, isTimeChanged } from '../utils/meetingEdits.js';
+import { toSinglePage } from '../utils/page.js';
+import { repeatSchedule } from '../utils/recurrence.js';
+import { assertProjectVisible, lockWritableProject } from './access.service.js';
+import { createOnce } from './idempotency.service.js';
+import { announceMeetingEdits } from './meetingNotification.service.js';
+import { getVisibleTicketKeys } from './ticket.service.js';
+
+function assertValidInterval({ startAt, endAt }) {
+  const fieldError = validateMeetingInterval(startAt, endAt);
+  if (fieldError) throw new ApiError('invalid_input', { fields: { endAt: fieldError } });
+}
+
+function includeOrganizer(participantIds, organizerId) {
+  return participantIds.includes(organizerId) ? participantIds : [organizerId, ...participantIds];
+}
+
+/** A past meeting keeps participants who have lost access since, so only those who join are checked. */
+function listJoiningUserIds({ previous, updated }) {
+  const isSameProject = previous?.projectId === updated.projectId;
+  return difference(updated.participantIds, isSameProject ? previous.participantIds : []);
+}
+
+async function assertParticipantsHaveAccess(transaction, edits) {
+  const distinctEdits = uniqBy(edits, (edit) => `${edit.updated.projectId} ${listJoiningUserIds(edit)}`);
+  for (const edit of distinctEdits) {
+    const canJoin = await participantModel.canAllJoin(transaction, edit.updated, listJoiningUserIds(edit));
+    assertValidField(canJoin, 'participantIds', 'participant_without_access');
+  }
+}
+
+async function assertTicketsInProjects(transaction, ticketIds, meetings) {
+  for (const projectId of uniq(meetings.map((meeting) => meeting.projectId))) {
+    const areInProject = await meetingModel.areTicketsInProject(transaction, ticketIds, projectId);
+    assertValidField(areInProject, 'ticketIds', 'ticket_outside_project');
+  }
+}
+
+/** `participantIds` and `ticketIds`, where given, replace those of every edited occurrence. */
+async function saveEdits(transaction, membership, edits, { participantIds, ticketIds }) {
+  const meetings = edits.map((edit) => edit.updated);
+  const meetingIds = meetings.map((meeting) => meeting.id);
+  assertValidInterval(meetings[0]);
+  await assertParticipantsHaveAccess(transaction, edits);
+  if (ticketIds) await assertTicketsInProjects(transaction, ticketIds, meetings);
+
+  await meetingModel.saveMeetings(transaction, meetings);
+  if (participantIds) await participantModel.replaceParticipants(transaction, meetingIds, participantIds);
+  if (ticketIds) await meetingModel.replaceAgendas(transaction, meetingIds, ticketIds);
+  await announceMeetingEdits(transaction, membership, edits);
+}
+
+function expandSeries(meeting, { frequency, occurrenceCount }) {
+  const seriesId = createUuid();
+  return range(occurrenceCount).map((index) => ({
+    ...meeting,
+    ...repeatSchedule(meeting, frequency, index),
+    id: index === 0 ? meeting.id : createUuid(),
+    seriesId,
+    recurrence: { frequency, occurrenceCount, occurrenceNumber: index + 1 },
+  }));
+}
+
+function getMeetingIds(edits) {
+  return edits.map((edit) => edit.updated.id);
+}
+
+/**
+ * Returns the current state of the occurrences that `scope` covers, starting with `meeting`. The panel lock
+ * serializes all meeting writes, because a series can span several projects or have none.
+ */
+export async function lockOccurrences(transaction, membership, meeting, scope) {
+  await panelModel.lockPanel(transaction, membership.panelId);
+  const occurrences = await meetingModel.listVisibleOccurrences(transaction, membership, meeting, scope);
+  requireFound(occurrences.find(({ id }) => id === meeting.id));
+
+  for (const projectId of uniq(compact(occurrences.map((occurrence) => occurrence.projectId)))) {
+    await lockWritableProject(transaction, projectId);
+  }
+  return occurrences;
+}
+
+export async function getVisibleMeeting(membership, meetingId) {
+  const meeting = requireFound(await meetingModel.findVisibleMeeting(db, membership, meetingId));
+  return { ...meeting, utcOffsetMinutes: tzOffset(meeting.timeZone, meeting.startAt) };
+}
+
+export async function listTicketMeetings(membership, ticketId) {
+  await getVisibleTicketKeys(membership, ticketId);
+  return toSinglePage(await meetingModel.listUpcomingTicketMeetings(db, membership, ticketId));
+}
+
+export async function listConflicts(membership, filters) {
+  assertAllowed(canCreateMeetings(membership));
+  assertValidInterval(filters);
+  return toSinglePage(await participantModel.listConflicts(db, membership, filters));
+}
+
+export async function createMeeting(membership, { idempotencyKey, recurrence, syncToDevice, ...fields }) {
+  const { projectId = null, ticketIds } = fields;
+  if (projectId) await assertProjectVisible(membership, projectId);
+  assertAllowed(canCreateMeetings(membership));
+  const { panelId, userId: organizerId } = membership;
+  const participantIds = includeOrganizer(fields.participantIds, organizerId);
+
+  const meetingId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
+    const meeting = { ...fields, id, panelId, projectId, organizerId, participantIds };
+    const occurrences = recurrence ? expandSeries(meeting, recurrence) : [meeting];
+    const edits = occurrences.map((updated) => ({ updated }));
+
+    await panelModel.lockPanel(transaction, panelId);
+    if (projectId) await lockWritableProject(transaction, projectId);
+    await saveEdits(transaction, membership, edits, { participantIds, ticketIds });
+    await participantModel.updateAttendance(transaction, getMeetingIds(edits), organizerId, {
+      rsvpStatus: 'accepted',
+      syncToDevice,
+    });
+  });
+  return getVisibleMeeting(membership, meetingId);
+}
+
+export async function updateMeeting(membership, meetingId, { scope, syncToDevice, ...fields }) {
+  const meeting = await getVisibleMeeting(membership, meetingId);
+  assertAllowed(canEditMeeting(membership, meeting));
+  if (fields.projectId) await assertProjectVisible(membership, fields.projectId);
+
+  await db.transaction(async (transaction) => {
+    const occurrences = await lockOccurrences(transaction, membership, meeting, scope);
+    if (fields.projectId) await lockWritableProject(transaction, fields.projectId);
+    // An organizer who has left the panel has also left its future meetings, and stays out.
+    if (fields.participantIds && occurrences[0].participantIds.includes(meeting.organizerId)) {
+      fields.participantIds = includeOrganizer(fields.participantIds, meeting.organizerId);
+    }
+
+    const edits = computeMeetingEdits(occurrences, fields, scope);
+    await saveEdits(transaction, membership, edits, fields);
+
+    const meetingIds = getMeetingIds(edits);
+    const movedIds = getMeetingIds(edits.filter(isTimeChanged));
+    await participantModel.resetOtherRsvps(transaction, movedIds, membership.userId);
+    if ('projectId' in fields)
+      await meetingModel.applyProjectChange(transaction, meetingIds, fields.projectId);
+    if (syncToDevice !== undefined) {
+      await participantModel.updateAttendance(transaction, meetingIds, membership.userId, { syncToDevice });
+    }
+  });
+  return getVisibleMeeting(membership, meetingId);
+}
+
+export async function deleteMeeting(membership, meetingId, scope) {
+  const meeting = await getVisibleMeeting(membership, meetingId);
+  assertAllowed(canEditMeeting(membership, meeting));
+
+  await db.transaction(async (transaction) => {
+    const occurrences = await lockOccurrences(transaction, membership, meeting, scope);
+    const meetingIds = occurrences.map((occurrence) => occurrence.id);
+    const edits = occurrences.map((previous) => ({ previous }));
+    await meetingModel.deleteMeetings(transaction, meetingIds);
+    await announceMeetingEdits(transaction, membership, edits);
+  });
+}

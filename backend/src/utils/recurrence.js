@@ -1,0 +1,62 @@
+// Temporal's plain dates and times have no zone, so no result depends on the zone of the server.
+import { Temporal } from 'temporal-polyfill';
+
+const FRIDAY = 5;
+
+function addWeekdays(date, weekdayCount) {
+  let result = date;
+  for (let addedCount = 0; addedCount < weekdayCount; addedCount += 1) {
+    const daysUntilMonday = 8 - result.dayOfWeek;
+    result = result.add({ days: result.dayOfWeek < FRIDAY ? 1 : daysUntilMonday });
+  }
+  return result;
+}
+
+// Each counts from the first date, so a monthly series returns to the 30th after 28 February.
+const DATE_ADDERS = {
+  daily: (date, stepCount) => date.add({ days: stepCount }),
+  weekdays: addWeekdays,
+  weekly: (date, stepCount) => date.add({ weeks: stepCount }),
+  biweekly: (date, stepCount) => date.add({ weeks: 2 * stepCount }),
+  monthly: (date, stepCount) => date.add({ months: stepCount }),
+};
+
+function getLocalStart({ startAt, timeZone }) {
+  const start = Temporal.Instant.fromEpochMilliseconds(startAt.getTime()).toZonedDateTimeISO(timeZone);
+  return { date: start.toPlainDate(), time: start.toPlainTime() };
+}
+
+/** A time that a clock change skips moves forward; one that it repeats is the earlier of the two. */
+function toInstant({ date, time, timeZone }) {
+  return new Date(date.toZonedDateTime({ plainTime: time, timeZone }).epochMilliseconds);
+}
+
+function moveSchedule({ startAt, endAt, timeZone }, newStartAt) {
+  return { startAt: newStartAt, endAt: new Date(newStartAt.getTime() + (endAt - startAt)), timeZone };
+}
+
+/** A schedule is `{startAt, endAt, timeZone}`. Returns the one that is `stepCount` repeats after `schedule`. */
+export function repeatSchedule(schedule, frequency, stepCount) {
+  if (stepCount === 0) return moveSchedule(schedule, schedule.startAt);
+
+  const { date, time } = getLocalStart(schedule);
+  const repeatDate = DATE_ADDERS[frequency](date, stepCount);
+  return moveSchedule(schedule, toInstant({ date: repeatDate, time, timeZone: schedule.timeZone }));
+}
+
+/** Returns the schedule of `occurrence` once an earlier one of its series changes from `previous` to `updated`. */
+export function followScheduleChange(occurrence, { previous, updated }) {
+  const isSameStart =
+    previous.startAt.getTime() === updated.startAt.getTime() && previous.timeZone === updated.timeZone;
+  if (isSameStart) return moveSchedule(updated, occurrence.startAt);
+
+  const { date, time } = getLocalStart(updated);
+  if (date.equals(getLocalStart(previous).date)) {
+    // Keeps the occurrence's own date: `date` may be a month's last day that stands in for a later one.
+    const startAt = toInstant({ date: getLocalStart(occurrence).date, time, timeZone: updated.timeZone });
+    return moveSchedule(updated, startAt);
+  }
+
+  const { frequency, occurrenceNumber } = occurrence.recurrence;
+  return repeatSchedule(updated, frequency, occurrenceNumber - previous.recurrence.occurrenceNumber);
+}

@@ -1,0 +1,95 @@
+import {
+  MAX_AGENDA_TICKET_COUNT,
+  MAX_OCCURRENCE_COUNT,
+  MAX_PARTICIPANT_COUNT,
+  MIN_OCCURRENCE_COUNT,
+  RECURRENCE_FREQUENCIES,
+  REMINDER_MINUTES,
+  RSVP_STATUSES,
+  SERIES_SCOPES,
+  TEXT_RULES,
+} from '@kwitek/common';
+import { compact } from 'es-toolkit';
+import { body, param, query } from 'express-validator';
+import {
+  allowNull,
+  checkBoolean,
+  checkEnum,
+  checkId,
+  checkIds,
+  checkInstant,
+  checkLink,
+  checkNullableText,
+  checkText,
+  checkThat,
+  checkTimeZone,
+  splitCommaList,
+} from './fields.js';
+import { idempotencyKeyRule } from './shared.validation.js';
+
+function isRecurrence({ frequency, occurrenceCount }) {
+  return (
+    RECURRENCE_FREQUENCIES.includes(frequency) &&
+    Number.isInteger(occurrenceCount) &&
+    occurrenceCount >= MIN_OCCURRENCE_COUNT &&
+    occurrenceCount <= MAX_OCCURRENCE_COUNT
+  );
+}
+
+/** `createChain` takes a field name. These fields are required in a create and optional in an update. */
+function createCoreFieldRules(createChain) {
+  return [
+    checkText(createChain('title'), TEXT_RULES.title),
+    checkInstant(createChain('startAt')),
+    checkInstant(createChain('endAt')),
+    checkTimeZone(createChain('timeZone')),
+    checkIds(createChain('participantIds'), MAX_PARTICIPANT_COUNT),
+    checkEnum(createChain('reminderMinutes'), REMINDER_MINUTES),
+  ];
+}
+
+const optionalFieldRules = [
+  checkId(allowNull(body('projectId'))),
+  checkNullableText(body('location'), TEXT_RULES.location),
+  checkLink(allowNull(body('callUrl'))).customSanitizer((link) => link || null),
+  checkNullableText(body('notes'), TEXT_RULES.description),
+  checkIds(body('ticketIds').optional(), MAX_AGENDA_TICKET_COUNT),
+];
+
+export const meetingIdRules = [checkId(param('meetingId'))];
+
+export const scopedMeetingRules = [
+  ...meetingIdRules,
+  checkEnum(query('scope').default('this'), SERIES_SCOPES),
+];
+
+export const createMeetingRules = [
+  ...createCoreFieldRules(body),
+  ...optionalFieldRules,
+  checkBoolean(body('syncToDevice').optional()),
+  checkThat(allowNull(body('recurrence')), isRecurrence),
+  idempotencyKeyRule,
+];
+
+export const updateMeetingRules = [
+  ...scopedMeetingRules,
+  ...createCoreFieldRules((name) => body(name).optional()),
+  ...optionalFieldRules,
+];
+
+export const updateAttendanceRules = [
+  ...scopedMeetingRules,
+  checkEnum(body('rsvpStatus').optional(), RSVP_STATUSES),
+  checkEnum(allowNull(body('reminderMinutes')), REMINDER_MINUTES),
+  checkBoolean(body('syncToDevice').optional()),
+];
+
+export const listConflictsRules = [
+  checkInstant(query('startAt')),
+  checkInstant(query('endAt')),
+  checkIds(
+    splitCommaList(query('participantIds')).customSanitizer((ids) => compact(ids)),
+    MAX_PARTICIPANT_COUNT,
+  ),
+  checkId(query('excludeId').optional()),
+];
