@@ -72,6 +72,13 @@ export default function TabNavigator() {
 
 const styles = StyleSheet.create({
   // The negative margin cancels the item's padding, so that the longest label fits at 320 points.
-  label: { fontSize: 11, lineHeight: 14, marginHorizontal: -5, maxWidth: 96 },
+  label: {
+    fontFamily: 'System',
+    fontWeight: '500',
+    fontSize: 11,
+    lineHeight: 14,
+    marginHorizontal: -5,
+    maxWidth: 96,
+  },
   badge: { fontSize: 11, fontWeight: '700', color: theme.colors.onAccent },
 });

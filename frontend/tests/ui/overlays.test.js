@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import ActionSheet from '../../src/components/ui/ActionSheet';
 import Button from '../../src/components/ui/Button';
 import ConfirmDialog from '../../src/components/ui/ConfirmDialog';
 import OptionSheet from '../../src/components/ui/OptionSheet';
 import { useOverlay } from '../../src/hooks/useOverlay';
-import { enterText, pressButton, pressControl } from '../helpers/interactions';
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { runAndSettle } from '../helpers/deviceEvents';
+import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { renderComponent } from '../helpers/renderScreen';
 
 const OPTIONS = [
@@ -50,12 +51,23 @@ test('hides the screen from screen readers only while an overlay is open', async
 
 test('consumes Android back to close the overlay', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-  await openDialog();
+  await renderComponent(<DeleteMenu />);
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await pressButton('Menu');
+  platform.restore();
   const handleBackPress = jest.fn(addEventListener.mock.lastCall[1]);
 
   await runAndSettle(handleBackPress);
 
   expect(handleBackPress).toHaveReturnedWith(true);
+  expect(screen.queryByText('Delete')).toBeNull();
+});
+
+test('closes the overlay when another screen opens', async () => {
+  await openDialog();
+
+  await runAndSettle(() => navigationRef.navigate('TicketDetail'));
+
   expect(screen.queryByText('Delete Website?')).toBeNull();
 });
 

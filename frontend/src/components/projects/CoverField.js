@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { theme } from '../../constants/theme';
+import { getTint, theme } from '../../constants/theme';
 import SinglePhotoField from '../photos/SinglePhotoField';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     gap: theme.spacing.xs,
     borderWidth: 1,
     borderStyle: 'dashed',
-    borderColor: theme.colors.border,
+    borderColor: getTint('textMuted', 0.4),
     backgroundColor: theme.colors.surface,
   },
 });

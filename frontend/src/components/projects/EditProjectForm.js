@@ -3,17 +3,19 @@ import { difference, union } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useUpdateProjectMutation } from '../../api/project.api';
+import { theme } from '../../constants/theme';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useProjectLifecycle } from '../../hooks/useProjectLifecycle';
 import { getChangedFields } from '../../utils/forms';
+import Banner from '../ui/Banner';
 import DiscardGuard from '../ui/DiscardGuard';
 import FormScreen from '../ui/FormScreen';
 import HeaderButton from '../ui/HeaderButton';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 import ScreenHeader from '../ui/ScreenHeader';
-import ArchivedBanner from './ArchivedBanner';
 import ProjectFields from './ProjectFields';
 
 /** Applies the form's edit to `currentIds`, which keeps a client who joined while the form was open. */
@@ -48,14 +50,11 @@ export default function EditProjectForm({ project }) {
   }
 
   const header = (
-    <>
-      <ScreenHeader
-        title={t('projects.editProject')}
-        hasCloseButton
-        action={<HeaderButton label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />}
-      />
-      {project.archived && <ArchivedBanner projectId={projectId} />}
-    </>
+    <ScreenHeader
+      title={t('projects.editProject')}
+      hasCloseButton
+      action={<HeaderButton label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />}
+    />
   );
   const inviteRow = (
     <ListRow
@@ -67,6 +66,14 @@ export default function EditProjectForm({ project }) {
 
   return (
     <FormScreen header={header}>
+      {project.archived && (
+        <Banner
+          icon="archive-outline"
+          color="textMuted"
+          text={t('projects.archivedBanner')}
+          style={styles.banner}
+        />
+      )}
       <ProjectFields form={form} project={project} inviteRow={inviteRow} />
       <ListGroup>
         {lifecycle.actions.map((action) => (
@@ -78,3 +85,7 @@ export default function EditProjectForm({ project }) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: theme.radii.sm },
+});

@@ -24,7 +24,12 @@ function ProjectCard({ project }) {
       <ProjectCover projectId={project.id} coverUrl={project.coverUrl} style={styles.cover}>
         {project.archived && (
           <View style={styles.archivedOverlay}>
-            <Chip icon="archive-outline" label={t('projects.archivedBadge')} color="text" />
+            <Chip
+              icon="archive-outline"
+              label={t('projects.archivedBadge')}
+              color="text"
+              style={styles.archivedChip}
+            />
           </View>
         )}
       </ProjectCover>
@@ -52,6 +57,7 @@ const styles = StyleSheet.create({
     padding: theme.spacing.md,
     backgroundColor: theme.colors.backdrop,
   },
+  archivedChip: { backgroundColor: theme.colors.surfaceRaised },
   body: { gap: theme.spacing.sm, padding: theme.spacing.lg },
   titleRow: { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
   name: { flex: 1 },

@@ -9,6 +9,7 @@ export default function ListRow({
   description,
   value,
   icon,
+  isDisabled,
   color,
   iconColor = color,
   descriptionColor = 'textMuted',
@@ -22,11 +23,16 @@ export default function ListRow({
   const Container = onPress ? Touchable : View;
 
   return (
-    <Container onPress={onPress} style={[styles.row, style]} {...containerProps}>
+    <Container
+      onPress={onPress}
+      isDisabled={isDisabled}
+      style={[styles.row, isDisabled && styles.disabled, style]}
+      {...containerProps}
+    >
       {leading}
-      {icon && <Icon name={icon} color={iconColor} />}
+      {icon && <Icon name={icon} color={isDisabled ? 'textMuted' : iconColor} />}
       <View style={styles.texts}>
-        <AppText color={color}>{label}</AppText>
+        <AppText color={isDisabled ? 'textMuted' : color}>{label}</AppText>
         {Boolean(description) && (
           <AppText variant="secondary" color={descriptionColor}>
             {description}
@@ -54,6 +60,8 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: theme.colors.border,
   },
+  // The description of a disabled row gives the reason, so it keeps its contrast.
+  disabled: { opacity: 1 },
   texts: { flexGrow: 1, flexShrink: 1, paddingVertical: theme.spacing.md },
   value: { maxWidth: '42%', textAlign: 'right' },
   chevron: { marginLeft: -theme.spacing.xs },

@@ -1,7 +1,8 @@
 import { Portal } from '@gorhom/portal';
+import { useNavigation } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,15 +15,22 @@ import { OverlayContext } from './OverlayProvider';
  */
 export default function Overlay({ onClose, style, children }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const overlayId = useId();
   const registerOverlay = use(OverlayContext);
   const closeOverlay = useEffectEvent(() => onClose());
 
-  useEffect(() => registerOverlay(), [registerOverlay]);
-
   useEffect(() => {
     Keyboard.dismiss();
+    return registerOverlay();
+  }, [registerOverlay]);
+
+  // A tap on a system notification can open another screen beneath the overlay.
+  useEffect(() => navigation.addListener('blur', () => closeOverlay()), [navigation]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeOverlay();
       return true;

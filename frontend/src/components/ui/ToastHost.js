@@ -1,10 +1,15 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { theme } from '../../constants/theme';
+import { useConnectivity } from '../../hooks/useConnectivity';
 import AppText from './AppText';
 import Icon from './Icon';
+
+// A toast appears below these, so that it covers none of the header's buttons.
+const HEADER_HEIGHT = 60;
+const OFFLINE_BANNER_HEIGHT = 32;
 
 function ToastCard({ text, icon, color, isVisible }) {
   useEffect(() => {
@@ -35,8 +40,9 @@ const TOAST_CONFIG = {
 
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
-  // The offset leaves the header's buttons uncovered.
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 60} />;
+  const bannerHeight = useConnectivity() === 'online' ? 0 : OFFLINE_BANNER_HEIGHT;
+
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + bannerHeight + HEADER_HEIGHT} />;
 }
 
 const styles = StyleSheet.create({

@@ -39,7 +39,7 @@ export default {
     settings: 'Настройки',
     unreadNotifications: 'Уведомления, непрочитанных: {{unreadCount}}',
   },
-  connectivity: { offline: 'Вы не в сети', unreachable: 'Нет связи с сервером' },
+  connectivity: { offline: 'Нет подключения к сети', unreachable: 'Нет связи с сервером' },
   loadFailed: 'Не удалось загрузить',
   notCached: { title: 'Нет подключения', message: 'Данные загрузятся, как только появится интернет.' },
   notFound: {
