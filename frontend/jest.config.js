@@ -1,5 +1,8 @@
 import expoPreset from 'jest-expo/jest-preset.js';
 
+// The same zone as the mock of expo-localization, so that dates do not depend on the machine.
+process.env.TZ = 'Europe/Warsaw';
+
 // These packages resolve to ES modules, which Jest can load only after Babel has transformed them.
 const ES_MODULE_PACKAGES = [
   '@reduxjs',

@@ -20,7 +20,7 @@ export function getAuthorizationHeaders(token) {
 export function unwrapResponse({ status, body, token }) {
   return (dispatch) => {
     const error = getResponseError(status, body);
-    if (!error) return body;
+    if (!error) return status === 204 ? null : body;
 
     if (error.code === 'unauthenticated' && token) dispatch(tokenRejected({ token }));
     if (error.code === 'unreachable' || status === 503) dispatch(connectionFailed());

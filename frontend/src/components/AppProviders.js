@@ -6,6 +6,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { theme } from '../constants/theme';
 import { useAppStart } from '../hooks/useAppStart';
 import { RuntimeContext } from '../hooks/useServices';
+import DateFormatProvider from './DateFormatProvider';
 
 /** Renders `children` once the stored state is restored. Until then the splash screen covers the app. */
 export default function AppProviders({ runtime, children }) {
@@ -16,7 +17,9 @@ export default function AppProviders({ runtime, children }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <RuntimeContext value={runtime}>
-            <StoreProvider store={runtime.store}>{isReady && children}</StoreProvider>
+            <StoreProvider store={runtime.store}>
+              <DateFormatProvider>{isReady && children}</DateFormatProvider>
+            </StoreProvider>
           </RuntimeContext>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -10,6 +10,10 @@ export function showToast(text) {
   Toast.show({ type: 'success', text1: text });
 }
 
+export function showFailureToast(text) {
+  Toast.show({ type: 'error', text1: text });
+}
+
 export function showErrorToast(error) {
-  if (error.code !== 'cancelled') Toast.show({ type: 'error', text1: getErrorText(error) });
+  if (error.code !== 'cancelled') showFailureToast(getErrorText(error));
 }
