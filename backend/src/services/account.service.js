@@ -3,6 +3,7 @@ import { invert, mapValues } from 'es-toolkit';
 import { db } from '../config/database.js';
 import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
+import * as participantModel from '../models/participant.model.js';
 import * as userModel from '../models/user.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { ApiError } from '../utils/errors.js';
@@ -46,6 +47,7 @@ export async function updateAccount(membership, fields) {
         previousAvatarUrl: user.avatarUrl,
       });
     }
+    if (changes.syncAllMeetings) await participantModel.clearSyncOptOuts(transaction, userId);
     await publishProfileChange(transaction, userId, changes);
   });
   return getAccount(membership);

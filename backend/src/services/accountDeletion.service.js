@@ -17,10 +17,7 @@ async function deletePanel(transaction, panelId) {
   // A member who is signed in to another panel still lists this one and holds its meetings.
   await publishChanges(
     transaction,
-    members.flatMap(({ userId }) => [
-      describeUserChange('access', userId),
-      describeUserChange('account', userId),
-    ]),
+    members.map(({ userId }) => describeUserChange('account', userId)),
   );
 }
 

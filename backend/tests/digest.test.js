@@ -1,0 +1,147 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addMinutes } from 'date-fns/addMinutes';
+import { range } from 'es-toolkit';
+import { enqueueDueDigests } from '../src/services/digest.service.js';
+import { sendDueReminders } from '../src/services/reminder.service.js';
+import { listMails } from './helpers/accounts.js';
+import {
+  buildInterval,
+  createProjectMeeting,
+  deleteTestMeeting,
+  listMeetingNotifications,
+  shiftInstant,
+  updateTestMeeting,
+} from './helpers/meetings.js';
+import { createTestPanel } from './helpers/members.js';
+import { createTestTicket, readBody } from './helpers/records.js';
+
+function runDigestAfter(minutes) {
+  return enqueueDueDigests(addMinutes(new Date(), minutes));
+}
+
+async function createPanelWithUnreadTicket() {
+  const panel = await createTestPanel();
+  await createTestTicket(panel.admin, panel.project);
+  return panel;
+}
+
+function updateSettings(member, settings) {
+  return readBody(member.patch('/me/notification-settings').send(settings));
+}
+
+async function listSubjects(member) {
+  return (await listMails(member)).map((mail) => mail.subject);
+}
+
+test('sends notifications that are unread after 15 minutes as one mail, newest first', async () => {
+  const { admin, client, project } = await createPanelWithUnreadTicket();
+  await createTestTicket(admin, project, { title: 'New logo' });
+
+  await runDigestAfter(15);
+
+  assert.deepEqual(await listSubjects(client), ['2 unread notifications in Kwitek']);
+  const [{ text }] = await listMails(client);
+  assert.match(text, /Olga created #2 in Website\nNew logo\n\nOlga created #1 in Website\nCheckout fails/);
+});
+
+test('sends nothing after 14 minutes', async () => {
+  const { client } = await createPanelWithUnreadTicket();
+
+  await runDigestAfter(14);
+
+  assert.deepEqual(await listSubjects(client), []);
+});
+
+test('omits a read notification', async () => {
+  const { client } = await createPanelWithUnreadTicket();
+  await readBody(client.post('/notifications/read-all').send({}));
+
+  await runDigestAfter(15);
+
+  assert.deepEqual(await listSubjects(client), []);
+});
+
+test('omits a type that was muted after its notification', async () => {
+  const { client } = await createPanelWithUnreadTicket();
+  await updateSettings(client, { ticketNew: false });
+
+  await runDigestAfter(15);
+
+  assert.deepEqual(await listSubjects(client), []);
+});
+
+test('omits a meeting reminder', async () => {
+  const panel = await createTestPanel();
+  const meeting = await createProjectMeeting(panel);
+  await sendDueReminders(new Date(shiftInstant(meeting.startAt, -meeting.reminderMinutes)));
+
+  await runDigestAfter(15);
+
+  assert.equal((await listMeetingNotifications(panel.admin, 'meeting_reminder')).length, 1);
+  assert.deepEqual(await listSubjects(panel.admin), []);
+});
+
+test('sends no notification mail when emailDigest is off', async () => {
+  const panel = await createPanelWithUnreadTicket();
+  await updateSettings(panel.client, { emailDigest: false });
+  await deleteTestMeeting(panel.admin, await createProjectMeeting(panel));
+
+  await runDigestAfter(15);
+
+  assert.deepEqual(await listSubjects(panel.client), []);
+});
+
+test('mails a notification once, across concurrent and later runs', async () => {
+  const { client } = await createPanelWithUnreadTicket();
+
+  await Promise.all(range(4).map(() => runDigestAfter(15)));
+  await runDigestAfter(180);
+
+  assert.deepEqual(await listSubjects(client), ['1 unread notification in Kwitek']);
+});
+
+test('holds a new notification until an hour after the last digest', async () => {
+  const { admin, client, project } = await createPanelWithUnreadTicket();
+  await runDigestAfter(15);
+  await createTestTicket(admin, project);
+
+  await runDigestAfter(15 + 59);
+  assert.equal((await listMails(client)).length, 1);
+
+  await runDigestAfter(15 + 60);
+  assert.equal((await listMails(client)).length, 2);
+});
+
+test("lists 50 notifications and counts the rest, in the recipient's language", async () => {
+  const { admin, client, project } = await createTestPanel();
+  await readBody(client.patch('/me').send({ language: 'pl' }));
+  await Promise.all(range(52).map(() => createTestTicket(admin, project)));
+
+  await runDigestAfter(15);
+
+  const [mail] = await listMails(client);
+  assert.equal(mail.subject, '52 nieprzeczytane powiadomienia w aplikacji Kwitek');
+  assert.match(mail.text, /I jeszcze 2 w aplikacji/);
+});
+
+test("mails a moved meeting at once, in the recipient's time zone", async () => {
+  const panel = await createTestPanel();
+  await readBody(panel.client.patch('/me').send({ timeZone: 'America/New_York' }));
+  const meeting = await createProjectMeeting(panel);
+
+  await updateTestMeeting(panel.admin, meeting, buildInterval('2090-01-10T15:00:00.000Z'));
+
+  const [mail] = await listMails(panel.client);
+  assert.equal(mail.subject, 'Olga moved Design review');
+  assert.match(mail.text, /New time: Tuesday, 10 January, 10:00/);
+});
+
+test('mails a cancelled meeting at once and not again in the digest', async () => {
+  const panel = await createTestPanel();
+  await deleteTestMeeting(panel.admin, await createProjectMeeting(panel));
+
+  await runDigestAfter(15);
+
+  assert.deepEqual(await listSubjects(panel.client), ['Olga cancelled Design review']);
+});

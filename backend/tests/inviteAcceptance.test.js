@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { pick } from 'es-toolkit';
+import {
+  backdateInvite,
+  createTestInvite,
+  getFailure,
+  postInviteAcceptance,
+  postSignIn,
+} from './helpers/accounts.js';
+import { createTestPanel } from './helpers/members.js';
+import { listItems, readBody } from './helpers/records.js';
+
+async function inviteExistingAccount() {
+  const { admin } = await createTestPanel();
+  const { client: user } = await createTestPanel();
+  return { user, invite: await createTestInvite(admin, { email: user.email }) };
+}
+
+test("joins with the invite's address, role and projects", async () => {
+  const { admin, project, panelId } = await createTestPanel();
+  const invite = await createTestInvite(admin, { role: 'client', projectIds: [project.id] });
+
+  const { user, membership } = await readBody(postInviteAcceptance(invite));
+
+  assert.deepEqual(pick(user, ['email', 'name']), { email: invite.email, name: 'Piotr' });
+  assert.deepEqual(pick(membership, ['panelId', 'role', 'projectIds']), {
+    panelId,
+    role: 'client',
+    projectIds: [project.id],
+  });
+});
+
+test('accepts a code in lower case with spaces and a dash', async () => {
+  const { admin } = await createTestPanel();
+  const { code } = await createTestInvite(admin);
+
+  const response = await postInviteAcceptance({
+    code: ` ${code.slice(0, 4)} - ${code.slice(4)}`.toLowerCase(),
+  });
+
+  assert.equal(response.status, 201);
+});
+
+test('accepts an invite that is an hour short of 7 days old', async () => {
+  const { admin } = await createTestPanel();
+  const invite = await createTestInvite(admin);
+
+  await backdateInvite(invite, '167 hours');
+
+  assert.equal((await postInviteAcceptance(invite)).status, 201);
+});
+
+test('refuses an invite that is 7 days old', async () => {
+  const { admin } = await createTestPanel();
+  const invite = await createTestInvite(admin);
+  await backdateInvite(invite, '168 hours');
+
+  const response = await postInviteAcceptance(invite);
+
+  assert.equal(response.status, 403);
+  assert.equal(response.body.error, 'Invite expired, ask for a new one');
+});
+
+test('makes one member of two concurrent accepts by a new account', async () => {
+  const { admin } = await createTestPanel();
+  const invite = await createTestInvite(admin);
+
+  const responses = await Promise.all([postInviteAcceptance(invite), postInviteAcceptance(invite)]);
+
+  const members = await listItems(admin, '/members');
+  assert.deepEqual(responses.map(({ status }) => status).sort(), [201, 403]);
+  assert.equal(members.filter(({ user }) => user.email === invite.email).length, 1);
+});
+
+test('refuses one of two concurrent accepts by an existing account', async () => {
+  const { invite } = await inviteExistingAccount();
+
+  const responses = await Promise.all([postInviteAcceptance(invite), postInviteAcceptance(invite)]);
+
+  assert.deepEqual(responses.map(({ status }) => status).sort(), [201, 403]);
+});
+
+test('adds a second panel to an existing account and keeps its name', async () => {
+  const { user, invite } = await inviteExistingAccount();
+
+  const account = await readBody(postInviteAcceptance(invite));
+
+  assert.deepEqual(pick(account.user, ['id', 'name']), { id: user.id, name: 'Anna' });
+  assert.deepEqual(
+    account.panels.map(({ id }) => id),
+    [user.panelId, invite.panelId],
+  );
+});
+
+test("does not replace an existing account's password", async () => {
+  const { user, invite } = await inviteExistingAccount();
+
+  const response = await postInviteAcceptance(invite, { password: 'another password' });
+
+  assert.deepEqual(getFailure(response), [401, 'account_password_required']);
+  assert.equal((await postSignIn(user, 'another password')).status, 401);
+  assert.equal((await postInviteAcceptance(invite)).status, 201);
+});
+
+test('admits an account without a panel, which needs no name', async () => {
+  const { admin, client } = await createTestPanel();
+  await readBody(admin.delete(`/members/${client.id}`));
+  const invite = await createTestInvite(admin, { email: client.email });
+
+  const { user } = await readBody(postInviteAcceptance(invite, { name: undefined }));
+
+  assert.equal(user.id, client.id);
+});
+
+test('requires a name for a new account', async () => {
+  const { admin } = await createTestPanel();
+
+  const response = await postInviteAcceptance(await createTestInvite(admin), { name: ' ' });
+
+  assert.deepEqual(response.body.fields, { name: { code: 'required' } });
+});
+
+test('refuses a code that was sent to another address than email', async () => {
+  const { admin } = await createTestPanel();
+
+  const response = await postInviteAcceptance(await createTestInvite(admin), { email: 'anna@example.com' });
+
+  assert.deepEqual(getFailure(response), [403, 'invite_invalid']);
+});

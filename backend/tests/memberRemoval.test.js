@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sendDueReminders } from '../src/services/reminder.service.js';
+import { createProjectMeeting, getTestMeeting, shiftInstant } from './helpers/meetings.js';
+import { addTestMembership, createTestPanel } from './helpers/members.js';
+import { listPushes } from './helpers/notifications.js';
+import {
+  createTestComment,
+  createTestTicket,
+  listItems,
+  readBody,
+  updateTestTicket,
+} from './helpers/records.js';
+import { connectTestSocket } from './helpers/sockets.js';
+
+function removeMember(admin, member) {
+  return readBody(admin.delete(`/members/${member.id}`));
+}
+
+async function joinOtherPanel(member) {
+  const { panelId } = await createTestPanel();
+  return addTestMembership(member, { panelId, role: 'team' });
+}
+
+async function countReminderPushes(member) {
+  const pushes = await listPushes(member, 'meeting');
+  return pushes.filter((push) => push.data.template === 'meeting_reminder').length;
+}
+
+test("revokes a removed member's token and closes their socket", async () => {
+  const { admin, team } = await createTestPanel();
+  const socket = await connectTestSocket(team);
+
+  await removeMember(admin, team);
+
+  assert.equal(await socket.waitForCloseCode(), 4401);
+  assert.equal((await team.get('/projects')).status, 401);
+});
+
+test("keeps a removed member's sign-in to another panel", async () => {
+  const { admin, team } = await createTestPanel();
+  const otherSignIn = await joinOtherPanel(team);
+
+  await removeMember(admin, team);
+
+  const { panels } = await readBody(otherSignIn.get('/me'));
+  assert.deepEqual(
+    panels.map(({ id }) => id),
+    [otherSignIn.panelId],
+  );
+});
+
+test("keeps a removed member's comments under their name", async () => {
+  const { admin, team, project } = await createTestPanel();
+  const ticket = await createTestTicket(admin, project);
+  await createTestComment(team, ticket);
+
+  await removeMember(admin, team);
+
+  const [comment] = await listItems(admin, `/tickets/${ticket.id}/comments`);
+  assert.equal(comment.author.name, 'Marek');
+});
+
+test("unassigns only a removed member's open tickets", async () => {
+  const { admin, team, project } = await createTestPanel();
+  const openTicket = await createTestTicket(admin, project, { assigneeId: team.id });
+  const doneTicket = await createTestTicket(admin, project, { assigneeId: team.id });
+  await updateTestTicket(admin, doneTicket, { status: 'done' });
+
+  await removeMember(admin, team);
+
+  assert.equal((await readBody(admin.get(`/tickets/${openTicket.id}`))).assigneeId, null);
+  assert.equal((await readBody(admin.get(`/tickets/${doneTicket.id}`))).assigneeId, team.id);
+});
+
+test('takes a removed member off future meetings', async () => {
+  const panel = await createTestPanel();
+  const { admin, team, client } = panel;
+  const meeting = await createProjectMeeting(panel);
+
+  await removeMember(admin, client);
+
+  const { participantIds } = await getTestMeeting(admin, meeting);
+  assert.deepEqual(participantIds.toSorted(), [admin.id, team.id].sort());
+});
+
+test('sends a removed member no reminder, even on a phone that is signed in to another panel', async () => {
+  const panel = await createTestPanel();
+  const { admin, team, client } = panel;
+  const otherSignIn = await joinOtherPanel(client);
+  const meeting = await createProjectMeeting(panel);
+
+  await removeMember(admin, client);
+  await sendDueReminders(new Date(shiftInstant(meeting.startAt, -meeting.reminderMinutes)));
+
+  assert.equal(await countReminderPushes(team), 1);
+  assert.equal(await countReminderPushes(otherSignIn), 0);
+});

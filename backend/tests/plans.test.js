@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { countBy, range } from 'es-toolkit';
+import {
+  backdateInvite,
+  createTestInvite,
+  getFailure,
+  postInvite,
+  postInviteAcceptance,
+} from './helpers/accounts.js';
+import { createTestMember, createTestPanel } from './helpers/members.js';
+import { readBody, uploadTestFile } from './helpers/records.js';
+
+const SET_PLAN_PATH = fileURLToPath(new URL('../src/scripts/setPlan.js', import.meta.url));
+const STAFF_LIMIT_FAILURE = [403, 'staff_limit_reached'];
+
+function runSetPlan(...commandArguments) {
+  return promisify(execFile)(process.execPath, [SET_PLAN_PATH, ...commandArguments]);
+}
+
+function addTeamMembers(panelId, memberCount) {
+  return Promise.all(range(memberCount).map(() => createTestMember(panelId, 'team')));
+}
+
+test('shows limits and usage to an admin', async () => {
+  const { admin } = await createTestPanel();
+  await createTestInvite(admin);
+  const { size } = await uploadTestFile(admin);
+
+  const { limits, usage } = await readBody(admin.get('/panel'));
+
+  assert.deepEqual(limits, { activeProjects: 5, staff: 10, storageBytes: 1024 ** 3 });
+  assert.deepEqual(usage, { activeProjects: 1, staff: 3, storageBytes: size });
+});
+
+test('omits limits and usage for a team member', async () => {
+  const { admin, team, panelId } = await createTestPanel();
+
+  assert.deepEqual(await readBody(team.get('/panel')), {
+    id: panelId,
+    name: 'Studio',
+    ownerId: admin.id,
+    plan: 'free',
+  });
+});
+
+test('lets only an admin rename the panel, and nobody set its plan', async () => {
+  const { admin, team } = await createTestPanel();
+
+  const { name, plan } = await readBody(admin.patch('/panel').send({ name: 'Northline', plan: 'pro' }));
+
+  assert.deepEqual({ name, plan }, { name: 'Northline', plan: 'free' });
+  assert.equal((await team.patch('/panel').send({ name: 'Mine' })).status, 403);
+});
+
+test('stops concurrent invites at 10 staff on the free plan', async () => {
+  const { admin } = await createTestPanel();
+
+  const responses = await Promise.all(range(12).map(() => postInvite(admin)));
+
+  assert.deepEqual(
+    countBy(responses, ({ status }) => status),
+    { 201: 8, 403: 4 },
+  );
+});
+
+test('refuses a promotion beyond the limit, with a message that names it', async () => {
+  const { admin, client, panelId } = await createTestPanel();
+  await addTeamMembers(panelId, 8);
+
+  const response = await admin.patch(`/members/${client.id}`).send({ role: 'team' });
+
+  assert.deepEqual(getFailure(response), STAFF_LIMIT_FAILURE);
+  assert.match(response.body.error, /allows 10 team members/);
+});
+
+test('refuses to resend an expired invite beyond the limit', async () => {
+  const { admin, panelId } = await createTestPanel();
+  const invite = await createTestInvite(admin);
+  await backdateInvite(invite, '8 days');
+  await addTeamMembers(panelId, 8);
+
+  assert.deepEqual(getFailure(await admin.post(`/invites/${invite.id}/resend`)), STAFF_LIMIT_FAILURE);
+});
+
+test('allows what adds no staff in a panel that is over the limit', async () => {
+  const { admin, team, panelId } = await createTestPanel();
+  const invite = await createTestInvite(admin);
+  await addTeamMembers(panelId, 10);
+
+  assert.equal((await postInvite(admin, { role: 'client' })).status, 201);
+  assert.equal((await postInviteAcceptance(invite)).status, 201);
+  assert.equal((await admin.patch(`/members/${team.id}`).send({ role: 'admin' })).status, 200);
+});
+
+test('lifts the staff limit after set-plan pro', async () => {
+  const { admin, panelId } = await createTestPanel();
+  await addTeamMembers(panelId, 8);
+
+  const { stdout } = await runSetPlan(admin.email.toUpperCase(), 'pro');
+
+  assert.equal(stdout, 'Set the plan of "Studio" to pro\n');
+  assert.equal((await postInvite(admin)).status, 201);
+});
+
+test('fails set-plan for an address that owns no panel', async () => {
+  const { team } = await createTestPanel();
+
+  await assert.rejects(runSetPlan(team.email, 'pro'), {
+    code: 1,
+    stderr: `No panel is owned by "${team.email}"\n`,
+  });
+});
+
+test('prints the usage of set-plan for an unknown plan', async () => {
+  await assert.rejects(runSetPlan('olga@example.com', 'gold'), { code: 1, stderr: /^Usage: .*<free\|pro>/ });
+});
