@@ -1,0 +1,67 @@
+import { canManagePanel } from '@kwitek/common';
+import { db } from '../config/database.js';
+import { fetchPage, prepareStatement, selectPerson } from './query.js';
+import { whereVisibleTo } from './visibility.js';
+
+const RELEASE_COLUMNS = ['id', 'projectId', 'title', 'note', 'files', 'links', 'createdAt'];
+
+const DOWNLOADERS_COLUMN = db.raw(`to_json(array(
+  select json_build_object(
+    'user', (select person from people where people.id = user_id),
+    'fileNames', coalesce(file_names, '{}'),
+    'lastDownloadedAt', to_char(last_downloaded_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+  )
+  from (
+    select user_id, array_agg(distinct file_name) as file_names, max(at) as last_downloaded_at
+    from downloads where release_id = releases.id group by user_id
+  ) as downloaded
+  full join (
+    select user_id, position from project_clients where project_id = releases.project_id
+  ) as clients using (user_id)
+  order by last_downloaded_at desc nulls last, position
+)) as downloaders`);
+
+function selectReleasesForRole(connection, membership) {
+  const query = connection('releases').select(RELEASE_COLUMNS);
+  return canManagePanel(membership) ? query.select(DOWNLOADERS_COLUMN) : query;
+}
+
+/** The caller must have checked that the project is visible to `membership`. */
+export function listReleases(connection, membership, projectId, page) {
+  const query = selectReleasesForRole(connection, membership).where({ projectId });
+  return fetchPage(query, page, { table: 'releases', isPrepared: true });
+}
+
+export function findVisibleRelease(connection, membership, releaseId) {
+  return selectReleasesForRole(connection, membership)
+    .modify(whereVisibleTo, membership, 'releases')
+    .where('id', releaseId)
+    .first()
+    .modify(prepareStatement);
+}
+
+export async function insertRelease(transaction, release) {
+  await transaction('releases').insert(release);
+}
+
+export async function updateRelease(transaction, { id, title, note, files, links }) {
+  await transaction('releases')
+    .where({ id })
+    .update({ title, note, files: JSON.stringify(files), links });
+}
+
+export async function deleteRelease(transaction, releaseId) {
+  await transaction('releases').where('id', releaseId).delete();
+}
+
+/** The caller must have checked that the release is visible. */
+export function listDownloads(connection, releaseId, page) {
+  const query = connection('downloads')
+    .where({ releaseId })
+    .select('id', 'releaseId', 'userId', 'fileName', 'at', selectPerson('downloads.userId', 'user'));
+  return fetchPage(query, page, { table: 'downloads', sortField: 'at', isPrepared: true });
+}
+
+export async function insertDownload(transaction, download) {
+  await transaction('downloads').insert(download);
+}

@@ -1,0 +1,68 @@
+import {
+  MAX_RELEASE_FILE_COUNT,
+  MAX_RELEASE_LINK_COUNT,
+  normalizeLink,
+  TEXT_RULES,
+  validateLink,
+} from '@kwitek/common';
+import { uniq } from 'es-toolkit';
+import { body, param } from 'express-validator';
+import {
+  checkArray,
+  checkId,
+  checkNullableText,
+  checkString,
+  checkText,
+  checkThat,
+  checkWith,
+} from './fields.js';
+import { isMediaUrl } from './formats.js';
+import { idempotencyKeyRule, pageRules, projectIdRules } from './shared.validation.js';
+
+function getLinkError(link) {
+  const isStorable = typeof link === 'string' && link.isWellFormed() && !link.includes('\0');
+  return isStorable ? validateLink(link, { isRequired: true }) : { code: 'invalid_link' };
+}
+
+function checkLinks(chain) {
+  checkWith(
+    checkArray(chain, MAX_RELEASE_LINK_COUNT),
+    (links) => links.map(getLinkError).find(Boolean) ?? null,
+  );
+  return chain.customSanitizer((links) => uniq(links.map(normalizeLink)));
+}
+
+/** Turns `[{url}]` into an array of distinct URLs. */
+function checkFiles(chain) {
+  checkThat(checkArray(chain, MAX_RELEASE_FILE_COUNT), (files) =>
+    files.every((file) => isMediaUrl(file?.url)),
+  );
+  return chain.customSanitizer((files) => uniq(files.map((file) => file.url)));
+}
+
+const optionalFieldRules = [
+  checkNullableText(body('note'), TEXT_RULES.description),
+  checkFiles(body('files').optional()),
+  checkLinks(body('links').optional()),
+];
+
+export const releaseIdRules = [checkId(param('releaseId'))];
+
+export const listReleasesRules = [...projectIdRules, ...pageRules];
+
+export const createReleaseRules = [
+  ...projectIdRules,
+  checkText(body('title'), TEXT_RULES.title),
+  ...optionalFieldRules,
+  idempotencyKeyRule,
+];
+
+export const updateReleaseRules = [
+  ...releaseIdRules,
+  checkText(body('title').optional(), TEXT_RULES.title),
+  ...optionalFieldRules,
+];
+
+export const downloadFileRules = [...releaseIdRules, checkString(param('fileName'))];
+
+export const listDownloadsRules = [...releaseIdRules, ...pageRules];
