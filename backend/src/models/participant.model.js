@@ -34,13 +34,13 @@ export function queryAttendees(connection) {
     .whereRaw(buildProjectAccessSql('meetings.project_id'));
 }
 
-/** Covers all of the user's panels. An archived project keeps only the meetings that took place. */
+/** Covers all of the user's panels. An archived project keeps the meetings that ended before its archival. */
 export function listAttendedMeetings(connection, userId, windowStart) {
   return queryAttendees(connection)
     .leftJoin('projects', 'projects.id', 'meetings.projectId')
     .where('memberships.userId', userId)
     .where('endAt', '>', windowStart)
-    .whereRaw('(projects.archived is not true or end_at <= now())')
+    .whereRaw('(projects.archived is not true or end_at <= projects.archived_at)')
     .select(ATTENDED_MEETING_COLUMNS)
     .orderBy(['startAt', 'meetings.id']);
 }

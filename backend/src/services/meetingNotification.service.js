@@ -41,11 +41,14 @@ function listNotices({ previous, updated }) {
 /** Publishes one change for the first of `meetings`, to staff and to the participants of any of them. */
 export function publishMeetingChange(transaction, meetings) {
   const userIds = uniq(meetings.flatMap((meeting) => meeting.participantIds));
+  // Participants of occurrences in different projects must not learn of each other's project.
+  const projectIds = uniq(meetings.map((meeting) => meeting.projectId));
+  const change = { ...meetings[0], projectId: projectIds.length === 1 ? projectIds[0] : null };
   // Staff need the event even when every participant has left the panel.
   const userIdBatches = userIds.length > 0 ? chunk(userIds, USERS_PER_EVENT) : [[]];
   return publishChanges(
     transaction,
-    userIdBatches.map((participantIds) => describeMeetingChange({ ...meetings[0], participantIds })),
+    userIdBatches.map((participantIds) => describeMeetingChange({ ...change, participantIds })),
   );
 }
 

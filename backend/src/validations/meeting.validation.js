@@ -54,6 +54,7 @@ const optionalFieldRules = [
   checkLink(allowNull(body('callUrl'))).customSanitizer((link) => link || null),
   checkNullableText(body('notes'), TEXT_RULES.description),
   checkIds(body('ticketIds').optional(), MAX_AGENDA_TICKET_COUNT),
+  checkBoolean(body('syncToDevice').optional()),
 ];
 
 export const meetingIdRules = [checkId(param('meetingId'))];
@@ -66,7 +67,6 @@ export const scopedMeetingRules = [
 export const createMeetingRules = [
   ...createCoreFieldRules(body),
   ...optionalFieldRules,
-  checkBoolean(body('syncToDevice').optional()),
   checkThat(allowNull(body('recurrence')), isRecurrence),
   idempotencyKeyRule,
 ];

@@ -1,0 +1,170 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { db } from '../src/config/database.js';
+import {
+  buildInterval,
+  createProjectMeeting,
+  createTestMeeting,
+  shiftInstant,
+  START_AT,
+  updateTestAttendance,
+} from './helpers/meetings.js';
+import { addTestMembership, createTestPanel } from './helpers/members.js';
+import { createTestTicket, listItems, readBody, updateTestProject } from './helpers/records.js';
+
+function getPastInstant(dayCount) {
+  return shiftInstant(new Date(), -dayCount * 24 * 60);
+}
+
+async function listIds(member, path) {
+  return (await listItems(member, path)).map((item) => item.id);
+}
+
+describe('GET /me/meetings', () => {
+  test("lists the attended meetings of all the user's panels", async () => {
+    const { admin, team } = await createTestPanel();
+    const otherPanel = await createTestPanel();
+    await addTestMembership(team, { panelId: otherPanel.panelId, role: 'team' });
+    const meeting = await createTestMeeting(admin, { participantIds: [team.id] });
+    const otherMeeting = await createTestMeeting(otherPanel.admin, { participantIds: [team.id] });
+    await createTestMeeting(admin);
+
+    assert.deepEqual(await listIds(team, '/me/meetings'), [meeting.id, otherMeeting.id]);
+  });
+
+  test('lists only meetings that end after windowStart, 30 days ago', async () => {
+    const { admin } = await createTestPanel();
+    const expiredMeeting = await createTestMeeting(admin, { startAt: getPastInstant(30.1) });
+    const recentMeeting = await createTestMeeting(admin, { startAt: getPastInstant(30) });
+
+    const { items, windowStart } = await readBody(admin.get('/me/meetings'));
+
+    assert.deepEqual(
+      items.map((item) => item.id),
+      [recentMeeting.id],
+    );
+    assert.ok(expiredMeeting.endAt < windowStart && windowStart < recentMeeting.endAt);
+  });
+
+  test('omits a declined meeting', async () => {
+    const panel = await createTestPanel();
+    const meeting = await createProjectMeeting(panel);
+
+    await updateTestAttendance(panel.client, meeting, { rsvpStatus: 'declined' });
+
+    assert.deepEqual(await listIds(panel.client, '/me/meetings'), []);
+  });
+
+  test('keeps only the past meetings of an archived project', async () => {
+    const panel = await createTestPanel();
+    const pastMeeting = await createProjectMeeting(panel, { startAt: getPastInstant(1) });
+    await createProjectMeeting(panel);
+
+    await updateTestProject(panel.admin, panel.project, { archived: true });
+
+    assert.deepEqual(await listIds(panel.client, '/me/meetings'), [pastMeeting.id]);
+  });
+
+  test('omits a meeting whose time passed while its project was archived', async () => {
+    const panel = await createTestPanel();
+    await createProjectMeeting(panel, { startAt: getPastInstant(1) });
+    await updateTestProject(panel.admin, panel.project, { archived: true });
+
+    await db('projects')
+      .where('id', panel.project.id)
+      .update({ archivedAt: getPastInstant(2) });
+
+    assert.deepEqual(await listIds(panel.client, '/me/meetings'), []);
+  });
+
+  test('omits all meetings of a project that was taken from the client', async () => {
+    const panel = await createTestPanel();
+    await createProjectMeeting(panel, { startAt: getPastInstant(1) });
+    await createProjectMeeting(panel);
+
+    await updateTestProject(panel.admin, panel.project, { clientIds: [] });
+
+    assert.deepEqual(await listIds(panel.client, '/me/meetings'), []);
+  });
+});
+
+describe('GET /tickets/:id/meetings', () => {
+  test('lists the upcoming meetings that have the ticket on their agenda', async () => {
+    const panel = await createTestPanel();
+    const ticket = await createTestTicket(panel.client, panel.project);
+    const { id, title, startAt, endAt } = await createProjectMeeting(panel, { ticketIds: [ticket.id] });
+    await createProjectMeeting(panel, { ticketIds: [ticket.id], startAt: getPastInstant(1) });
+    await createProjectMeeting(panel);
+
+    const meetings = await listItems(panel.client, `/tickets/${ticket.id}/meetings`);
+
+    assert.deepEqual(meetings, [{ id, title, startAt, endAt }]);
+  });
+
+  test('hides a meeting from a client who is not a participant', async () => {
+    const panel = await createTestPanel();
+    const ticket = await createTestTicket(panel.client, panel.project);
+    await createProjectMeeting(panel, { ticketIds: [ticket.id], participantIds: [] });
+
+    assert.deepEqual(await listIds(panel.client, `/tickets/${ticket.id}/meetings`), []);
+  });
+});
+
+describe('GET /meetings/conflicts', () => {
+  function listConflicts(member, participant, query) {
+    const interval = buildInterval(shiftInstant(START_AT, 30));
+    return listItems(member, '/meetings/conflicts', {
+      ...interval,
+      participantIds: participant.id,
+      ...query,
+    });
+  }
+
+  test('lists the overlapping meetings of the given participants', async () => {
+    const panel = await createTestPanel();
+    const { id: meetingId, title, startAt, endAt } = await createProjectMeeting(panel);
+
+    const conflicts = await listConflicts(panel.team, panel.client);
+
+    const user = { id: panel.client.id, name: 'Anna', avatarUrl: null };
+    assert.deepEqual(conflicts, [{ user, meetingId, title, startAt, endAt }]);
+  });
+
+  test('ignores meetings that only touch the interval', async () => {
+    const { admin } = await createTestPanel();
+    await createTestMeeting(admin, { startAt: shiftInstant(START_AT, -30) });
+    await createTestMeeting(admin, { startAt: shiftInstant(START_AT, 90) });
+
+    assert.deepEqual(await listConflicts(admin, admin), []);
+  });
+
+  test('ignores the meeting in excludeId', async () => {
+    const { admin } = await createTestPanel();
+    const meeting = await createTestMeeting(admin);
+
+    assert.deepEqual(await listConflicts(admin, admin, { excludeId: meeting.id }), []);
+  });
+
+  test('ignores a meeting that the participant declined', async () => {
+    const panel = await createTestPanel();
+    await updateTestAttendance(panel.client, await createProjectMeeting(panel), { rsvpStatus: 'declined' });
+
+    assert.deepEqual(await listConflicts(panel.admin, panel.client), []);
+  });
+
+  test('ignores a meeting of an archived project', async () => {
+    const panel = await createTestPanel();
+    await createProjectMeeting(panel);
+    await updateTestProject(panel.admin, panel.project, { archived: true });
+
+    assert.deepEqual(await listConflicts(panel.admin, panel.team), []);
+  });
+
+  test("ignores the participant's meetings in another panel", async () => {
+    const { admin, team } = await createTestPanel();
+    const otherPanel = await createTestPanel();
+    await createTestMeeting(await addTestMembership(team, { panelId: otherPanel.panelId, role: 'team' }));
+
+    assert.deepEqual(await listConflicts(admin, team), []);
+  });
+});
