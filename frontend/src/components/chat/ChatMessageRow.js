@@ -1,8 +1,8 @@
-import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { usePersonName } from '../../hooks/usePersonName';
+import { memoizeRow } from '../../utils/memoizeRow';
 import { getPersonColor } from '../../utils/palette';
 import DeliveryFailure from '../messages/DeliveryFailure';
 import LinkedText from '../messages/LinkedText';
@@ -58,7 +58,7 @@ function ChatMessageRow({ message, isOwn, isFirstOfDay, isFirstOfGroup, isLastOf
   );
 }
 
-export default memo(ChatMessageRow);
+export default memoizeRow(ChatMessageRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginTop: theme.spacing.xs },

@@ -1,8 +1,8 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
 import { usePersonName } from '../../hooks/usePersonName';
+import { memoizeRow } from '../../utils/memoizeRow';
 import DeliveryFailure from '../messages/DeliveryFailure';
 import LinkedText from '../messages/LinkedText';
 import MessageStatus from '../messages/MessageStatus';
@@ -41,7 +41,7 @@ function CommentRow({ comment, time, actions }) {
   );
 }
 
-export default memo(CommentRow);
+export default memoizeRow(CommentRow);
 
 const styles = StyleSheet.create({
   row: {

@@ -10,10 +10,11 @@ import PhotoField from '../photos/PhotoField';
 import Button from '../ui/Button';
 import DiscardGuard from '../ui/DiscardGuard';
 import FormScreen from '../ui/FormScreen';
+import ScreenHeader from '../ui/ScreenHeader';
 import TicketTextFields from './TicketTextFields';
 
 /** Edits a ticket's content. Its other fields are changed in place, by `TicketFieldPills`. */
-export default function EditTicketForm({ ticket, header }) {
+export default function EditTicketForm({ ticket }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [updateTicket] = useUpdateTicketMutation();
@@ -31,7 +32,7 @@ export default function EditTicketForm({ ticket, header }) {
 
   return (
     <FormScreen
-      header={header}
+      header={<ScreenHeader title={t('tickets.editor.editTitle')} hasCloseButton />}
       footer={<Button label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />}
     >
       <TicketTextFields form={form} />

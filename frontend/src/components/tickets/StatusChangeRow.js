@@ -1,8 +1,8 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { usePersonName } from '../../hooks/usePersonName';
+import { memoizeRow } from '../../utils/memoizeRow';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import Icon from '../ui/Icon';
@@ -39,7 +39,7 @@ function StatusChangeRow({ statusChange: { by, from, to }, time }) {
   );
 }
 
-export default memo(StatusChangeRow);
+export default memoizeRow(StatusChangeRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: theme.spacing.md, paddingVertical: theme.spacing.sm },

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { usePersonName } from '../../hooks/usePersonName';
+import { memoizeRow } from '../../utils/memoizeRow';
 import { describeTicketValue } from '../../utils/ticketOptions';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
@@ -67,7 +67,7 @@ function TicketRow({ ticket, hasProjectName = false }) {
   );
 }
 
-export default memo(TicketRow);
+export default memoizeRow(TicketRow);
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingVertical: 14, borderBottomWidth: 1, borderBottomColor: theme.colors.border },

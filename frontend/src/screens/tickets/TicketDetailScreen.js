@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import ArchivedBanner from '../../components/projects/ArchivedBanner';
 import TicketMenu from '../../components/tickets/TicketMenu';
 import TicketThread from '../../components/tickets/TicketThread';
-import Banner from '../../components/ui/Banner';
 import QueryState from '../../components/ui/QueryState';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
-import { theme } from '../../constants/theme';
 import { useProject } from '../../hooks/useProject';
 import { useTicket } from '../../hooks/useTicket';
 
@@ -26,14 +24,7 @@ export default function TicketDetailScreen({ route }) {
 
   return (
     <Screen header={header}>
-      {isReadOnly && (
-        <Banner
-          icon="archive-outline"
-          color="textMuted"
-          text={t('errors.project_archived')}
-          style={styles.banner}
-        />
-      )}
+      {isReadOnly && <ArchivedBanner projectId={project.id} />}
       <QueryState query={query} notFoundTitle={t('tickets.detail.deletedTitle')}>
         {() => (
           <TicketThread key={ticket.id} ticket={ticket} isReadOnly={isReadOnly} onRefresh={query.refetch} />
@@ -42,7 +33,3 @@ export default function TicketDetailScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginBottom: theme.spacing.sm },
-});

@@ -1,0 +1,113 @@
+import { screen } from '@testing-library/react-native';
+import { advanceTime, setConnectivity } from '../helpers/deviceEvents';
+import { enterText, pressButton, pressControl } from '../helpers/interactions';
+import { listRequests } from '../helpers/mockApi';
+import { buildComment } from '../helpers/records';
+import { addGalleryPhoto, COMMENTS_URL, renderTicketDetail } from '../tickets/ticketFixtures';
+import { mockMessageCreation } from './messageFixtures';
+
+const INTERNAL_NOTE_HINT = 'Internal note · clients will not see it';
+
+function getSendButton() {
+  return screen.getByRole('button', { name: 'Send' });
+}
+
+async function enterInternalNote(text) {
+  await pressControl('switch', 'Internal note');
+  await enterText('Write a note', text);
+}
+
+beforeEach(() => mockMessageCreation(COMMENTS_URL, buildComment));
+
+test('sends trimmed text with its photos, and leaves no draft', async () => {
+  const { restartApp } = await renderTicketDetail();
+  await enterText('Write a comment', '  Fixed\n');
+  await addGalleryPhoto();
+
+  await pressButton('Send');
+  await advanceTime();
+  await restartApp();
+
+  expect(listRequests('POST', COMMENTS_URL)[0].body).toMatchObject({
+    text: 'Fixed',
+    photoUrls: ['/media/1'],
+    isInternal: false,
+  });
+  expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('');
+});
+
+test('disables Send for blank text', async () => {
+  await renderTicketDetail();
+
+  await enterText('Write a comment', ' \n ');
+
+  expect(getSendButton()).toBeDisabled();
+});
+
+test('accepts 3000 emoji', async () => {
+  await renderTicketDetail();
+
+  await enterText('Write a comment', '🎉'.repeat(3000));
+
+  expect(getSendButton()).toBeEnabled();
+});
+
+test('keeps text over the limit and states the excess', async () => {
+  const text = 'a'.repeat(3012);
+  await renderTicketDetail();
+
+  await enterText('Write a comment', text);
+
+  expect(screen.getByText('Too long by 12 characters. The limit is 3000.')).toBeVisible();
+  expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue(text);
+  expect(getSendButton()).toBeDisabled();
+});
+
+test('disables Send until a failed upload is resolved', async () => {
+  await renderTicketDetail();
+  await setConnectivity('offline');
+  await enterText('Write a comment', 'See the photo');
+
+  await addGalleryPhoto();
+  expect(screen.getByText('A photo was not uploaded. Retry or remove it.')).toBeVisible();
+  expect(getSendButton()).toBeDisabled();
+
+  await pressButton('Cancel upload');
+  expect(getSendButton()).toBeEnabled();
+});
+
+test('has no internal note switch for a client', async () => {
+  await renderTicketDetail({ role: 'client' });
+
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
+test('sends an internal note and marks it in the thread', async () => {
+  await renderTicketDetail({ role: 'team' });
+  await enterInternalNote('Same cause as before');
+
+  await pressButton('Add internal note');
+
+  expect(listRequests('POST', COMMENTS_URL)[0].body.isInternal).toBe(true);
+  expect(screen.getByText('Internal note')).toBeVisible();
+});
+
+test('stays internal after a note is sent', async () => {
+  await renderTicketDetail();
+  await enterInternalNote('First note');
+
+  await pressButton('Add internal note');
+
+  expect(screen.getByText(INTERNAL_NOTE_HINT)).toBeVisible();
+});
+
+test('restores the draft of an internal note as an internal note', async () => {
+  const { restartApp } = await renderTicketDetail();
+  await enterInternalNote('Not for the client');
+  await advanceTime();
+
+  await restartApp();
+
+  expect(screen.getByLabelText('Write a note')).toHaveDisplayValue('Not for the client');
+  expect(screen.getByText(INTERNAL_NOTE_HINT)).toBeVisible();
+});

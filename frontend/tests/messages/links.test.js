@@ -1,0 +1,23 @@
+import { splitTextByLinks } from '../../src/utils/links';
+
+test.each([
+  ['See https://example.com/a?b=1, please', ['https://example.com/a?b=1']],
+  ['(www.example.pl)', ['https://www.example.pl']],
+  ['Http://example.com', ['http://example.com']],
+  ['Сайт пример.рф/корзина', ['https://пример.рф/корзина']],
+  ['javascript:alert(1) ftp://example.com file:///photo.jpg anna@example.com', []],
+])('finds the http and https links in "%s"', (text, expectedUrls) => {
+  const urls = splitTextByLinks(text).flatMap(({ url }) => url ?? []);
+
+  expect(urls).toEqual(expectedUrls);
+});
+
+test('keeps every character of the text', () => {
+  const text = 'Zażółć  İSTANBUL 👩‍💻\r\n\nExample.com/Cart\t<b>{{name}}</b>';
+
+  expect(
+    splitTextByLinks(text)
+      .map((segment) => segment.text)
+      .join(''),
+  ).toBe(text);
+});

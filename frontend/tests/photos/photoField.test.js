@@ -1,0 +1,132 @@
+import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { createFakeServices } from '../../../dev/fakes/fakeServices';
+import { advanceTime, setConnectivity } from '../helpers/deviceEvents';
+import { enterText, pressButton } from '../helpers/interactions';
+import { listRequests } from '../helpers/mockApi';
+import { addGalleryPhoto, renderNewTicket } from '../tickets/ticketFixtures';
+
+const CAMERA_ASSET = { uri: 'file:///camera/photo.jpg' };
+
+async function submitTicket() {
+  await enterText('Title', 'With photos');
+  await pressButton('Create ticket');
+  return listRequests('POST', '/tickets')[0]?.body;
+}
+
+function mockStalledUpload({ fileTransfer }) {
+  return jest.spyOn(fileTransfer, 'uploadFile').mockImplementation(({ onProgress, signal }) => {
+    onProgress({ loadedBytes: 40, totalBytes: 100 });
+    return new Promise((resolve, reject) => signal.addEventListener('abort', reject));
+  });
+}
+
+describe('picking', () => {
+  test('uploads a photo from the camera', async () => {
+    await renderNewTicket();
+
+    await pressButton('Add photo');
+    await pressButton('Take a photo');
+
+    expect(await submitTicket()).toMatchObject({ photoUrls: ['/media/1'] });
+  });
+
+  test('offers only the gallery when camera permission is denied', async () => {
+    const { services } = await renderNewTicket();
+    services.photoPicker.setCameraPermission('denied');
+
+    await pressButton('Add photo');
+
+    expect(screen.getByRole('button', { name: 'Choose from gallery' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Take a photo' })).toBeNull();
+  });
+
+  test('takes the first five photos when the picker ignores its limit', async () => {
+    const { services } = await renderNewTicket();
+    const assets = range(7).map((index) => ({ uri: `file:///gallery/${index}.jpg` }));
+    jest.spyOn(services.photoPicker, 'launchGallery').mockResolvedValue(assets);
+    jest.spyOn(services.photoPicker, 'getImageSize').mockResolvedValue({ width: 800, height: 600 });
+
+    await addGalleryPhoto();
+
+    expect(services.fileTransfer.uploads.map(({ file }) => file)).toMatchObject(assets.slice(0, 5));
+    expect(screen.getByText('Photos · 5 of 5')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
+  });
+
+  test('reports a photo that cannot be decoded', async () => {
+    const { services } = await renderNewTicket();
+    jest.spyOn(services.photoPicker, 'convertImage').mockRejectedValue(new Error('Decoding failed'));
+
+    await addGalleryPhoto();
+
+    expect(screen.getByText('This photo could not be opened. Choose another one.')).toBeOnTheScreen();
+  });
+
+  test('recovers the result of a picker that Android interrupted', async () => {
+    const { services, restartApp } = await renderNewTicket();
+    jest.spyOn(services.photoPicker, 'launchCamera').mockReturnValue(new Promise(() => {}));
+    await pressButton('Add photo');
+    await pressButton('Take a photo');
+    services.photoPicker.setPendingAssets([CAMERA_ASSET]);
+
+    await restartApp();
+
+    expect(await screen.findByText('Photos · 1 of 5')).toBeVisible();
+  });
+
+  test('ignores the pending result of a picker that another form opened', async () => {
+    const services = createFakeServices();
+    services.photoPicker.setPendingAssets([CAMERA_ASSET]);
+
+    await renderNewTicket({ services });
+    await advanceTime();
+
+    expect(screen.getByText('Photos · 0 of 5')).toBeVisible();
+  });
+});
+
+describe('uploading', () => {
+  test('shows progress and blocks the submit meanwhile', async () => {
+    const { services } = await renderNewTicket();
+    mockStalledUpload(services);
+    await addGalleryPhoto();
+
+    expect(await submitTicket()).toBeUndefined();
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
+    expect(screen.getByText('A photo is still uploading. Try again in a moment.')).toBeVisible();
+  });
+
+  test('aborts a cancelled upload', async () => {
+    const { services } = await renderNewTicket();
+    const uploadFile = mockStalledUpload(services);
+    await addGalleryPhoto();
+
+    await pressButton('Cancel upload');
+
+    expect(uploadFile.mock.calls[0][0].signal.aborted).toBe(true);
+    expect(await submitTicket()).toMatchObject({ photoUrls: [] });
+  });
+
+  test('keeps a photo picked offline for a retry', async () => {
+    await renderNewTicket();
+    await setConnectivity('offline');
+    await addGalleryPhoto();
+    // One is the banner and one is the toast.
+    expect(screen.getAllByText("You're offline")).toHaveLength(2);
+
+    await setConnectivity('online');
+    await pressButton('Retry upload');
+
+    expect(await submitTicket()).toMatchObject({ photoUrls: ['/media/1'] });
+  });
+
+  test('omits a removed photo', async () => {
+    await renderNewTicket();
+    await addGalleryPhoto();
+
+    await pressButton('Remove photo');
+
+    expect(await submitTicket()).toMatchObject({ photoUrls: [] });
+  });
+});

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import AllTicketsScreen from '../../src/screens/tickets/AllTicketsScreen';
+import { enterText, pressButton, pressControl } from '../helpers/interactions';
+import { listRequests, mockApi } from '../helpers/mockApi';
+import { buildPage, buildTicket } from '../helpers/records';
+import { renderScreen } from '../helpers/renderScreen';
+import { CURRENT_USER, getLastListParameters, OPEN_STATUSES } from './ticketFixtures';
+
+test('names the project of each ticket', async () => {
+  mockApi.onGet('/tickets').reply(200, buildPage([buildTicket({ projectName: 'Online shop' })]));
+  await renderScreen(AllTicketsScreen);
+
+  expect(screen.getByText('Online shop')).toBeVisible();
+});
+
+test.each([
+  ['team', 'Assigned to me', { assigneeId: CURRENT_USER.id, status: OPEN_STATUSES }],
+  ['team', 'Awaiting reply', { awaitingReply: true }],
+  ['admin', 'Unassigned', { assigneeId: 'none', status: OPEN_STATUSES }],
+  ['admin', 'Overdue', { overdue: true }],
+  ['client', 'Created by me', { authorId: CURRENT_USER.id }],
+])('requests the tickets of the %s view "%s"', async (role, viewName, expectedParameters) => {
+  await renderScreen(AllTicketsScreen, { role });
+
+  await pressControl('radio', viewName);
+
+  expect(getLastListParameters()).toEqual({ ...expectedParameters, cursor: null });
+});
+
+test('hides the staff views from a client', async () => {
+  await renderScreen(AllTicketsScreen, { role: 'client' });
+
+  expect(screen.getAllByRole('radio')).toHaveLength(2);
+});
+
+test('sends one trimmed search for consecutive keystrokes', async () => {
+  await renderScreen(AllTicketsScreen);
+
+  await enterText('Search tickets', ' #4');
+  await enterText('Search tickets', ' #42 ');
+  await screen.findByText('No tickets match');
+
+  expect(listRequests('GET', '/tickets').map(({ params }) => params.search)).toEqual([undefined, '#42']);
+});
+
+test('offers to extend a search without matches to all tickets', async () => {
+  await renderScreen(AllTicketsScreen);
+  await pressControl('radio', 'Overdue');
+  await enterText('Search tickets', 'banner');
+  await screen.findByText('No tickets match');
+
+  await pressButton('Search all tickets');
+
+  expect(getLastListParameters()).toEqual({ search: 'banner', cursor: null });
+});

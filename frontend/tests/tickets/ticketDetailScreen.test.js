@@ -1,0 +1,159 @@
+import { screen } from '@testing-library/react-native';
+import { emitSocketEvent, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
+import { pressButton, pressControl } from '../helpers/interactions';
+import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
+import { buildNotification, buildPage } from '../helpers/records';
+import { getCurrentRoute } from '../helpers/renderScreen';
+import { CURRENT_USER, renderTicketDetail, TEAM_MEMBER, TICKET_URL } from './ticketFixtures';
+
+const PAST_INSTANT = '2027-01-05T12:00:00.000Z';
+
+function listEditableFields() {
+  return ['Status', 'Priority', 'Category', 'Assignee', 'Due date'].filter((fieldName) =>
+    screen.queryByRole('button', { name: new RegExp(`^${fieldName}:`) }),
+  );
+}
+
+test.each([
+  ['an admin', { role: 'admin' }, ['Status', 'Priority', 'Category', 'Assignee', 'Due date']],
+  ['the assigned team member', { role: 'team', ticket: { assignee: CURRENT_USER } }, ['Status']],
+  ['another team member', { role: 'team', ticket: { assignee: TEAM_MEMBER } }, []],
+  ['the client who wrote it', { role: 'client', ticket: { author: CURRENT_USER } }, []],
+])('shows %s only the permitted controls', async (description, options, expectedFields) => {
+  await renderTicketDetail(options);
+
+  expect(screen.getByLabelText('Status: New')).toBeVisible();
+  expect(listEditableFields()).toEqual(expectedFields);
+});
+
+test('is read-only in an archived project', async () => {
+  await renderTicketDetail({ project: { archived: true } });
+
+  expect(listEditableFields()).toEqual([]);
+  expect(screen.queryByLabelText('Write a comment')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
+});
+
+test('shows a new status before the response, and reverts it on a refusal', async () => {
+  const { waitForReply, sendReply } = createDeferredReply();
+  mockApi.onPatch(TICKET_URL).reply(waitForReply);
+  await renderTicketDetail();
+
+  await pressButton('Status: New');
+  await pressControl('radio', 'Done');
+  expect(screen.getByLabelText('Status: Done')).toBeVisible();
+
+  await runAndSettle(() => sendReply(403, { code: 'not_allowed' }));
+  expect(screen.getByLabelText('Status: New')).toBeVisible();
+  expect(screen.getByText('Not allowed')).toBeOnTheScreen();
+});
+
+test('keeps the status when it is changed offline', async () => {
+  await renderTicketDetail();
+  await setConnectivity('offline');
+
+  await pressButton('Status: New');
+  await pressControl('radio', 'Done');
+
+  expect(screen.getByLabelText('Status: New')).toBeVisible();
+});
+
+test.each([
+  ['Priority: Normal', 'Urgent', { priority: 'urgent' }],
+  ['Category: Bug', 'Question', { category: 'question' }],
+  ['Assignee: Olga Petrova', 'Marek Nowak', { assigneeId: TEAM_MEMBER.id }],
+  ['Assignee: Olga Petrova', 'Unassigned', { assigneeId: null }],
+])('sends one field when "%s" is set to "%s"', async (buttonName, optionName, expectedBody) => {
+  await renderTicketDetail({ ticket: { assignee: CURRENT_USER } });
+
+  await pressButton(buttonName);
+  await pressControl('radio', optionName);
+
+  expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual(expectedBody);
+});
+
+test('removes the due date', async () => {
+  await renderTicketDetail({ ticket: { dueAt: PAST_INSTANT } });
+
+  await pressButton(/^Due date:/);
+  await pressButton('Remove due date');
+
+  expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({ dueAt: null });
+});
+
+test.each([
+  ['on_hold', true],
+  ['done', false],
+  ['rejected', false],
+])('marks a past due date of status %s as overdue: %s', async (status, expectedIsOverdue) => {
+  await renderTicketDetail({ ticket: { status, dueAt: PAST_INSTANT } });
+
+  expect(screen.queryByText(/Overdue/) !== null).toBe(expectedIsOverdue);
+});
+
+test('lists status changes', async () => {
+  const statusChange = { id: 'change-1', from: 'new', to: 'done', by: TEAM_MEMBER, at: PAST_INSTANT };
+  await renderTicketDetail({ statusChanges: [statusChange] });
+
+  expect(screen.getByLabelText(/^Marek Nowak changed the status from New to Done/)).toBeVisible();
+});
+
+test('opens an upcoming meeting', async () => {
+  const meeting = { id: 'meeting-1', title: 'Weekly review', startAt: '2027-01-14T10:00:00.000Z' };
+  mockApi.onGet(`${TICKET_URL}/meetings`).reply(200, buildPage([meeting]));
+  await renderTicketDetail({ role: 'client' });
+
+  await pressButton(/Weekly review/);
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'MeetingDetail', params: { meetingId: 'meeting-1' } });
+});
+
+test('plans a meeting with the ticket on its agenda', async () => {
+  await renderTicketDetail({ role: 'team' });
+
+  await pressButton('More actions');
+  await pressButton('Plan a meeting about it');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'MeetingEditor',
+    params: { projectId: 'project-1', ticketIds: ['ticket-1'] },
+  });
+});
+
+test('lets a client edit their own ticket but not delete it or plan a meeting', async () => {
+  await renderTicketDetail({ role: 'client', ticket: { author: CURRENT_USER } });
+
+  await pressButton('More actions');
+
+  expect(screen.getByRole('button', { name: 'Edit ticket' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: /Delete|Plan/ })).toBeNull();
+});
+
+test('deletes the ticket after a confirmation', async () => {
+  mockApi.onDelete(TICKET_URL).reply(204);
+  await renderTicketDetail();
+  await pressButton('More actions');
+  await pressButton('Delete ticket');
+  expect(listRequests('DELETE', TICKET_URL)).toHaveLength(0);
+
+  await pressButton('Delete ticket');
+
+  expect(listRequests('DELETE', TICKET_URL)).toHaveLength(1);
+  expect(getCurrentRoute().name).toBe('Tabs');
+});
+
+test('shows the deleted state when someone else deletes the ticket', async () => {
+  await renderTicketDetail();
+  mockApi.onGet(TICKET_URL).reply(404, { code: 'not_found' });
+
+  await emitSocketEvent('resource.changed', { resource: 'ticket', id: 'ticket-1', projectId: 'project-1' });
+
+  expect(await screen.findByText('This ticket is gone')).toBeVisible();
+});
+
+test("marks the ticket's notifications read", async () => {
+  mockApi.onGet('/notifications').reply(200, { ...buildPage([buildNotification()]), unreadCount: 1 });
+  await renderTicketDetail();
+
+  expect(listRequests('POST', '/notifications/read-all')[0].body).toEqual({ targetId: 'ticket-1' });
+});
