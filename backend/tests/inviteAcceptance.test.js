@@ -128,3 +128,11 @@ test('refuses a code that was sent to another address than email', async () => {
 
   assert.deepEqual(getFailure(response), [403, 'invite_invalid']);
 });
+
+test('returns wrong_password to a caller who sends their own email', async () => {
+  const { user, invite } = await inviteExistingAccount();
+
+  const response = await postInviteAcceptance(invite, { email: user.email, password: 'another password' });
+
+  assert.deepEqual(getFailure(response), [401, 'wrong_password']);
+});

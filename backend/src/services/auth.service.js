@@ -54,10 +54,8 @@ export async function acceptInvite({ code, email: expectedEmail, ...fields }) {
 
   const credentials = await userModel.findCredentials(db, { email });
   if (credentials) {
-    return runWithVerifiedUser(
-      { credentials, password: fields.password, errorCode: 'account_password_required' },
-      joinPanel,
-    );
+    const errorCode = expectedEmail ? 'wrong_password' : 'account_password_required';
+    return runWithVerifiedUser({ credentials, password: fields.password, errorCode }, joinPanel);
   }
   assertValidField(fields.name, 'name', 'required');
   // The address is taken by now if a concurrent request has accepted this invite.

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useSessionActions } from '../../hooks/useSessionActions';
+import { selectUnsentMessageCount } from '../../store/offlineQueue.slice';
+import ConfirmDialog from '../ui/ConfirmDialog';
+import ListRow from '../ui/ListRow';
+
+export default function SignOutRow() {
+  const { t } = useTranslation();
+  const { signOut } = useSessionActions();
+  const unsentCount = useSelector(selectUnsentMessageCount);
+  const dialog = useOverlay();
+
+  return (
+    <>
+      <ListRow
+        icon="log-out-outline"
+        color="danger"
+        label={t('settings.signOut.label')}
+        hasChevron={false}
+        onPress={unsentCount > 0 ? dialog.showOverlay : signOut}
+      />
+      <ConfirmDialog
+        icon="log-out-outline"
+        title={t('settings.signOut.title')}
+        message={unsentCount > 0 && t('settings.signOut.message', { count: unsentCount })}
+        confirmLabel={t('settings.signOut.label')}
+        onConfirm={signOut}
+        {...dialog.props}
+      />
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { isStaff } from '@kwitek/common';
+import { partition } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useListInvitesQuery } from '../../api/invite.api';
+import { useListMembersQuery } from '../../api/member.api';
+import InviteRow from '../../components/members/InviteRow';
+import MemberRow from '../../components/members/MemberRow';
+import FloatingButton from '../../components/ui/FloatingButton';
+import ListGroup from '../../components/ui/ListGroup';
+import ListRow from '../../components/ui/ListRow';
+import QueryState from '../../components/ui/QueryState';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import { theme } from '../../constants/theme';
+import { useProjectsText } from '../../hooks/useProjectsText';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+
+export default function MembersScreen({ navigation }) {
+  const { t } = useTranslation();
+  const membersQuery = useListMembersQuery();
+  const invitesQuery = useListInvitesQuery();
+  const getProjectsText = useProjectsText();
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([membersQuery.refetch(), invitesQuery.refetch()]),
+  );
+
+  function openInviteEditor() {
+    navigation.navigate('InviteEditor');
+  }
+
+  function renderMember(member) {
+    return (
+      <MemberRow key={member.user.id} member={member} projectsText={getProjectsText(member.projectIds)} />
+    );
+  }
+
+  function renderInvites(invites) {
+    if (invites.length === 0) return null;
+    return (
+      <ListGroup title={t('members.sections.invites')}>
+        {invites.map((invite) => (
+          <InviteRow key={invite.id} invite={invite} projectsText={getProjectsText(invite.projectIds)} />
+        ))}
+      </ListGroup>
+    );
+  }
+
+  function renderMembers(members) {
+    const [staff, clients] = partition(members, isStaff);
+    return (
+      <>
+        <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+          <ListGroup title={t('members.sections.team')}>{staff.map(renderMember)}</ListGroup>
+          <ListGroup title={t('members.sections.clients')}>
+            {clients.map(renderMember)}
+            {clients.length === 0 && (
+              <ListRow
+                icon="person-add-outline"
+                label={t('members.invite.firstClient')}
+                onPress={openInviteEditor}
+              />
+            )}
+          </ListGroup>
+          <QueryState query={invitesQuery}>{renderInvites}</QueryState>
+        </ScrollView>
+        <FloatingButton label={t('members.invite.action')} onPress={openInviteEditor} />
+      </>
+    );
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('members.title')} />}>
+      <QueryState query={membersQuery}>{renderMembers}</QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: theme.spacing.lg,
+    paddingHorizontal: theme.spacing.lg,
+    paddingTop: theme.spacing.xs,
+    paddingBottom: theme.sizes.floatingButtonInset,
+  },
+});

@@ -1,0 +1,42 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import CurrentPasswordInput from '../../components/auth/CurrentPasswordInput';
+import InviteCodeInput from '../../components/auth/InviteCodeInput';
+import Button from '../../components/ui/Button';
+import DiscardGuard from '../../components/ui/DiscardGuard';
+import FormScreen from '../../components/ui/FormScreen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useSessionActions } from '../../hooks/useSessionActions';
+import { getNextFieldProps } from '../../utils/forms';
+
+export default function JoinPanelScreen() {
+  const { t } = useTranslation();
+  const { email } = useAccount().user;
+  const { acceptInvite } = useSessionActions();
+  const form = useForm({ defaultValues: { code: '', password: '' } });
+  const { submitForm, isSubmitting } = useFormSubmit(form, (values) => acceptInvite({ ...values, email }), {
+    fieldByErrorCode: { invite_invalid: 'code', invite_expired: 'code', wrong_password: 'password' },
+  });
+
+  return (
+    <FormScreen
+      header={<ScreenHeader title={t('settings.panels.joinTitle')} />}
+      footer={<Button label={t('auth.invite.submit')} isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <InviteCodeInput
+        control={form.control}
+        hint={t('settings.panels.codeHint', { email })}
+        autoFocus
+        {...getNextFieldProps(form, 'password')}
+      />
+      <CurrentPasswordInput
+        control={form.control}
+        label={t('settings.password.current')}
+        onSubmitEditing={submitForm}
+      />
+      <DiscardGuard hasChanges={form.formState.isDirty} />
+    </FormScreen>
+  );
+}

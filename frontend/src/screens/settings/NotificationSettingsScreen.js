@@ -1,0 +1,80 @@
+import { isStaff } from '@kwitek/common';
+import { useTranslation } from 'react-i18next';
+import {
+  useGetNotificationSettingsQuery,
+  useUpdateNotificationSettingsMutation,
+} from '../../api/account.api';
+import NotificationPermissionNotice from '../../components/settings/NotificationPermissionNotice';
+import FormScreen from '../../components/ui/FormScreen';
+import ListGroup from '../../components/ui/ListGroup';
+import QueryState from '../../components/ui/QueryState';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import SwitchRow from '../../components/ui/SwitchRow';
+import { useAccount } from '../../hooks/useAccount';
+import { useIsNotificationPermissionDenied } from '../../hooks/useIsNotificationPermissionDenied';
+import { triggerHaptic } from '../../utils/haptics';
+import { showErrorToast } from '../../utils/toast';
+
+export default function NotificationSettingsScreen() {
+  const { t } = useTranslation();
+  const { panels } = useAccount();
+  const query = useGetNotificationSettingsQuery();
+  const [updateSettings] = useUpdateNotificationSettingsMutation();
+  const isPermissionDenied = useIsNotificationPermissionDenied();
+  // The settings apply to all of the user's panels. Only staff get assignments, and only clients releases.
+  const receivesAssignments = panels.some(isStaff);
+  const receivesReleases = !panels.every(isStaff);
+
+  function saveSetting(name, isEnabled) {
+    triggerHaptic();
+    updateSettings({ [name]: isEnabled })
+      .unwrap()
+      .catch(showErrorToast);
+  }
+
+  function renderSwitch(name, icon) {
+    return (
+      <SwitchRow
+        icon={icon}
+        label={t(`settings.notifications.labels.${name}`)}
+        isChecked={query.data[name]}
+        onChange={(isEnabled) => saveSetting(name, isEnabled)}
+      />
+    );
+  }
+
+  function renderSettings() {
+    return (
+      <>
+        <ListGroup title={t('settings.notifications.sections.tickets')}>
+          {renderSwitch('ticketNew', 'ticket-outline')}
+          {renderSwitch('comments', 'chatbubble-outline')}
+          {receivesAssignments && renderSwitch('assigned', 'person-outline')}
+          {renderSwitch('statusChanges', 'checkmark-circle-outline')}
+        </ListGroup>
+        <ListGroup
+          title={t('settings.notifications.sections.projects')}
+          hint={t('settings.notifications.mutingHint')}
+        >
+          {renderSwitch('chat', 'chatbubbles-outline')}
+          {renderSwitch('deadlines', 'flag-outline')}
+          {renderSwitch('meetings', 'calendar-outline')}
+          {receivesReleases && renderSwitch('releases', 'cube-outline')}
+        </ListGroup>
+        <ListGroup
+          title={t('settings.notifications.sections.email')}
+          hint={t('settings.notifications.emailHint')}
+        >
+          {renderSwitch('emailDigest', 'mail-outline')}
+        </ListGroup>
+      </>
+    );
+  }
+
+  return (
+    <FormScreen header={<ScreenHeader title={t('common.tabs.notifications')} />}>
+      {isPermissionDenied && <NotificationPermissionNotice />}
+      <QueryState query={query}>{renderSettings}</QueryState>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useGetAccountQuery } from '../../api/account.api';
+import UnreadChip from '../../components/settings/UnreadChip';
+import Avatar from '../../components/ui/Avatar';
+import FormScreen from '../../components/ui/FormScreen';
+import Icon from '../../components/ui/Icon';
+import ListGroup from '../../components/ui/ListGroup';
+import ListRow from '../../components/ui/ListRow';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import { theme } from '../../constants/theme';
+import { useAccount } from '../../hooks/useAccount';
+import { useSessionActions } from '../../hooks/useSessionActions';
+import { showErrorToast, showToast } from '../../utils/toast';
+
+export default function PanelsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { panel: currentPanel, panels } = useAccount();
+  const { switchPanel } = useSessionActions();
+  const [pendingPanelId, setPendingPanelId] = useState(null);
+  // No socket event announces another panel's new name, so the list is refetched on mount.
+  useGetAccountQuery();
+
+  async function openPanel(panel) {
+    if (panel.id === currentPanel.id) return;
+
+    setPendingPanelId(panel.id);
+    try {
+      await switchPanel(panel.id);
+      showToast(t('settings.panels.switched', { panel: panel.name }));
+    } catch (error) {
+      showErrorToast(error);
+      setPendingPanelId(null);
+    }
+  }
+
+  function renderStatus({ id, unreadCount }) {
+    if (id === currentPanel.id) return <Icon name="checkmark" size={24} color="accent" />;
+    if (id === pendingPanelId) return <ActivityIndicator color={theme.colors.accent} />;
+    return <UnreadChip unreadCount={unreadCount} />;
+  }
+
+  function renderPanel(panel) {
+    return (
+      <ListRow
+        key={panel.id}
+        role="radio"
+        aria-checked={panel.id === currentPanel.id}
+        leading={<Avatar person={panel} size={40} style={styles.logo} />}
+        label={panel.name}
+        description={panel.isOwner ? t('members.owner') : t(`members.roles.${panel.role}`)}
+        trailing={renderStatus(panel)}
+        hasChevron={false}
+        isDisabled={pendingPanelId !== null}
+        onPress={() => openPanel(panel)}
+      />
+    );
+  }
+
+  return (
+    <FormScreen header={<ScreenHeader title={t('settings.panels.title')} />}>
+      <ListGroup hint={t('settings.panels.hint')}>{panels.map(renderPanel)}</ListGroup>
+      <ListGroup>
+        <ListRow
+          icon="add-circle-outline"
+          iconColor="accent"
+          label={t('auth.noPanel.enterCode')}
+          onPress={() => navigation.navigate('JoinPanel')}
+        />
+      </ListGroup>
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: { borderRadius: theme.radii.sm },
+});

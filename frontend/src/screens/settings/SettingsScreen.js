@@ -1,0 +1,86 @@
+import { canManagePanel } from '@kwitek/common';
+import { sumBy } from 'es-toolkit';
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import LanguageRow from '../../components/settings/LanguageRow';
+import PanelAdminRows from '../../components/settings/PanelAdminRows';
+import SignOutRow from '../../components/settings/SignOutRow';
+import UnreadChip from '../../components/settings/UnreadChip';
+import AppText from '../../components/ui/AppText';
+import Avatar from '../../components/ui/Avatar';
+import ListGroup from '../../components/ui/ListGroup';
+import ListRow from '../../components/ui/ListRow';
+import TabScreen from '../../components/ui/TabScreen';
+import { theme } from '../../constants/theme';
+import { useAccount } from '../../hooks/useAccount';
+import { useDeviceCalendarLabel } from '../../hooks/useDeviceCalendarLabel';
+import { useIsNotificationPermissionDenied } from '../../hooks/useIsNotificationPermissionDenied';
+
+export default function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { user, panel, membership, panels } = useAccount();
+  const calendarLabel = useDeviceCalendarLabel();
+  const isPermissionDenied = useIsNotificationPermissionDenied();
+  const otherPanels = panels.filter(({ id }) => id !== panel.id);
+
+  return (
+    <TabScreen title={t('common.tabs.settings')}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <ListGroup>
+          <ListRow
+            aria-label={`${t('settings.profile.title')}, ${user.name}`}
+            leading={<Avatar person={user} size={44} />}
+            label={user.name}
+            description={user.email}
+            isSingleLine
+            onPress={() => navigation.navigate('Profile')}
+          />
+        </ListGroup>
+        <ListGroup>
+          <LanguageRow />
+          <ListRow
+            icon="notifications-outline"
+            label={t('common.tabs.notifications')}
+            value={isPermissionDenied ? t('settings.notifications.off') : undefined}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+          <ListRow
+            icon="phone-portrait-outline"
+            label={t('sync.title')}
+            value={calendarLabel}
+            onPress={() => navigation.navigate('DeviceCalendar')}
+          />
+        </ListGroup>
+        <ListGroup title={panel.name}>
+          {canManagePanel(membership) ? (
+            <PanelAdminRows panel={panel} />
+          ) : (
+            <ListRow
+              icon="person-outline"
+              label={t('settings.role')}
+              value={t(`members.roles.${membership.role}`)}
+            />
+          )}
+          <ListRow
+            icon="swap-horizontal-outline"
+            label={t('settings.panels.title')}
+            trailing={<UnreadChip unreadCount={sumBy(otherPanels, ({ unreadCount }) => unreadCount)} />}
+            onPress={() => navigation.navigate('Panels')}
+          />
+        </ListGroup>
+        <ListGroup>
+          <SignOutRow />
+        </ListGroup>
+        <AppText variant="caption" color="textMuted" style={styles.version}>
+          {t('settings.version', { version: Constants.expoConfig.version })}
+        </AppText>
+      </ScrollView>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: theme.spacing.lg, padding: theme.spacing.lg, paddingTop: theme.spacing.xs },
+  version: { textAlign: 'center' },
+});
