@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { triggerHaptic } from '../utils/haptics';
 import { showErrorToast } from '../utils/toast';
 import { useDraft } from './useDraft';
-import { usePhotoUploads } from './usePhotoUploads';
+import { useUploads } from './useUploads';
 
 const EMPTY_CONTENT = { text: '', photoUrls: [], isInternal: false };
 
@@ -18,7 +18,7 @@ export function useComposer({ draftKey, initialContent = EMPTY_CONTENT, onSend }
   const { initialDraft, saveDraft, clearDraft } = useDraft(draftKey);
   const [content, setContent] = useState(initialDraft ?? initialContent);
   const [isSending, setIsSending] = useState(false);
-  const photoUploads = usePhotoUploads((url) =>
+  const photoUploads = useUploads(({ url }) =>
     setContent((current) => ({ ...current, photoUrls: [...current.photoUrls, url] })),
   );
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AttachmentTile from './AttachmentTile';
 import UploadTile from './UploadTile';
 
-/** The tiles of the uploaded `photoUrls`, then those of `photoUploads`, a result of `usePhotoUploads`. */
+/** The tiles of the uploaded `photoUrls`, then those of `photoUploads`, a result of `useUploads`. */
 export default function AttachmentTiles({ photoUrls, photoUploads, onRemove }) {
   const { t } = useTranslation();
   const { uploads, retryUpload, cancelUpload } = photoUploads;

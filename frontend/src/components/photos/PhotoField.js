@@ -3,9 +3,9 @@ import { without } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
-import { usePhotoFieldController } from '../../hooks/usePhotoFieldController';
+import { useUploadFieldController } from '../../hooks/useUploadFieldController';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { usePhotoUploads } from '../../hooks/usePhotoUploads';
+import { useUploads } from '../../hooks/useUploads';
 import FormField from '../ui/FormField';
 import IconButton from '../ui/IconButton';
 import { PHOTO_TILE_SIZE } from './AttachmentTile';
@@ -15,9 +15,9 @@ import AttachmentTiles from './AttachmentTiles';
 export default function PhotoField({ form, name, pickerKey }) {
   const { t } = useTranslation();
   const setPhotoUrls = (urls) => form.setValue(name, urls, { shouldDirty: true });
-  const photoUploads = usePhotoUploads((url) => setPhotoUrls([...form.getValues(name), url]));
+  const photoUploads = useUploads(({ url }) => setPhotoUrls([...form.getValues(name), url]));
   const { uploads, blockingReason, startUploads } = photoUploads;
-  const { value: photoUrls, errorText } = usePhotoFieldController({
+  const { value: photoUrls, errorText } = useUploadFieldController({
     control: form.control,
     name,
     blockingReason,

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
-import { usePhotoFieldController } from '../../hooks/usePhotoFieldController';
+import { useUploadFieldController } from '../../hooks/useUploadFieldController';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { usePhotoUploads } from '../../hooks/usePhotoUploads';
+import { useUploads } from '../../hooks/useUploads';
 import FormField from '../ui/FormField';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
@@ -22,8 +22,10 @@ export default function SinglePhotoField({
   style,
 }) {
   const setPhotoUrl = (url) => form.setValue(name, url, { shouldDirty: true });
-  const { uploads, blockingReason, startUploads, retryUpload, cancelUpload } = usePhotoUploads(setPhotoUrl);
-  const { value: photoUrl, errorText } = usePhotoFieldController({
+  const { uploads, blockingReason, startUploads, retryUpload, cancelUpload } = useUploads(({ url }) =>
+    setPhotoUrl(url),
+  );
+  const { value: photoUrl, errorText } = useUploadFieldController({
     control: form.control,
     name,
     blockingReason,

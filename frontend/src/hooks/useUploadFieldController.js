@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 
-/** Registers a form's photo value, which is invalid while its uploads have a `blockingReason`. */
-export function usePhotoFieldController({ control, name, blockingReason }) {
+/** Registers a form's value of uploaded media, which is invalid while its uploads have a `blockingReason`. */
+export function useUploadFieldController({ control, name, blockingReason }) {
   const { field, fieldState } = useController({ control, name, rules: { validate: () => !blockingReason } });
   const { error } = fieldState;
 

@@ -6,15 +6,17 @@ import { useDispatch } from 'react-redux';
 import { uploadMedia } from '../api/media.api';
 import { showErrorToast } from '../utils/toast';
 
+const TRANSLATION_AREAS = { photo: 'photos', file: 'releases' };
+
 /**
- * Uploads photos and passes each URL to `onUploaded`, which must not depend on render-time state.
+ * Uploads files and passes each `{url, name, size}` to `onUploaded`, which must not depend on render-time state.
  * `uploads` lists the running and failed ones; while it has any, `blockingReason` says why not to submit.
  */
-export function usePhotoUploads(onUploaded) {
+export function useUploads(onUploaded, mediaType = 'photo') {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [uploads, setUploads] = useState([]);
-  // One transfer at a time keeps the photos in the order in which they were picked.
+  // One transfer at a time keeps the files in the order in which they were picked.
   const [enqueueTransfer] = useState(() => pLimit(1));
 
   function updateUpload(uploadId, changes) {
@@ -31,9 +33,11 @@ export function usePhotoUploads(onUploaded) {
     const onProgress = (progress) => updateUpload(id, { progress });
     updateUpload(id, { progress: 0, hasFailed: false });
     try {
-      const { url } = await enqueueTransfer(() => dispatch(uploadMedia({ file, signal, onProgress })));
+      const media = await enqueueTransfer(() =>
+        dispatch(uploadMedia({ file, mediaType, signal, onProgress })),
+      );
       removeUpload(id);
-      if (!signal.aborted) onUploaded(url);
+      if (!signal.aborted) onUploaded(media);
     } catch (error) {
       updateUpload(id, { hasFailed: true });
       showErrorToast(error);
@@ -53,9 +57,8 @@ export function usePhotoUploads(onUploaded) {
 
   function getBlockingReason() {
     if (uploads.length === 0) return null;
-    return uploads.some(({ hasFailed }) => hasFailed)
-      ? t('photos.uploadFailed')
-      : t('photos.uploadInProgress');
+    const reason = uploads.some(({ hasFailed }) => hasFailed) ? 'uploadFailed' : 'uploadInProgress';
+    return t(`${TRANSLATION_AREAS[mediaType]}.${reason}`);
   }
 
   const abortUploads = useEffectEvent(() => uploads.forEach(({ controller }) => controller.abort()));
