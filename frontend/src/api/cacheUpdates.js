@@ -1,3 +1,4 @@
+import { createNextState, original } from '@reduxjs/toolkit';
 import { meetingsChanged } from '../store/appEvents';
 import { api } from './baseApi';
 
@@ -15,6 +16,16 @@ export function patchEndpointData(endpointName, recipe) {
     api.util
       .selectCachedArgsForQuery(getState(), endpointName)
       .map((queryArgument) => dispatch(api.util.updateQueryData(endpointName, queryArgument, recipe)));
+}
+
+/**
+ * Applies a `recipe` that inserts or removes list items. A plain `updateQueryData` clones every item
+ * whose index shifts, which would render all their rows again.
+ */
+export function spliceListData(endpointName, queryArgument, recipe) {
+  return api.util.updateQueryData(endpointName, queryArgument, (draft) =>
+    createNextState(original(draft), recipe),
+  );
 }
 
 /** Reverts the optimistic `patches` if the mutation fails. */

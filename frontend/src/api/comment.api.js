@@ -1,5 +1,5 @@
 import { api } from './baseApi';
-import { dispatchOnSuccess } from './cacheUpdates';
+import { dispatchOnSuccess, spliceListData } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
 import { CURSOR_PAGINATION, findPageItem, removePageItem } from './lists';
 
@@ -35,7 +35,7 @@ export const commentApi = api.injectEndpoints({
       query: ({ commentId }) => ({ method: 'DELETE', url: `/comments/${commentId}` }),
       invalidatesTags: getInvalidatedTags,
       onQueryStarted: dispatchOnSuccess((result, { commentId, ticketId }) =>
-        api.util.updateQueryData('listComments', ticketId, (draft) => removePageItem(draft, commentId)),
+        spliceListData('listComments', ticketId, (draft) => removePageItem(draft, commentId)),
       ),
     }),
   }),

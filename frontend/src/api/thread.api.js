@@ -1,6 +1,7 @@
 // A thread is a ticket's comments or a project's chat. The offline queue creates the records of both.
 import { pick } from 'es-toolkit';
 import { api } from './baseApi';
+import { spliceListData } from './cacheUpdates';
 import { commentApi } from './comment.api';
 import { sendRequest } from './httpClient';
 import { findPageItem } from './lists';
@@ -43,9 +44,7 @@ export function insertThreadMessage(threadType, record) {
   return async (dispatch, getState) => {
     const { listEndpoint, threadIdField } = THREAD_TYPES[threadType];
     const threadId = record[threadIdField];
-    const insertion = api.util.updateQueryData(listEndpoint.name, threadId, (draft) =>
-      insertRecord(draft, record),
-    );
+    const insertion = spliceListData(listEndpoint.name, threadId, (draft) => insertRecord(draft, record));
     dispatch(insertion);
 
     // A response in flight may predate `record`, and replaces the cached pages when it arrives.

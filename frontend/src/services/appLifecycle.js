@@ -5,13 +5,17 @@ import { watchConnectivity } from './connectivity';
 import { connectRealtime } from './realtime';
 
 function watchAppState({ store, flushStorage }) {
-  const subscription = AppState.addEventListener('change', (appState) => {
-    // iOS is `inactive` under a system prompt, where the socket lives on, and in the app switcher,
-    // where the user can end the app.
-    if (appState !== 'active') flushStorage();
+  function applyAppState(appState) {
     if (appState === 'background') store.dispatch(appBackgrounded());
     if (appState === 'active' && !selectIsForeground(store.getState())) store.dispatch(appForegrounded());
-  });
+    // iOS is `inactive` under a system prompt, where the socket stays open, and in the app switcher,
+    // where the user can end the app.
+    if (appState === 'background' || appState === 'inactive') flushStorage();
+  }
+
+  // iOS can start the app in the background, and on Android the store outlives a destroyed activity.
+  applyAppState(AppState.currentState);
+  const subscription = AppState.addEventListener('change', applyAppState);
   return () => subscription.remove();
 }
 

@@ -1,3 +1,4 @@
+import { registerDownloadListeners } from './downloads.listeners';
 import { registerMeetingSyncListeners } from './meetingSync.listeners';
 import { registerOfflineCacheListeners } from './offlineCache.listeners';
 import { registerOfflineQueueListeners } from './offlineQueue.listeners';
@@ -6,6 +7,7 @@ import { registerRealtimeListeners } from './realtime.listeners';
 import { registerSessionListeners } from './session.listeners';
 
 export function registerListeners(startListening) {
+  registerDownloadListeners(startListening);
   registerMeetingSyncListeners(startListening);
   registerOfflineCacheListeners(startListening);
   registerOfflineQueueListeners(startListening);

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { orderBy } from 'es-toolkit';
+import { isPlainObject, orderBy } from 'es-toolkit';
 import { api } from '../api/baseApi';
 import '../api/endpoints';
 import { CACHE_STORAGE_KEY, STORAGE_VERSION } from './persistence';
@@ -11,7 +11,8 @@ export const MAX_STORED_CACHE_LENGTH = 600_000;
 
 function isUsefulOffline({ data, error, originalArgs }) {
   const isInaccessible = error?.status === 403 || error?.status === 404;
-  return data !== undefined && !isInaccessible && !originalArgs?.search;
+  const isSearch = isPlainObject(originalArgs) && Boolean(originalArgs.search);
+  return data !== undefined && !isInaccessible && !isSearch;
 }
 
 function listRetainedEntries(state) {

@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { isSubset } from 'es-toolkit';
+import { Image } from 'expo-image';
 import { api } from '../api/baseApi';
 import { sessionExpired, signedIn, signedOut } from './appEvents';
 import { clearCache, storeCache } from './offlineCache';
@@ -33,6 +34,7 @@ async function scheduleCacheWrite(action, listenerApi) {
 
 export function registerOfflineCacheListeners(startListening) {
   startListening({ matcher: isAnyOf(signedIn, signedOut, sessionExpired), effect: discardCache });
+  startListening({ actionCreator: signedOut, effect: () => Image.clearDiskCache() });
   startListening({ predicate: isAccessReduced, effect: discardCache });
   startListening({ predicate: isCacheChanged, effect: scheduleCacheWrite });
 }

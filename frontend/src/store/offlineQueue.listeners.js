@@ -1,7 +1,14 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import i18n from '../locales';
+import { getErrorText, showFailureToast } from '../utils/toast';
 import { appForegrounded, appStarted, connectionRestored, signedIn } from './appEvents';
-import { connectivityChanged } from './appStatus.slice';
-import { messageQueued, messageRetried, selectNextPendingMessage } from './offlineQueue.slice';
+import { connectivityChanged, selectActiveTargetId } from './appStatus.slice';
+import {
+  messageQueued,
+  messageRejected,
+  messageRetried,
+  selectNextPendingMessage,
+} from './offlineQueue.slice';
 import { deliverMessage } from './offlineQueue.thunks';
 
 const MIN_RETRY_DELAY_MS = 1000;
@@ -36,7 +43,14 @@ async function flushOfflineQueue(action, { dispatch, getState, subscribe, take, 
   subscribe();
 }
 
+function reportRejection({ payload: { threadId, error } }, { getState }) {
+  // An open thread shows the failure on the message itself.
+  if (threadId === selectActiveTargetId(getState())) return;
+  showFailureToast(i18n.t('network.messageRejected', { reason: getErrorText(error) }));
+}
+
 export function registerOfflineQueueListeners(startListening) {
+  startListening({ actionCreator: messageRejected, effect: reportRejection });
   startListening({
     predicate: (action, state) => isFlushTrigger(action) && selectNextPendingMessage(state) !== undefined,
     effect: flushOfflineQueue,

@@ -1,18 +1,32 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { pick } from 'es-toolkit';
 import { sendRequest } from '../api/httpClient';
-import { appStarted, connectionRestored, pushReceived, signedIn, socketEventReceived } from './appEvents';
+import {
+  appStarted,
+  connectionRestored,
+  meetingsChanged,
+  pushReceived,
+  signedIn,
+  socketEventReceived,
+} from './appEvents';
 import { selectActiveTargetId } from './appStatus.slice';
 import { selectHasLocalReminder } from './meetingSync.selectors';
+import { pushPromptAnswered, selectHasAnsweredPushPrompt } from './preferences.slice';
 import { selectIsSignedIn, selectToken } from './session.slice';
 
 const PUSH_DATA_FIELDS = ['id', 'type', 'template', 'panelId', 'projectId', 'targetId', 'params'];
 
-async function requestPushPermission(action, { extra: { pushService }, getState }) {
-  if (!selectIsSignedIn(getState())) return;
+async function requestPushPermission(action, { dispatch, extra: { pushService }, getState }) {
+  if (!selectIsSignedIn(getState()) || selectHasAnsweredPushPrompt(getState())) return;
 
-  const { status } = await pushService.getPermission();
-  if (status === 'undetermined') await pushService.requestPermission();
+  // From Android 13, `status` is `denied` both before the first prompt and after a denial.
+  const permission = await pushService.getPermission();
+  if (permission.granted || !permission.canAskAgain) return;
+
+  const { granted } = await pushService.requestPermission();
+  dispatch(pushPromptAnswered());
+  // The first meeting sync ran before the answer, when iOS can refuse to schedule its reminders.
+  if (granted) dispatch(meetingsChanged());
 }
 
 function registerPushTokenListener(startListening) {

@@ -1,6 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { api } from '../api/baseApi';
 import appStatusReducer from './appStatus.slice';
+import downloadsReducer from './downloads.slice';
 import draftsReducer from './drafts.slice';
 import meetingSyncReducer from './meetingSync.slice';
 import offlineQueueReducer from './offlineQueue.slice';
@@ -13,6 +14,7 @@ export function createRootReducer() {
   return combineReducers({
     [api.reducerPath]: api.reducer,
     appStatus: appStatusReducer,
+    downloads: downloadsReducer,
     drafts: persistSlice('drafts', draftsReducer),
     meetingSync: persistSlice('meetingSync', meetingSyncReducer, { blacklist: ['runStatus'] }),
     offlineQueue: persistSlice('offlineQueue', offlineQueueReducer),

@@ -1,4 +1,5 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, original } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { sessionExpired, signedIn, signedOut } from './appEvents';
 
 const sessionSlice = createSlice({
@@ -15,7 +16,9 @@ const sessionSlice = createSlice({
       state.isAuthenticating = false;
     },
     accountReceived(state, { payload: { token, account } }) {
-      if (token === state.token) state.account = account;
+      if (token !== state.token) return;
+      // An unchanged membership keeps its identity, so a refetch renders none of the rows that use it.
+      state.account = copyWithStructuralSharing(original(state.account), account);
     },
     userPatched(state, { payload: { token, changes } }) {
       if (token === state.token) Object.assign(state.account.user, changes);

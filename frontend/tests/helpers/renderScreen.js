@@ -52,7 +52,8 @@ export async function renderWithRuntime(createElement, runtimeOptions) {
   /** Ends the process without a flush, and starts the app again on what it has stored. */
   function restartApp() {
     screen.unmount();
-    jest.clearAllTimers();
+    // A new fake clock drops the timers of the ended process.
+    jest.useFakeTimers({ now: Date.now() });
     return renderWithRuntime(createElement, { account: null, services: runtime.services });
   }
 

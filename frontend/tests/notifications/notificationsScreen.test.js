@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 import Toast from 'react-native-toast-message';
 import NotificationsScreen from '../../src/screens/notifications/NotificationsScreen';
-import { advanceTime, emitSocketEvent, setConnectivity } from '../helpers/deviceEvents';
+import { emitSocketEvent, setConnectivity } from '../helpers/deviceEvents';
+import { pressButton } from '../helpers/interactions';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
 import { buildNotification, buildPage } from '../helpers/records';
 import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
@@ -10,11 +11,6 @@ import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
 function mockNotifications(notifications) {
   const unreadCount = notifications.filter(({ read }) => !read).length;
   mockApi.onGet('/notifications').reply(200, { ...buildPage(notifications), unreadCount });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 test('groups notifications under one heading per day', async () => {

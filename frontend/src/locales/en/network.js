@@ -1,4 +1,5 @@
 export default {
+  messageRejected: "Your message wasn't sent. {{reason}}",
   errors: {
     offline: "You're offline",
     timeout: 'The server took too long to answer. Try again.',

@@ -1,4 +1,5 @@
 export default {
+  messageRejected: 'Nie udało się wysłać wiadomości. {{reason}}',
   errors: {
     offline: 'Jesteś offline',
     timeout: 'Serwer nie odpowiedział na czas. Spróbuj ponownie.',

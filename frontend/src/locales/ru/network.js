@@ -1,4 +1,5 @@
 export default {
+  messageRejected: 'Сообщение не отправлено. {{reason}}',
   errors: {
     offline: 'Нет подключения к сети',
     timeout: 'Сервер не ответил вовремя. Попробуйте ещё раз.',

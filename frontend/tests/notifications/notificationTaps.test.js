@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
+import { createFakeServices } from '../../../dev/fakes/fakeServices';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { advanceTime, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
+import { listRequests, mockApi } from '../helpers/mockApi';
+import { buildAccount, buildNotification, buildPage } from '../helpers/records';
+import { renderApp } from '../helpers/renderApp';
+import { getCurrentRoute } from '../helpers/renderScreen';
+import { mockPanelSwitch } from '../helpers/sessionSteps';
+
+async function tapPush(services, fields) {
+  await runAndSettle(() => services.pushService.emitOpen({ data: buildNotification(fields) }));
+  await advanceTime();
+}
+
+test('opens the ticket of a tapped push and marks the notification read', async () => {
+  const { services } = await renderApp();
+
+  await tapPush(services, { id: 'notification-1' });
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'TicketDetail', params: { ticketId: 'ticket-1' } });
+  expect(listRequests('PATCH', '/notifications/notification-1')).toHaveLength(1);
+});
+
+test('opens the ticket of the push that started the app', async () => {
+  const services = createFakeServices();
+  services.pushService.onOpen = (handleTap) => {
+    handleTap({ data: buildNotification() });
+    return noop;
+  };
+
+  await renderApp({ services });
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'TicketDetail', params: { ticketId: 'ticket-1' } });
+});
+
+test("switches panel and opens the ticket of a push from the user's other panel", async () => {
+  const { services } = await renderApp();
+  mockPanelSwitch(buildAccount({ panel: { id: 'panel-2' } }));
+
+  await tapPush(services, { panelId: 'panel-2', targetId: 'ticket-2' });
+
+  expect(listRequests('POST', '/auth/switch-panel')).toMatchObject([{ body: { panelId: 'panel-2' } }]);
+  expect(getCurrentRoute()).toMatchObject({ name: 'TicketDetail', params: { ticketId: 'ticket-2' } });
+  expect(listRequests('GET', '/tickets/ticket-2')[0].headers.Authorization).toBe('Bearer token-panel-2');
+});
+
+test('stays on the current screen when the panel switch fails', async () => {
+  const { services } = await renderApp();
+  await setConnectivity('offline');
+
+  await tapPush(services, { panelId: 'panel-2' });
+
+  expect(getCurrentRoute().name).toBe('Projects');
+});
+
+test('opens no second copy of the screen that is already showing', async () => {
+  const { services } = await renderApp();
+
+  await tapPush(services);
+  await tapPush(services);
+
+  expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(['Tabs', 'TicketDetail']);
+});
+
+test('opens the meeting of a local reminder, which has no notification to mark read', async () => {
+  const { services } = await renderApp();
+
+  await tapPush(services, { id: null, type: 'meeting', template: 'meeting_reminder', targetId: 'meeting-1' });
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'MeetingDetail', params: { meetingId: 'meeting-1' } });
+  expect(mockApi.history.patch).toHaveLength(0);
+});
+
+test('shows the unread count on the tab', async () => {
+  mockApi.onGet('/notifications').reply(200, { ...buildPage([buildNotification()]), unreadCount: 3 });
+
+  await renderApp();
+
+  expect(screen.getByLabelText('Notifications, 3 unread')).toBeOnTheScreen();
+});

@@ -1,0 +1,78 @@
+import NetInfo from '@react-native-community/netinfo';
+import { screen } from '@testing-library/react-native';
+import { sendRequest } from '../../src/api/httpClient';
+import OfflineBanner from '../../src/components/ui/OfflineBanner';
+import { openSocket, setConnectivity } from '../helpers/deviceEvents';
+import { listRequests, mockApi } from '../helpers/mockApi';
+import { renderComponent } from '../helpers/renderScreen';
+
+const CREATE_REQUEST = { method: 'POST', url: '/tickets', data: {} };
+
+let store;
+
+beforeEach(async () => {
+  ({ store } = await renderComponent(<OfflineBanner />));
+});
+
+test("checks reachability against the server's health route", async () => {
+  const [{ reachabilityUrl, reachabilityTest }] = NetInfo.configure.mock.lastCall;
+
+  expect(reachabilityUrl).toBe('https://kwitek.test/health');
+  expect(await reachabilityTest({ status: 200 })).toBe(true);
+  expect(await reachabilityTest({ status: 503 })).toBe(false);
+});
+
+test('reports Wi-Fi without internet as an unreachable server', async () => {
+  await setConnectivity('unreachable');
+
+  expect(screen.getByText("Can't reach Kwitek")).toBeOnTheScreen();
+});
+
+test('takes an opened socket as proof that the server is reachable', async () => {
+  await setConnectivity('unreachable');
+
+  await openSocket();
+
+  expect(screen.queryByText("Can't reach Kwitek")).toBeNull();
+});
+
+test('checks reachability again after a request gets no answer', async () => {
+  mockApi.onPost('/tickets').networkError();
+  NetInfo.refresh.mockClear();
+
+  await expect(store.dispatch(sendRequest(CREATE_REQUEST))).rejects.toEqual({
+    status: null,
+    code: 'unreachable',
+  });
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});
+
+test('refuses a write while offline without sending it', async () => {
+  await setConnectivity('offline');
+
+  await expect(store.dispatch(sendRequest(CREATE_REQUEST))).rejects.toEqual({
+    status: null,
+    code: 'offline',
+  });
+
+  expect(listRequests('POST', '/tickets')).toEqual([]);
+});
+
+test('times a request out after 15 seconds', async () => {
+  mockApi.onPost('/tickets').timeout();
+
+  await expect(store.dispatch(sendRequest(CREATE_REQUEST))).rejects.toEqual({
+    status: null,
+    code: 'timeout',
+  });
+
+  expect(mockApi.history.post[0].timeout).toBe(15_000);
+});
+
+test("passes on the code, limit and fields of the server's error", async () => {
+  const details = { code: 'invalid_input', limit: 5, fields: { title: { code: 'required' } } };
+  mockApi.onPost('/tickets').reply(400, { error: 'Invalid', ...details });
+
+  await expect(store.dispatch(sendRequest(CREATE_REQUEST))).rejects.toEqual({ status: 400, ...details });
+});

@@ -1,0 +1,120 @@
+import { MAX_FILE_BYTES } from '@kwitek/common';
+import { downloadReleaseFile, uploadMedia } from '../../src/api/media.api';
+import { connectivityChanged } from '../../src/store/appStatus.slice';
+import { API_URL, createTestRuntime, TEST_TOKEN } from '../helpers/testRuntime';
+
+const FILE = { uri: 'file:///report.pdf', name: 'report.pdf', size: 10_000_000 };
+const UPLOAD = { url: '/media/1', name: FILE.name, size: FILE.size };
+const BYTES_PER_SECOND = 100_000;
+
+/** Builds a native transfer that reports progress each second, until `stallAtBytes`. */
+function createSlowTransfer(result, { stallAtBytes = Infinity } = {}) {
+  return ({ onProgress, signal }) =>
+    new Promise((resolve, reject) => {
+      let loadedBytes = 0;
+      signal.addEventListener('abort', () => reject(new Error('Aborted')));
+      setInterval(() => {
+        if (loadedBytes >= Math.min(stallAtBytes, FILE.size)) return;
+        loadedBytes += BYTES_PER_SECOND;
+        onProgress({ loadedBytes, totalBytes: FILE.size });
+        if (loadedBytes === FILE.size) resolve(result);
+      }, 1000);
+    });
+}
+
+/** Resolves to the result or the error of `transfer` after `durationMs`, or to `running`. */
+async function getOutcomeAfter(transfer, durationMs) {
+  let outcome = 'running';
+  const recordOutcome = (value) => {
+    outcome = value;
+  };
+  transfer.then(recordOutcome, recordOutcome);
+  await jest.advanceTimersByTimeAsync(durationMs);
+  return outcome;
+}
+
+let store;
+let fileTransfer;
+
+beforeEach(async () => {
+  const runtime = await createTestRuntime();
+  store = runtime.store;
+  fileTransfer = runtime.services.fileTransfer;
+});
+
+describe.each([
+  {
+    methodName: 'uploadFile',
+    createThunk: (options) => uploadMedia({ file: FILE, ...options }),
+    nativeResult: { status: 201, body: JSON.stringify(UPLOAD) },
+    expectedResult: UPLOAD,
+  },
+  {
+    methodName: 'downloadFile',
+    createThunk: (options) =>
+      downloadReleaseFile({ releaseId: 'release-1', fileName: FILE.name, ...options }),
+    nativeResult: { uri: FILE.uri },
+    expectedResult: { uri: FILE.uri },
+  },
+])('$methodName', ({ methodName, createThunk, nativeResult, expectedResult }) => {
+  test('completes 10 MB at 100 kB/s and reports its progress', async () => {
+    fileTransfer[methodName] = createSlowTransfer(nativeResult);
+    const onProgress = jest.fn();
+
+    const transfer = store.dispatch(createThunk({ onProgress }));
+
+    expect(await getOutcomeAfter(transfer, 100_000)).toEqual(expectedResult);
+    expect(onProgress).toHaveBeenNthCalledWith(50, 0.5);
+  });
+
+  test('times out 15 seconds after the last progress', async () => {
+    fileTransfer[methodName] = createSlowTransfer(nativeResult, { stallAtBytes: 20 * BYTES_PER_SECOND });
+
+    const transfer = store.dispatch(createThunk());
+
+    expect(await getOutcomeAfter(transfer, 34_999)).toBe('running');
+    expect(await getOutcomeAfter(transfer, 1)).toMatchObject({ code: 'timeout' });
+  });
+
+  test('stops when its signal is aborted', async () => {
+    fileTransfer[methodName] = createSlowTransfer(nativeResult);
+    const controller = new AbortController();
+    const transfer = store.dispatch(createThunk({ signal: controller.signal }));
+
+    controller.abort();
+
+    await expect(transfer).rejects.toMatchObject({ code: 'cancelled' });
+  });
+
+  test('is refused while offline', async () => {
+    store.dispatch(connectivityChanged('offline'));
+
+    await expect(store.dispatch(createThunk())).rejects.toMatchObject({ code: 'offline' });
+  });
+});
+
+test('refuses a file over the size limit before it uploads', async () => {
+  const upload = store.dispatch(uploadMedia({ file: { ...FILE, size: MAX_FILE_BYTES + 1 } }));
+
+  await expect(upload).rejects.toMatchObject({ code: 'file_too_large', limit: 100 });
+  expect(fileTransfer.uploads).toEqual([]);
+});
+
+test("rejects with the server's refusal of an upload", async () => {
+  fileTransfer.uploadFile = async () => ({ status: 403, body: '{"code":"storage_limit_reached","limit":1}' });
+
+  const upload = store.dispatch(uploadMedia({ file: FILE }));
+
+  await expect(upload).rejects.toEqual({ status: 403, code: 'storage_limit_reached', limit: 1 });
+});
+
+test('downloads with the token and a percent-encoded file name', async () => {
+  await store.dispatch(downloadReleaseFile({ releaseId: 'release-1', fileName: 'Żółty #1.pdf' }));
+
+  expect(fileTransfer.downloads).toMatchObject([
+    {
+      url: `${API_URL}/releases/release-1/files/%C5%BB%C3%B3%C5%82ty%20%231.pdf`,
+      headers: { Authorization: `Bearer ${TEST_TOKEN}` },
+    },
+  ]);
+});
