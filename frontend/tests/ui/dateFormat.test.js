@@ -1,5 +1,6 @@
 import { renderHook } from '@testing-library/react-native';
 import { useCalendars } from 'expo-localization';
+import DateFormatProvider from '../../src/components/DateFormatProvider';
 import { useDateFormat } from '../../src/hooks/useDateFormat';
 import i18n from '../../src/locales';
 import { createDateFormat } from '../../src/utils/dateFormat';
@@ -64,7 +65,7 @@ test.each([
 test("follows the device's 12-hour clock", () => {
   useCalendars.mockReturnValueOnce([{ uses24hourClock: false, firstWeekday: 2 }]);
 
-  const { result } = renderHook(useDateFormat);
+  const { result } = renderHook(useDateFormat, { wrapper: DateFormatProvider });
 
   expect(result.current.formatTime(TUESDAY)).toBe('3:05 PM');
 });
@@ -72,7 +73,7 @@ test("follows the device's 12-hour clock", () => {
 test("converts the device's first weekday to the numbering of date-fns", () => {
   useCalendars.mockReturnValueOnce([{ uses24hourClock: true, firstWeekday: 1 }]);
 
-  const { result } = renderHook(useDateFormat);
+  const { result } = renderHook(useDateFormat, { wrapper: DateFormatProvider });
 
   expect(result.current.weekStartsOn).toBe(0);
 });

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { theme } from '../../constants/theme';
 import AppText from './AppText';
@@ -16,6 +17,15 @@ export default function ConfirmDialog({
   children,
   ...actionProps
 }) {
+  const scrollViewRef = useRef(null);
+
+  // The keyboard shrinks the dialog, whose inputs and buttons are at the end of its content.
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollViewRef.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, [isVisible]);
+
   if (!isVisible) return null;
 
   return (
@@ -28,6 +38,7 @@ export default function ConfirmDialog({
         style={styles.dialog}
       >
         <ScrollView
+          ref={scrollViewRef}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

@@ -13,6 +13,7 @@ export default function ListRow({
   color,
   iconColor = color,
   descriptionColor = 'textMuted',
+  isSingleLine = false,
   leading,
   trailing,
   onPress,
@@ -21,6 +22,7 @@ export default function ListRow({
   ...containerProps
 }) {
   const Container = onPress ? Touchable : View;
+  const lineCount = isSingleLine ? 1 : undefined;
 
   return (
     <Container
@@ -32,9 +34,11 @@ export default function ListRow({
       {leading}
       {icon && <Icon name={icon} color={isDisabled ? 'textMuted' : iconColor} />}
       <View style={styles.texts}>
-        <AppText color={isDisabled ? 'textMuted' : color}>{label}</AppText>
+        <AppText color={isDisabled ? 'textMuted' : color} numberOfLines={lineCount}>
+          {label}
+        </AppText>
         {Boolean(description) && (
-          <AppText variant="secondary" color={descriptionColor}>
+          <AppText variant="secondary" color={descriptionColor} numberOfLines={lineCount}>
             {description}
           </AppText>
         )}

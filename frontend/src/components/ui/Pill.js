@@ -18,7 +18,14 @@ export default function Pill({
 }) {
   const contentColor = isSelected ? 'background' : color;
   const content = (
-    <View style={[styles.pill, isRaised && styles.raised, isSelected && styles.selected]}>
+    <View
+      style={[
+        styles.pill,
+        hasChevron && styles.withChevron,
+        isRaised && styles.raised,
+        isSelected && styles.selected,
+      ]}
+    >
       {leading}
       {icon && <Icon name={icon} size={16} color={contentColor} />}
       <AppText variant="label" color={contentColor} numberOfLines={1} style={styles.label}>
@@ -56,6 +63,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radii.pill,
     backgroundColor: theme.colors.surface,
   },
+  withChevron: { paddingRight: 10 },
   raised: { backgroundColor: theme.colors.surfaceRaised },
   selected: { backgroundColor: theme.colors.text },
   label: { flexShrink: 1 },

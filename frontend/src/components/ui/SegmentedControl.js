@@ -18,13 +18,7 @@ export default function SegmentedControl({ label, options, value, onChange, isDi
             style={styles.segment}
           >
             {isSelected && <View style={styles.selection} />}
-            <AppText
-              variant="label"
-              color={isSelected ? 'text' : 'textMuted'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={theme.compactFontScale}
-            >
+            <AppText variant="label" color={isSelected ? 'text' : 'textMuted'}>
               {option.label}
             </AppText>
           </Touchable>
@@ -35,8 +29,14 @@ export default function SegmentedControl({ label, options, value, onChange, isDi
 }
 
 const styles = StyleSheet.create({
-  control: { flexDirection: 'row', borderRadius: theme.radii.sm, backgroundColor: theme.colors.surface },
-  // Segments start from their label's width, so a long label takes space from short ones.
+  control: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: theme.radii.sm,
+    backgroundColor: theme.colors.surface,
+  },
+  // Segments start from their label's width, so a long label takes space from short ones, and
+  // segments that do not fit at a large font scale move to a second row.
   segment: {
     flexGrow: 1,
     flexShrink: 1,

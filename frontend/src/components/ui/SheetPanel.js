@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
-  SlideInDown,
+  Easing,
+  FadeIn,
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
@@ -11,33 +13,40 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getTint, theme } from '../../constants/theme';
 import AppText from './AppText';
 
+const INITIAL_OFFSET = 240;
+const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 
 /** The visible part of a BottomSheet. Dragging its handle or title downwards closes it. */
 export default function SheetPanel({ title, header, footer, contentStyle, onClose, children }) {
   const insets = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const verticalOffset = useSharedValue(INITIAL_OFFSET);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: verticalOffset.get() }] }));
+
+  // SlideInDown would animate to the position measured at mount, which a keyboard or loaded content changes.
+  useEffect(() => {
+    verticalOffset.set(withTiming(0, SLIDE_TIMING));
+  }, [verticalOffset]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
-    .onUpdate(({ translationY }) => dragOffset.set(Math.max(translationY, 0)))
+    .onUpdate(({ translationY }) => verticalOffset.set(Math.max(translationY, 0)))
     .onEnd(({ translationY, velocityY }) => {
       if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) onClose();
-      else dragOffset.set(withTiming(0));
+      else verticalOffset.set(withTiming(0, SLIDE_TIMING));
     });
 
   return (
     <Animated.View
-      entering={SlideInDown.duration(220)}
+      entering={FadeIn.duration(120)}
       exiting={SlideOutDown.duration(180)}
       style={styles.container}
     >
       <Animated.View
         role="dialog"
         aria-label={title}
-        style={[styles.panel, { paddingBottom: insets.bottom + theme.spacing.md }, dragStyle]}
+        style={[styles.panel, { paddingBottom: insets.bottom + theme.spacing.md }, offsetStyle]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.dragArea}>

@@ -1,9 +1,10 @@
 import ProjectDetailScreen from '../../screens/projects/ProjectDetailScreen';
 import ProjectEditorScreen from '../../screens/projects/ProjectEditorScreen';
 import WorkspacesScreen from '../../screens/workspaces/WorkspacesScreen';
+import { withAdminGuard } from '../withAdminGuard';
 
 export default {
   ProjectDetail: ProjectDetailScreen,
-  ProjectEditor: ProjectEditorScreen,
-  Workspaces: WorkspacesScreen,
+  ProjectEditor: withAdminGuard(ProjectEditorScreen),
+  Workspaces: withAdminGuard(WorkspacesScreen),
 };

@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { clickButton, fillFields } from '../helpers/controls.js';
+import { createTestPanel, openPhone, renderImage } from '../helpers/index.js';
+
+const WEBSITE_CARD = 'Website, 0 open · 0 done';
+
+async function openProject(member) {
+  const { page } = await openPhone(member);
+  await clickButton(page, WEBSITE_CARD);
+  return page;
+}
+
+test("a project created with a cover and a client appears on the client's phone", async () => {
+  const { admin, client } = await createTestPanel();
+  const { page: clientPage } = await openPhone(client);
+  const { page, pickFiles } = await openPhone(admin);
+
+  await clickButton(page, 'Add project');
+  await clickButton(page, 'Cover photo');
+  await Promise.all([
+    page.waitForResponse(/variant=thumbnail/),
+    pickFiles(page.getByRole('button', { name: 'gallery' }), [await renderImage('brokenCheckout')]),
+  ]);
+  await fillFields(page, { Name: 'Online shop' });
+  await clickButton(page, 'Choose clients');
+  await page.getByRole('checkbox', { name: client.name }).click();
+  await clickButton(page, 'Done');
+  await clickButton(page, 'Create project');
+
+  await clientPage.getByRole('button', { name: 'Online shop' }).locator('img').waitFor();
+});
+
+test("archiving makes the project read-only on the client's phone until it is restored", async () => {
+  const { admin, client } = await createTestPanel();
+  const clientPage = await openProject(client);
+  const adminPage = await openProject(admin);
+  const newTicketButton = clientPage.getByRole('button', { name: 'New ticket' });
+
+  await clickButton(adminPage, 'More actions');
+  await clickButton(adminPage, 'Archive project');
+  await clickButton(adminPage.getByRole('dialog', { name: 'Archive Website?' }), 'Archive project');
+  await clientPage.getByText('Archived and read-only').waitFor();
+  assert.equal(await newTicketButton.count(), 0);
+
+  await clickButton(adminPage, 'Restore');
+  await newTicketButton.waitFor();
+});
+
+test('an archived project is listed only under the Archive toggle', async () => {
+  const { admin, project } = await createTestPanel();
+  await admin.patch(`/projects/${project.id}`, { archived: true });
+  const { page } = await openPhone(admin);
+  await page.getByText('No active projects').waitFor();
+
+  await page.getByRole('switch', { name: 'Archive' }).click();
+
+  await page.getByRole('button', { name: WEBSITE_CARD }).waitFor();
+});
+
+test("deleting with the typed name shows the deleted state on the client's phone", async () => {
+  const { admin, client } = await createTestPanel();
+  const clientPage = await openProject(client);
+  const adminPage = await openProject(admin);
+
+  await clickButton(adminPage, 'More actions');
+  await clickButton(adminPage, 'Edit project');
+  await clickButton(adminPage, 'Delete project');
+  await fillFields(adminPage, { 'Type the project name': 'Website' });
+  await clickButton(adminPage, 'Delete project');
+
+  await adminPage.getByText('Create your first project').waitFor();
+  await clientPage.getByText('This project is gone').waitFor();
+});
