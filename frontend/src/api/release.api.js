@@ -14,10 +14,6 @@ const releaseApi = api.injectEndpoints({
       }),
       providesTags: ['Release'],
     }),
-    getRelease: build.query({
-      query: (releaseId) => ({ url: `/releases/${releaseId}` }),
-      providesTags: ['Release'],
-    }),
     listDownloads: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({ queryArg: releaseId, pageParam: cursor }) => ({
@@ -47,7 +43,6 @@ const releaseApi = api.injectEndpoints({
 
 export const {
   useListReleasesInfiniteQuery,
-  useGetReleaseQuery,
   useListDownloadsInfiniteQuery,
   useCreateReleaseMutation,
   useUpdateReleaseMutation,

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useServices';
+import { splitLink } from '../../utils/attachments';
+import { copyText } from '../../utils/clipboard';
+import { showErrorToast } from '../../utils/toast';
+import AttachmentRow from './AttachmentRow';
+
+export default function LinkRow({ link }) {
+  const { t } = useTranslation();
+  const { systemActions } = useServices();
+  const { host, path } = splitLink(link);
+
+  return (
+    <AttachmentRow
+      role="link"
+      icon="link-outline"
+      name={host}
+      description={path || t('releases.link')}
+      actionIcon="open-outline"
+      onPress={() => systemActions.openLink(link).catch(showErrorToast)}
+      onLongPress={() => copyText(link)}
+    />
+  );
+}

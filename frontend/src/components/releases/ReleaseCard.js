@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { theme } from '../../constants/theme';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import LinkedText from '../messages/LinkedText';
+import AppText from '../ui/AppText';
+import DownloaderList from './DownloaderList';
+import DownloadRow from './DownloadRow';
+import LinkRow from './LinkRow';
+import ReleaseMenu from './ReleaseMenu';
+
+function ReleaseCard({ release, isEditable = false }) {
+  const { formatDate } = useDateFormat();
+  // Only admins receive `downloaders`.
+  const { id, title, note, files, links, createdAt, downloaders = [] } = release;
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.headline}>
+          <AppText role="heading" variant="heading" selectable style={styles.title}>
+            {title}
+          </AppText>
+          <AppText variant="secondary" color="textMuted">
+            {formatDate(createdAt)}
+          </AppText>
+        </View>
+        {isEditable && <ReleaseMenu release={release} style={styles.menu} />}
+      </View>
+      {Boolean(note) && <LinkedText text={note} variant="secondary" color="textMuted" style={styles.note} />}
+      {files.map((file) => (
+        <DownloadRow key={file.url} releaseId={id} file={file} />
+      ))}
+      {links.map((link) => (
+        <LinkRow key={link} link={link} />
+      ))}
+      {files.length > 0 && downloaders.length > 0 && (
+        <DownloaderList releaseId={id} downloaders={downloaders} />
+      )}
+    </View>
+  );
+}
+
+export default memo(ReleaseCard);
+
+const styles = StyleSheet.create({
+  card: {
+    padding: theme.spacing.lg,
+    paddingBottom: 10,
+    borderRadius: theme.radii.md,
+    backgroundColor: theme.colors.surface,
+  },
+  header: { flexDirection: 'row', gap: theme.spacing.xs, marginBottom: theme.spacing.xs },
+  headline: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: theme.spacing.md,
+  },
+  title: { flexShrink: 1 },
+  // The touch target extends into the card's padding.
+  menu: { marginVertical: -10, marginRight: -11 },
+  note: { marginBottom: theme.spacing.xs },
+});

@@ -1,0 +1,94 @@
+import { TEXT_RULES } from '@kwitek/common';
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCreateReleaseMutation, useUpdateReleaseMutation } from '../../api/release.api';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useProject } from '../../hooks/useProject';
+import { useUploads } from '../../hooks/useUploads';
+import { getChangedFields, getNextFieldProps } from '../../utils/forms';
+import Button from '../ui/Button';
+import ControlledInput from '../ui/ControlledInput';
+import DiscardGuard from '../ui/DiscardGuard';
+import FormScreen from '../ui/FormScreen';
+import ScreenHeader from '../ui/ScreenHeader';
+import ReleaseFilesField from './ReleaseFilesField';
+import ReleaseLinksField from './ReleaseLinksField';
+
+function toFormValues({ title = '', note, files = [], links = [] } = {}) {
+  return { title, note: note ?? '', files, links: links.map((url) => ({ url })) };
+}
+
+function toRequestFields({ files, links, ...texts }) {
+  return {
+    ...texts,
+    files: files.map(({ url }) => ({ url })),
+    links: compact(links.map(({ url }) => url.trim())),
+  };
+}
+
+/** Creates a release in `projectId`, or edits `release`. */
+export default function ReleaseForm({ projectId, release }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: project } = useProject(projectId);
+  const [createRelease] = useCreateReleaseMutation();
+  const [updateRelease] = useUpdateReleaseMutation();
+  const [initialValues] = useState(() => toFormValues(release));
+  const form = useForm({ defaultValues: initialValues });
+  const setFiles = (files) => form.setValue('files', files, { shouldDirty: true });
+  const fileUploads = useUploads((file) => setFiles([...form.getValues('files'), file]), 'file');
+
+  function saveRelease(values, { idempotencyKey }) {
+    const fields = toRequestFields(values);
+    if (!release) return createRelease({ projectId, ...fields, idempotencyKey }).unwrap();
+    const changes = getChangedFields(fields, toRequestFields(initialValues));
+    return updateRelease({ releaseId: release.id, ...changes }).unwrap();
+  }
+
+  const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, saveRelease, {
+    onSuccess: () => navigation.goBack(),
+  });
+  const hasChanges = form.formState.isDirty || fileUploads.uploads.length > 0;
+
+  return (
+    <FormScreen
+      header={
+        <ScreenHeader
+          title={t(release ? 'releases.edit' : 'releases.new')}
+          subtitle={project?.name}
+          hasCloseButton
+        />
+      }
+      footer={
+        <Button
+          label={t(release ? 'common.save' : 'releases.publish')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ControlledInput
+        control={form.control}
+        name="title"
+        textRule={TEXT_RULES.title}
+        label={t('releases.title')}
+        placeholder={t('releases.titlePlaceholder')}
+        {...getNextFieldProps(form, 'note')}
+      />
+      <ControlledInput
+        control={form.control}
+        name="note"
+        textRule={TEXT_RULES.description}
+        label={t('releases.note')}
+        placeholder={t('releases.notePlaceholder')}
+        multiline
+      />
+      <ReleaseFilesField form={form} fileUploads={fileUploads} onChange={setFiles} />
+      <ReleaseLinksField form={form} />
+      <DiscardGuard hasChanges={hasChanges && !isSaved} />
+    </FormScreen>
+  );
+}

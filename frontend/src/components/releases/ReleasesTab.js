@@ -1,0 +1,51 @@
+import { canManagePanel } from '@kwitek/common';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getPageItems } from '../../api/lists';
+import { useListReleasesInfiniteQuery } from '../../api/release.api';
+import { theme } from '../../constants/theme';
+import { useMembership } from '../../hooks/useMembership';
+import EmptyState from '../ui/EmptyState';
+import FloatingButton from '../ui/FloatingButton';
+import PagedList from '../ui/PagedList';
+import ReleaseCard from './ReleaseCard';
+
+export default function ReleasesTab({ project }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useListReleasesInfiniteQuery(project.id);
+  const canManage = canManagePanel(useMembership()) && !project.archived;
+  const hasFloatingButton = canManage && getPageItems(query.currentData).length > 0;
+
+  function openEditor() {
+    navigation.navigate('ReleaseEditor', { projectId: project.id });
+  }
+
+  const emptyState = (
+    <EmptyState
+      icon="cube-outline"
+      title={t('releases.empty')}
+      message={project.archived ? undefined : t(canManage ? 'releases.emptyAdminHint' : 'releases.emptyHint')}
+      {...(canManage && { actionLabel: t('releases.new'), onAction: openEditor })}
+    />
+  );
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        renderItem={({ item }) => <ReleaseCard release={item} isEditable={canManage} />}
+        emptyState={emptyState}
+        hasFloatingButton={hasFloatingButton}
+        initialNumToRender={4}
+        contentContainerStyle={styles.content}
+      />
+      {hasFloatingButton && <FloatingButton label={t('releases.new')} onPress={openEditor} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: theme.spacing.md, paddingTop: theme.spacing.md },
+});

@@ -1,0 +1,3 @@
+import ReleaseEditorScreen from '../../screens/releases/ReleaseEditorScreen';
+
+export default { ReleaseEditor: ReleaseEditorScreen };

@@ -1,0 +1,113 @@
+import { screen } from '@testing-library/react-native';
+import { signedOut } from '../../src/store/appEvents';
+import { advanceTime, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
+import { pressButton, pressControl } from '../helpers/interactions';
+import ProjectDetailScreen from '../../src/screens/projects/ProjectDetailScreen';
+import { mockApi } from '../helpers/mockApi';
+import { buildProject } from '../helpers/records';
+import { renderScreen } from '../helpers/renderScreen';
+import { API_URL } from '../helpers/testRuntime';
+import { buildRelease, createPendingTransfer, mockReleases, renderReleasesTab } from './releaseFixtures';
+
+const DOWNLOAD_BUTTON = 'Download Handbook.pdf, 48 MB';
+
+test('downloads through the release route and opens the share sheet', async () => {
+  const name = 'Zażółć Отчёт #1.pdf';
+  const releases = [buildRelease({ files: [{ name, url: '/media/report', size: 10 }] })];
+  const { services } = await renderReleasesTab({ releases, role: 'client' });
+
+  await pressButton(/^Download/);
+
+  const { downloads, sharedFiles } = services.fileTransfer;
+  expect(downloads).toMatchObject([
+    { url: `${API_URL}/releases/release-1/files/${encodeURIComponent(name)}` },
+  ]);
+  expect(sharedFiles).toMatchObject([{ name }]);
+});
+
+test('shows the progress of a download', async () => {
+  const { services, reportProgress } = createPendingTransfer('downloadFile');
+  await renderReleasesTab({ services });
+  await pressButton(DOWNLOAD_BUTTON);
+
+  await reportProgress(25);
+
+  expect(screen.getByText('12 MB of 48 MB')).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar', { name: 'Handbook.pdf' })).toHaveAccessibilityValue({ now: 25 });
+});
+
+test('cancels a download', async () => {
+  const { services, isAborted } = createPendingTransfer('downloadFile');
+  await renderReleasesTab({ services });
+  await pressButton(DOWNLOAD_BUTTON);
+
+  await pressButton('Cancel download of Handbook.pdf');
+
+  expect(isAborted()).toBe(true);
+  expect(screen.getByRole('button', { name: DOWNLOAD_BUTTON })).toBeOnTheScreen();
+});
+
+test('cancels a download at sign-out', async () => {
+  const { services, isAborted } = createPendingTransfer('downloadFile');
+  const { store } = await renderReleasesTab({ services });
+  await pressButton(DOWNLOAD_BUTTON);
+  screen.unmount();
+
+  await runAndSettle(() => store.dispatch(signedOut({ userId: 'user-1' })));
+
+  expect(isAborted()).toBe(true);
+});
+
+test('continues a download while another tab of the project is shown', async () => {
+  const { services, completeTransfer } = createPendingTransfer('downloadFile');
+  mockReleases([buildRelease()]);
+  mockApi.onGet('/projects/project-1').reply(200, buildProject());
+  await renderScreen(ProjectDetailScreen, { services, params: { projectId: 'project-1', tab: 'releases' } });
+  await pressButton(DOWNLOAD_BUTTON);
+  await pressControl('tab', 'Goals');
+
+  await completeTransfer({ uri: 'file:///Handbook.pdf' });
+
+  expect(services.fileTransfer.sharedFiles).toEqual([{ uri: 'file:///Handbook.pdf', name: 'Handbook.pdf' }]);
+});
+
+test('retries a download that stalled for 15 s', async () => {
+  const { services } = createPendingTransfer('downloadFile');
+  await renderReleasesTab({ services });
+  await pressButton(DOWNLOAD_BUTTON);
+  await advanceTime(15_000);
+
+  await pressButton('Retry download of Handbook.pdf');
+
+  expect(services.fileTransfer.sharedFiles).toHaveLength(1);
+});
+
+test('starts no download while offline', async () => {
+  const { services } = await renderReleasesTab();
+  await setConnectivity('offline');
+
+  await pressButton(DOWNLOAD_BUTTON);
+
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(services.fileTransfer.downloads).toEqual([]);
+});
+
+test('shares a downloaded file again without a second download', async () => {
+  const { services } = await renderReleasesTab();
+  await pressButton(DOWNLOAD_BUTTON);
+
+  await pressButton('Save or share Handbook.pdf');
+
+  expect(services.fileTransfer.downloads).toHaveLength(1);
+  expect(services.fileTransfer.sharedFiles).toHaveLength(2);
+});
+
+test('downloads again when the local copy cannot be shared', async () => {
+  const { services } = await renderReleasesTab();
+  await pressButton(DOWNLOAD_BUTTON);
+  jest.spyOn(services.fileTransfer, 'shareFile').mockRejectedValueOnce(new Error('File is not readable'));
+
+  await pressButton('Save or share Handbook.pdf');
+
+  expect(services.fileTransfer.downloads).toHaveLength(2);
+});
