@@ -5,12 +5,14 @@ import { enqueueDueDigests } from '../services/digest.service.js';
 import { deleteExpiredUploads } from '../services/media.service.js';
 import { sendDueReminders } from '../services/reminder.service.js';
 import { logError } from '../utils/logger.js';
+import { releaseAbandonedJobs } from './worker.js';
 
 // Every server process runs these, outside the job queue so that a stalled mail server cannot delay them.
 // Each takes `now`, and must be safe to run in several processes at once.
 const SCHEDULES = [
   { pattern: '* * * * *', runTask: sendDueReminders },
   { pattern: '* * * * *', runTask: enqueueDueDigests },
+  { pattern: '* * * * *', runTask: releaseAbandonedJobs },
   { pattern: '0 * * * *', runTask: deleteExpiredUploads },
 ];
 

@@ -8,3 +8,12 @@ export async function enqueueJobs(transaction, taskName, payloads) {
     [JSON.stringify(jobSpecs)],
   );
 }
+
+export async function unlockJobsLockedBefore(connection, cutoff) {
+  await connection.raw(
+    `select graphile_worker.force_unlock_workers(
+      array(select distinct locked_by from graphile_worker.jobs where locked_at < ?)
+    )`,
+    [cutoff],
+  );
+}
