@@ -46,15 +46,20 @@ export async function createTestMember(panelId, role, { projectIds, ...userField
   return addTestMembership(user, { panelId, role, projectIds });
 }
 
-/** Creates a panel with the project "Website", its owner Olga, the team member Marek and the client Anna. */
-export async function createTestPanel({ plan = 'free' } = {}) {
+/** Creates a panel with one workspace and no project, and returns its owner. */
+export async function createTestOwner({ plan = 'free' } = {}) {
   const owner = await insertUser({ name: DEFAULT_NAMES.admin });
   const [{ id: panelId }] = await db('panels')
     .insert({ ownerId: owner.id, name: 'Studio', plan })
     .returning('id');
   await db('workspaces').insert({ panelId, name: 'Clients' });
+  return addTestMembership(owner, { panelId, role: 'admin' });
+}
 
-  const admin = await addTestMembership(owner, { panelId, role: 'admin' });
+/** Creates a panel with the project "Website", its owner Olga, the team member Marek and the client Anna. */
+export async function createTestPanel(options) {
+  const admin = await createTestOwner(options);
+  const { panelId } = admin;
   const project = await createTestProject(admin, { name: 'Website' });
   const team = await createTestMember(panelId, 'team');
   const client = await createTestMember(panelId, 'client', { projectIds: [project.id] });

@@ -1,19 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { WebSocket } from 'ws';
 import { db } from '../../src/config/database.js';
 import { publishChanges } from '../../src/services/event.service.js';
+import { openSocket } from './socketClient.js';
 import { serverUrl } from './testServer.js';
 import { waitUntil } from './waitUntil.js';
 
 /** Connects as `member`. Frames of changes that committed before the call are discarded. */
 export async function connectTestSocket(member) {
-  const socket = new WebSocket(`${serverUrl}/ws?token=${member.token}`);
-  const frames = [];
-  let closeCode;
-  socket.on('message', (data) => frames.push(JSON.parse(data)));
-  socket.on('close', (code) => (closeCode = code));
-  await once(socket, 'open');
+  const socket = await openSocket(serverUrl, member.token);
 
   /**
    * Returns the frames of all changes committed since the last call. Events arrive in commit order, so a
@@ -22,8 +16,8 @@ export async function connectTestSocket(member) {
   async function readFrames() {
     const sentinelId = randomUUID();
     await publishChanges(db, [{ resource: 'sentinel', id: sentinelId, userIds: [member.id] }]);
-    await waitUntil(() => frames.some((frame) => frame.payload.id === sentinelId));
-    return frames.splice(0).filter((frame) => frame.payload.resource !== 'sentinel');
+    await waitUntil(() => socket.closeCode || socket.frames.some((frame) => frame.payload.id === sentinelId));
+    return socket.frames.splice(0).filter((frame) => frame.payload.resource !== 'sentinel');
   }
 
   async function readPayloads(event) {
@@ -31,5 +25,5 @@ export async function connectTestSocket(member) {
   }
 
   await readFrames();
-  return { readFrames, readPayloads, waitForCloseCode: () => waitUntil(() => closeCode) };
+  return { readFrames, readPayloads, waitForCloseCode: () => waitUntil(() => socket.closeCode) };
 }

@@ -1,0 +1,39 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { updateTestProject } from './helpers/records.js';
+import { callRoute } from './helpers/routeRequests.js';
+import { ROUTE_TABLE } from './helpers/routeTable.js';
+import { createScenario } from './helpers/scenario.js';
+
+const ROUTES = Object.keys(ROUTE_TABLE);
+
+async function createArchivedScenario() {
+  const scenario = await createScenario();
+  await updateTestProject(scenario.admin, scenario.project, { archived: true });
+  return scenario;
+}
+
+for (const route of ROUTES.filter((name) => ROUTE_TABLE[name].isProjectWrite)) {
+  test(`${route} returns 409 until the project is restored`, async () => {
+    const scenario = await createArchivedScenario();
+    const { admin, project } = scenario;
+
+    const archivedResponse = await callRoute(admin, route, scenario);
+    await updateTestProject(admin, project, { archived: false });
+    const restoredResponse = await callRoute(admin, route, scenario);
+
+    assert.deepEqual([archivedResponse.status, restoredResponse.ok], [409, true]);
+  });
+}
+
+test('every read succeeds on an archived project', async () => {
+  const scenario = await createArchivedScenario();
+  const failedRoutes = [];
+
+  for (const route of ROUTES.filter((name) => name.startsWith('GET'))) {
+    const response = await callRoute(scenario.admin, route, scenario);
+    if (!response.ok) failedRoutes.push(route);
+  }
+
+  assert.deepEqual(failedRoutes, []);
+});

@@ -1,0 +1,162 @@
+// One row per route: who may call it, and a valid request with every field that it accepts. `body` and `query`
+// take the scenario. `isProjectWrite` marks the writes that an archived project refuses.
+import { randomUUID } from 'node:crypto';
+import { mapValues } from 'es-toolkit';
+import { TEST_PASSWORD as password } from './members.js';
+import {
+  addIdempotencyKey,
+  ATTENDANCE,
+  COMMENT,
+  createEmail,
+  getScopeQuery,
+  GOAL,
+  INTERVAL,
+  MEETING,
+  PAGE,
+  PHOTO,
+  PROFILE,
+  PROJECT,
+  RELEASE,
+  TICKET,
+  TICKET_FILTERS,
+  TICKET_VIEWS,
+} from './sampleInput.js';
+
+const OK = 'ok';
+const PUBLIC = {
+  anonymous: OK,
+  removedMember: OK,
+  otherAdmin: OK,
+  otherClient: OK,
+  client: OK,
+  team: OK,
+  admin: OK,
+};
+const MEMBERS = { ...PUBLIC, anonymous: 401, removedMember: 401 };
+const STAFF = { ...MEMBERS, otherClient: 403, client: 403 };
+const ADMINS = { ...STAFF, team: 403 };
+const PROJECT_MEMBERS = { ...MEMBERS, otherAdmin: 404, otherClient: 404 };
+const PROJECT_ADMIN = { ...PROJECT_MEMBERS, client: 403, team: 403 };
+
+function describeProjectWrite(access, body, query) {
+  return { access, body, query, isProjectWrite: true };
+}
+
+export const ROUTE_TABLE = {
+  'GET /health': { access: PUBLIC },
+  'POST /auth/signup': { access: PUBLIC, body: () => ({ email: createEmail(), password, ...PROFILE }) },
+  'POST /auth/login': { access: PUBLIC, body: ({ team }) => ({ email: team.email, password }) },
+  'POST /auth/invite/accept': {
+    access: PUBLIC,
+    body: ({ invite }) => ({ code: invite.code, email: invite.email, password, ...PROFILE }),
+  },
+  'POST /auth/reset/request': { access: PUBLIC, body: () => ({ email: createEmail() }) },
+  'POST /auth/reset/confirm': {
+    access: mapValues(PUBLIC, () => 403),
+    body: ({ team }) => ({ email: team.email, code: '123456', password }),
+  },
+  'POST /auth/switch-panel': {
+    access: { ...MEMBERS, otherAdmin: 404 },
+    body: ({ panelId }) => ({ panelId }),
+  },
+  'POST /auth/logout': { access: MEMBERS },
+
+  'GET /me': { access: MEMBERS },
+  'PATCH /me': { access: MEMBERS, body: () => ({ ...PROFILE, avatarUrl: null, syncAllMeetings: true }) },
+  'DELETE /me': { access: MEMBERS, body: () => ({ password, confirmName: 'Studio' }) },
+  'PUT /me/password': { access: MEMBERS, body: () => ({ currentPassword: password, password }) },
+  'PUT /me/push-token': { access: MEMBERS, body: () => ({ token: randomUUID() }) },
+  'GET /me/notification-settings': { access: MEMBERS },
+  'PATCH /me/notification-settings': { access: MEMBERS, body: () => ({ chat: false, emailDigest: false }) },
+  'GET /me/meetings': { access: MEMBERS },
+
+  'GET /panel': { access: MEMBERS },
+  'PATCH /panel': { access: ADMINS, body: () => ({ name: 'Agency' }) },
+  'GET /members': { access: MEMBERS, query: () => ({ projectId: undefined }) },
+  'PATCH /members/:userId': { access: PROJECT_ADMIN, body: () => ({ role: 'client', projectIds: [] }) },
+  'DELETE /members/:userId': { access: PROJECT_ADMIN },
+  'GET /invites': { access: ADMINS },
+  'POST /invites': {
+    access: ADMINS,
+    body: () => addIdempotencyKey({ email: createEmail(), role: 'client', projectIds: [] }),
+  },
+  'POST /invites/:inviteId/resend': { access: { ...ADMINS, otherAdmin: 404 } },
+  'DELETE /invites/:inviteId': { access: { ...ADMINS, otherAdmin: 404 } },
+
+  'GET /workspaces': { access: MEMBERS },
+  'POST /workspaces': { access: ADMINS, body: () => addIdempotencyKey({ name: 'Retainers', order: 0 }) },
+  'PATCH /workspaces/:workspaceId': {
+    access: { ...PROJECT_ADMIN, client: 404 },
+    body: () => ({ name: 'Retainers', order: 0 }),
+  },
+  'DELETE /workspaces/:workspaceId': { access: { ...PROJECT_ADMIN, client: 404 } },
+  'GET /projects': { access: MEMBERS, query: () => ({ workspaceId: undefined, archived: false }) },
+  'POST /projects': { access: ADMINS, body: () => addIdempotencyKey(PROJECT) },
+  'GET /projects/:projectId': { access: PROJECT_MEMBERS },
+  'PATCH /projects/:projectId': describeProjectWrite(PROJECT_ADMIN, () => PROJECT),
+  'DELETE /projects/:projectId': { access: PROJECT_ADMIN, query: () => ({ confirmName: 'Website' }) },
+
+  'GET /tickets': { access: MEMBERS, query: () => ({ ...TICKET_FILTERS, ...TICKET_VIEWS, ...PAGE }) },
+  'POST /tickets': describeProjectWrite(PROJECT_MEMBERS, ({ project }) =>
+    addIdempotencyKey({ ...TICKET, projectId: project.id }),
+  ),
+  'GET /tickets/:ticketId': { access: PROJECT_MEMBERS },
+  'PATCH /tickets/:ticketId': describeProjectWrite(PROJECT_ADMIN, () => ({ ...TICKET, status: 'done' })),
+  'DELETE /tickets/:ticketId': describeProjectWrite(PROJECT_ADMIN),
+  'GET /tickets/:ticketId/status-changes': { access: PROJECT_MEMBERS },
+  'GET /tickets/:ticketId/meetings': { access: PROJECT_MEMBERS },
+  'GET /tickets/:ticketId/comments': { access: PROJECT_MEMBERS, query: () => PAGE },
+  'POST /tickets/:ticketId/comments': describeProjectWrite(PROJECT_MEMBERS, () =>
+    addIdempotencyKey({ ...COMMENT, isInternal: false }),
+  ),
+  'PATCH /comments/:commentId': describeProjectWrite(PROJECT_ADMIN, () => COMMENT),
+  'DELETE /comments/:commentId': describeProjectWrite(PROJECT_ADMIN),
+
+  'GET /projects/:projectId/messages': { access: PROJECT_MEMBERS, query: () => PAGE },
+  'POST /projects/:projectId/messages': describeProjectWrite(PROJECT_MEMBERS, () =>
+    addIdempotencyKey({ text: 'Hi', photoUrl: null }),
+  ),
+  'DELETE /messages/:messageId': describeProjectWrite(PROJECT_ADMIN),
+
+  'GET /projects/:projectId/goals': { access: PROJECT_MEMBERS },
+  'POST /projects/:projectId/goals': describeProjectWrite(PROJECT_ADMIN, () => addIdempotencyKey(GOAL)),
+  'PATCH /goals/:goalId': describeProjectWrite(PROJECT_ADMIN, () => GOAL),
+  'DELETE /goals/:goalId': describeProjectWrite(PROJECT_ADMIN),
+
+  'GET /projects/:projectId/releases': { access: PROJECT_MEMBERS, query: () => PAGE },
+  'POST /projects/:projectId/releases': describeProjectWrite(PROJECT_ADMIN, () => addIdempotencyKey(RELEASE)),
+  'GET /releases/:releaseId': { access: PROJECT_MEMBERS },
+  'PATCH /releases/:releaseId': describeProjectWrite(PROJECT_ADMIN, () => RELEASE),
+  'DELETE /releases/:releaseId': describeProjectWrite(PROJECT_ADMIN),
+  'GET /releases/:releaseId/files/:fileName': { access: PROJECT_MEMBERS },
+  'GET /releases/:releaseId/downloads': { access: PROJECT_ADMIN, query: () => PAGE },
+
+  'GET /calendar': {
+    access: MEMBERS,
+    query: () => ({ from: '2090-01-01T00:00:00Z', to: '2090-02-01T00:00:00Z', projectId: undefined }),
+  },
+  'GET /meetings/conflicts': {
+    access: STAFF,
+    query: ({ team }) => ({ ...INTERVAL, participantIds: team.id, excludeId: undefined }),
+  },
+  'POST /meetings': describeProjectWrite({ ...PROJECT_MEMBERS, client: 403 }, ({ project }) =>
+    addIdempotencyKey({ ...MEETING, projectId: project.id, syncToDevice: true, recurrence: null }),
+  ),
+  'GET /meetings/:meetingId': { access: PROJECT_MEMBERS },
+  'PATCH /meetings/:meetingId': describeProjectWrite(PROJECT_ADMIN, () => MEETING, getScopeQuery),
+  'DELETE /meetings/:meetingId': describeProjectWrite(PROJECT_ADMIN, undefined, getScopeQuery),
+  'PATCH /meetings/:meetingId/attendance': describeProjectWrite(
+    PROJECT_MEMBERS,
+    () => ATTENDANCE,
+    getScopeQuery,
+  ),
+
+  'GET /notifications': { access: MEMBERS, query: () => PAGE },
+  'POST /notifications/read-all': { access: MEMBERS, body: () => ({ targetId: null }) },
+  'PATCH /notifications/:notificationId': {
+    access: { ...PROJECT_MEMBERS, client: 404, team: 404 },
+    body: () => ({ read: true }),
+  },
+  'POST /media': { access: ADMINS, query: () => ({ mediaType: 'file' }), file: PHOTO },
+  'GET /media/:mediaId': { access: PROJECT_MEMBERS, query: () => ({ variant: 'thumbnail' }) },
+};

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { createTestGoal } from './goals.js';
+import { createProjectMeeting } from './meetings.js';
+import { createOtherProject, createTestMember, createTestOwner, createTestPanel } from './members.js';
+import {
+  createTestComment,
+  createTestMessage,
+  createTestTicket,
+  createTestWorkspace,
+  listItems,
+  readBody,
+  uploadTestPhoto,
+} from './records.js';
+import { createTestRelease } from './releases.js';
+
+/** Creates a panel with one record of every kind, and returns their ids as `params` for route paths. */
+export async function createScenario(panelOptions) {
+  const panel = await createTestPanel(panelOptions);
+  const { admin, client, project } = panel;
+  const photo = await uploadTestPhoto(admin);
+  const ticket = await createTestTicket(admin, project, { photoUrls: [photo.url] });
+  const inviteFields = { email: `${randomUUID()}@example.com`, role: 'client', projectIds: [project.id] };
+
+  const [comment, message, goal, meeting, release, workspace, invite] = await Promise.all([
+    createTestComment(admin, ticket),
+    createTestMessage(admin, project),
+    createTestGoal(admin, project),
+    createProjectMeeting(panel, { ticketIds: [ticket.id] }),
+    createTestRelease(admin, project),
+    createTestWorkspace(admin, 'Internal'),
+    readBody(admin.post('/invites').send(inviteFields)),
+    createTestComment(client, ticket),
+  ]);
+  const [notification] = await listItems(admin, '/notifications');
+
+  const params = {
+    projectId: project.id,
+    ticketId: ticket.id,
+    commentId: comment.id,
+    messageId: message.id,
+    goalId: goal.id,
+    meetingId: meeting.id,
+    releaseId: release.id,
+    fileName: release.files[0].name,
+    mediaId: photo.url.split('/').at(-1),
+    workspaceId: workspace.id,
+    inviteId: invite.id,
+    notificationId: notification.id,
+    userId: client.id,
+  };
+  return { ...panel, invite, params };
+}
+
+/** Creates the callers who must learn nothing about the scenario's project. */
+export async function createOutsiders({ admin, panelId }) {
+  const otherAdmin = await createTestOwner();
+  const { otherClient } = await createOtherProject(admin);
+  const removedMember = await createTestMember(panelId, 'admin');
+  await readBody(admin.delete(`/members/${removedMember.id}`));
+  return { otherAdmin, otherClient, removedMember };
+}
