@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addMinutes, addSeconds, isPast, startOfMinute } from 'date-fns';
+import { range } from 'es-toolkit';
+import { deployTestPanel } from '../helpers/deployedPanel.js';
+import { createHttpClient } from '../helpers/httpClient.js';
+import { createTestComment, listItems, readBody } from '../helpers/records.js';
+import { openSocket } from '../helpers/socketClient.js';
+import { waitUntil } from '../helpers/waitUntil.js';
+
+const MINUTE_TIMEOUT_MS = 90_000;
+
+/** Plans a meeting that reminds at the next start of a minute at least 5 s away, and returns that instant. */
+async function scheduleReminder(admin) {
+  const reminderAt = startOfMinute(addSeconds(new Date(), 65));
+  await readBody(
+    admin.post('/meetings').send({
+      title: 'Design review',
+      startAt: addMinutes(reminderAt, 5),
+      endAt: addMinutes(reminderAt, 30),
+      timeZone: 'UTC',
+      participantIds: [],
+      reminderMinutes: 5,
+    }),
+  );
+  return reminderAt;
+}
+
+function waitForNotification(admin) {
+  return waitUntil(async () => (await listItems(admin, '/notifications'))[0], MINUTE_TIMEOUT_MS);
+}
+
+test('delivers an event to a socket on another process', async (context) => {
+  const { deployment, admin, ticket } = await deployTestPanel(context);
+  const secondServer = await deployment.startServer();
+  const socket = await openSocket(secondServer.url, admin.token);
+
+  const comment = await createTestComment(admin, ticket);
+
+  assert.deepEqual(await waitUntil(() => socket.frames[0]), { event: 'comment.new', payload: comment });
+});
+
+test('counts reset attempts across processes', async (context) => {
+  const { deployment, server, admin } = await deployTestPanel(context);
+  const clients = [server, await deployment.startServer()].map(({ url }) => createHttpClient(url));
+  const { email, password } = admin;
+  await readBody(clients[0].post('/auth/reset/request').send({ email }));
+  const [code] = (await waitUntil(() => deployment.smtpSink.mails[0])).text.match(/\b\d{6}\b/);
+  const wrongAttempt = { email, password, code: code === '000000' ? '111111' : '000000' };
+  await Promise.all(
+    range(5).map((index) => clients[index % 2].post('/auth/reset/confirm').send(wrongAttempt)),
+  );
+
+  const response = await clients[1].post('/auth/reset/confirm').send({ email, password, code });
+
+  assert.equal(response.status, 403);
+});
+
+test('sends one reminder from two processes', async (context) => {
+  const { deployment, server, admin } = await deployTestPanel(context);
+  const secondServer = await deployment.startServer();
+
+  await scheduleReminder(admin);
+  await waitForNotification(admin);
+
+  // A process finishes its scan before it exits.
+  await Promise.all([server.stopServer(), secondServer.stopServer()]);
+  await deployment.startServer({ PORT: server.port });
+  assert.equal((await listItems(admin, '/notifications')).length, 1);
+});
+
+test("sends one reminder after a restart across the reminder's minute", async (context) => {
+  const { deployment, server, admin } = await deployTestPanel(context);
+  const reminderAt = await scheduleReminder(admin);
+
+  await server.stopServer('SIGKILL');
+  await waitUntil(() => isPast(reminderAt), MINUTE_TIMEOUT_MS);
+  await deployment.startServer({ PORT: server.port });
+
+  await waitForNotification(admin);
+  assert.equal((await listItems(admin, '/notifications')).length, 1);
+});

@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import http from 'node:http';
+import { test } from 'node:test';
+import { deployTestPanel } from '../helpers/deployedPanel.js';
+import { readBody } from '../helpers/records.js';
+import { waitUntil } from '../helpers/waitUntil.js';
+
+const FILE_CONTENT = Buffer.alloc(4 * 1024 * 1024);
+
+async function getStorageState({ deployment, admin }) {
+  const { usage } = await readBody(admin.get('/panel'));
+  return { fileNames: await deployment.listStoredFileNames(), storageBytes: usage.storageBytes };
+}
+
+// A file size limit fails a write midway as a full disk does, and needs no root to set up.
+test('answers 503 and stores nothing when the disk refuses a write', async (context) => {
+  const panel = await deployTestPanel(context, { maxFileBlocks: 1024 });
+
+  const response = await panel.admin.post('/media?mediaType=file').attach('file', FILE_CONTENT, 'a.zip');
+
+  assert.equal(response.status, 503);
+  assert.deepEqual(await getStorageState(panel), { fileNames: [], storageBytes: 0 });
+});
+
+test('stores nothing of an aborted upload', async (context) => {
+  const panel = await deployTestPanel(context);
+  const request = http.request(`${panel.server.url}/media?mediaType=file`, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${panel.admin.token}`,
+      'Content-Type': 'multipart/form-data; boundary=b',
+    },
+  });
+  request.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a.zip"\r\n\r\n');
+  request.write(FILE_CONTENT);
+  await waitUntil(async () => (await panel.deployment.listStoredFileNames()).length === 1);
+
+  await once(request.destroy(), 'error');
+
+  await waitUntil(async () => (await panel.deployment.listStoredFileNames()).length === 0);
+  assert.deepEqual(await getStorageState(panel), { fileNames: [], storageBytes: 0 });
+});
