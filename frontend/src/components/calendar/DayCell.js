@@ -52,7 +52,7 @@ function DayCell({ dayKey, entries = [], isToday, isSelected = false, isOutsideM
 export default memo(DayCell);
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, height: 48, alignItems: 'center', gap: 3, paddingTop: 2 },
+  cell: { flex: 1, height: 48, alignItems: 'center', gap: 2, paddingTop: 2 },
   circle: {
     width: 34,
     height: 34,

@@ -5,11 +5,14 @@ import { theme } from '../../constants/theme';
 import { MINUTE_HEIGHT } from '../../constants/weekGrid';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { isItemDeclined } from '../../utils/calendarItems';
-import AppText from '../ui/AppText';
 import Touchable from '../ui/Touchable';
+import MeetingBlockTitle from './MeetingBlockTitle';
 
-const LINE_HEIGHT = 12;
-const VERTICAL_INSET = 2;
+/** A block that continues from the previous day starts at midnight, which is usually scrolled out of view. */
+function getTitleAlignment({ isFirstDay, isLastDay }) {
+  if (isFirstDay) return 'flex-start';
+  return isLastDay ? 'flex-end' : 'center';
+}
 
 /** `block` is an element of `computeMeetingBlocks`. */
 export default function MeetingBlock({ block, onOpenItem, onOpenDay }) {
@@ -33,7 +36,6 @@ export default function MeetingBlock({ block, onOpenItem, onOpenDay }) {
     left: `${(100 * columnIndex) / columnCount}%`,
     width: `${100 * widthRatio}%`,
   };
-  const lineCount = Math.floor((frame.height - 2 * VERTICAL_INSET) / LINE_HEIGHT);
 
   return (
     <Touchable
@@ -41,15 +43,19 @@ export default function MeetingBlock({ block, onOpenItem, onOpenDay }) {
       onPress={() => (isTooNarrow ? onOpenDay(entry.dayKey) : onOpenItem(item))}
       style={[styles.frame, frame]}
     >
-      <View style={[styles.block, isDeclined && styles.declinedBlock]}>
-        <AppText
-          variant="captionStrong"
-          color={isDeclined ? 'textMuted' : 'text'}
-          maxFontSizeMultiplier={theme.compactFontScale}
-          style={[styles.title, isDeclined && styles.struck]}
-        >
-          {item.title.split(/\s+/, lineCount).join('\n')}
-        </AppText>
+      <View
+        style={[
+          styles.block,
+          { justifyContent: getTitleAlignment(entry) },
+          isDeclined && styles.declinedBlock,
+        ]}
+      >
+        <MeetingBlockTitle
+          title={item.title}
+          height={frame.height}
+          isVertical={widthRatio < 1}
+          isDeclined={isDeclined}
+        />
       </View>
     </Touchable>
   );
@@ -59,8 +65,6 @@ const styles = StyleSheet.create({
   frame: { position: 'absolute', paddingTop: 1, paddingRight: 1 },
   block: {
     flex: 1,
-    paddingTop: VERTICAL_INSET,
-    paddingLeft: 2,
     borderLeftWidth: 2,
     borderLeftColor: theme.colors.accent,
     borderRadius: 4,
@@ -68,7 +72,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   declinedBlock: { borderLeftColor: theme.colors.textMuted, backgroundColor: theme.colors.surfaceRaised },
-  // The title has one word per line and is wider than the block, so a long word is clipped, not split.
-  title: { width: 200, fontSize: 10, lineHeight: LINE_HEIGHT },
-  struck: { textDecorationLine: 'line-through' },
 });

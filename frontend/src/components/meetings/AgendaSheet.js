@@ -18,11 +18,10 @@ export default function AgendaSheet({ projectId, ...sheetProps }) {
     search ? { projectId, search } : { projectId, status: OPEN_TICKET_STATUSES },
   );
 
-  const options = getPageItems(query.currentData).map(({ id, number, title, status }) => ({
-    ...describeTicketValue(t, 'status', status),
-    value: id,
-    label: `#${number} ${title}`,
-  }));
+  const options = getPageItems(query.currentData).map(({ id, number, title, status }) => {
+    const { label, color } = describeTicketValue(t, 'status', status);
+    return { value: id, label: `#${number} ${title}`, description: label, descriptionColor: color };
+  });
 
   function renderListEnd() {
     if (query.hasNextPage) {

@@ -79,7 +79,7 @@ export default {
     unanswered: 'Нет ответа',
   },
   declinedHint: 'Напоминания и события в календаре телефона не будет.',
-  myReminder: 'Напомнить мне',
+  myReminder: 'Напомнить',
   openProject: 'Открыть проект',
   copyCallLink: 'Скопировать ссылку на звонок',
   cancel: {

@@ -5,8 +5,8 @@ import { useListProjectsQuery } from '../../api/project.api';
 import AgendaView from '../../components/calendar/AgendaView';
 import CalendarToolbar from '../../components/calendar/CalendarToolbar';
 import MonthView from '../../components/calendar/MonthView';
+import TodayButton from '../../components/calendar/TodayButton';
 import WeekView from '../../components/calendar/WeekView';
-import Button from '../../components/ui/Button';
 import IconButton from '../../components/ui/IconButton';
 import TabScreen from '../../components/ui/TabScreen';
 import { useAdjacentMonthPrefetch } from '../../hooks/useAdjacentMonthPrefetch';
@@ -50,7 +50,7 @@ export default function CalendarScreen({ navigation }) {
 
   const actions = (
     <>
-      <Button variant="secondary" isCompact label={t('common.today')} onPress={showToday} />
+      <TodayButton onPress={showToday} />
       {canPlan && (
         <IconButton
           icon="add"

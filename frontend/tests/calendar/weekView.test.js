@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import { getCurrentRoute } from '../helpers/renderScreen';
+import {
+  buildGoalItem,
+  buildMeetingItem,
+  buildTicketItem,
+  pressByLabel,
+  renderCalendar,
+  selectView,
+} from './calendarFixtures';
+
+async function renderWeek(items, options) {
+  await renderCalendar(items, options);
+  await selectView('Week');
+}
+
+function buildSimultaneousMeetings(titles) {
+  return titles.map((title) =>
+    buildMeetingItem('2027-01-14T10:00', '2027-01-14T11:00', { id: title, title }),
+  );
+}
+
+test('draws overlapping meetings side by side', async () => {
+  await renderWeek(buildSimultaneousMeetings(['Demo', 'Retro']));
+
+  expect(screen.getByLabelText(/^Demo/)).toHaveStyle({ left: '0%', width: '50%' });
+  expect(screen.getByLabelText(/^Retro/)).toHaveStyle({ left: '50%', width: '50%' });
+});
+
+test('opens a meeting', async () => {
+  await renderWeek(buildSimultaneousMeetings(['Demo', 'Retro']));
+
+  await pressByLabel('Retro, Thursday, 14 January · 10:00 – 11:00');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'MeetingDetail', params: { meetingId: 'Retro' } });
+});
+
+test("opens the day's list from a block that is too narrow to tap precisely", async () => {
+  await renderWeek(buildSimultaneousMeetings(['Demo', 'Retro', 'Kickoff']));
+
+  await pressByLabel(/^Retro/);
+
+  expect(screen.getAllByText('Meeting · Website')).toHaveLength(3);
+});
+
+test("opens a day's only deadline", async () => {
+  await renderWeek([buildTicketItem('2027-01-15T15:00', { id: 'ticket-1' })]);
+
+  await pressByLabel('#42 Checkout button, due Friday, 15 January');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'TicketDetail', params: { ticketId: 'ticket-1' } });
+});
+
+test('lists the deadlines of a day that has several', async () => {
+  await renderWeek([buildTicketItem('2027-01-15T15:00'), buildGoalItem('2027-01-15T18:00')]);
+
+  await pressByLabel('Deadlines, Friday, 15 January');
+
+  expect(screen.getByText('#42 Checkout button')).toBeOnTheScreen();
+  expect(screen.getByText('Content freeze')).toBeOnTheScreen();
+});
+
+test('plans a meeting in an empty slot', async () => {
+  await renderWeek([]);
+
+  await pressByLabel('Plan a meeting: Wednesday, 13 January, 14:00');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'MeetingEditor',
+    params: { startAt: '2027-01-13T13:00:00.000Z' },
+  });
+});
+
+test('offers a client no slots', async () => {
+  await renderWeek([], { role: 'client' });
+
+  expect(screen.queryByLabelText(/^Plan a meeting/)).toBeNull();
+});
+
+test('draws the current time only in the current week', async () => {
+  await renderWeek([]);
+  expect(screen.getByLabelText('Now, 11:00')).toBeOnTheScreen();
+
+  await pressByLabel('Next week');
+
+  expect(screen.getByText('18 – 24 January')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Now/)).toBeNull();
+});

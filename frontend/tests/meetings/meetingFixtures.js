@@ -1,0 +1,77 @@
+import MeetingEditorScreen from '../../src/screens/meetings/MeetingEditorScreen';
+import { pressButton, pressControl } from '../helpers/interactions';
+import { mockApi } from '../helpers/mockApi';
+import { buildMember, buildPage, buildPerson, buildProject } from '../helpers/records';
+import { renderScreen } from '../helpers/renderScreen';
+
+export const MEETING_URL = '/meetings/meeting-1';
+export const OLGA = buildPerson({ id: 'user-1', name: 'Olga Petrova' });
+export const MAREK = buildPerson({ id: 'user-marek', name: 'Marek Nowak' });
+export const SERIES_FIELDS = {
+  seriesId: 'series-1',
+  recurrence: { frequency: 'weekly', occurrenceCount: 12, occurrenceNumber: 2 },
+};
+
+export function buildMeeting(fields) {
+  return {
+    id: 'meeting-1',
+    panelId: 'panel-1',
+    projectId: 'project-1',
+    projectName: 'Website',
+    organizerId: MAREK.id,
+    title: 'Weekly review',
+    startAt: '2027-01-13T09:00:00.000Z',
+    endAt: '2027-01-13T10:30:00.000Z',
+    timeZone: 'Europe/Warsaw',
+    utcOffsetMinutes: 60,
+    reminderMinutes: 15,
+    location: null,
+    callUrl: null,
+    notes: null,
+    seriesId: null,
+    recurrence: null,
+    participantIds: [MAREK.id, OLGA.id],
+    participants: [
+      { user: MAREK, rsvpStatus: 'accepted' },
+      { user: OLGA, rsvpStatus: null },
+    ],
+    ticketIds: [],
+    tickets: [],
+    attendance: { rsvpStatus: null, reminderMinutes: 15, syncToDevice: false },
+    ...fields,
+  };
+}
+
+/** Answers reads and writes of the meeting, without applying the writes. */
+export function mockMeeting(fields) {
+  const meeting = buildMeeting(fields);
+  mockApi.onGet(MEETING_URL).reply(200, meeting);
+  mockApi.onPatch(MEETING_URL).reply(200, meeting);
+  mockApi.onPatch(`${MEETING_URL}/attendance`).reply(200, meeting);
+  mockApi.onDelete(MEETING_URL).reply(204);
+}
+
+export function renderEditor(params, options) {
+  const members = [
+    buildMember({ user: OLGA, role: 'admin', projectIds: [] }),
+    buildMember({ user: MAREK, role: 'team', projectIds: [] }),
+    buildMember(),
+    buildMember({ user: buildPerson({ id: 'user-jan', name: 'Jan Lis' }), projectIds: ['project-2'] }),
+  ];
+  mockApi.onGet('/members').reply(200, buildPage(members));
+  mockApi
+    .onGet('/projects')
+    .reply(200, buildPage([buildProject(), buildProject({ id: 'project-2', name: 'Shop' })]));
+  mockApi.onPost('/meetings').reply(201, buildMeeting());
+  return renderScreen(MeetingEditorScreen, { params, ...options });
+}
+
+export async function selectOption(rowName, optionName) {
+  await pressButton(rowName);
+  await pressControl('radio', optionName);
+}
+
+export function pickDateTime(services, pillName, localTime) {
+  services.dateTimePicker.setNextValue(new Date(localTime));
+  return pressButton(pillName);
+}
