@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 
-import { createTestPanel, openPhone, waitUntil } from '../helpers/index.js';
+import { sendDueReminders } from '@kwitek/backend/src/services/reminder.service.js';
+
+import { createTestPanel, createTestTicket, openPhone, waitUntil } from '../helpers/index.js';
 
 const NEXT_YEAR = new Date().getUTCFullYear() + 1;
 const INTERVAL = { startAt: `${NEXT_YEAR}-03-08T14:00:00.000Z`, endAt: `${NEXT_YEAR}-03-08T15:00:00.000Z` };
@@ -53,7 +55,7 @@ test('disables the sync switch and shows the hint when calendar permission is de
   assert.equal((await getDeviceState()).openedSettingsCount, 1);
 });
 
-test("keeps a participant's device calendar in step as the organizer creates, moves and cancels", async () => {
+test("updates a participant's device calendar when the organizer creates, moves and cancels", async () => {
   const panel = await createTestPanel();
   const phone = await openSyncingPhone(panel.client, {
     calendarPlatform: 'ios',
@@ -81,4 +83,23 @@ test('applies a move that was made while the app was closed', async () => {
   await phone.startApp();
 
   await waitForEventIntervals(phone, [MOVED_INTERVAL]);
+});
+
+test("shows no banner for the server's reminder when the phone has scheduled its own", async () => {
+  const panel = await createTestPanel();
+  const phone = await openPhone(panel.client);
+  await createMeeting(panel);
+  await waitUntil(async () => (await phone.getDeviceState()).scheduledNotifications.length === 1);
+
+  await sendDueReminders(new Date(`${NEXT_YEAR}-03-08T13:45:00Z`));
+  await phone.waitForPush('15 minutes');
+  // Banners are presented in order, so this one shows that the reminder has been handled.
+  await createTestTicket(panel.admin, panel.project);
+  await phone.waitForBanner('#1');
+
+  const { presentedNotifications } = await phone.getDeviceState();
+  assert.deepEqual(
+    presentedNotifications.map(({ data }) => data.template),
+    ['meeting_invited', 'ticket_new'],
+  );
 });

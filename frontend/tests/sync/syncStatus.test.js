@@ -75,7 +75,7 @@ test('offers another calendar when the chosen one is deleted', async () => {
   await chooseWorkCalendar();
   await changeInBackground(() => deviceCalendar.removeCalendar('work'));
 
-  fireEvent.press(screen.getByRole('button', { name: 'Your calendar is unavailable. Choose another' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Calendar unavailable. Choose another' }));
   fireEvent.press(await screen.findByRole('radio', { name: 'Personal' }));
 
   expect(await screen.findByText('In Personal · Google')).toBeOnTheScreen();

@@ -9,7 +9,7 @@ export default {
   newCalendar: 'New calendar',
   noCalendars: 'This phone has no calendar that can take events. Add a calendar account in its settings.',
   syncAll: 'Sync all my meetings',
-  syncAllHint: 'Adds every meeting that you attend, from all your panels.',
+  syncAllHint: 'With the switch off, you choose meeting by meeting.',
   intro:
     'Keep your meetings in Google or Apple Calendar. They move and disappear there when they do in Kwitek.',
   oneWayHint:
@@ -21,7 +21,7 @@ export default {
     failed: "Couldn't sync. Retry",
     denied: 'Allow calendar access in settings',
     setupRequired: 'Choose a calendar on this phone',
-    calendarMissing: 'Your calendar is unavailable. Choose another',
+    calendarMissing: 'Calendar unavailable. Choose another',
   },
   startsIn: {
     0: 'Starts now',

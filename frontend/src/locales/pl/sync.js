@@ -10,7 +10,7 @@ export default {
   noCalendars:
     'W tym telefonie nie ma kalendarza, w którym można zapisywać wydarzenia. Dodaj konto kalendarza w ustawieniach.',
   syncAll: 'Zapisuj wszystkie moje spotkania',
-  syncAllHint: 'Dodaje każde spotkanie, w którym bierzesz udział, ze wszystkich Twoich paneli.',
+  syncAllHint: 'Gdy przełącznik jest wyłączony, decydujesz o każdym spotkaniu osobno.',
   intro: 'Miej spotkania w Kalendarzu Google lub Apple. Przełożone i odwołane zaktualizują się same.',
   oneWayHint:
     'Spotkania edytuj w aplikacji Kwitek: zmiany wprowadzone w kalendarzu zostaną cofnięte. Twoje pozostałe wydarzenia nie opuszczają telefonu.',
