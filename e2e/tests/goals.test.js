@@ -11,9 +11,9 @@ test('counts a goal due in 2 hours down, and shows it as overdue after the deadl
 
   await page.getByRole('button', { name: 'New goal' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Send texts for review');
-  for (const name of ['Deadline, date', 'Deadline, time']) {
-    await page.getByRole('button', { name }).click();
-    await page.getByLabel('Date and time').fill('2040-03-05T12:00');
+  for (const [mode, value] of Object.entries({ date: '2040-03-05', time: '12:00' })) {
+    await page.getByRole('button', { name: `Deadline, ${mode}` }).click();
+    await page.getByLabel('Date and time').fill(value);
     await page.getByRole('button', { name: 'Done' }).click();
   }
   await page.clock.setSystemTime(new Date('2040-03-05T10:00:00Z'));

@@ -14,7 +14,7 @@ export default {
   deleteTitle: 'Usunąć ten cel?',
   deleteMessage: 'Cel „{{title}}” zostanie usunięty u wszystkich. Tego nie można cofnąć.',
   notFound: 'Ten cel został usunięty',
-  daysAndHours: '{{days}} d {{hours}} godz.',
-  hoursAndMinutes: '{{hours}} godz. {{minutes}} min',
-  overdueBy: '{{duration}} po terminie',
+  daysAndHours: '{{days}}\u00a0d\u00a0{{hours}}\u00a0godz.',
+  hoursAndMinutes: '{{hours}}\u00a0godz.\u00a0{{minutes}}\u00a0min',
+  overdueBy: '{{duration}} po\u00a0terminie',
 };

@@ -14,7 +14,7 @@ export default {
   deleteTitle: 'Удалить цель?',
   deleteMessage: 'Цель «{{title}}» будет удалена у всех. Это действие нельзя отменить.',
   notFound: 'Эта цель удалена',
-  daysAndHours: '{{days}} д {{hours}} ч',
-  hoursAndMinutes: '{{hours}} ч {{minutes}} мин',
+  daysAndHours: '{{days}}\u00a0д\u00a0{{hours}}\u00a0ч',
+  hoursAndMinutes: '{{hours}}\u00a0ч\u00a0{{minutes}}\u00a0мин',
   overdueBy: 'Просрочена на {{duration}}',
 };
