@@ -3,8 +3,12 @@ import { runCommand } from '@kwitek/backend/src/utils/command.js';
 import { startDevServer } from './devServer.js';
 import { loadDevEnvironment } from './environment.js';
 
+// An invite or reset code stands alone on its line.
+const CODE_PATTERN = /^[A-Z\d]{6,8}$/m;
+
 function printMail({ to, subject, text }) {
-  console.log(`\nMail to ${to}: ${subject}\n${text.replace(/^/gm, '  | ')}\n`);
+  const [code] = text.match(CODE_PATTERN) ?? [];
+  console.log(`Mail to ${to}: ${subject}${code ? ` (code ${code})` : ''}`);
 }
 
 const { METRO_PORT } = loadDevEnvironment();
