@@ -5,9 +5,9 @@ import { getEnvironment } from './environment.js';
 const CONNECTION_TIMEOUT_MS = 15_000;
 const IDLE_TIMEOUT_MS = 60_000;
 
-export function createSmtpTransport(url = getEnvironment().SMTP_URL) {
+export function createSmtpTransport() {
   return nodemailer.createTransport({
-    url,
+    url: getEnvironment().SMTP_URL,
     dnsTimeout: CONNECTION_TIMEOUT_MS,
     connectionTimeout: CONNECTION_TIMEOUT_MS,
     greetingTimeout: CONNECTION_TIMEOUT_MS,

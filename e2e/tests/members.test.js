@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createTestPanel, createUniqueEmail, openPhone, waitForMail } from '../helpers/index.js';
+
+async function openSettingsRow({ page }, name) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name }).click();
+}
+
+async function openMemberEditor(admin, member) {
+  const phone = await openPhone(admin);
+  await openSettingsRow(phone, 'Members and invites');
+  await phone.page.getByRole('button', { name: member.name }).click();
+  return phone.page;
+}
+
+test("an invited client joins with the code from the admin's screen", async () => {
+  const { admin } = await createTestPanel();
+  const email = createUniqueEmail();
+  const adminPhone = await openPhone(admin);
+  const { page: adminPage } = adminPhone;
+
+  await openSettingsRow(adminPhone, 'Members and invites');
+  await adminPage.getByRole('button', { name: 'Invite', exact: true }).click();
+  await adminPage.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await adminPage.getByRole('checkbox', { name: 'Website' }).click();
+  await adminPage.getByRole('button', { name: 'Send invite' }).click();
+  const code = await adminPage.getByText(/^[A-Z\d]{4}-[A-Z\d]{4}$/).textContent();
+  await waitForMail(email, new RegExp(code.replace('-', '')));
+  await adminPage.getByRole('button', { name: 'Done' }).click();
+
+  const { page: clientPage } = await openPhone(null);
+  await clientPage.getByRole('button', { name: 'I have an invite code' }).click();
+  await clientPage.getByRole('textbox', { name: 'Invite code' }).fill(code);
+  await clientPage.getByRole('textbox', { name: 'Name' }).fill('Piotr Mazur');
+  await clientPage.getByRole('textbox', { name: 'Password' }).fill('a long password');
+  await clientPage.getByRole('button', { name: 'Accept invite' }).click();
+
+  await clientPage.getByRole('button', { name: 'Website' }).waitFor();
+  await adminPage.getByRole('button', { name: 'Piotr Mazur Website' }).waitFor();
+});
+
+test('a project that is taken from a client disappears from their phone', async () => {
+  const { admin, client } = await createTestPanel();
+  const { page: clientPage } = await openPhone(client);
+  await clientPage.getByRole('button', { name: 'Website' }).waitFor();
+  const adminPage = await openMemberEditor(admin, client);
+
+  await adminPage.getByRole('checkbox', { name: 'Website' }).click();
+  await adminPage.getByRole('button', { name: 'Save' }).click();
+
+  await clientPage.getByText('No projects shared with you yet').waitFor();
+});
+
+test("a removed member's phone returns to Sign in", async () => {
+  const { admin, team } = await createTestPanel();
+  const { page: teamPage } = await openPhone(team);
+  await teamPage.getByRole('button', { name: 'Website' }).waitFor();
+  const adminPage = await openMemberEditor(admin, team);
+
+  await adminPage.getByRole('button', { name: 'Remove from panel' }).click();
+  await adminPage.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+
+  await teamPage.getByRole('button', { name: 'Sign in', exact: true }).waitFor();
+  assert.equal(await teamPage.getByText('Website').count(), 0);
+});
+
+test('a client joins a second panel with a code and switches back', async () => {
+  const { client } = await createTestPanel();
+  const { admin: otherAdmin } = await createTestPanel();
+  const project = await otherAdmin.post('/projects', { name: 'Postcards' });
+  const { code } = await otherAdmin.post('/invites', {
+    email: client.email,
+    role: 'client',
+    projectIds: [project.id],
+  });
+  const phone = await openPhone(client);
+  const { page } = phone;
+
+  await openSettingsRow(phone, 'Panels');
+  await page.getByRole('button', { name: 'Enter an invite code' }).click();
+  await page.getByRole('textbox', { name: 'Invite code' }).fill(code);
+  await page.getByRole('textbox', { name: 'Current password' }).fill(client.password);
+  await page.getByRole('button', { name: 'Accept invite' }).click();
+
+  await page.getByRole('button', { name: 'Postcards' }).waitFor();
+  assert.equal(await page.getByText('Website').count(), 0);
+
+  await openSettingsRow(phone, 'Panels');
+  await page.getByRole('radio', { checked: false }).click();
+
+  await page.getByRole('button', { name: 'Website' }).waitFor();
+  assert.equal(await page.getByText('Postcards').count(), 0);
+});

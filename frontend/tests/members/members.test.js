@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+import routes from '../../src/navigation/routes/settings.routes';
+import { pressButton, pressControl } from '../helpers/interactions';
+import { listRequests, mockApi } from '../helpers/mockApi';
+import { buildMember } from '../helpers/records';
+import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
+import { mockPanelLists } from './mockPanelLists';
+
+const MEMBER_URL = '/members/user-anna';
+
+function renderEditor(listOptions, userId = 'user-anna') {
+  mockPanelLists(listOptions);
+  return renderScreen(routes.MemberEditor, { params: { userId } });
+}
+
+test.each([
+  { projectIds: [], expectedText: 'No projects' },
+  { projectIds: ['project-1', 'project-3'], expectedText: 'Website, Campaign' },
+  { projectIds: ['project-1', 'project-2', 'project-3'], expectedText: '3 projects' },
+])('describes a client as "$expectedText"', async ({ projectIds, expectedText }) => {
+  mockPanelLists({ projectIds });
+
+  await renderScreen(routes.Members);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('offers the editor for a client and not for the owner', async () => {
+  mockPanelLists();
+  await renderScreen(routes.Members, { routes });
+  expect(screen.queryByRole('button', { name: /Olga Petrova/ })).toBeNull();
+
+  await pressButton(/Anna Kowalska/);
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'MemberEditor', params: { userId: 'user-anna' } });
+});
+
+test('replaces the member list for a user who is not an admin', async () => {
+  mockPanelLists();
+
+  await renderScreen(routes.Members, { role: 'team' });
+
+  expect(screen.getByText('No longer available')).toBeOnTheScreen();
+});
+
+test('sends only projectIds when a project is added', async () => {
+  mockApi.onPatch(MEMBER_URL).reply(200, buildMember());
+  await renderEditor();
+
+  await pressControl('checkbox', /Online shop/);
+  await pressButton('Save');
+
+  expect(listRequests('PATCH', MEMBER_URL)[0].body).toEqual({ projectIds: ['project-1', 'project-2'] });
+});
+
+test('offers no archived project that the client does not have', async () => {
+  await renderEditor();
+
+  expect(screen.queryByRole('checkbox', { name: /Campaign/ })).toBeNull();
+});
+
+test("keeps a client's archived project listed after it is deselected", async () => {
+  await renderEditor({ projectIds: ['project-3'] });
+
+  await pressControl('checkbox', /Campaign/);
+
+  expect(screen.getByRole('checkbox', { name: /Campaign/ })).not.toBeChecked();
+});
+
+test('shows the plan limit under the role', async () => {
+  mockApi.onPatch(MEMBER_URL, { role: 'team' }).reply(403, { code: 'staff_limit_reached', limit: 10 });
+  await renderEditor();
+
+  await pressControl('radio', 'Team');
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert', { name: /allows 10 team members/ })).toBeOnTheScreen();
+});
+
+test('removes a member after confirmation, even with unsaved changes', async () => {
+  mockApi.onDelete(MEMBER_URL).reply(204);
+  await renderEditor();
+  await pressControl('radio', 'Team');
+
+  await pressButton(/Remove from panel/);
+  await pressButton('Remove');
+
+  expect(listRequests('DELETE', MEMBER_URL)).toHaveLength(1);
+  expect(getCurrentRoute().name).toBe('Tabs');
+});
+
+test('shows the deleted state for a user who is no longer a member', async () => {
+  await renderEditor({}, 'user-removed');
+
+  expect(screen.getByText('No longer a member')).toBeOnTheScreen();
+});

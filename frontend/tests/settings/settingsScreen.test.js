@@ -1,0 +1,98 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import SettingsScreen from '../../src/screens/settings/SettingsScreen';
+import { messageQueued } from '../../src/store/offlineQueue.slice';
+import { selectIsSignedIn } from '../../src/store/session.slice';
+import { advanceTime, runAndSettle } from '../helpers/deviceEvents';
+import { enterText, pressButton, pressControl } from '../helpers/interactions';
+import { listRequests, mockApi } from '../helpers/mockApi';
+import { buildAccount, buildComment } from '../helpers/records';
+import { renderApp } from '../helpers/renderApp';
+import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
+
+const ADMIN_LABELS = ['Members and invites', 'Workspaces', 'Plan', 'Rename panel'];
+
+async function openSettingsTab() {
+  const runtime = await renderApp();
+  await pressButton(/^Settings/);
+  return runtime;
+}
+
+test.each([
+  [/^Profile/, 'Profile'],
+  [/Notifications/, 'NotificationSettings'],
+  [/Device calendar/, 'DeviceCalendar'],
+  [/Members and invites/, 'Members'],
+  [/Workspaces/, 'Workspaces'],
+  [/Plan/, 'Plan'],
+  [/Panels/, 'Panels'],
+])('opens the route of the row %s', async (rowName, routeName) => {
+  await renderScreen(SettingsScreen);
+
+  await pressButton(rowName);
+
+  expect(getCurrentRoute().name).toBe(routeName);
+});
+
+test.each(['team', 'client'])('hides the admin rows from the role %s', async (role) => {
+  await renderScreen(SettingsScreen, { role });
+
+  expect(screen.getByText('Your role')).toBeOnTheScreen();
+  expect(ADMIN_LABELS.filter((label) => screen.queryByText(label))).toEqual([]);
+});
+
+test('applies a chosen language and sends it to the server', async () => {
+  await renderScreen(SettingsScreen);
+
+  await pressButton(/Language/);
+  await pressControl('radio', /Polski/);
+
+  expect(screen.getByText('Ustawienia')).toBeOnTheScreen();
+  expect(listRequests('PATCH', '/me')[0].body).toEqual({ language: 'pl' });
+});
+
+test('renames the panel', async () => {
+  mockApi.onPatch('/panel').reply(200, {});
+  await renderScreen(SettingsScreen);
+
+  await pressButton(/Rename panel/);
+  await enterText('Panel name', 'Northline');
+  await pressButton('Save');
+
+  expect(listRequests('PATCH', '/panel')[0].body).toEqual({ name: 'Northline' });
+});
+
+test("counts only other panels' unread notifications", async () => {
+  const panels = [
+    { id: 'panel-1', name: 'Northline Studio', role: 'admin', isOwner: true, unreadCount: 7 },
+    { id: 'panel-2', name: 'Fable Print', role: 'client', isOwner: false, unreadCount: 2 },
+  ];
+
+  await renderScreen(SettingsScreen, { account: buildAccount({ panels }) });
+
+  expect(screen.getByText('2 new')).toBeOnTheScreen();
+});
+
+test('signs out at once without unsent messages', async () => {
+  await openSettingsTab();
+
+  await pressButton(/Sign out/);
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('asks before a sign-out discards an unsent message', async () => {
+  const { store } = await openSettingsTab();
+  const message = buildComment({ authorId: 'user-1', panelId: 'panel-1', deliveryStatus: 'failed' });
+  await runAndSettle(() => store.dispatch(messageQueued(message)));
+
+  await pressButton(/Sign out/);
+
+  const dialog = within(screen.getByLabelText('Sign out?'));
+  expect(dialog.getByText(/1 message hasn't been sent yet/)).toBeOnTheScreen();
+  expect(selectIsSignedIn(store.getState())).toBe(true);
+
+  fireEvent.press(dialog.getByRole('button', { name: 'Sign out' }));
+  await advanceTime();
+
+  expect(selectIsSignedIn(store.getState())).toBe(false);
+});
