@@ -1,15 +1,16 @@
 // Temporal's plain dates and times have no zone, so no result depends on the zone of the server.
 import { Temporal } from 'temporal-polyfill';
 
-const FRIDAY = 5;
+const WEEKDAYS_PER_WEEK = 5;
 
+/** A Saturday or Sunday counts as the Friday before it. */
 function addWeekdays(date, weekdayCount) {
-  let result = date;
-  for (let addedCount = 0; addedCount < weekdayCount; addedCount += 1) {
-    const daysUntilMonday = 8 - result.dayOfWeek;
-    result = result.add({ days: result.dayOfWeek < FRIDAY ? 1 : daysUntilMonday });
-  }
-  return result;
+  const monday = date.subtract({ days: date.dayOfWeek - 1 });
+  const weekdayIndex = Math.min(date.dayOfWeek, WEEKDAYS_PER_WEEK) - 1 + weekdayCount;
+  return monday.add({
+    weeks: Math.floor(weekdayIndex / WEEKDAYS_PER_WEEK),
+    days: weekdayIndex % WEEKDAYS_PER_WEEK,
+  });
 }
 
 // Each counts from the first date, so a monthly series returns to the 30th after 28 February.
