@@ -28,6 +28,7 @@ function showSubmitError(form, error, fieldByErrorCode) {
  * The key stays the same until a request succeeds, so a retry after a timeout creates one record.
  */
 export function useFormSubmit(form, sendValues, { onSuccess, fieldByErrorCode = {} } = {}) {
+  const { isSubmitting } = form.formState;
   const [idempotencyKey, setIdempotencyKey] = useState(() => randomUUID());
   const [submission, setSubmission] = useState(null);
   const handleSuccess = useEffectEvent(({ result, values }) => onSuccess?.(result, values));
@@ -49,11 +50,13 @@ export function useFormSubmit(form, sendValues, { onSuccess, fieldByErrorCode = 
     }
   }
 
-  function submitForm() {
+  async function submitForm() {
+    // Unlike the submit button, the keyboard's return key stays enabled during a request.
+    if (isSubmitting) return;
     // Validation keeps a server error of an unregistered field, which would block every later submit.
     form.clearErrors();
-    return form.handleSubmit(sendValidValues)();
+    await form.handleSubmit(sendValidValues)();
   }
 
-  return { submitForm, isSubmitting: form.formState.isSubmitting, isSaved: submission !== null };
+  return { submitForm, isSubmitting, isSaved: submission !== null };
 }

@@ -70,7 +70,6 @@ export function createDateFormat({ language, uses24HourClock, weekStartsOn, t })
   return {
     uses24HourClock,
     weekStartsOn,
-    formatPattern,
     formatTime,
     formatDate,
     formatWeekday,

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@kwitek/common';
-import { flattenObject, uniq } from 'es-toolkit';
+import { flattenObject, groupBy, mapValues, uniq, without } from 'es-toolkit';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import i18n from '../../src/locales';
@@ -30,11 +30,13 @@ function readSourceCode() {
     .join('\n');
 }
 
-/** `count` is left out, because a plural form may spell its number as a word. */
-function listPlaceholders(text) {
-  return listCaptures(text, PLACEHOLDER_PATTERN)
-    .filter((name) => name !== 'count')
-    .sort();
+/** Joins the plural forms of a key and ignores `count`, because a form may spell a number as a word. */
+function getPlaceholdersByKey(texts) {
+  const formKeysByKey = groupBy(Object.keys(texts), removePluralSuffix);
+  return mapValues(formKeysByKey, (formKeys) => {
+    const joinedText = formKeys.map((formKey) => texts[formKey]).join();
+    return without(listCaptures(joinedText, PLACEHOLDER_PATTERN), 'count').sort();
+  });
 }
 
 const allKeys = uniq(LANGUAGES.flatMap((language) => Object.keys(getTexts(language))));
@@ -59,13 +61,7 @@ describe.each(LANGUAGES)('language %s', (language) => {
   });
 
   test('uses the placeholders of the English text', () => {
-    const englishTexts = getTexts('en');
-    const mismatchedKeys = Object.keys(texts).filter((key) => {
-      const englishText = englishTexts[key.replace(PLURAL_SUFFIX_PATTERN, '_other')] ?? '';
-      return listPlaceholders(texts[key]).join() !== listPlaceholders(englishText).join();
-    });
-
-    expect(mismatchedKeys).toEqual([]);
+    expect(getPlaceholdersByKey(texts)).toEqual(getPlaceholdersByKey(getTexts('en')));
   });
 });
 

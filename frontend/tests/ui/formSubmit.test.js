@@ -100,6 +100,16 @@ test('reuses the idempotency key until a request succeeds', async () => {
   expect(nextKey).not.toBe(failedKey);
 });
 
+test('ignores a submit while a request is in flight', async () => {
+  const sendValues = jest.fn(createDeferredReply().waitForReply);
+  await renderEditedForm({ sendValues });
+
+  await pressButton('Save');
+  await pressButton('Save');
+
+  expect(sendValues).toHaveBeenCalledTimes(1);
+});
+
 test('closes a saved form without the discard dialog', async () => {
   await renderEditedForm({ sendValues: jest.fn() });
 

@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { getPageItems } from '../../api/lists';
 import { theme } from '../../constants/theme';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import Button from './Button';
@@ -22,9 +23,9 @@ export default function PagedList({
 }) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(query.refetch);
-  const pages = query.currentData?.pages;
+  const pageItems = getPageItems(query.currentData);
   // An item that moved between two page requests is in both pages.
-  const items = useMemo(() => uniqBy(pages?.flatMap((page) => page.items) ?? [], getItemId), [pages]);
+  const items = useMemo(() => uniqBy(pageItems, getItemId), [pageItems]);
 
   function handleEndReached() {
     if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();

@@ -1,5 +1,4 @@
 export default {
-  add: 'Add',
   all: 'All',
   back: 'Back',
   cancel: 'Cancel',

@@ -1,5 +1,4 @@
 export default {
-  add: 'Dodaj',
   all: 'Wszystkie',
   back: 'Wstecz',
   cancel: 'Anuluj',

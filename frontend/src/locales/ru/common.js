@@ -1,5 +1,4 @@
 export default {
-  add: 'Добавить',
   all: 'Все',
   back: 'Назад',
   cancel: 'Отмена',
