@@ -13,7 +13,7 @@ const EXTENSIONS_BY_ICON = {
 };
 
 // Skips a user name, so that `https://bank.example@other.example` shows the host that it opens.
-const LINK_PATTERN = /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]*)\/?(.*)$/;
+const LINK_PATTERN = /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]*)(.*?)\/?$/;
 
 export function getFileIcon(fileName) {
   const extension = fileName.split('.').at(-1).toLowerCase();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import ProjectDetailScreen from '../../src/screens/projects/ProjectDetailScreen';
 import { signedOut } from '../../src/store/appEvents';
 import { advanceTime, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
-import ProjectDetailScreen from '../../src/screens/projects/ProjectDetailScreen';
 import { mockApi } from '../helpers/mockApi';
 import { buildProject } from '../helpers/records';
 import { renderScreen } from '../helpers/renderScreen';
