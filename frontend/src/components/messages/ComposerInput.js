@@ -1,10 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
 import IconButton from '../ui/IconButton';
 
+const BORDER_WIDTH = 1;
+const VERTICAL_PADDING = 10;
+
 export default function ComposerInput({ isInternal, hasInternalSwitch, onToggleInternal, ...inputProps }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const minHeight = theme.textStyles.body.lineHeight * Math.max(fontScale, 1) + 2 * VERTICAL_PADDING;
+  // On iOS, a multiline input that is cleared by code keeps the height of its last text.
+  const height = inputProps.value === '' ? minHeight : undefined;
 
   return (
     <View style={[styles.frame, isInternal && styles.internalFrame]}>
@@ -15,7 +22,7 @@ export default function ComposerInput({ isInternal, hasInternalSwitch, onToggleI
         placeholderTextColor={theme.colors.textMuted}
         cursorColor={theme.colors.accent}
         selectionColor={getTint('accent', 0.6)}
-        style={[styles.input, inputProps.value === '' && styles.emptyInput]}
+        style={[styles.input, { minHeight, height }]}
         {...inputProps}
       />
       {hasInternalSwitch && (
@@ -34,9 +41,6 @@ export default function ComposerInput({ isInternal, hasInternalSwitch, onToggleI
   );
 }
 
-const BORDER_WIDTH = 1;
-const SINGLE_LINE_HEIGHT = theme.sizes.touchTarget - 2 * BORDER_WIDTH;
-
 const styles = StyleSheet.create({
   frame: {
     flex: 1,
@@ -51,16 +55,13 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: SINGLE_LINE_HEIGHT,
     maxHeight: 132,
     paddingHorizontal: 14,
-    paddingVertical: 10,
+    paddingVertical: VERTICAL_PADDING,
     fontSize: theme.textStyles.body.fontSize,
     color: theme.colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  // Without a height, an input that is cleared after a send can keep the height of its last text.
-  emptyInput: { height: SINGLE_LINE_HEIGHT },
   internalSwitch: { margin: -BORDER_WIDTH, marginLeft: -theme.spacing.md },
 });
