@@ -39,7 +39,9 @@ export default function ReleaseForm({ projectId, release }) {
   const [initialValues] = useState(() => toFormValues(release));
   const form = useForm({ defaultValues: initialValues });
   const setFiles = (files) => form.setValue('files', files, { shouldDirty: true });
-  const fileUploads = useUploads((file) => setFiles([...form.getValues('files'), file]), 'file');
+  const fileUploads = useUploads((file) => setFiles([...form.getValues('files'), file]), {
+    mediaType: 'file',
+  });
 
   function saveRelease(values, { idempotencyKey }) {
     const fields = toRequestFields(values);
