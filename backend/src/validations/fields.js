@@ -9,7 +9,7 @@ import {
   validateText,
 } from '@kwitek/common';
 import { uniq } from 'es-toolkit';
-import { isInstant, isMediaUrl, isUuid, normalizeTimeZone } from './formats.js';
+import { isInstant, isMediaUrl, isStorableText, isUuid, normalizeTimeZone } from './formats.js';
 
 /** `getFieldError` returns null or `{code, limit?}`. */
 export function checkWith(chain, getFieldError) {
@@ -31,10 +31,9 @@ export function allowNull(chain) {
   return chain.optional({ values: 'null' });
 }
 
-/** PostgreSQL cannot store NUL, and would store a lone surrogate as another character. */
 export function checkString(chain) {
   checkThat(chain, (value) => typeof value === 'string');
-  return checkThat(chain, (text) => text.isWellFormed() && !text.includes('\0'), 'invalid_characters');
+  return checkThat(chain, isStorableText, 'invalid_characters');
 }
 
 export function checkText(chain, rule) {

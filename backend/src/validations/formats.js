@@ -1,11 +1,17 @@
 import { parseISO } from 'date-fns/parseISO';
 import { attempt } from 'es-toolkit';
+import { Temporal } from 'temporal-polyfill';
 import { toMediaId, toMediaUrl } from '../utils/mediaUrl.js';
 
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):\d\d)$/;
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2999;
+
+/** PostgreSQL cannot store NUL, and would store a lone surrogate as another character. */
+export function isStorableText(text) {
+  return text.isWellFormed() && !text.includes('\0');
+}
 
 export function isUuid(value) {
   return typeof value === 'string' && UUID_PATTERN.test(value);
@@ -24,12 +30,8 @@ export function isMediaUrl(value) {
   return isUuid(mediaId) && value === toMediaUrl(mediaId);
 }
 
-/** Returns the IANA name, or null for an unknown zone. An alias is kept: ICU maps `Europe/Kyiv` to its old name. */
+/** Returns the IANA name in its proper case, or null for an unknown name or a bare UTC offset. */
 export function normalizeTimeZone(name) {
-  const timeZone = name.trim();
-  const [error, resolvedName] = attempt(
-    () => new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone,
-  );
-  if (error) return null;
-  return resolvedName.toLowerCase() === timeZone.toLowerCase() ? resolvedName : timeZone;
+  const [error, timeZone] = attempt(() => new Temporal.ZonedDateTime(0n, name.trim()).timeZoneId);
+  return error || /^[+-]/.test(timeZone) ? null : timeZone;
 }

@@ -16,11 +16,11 @@ import {
   checkThat,
   checkWith,
 } from './fields.js';
-import { isMediaUrl } from './formats.js';
+import { isMediaUrl, isStorableText } from './formats.js';
 import { idempotencyKeyRule, pageRules, projectIdRules } from './shared.validation.js';
 
 function getLinkError(link) {
-  const isStorable = typeof link === 'string' && link.isWellFormed() && !link.includes('\0');
+  const isStorable = typeof link === 'string' && isStorableText(link);
   return isStorable ? validateLink(link, { isRequired: true }) : { code: 'invalid_link' };
 }
 
