@@ -12,6 +12,7 @@ export const TAG_TYPES = [
   'Message',
   'Notification',
   'NotificationSettings',
+  // `GET /me/meetings` is not cached. A socket event with this tag dispatches `meetingsChanged`.
   'OwnMeetings',
   'Panel',
   'Project',

@@ -1,7 +1,8 @@
 import { getUnreadCount, useListNotificationsInfiniteQuery } from '../api/notification.api';
 
-function selectUnreadCount({ data }) {
-  return { unreadCount: getUnreadCount(data) };
+function selectUnreadCount({ data, isUninitialized }) {
+  // After the cache is cleared, the hook subscribes again only if it renders. `isUninitialized` ensures that.
+  return { unreadCount: getUnreadCount(data), isUninitialized };
 }
 
 export function useUnreadCount() {

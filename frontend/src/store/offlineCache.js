@@ -7,7 +7,7 @@ import { selectIsSignedIn, selectMembership } from './session.slice';
 
 export const MAX_CACHE_ENTRY_COUNT = 150;
 // Android reads at most about 2 MB per AsyncStorage entry, and a UTF-16 code unit takes up to 3 bytes.
-export const MAX_STORED_CACHE_LENGTH = 600_000;
+const MAX_STORED_CACHE_LENGTH = 600_000;
 
 function isUsefulOffline({ data, error, originalArgs }) {
   const isInaccessible = error?.status === 403 || error?.status === 404;

@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { without } from 'es-toolkit';
 import debounce from 'es-toolkit/compat/debounce';
 import { api, TAG_TYPES } from '../api/baseApi';
 import { getChangedTags } from '../api/changedTags';
@@ -57,6 +58,7 @@ export function registerRealtimeListeners(startListening) {
   });
   startListening({
     matcher: isAnyOf(appForegrounded, connectionRestored),
-    effect: (action, { dispatch }) => scheduleRefetch(dispatch, TAG_TYPES),
+    // The meeting sync listens to these actions itself.
+    effect: (action, { dispatch }) => scheduleRefetch(dispatch, without(TAG_TYPES, 'OwnMeetings')),
   });
 }

@@ -10,6 +10,7 @@ const appStateListeners = new Set();
 
 export function installFakeAppState() {
   appStateListeners.clear();
+  AppState.currentState = 'active';
   AppState.addEventListener.mockImplementation((type, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { createFakeServices } from '../../../dev/fakes/fakeServices';
 import { navigationRef } from '../../src/navigation/navigationRef';
-import { advanceTime, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
+import { advanceTime, emitSocketEvent, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildAccount, buildNotification, buildPage } from '../helpers/records';
 import { renderApp } from '../helpers/renderApp';
@@ -79,4 +79,15 @@ test('shows the unread count on the tab', async () => {
   await renderApp();
 
   expect(screen.getByLabelText('Notifications, 3 unread')).toBeOnTheScreen();
+});
+
+test('keeps the unread count current after a change of access has cleared the cache', async () => {
+  await renderApp();
+  await emitSocketEvent('resource.changed', { resource: 'access', id: 'user-1' });
+  const notification = buildNotification();
+  mockApi.onGet('/notifications').reply(200, { ...buildPage([notification]), unreadCount: 1 });
+
+  await emitSocketEvent('notification.new', notification);
+
+  expect(screen.getByLabelText('Notifications, 1 unread')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { AppState } from 'react-native';
 import { api } from '../../src/api/baseApi';
 import { selectIsSignedIn } from '../../src/store/session.slice';
 import {
@@ -55,6 +56,16 @@ describe('socket', () => {
 
     expect(getActiveSocket()).not.toBe(previousSocket);
     expect(listShownTexts()).toEqual(['First', 'Missed']);
+  });
+
+  test('is replaced when an app that started in the background is opened', async () => {
+    AppState.currentState = 'background';
+    await renderThread();
+    const previousSocket = getActiveSocket();
+
+    await setAppState('active');
+
+    expect(getActiveSocket()).not.toBe(previousSocket);
   });
 
   test('is kept while a system prompt makes the app inactive', async () => {
