@@ -9,15 +9,14 @@ export default function MonthGrid({ selectedDayKey, todayKey, entriesByDay, onSe
   const { weekStartsOn } = useDateFormat();
   const weeks = listMonthWeeks(selectedDayKey, weekStartsOn);
 
-  // Keys are grid positions, so a month change updates the native views instead of recreating them.
   return (
     <View>
       <WeekdayLabels dayKeys={weeks[0]} />
-      {weeks.map((dayKeys, rowIndex) => (
-        <View key={rowIndex} style={styles.week}>
-          {dayKeys.map((dayKey, columnIndex) => (
+      {weeks.map((dayKeys) => (
+        <View key={dayKeys[0]} style={styles.week}>
+          {dayKeys.map((dayKey) => (
             <DayCell
-              key={columnIndex}
+              key={dayKey}
               dayKey={dayKey}
               entries={entriesByDay[dayKey]}
               isToday={dayKey === todayKey}

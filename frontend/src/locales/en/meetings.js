@@ -1,6 +1,6 @@
 export default {
   notFound: 'This meeting is no longer available',
-  archived: 'The project is archived, so this meeting is read-only',
+  archived: 'The project is archived, so this meeting cannot be changed',
   ended: 'This meeting has ended',
   newMeeting: 'New meeting',
   editMeeting: 'Edit meeting',
