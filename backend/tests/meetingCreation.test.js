@@ -139,6 +139,7 @@ for (const [field, value, expectedError] of [
   ['endAt', START_AT, { code: 'end_not_after_start' }],
   ['endAt', shiftInstant(START_AT, 7 * 24 * 60 + 1), { code: 'meeting_too_long', limit: 7 }],
   ['timeZone', 'Europe/Atlantis', { code: 'invalid_time_zone' }],
+  ['timeZone', 'PST', { code: 'invalid_time_zone' }],
   ['reminderMinutes', 10, { code: 'invalid' }],
   ['callUrl', 'javascript:alert(1)', { code: 'invalid_link' }],
   ['recurrence', { frequency: 'yearly', occurrenceCount: 2 }, { code: 'invalid' }],
