@@ -16,10 +16,12 @@ const EMPTY_CONTENT = { text: '', photoUrls: [], isInternal: false };
 export function useComposer({ draftKey, initialContent = EMPTY_CONTENT, onSend }) {
   const { t } = useTranslation();
   const { initialDraft, saveDraft, clearDraft } = useDraft(draftKey);
-  const [content, setContent] = useState(initialDraft ?? initialContent);
+  const [content, setContent] = useState(initialDraft?.content ?? initialContent);
+  const [pendingFiles, setPendingFiles] = useState(initialDraft?.pendingFiles ?? []);
   const [isSending, setIsSending] = useState(false);
-  const photoUploads = useUploads(({ url }) =>
-    setContent((current) => ({ ...current, photoUrls: [...current.photoUrls, url] })),
+  const photoUploads = useUploads(
+    ({ url }) => setContent((current) => ({ ...current, photoUrls: [...current.photoUrls, url] })),
+    { interruptedFiles: pendingFiles, onPendingFilesChange: setPendingFiles },
   );
 
   const text = content.text.trim();
@@ -28,11 +30,12 @@ export function useComposer({ draftKey, initialContent = EMPTY_CONTENT, onSend }
   const lengthError = excessLength > 0 ? t('messages.tooLong', { count: excessLength, limit }) : null;
   const isEmpty = text === '' && content.photoUrls.length === 0;
   const hasFailedUpload = photoUploads.uploads.some(({ hasFailed }) => hasFailed);
+  const hasDraft = pendingFiles.length > 0 || (!isEmpty && content !== initialContent);
 
   useEffect(() => {
-    if (isEmpty || content === initialContent) clearDraft();
-    else saveDraft(content);
-  }, [clearDraft, content, initialContent, isEmpty, saveDraft]);
+    if (hasDraft) saveDraft({ content, pendingFiles });
+    else clearDraft();
+  }, [clearDraft, content, hasDraft, pendingFiles, saveDraft]);
 
   function updateContent(changes) {
     setContent((current) => ({ ...current, ...changes }));

@@ -8,14 +8,24 @@ import { showErrorToast } from '../utils/toast';
 
 const TRANSLATION_AREAS = { photo: 'photos', file: 'releases' };
 
+function createUpload(file) {
+  return { id: randomUUID(), file, controller: new AbortController() };
+}
+
 /**
- * Uploads files and passes each `{url, name, size}` to `onUploaded`, which must not depend on render-time state.
+ * Uploads files and passes each `{url, name, size}` to `onUploaded`, which must not read render-time state.
  * `uploads` lists the running and failed ones; while it has any, `blockingReason` says why not to submit.
+ * A draft stores their files from `onPendingFilesChange`; as `interruptedFiles` they are offered for a retry.
  */
-export function useUploads(onUploaded, mediaType = 'photo') {
+export function useUploads(
+  onUploaded,
+  { mediaType = 'photo', interruptedFiles = [], onPendingFilesChange } = {},
+) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [uploads, setUploads] = useState([]);
+  const [uploads, setUploads] = useState(() =>
+    interruptedFiles.map((file) => ({ ...createUpload(file), hasFailed: true })),
+  );
   // One transfer at a time keeps the files in the order in which they were picked.
   const [enqueueTransfer] = useState(() => pLimit(1));
 
@@ -45,7 +55,7 @@ export function useUploads(onUploaded, mediaType = 'photo') {
   }
 
   function startUploads(files) {
-    const newUploads = files.map((file) => ({ id: randomUUID(), file, controller: new AbortController() }));
+    const newUploads = files.map(createUpload);
     setUploads((current) => [...current, ...newUploads]);
     newUploads.forEach(sendUpload);
   }
@@ -60,6 +70,11 @@ export function useUploads(onUploaded, mediaType = 'photo') {
     const reason = uploads.some(({ hasFailed }) => hasFailed) ? 'uploadFailed' : 'uploadInProgress';
     return t(`${TRANSLATION_AREAS[mediaType]}.${reason}`);
   }
+
+  const reportPendingFiles = useEffectEvent(() => onPendingFilesChange?.(uploads.map(({ file }) => file)));
+  useEffect(() => {
+    reportPendingFiles();
+  }, [uploads.length]);
 
   const abortUploads = useEffectEvent(() => uploads.forEach(({ controller }) => controller.abort()));
   useEffect(() => () => abortUploads(), []);

@@ -1,10 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { setConnectivity } from '../helpers/deviceEvents';
+import { openSocket, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildComment, buildPage } from '../helpers/records';
-import { COMMENTS_URL, CURRENT_USER, renderTicketDetail, TEAM_MEMBER } from '../tickets/ticketFixtures';
+import {
+  COMMENTS_URL,
+  CURRENT_USER,
+  renderTicketDetail,
+  TEAM_MEMBER,
+  TICKET_URL,
+} from '../tickets/ticketFixtures';
 import { mockMessageCreation, openMessageMenu } from './messageFixtures';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -67,6 +73,20 @@ describe('rejected comment', () => {
 
     expect(screen.queryByText('Too late')).toBeNull();
   });
+});
+
+test('keeps the text of a comment whose ticket was deleted before delivery', async () => {
+  await renderTicketDetail();
+  await setConnectivity('offline');
+  await sendComment('A long explanation');
+  mockApi.onGet(TICKET_URL).reply(404, { code: 'not_found' });
+
+  await setConnectivity('online');
+  await openSocket();
+  await screen.findByText('This ticket is gone');
+  await pressButton('Copy');
+
+  expect(setStringAsync).toHaveBeenLastCalledWith('A long explanation');
 });
 
 test.each([

@@ -76,6 +76,19 @@ test('disables Send until a failed upload is resolved', async () => {
   expect(getSendButton()).toBeEnabled();
 });
 
+test('keeps a photo that is not uploaded across a restart', async () => {
+  const { services, restartApp } = await renderTicketDetail();
+  jest.spyOn(services.fileTransfer, 'uploadFile').mockRejectedValueOnce(new Error('Network request failed'));
+  await addGalleryPhoto();
+  await advanceTime();
+
+  await restartApp();
+  await pressButton('Retry upload');
+  await pressButton('Send');
+
+  expect(listRequests('POST', COMMENTS_URL)[0].body.photoUrls).toEqual(['/media/1']);
+});
+
 test('has no internal note switch for a client', async () => {
   await renderTicketDetail({ role: 'client' });
 

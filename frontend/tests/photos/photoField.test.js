@@ -121,6 +121,19 @@ describe('uploading', () => {
     expect(await submitTicket()).toMatchObject({ photoUrls: ['/media/1'] });
   });
 
+  test('keeps a photo that is not uploaded across a restart', async () => {
+    const { services, restartApp } = await renderNewTicket();
+    const uploadFile = mockStalledUpload(services);
+    await addGalleryPhoto();
+    await advanceTime();
+    uploadFile.mockRestore();
+
+    await restartApp();
+    await pressButton('Retry upload');
+
+    expect(await submitTicket()).toMatchObject({ photoUrls: ['/media/1'] });
+  });
+
   test('omits a removed photo', async () => {
     await renderNewTicket();
     await addGalleryPhoto();

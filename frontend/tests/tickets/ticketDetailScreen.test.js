@@ -98,9 +98,10 @@ test('lists status changes', async () => {
   expect(screen.getByLabelText(/^Marek Nowak changed the status from New to Done/)).toBeVisible();
 });
 
-test('opens an upcoming meeting', async () => {
+test('opens the next occurrence of an upcoming meeting', async () => {
   const meeting = { id: 'meeting-1', title: 'Weekly review', startAt: '2027-01-14T10:00:00.000Z' };
-  mockApi.onGet(`${TICKET_URL}/meetings`).reply(200, buildPage([meeting]));
+  const laterMeeting = { ...meeting, id: 'meeting-2', startAt: '2027-01-21T10:00:00.000Z' };
+  mockApi.onGet(`${TICKET_URL}/meetings`).reply(200, buildPage([meeting, laterMeeting]));
   await renderTicketDetail({ role: 'client' });
 
   await pressButton(/Weekly review/);

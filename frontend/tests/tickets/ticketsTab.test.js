@@ -38,7 +38,7 @@ test('opens the ticket of a pressed row', async () => {
 });
 
 test('lists done and rejected tickets after one press', async () => {
-  await renderTicketsTab();
+  await renderTicketsTab({ project: { doneCount: 3 } });
 
   await pressButton('Show done and rejected');
 

@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useDeleteMessageMutation } from '../../api/message.api';
 import { useActiveTarget } from '../../hooks/useActiveTarget';
 import { useMessageActions } from '../../hooks/useMessageActions';
 import { useThread } from '../../hooks/useThread';
 import Composer from '../messages/Composer';
+import ThreadLayout from '../messages/ThreadLayout';
 import EmptyState from '../ui/EmptyState';
 import QueryState from '../ui/QueryState';
 import ChatMessageList from './ChatMessageList';
@@ -45,35 +45,32 @@ export default function ChatTab({ project }) {
     );
   }
 
+  const composer = (
+    <Composer
+      draftKey={`chat:${project.id}`}
+      placeholder={t('messages.chat.title')}
+      maxPhotoCount={1}
+      onSend={sendMessage}
+    />
+  );
+
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
-      <View style={styles.container}>
-        {thread.messages.length > 0 ? (
-          <ChatMessageList
-            thread={thread}
-            actions={messageActions}
-            listRef={listRef}
-            onScrollToNewest={scrollToNewest}
-          />
-        ) : (
-          <QueryState query={thread.query}>{renderEmptyState}</QueryState>
-        )}
-      </View>
-      {!project.archived && (
-        <Composer
-          key={project.id}
-          draftKey={`chat:${project.id}`}
-          placeholder={t('messages.chat.title')}
-          maxPhotoCount={1}
-          onSend={sendMessage}
+    <ThreadLayout composer={!project.archived && composer}>
+      {thread.messages.length > 0 ? (
+        <ChatMessageList
+          thread={thread}
+          actions={messageActions}
+          listRef={listRef}
+          onScrollToNewest={scrollToNewest}
         />
+      ) : (
+        <QueryState query={thread.query}>{renderEmptyState}</QueryState>
       )}
       {overlays}
-    </KeyboardAvoidingView>
+    </ThreadLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   emptyContent: { flexGrow: 1 },
 });

@@ -24,6 +24,8 @@ export default function Composer({
   const { content, photoUploads, errorText, updateContent } = composer;
   const { isInternal, photoUrls } = content;
   const isEditing = initialContent !== undefined;
+  // A draft can be internal although its author has since become a client.
+  const isSwitchVisible = hasInternalSwitch || (isInternal && !isEditing);
   const photoCount = photoUrls.length + photoUploads.uploads.length;
   const { openPicker, pickerSheet } = usePhotoPicker({
     pickerKey: draftKey,
@@ -67,7 +69,7 @@ export default function Composer({
           placeholder={isInternal ? t('messages.internalNote.placeholder') : placeholder}
           autoFocus={isEditing}
           isInternal={isInternal}
-          hasInternalSwitch={hasInternalSwitch}
+          hasInternalSwitch={isSwitchVisible}
           onChangeText={(text) => updateContent({ text })}
           onToggleInternal={() => updateContent({ isInternal: !isInternal })}
         />

@@ -4,7 +4,7 @@ import { theme } from '../../constants/theme';
 import { copyText } from '../../utils/clipboard';
 import { getErrorText } from '../../utils/toast';
 import AppText from '../ui/AppText';
-import Pill from '../ui/Pill';
+import Button from '../ui/Button';
 
 /** Says why the server rejected a queued `message`, and offers Retry, Copy and Delete. */
 export default function DeliveryFailure({ message, actions }) {
@@ -16,19 +16,19 @@ export default function DeliveryFailure({ message, actions }) {
         {getErrorText(message.error)}
       </AppText>
       <View style={styles.actions}>
-        <Pill
+        <Button
           label={t('common.retry')}
-          color="accent"
-          isRaised
+          variant="link"
+          isCompact
           onPress={() => actions.retryMessage(message.id)}
         />
         {Boolean(message.text) && (
-          <Pill label={t('common.copy')} color="text" isRaised onPress={() => copyText(message.text)} />
+          <Button label={t('common.copy')} variant="link" isCompact onPress={() => copyText(message.text)} />
         )}
-        <Pill
+        <Button
           label={t('common.delete')}
-          color="danger"
-          isRaised
+          variant="link"
+          isCompact
           onPress={() => actions.confirmDeletion(message)}
         />
       </View>
@@ -37,5 +37,5 @@ export default function DeliveryFailure({ message, actions }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.spacing.lg },
 });

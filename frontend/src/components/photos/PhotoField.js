@@ -11,15 +11,21 @@ import IconButton from '../ui/IconButton';
 import { PHOTO_TILE_SIZE } from './AttachmentTile';
 import AttachmentTiles from './AttachmentTiles';
 
-/** Edits the value `name` of a react-hook-form `form`: an array of the URLs of uploaded photos. */
-export default function PhotoField({ form, name, pickerKey }) {
+/**
+ * Edits two values of a react-hook-form `form`: `photoUrls`, and `pendingFiles` for photos not yet uploaded.
+ * The latter makes them part of the form's draft and dirty state, and is empty whenever the form submits.
+ */
+export default function PhotoField({ form, pickerKey }) {
   const { t } = useTranslation();
-  const setPhotoUrls = (urls) => form.setValue(name, urls, { shouldDirty: true });
-  const photoUploads = useUploads(({ url }) => setPhotoUrls([...form.getValues(name), url]));
+  const setPhotoUrls = (urls) => form.setValue('photoUrls', urls, { shouldDirty: true });
+  const photoUploads = useUploads(({ url }) => setPhotoUrls([...form.getValues('photoUrls'), url]), {
+    interruptedFiles: form.getValues('pendingFiles'),
+    onPendingFilesChange: (files) => form.setValue('pendingFiles', files, { shouldDirty: true }),
+  });
   const { uploads, blockingReason, startUploads } = photoUploads;
   const { value: photoUrls, errorText } = useUploadFieldController({
     control: form.control,
-    name,
+    name: 'photoUrls',
     blockingReason,
   });
   const photoCount = photoUrls.length + uploads.length;

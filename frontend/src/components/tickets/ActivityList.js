@@ -75,6 +75,6 @@ export default function ActivityList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: theme.spacing.lg },
-  header: { gap: theme.spacing.lg, paddingVertical: theme.spacing.xs },
+  header: { gap: theme.spacing.lg, paddingTop: theme.spacing.sm, paddingBottom: theme.spacing.xs },
   footer: { paddingVertical: theme.spacing.sm },
 });

@@ -19,7 +19,10 @@ export default function EditTicketForm({ ticket }) {
   const navigation = useNavigation();
   const [updateTicket] = useUpdateTicketMutation();
   // Fixed at mount, so that someone else's concurrent edit does not count as a change to revert.
-  const [initialValues] = useState(() => pick(ticket, ['title', 'description', 'photoUrls']));
+  const [initialValues] = useState(() => ({
+    ...pick(ticket, ['title', 'description', 'photoUrls']),
+    pendingFiles: [],
+  }));
   const form = useForm({ defaultValues: initialValues });
 
   function sendChanges(values) {
@@ -36,7 +39,7 @@ export default function EditTicketForm({ ticket }) {
       footer={<Button label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />}
     >
       <TicketTextFields form={form} />
-      <PhotoField form={form} name="photoUrls" pickerKey={`ticketEdit:${ticket.id}`} />
+      <PhotoField form={form} pickerKey={`ticketEdit:${ticket.id}`} />
       <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} />
     </FormScreen>
   );

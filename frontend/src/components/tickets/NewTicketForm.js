@@ -24,6 +24,7 @@ const EMPTY_VALUES = {
   category: 'bug',
   priority: 'normal',
   photoUrls: [],
+  pendingFiles: [],
   assigneeId: null,
   dueAt: null,
 };
@@ -47,7 +48,7 @@ export default function NewTicketForm({ projectId }) {
     return form.subscribe({ formState: { values: true }, callback });
   }, [clearDraft, form, saveDraft]);
 
-  async function sendTicket(values, { idempotencyKey }) {
+  async function sendTicket({ pendingFiles, ...values }, { idempotencyKey }) {
     const fields = canTriage ? values : omit(values, ['assigneeId', 'dueAt']);
     const ticket = await createTicket({ ...fields, projectId, idempotencyKey }).unwrap();
     clearDraft();
@@ -66,7 +67,7 @@ export default function NewTicketForm({ projectId }) {
       <TicketTextFields form={form} />
       <TicketEnumField control={form.control} name="category" />
       <TicketEnumField control={form.control} name="priority" />
-      <PhotoField form={form} name="photoUrls" pickerKey={draftKey} />
+      <PhotoField form={form} pickerKey={draftKey} />
       {canTriage && <TicketTriageFields control={form.control} />}
       <DiscardGuard hasChanges={hasChanges && !isSaved} onDiscard={clearDraft} />
     </FormScreen>

@@ -51,7 +51,7 @@ export default function TicketFieldPills({ ticket, isReadOnly }) {
       return { label: t('tickets.dueDate.none'), icon: 'calendar-outline', color: 'textMuted' };
     const date = formatDateTime(ticket.dueAt, now);
     if (!isTicketOverdue(ticket, now)) return { label: date, icon: 'calendar-outline' };
-    return { label: `${date} · ${t('tickets.overdue')}`, icon: 'alert-circle', color: 'danger' };
+    return { label: `${t('tickets.overdue')} · ${date}`, icon: 'alert-circle', color: 'danger' };
   }
 
   function renderPill(field, isEditable, pillProps = describeTicketValue(t, field, ticket[field])) {

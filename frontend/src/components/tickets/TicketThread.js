@@ -2,7 +2,6 @@ import { canUseInternalNotes } from '@kwitek/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useDeleteCommentMutation } from '../../api/comment.api';
 import { useActiveTarget } from '../../hooks/useActiveTarget';
 import { useMembership } from '../../hooks/useMembership';
@@ -11,6 +10,7 @@ import { useScrollToEnd } from '../../hooks/useScrollToEnd';
 import { useThread } from '../../hooks/useThread';
 import Composer from '../messages/Composer';
 import ScrollToNewestButton from '../messages/ScrollToNewestButton';
+import ThreadLayout from '../messages/ThreadLayout';
 import ActivityList from './ActivityList';
 import CommentEditor from './CommentEditor';
 import TicketSummary from './TicketSummary';
@@ -36,43 +36,43 @@ export default function TicketThread({ ticket, isReadOnly, onRefresh }) {
     scrollToEnd();
   }
 
-  return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
-      <View style={styles.container}>
-        <ActivityList
-          ticketId={ticket.id}
-          thread={thread}
-          actions={messageActions}
-          summary={<TicketSummary ticket={ticket} isReadOnly={isReadOnly} />}
-          onRefresh={onRefresh}
-          {...listProps}
-        />
-        {isFarFromEnd && <ScrollToNewestButton onPress={scrollToEnd} />}
-      </View>
-      {!isReadOnly && editedComment && (
+  const composer = (
+    <>
+      {editedComment && (
         <CommentEditor
           key={editedComment.id}
           comment={editedComment}
           onClose={() => setEditedComment(null)}
         />
       )}
-      {!isReadOnly && (
-        // Hidden and not unmounted during an edit, so that its uploads continue.
-        <View style={editedComment && styles.hidden}>
-          <Composer
-            draftKey={`comment:${ticket.id}`}
-            placeholder={t('messages.comment.placeholder')}
-            hasInternalSwitch={canUseInternalNotes(membership)}
-            onSend={sendComment}
-          />
-        </View>
-      )}
+      {/* Hidden and not unmounted during an edit, so that it keeps its uploads and its internal mode. */}
+      <View style={editedComment && styles.hidden}>
+        <Composer
+          draftKey={`comment:${ticket.id}`}
+          placeholder={t('messages.comment.placeholder')}
+          hasInternalSwitch={canUseInternalNotes(membership)}
+          onSend={sendComment}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <ThreadLayout composer={!isReadOnly && composer}>
+      <ActivityList
+        ticketId={ticket.id}
+        thread={thread}
+        actions={messageActions}
+        summary={<TicketSummary ticket={ticket} isReadOnly={isReadOnly} />}
+        onRefresh={onRefresh}
+        {...listProps}
+      />
+      {isFarFromEnd && <ScrollToNewestButton onPress={scrollToEnd} />}
       {overlays}
-    </KeyboardAvoidingView>
+    </ThreadLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   hidden: { display: 'none' },
 });

@@ -49,11 +49,12 @@ export default function TicketsTab({ project }) {
       onPress={() => setFilters({ ...filters, status: 'closed' })}
     />
   );
-  const footerProps = !isFiltered &&
-    !query.hasNextPage && {
-      ListFooterComponent: closedTicketsButton,
-      ListFooterComponentStyle: styles.footer,
-    };
+  const hasTickets = project.openCount + project.doneCount > 0;
+  const isClosedTicketsButtonVisible = hasTickets && !isFiltered && !query.hasNextPage;
+  const footerProps = isClosedTicketsButtonVisible && {
+    ListFooterComponent: closedTicketsButton,
+    ListFooterComponentStyle: styles.footer,
+  };
 
   return (
     <>

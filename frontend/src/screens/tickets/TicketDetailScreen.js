@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import UnsentMessages from '../../components/messages/UnsentMessages';
 import ArchivedBanner from '../../components/projects/ArchivedBanner';
 import TicketMenu from '../../components/tickets/TicketMenu';
 import TicketThread from '../../components/tickets/TicketThread';
@@ -10,8 +11,10 @@ import { useTicket } from '../../hooks/useTicket';
 
 export default function TicketDetailScreen({ route }) {
   const { t } = useTranslation();
-  const query = useTicket(route.params.ticketId);
-  const ticket = query.error?.status === 404 ? undefined : query.data;
+  const { ticketId } = route.params;
+  const query = useTicket(ticketId);
+  const isDeleted = query.error?.status === 404;
+  const ticket = isDeleted ? undefined : query.data;
   const { data: project } = useProject(ticket?.projectId);
   const isReadOnly = Boolean(project?.archived);
 
@@ -30,6 +33,7 @@ export default function TicketDetailScreen({ route }) {
           <TicketThread key={ticket.id} ticket={ticket} isReadOnly={isReadOnly} onRefresh={query.refetch} />
         )}
       </QueryState>
+      {isDeleted && <UnsentMessages threadType="comment" threadId={ticketId} />}
     </Screen>
   );
 }
