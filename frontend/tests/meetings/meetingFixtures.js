@@ -12,7 +12,7 @@ export const SERIES_FIELDS = {
   recurrence: { frequency: 'weekly', occurrenceCount: 12, occurrenceNumber: 2 },
 };
 
-export function buildMeeting(fields) {
+function buildMeeting(fields) {
   return {
     id: 'meeting-1',
     panelId: 'panel-1',
