@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { clickButton, fillFields } from '../helpers/controls.js';
 import { createTestPanel, createUniqueEmail, openPhone, waitForMail } from '../helpers/index.js';
 
 async function openSettingsRow({ page }, name) {
@@ -22,20 +23,18 @@ test("an invited client joins with the code from the admin's screen", async () =
   const { page: adminPage } = adminPhone;
 
   await openSettingsRow(adminPhone, 'Members and invites');
-  await adminPage.getByRole('button', { name: 'Invite', exact: true }).click();
-  await adminPage.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await clickButton(adminPage, 'Invite');
+  await fillFields(adminPage, { 'E-mail': email });
   await adminPage.getByRole('checkbox', { name: 'Website' }).click();
-  await adminPage.getByRole('button', { name: 'Send invite' }).click();
+  await clickButton(adminPage, 'Send invite');
   const code = await adminPage.getByText(/^[A-Z\d]{4}-[A-Z\d]{4}$/).textContent();
   await waitForMail(email, new RegExp(code.replace('-', '')));
-  await adminPage.getByRole('button', { name: 'Done' }).click();
+  await clickButton(adminPage, 'Done');
 
   const { page: clientPage } = await openPhone(null);
-  await clientPage.getByRole('button', { name: 'I have an invite code' }).click();
-  await clientPage.getByRole('textbox', { name: 'Invite code' }).fill(code);
-  await clientPage.getByRole('textbox', { name: 'Name' }).fill('Piotr Mazur');
-  await clientPage.getByRole('textbox', { name: 'Password' }).fill('a long password');
-  await clientPage.getByRole('button', { name: 'Accept invite' }).click();
+  await clickButton(clientPage, 'I have an invite code');
+  await fillFields(clientPage, { 'Invite code': code, Name: 'Piotr Mazur', Password: 'a long password' });
+  await clickButton(clientPage, 'Accept invite');
 
   await clientPage.getByRole('button', { name: 'Website' }).waitFor();
   await adminPage.getByRole('button', { name: 'Piotr Mazur Website' }).waitFor();
@@ -48,7 +47,7 @@ test('a project that is taken from a client disappears from their phone', async 
   const adminPage = await openMemberEditor(admin, client);
 
   await adminPage.getByRole('checkbox', { name: 'Website' }).click();
-  await adminPage.getByRole('button', { name: 'Save' }).click();
+  await clickButton(adminPage, 'Save');
 
   await clientPage.getByText('No projects shared with you yet').waitFor();
 });
@@ -59,8 +58,8 @@ test("a removed member's phone returns to Sign in", async () => {
   await teamPage.getByRole('button', { name: 'Website' }).waitFor();
   const adminPage = await openMemberEditor(admin, team);
 
-  await adminPage.getByRole('button', { name: 'Remove from panel' }).click();
-  await adminPage.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+  await clickButton(adminPage, 'Remove from panel');
+  await clickButton(adminPage.getByRole('dialog'), 'Remove');
 
   await teamPage.getByRole('button', { name: 'Sign in', exact: true }).waitFor();
   assert.equal(await teamPage.getByText('Website').count(), 0);
@@ -79,10 +78,9 @@ test('a client joins a second panel with a code and switches back', async () => 
   const { page } = phone;
 
   await openSettingsRow(phone, 'Panels');
-  await page.getByRole('button', { name: 'Enter an invite code' }).click();
-  await page.getByRole('textbox', { name: 'Invite code' }).fill(code);
-  await page.getByRole('textbox', { name: 'Current password' }).fill(client.password);
-  await page.getByRole('button', { name: 'Accept invite' }).click();
+  await clickButton(page, 'Enter an invite code');
+  await fillFields(page, { 'Invite code': code, 'Current password': client.password });
+  await clickButton(page, 'Accept invite');
 
   await page.getByRole('button', { name: 'Postcards' }).waitFor();
   assert.equal(await page.getByText('Website').count(), 0);

@@ -62,7 +62,7 @@ export default function MemberForm({ member, onRemove }) {
         icon="person-remove-outline"
         title={t('members.removal.title')}
         message={t('members.removal.message', { name: user.name })}
-        confirmLabel={t('common.remove')}
+        confirmLabel={t('members.removal.confirm')}
         onConfirm={onRemove}
         {...removalDialog.props}
       />

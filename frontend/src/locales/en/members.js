@@ -22,6 +22,7 @@ export default {
   editor: { title: 'Member', notFound: 'No longer a member' },
   removal: {
     label: 'Remove from panel',
+    confirm: 'Remove',
     title: 'Remove this member?',
     message:
       '{{name}} loses access right away. Their comments stay, and open tickets assigned to them become unassigned.',

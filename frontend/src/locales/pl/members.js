@@ -24,6 +24,7 @@ export default {
   editor: { title: 'Dostęp', notFound: 'Tej osoby nie ma już w panelu' },
   removal: {
     label: 'Usuń z panelu',
+    confirm: 'Usuń',
     title: 'Usunąć tę osobę?',
     message:
       '{{name}} od razu straci dostęp. Komentarze zostaną, a otwarte zgłoszenia przypisane do tej osoby będą bez wykonawcy.',
