@@ -173,3 +173,25 @@ test("returns 404 for another panel's invite", async () => {
   assert.equal((await admin.post(`/invites/${id}/resend`)).status, 404);
   assert.equal((await admin.delete(`/invites/${id}`)).status, 404);
 });
+
+test('expires only the invites that a removed admin sent', async () => {
+  const { admin: owner, panelId } = await createTestPanel();
+  const admin = await createTestMember(panelId, 'admin');
+  const ownerInvite = await createTestInvite(owner);
+  const adminInvite = await createTestInvite(admin);
+
+  await readBody(owner.delete(`/members/${admin.id}`));
+
+  assert.deepEqual(getFailure(await postInviteAcceptance(adminInvite)), [403, 'invite_expired']);
+  assert.equal((await postInviteAcceptance(ownerInvite)).status, 201);
+});
+
+test('expires the invites that a demoted admin sent', async () => {
+  const { admin: owner, panelId } = await createTestPanel();
+  const admin = await createTestMember(panelId, 'admin');
+  const invite = await createTestInvite(admin, { role: 'admin' });
+
+  await readBody(owner.patch(`/members/${admin.id}`).send({ role: 'team' }));
+
+  assert.deepEqual(getFailure(await postInviteAcceptance(invite)), [403, 'invite_expired']);
+});

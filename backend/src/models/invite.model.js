@@ -38,6 +38,7 @@ export function findInvite(connection, { id, panelId }) {
 export function findInviteMailFields(connection, inviteId) {
   return queryUnusedInvites(connection)
     .where('id', inviteId)
+    .where('expiresAt', '>', db.fn.now())
     .first(
       'email',
       'role',
@@ -66,6 +67,13 @@ export async function updateInvite(transaction, inviteId, changes) {
 
 export function markInviteUsed(transaction, inviteId) {
   return updateInvite(transaction, inviteId, { usedAt: getDatabaseTime() });
+}
+
+export async function expireInvitesSentBy(transaction, { panelId, userId }, now) {
+  await queryUnusedInvites(transaction)
+    .where({ panelId, inviterId: userId })
+    .where('expiresAt', '>', now)
+    .update({ expiresAt: now });
 }
 
 /** A panel has at most one unused invite per address. */

@@ -124,7 +124,7 @@ export async function redeemInvite(transaction, code, userId) {
   return panelId;
 }
 
-/** Returns null if the invite was used or revoked while its job was queued. */
+/** Returns null if the invite was used, revoked or expired while its job was queued. */
 export async function prepareInviteMail({ inviteId }) {
   const invite = await inviteModel.findInviteMailFields(db, inviteId);
   return invite ? composeInviteMail({ ...invite, lifetimeDays: INVITE_LIFETIME_DAYS }) : null;

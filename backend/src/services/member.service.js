@@ -1,6 +1,7 @@
 import { canManagePanel, isStaff, STAFF_ROLES } from '@kwitek/common';
 import { difference, xor } from 'es-toolkit';
 import { db } from '../config/database.js';
+import * as inviteModel from '../models/invite.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as projectModel from '../models/project.model.js';
 import { ApiError, assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
@@ -18,6 +19,12 @@ async function lockMember(transaction, { panelId, userId }) {
   const panel = await lockPanelAndProjects(transaction, panelId);
   const member = requireFound(await memberModel.findMembership(transaction, { panelId, userId }));
   return { ...member, isOwner: panel.ownerId === userId };
+}
+
+async function revokePreviousAccess(transaction, member) {
+  // A former admin could otherwise return with the code of an invite that they had sent.
+  await inviteModel.expireInvitesSentBy(transaction, member, new Date());
+  await applyAccessChange(transaction, member.panelId, [member.userId]);
 }
 
 /** Describes a change for everyone whose member list includes `member`. */
@@ -54,7 +61,7 @@ export async function removeMembership(transaction, { panelId, userId }) {
   assertAllowed(!member.isOwner);
 
   await memberModel.deleteMembership(transaction, member);
-  await applyAccessChange(transaction, panelId, [userId]);
+  await revokePreviousAccess(transaction, member);
   await publishChanges(transaction, [
     ...describeMemberChanges(member),
     describeUserChange('account', userId),
@@ -83,7 +90,7 @@ export async function updateMember(membership, userId, fields) {
     await memberModel.replaceMemberProjects(transaction, member, projectIds);
     if (isStaff({ role }) && !isStaff(member)) await assertWithinPlan(transaction, panelId, 'staff');
 
-    await applyAccessChange(transaction, panelId, [userId]);
+    await revokePreviousAccess(transaction, member);
     await publishChanges(
       transaction,
       [member, { ...member, role, projectIds }].flatMap(describeMemberChanges),
