@@ -1,10 +1,11 @@
-// Its first two lines are the predicate of `notifications_digest_idx`. Reminders are never mailed, and moved
-// or cancelled meetings are mailed at once.
-const IS_DUE_SQL = `
-  not read and not is_mailed
-  and template not in ('meeting_reminder', 'meeting_moved', 'meeting_cancelled')
-  and notifications.created_at between :createdFrom and :createdTo
-  and type <> all(users.muted_notification_types)`;
+// The first two lines of the condition are the predicate of `notifications_digest_idx`. Reminders are never
+// mailed, and moved or cancelled meetings are mailed at once.
+const FROM_DUE_NOTIFICATIONS_SQL = `
+  from notifications join users as readers on readers.id = user_id
+  where not read and not is_mailed
+    and template not in ('meeting_reminder', 'meeting_moved', 'meeting_cancelled')
+    and notifications.created_at between :createdFrom and :createdTo
+    and type <> all(readers.muted_notification_types)`;
 
 /** Sets `last_digest_at` of the users whose digest is due and returns their ids. Each is claimed by one caller. */
 export async function claimDueRecipients(transaction, { now, lastDigestTo, createdFrom, createdTo }) {
@@ -13,7 +14,7 @@ export async function claimDueRecipients(transaction, { now, lastDigestTo, creat
     where id = any(array(
       select id from users
       where email_digest and (last_digest_at is null or last_digest_at <= :lastDigestTo)
-        and exists (select from notifications where user_id = users.id and ${IS_DUE_SQL})
+        and id = any(array(select distinct user_id ${FROM_DUE_NOTIFICATIONS_SQL}))
       for no key update skip locked
     ))
     returning id`,
@@ -28,8 +29,7 @@ export function claimDueNotifications(transaction, { userIds, createdFrom, creat
     `with claimed as (
       update notifications set is_mailed = true
       where id = any(array(
-        select notifications.id from notifications join users on users.id = user_id
-        where user_id = any(:userIds) and ${IS_DUE_SQL}
+        select notifications.id ${FROM_DUE_NOTIFICATIONS_SQL} and user_id = any(:userIds)
         for no key update of notifications skip locked
       ))
       returning id, user_id
