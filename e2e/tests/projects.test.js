@@ -3,14 +3,7 @@ import { test } from 'node:test';
 
 import { clickButton, fillFields } from '../helpers/controls.js';
 import { createTestPanel, openPhone, renderImage } from '../helpers/index.js';
-
-const WEBSITE_CARD = 'Website, 0 open · 0 done';
-
-async function openProject(member) {
-  const { page } = await openPhone(member);
-  await clickButton(page, WEBSITE_CARD);
-  return page;
-}
+import { openProject } from '../helpers/tickets.js';
 
 test("a project created with a cover and a client appears on the client's phone", async () => {
   const { admin, client } = await createTestPanel();
@@ -34,8 +27,8 @@ test("a project created with a cover and a client appears on the client's phone"
 
 test("archiving makes the project read-only on the client's phone until it is restored", async () => {
   const { admin, client } = await createTestPanel();
-  const clientPage = await openProject(client);
-  const adminPage = await openProject(admin);
+  const { page: clientPage } = await openProject(client);
+  const { page: adminPage } = await openProject(admin);
   const newTicketButton = clientPage.getByRole('button', { name: 'New ticket' });
 
   await clickButton(adminPage, 'More actions');
@@ -56,13 +49,13 @@ test('an archived project is listed only under the Archive toggle', async () => 
 
   await page.getByRole('switch', { name: 'Archive' }).click();
 
-  await page.getByRole('button', { name: WEBSITE_CARD }).waitFor();
+  await page.getByRole('button', { name: 'Website' }).waitFor();
 });
 
 test("deleting with the typed name shows the deleted state on the client's phone", async () => {
   const { admin, client } = await createTestPanel();
-  const clientPage = await openProject(client);
-  const adminPage = await openProject(admin);
+  const { page: clientPage } = await openProject(client);
+  const { page: adminPage } = await openProject(admin);
 
   await clickButton(adminPage, 'More actions');
   await clickButton(adminPage, 'Edit project');

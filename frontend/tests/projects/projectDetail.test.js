@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import ProjectDetailScreen from '../../src/screens/projects/ProjectDetailScreen';
 import { emitSocketEvent } from '../helpers/deviceEvents';
-import { pressButton, pressControl } from '../helpers/interactions';
+import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { renderScreen } from '../helpers/renderScreen';
 import { mockProject, PROJECT_URL } from './projectHelpers';
@@ -92,4 +92,16 @@ test('shows the deleted state when the open project is deleted', async () => {
 
   expect(screen.getByText('This project is gone')).toBeOnTheScreen();
   expect(screen.queryByText('Website')).toBeNull();
+});
+
+test('keeps an unsent chat message readable after the project is deleted', async () => {
+  await renderDetail({ tab: 'chat' });
+  mockApi.onGet(PROJECT_URL).reply(404, { code: 'not_found' });
+
+  await enterText('Message', 'See you on Monday');
+  await pressButton('Send');
+  await emitSocketEvent('resource.changed', { resource: 'project', id: 'project-1' });
+
+  expect(screen.getByText('This project is gone')).toBeOnTheScreen();
+  expect(screen.getByText('See you on Monday')).toBeOnTheScreen();
 });

@@ -23,6 +23,8 @@ export default function ListRow({
 }) {
   const Container = onPress ? Touchable : View;
   const lineCount = isSingleLine ? 1 : undefined;
+  // A one-word label cannot wrap, so the value beside it shrinks instead.
+  const isValueFlexible = value !== undefined && !description && !/\s/.test(label);
 
   return (
     <Container
@@ -33,7 +35,7 @@ export default function ListRow({
     >
       {leading}
       {icon && <Icon name={icon} color={isDisabled ? 'textMuted' : iconColor} />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, isValueFlexible && styles.rigidTexts]}>
         <AppText color={isDisabled ? 'textMuted' : color} numberOfLines={lineCount}>
           {label}
         </AppText>
@@ -44,7 +46,11 @@ export default function ListRow({
         )}
       </View>
       {value !== undefined && (
-        <AppText color="textMuted" numberOfLines={2} style={styles.value}>
+        <AppText
+          color="textMuted"
+          numberOfLines={2}
+          style={[styles.value, isValueFlexible && styles.flexibleValue]}
+        >
           {value}
         </AppText>
       )}
@@ -67,6 +73,8 @@ const styles = StyleSheet.create({
   // The description of a disabled row gives the reason, so it keeps its contrast.
   disabled: { opacity: 1 },
   texts: { flexGrow: 1, flexShrink: 1, paddingVertical: theme.spacing.md },
-  value: { maxWidth: '42%', textAlign: 'right' },
+  value: { flexShrink: 0, maxWidth: '42%', textAlign: 'right' },
+  rigidTexts: { flexShrink: 0, maxWidth: '60%' },
+  flexibleValue: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   chevron: { marginLeft: -theme.spacing.xs },
 });

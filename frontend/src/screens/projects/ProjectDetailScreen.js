@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import ChatTab from '../../components/chat/ChatTab';
 import GoalsTab from '../../components/goals/GoalsTab';
+import UnsentMessages from '../../components/messages/UnsentMessages';
 import ArchivedBanner from '../../components/projects/ArchivedBanner';
 import ProjectMenu from '../../components/projects/ProjectMenu';
 import ProjectTabBar from '../../components/projects/ProjectTabBar';
@@ -21,7 +22,11 @@ export default function ProjectDetailScreen({ navigation, route }) {
   const SelectedTab = TAB_COMPONENTS[selectedTab];
 
   return (
-    <QueryScreen query={query} notFoundTitle={t('projects.notFound')}>
+    <QueryScreen
+      query={query}
+      notFoundTitle={t('projects.notFound')}
+      notFoundFooter={<UnsentMessages threadType="chat" threadId={projectId} />}
+    >
       {(project) => (
         // A notification can change `projectId` of the open screen; the key resets the tab's state then.
         <Screen key={project.id}>
