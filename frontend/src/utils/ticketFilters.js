@@ -1,6 +1,6 @@
 import { CLOSED_TICKET_STATUSES, isStaff, OPEN_TICKET_STATUSES } from '@kwitek/common';
 
-export const STATUS_GROUPS = { open: OPEN_TICKET_STATUSES, closed: CLOSED_TICKET_STATUSES, all: [] };
+const STATUS_GROUPS = { open: OPEN_TICKET_STATUSES, closed: CLOSED_TICKET_STATUSES, all: [] };
 export const NO_ASSIGNEE_FILTER = 'none';
 
 /** `status` is a key of `STATUS_GROUPS` or one status; `assigneeId` is null for any assignee. */

@@ -17,6 +17,19 @@ test('replaces the empty state with an arriving message', async () => {
   expect(screen.getByText('Anna Kowalska')).toBeVisible();
 });
 
+test('announces a message that arrives while older ones are in view', async () => {
+  await renderChat({ messages: [buildChatMessage()] });
+  const size = { width: 390, height: 2000 };
+  fireEvent.scroll(screen.getByText('Hello'), {
+    nativeEvent: { contentOffset: { y: 500 }, contentSize: size, layoutMeasurement: size },
+  });
+  expect(screen.getByRole('button', { name: 'Scroll to the newest' })).toBeVisible();
+
+  await emitSocketEvent('chat.message', buildChatMessage());
+
+  expect(screen.getByRole('button', { name: 'New messages' })).toBeVisible();
+});
+
 test('sends one photo without text', async () => {
   mockMessageCreation(MESSAGES_URL, buildChatMessage);
   await renderChat();

@@ -8,7 +8,7 @@ import ScrollToNewestButton, { SCROLL_BUTTON_THRESHOLD } from '../messages/Scrol
 import ChatMessageRow from './ChatMessageRow';
 
 // An arriving message moves the list only if the reader is at its newest end.
-const VISIBLE_CONTENT_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+const VISIBLE_CONTENT_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: SCROLL_BUTTON_THRESHOLD };
 
 /** The list is inverted, so older pages are appended to it and leave the scroll offset unchanged. */
 export default function ChatMessageList({ thread: { messages, query }, actions, listRef, onScrollToNewest }) {
@@ -48,7 +48,7 @@ export default function ChatMessageList({ thread: { messages, query }, actions, 
         ListFooterComponent={<OlderMessagesButton query={query} />}
         contentContainerStyle={styles.content}
       />
-      {isFarFromNewest && <ScrollToNewestButton onPress={onScrollToNewest} />}
+      {isFarFromNewest && <ScrollToNewestButton query={query} onPress={onScrollToNewest} />}
     </>
   );
 }

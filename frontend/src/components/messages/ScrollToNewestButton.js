@@ -1,13 +1,32 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { getPageItems } from '../../api/lists';
 import { theme } from '../../constants/theme';
+import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 
 /** The distance from a thread's newest message, in points, from which a list shows this button. */
-export const SCROLL_BUTTON_THRESHOLD = 400;
+export const SCROLL_BUTTON_THRESHOLD = 80;
 
-export default function ScrollToNewestButton({ onPress }) {
+/** An open thread raises no notification banner, so this announces messages that arrive out of view. */
+export default function ScrollToNewestButton({ query, onPress }) {
   const { t } = useTranslation();
+  const newestCreatedAt = getPageItems(query.currentData)[0]?.createdAt ?? '';
+  const [initialCreatedAt, setInitialCreatedAt] = useState(null);
+  if (initialCreatedAt === null && query.currentData) setInitialCreatedAt(newestCreatedAt);
+
+  if (initialCreatedAt !== null && newestCreatedAt > initialCreatedAt) {
+    return (
+      <Button
+        icon="arrow-down"
+        label={t('messages.newMessages')}
+        isCompact
+        onPress={onPress}
+        style={styles.button}
+      />
+    );
+  }
 
   return (
     <IconButton

@@ -67,7 +67,7 @@ export default function TicketThread({ ticket, isReadOnly, onRefresh }) {
         onRefresh={onRefresh}
         {...listProps}
       />
-      {isFarFromEnd && <ScrollToNewestButton onPress={scrollToEnd} />}
+      {isFarFromEnd && <ScrollToNewestButton query={thread.query} onPress={scrollToEnd} />}
       {overlays}
     </ThreadLayout>
   );

@@ -6,6 +6,7 @@ export default {
   showActions: 'Show actions',
   showOlder: 'Show earlier',
   scrollToNewest: 'Scroll to the newest',
+  newMessages: 'New messages',
   tooLong_one: 'Too long by {{count}} character. The limit is {{limit}}.',
   tooLong_other: 'Too long by {{count}} characters. The limit is {{limit}}.',
   deleteWarning: 'It will be deleted for everyone. This cannot be undone.',

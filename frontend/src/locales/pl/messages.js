@@ -6,6 +6,7 @@ export default {
   showActions: 'Pokaż opcje',
   showOlder: 'Pokaż wcześniejsze',
   scrollToNewest: 'Przewiń do najnowszych',
+  newMessages: 'Nowe wiadomości',
   tooLong_one: 'O {{count}} znak za dużo. Limit to {{limit}}.',
   tooLong_few: 'O {{count}} znaki za dużo. Limit to {{limit}}.',
   tooLong_many: 'O {{count}} znaków za dużo. Limit to {{limit}}.',

@@ -6,6 +6,7 @@ export default {
   showActions: 'Показать действия',
   showOlder: 'Показать более ранние',
   scrollToNewest: 'Прокрутить к новым',
+  newMessages: 'Новые сообщения',
   tooLong_one: 'Сократите текст на {{count}} символ. Максимум — {{limit}}.',
   tooLong_few: 'Сократите текст на {{count}} символа. Максимум — {{limit}}.',
   tooLong_many: 'Сократите текст на {{count}} символов. Максимум — {{limit}}.',
