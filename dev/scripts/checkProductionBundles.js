@@ -16,7 +16,7 @@ function readExportedFile(filePath) {
 // Without bytecode the bundle is searchable text, and the export also runs on Arm Linux.
 execSync('expo export --platform ios --platform android --source-maps --no-bytecode', {
   cwd: FRONTEND_DIRECTORY,
-  env: { EXPO_PUBLIC_API_URL: 'https://api.kwitek.example', EXPO_OFFLINE: '1', ...process.env },
+  env: { ...process.env, EXPO_OFFLINE: '1' },
   stdio: 'inherit',
 });
 
