@@ -19,6 +19,9 @@ export function createFakeFileTransfer() {
       download.onProgress?.({ loadedBytes: DEFAULT_FILE_BYTES, totalBytes: DEFAULT_FILE_BYTES });
       return { uri: `file:///cache/${encodeURIComponent(download.fileName)}` };
     },
+    async deleteDownloads() {
+      downloads.length = 0;
+    },
     async shareFile(file) {
       sharedFiles.push(file);
     },

@@ -1,6 +1,8 @@
 import axios from 'axios';
 import * as DocumentPicker from 'expo-document-picker';
 
+const downloadedUris = [];
+
 function createProgressHandler(onProgress) {
   return ({ loaded, total }) => onProgress?.({ loadedBytes: loaded, totalBytes: total ?? -1 });
 }
@@ -41,7 +43,13 @@ export const browserFileTransfer = {
   async downloadFile({ url, headers, onProgress, signal }) {
     const onDownloadProgress = createProgressHandler(onProgress);
     const { data } = await sendRequest({ url, headers, signal, responseType: 'blob', onDownloadProgress });
-    return { uri: URL.createObjectURL(data) };
+    const uri = URL.createObjectURL(data);
+    downloadedUris.push(uri);
+    return { uri };
+  },
+
+  async deleteDownloads() {
+    downloadedUris.splice(0).forEach((uri) => URL.revokeObjectURL(uri));
   },
 
   async shareFile({ uri, name }) {

@@ -5,6 +5,8 @@ import * as Sharing from 'expo-sharing';
 
 import { getLocalFileName } from '../../utils/localFileName';
 
+const DOWNLOADS_DIRECTORY_NAME = 'downloads';
+
 export const fileTransfer = {
   async pickDocuments() {
     const { assets } = await DocumentPicker.getDocumentAsync({ multiple: true });
@@ -29,7 +31,7 @@ export const fileTransfer = {
   /** Streams the response to the cache directory, and rejects on a non-2xx status. */
   async downloadFile({ url, headers, fileName, onProgress, signal }) {
     // A directory per download keeps equal file names apart.
-    const directory = new Directory(Paths.cache, 'downloads', randomUUID());
+    const directory = new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME, randomUUID());
     directory.create({ intermediates: true });
     try {
       const { uri } = await File.downloadFileAsync(url, new File(directory, getLocalFileName(fileName)), {
@@ -43,6 +45,11 @@ export const fileTransfer = {
       directory.delete();
       throw error;
     }
+  },
+
+  async deleteDownloads() {
+    const directory = new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME);
+    if (directory.exists) directory.delete();
   },
 
   shareFile: ({ uri, name }) => Sharing.shareAsync(uri, { dialogTitle: name }),
