@@ -14,7 +14,7 @@ export { waitUntil };
 
 const PASSWORD = 'e2e password';
 
-export const stack = await startStack();
+const stack = await startStack();
 const openPhones = [];
 
 afterEach(async () => {
@@ -39,7 +39,7 @@ export function createUniqueEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-export function createTestMember(admin, { name, role, projectIds }) {
+function createTestMember(admin, { name, role, projectIds }) {
   return inviteMember(admin, { email: createUniqueEmail(), password: PASSWORD, name, role, projectIds });
 }
 

@@ -183,7 +183,7 @@ export const website = {
     {
       at: '-95m',
       by: 'marek',
-      text: 'It is on the test site already: https://staging.tatralodge.example/winter',
+      text: 'It is on the test site already: https://staging.tatralodge.example',
     },
   ],
 };
