@@ -93,6 +93,21 @@ describe('new ticket', () => {
     expect(screen.getByText('Photos · 1 of 5')).toBeVisible();
   });
 
+  test('repeats the idempotencyKey of an unanswered request after restarts', async () => {
+    const { restartApp } = await renderNewTicket();
+    mockApi.onPost('/tickets').timeout();
+    await enterText('Title', 'Sent once');
+    await pressButton('Create ticket');
+
+    await restartApp();
+    await advanceTime();
+    await restartApp();
+    await pressButton('Create ticket');
+
+    const [firstRequest, secondRequest] = listRequests('POST', '/tickets');
+    expect(secondRequest.body).toEqual(firstRequest.body);
+  });
+
   test.each([
     ['created', ['Create ticket']],
     ['discarded', ['Close', 'Discard']],

@@ -40,7 +40,8 @@ export default function NewTicketForm({ projectId }) {
   const [createTicket] = useCreateTicketMutation();
   const draftKey = `ticket:${projectId}`;
   const { initialDraft, saveDraft, clearDraft } = useDraft(draftKey);
-  const form = useForm({ defaultValues: initialDraft ?? EMPTY_VALUES });
+  const { idempotencyKey: restoredKey, ...defaultValues } = initialDraft ?? EMPTY_VALUES;
+  const form = useForm({ defaultValues });
   const hasChanges = useWatch({ control: form.control, compute: hasInput });
 
   useEffect(() => {
@@ -48,8 +49,13 @@ export default function NewTicketForm({ projectId }) {
     return form.subscribe({ formState: { values: true }, callback });
   }, [clearDraft, form, saveDraft]);
 
-  async function sendTicket({ pendingFiles, ...values }, { idempotencyKey }) {
-    const fields = canTriage ? values : omit(values, ['assigneeId', 'dueAt']);
+  async function sendTicket(values, submission) {
+    // An unchanged draft that was submitted before a restart may already be stored on the server.
+    const isResubmission = restoredKey !== undefined && isEqual(values, defaultValues);
+    const idempotencyKey = isResubmission ? restoredKey : submission.idempotencyKey;
+    saveDraft({ ...values, idempotencyKey });
+
+    const fields = omit(values, canTriage ? ['pendingFiles'] : ['pendingFiles', 'assigneeId', 'dueAt']);
     const ticket = await createTicket({ ...fields, projectId, idempotencyKey }).unwrap();
     clearDraft();
     showToast(t('tickets.editor.created', { number: ticket.number }));
