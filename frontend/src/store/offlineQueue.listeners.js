@@ -8,6 +8,7 @@ import {
   messageRejected,
   messageRetried,
   selectNextPendingMessage,
+  selectQueuedMessages,
 } from './offlineQueue.slice';
 import { deliverMessage } from './offlineQueue.thunks';
 
@@ -43,9 +44,10 @@ async function flushOfflineQueue(action, { dispatch, getState, subscribe, take, 
   subscribe();
 }
 
-function reportRejection({ payload: { threadId, error } }, { getState }) {
+function reportRejection({ payload: { messageId, error } }, { getState }) {
+  const message = selectQueuedMessages(getState()).find(({ id }) => id === messageId);
   // An open thread shows the failure on the message itself.
-  if (threadId === selectActiveTargetId(getState())) return;
+  if (!message || message.threadId === selectActiveTargetId(getState())) return;
   showFailureToast(i18n.t('network.messageRejected', { reason: getErrorText(error) }));
 }
 

@@ -33,13 +33,9 @@ const offlineQueueSlice = createSlice({
   },
 });
 
-function selectAllMessages(state) {
-  return state.offlineQueue.messages;
-}
-
 /** Selects the queued messages of the current account and panel. */
 export const selectQueuedMessages = createSelector(
-  [selectAllMessages, selectUserId, selectPanelId],
+  [(state) => state.offlineQueue.messages, selectUserId, selectPanelId],
   (messages, userId, panelId) =>
     messages.filter((message) => message.authorId === userId && message.panelId === panelId),
 );
@@ -47,12 +43,6 @@ export const selectQueuedMessages = createSelector(
 export function selectNextPendingMessage(state) {
   if (!selectIsSignedIn(state)) return undefined;
   return selectQueuedMessages(state).find(({ deliveryStatus }) => deliveryStatus === 'pending');
-}
-
-/** Counts the messages that a sign-out would discard, which includes those of the user's other panels. */
-export function selectUnsentMessageCount(state) {
-  const userId = selectUserId(state);
-  return selectAllMessages(state).filter(({ authorId }) => authorId === userId).length;
 }
 
 export const { messageQueued, messageRejected, messageRetried, messageDequeued } = offlineQueueSlice.actions;

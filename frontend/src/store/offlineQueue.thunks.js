@@ -47,7 +47,7 @@ export function deliverMessage(message) {
       if (isQueued) dispatch(receiveMessage(message.threadType, { ...record, idempotencyKey: message.id }));
     } catch (error) {
       if (isTemporaryError(error)) return false;
-      dispatch(messageRejected({ messageId: message.id, threadId: message.threadId, error }));
+      dispatch(messageRejected({ messageId: message.id, error }));
     }
     return true;
   };

@@ -30,6 +30,7 @@ const PLACEHOLDER_ROUTE_NAMES = [
   'ReleaseEditor',
   'TicketDetail',
   'TicketEditor',
+  'Unsent',
   'Workspaces',
 ];
 

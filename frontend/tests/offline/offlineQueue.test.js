@@ -1,4 +1,4 @@
-import { selectUnsentMessageCount } from '../../src/store/offlineQueue.slice';
+import { selectUnsentCount } from '../../src/store/unsent.selectors';
 import {
   advanceTime,
   emitSocketEvent,
@@ -82,7 +82,7 @@ describe('delivery', () => {
     await emitSocketEvent('comment.new', buildComment(listRequests('POST', COMMENTS_URL)[0].body));
 
     expect(listShownTexts()).toEqual(['Hello']);
-    expect(selectUnsentMessageCount(store.getState())).toBe(0);
+    expect(selectUnsentCount(store.getState())).toBe(0);
   });
 
   test('loads a thread whose first load failed once its comment is delivered', async () => {

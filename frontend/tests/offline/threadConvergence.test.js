@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { remove, uniq } from 'es-toolkit';
 import fc from 'fast-check';
-import { selectUnsentMessageCount } from '../../src/store/offlineQueue.slice';
+import { selectUnsentCount } from '../../src/store/unsent.selectors';
 import { advanceTime, setAppState, setConnectivity } from '../helpers/deviceEvents';
 import { FakeWebSocket, getActiveSocket } from '../helpers/fakeWebSocket';
 import { resetTestEnvironment } from '../helpers/testEnvironment';
@@ -103,7 +103,7 @@ test('a thread ends equal to the server, each own comment once and in order, und
         scenario.sentTexts,
       );
       expect(listShownTexts()).toEqual(scenario.server.listTexts());
-      expect(selectUnsentMessageCount(scenario.app.store.getState())).toBe(0);
+      expect(selectUnsentCount(scenario.app.store.getState())).toBe(0);
     },
   );
 

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useSessionActions } from '../../hooks/useSessionActions';
-import { selectUnsentMessageCount } from '../../store/offlineQueue.slice';
+import { selectUnsentCount } from '../../store/unsent.selectors';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import ListRow from '../ui/ListRow';
 
 export default function SignOutRow() {
   const { t } = useTranslation();
   const { signOut } = useSessionActions();
-  const unsentCount = useSelector(selectUnsentMessageCount);
+  const unsentCount = useSelector(selectUnsentCount);
   const dialog = useOverlay();
 
   return (
@@ -24,7 +24,7 @@ export default function SignOutRow() {
       <ConfirmDialog
         icon="log-out-outline"
         title={t('settings.signOut.title')}
-        message={unsentCount > 0 && t('settings.signOut.message', { count: unsentCount })}
+        message={unsentCount > 0 && t('settings.signOut.message', { unsentCount })}
         confirmLabel={t('settings.signOut.label')}
         onConfirm={signOut}
         {...dialog.props}

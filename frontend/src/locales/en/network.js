@@ -1,5 +1,21 @@
 export default {
-  messageRejected: "Your message wasn't sent. {{reason}}",
+  messageRejected: "Your message wasn't sent and is kept in Settings. {{reason}}",
+  sessionEnded: {
+    title: 'You were signed out',
+    message: 'Sign in again to continue. Your drafts and unsent messages are kept.',
+    removeEvents: 'Remove Kwitek meetings from my calendar',
+  },
+  unsent: {
+    title: 'Unsent and drafts',
+    emptyTitle: 'Nothing left to send',
+    types: { comment: 'Comment', commentEdit: 'Edited comment', chat: 'Chat message', ticket: 'New ticket' },
+    statuses: { pending: 'Pending', failed: 'Not sent', draft: 'Draft' },
+    otherPanel: 'Switch to {{panel}} to send it',
+    formerPanel: "You're no longer a member of its panel",
+    open: 'Open',
+    deleteTitle: 'Delete without sending?',
+    deleteWarning: 'This phone has the only copy.',
+  },
   errors: {
     offline: "You're offline",
     timeout: 'The server took too long to answer. Try again.',

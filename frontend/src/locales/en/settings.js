@@ -6,8 +6,7 @@ export default {
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',
-    message_one: "{{count}} message hasn't been sent yet. Signing out deletes it.",
-    message_other: "{{count}} messages haven't been sent yet. Signing out deletes them.",
+    message: 'Signing out deletes your drafts and unsent messages ({{unsentCount}}).',
   },
   profile: { title: 'Profile', changePhoto: 'Change photo', account: 'Account' },
   password: {

@@ -1,5 +1,26 @@
 export default {
-  messageRejected: 'Nie udało się wysłać wiadomości. {{reason}}',
+  messageRejected: 'Nie udało się wysłać wiadomości. Znajdziesz ją w Ustawieniach. {{reason}}',
+  sessionEnded: {
+    title: 'Nastąpiło wylogowanie',
+    message: 'Zaloguj się ponownie. Szkice i niewysłane wiadomości zostały zachowane.',
+    removeEvents: 'Usuń spotkania Kwitka z mojego kalendarza',
+  },
+  unsent: {
+    title: 'Niewysłane i szkice',
+    emptyTitle: 'Nic nie czeka na wysłanie',
+    types: {
+      comment: 'Komentarz',
+      commentEdit: 'Edycja komentarza',
+      chat: 'Wiadomość',
+      ticket: 'Nowe zgłoszenie',
+    },
+    statuses: { pending: 'Oczekuje', failed: 'Nie wysłano', draft: 'Szkic' },
+    otherPanel: 'Aby wysłać, przełącz się na panel {{panel}}',
+    formerPanel: 'Nie należysz już do tego panelu',
+    open: 'Otwórz',
+    deleteTitle: 'Usunąć bez wysyłania?',
+    deleteWarning: 'Jedyna kopia jest na tym telefonie.',
+  },
   errors: {
     offline: 'Jesteś offline',
     timeout: 'Serwer nie odpowiedział na czas. Spróbuj ponownie.',

@@ -10,10 +10,7 @@ export default {
   signOut: {
     label: 'Wyloguj się',
     title: 'Wylogować się?',
-    message_one: '{{count}} wiadomość czeka na wysłanie. Wylogowanie ją usunie.',
-    message_few: '{{count}} wiadomości czekają na wysłanie. Wylogowanie je usunie.',
-    message_many: '{{count}} wiadomości czeka na wysłanie. Wylogowanie je usunie.',
-    message_other: '{{count}} wiadomości czeka na wysłanie. Wylogowanie je usunie.',
+    message: 'Wylogowanie usunie Twoje szkice i niewysłane wiadomości ({{unsentCount}}).',
   },
   profile: { title: 'Profil', changePhoto: 'Zmień zdjęcie', account: 'Konto' },
   password: {

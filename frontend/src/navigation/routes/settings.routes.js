@@ -8,6 +8,7 @@ import NotificationSettingsScreen from '../../screens/settings/NotificationSetti
 import PanelsScreen from '../../screens/settings/PanelsScreen';
 import PlanScreen from '../../screens/settings/PlanScreen';
 import ProfileScreen from '../../screens/settings/ProfileScreen';
+import UnsentScreen from '../../screens/settings/UnsentScreen';
 import { withAdminGuard } from '../withAdminGuard';
 
 export default {
@@ -15,6 +16,7 @@ export default {
   ChangePassword: ChangePasswordScreen,
   DeleteAccount: DeleteAccountScreen,
   NotificationSettings: NotificationSettingsScreen,
+  Unsent: UnsentScreen,
   Panels: PanelsScreen,
   JoinPanel: JoinPanelScreen,
   Members: withAdminGuard(MembersScreen),

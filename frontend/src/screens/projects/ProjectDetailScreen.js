@@ -25,7 +25,7 @@ export default function ProjectDetailScreen({ navigation, route }) {
     <QueryScreen
       query={query}
       notFoundTitle={t('projects.notFound')}
-      notFoundFooter={<UnsentMessages threadType="chat" threadId={projectId} />}
+      notFoundFooter={<UnsentMessages threadId={projectId} />}
     >
       {(project) => (
         // A notification can change `projectId` of the open screen; the key resets the tab's state then.

@@ -7,6 +7,7 @@ import LanguageRow from '../../components/settings/LanguageRow';
 import PanelAdminRows from '../../components/settings/PanelAdminRows';
 import SignOutRow from '../../components/settings/SignOutRow';
 import UnreadChip from '../../components/settings/UnreadChip';
+import UnsentRow from '../../components/settings/UnsentRow';
 import AppText from '../../components/ui/AppText';
 import Avatar from '../../components/ui/Avatar';
 import ListGroup from '../../components/ui/ListGroup';
@@ -51,6 +52,7 @@ export default function SettingsScreen({ navigation }) {
             value={calendarLabel}
             onPress={() => navigation.navigate('DeviceCalendar')}
           />
+          <UnsentRow />
         </ListGroup>
         <ListGroup title={panel.name}>
           {canManagePanel(membership) ? (

@@ -33,7 +33,7 @@ export default function TicketDetailScreen({ route }) {
           <TicketThread key={ticket.id} ticket={ticket} isReadOnly={isReadOnly} onRefresh={query.refetch} />
         )}
       </QueryState>
-      {isDeleted && <UnsentMessages threadType="comment" threadId={ticketId} />}
+      {isDeleted && <UnsentMessages threadId={ticketId} />}
     </Screen>
   );
 }
