@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { addListener } from '@reduxjs/toolkit';
-import { appForegrounded, connectionFailed } from '../store/appEvents';
+import { appForegrounded, connectionFailed, networkTypeChanged } from '../store/appEvents';
 import { connectivityChanged, selectConnectivity } from '../store/appStatus.slice';
 
 const HEALTH_CHECK_TIMEOUT_MS = 10_000;
@@ -29,10 +29,16 @@ export function watchConnectivity({ apiUrl, store }) {
     useNativeReachability: false,
   });
 
+  let previousNetworkType;
   const removeNetInfoListener = NetInfo.addEventListener((networkState) => {
     const previousConnectivity = selectConnectivity(store.getState());
     const connectivity = getConnectivity(networkState, previousConnectivity);
-    if (connectivity !== previousConnectivity) store.dispatch(connectivityChanged(connectivity));
+    if (connectivity !== previousConnectivity) {
+      store.dispatch(connectivityChanged(connectivity));
+    } else if (previousNetworkType && networkState.type !== previousNetworkType) {
+      store.dispatch(networkTypeChanged());
+    }
+    previousNetworkType = networkState.type;
   });
   const removeStoreListener = store.dispatch(
     addListener({ predicate: isConnectivityInDoubt, effect: () => NetInfo.refresh() }),

@@ -6,9 +6,9 @@ import {
   appStarted,
   connectionFailed,
   connectionRestored,
-  sessionExpired,
+  isSessionEnd,
+  networkTypeChanged,
   signedIn,
-  signedOut,
   socketEventReceived,
   tokenRejected,
 } from '../store/appEvents';
@@ -23,9 +23,9 @@ const isReconnectTrigger = isAnyOf(
   appStarted,
   appForegrounded,
   connectivityChanged,
+  networkTypeChanged,
   signedIn,
-  signedOut,
-  sessionExpired,
+  isSessionEnd,
 );
 
 /** Returns a function that closes the socket. */

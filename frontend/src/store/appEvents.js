@@ -1,6 +1,6 @@
 // Actions that several slices and listeners react to. This module imports nothing from the app,
 // so any layer can use it without an import cycle.
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
 
 /** The interface started on a rehydrated store. A background task never dispatches it. */
 export const appStarted = createAction('app/started');
@@ -13,9 +13,12 @@ export const signedIn = createAction('session/signedIn');
 export const signedOut = createAction('session/signedOut');
 /** Payload `{token}`. The server refused this token, which may already have been replaced. */
 export const tokenRejected = createAction('session/tokenRejected');
-/** Payload `{userId}`. The current token is expired or revoked. */
+/** The current token is expired or revoked. */
 export const sessionExpired = createAction('session/expired');
+export const isSessionEnd = isAnyOf(signedOut, sessionExpired);
 
+/** The phone moved to another type of network, such as from Wi-Fi to cellular. */
+export const networkTypeChanged = createAction('connection/networkTypeChanged');
 /** A request got no answer from the API, or the socket closed. */
 export const connectionFailed = createAction('connection/failed');
 /** The socket opened. Events before this moment were missed. */

@@ -1,7 +1,8 @@
 const NETWORK_STATES = {
-  online: { isConnected: true, isInternetReachable: true },
-  unreachable: { isConnected: true, isInternetReachable: false },
-  offline: { isConnected: false, isInternetReachable: false },
+  cellular: { type: 'cellular', isConnected: true, isInternetReachable: true },
+  online: { type: 'wifi', isConnected: true, isInternetReachable: true },
+  unreachable: { type: 'wifi', isConnected: true, isInternetReachable: false },
+  offline: { type: 'none', isConnected: false, isInternetReachable: false },
 };
 
 const listeners = new Set();
