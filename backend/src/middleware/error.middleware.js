@@ -14,6 +14,7 @@ const TRANSIENT_SYSTEM_CODES = [
   'EAI_AGAIN',
   'ENOSPC',
   'EDQUOT',
+  'EFBIG',
 ];
 // pg and knex report these failures with a message and no code.
 const LOST_CONNECTION_PATTERN =
