@@ -9,10 +9,15 @@ const appStatusSlice = createSlice({
     isForeground: true,
     /** The ticket, or the project of the chat, that the user is reading. */
     activeTargetId: null,
+    /** The time, in milliseconds, of the last change of the user's role or projects. */
+    accessChangeTime: 0,
   },
   reducers: {
     connectivityChanged(state, { payload: connectivity }) {
       state.connectivity = connectivity;
+    },
+    accessChanged(state, { payload: accessChangeTime }) {
+      state.accessChangeTime = accessChangeTime;
     },
     targetActivated(state, { payload: targetId }) {
       state.activeTargetId = targetId;
@@ -31,11 +36,18 @@ const appStatusSlice = createSlice({
     selectConnectivity: (state) => state.connectivity,
     selectIsOffline: (state) => state.connectivity === 'offline',
     selectIsForeground: (state) => state.isForeground,
+    selectAccessChangeTime: (state) => state.accessChangeTime,
     selectActiveTargetId: (state) => state.activeTargetId,
   },
 });
 
-export const { connectivityChanged, targetActivated, targetDeactivated } = appStatusSlice.actions;
-export const { selectConnectivity, selectIsOffline, selectIsForeground, selectActiveTargetId } =
-  appStatusSlice.selectors;
+export const { accessChanged, connectivityChanged, targetActivated, targetDeactivated } =
+  appStatusSlice.actions;
+export const {
+  selectConnectivity,
+  selectIsOffline,
+  selectIsForeground,
+  selectAccessChangeTime,
+  selectActiveTargetId,
+} = appStatusSlice.selectors;
 export default appStatusSlice.reducer;

@@ -2,13 +2,13 @@ import { noop } from 'es-toolkit';
 import { downloadReleaseFile } from '../api/media.api';
 import { triggerHaptic } from '../utils/haptics';
 import { showErrorToast } from '../utils/toast';
+import { isSessionEnd } from './appEvents';
 import {
   downloadCleared,
   downloadCompleted,
   downloadFailed,
   downloadProgressed,
   downloadRequested,
-  isSessionEnd,
 } from './downloads.slice';
 
 async function runDownload({ payload: { releaseId, name, url } }, { dispatch, extra, take }) {
@@ -36,4 +36,8 @@ async function runDownload({ payload: { releaseId, name, url } }, { dispatch, ex
 
 export function registerDownloadListeners(startListening) {
   startListening({ actionCreator: downloadRequested, effect: runDownload });
+  startListening({
+    matcher: isSessionEnd,
+    effect: (action, { extra }) => extra.fileTransfer.deleteDownloads(),
+  });
 }

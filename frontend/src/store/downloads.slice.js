@@ -1,7 +1,5 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { sessionExpired, signedOut } from './appEvents';
-
-export const isSessionEnd = isAnyOf(signedOut, sessionExpired);
+import { createSlice } from '@reduxjs/toolkit';
+import { isSessionEnd } from './appEvents';
 
 /** Downloads of release files, by the file's `url`. They are kept here to outlive the rows that show them. */
 const downloadsSlice = createSlice({

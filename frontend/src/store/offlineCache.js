@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isPlainObject, orderBy } from 'es-toolkit';
-import { api } from '../api/baseApi';
+import { api, TAG_TYPES } from '../api/baseApi';
 import '../api/endpoints';
+import { accessChanged, selectAccessChangeTime } from './appStatus.slice';
 import { CACHE_STORAGE_KEY, STORAGE_VERSION } from './persistence';
 import { selectIsSignedIn, selectMembership } from './session.slice';
 
@@ -16,7 +17,12 @@ function isUsefulOffline({ data, error, originalArgs }) {
 }
 
 function listRetainedEntries(state) {
-  const entries = Object.values(state[api.reducerPath].queries).filter(isUsefulOffline);
+  const accessChangeTime = selectAccessChangeTime(state);
+  const entries = Object.values(state[api.reducerPath].queries).filter(
+    (entry) =>
+      isUsefulOffline(entry) &&
+      Math.min(entry.startedTimeStamp, entry.fulfilledTimeStamp) >= accessChangeTime,
+  );
   return orderBy(entries, ['startedTimeStamp'], ['desc']).slice(0, MAX_CACHE_ENTRY_COUNT);
 }
 
@@ -28,6 +34,7 @@ function dropLaterPages(data) {
  * RTK Query removes an entry without subscribers when it expires or its tag is invalidated, and has no
  * option to keep it as stale. This middleware keeps the first page of recently used entries instead, so
  * that their screens open at once and offline. `refetchOnMountOrArgChange` then revalidates them.
+ * No public action announces a removal, hence `internalActions`; the cache tests fail if an upgrade changes it.
  */
 export function retainCacheEntries({ dispatch, getState }) {
   return (next) => (action) => {
@@ -83,6 +90,18 @@ export function restoreCache() {
     } catch {
       await deleteStoredCache();
     }
+  };
+}
+
+/**
+ * Drops the entries that predate a change of access, and refetches the mounted ones.
+ * `clearCache` would unmount every open editor, with its text.
+ */
+export function expireCache() {
+  return async (dispatch) => {
+    dispatch(accessChanged(Date.now()));
+    dispatch(api.util.invalidateTags(TAG_TYPES));
+    await dispatch(storeCache());
   };
 }
 

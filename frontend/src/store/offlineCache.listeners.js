@@ -2,8 +2,8 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { isSubset } from 'es-toolkit';
 import { Image } from 'expo-image';
 import { api } from '../api/baseApi';
-import { sessionExpired, signedIn, signedOut } from './appEvents';
-import { clearCache, storeCache } from './offlineCache';
+import { isSessionEnd, signedIn } from './appEvents';
+import { clearCache, expireCache, storeCache } from './offlineCache';
 import { accountReceived, selectMembership } from './session.slice';
 
 const CACHE_WRITE_DELAY_MS = 1000;
@@ -21,8 +21,8 @@ function isCacheChanged(action, state, previousState) {
   return state[api.reducerPath].queries !== previousState[api.reducerPath].queries;
 }
 
-function discardCache(action, { dispatch }) {
-  return dispatch(clearCache());
+function clearImageCaches() {
+  return Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
 async function scheduleCacheWrite(action, listenerApi) {
@@ -33,8 +33,11 @@ async function scheduleCacheWrite(action, listenerApi) {
 }
 
 export function registerOfflineCacheListeners(startListening) {
-  startListening({ matcher: isAnyOf(signedIn, signedOut, sessionExpired), effect: discardCache });
-  startListening({ actionCreator: signedOut, effect: () => Image.clearDiskCache() });
-  startListening({ predicate: isAccessReduced, effect: discardCache });
+  startListening({
+    matcher: isAnyOf(signedIn, isSessionEnd),
+    effect: (action, { dispatch }) => dispatch(clearCache()),
+  });
+  startListening({ matcher: isSessionEnd, effect: clearImageCaches });
+  startListening({ predicate: isAccessReduced, effect: (action, { dispatch }) => dispatch(expireCache()) });
   startListening({ predicate: isCacheChanged, effect: scheduleCacheWrite });
 }

@@ -5,7 +5,7 @@ import { api, TAG_TYPES } from '../api/baseApi';
 import { getChangedTags } from '../api/changedTags';
 import { patchCachedTicket } from '../api/ticket.api';
 import { appForegrounded, connectionRestored, meetingsChanged, socketEventReceived } from './appEvents';
-import { clearCache } from './offlineCache';
+import { expireCache } from './offlineCache';
 import { receiveMessage } from './offlineQueue.thunks';
 
 const REFETCH_DEBOUNCE_MS = 200;
@@ -26,8 +26,9 @@ function applySocketEvent(dispatch, { event, payload }) {
     case 'notification.new':
       return getChangedTags({ resource: 'notification' });
     case 'resource.changed':
-      if (payload.resource === 'access') dispatch(clearCache());
-      return getChangedTags(payload);
+      if (payload.resource !== 'access') return getChangedTags(payload);
+      dispatch(expireCache());
+      return ['OwnMeetings'];
     default:
       return [];
   }
