@@ -111,3 +111,14 @@ test('returns 404 when a client deletes an internal note', async () => {
 
   assert.equal(response.status, 404);
 });
+
+for (const isInternal of [true, false]) {
+  test(`returns 403 when an edit changes isInternal to ${isInternal}`, async () => {
+    const { admin, ticket } = await createPanelWithTicket();
+    const comment = await createTestComment(admin, ticket, { isInternal: !isInternal });
+
+    const response = await admin.patch(`/comments/${comment.id}`).send({ text: 'Unpaid', isInternal });
+
+    assert.equal(response.status, 403);
+  });
+}

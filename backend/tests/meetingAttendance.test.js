@@ -169,3 +169,12 @@ test('keeps only the individually chosen meetings when syncAllMeetings is turned
 
   assert.deepEqual(await listSyncChoices(admin), [true, false]);
 });
+
+test('clears rsvpStatus with null', async () => {
+  const { admin } = await createTestPanel();
+  const meeting = await createTestMeeting(admin);
+
+  const { attendance } = await updateTestAttendance(admin, meeting, { rsvpStatus: null });
+
+  assert.equal(attendance.rsvpStatus, null);
+});

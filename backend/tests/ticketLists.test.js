@@ -4,6 +4,7 @@ import { range } from 'es-toolkit';
 import { createOtherProject, createTestPanel } from './helpers/members.js';
 import {
   createTestComment,
+  createTestProject,
   createTestTicket,
   listItems,
   readBody,
@@ -95,6 +96,14 @@ test("lists an archived project's tickets by projectId", async () => {
   await updateTestProject(admin, project, { archived: true });
 
   assert.deepEqual(await listNumbers(admin, { projectId: project.id }), [1]);
+});
+
+test('filters by a comma-separated projectId', async () => {
+  const { admin } = await createTestPanel();
+  const projects = await Promise.all(range(3).map(() => createTestProject(admin)));
+  for (const project of projects) await createTestTicket(admin, project);
+
+  assert.deepEqual(await listNumbers(admin, { projectId: `${projects[0].id},${projects[2].id}` }), [3, 1]);
 });
 
 const THREAD_STEPS = {

@@ -1,7 +1,8 @@
 import * as ticketService from '../services/ticket.service.js';
 
 export async function listTickets({ membership, input }, response) {
-  response.json(await ticketService.listTickets(membership, input));
+  const { projectId: projectIds, ...filters } = input;
+  response.json(await ticketService.listTickets(membership, { ...filters, projectIds }));
 }
 
 export async function getTicket({ membership, input }, response) {

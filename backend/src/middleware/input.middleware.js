@@ -1,10 +1,13 @@
-import { isUndefined, omitBy } from 'es-toolkit';
+import { isNull, isUndefined, omitBy } from 'es-toolkit';
 import { matchedData, validationResult } from 'express-validator';
 import { ApiError } from '../utils/errors.js';
 
 /** Runs `rules` and stores the sanitized values in `request.input`, the only input that controllers read. */
 export function parseInput(rules) {
   return async (request, _response, next) => {
+    // Null clears a field in an update. A POST has nothing to clear, so there it means the default.
+    if (request.method === 'POST') request.body = omitBy(request.body ?? {}, isNull);
+
     for (const rule of rules) await rule.run(request);
 
     const validationErrors = validationResult(request);

@@ -40,7 +40,7 @@ function selectVisibleTickets(connection, membership) {
 }
 
 function applyFilters(query, { panelId }, filters) {
-  if (filters.projectId) query.where('projectId', filters.projectId);
+  if (filters.projectIds) query.whereIn('projectId', filters.projectIds);
   else query.whereNotIn('projectId', db('projects').where({ panelId, archived: true }).select('id'));
 
   if (filters.status) query.whereIn('status', filters.status);

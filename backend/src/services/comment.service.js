@@ -80,6 +80,8 @@ export async function createComment(membership, ticketId, fields) {
 export async function updateComment(membership, commentId, fields) {
   const visibleComment = await getVisibleComment(membership, commentId);
   assertAllowed(canEditComment(membership, visibleComment));
+  // `isInternal` is immutable, because the comment's pushes and mails cannot be recalled.
+  if ('isInternal' in fields) assertAllowed(fields.isInternal === visibleComment.isInternal);
   const ticket = await getVisibleTicketKeys(membership, visibleComment.ticketId);
 
   await db.transaction(async (transaction) => {

@@ -1,5 +1,4 @@
 import { TEXT_RULES } from '@kwitek/common';
-import { isNil, omitBy } from 'es-toolkit';
 import { db } from '../config/database.js';
 import * as userModel from '../models/user.model.js';
 import { ApiError } from '../utils/errors.js';
@@ -40,7 +39,8 @@ export async function runWithNewUser({ email, password, name, language, timeZone
       email,
       passwordHash,
       name: name ?? getDefaultName(email),
-      ...omitBy({ language, timeZone }, isNil),
+      language,
+      timeZone,
     });
     if (!user) throw new ApiError(errorCode);
     return runWrites(transaction, user.id);

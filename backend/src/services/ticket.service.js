@@ -84,7 +84,7 @@ async function recordStatusChange(transaction, membership, ticket, fromStatus) {
 }
 
 export async function listTickets(membership, filters) {
-  if (filters.projectId) await assertProjectVisible(membership, filters.projectId);
+  for (const projectId of filters.projectIds ?? []) await assertProjectVisible(membership, projectId);
   return ticketModel.listVisibleTickets(db, membership, filters);
 }
 

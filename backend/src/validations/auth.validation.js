@@ -1,14 +1,6 @@
 import { LANGUAGES, normalizeCode, TEXT_RULES, validatePassword } from '@kwitek/common';
 import { body } from 'express-validator';
-import {
-  allowNull,
-  checkEmail,
-  checkEnum,
-  checkNullableText,
-  checkString,
-  checkTimeZone,
-  checkWith,
-} from './fields.js';
+import { checkEmail, checkEnum, checkNullableText, checkString, checkTimeZone, checkWith } from './fields.js';
 
 const emailRule = checkEmail(body('email'));
 const codeRule = checkString(body('code')).customSanitizer(normalizeCode);
@@ -18,8 +10,8 @@ export const newPasswordRule = checkWith(checkString(body('password')), validate
 const newAccountRules = [
   newPasswordRule,
   checkNullableText(body('name'), { ...TEXT_RULES.userName, isRequired: false }),
-  checkEnum(allowNull(body('language')), LANGUAGES),
-  checkTimeZone(allowNull(body('timeZone'))),
+  checkEnum(body('language').optional(), LANGUAGES),
+  checkTimeZone(body('timeZone').optional()),
 ];
 
 export const signUpRules = [emailRule, ...newAccountRules];

@@ -6,17 +6,13 @@ import { idempotencyKeyRule, pageRules, ticketIdRules } from './shared.validatio
 const contentRules = [
   checkOptionalText(body('text'), TEXT_RULES.message),
   checkPhotoUrls(body('photoUrls').optional()),
+  checkBoolean(body('isInternal').optional()),
 ];
 
 export const commentIdRules = [checkId(param('commentId'))];
 
 export const listCommentsRules = [...ticketIdRules, ...pageRules];
 
-export const createCommentRules = [
-  ...ticketIdRules,
-  ...contentRules,
-  checkBoolean(body('isInternal').optional()),
-  idempotencyKeyRule,
-];
+export const createCommentRules = [...ticketIdRules, ...contentRules, idempotencyKeyRule];
 
 export const updateCommentRules = [...commentIdRules, ...contentRules];

@@ -67,7 +67,7 @@ export const scopedMeetingRules = [
 export const createMeetingRules = [
   ...createCoreFieldRules(body),
   ...optionalFieldRules,
-  checkThat(allowNull(body('recurrence')), isRecurrence),
+  checkThat(body('recurrence').optional(), isRecurrence),
   idempotencyKeyRule,
 ];
 
@@ -79,7 +79,7 @@ export const updateMeetingRules = [
 
 export const updateAttendanceRules = [
   ...scopedMeetingRules,
-  checkEnum(body('rsvpStatus').optional(), RSVP_STATUSES),
+  checkEnum(allowNull(body('rsvpStatus')), RSVP_STATUSES),
   checkEnum(allowNull(body('reminderMinutes')), REMINDER_MINUTES),
   checkBoolean(body('syncToDevice').optional()),
 ];

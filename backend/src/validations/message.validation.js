@@ -1,6 +1,6 @@
 import { TEXT_RULES } from '@kwitek/common';
 import { body, param } from 'express-validator';
-import { allowNull, checkId, checkMediaUrl, checkNullableText } from './fields.js';
+import { checkId, checkMediaUrl, checkNullableText } from './fields.js';
 import { idempotencyKeyRule, pageRules, projectIdRules } from './shared.validation.js';
 
 export const messageIdRules = [checkId(param('messageId'))];
@@ -10,6 +10,6 @@ export const listMessagesRules = [...projectIdRules, ...pageRules];
 export const createMessageRules = [
   ...projectIdRules,
   checkNullableText(body('text'), TEXT_RULES.message),
-  checkMediaUrl(allowNull(body('photoUrl'))),
+  checkMediaUrl(body('photoUrl').optional()),
   idempotencyKeyRule,
 ];

@@ -1,6 +1,6 @@
 import { body, param } from 'express-validator';
-import { allowNull, checkBoolean, checkId } from './fields.js';
+import { checkBoolean, checkId } from './fields.js';
 
 export const updateNotificationRules = [checkId(param('notificationId')), checkBoolean(body('read'))];
 
-export const markNotificationsReadRules = [checkId(allowNull(body('targetId')))];
+export const markNotificationsReadRules = [checkId(body('targetId').optional())];

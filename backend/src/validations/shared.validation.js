@@ -1,6 +1,6 @@
 import { body, param, query } from 'express-validator';
 import { decodeCursor } from '../utils/cursor.js';
-import { allowNull, checkId, checkString, checkThat } from './fields.js';
+import { checkId, checkString, checkThat } from './fields.js';
 import { isInstant, isUuid } from './formats.js';
 
 const MAX_PAGE_SIZE = 100;
@@ -19,7 +19,7 @@ export const pageRules = [
   checkThat(checkString(query('cursor').optional()), isCursor).customSanitizer(decodeCursor),
 ];
 
-export const idempotencyKeyRule = checkId(allowNull(body('idempotencyKey')));
+export const idempotencyKeyRule = checkId(body('idempotencyKey').optional());
 
 export const projectIdRules = [checkId(param('projectId'))];
 export const ticketIdRules = [checkId(param('ticketId'))];

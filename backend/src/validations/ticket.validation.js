@@ -4,6 +4,7 @@ import {
   allowNull,
   checkEnum,
   checkId,
+  checkIds,
   checkInstant,
   checkOptionalText,
   checkPhotoUrls,
@@ -16,6 +17,7 @@ import { isUuid } from './formats.js';
 import { idempotencyKeyRule, pageRules, ticketIdRules } from './shared.validation.js';
 
 const UNASSIGNED = 'none';
+const MAX_FILTER_PROJECT_COUNT = 50;
 
 function checkEnumFilter(name, values) {
   return checkThat(splitCommaList(query(name).optional()), (items) =>
@@ -37,7 +39,7 @@ const optionalFieldRules = [
 ];
 
 export const listTicketsRules = [
-  checkId(query('projectId').optional()),
+  checkIds(splitCommaList(query('projectId').optional()), MAX_FILTER_PROJECT_COUNT),
   checkEnumFilter('status', TICKET_STATUSES),
   checkEnumFilter('priority', TICKET_PRIORITIES),
   checkEnumFilter('category', TICKET_CATEGORIES),
