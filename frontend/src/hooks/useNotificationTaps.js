@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { useCallback, useEffect, useRef } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { openNotificationTarget } from '../navigation/notificationTarget';
@@ -36,7 +37,9 @@ export function useNotificationTaps() {
         showErrorToast(error);
       }
     }
-    return pushService.onOpen(handleTap);
+    // A token allows one panel switch, so a second tap waits for the first.
+    const limitConcurrency = pLimit(1);
+    return pushService.onOpen((push) => limitConcurrency(handleTap, push));
   }, [openPendingTarget, pushService, store]);
 
   function handleNavigationReady() {

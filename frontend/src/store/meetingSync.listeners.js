@@ -3,12 +3,11 @@ import {
   appForegrounded,
   appStarted,
   connectionRestored,
+  isSessionEnd,
   meetingsChanged,
-  sessionExpired,
   signedIn,
-  signedOut,
 } from './appEvents';
-import { calendarChosen } from './meetingSync.slice';
+import { calendarChosen, eventRemovalRequested } from './meetingSync.slice';
 import { refreshCalendarAccess, syncMeetings } from './meetingSync.thunks';
 import { languageChosen } from './preferences.slice';
 
@@ -28,8 +27,8 @@ export function registerMeetingSyncListeners(startListening) {
       calendarChosen,
       languageChosen,
       signedIn,
-      signedOut,
-      sessionExpired,
+      isSessionEnd,
+      eventRemovalRequested,
     ),
     effect: (action, { dispatch }) => dispatch(syncMeetings()),
   });

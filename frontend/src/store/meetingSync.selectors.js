@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isPast } from 'date-fns';
+import { isFuture, isPast } from 'date-fns';
 import { isCalendarSelectable } from '../services/meetingSync/reconcileCalendar';
 import { buildReminderId, getMeetingReminderId } from '../services/meetingSync/reminderId';
 
@@ -29,6 +29,11 @@ export function selectEventCalendar(state, meetingId) {
 
 export function selectHasDeviceEvent(state, meetingId) {
   return selectEventCalendar(state, meetingId) !== null;
+}
+
+export function selectHasRemovableEvents(state) {
+  const { permission, storedEvents } = state.meetingSync;
+  return permission === 'granted' && storedEvents.some((event) => isFuture(event.endAt));
 }
 
 /** Returns `denied`, `setupRequired`, `calendarMissing` or `ready`. */

@@ -57,6 +57,11 @@ const meetingSyncSlice = createSlice({
       state.runStatus = runStatus;
     },
 
+    /** Removes the events that an expired session has left. */
+    eventRemovalRequested(state) {
+      state.pendingCleanup = 'all';
+    },
+
     cleanupFinished(state) {
       state.pendingCleanup = null;
     },
@@ -65,7 +70,7 @@ const meetingSyncSlice = createSlice({
     builder.addCase(signedOut, (state) => {
       state.pendingCleanup = 'all';
     });
-    // The events stay: a user whose token expired in the background still has these meetings.
+    // The events stay, because a password change also revokes the token of a user who keeps these meetings.
     builder.addCase(sessionExpired, (state) => {
       state.pendingCleanup ??= 'reminders';
     });
@@ -77,6 +82,7 @@ export const {
   calendarChosen,
   calendarReconciled,
   cleanupFinished,
+  eventRemovalRequested,
   remindersReconciled,
   syncFinished,
   syncStarted,

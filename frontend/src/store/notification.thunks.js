@@ -1,3 +1,4 @@
+import { getPageItems } from '../api/lists';
 import { getUnreadCount, notificationApi } from '../api/notification.api';
 import { selectPanelId } from './session.slice';
 import { switchPanel } from './session.thunks';
@@ -14,7 +15,8 @@ export function readNotification({ id, read }) {
 export function readTargetNotifications(targetId) {
   return (dispatch, getState) => {
     const { data } = listNotifications.select()(getState());
-    const mayHaveUnread = data === undefined || getUnreadCount(data) > 0;
+    const otherUnreadItems = getPageItems(data).filter((item) => !item.read && item.targetId !== targetId);
+    const mayHaveUnread = data === undefined || getUnreadCount(data) > otherUnreadItems.length;
     if (mayHaveUnread) dispatch(markTargetRead.initiate(targetId, { track: false }));
   };
 }

@@ -20,6 +20,6 @@ export function createRootReducer() {
     offlineQueue: persistSlice('offlineQueue', offlineQueueReducer),
     preferences: persistSlice('preferences', preferencesReducer),
     // The token is stored in `secureStorage` only.
-    session: persistSlice('session', sessionReducer, { whitelist: ['account'] }),
+    session: persistSlice('session', sessionReducer, { whitelist: ['account', 'expiredEmail'] }),
   });
 }

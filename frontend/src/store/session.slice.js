@@ -1,19 +1,26 @@
-import { createSlice, isAnyOf, original } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-import { sessionExpired, signedIn, signedOut } from './appEvents';
+import { isSessionEnd, sessionExpired, signedIn } from './appEvents';
 
 const sessionSlice = createSlice({
   name: 'session',
-  initialState: { token: null, account: null, isAuthenticating: false },
+  initialState: {
+    token: null,
+    account: null,
+    /** The address of the account whose token was revoked, until the next sign-in. */
+    expiredEmail: null,
+    /** Requests in flight that replace or revoke the token. */
+    tokenChangeCount: 0,
+  },
   reducers: {
     tokenRestored(state, { payload: token }) {
       state.token = token;
     },
-    authenticationStarted(state) {
-      state.isAuthenticating = true;
+    tokenChangeStarted(state) {
+      state.tokenChangeCount += 1;
     },
-    authenticationFinished(state) {
-      state.isAuthenticating = false;
+    tokenChangeFinished(state) {
+      state.tokenChangeCount -= 1;
     },
     accountReceived(state, { payload: { token, account } }) {
       if (token !== state.token) return;
@@ -26,13 +33,15 @@ const sessionSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(signedIn, (state, { payload }) => ({ ...state, ...payload }))
-      .addMatcher(isAnyOf(signedOut, sessionExpired), (state) => ({ ...state, token: null, account: null }));
+      .addCase(signedIn, (state, { payload }) => ({ ...state, ...payload, expiredEmail: null }))
+      .addCase(sessionExpired, (state) => ({ ...state, expiredEmail: state.account.user.email }))
+      .addMatcher(isSessionEnd, (state) => ({ ...state, token: null, account: null }));
   },
   selectors: {
     selectToken: (state) => state.token,
     selectIsSignedIn: (state) => state.token !== null,
-    selectIsAuthenticating: (state) => state.isAuthenticating,
+    selectIsTokenChanging: (state) => state.tokenChangeCount > 0,
+    selectExpiredEmail: (state) => state.expiredEmail,
     selectAccount: (state) => state.account,
     selectUserId: (state) => state.account?.user.id ?? null,
     selectPanelId: (state) => state.account?.panel.id ?? null,
@@ -40,12 +49,13 @@ const sessionSlice = createSlice({
   },
 });
 
-export const { tokenRestored, authenticationStarted, authenticationFinished, accountReceived, userPatched } =
+export const { tokenRestored, tokenChangeStarted, tokenChangeFinished, accountReceived, userPatched } =
   sessionSlice.actions;
 export const {
   selectToken,
   selectIsSignedIn,
-  selectIsAuthenticating,
+  selectIsTokenChanging,
+  selectExpiredEmail,
   selectAccount,
   selectUserId,
   selectPanelId,

@@ -1,12 +1,15 @@
+import { normalizeEmail } from '@kwitek/common';
 import { getCalendars } from 'expo-localization';
 import { sendRequest } from '../api/httpClient';
 import { sessionExpired, signedIn, signedOut } from './appEvents';
+import { eventRemovalRequested } from './meetingSync.slice';
 import { selectLanguage } from './preferences.slice';
 import {
-  authenticationFinished,
-  authenticationStarted,
+  selectExpiredEmail,
   selectToken,
   selectUserId,
+  tokenChangeFinished,
+  tokenChangeStarted,
   tokenRestored,
 } from './session.slice';
 import {
@@ -25,19 +28,27 @@ export function getLocaleFields(state) {
 
 function authenticateUser(url, data) {
   return async (dispatch, getState, { secureStorage }) => {
-    dispatch(authenticationStarted());
+    dispatch(tokenChangeStarted());
     try {
       const { token, ...account } = await dispatch(sendRequest({ method: 'POST', url, data }));
       await writeToken(secureStorage, token);
       dispatch(signedIn({ token, account }));
     } finally {
-      dispatch(authenticationFinished());
+      dispatch(tokenChangeFinished());
     }
   };
 }
 
 export function signIn(credentials) {
-  return authenticateUser('/auth/login', credentials);
+  return async (dispatch, getState) => {
+    try {
+      await dispatch(authenticateUser('/auth/login', credentials));
+    } catch (error) {
+      const isExpiredAccount = normalizeEmail(credentials.email) === selectExpiredEmail(getState());
+      if (error.code === 'no_panel' && isExpiredAccount) dispatch(eventRemovalRequested());
+      throw error;
+    }
+  };
 }
 
 export function signUp(fields) {
@@ -89,20 +100,20 @@ export function signOut() {
 export function deleteAccount(confirmation) {
   return async (dispatch, getState, { secureStorage }) => {
     const userId = selectUserId(getState());
-    dispatch(authenticationStarted());
+    dispatch(tokenChangeStarted());
     try {
       await dispatch(sendRequest({ method: 'DELETE', url: '/me', data: confirmation }));
       dispatch(signedOut({ userId }));
       await deleteToken(secureStorage);
     } finally {
-      dispatch(authenticationFinished());
+      dispatch(tokenChangeFinished());
     }
   };
 }
 
 export function expireSession() {
   return async (dispatch, getState, { secureStorage }) => {
-    dispatch(sessionExpired({ userId: selectUserId(getState()) }));
+    dispatch(sessionExpired());
     await deleteToken(secureStorage);
   };
 }

@@ -30,6 +30,10 @@ export async function runAndSettle(trigger) {
   await advanceTime();
 }
 
+export function dispatchAndSettle(store, action) {
+  return runAndSettle(() => store.dispatch(action));
+}
+
 export function setConnectivity(connectivity) {
   return runAndSettle(() => emitNetworkState(connectivity));
 }

@@ -24,6 +24,7 @@ export function buildAccount({
     name: 'Olga Petrova',
     avatarUrl: null,
     language: 'en',
+    chosenLanguage: null,
     timeZone: 'Europe/Warsaw',
     syncAllMeetings: false,
     createdAt: getCurrentInstant(),

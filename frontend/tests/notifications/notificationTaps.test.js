@@ -46,6 +46,16 @@ test("switches panel and opens the ticket of a push from the user's other panel"
   expect(listRequests('GET', '/tickets/ticket-2')[0].headers.Authorization).toBe('Bearer token-panel-2');
 });
 
+test('switches panel once for two simultaneous taps', async () => {
+  const { services } = await renderApp();
+  mockPanelSwitch(buildAccount({ panel: { id: 'panel-2' } }));
+  const push = { data: buildNotification({ panelId: 'panel-2' }) };
+
+  await runAndSettle(() => [push, push].forEach((tappedPush) => services.pushService.emitOpen(tappedPush)));
+
+  expect(listRequests('POST', '/auth/switch-panel')).toHaveLength(1);
+});
+
 test('stays on the current screen when the panel switch fails', async () => {
   const { services } = await renderApp();
   await setConnectivity('offline');

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
-import { advanceTime, closeSocket, setConnectivity } from '../helpers/deviceEvents';
+import { advanceTime, setConnectivity } from '../helpers/deviceEvents';
 import { createDeferredReply, mockApi } from '../helpers/mockApi';
 import { buildPage, buildProject, buildWorkspace } from '../helpers/records';
 import { renderApp } from '../helpers/renderApp';
@@ -21,14 +21,6 @@ test('starts offline, signed in, on the cached projects while no request is answ
 
   expect(screen.getByText('Website')).toBeOnTheScreen();
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
-});
-
-test('returns to the sign-in screen when the token is revoked', async () => {
-  await renderApp();
-
-  await closeSocket(4401);
-
-  expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
 test('recovers on Retry from a render error that a cached record caused', async () => {

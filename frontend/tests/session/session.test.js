@@ -1,15 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { createFakeServices } from '../../../dev/fakes/fakeServices';
 import { accountApi } from '../../src/api/account.api';
-import i18n from '../../src/locales';
-import { languageChosen } from '../../src/store/preferences.slice';
-import { selectAccount, selectIsSignedIn, selectPanelId, selectToken } from '../../src/store/session.slice';
-import { acceptInvite, deleteAccount, signUp, switchPanel } from '../../src/store/session.thunks';
+import { api } from '../../src/api/baseApi';
+import { selectAccount, selectIsSignedIn, selectToken } from '../../src/store/session.slice';
+import { acceptInvite, deleteAccount, signUp } from '../../src/store/session.thunks';
 import { readToken } from '../../src/store/storedTokens';
-import { closeSocket, openSocket, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
+import { closeSocket, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
-import { buildAccount } from '../helpers/records';
+import { buildAccount, buildTicket } from '../helpers/records';
 import { renderComponent } from '../helpers/renderScreen';
 import { signInAs, signOutUser } from '../helpers/sessionSteps';
 import { TEST_TOKEN } from '../helpers/testRuntime';
@@ -91,26 +90,42 @@ describe('sign-out', () => {
   });
 });
 
-describe('revoked token', () => {
-  test('tells the user to sign in again', async () => {
-    await startApp();
+describe.each([
+  ['a sign-out', signOutUser],
+  ['a revoked token', () => closeSocket(4401)],
+])('after %s', (description, endSession) => {
+  test('clears both image caches', async () => {
+    const clearMemoryCache = jest.spyOn(Image, 'clearMemoryCache').mockClear();
+    const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockClear();
+    const { store } = await startApp();
 
-    await closeSocket(4401);
+    await endSession(store);
 
-    expect(screen.getByText('Sign in again to continue')).toBeOnTheScreen();
+    expect(clearMemoryCache).toHaveBeenCalledTimes(1);
+    expect(clearDiskCache).toHaveBeenCalledTimes(1);
   });
 
-  test('is ignored when a panel switch closes the old socket before it answers', async () => {
+  test('deletes downloaded release files', async () => {
+    const { store, services } = await startApp();
+    const deleteDownloads = jest.spyOn(services.fileTransfer, 'deleteDownloads');
+
+    await endSession(store);
+
+    expect(deleteDownloads).toHaveBeenCalledTimes(1);
+  });
+
+  test("keeps a late response out of the next account's cache", async () => {
     const { waitForReply, sendReply } = createDeferredReply();
-    mockApi.onPost('/auth/switch-panel').reply(waitForReply);
+    mockApi.onAny(/^\/tickets/).reply(waitForReply);
     const { store } = await startApp();
-    await runAndSettle(() => store.dispatch(switchPanel('panel-2')));
+    await runAndSettle(() => store.dispatch(api.endpoints.getTicket.initiate('ticket-1')));
+    await runAndSettle(() => store.dispatch(api.endpoints.createTicket.initiate({})));
+    await endSession(store);
+    await signInAs(store, buildAccount({ user: { id: 'user-2' } }));
 
-    await closeSocket(4401);
-    await runAndSettle(() => sendReply(200, SECOND_PANEL_SIGN_IN));
+    await runAndSettle(() => sendReply(200, buildTicket({ title: 'Confidential' })));
 
-    expect(selectPanelId(store.getState())).toBe('panel-2');
-    expect(screen.queryByText('Sign in again to continue')).toBeNull();
+    expect(JSON.stringify(store.getState())).not.toContain('Confidential');
   });
 });
 
@@ -157,27 +172,5 @@ describe('account', () => {
     });
 
     expect(selectIsSignedIn(store.getState())).toBe(true);
-  });
-});
-
-describe('language', () => {
-  test('keeps the chosen language after a restart', async () => {
-    const { restartApp } = await startApp({ language: 'pl' });
-    await runAndSettle(() => i18n.changeLanguage('en'));
-
-    await restartApp();
-
-    expect(i18n.language).toBe('pl');
-  });
-
-  test('sends a language chosen offline when the connection returns', async () => {
-    const { store } = await startApp();
-    await setConnectivity('offline');
-    await runAndSettle(() => store.dispatch(languageChosen('ru')));
-
-    await setConnectivity('online');
-    await openSocket();
-
-    expect(listRequests('PATCH', '/me').map(({ body }) => body)).toEqual([{ language: 'ru' }]);
   });
 });

@@ -47,7 +47,7 @@ test('applies a chosen language and sends it to the server', async () => {
   await pressControl('radio', /Polski/);
 
   expect(screen.getByText('Ustawienia')).toBeOnTheScreen();
-  expect(listRequests('PATCH', '/me')[0].body).toEqual({ language: 'pl' });
+  expect(listRequests('PATCH', '/me')[0].body).toEqual({ language: 'pl', chosenLanguage: 'pl' });
 });
 
 test('renames the panel', async () => {
@@ -88,7 +88,7 @@ test('asks before a sign-out discards an unsent message', async () => {
   await pressButton(/Sign out/);
 
   const dialog = within(screen.getByLabelText('Sign out?'));
-  expect(dialog.getByText(/1 message hasn't been sent yet/)).toBeOnTheScreen();
+  expect(dialog.getByText(/drafts and unsent messages \(1\)/)).toBeOnTheScreen();
   expect(selectIsSignedIn(store.getState())).toBe(true);
 
   fireEvent.press(dialog.getByRole('button', { name: 'Sign out' }));

@@ -1,10 +1,12 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import Brand from '../../components/auth/Brand';
 import CurrentPasswordInput from '../../components/auth/CurrentPasswordInput';
 import EmailInput from '../../components/auth/EmailInput';
 import NoPanelSheet from '../../components/auth/NoPanelSheet';
+import SessionEndedNotice from '../../components/auth/SessionEndedNotice';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import FormScreen from '../../components/ui/FormScreen';
@@ -12,13 +14,15 @@ import { theme } from '../../constants/theme';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useSessionActions } from '../../hooks/useSessionActions';
+import { selectExpiredEmail } from '../../store/session.slice';
 import { getNextFieldProps } from '../../utils/forms';
 
 export default function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { signIn, signUp } = useSessionActions();
   const noPanelSheet = useOverlay();
-  const form = useForm({ defaultValues: { email: route.params?.email ?? '', password: '' } });
+  const expiredEmail = useSelector(selectExpiredEmail);
+  const form = useForm({ defaultValues: { email: route.params?.email ?? expiredEmail ?? '', password: '' } });
   const signInRequest = useFormSubmit(form, sendCredentials);
   // Signing up with the credentials of an account without a panel creates a panel for that account.
   const panelRequest = useFormSubmit(form, signUp);
@@ -39,6 +43,7 @@ export default function SignInScreen({ navigation, route }) {
   return (
     <FormScreen contentStyle={styles.content}>
       <Brand />
+      <SessionEndedNotice />
       <EmailInput control={form.control} {...getNextFieldProps(form, 'password')} />
       <CurrentPasswordInput control={form.control} onSubmitEditing={signInRequest.submitForm} />
       <Button

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectHasRemovableEvents } from '../../store/meetingSync.selectors';
+import { eventRemovalRequested } from '../../store/meetingSync.slice';
+import { selectExpiredEmail } from '../../store/session.slice';
+import ListGroup from '../ui/ListGroup';
+import ListRow from '../ui/ListRow';
+
+/** Explains a revoked token. A toast would be missed when a background task finds the revocation. */
+export default function SessionEndedNotice() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const expiredEmail = useSelector(selectExpiredEmail);
+  const hasRemovableEvents = useSelector(selectHasRemovableEvents);
+
+  if (!expiredEmail) return null;
+
+  return (
+    <ListGroup>
+      <ListRow
+        role="alert"
+        icon="information-circle-outline"
+        iconColor="warning"
+        label={t('network.sessionEnded.title')}
+        description={t('network.sessionEnded.message')}
+      />
+      {hasRemovableEvents && (
+        <ListRow
+          icon="calendar-clear-outline"
+          color="accent"
+          label={t('network.sessionEnded.removeEvents')}
+          hasChevron={false}
+          onPress={() => dispatch(eventRemovalRequested())}
+        />
+      )}
+    </ListGroup>
+  );
+}

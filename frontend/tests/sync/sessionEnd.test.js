@@ -1,0 +1,123 @@
+import { screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
+import SignInScreen from '../../src/screens/auth/SignInScreen';
+import { appStarted, meetingsChanged, signedIn } from '../../src/store/appEvents';
+import { expireSession, signIn, signOut } from '../../src/store/session.thunks';
+import { dispatchAndSettle, runAndSettle } from '../helpers/deviceEvents';
+import { pressButton } from '../helpers/interactions';
+import { createDeferredReply, mockApi } from '../helpers/mockApi';
+import { buildAccount } from '../helpers/records';
+import { renderScreen } from '../helpers/renderScreen';
+import { signInAs } from '../helpers/sessionSteps';
+import { buildDeviceEvent, buildMeeting, createSyncedPhone, mockMeetings } from './syncFixtures';
+
+describe('the end of a session', () => {
+  const meetings = [buildMeeting(), buildMeeting({ id: 'meeting-2', attendance: { syncToDevice: false } })];
+
+  test('a sign-out removes future events and reminders, and keeps past and foreign events', async () => {
+    const pastInterval = { startAt: '2027-01-05T09:00:00.000Z', endAt: '2027-01-05T10:00:00.000Z' };
+    const pastMeeting = buildMeeting({ id: 'meeting-3', title: 'Kick-off', ...pastInterval });
+    const phone = await createSyncedPhone({ meetings: [...meetings, pastMeeting] });
+    phone.deviceCalendar.addEvent(buildDeviceEvent());
+
+    await dispatchAndSettle(phone.store, signOut());
+
+    expect(phone.listEvents()).toMatchObject([{ title: 'Kick-off' }, { title: 'Dentist' }]);
+    expect(phone.listScheduledReminders()).toEqual([]);
+  });
+
+  test('a response that arrives after the sign-out leaves nothing on the phone', async () => {
+    const { store, listEvents, listScheduledReminders } = await createSyncedPhone({ meetings });
+    const { waitForReply, sendReply } = createDeferredReply();
+    mockApi.onGet('/me/meetings').reply(waitForReply);
+    await dispatchAndSettle(store, meetingsChanged());
+
+    await dispatchAndSettle(store, signOut());
+    await runAndSettle(() => sendReply(200, { items: meetings, windowStart: new Date() }));
+
+    expect(listEvents()).toEqual([]);
+    expect(listScheduledReminders()).toEqual([]);
+  });
+
+  test('a failed cleanup is repeated at the next start', async () => {
+    const { store, deviceCalendar, listEvents } = await createSyncedPhone();
+    jest.spyOn(deviceCalendar, 'deleteEvent').mockRejectedValueOnce(new Error('Delete failed'));
+    await dispatchAndSettle(store, signOut());
+    expect(listEvents()).toHaveLength(1);
+
+    await dispatchAndSettle(store, appStarted());
+
+    expect(listEvents()).toEqual([]);
+  });
+
+  test('the same user gets the events back in the chosen calendar after signing in again', async () => {
+    const { store, listEvents } = await createSyncedPhone({ calendarId: 'personal' });
+    await dispatchAndSettle(store, signOut());
+
+    await dispatchAndSettle(store, signedIn({ token: 'second-token', account: buildAccount() }));
+
+    expect(listEvents()).toMatchObject([{ calendarId: 'personal' }]);
+  });
+
+  test('a revoked token cancels local reminders and keeps events', async () => {
+    const { store, listEvents, listScheduledReminders } = await createSyncedPhone({ meetings });
+
+    await dispatchAndSettle(store, expireSession());
+
+    expect(listEvents()).toHaveLength(1);
+    expect(listScheduledReminders()).toEqual([]);
+  });
+
+  test('another user inherits neither the events nor the calendar of an expired session', async () => {
+    const { store, listEvents } = await createSyncedPhone();
+    await dispatchAndSettle(store, expireSession());
+
+    const account = buildAccount({ user: { id: 'user-2' } });
+    await dispatchAndSettle(store, signedIn({ token: 'second-token', account }));
+
+    expect(listEvents()).toEqual([]);
+  });
+});
+
+describe('the events of a removed member', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await createSyncedPhone();
+    await dispatchAndSettle(phone.store, expireSession());
+  });
+
+  function signInWithoutPanel(email) {
+    mockApi.onPost('/auth/login').reply(403, { code: 'no_panel' });
+    return runAndSettle(() => phone.store.dispatch(signIn({ email, password: 'password' })).catch(noop));
+  }
+
+  test('are removed at the sign-in to a remaining panel', async () => {
+    mockMeetings([]);
+
+    await signInAs(phone.store, buildAccount({ panel: { id: 'panel-2' } }));
+
+    expect(phone.listEvents()).toEqual([]);
+  });
+
+  test('are removed when the account is told that it has no panel', async () => {
+    await signInWithoutPanel(' Olga@Example.com ');
+
+    expect(phone.listEvents()).toEqual([]);
+  });
+
+  test('stay when another account is told that it has no panel', async () => {
+    await signInWithoutPanel('marek@example.com');
+
+    expect(phone.listEvents()).toHaveLength(1);
+  });
+
+  test('can be removed on the sign-in screen without a password', async () => {
+    await renderScreen(SignInScreen, { account: null, services: phone.services });
+
+    await pressButton(/Remove Kwitek meetings/);
+
+    expect(phone.listEvents()).toEqual([]);
+    expect(screen.queryByText(/Remove Kwitek meetings/)).toBeNull();
+  });
+});
