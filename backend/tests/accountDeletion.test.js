@@ -1,14 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getFailure, postSignIn, postSignUp } from './helpers/accounts.js';
+import { deleteAccount, getFailure, postSignIn, postSignUp } from './helpers/accounts.js';
 import { createProjectMeeting } from './helpers/meetings.js';
-import { addTestMembership, createTestPanel, TEST_PASSWORD } from './helpers/members.js';
+import { addTestMembership, createTestPanel } from './helpers/members.js';
 import { createTestComment, createTestTicket, readBody, uploadTestPhoto } from './helpers/records.js';
 import { listStoredFileNames, waitForJobs } from './helpers/testServer.js';
-
-function deleteAccount(member, fields) {
-  return member.delete('/me').send({ password: TEST_PASSWORD, ...fields });
-}
 
 test('keeps the tickets of a deleted account, as "Deleted user"', async () => {
   const { admin, client, project } = await createTestPanel();

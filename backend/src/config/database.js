@@ -1,11 +1,13 @@
 import { fileURLToPath } from 'node:url';
-import { camelCase, mapKeys, memoize, snakeCase } from 'es-toolkit';
+import { camelCase, mapKeys, memoize, retry, snakeCase } from 'es-toolkit';
 import { runMigrations } from 'graphile-worker';
 import knex from 'knex';
 import { jobLogger } from '../utils/logger.js';
 import { getDatabaseUrl } from './environment.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DEADLOCK_DETECTED = '40P01';
+const MAX_DEADLOCK_RETRY_COUNT = 2;
 
 const toColumnName = memoize((identifier) => (identifier === '*' ? identifier : snakeCase(identifier)));
 const toPropertyName = memoize(camelCase);
@@ -37,6 +39,17 @@ export const db = knex({
     return Array.isArray(rows) ? rows.map(toRecord) : toRecord(rows);
   },
 });
+
+/**
+ * Calls `runStatements(transaction)`, and again if PostgreSQL aborts it to resolve a deadlock: cascades and
+ * foreign key checks take locks in no fixed order. `runStatements` must have no effect outside the database.
+ */
+export function runTransaction(runStatements) {
+  return retry(() => db.transaction(runStatements), {
+    retries: MAX_DEADLOCK_RETRY_COUNT,
+    shouldRetry: (error) => error.code === DEADLOCK_DETECTED,
+  });
+}
 
 /** Returns the names of the applied migrations. */
 export async function migrateDatabase() {

@@ -40,7 +40,7 @@ export async function allocateTicketNumber(transaction, panelId) {
     .update({ ticketSeq: addToColumn('ticketSeq', 1) })
     .returning('ticketSeq')
     .modify(prepareStatement);
-  return panel.ticketSeq;
+  return panel?.ticketSeq;
 }
 
 export async function insertPanel(transaction, { ownerId, name }) {

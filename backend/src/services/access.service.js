@@ -1,9 +1,10 @@
 import { STAFF_ROLES } from '@kwitek/common';
 import { db } from '../config/database.js';
 import * as accessModel from '../models/access.model.js';
+import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
 import * as projectModel from '../models/project.model.js';
-import { ApiError, requireFound } from '../utils/errors.js';
+import { ApiError, assertAllowed, requireFound } from '../utils/errors.js';
 import {
   describeChange,
   describeMeetingChange,
@@ -19,6 +20,15 @@ export async function assertProjectVisible(membership, projectId) {
 export async function lockWritableProject(transaction, projectId) {
   const project = requireFound(await projectModel.lockProject(transaction, projectId));
   if (project.archived) throw new ApiError('project_archived');
+}
+
+/** Throws if `membership` was removed or given another role while the request waited for the lock. */
+export async function lockMemberPanel(transaction, membership) {
+  await panelModel.lockPanel(transaction, membership.panelId);
+
+  const currentMembership = await memberModel.findMembership(transaction, membership);
+  if (!currentMembership) throw new ApiError('unauthenticated');
+  assertAllowed(currentMembership.role === membership.role);
 }
 
 /** Waits for the panel's writes in flight and blocks new ones, ahead of a change to a member's access. */

@@ -1,6 +1,6 @@
 import { NOTIFICATION_SETTING_BY_TYPE } from '@kwitek/common';
 import { invert, mapValues } from 'es-toolkit';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
 import * as participantModel from '../models/participant.model.js';
@@ -34,7 +34,7 @@ export async function getAccount({ panelId, userId }, connection = db) {
 export async function updateAccount(membership, fields) {
   const { userId } = membership;
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     await userModel.lockUser(transaction, userId);
     const user = await userModel.findUser(transaction, userId);
     const changes = pickChangedFields(user, fields);
@@ -64,7 +64,7 @@ export async function getNotificationSettings({ userId }, connection = db) {
 export function updateNotificationSettings(membership, changes) {
   const { userId } = membership;
 
-  return db.transaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     await userModel.lockUser(transaction, userId);
     const settings = { ...(await getNotificationSettings(membership, transaction)), ...changes };
     const mutedNotificationTypes = Object.values(TYPE_BY_SETTING).filter(

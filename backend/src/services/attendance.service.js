@@ -1,5 +1,5 @@
 import { subHours } from 'date-fns/subHours';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import * as participantModel from '../models/participant.model.js';
 import { hasAnyField } from '../utils/changes.js';
 import { assertAllowed } from '../utils/errors.js';
@@ -19,7 +19,7 @@ export async function updateAttendance(membership, meetingId, { scope, ...change
   const meeting = await getVisibleMeeting(membership, meetingId);
   const { userId } = membership;
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     const occurrences = await lockOccurrences(transaction, membership, meeting, scope);
     assertAllowed(occurrences[0].participantIds.includes(userId));
     if (!hasAnyField(changes)) return;

@@ -6,7 +6,7 @@ import {
   ROLES,
   STAFF_ROLES,
 } from '@kwitek/common';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import * as commentModel from '../models/comment.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
@@ -84,7 +84,7 @@ export async function updateComment(membership, commentId, fields) {
   if ('isInternal' in fields) assertAllowed(fields.isInternal === visibleComment.isInternal);
   const ticket = await getVisibleTicketKeys(membership, visibleComment.ticketId);
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     await lockWritableProject(transaction, ticket.projectId);
     const comment = requireFound(await commentModel.findVisibleComment(transaction, membership, commentId));
     const changes = pickChangedFields(comment, fields);
@@ -108,7 +108,7 @@ export async function deleteComment(membership, commentId) {
   assertAllowed(canDeleteMessage(membership, comment));
   const ticket = await getVisibleTicketKeys(membership, comment.ticketId);
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     await lockWritableProject(transaction, ticket.projectId);
     requireFound(await commentModel.deleteComment(transaction, commentId));
     await commentModel.removeFromThreadSummary(transaction, comment);

@@ -1,5 +1,5 @@
 import { TEXT_RULES } from '@kwitek/common';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import * as userModel from '../models/user.model.js';
 import { ApiError } from '../utils/errors.js';
 import { hashPassword, verifyPassword } from '../utils/password.js';
@@ -17,7 +17,7 @@ function getDefaultName(email) {
 export async function runWithVerifiedUser({ credentials, password, errorCode }, runWrites) {
   if (!(await verifyPassword(credentials, password))) throw new ApiError(errorCode);
 
-  return db.transaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const { passwordHash } = await userModel.lockUser(transaction, credentials.id);
     if (passwordHash !== credentials.passwordHash) throw new ApiError(errorCode);
     return runWrites(transaction, credentials.id);
@@ -34,7 +34,7 @@ export async function runWithConfirmedPassword(membership, password, runWrites) 
 export async function runWithNewUser({ email, password, name, language, timeZone, errorCode }, runWrites) {
   const passwordHash = await hashPassword(password);
 
-  return db.transaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const user = await userModel.insertUser(transaction, {
       email,
       passwordHash,

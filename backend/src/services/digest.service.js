@@ -1,6 +1,6 @@
 import { subHours, subMinutes } from 'date-fns';
 import { orderBy } from 'es-toolkit';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import * as digestModel from '../models/digest.model.js';
 import { enqueueJobs } from '../models/job.model.js';
 import * as notificationModel from '../models/notification.model.js';
@@ -19,7 +19,7 @@ export function enqueueDueDigests(now) {
   };
   const lastDigestTo = subHours(now, DIGEST_INTERVAL_HOURS);
 
-  return db.transaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const userIds = await digestModel.claimDueRecipients(transaction, { ...period, now, lastDigestTo });
     if (userIds.length === 0) return;
 

@@ -1,5 +1,5 @@
 import { v7 as createUuid } from 'uuid';
-import { db } from '../config/database.js';
+import { runTransaction } from '../config/database.js';
 import { claimIdempotencyKey } from '../models/idempotencyKey.model.js';
 
 /**
@@ -7,7 +7,7 @@ import { claimIdempotencyKey } from '../models/idempotencyKey.model.js';
  * `idempotencyKey` before, it writes nothing and returns the first id.
  */
 export function createOnce({ userId }, idempotencyKey, insertRecord) {
-  return db.transaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const resourceId = createUuid();
     const claimedId = idempotencyKey
       ? await claimIdempotencyKey(transaction, { userId, idempotencyKey, resourceId })

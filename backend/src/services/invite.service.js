@@ -1,6 +1,6 @@
 import { canManagePanel, isStaff } from '@kwitek/common';
 import { addHours, isPast } from 'date-fns';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import * as inviteModel from '../models/invite.model.js';
 import { enqueueJobs } from '../models/job.model.js';
 import * as memberModel from '../models/member.model.js';
@@ -10,6 +10,7 @@ import { generateInviteCode } from '../utils/codes.js';
 import { ApiError, assertAllowed, requireFound } from '../utils/errors.js';
 import { composeInviteMail } from '../utils/mailContent.js';
 import { toSinglePage } from '../utils/page.js';
+import { lockMemberPanel } from './access.service.js';
 import { publishResourceChange } from './event.service.js';
 import { createOnce } from './idempotency.service.js';
 import { addMembership, assertProjectsAcceptClients } from './member.service.js';
@@ -37,8 +38,9 @@ async function assertNotMember(transaction, { panelId, email }) {
   if (member) throw new ApiError('already_member');
 }
 
-async function lockUnusedInvite(transaction, { panelId }, inviteId) {
-  await panelModel.lockPanel(transaction, panelId);
+async function lockUnusedInvite(transaction, membership, inviteId) {
+  const { panelId } = membership;
+  await lockMemberPanel(transaction, membership);
   return requireFound(await inviteModel.findUnusedInvite(transaction, { id: inviteId, panelId }));
 }
 
@@ -60,7 +62,7 @@ export async function createInvite(membership, { idempotencyKey, email, role, ..
 
   const inviteId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
     const invite = { id, panelId, inviterId, email, role, projectIds };
-    await panelModel.lockPanel(transaction, panelId);
+    await lockMemberPanel(transaction, membership);
     await assertNotMember(transaction, invite);
     await assertProjectsAcceptClients(transaction, membership, projectIds);
 
@@ -80,7 +82,7 @@ export async function createInvite(membership, { idempotencyKey, email, role, ..
 export async function resendInvite(membership, inviteId) {
   assertAllowed(canManagePanel(membership));
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     const invite = await lockUnusedInvite(transaction, membership, inviteId);
     const isExpired = isPast(invite.expiresAt);
     await inviteModel.updateInvite(transaction, inviteId, {
@@ -97,7 +99,7 @@ export async function resendInvite(membership, inviteId) {
 export async function revokeInvite(membership, inviteId) {
   assertAllowed(canManagePanel(membership));
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     const invite = await lockUnusedInvite(transaction, membership, inviteId);
     await inviteModel.deleteUnusedInvite(transaction, invite);
     await publishInviteChange(transaction, invite);

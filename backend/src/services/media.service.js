@@ -1,7 +1,7 @@
 import { canManagePanel } from '@kwitek/common';
 import { subDays } from 'date-fns';
 import { v7 as createUuid } from 'uuid';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import * as mediaModel from '../models/media.model.js';
 import * as usageModel from '../models/usage.model.js';
 import { assertAllowed, requireFound } from '../utils/errors.js';
@@ -22,7 +22,7 @@ async function storeMedia(media, uploadPath) {
         mediaStorage.getThumbnailPath(mediaPath),
       );
     }
-    await db.transaction(async (transaction) => {
+    await runTransaction(async (transaction) => {
       await mediaModel.insertMedia(transaction, media);
       await usageModel.addStorageUsage(transaction, media.panelId, media.size);
       await assertWithinPlan(transaction, media.panelId, 'storageBytes');

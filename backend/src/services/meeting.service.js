@@ -2,15 +2,14 @@ import { tzOffset } from '@date-fns/tz';
 import { canCreateMeetings, canEditMeeting, validateMeetingInterval } from '@kwitek/common';
 import { compact, difference, range, uniq, uniqBy } from 'es-toolkit';
 import { v7 as createUuid } from 'uuid';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import * as meetingModel from '../models/meeting.model.js';
-import * as panelModel from '../models/panel.model.js';
 import * as participantModel from '../models/participant.model.js';
 import { ApiError, assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
 import { computeMeetingEdits, isTimeChanged } from '../utils/meetingEdits.js';
 import { toSinglePage } from '../utils/page.js';
 import { repeatSchedule } from '../utils/recurrence.js';
-import { assertProjectVisible, lockWritableProject } from './access.service.js';
+import { assertProjectVisible, lockMemberPanel, lockWritableProject } from './access.service.js';
 import { createOnce } from './idempotency.service.js';
 import { announceMeetingEdits } from './meetingNotification.service.js';
 import { getVisibleTicketKeys } from './ticket.service.js';
@@ -79,7 +78,7 @@ function getMeetingIds(edits) {
  * serializes all meeting writes, because a series can span several projects or have none.
  */
 export async function lockOccurrences(transaction, membership, meeting, scope) {
-  await panelModel.lockPanel(transaction, membership.panelId);
+  await lockMemberPanel(transaction, membership);
   const occurrences = await meetingModel.listVisibleOccurrences(transaction, membership, meeting, scope);
   requireFound(occurrences.find(({ id }) => id === meeting.id));
 
@@ -117,7 +116,7 @@ export async function createMeeting(membership, { idempotencyKey, recurrence, sy
     const occurrences = recurrence ? expandSeries(meeting, recurrence) : [meeting];
     const edits = occurrences.map((updated) => ({ updated }));
 
-    await panelModel.lockPanel(transaction, panelId);
+    await lockMemberPanel(transaction, membership);
     if (projectId) await lockWritableProject(transaction, projectId);
     await saveEdits(transaction, membership, edits, { participantIds, ticketIds });
     await participantModel.updateAttendance(transaction, getMeetingIds(edits), organizerId, {
@@ -133,7 +132,7 @@ export async function updateMeeting(membership, meetingId, { scope, syncToDevice
   assertAllowed(canEditMeeting(membership, meeting));
   if (fields.projectId) await assertProjectVisible(membership, fields.projectId);
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     const occurrences = await lockOccurrences(transaction, membership, meeting, scope);
     if (fields.projectId) await lockWritableProject(transaction, fields.projectId);
     // An organizer who has left the panel has also left its future meetings, and stays out.
@@ -160,7 +159,7 @@ export async function deleteMeeting(membership, meetingId, scope) {
   const meeting = await getVisibleMeeting(membership, meetingId);
   assertAllowed(canEditMeeting(membership, meeting));
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     const occurrences = await lockOccurrences(transaction, membership, meeting, scope);
     const meetingIds = occurrences.map((occurrence) => occurrence.id);
     const edits = occurrences.map((previous) => ({ previous }));

@@ -1,12 +1,17 @@
 import { canManagePanel, isStaff, STAFF_ROLES } from '@kwitek/common';
 import { difference, xor } from 'es-toolkit';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import * as inviteModel from '../models/invite.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as projectModel from '../models/project.model.js';
 import { ApiError, assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
 import { toSinglePage } from '../utils/page.js';
-import { applyAccessChange, assertProjectVisible, lockPanelAndProjects } from './access.service.js';
+import {
+  applyAccessChange,
+  assertProjectVisible,
+  lockMemberPanel,
+  lockPanelAndProjects,
+} from './access.service.js';
 import { describeChange, describeUserChange, publishChanges } from './event.service.js';
 import { assertWithinPlan } from './plan.service.js';
 
@@ -78,7 +83,8 @@ export async function updateMember(membership, userId, fields) {
   assertAllowed(canManagePanel(membership));
   const { panelId } = membership;
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
+    await lockMemberPanel(transaction, membership);
     const member = await lockMember(transaction, { panelId, userId });
     const role = fields.role ?? member.role;
     const projectIds = isStaff({ role }) ? [] : (fields.projectIds ?? member.projectIds);
@@ -102,7 +108,8 @@ export async function updateMember(membership, userId, fields) {
 export async function removeMember(membership, userId) {
   await getVisibleMember(membership, userId);
   assertAllowed(canManagePanel(membership));
-  await db.transaction((transaction) =>
-    removeMembership(transaction, { panelId: membership.panelId, userId }),
-  );
+  await runTransaction(async (transaction) => {
+    await lockMemberPanel(transaction, membership);
+    await removeMembership(transaction, { panelId: membership.panelId, userId });
+  });
 }

@@ -1,6 +1,6 @@
 import { canDeleteMessage, ROLES } from '@kwitek/common';
 import { compact } from 'es-toolkit';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import * as messageModel from '../models/message.model.js';
 import * as notificationModel from '../models/notification.model.js';
 import { assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
@@ -58,7 +58,7 @@ export async function deleteMessage(membership, messageId) {
   const message = await getVisibleMessage(membership, messageId);
   assertAllowed(canDeleteMessage(membership, message));
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     await lockWritableProject(transaction, message.projectId);
     await messageModel.deleteMessage(transaction, messageId);
     await publishResourceChange(transaction, 'message', { ...message, panelId: membership.panelId });

@@ -1,4 +1,4 @@
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import { enqueueJobs } from '../models/job.model.js';
 import * as notificationModel from '../models/notification.model.js';
 import { requireFound } from '../utils/errors.js';
@@ -35,7 +35,7 @@ async function enqueueImmediateMail(transaction, notifications) {
 }
 
 function setRead(membership, conditions, read) {
-  return db.transaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     const rowCount = await notificationModel.setNotificationsRead(transaction, membership, conditions, read);
     if (rowCount > 0)
       await publishChanges(transaction, [describeUserChange('notification', membership.userId)]);

@@ -1,5 +1,5 @@
 import { canManagePanel } from '@kwitek/common';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import { PLAN_LIMITS } from '../config/plans.js';
 import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
@@ -13,7 +13,7 @@ import { publishResourceChange } from './event.service.js';
 const FIRST_WORKSPACE_NAMES = { en: 'General', pl: 'Ogólne', ru: 'Основное' };
 
 function savePanelChanges(panelId, changes) {
-  return db.transaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     await panelModel.updatePanel(transaction, panelId, changes);
     await publishResourceChange(transaction, 'panel', { id: panelId, panelId });
   });

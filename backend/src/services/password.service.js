@@ -1,6 +1,6 @@
 import { RESET_CODE_LIFETIME_MINUTES } from '@kwitek/common';
 import { addMinutes, subMinutes } from 'date-fns';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import { enqueueJobs } from '../models/job.model.js';
 import * as resetModel from '../models/passwordReset.model.js';
 import * as sessionModel from '../models/session.model.js';
@@ -29,7 +29,7 @@ export async function changePassword(membership, { currentPassword, password }) 
 export async function requestPasswordReset({ email }) {
   await resetModel.deleteResetsRequestedBefore(db, subMinutes(new Date(), REQUEST_COUNT_LIFETIME_MINUTES));
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     const reset = await resetModel.recordRequest(transaction, {
       email,
       maxRequestCount: MAX_REQUESTS_PER_ADDRESS,
@@ -54,7 +54,7 @@ export async function confirmPasswordReset({ email, code, password }) {
   if (reset?.codeHash !== codeHash) throw new ApiError('reset_code_invalid');
 
   const passwordHash = await hashPassword(password);
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     const isConsumed = await resetModel.consumeCode(transaction, { email, codeHash });
     if (!isConsumed) throw new ApiError('reset_code_invalid');
 

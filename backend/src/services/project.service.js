@@ -1,15 +1,14 @@
 import { canManagePanel, isSameName } from '@kwitek/common';
 import { compact, difference, xor } from 'es-toolkit';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import * as accessModel from '../models/access.model.js';
 import * as memberModel from '../models/member.model.js';
-import * as panelModel from '../models/panel.model.js';
 import * as projectModel from '../models/project.model.js';
 import * as workspaceModel from '../models/workspace.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { ApiError, assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
 import { toSinglePage } from '../utils/page.js';
-import { applyAccessChange } from './access.service.js';
+import { applyAccessChange, lockMemberPanel } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { describeChange, describeMeetingChange, publishChanges } from './event.service.js';
 import { createOnce } from './idempotency.service.js';
@@ -55,7 +54,7 @@ async function publishProjectChange(transaction, { id, panelId }) {
 }
 
 async function lockVisibleProject(transaction, membership, projectId) {
-  await panelModel.lockPanel(transaction, membership.panelId);
+  await lockMemberPanel(transaction, membership);
   await projectModel.lockProject(transaction, projectId);
   return requireFound(await projectModel.findVisibleProject(transaction, membership, projectId));
 }
@@ -80,7 +79,7 @@ export async function createProject(membership, { idempotencyKey, name, coverUrl
   const { panelId } = membership;
 
   const projectId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
-    await panelModel.lockPanel(transaction, panelId);
+    await lockMemberPanel(transaction, membership);
     const workspaceId = await resolveWorkspaceId(transaction, membership, fields.workspaceId);
     await projectModel.insertProject(transaction, { id, panelId, workspaceId, name, coverUrl });
     await assertWithinPlan(transaction, panelId, 'activeProjects');
@@ -97,7 +96,7 @@ export async function updateProject(membership, projectId, fields) {
   await getVisibleProject(membership, projectId);
   assertAllowed(canManagePanel(membership));
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     const project = await lockVisibleProject(transaction, membership, projectId);
     const { clientIds, ...changes } = pickChangedFields(project, fields);
     assertProjectAcceptsChanges(project, { clientIds, ...changes });
@@ -117,7 +116,7 @@ export async function deleteProject(membership, projectId, confirmName = '') {
   assertAllowed(canManagePanel(membership));
   assertValidField(isSameName(confirmName, name), 'confirmName', 'name_mismatch');
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     const project = await lockVisibleProject(transaction, membership, projectId);
     await publishProjectChange(transaction, project);
     await projectModel.deleteProject(transaction, projectId);

@@ -1,6 +1,6 @@
 import { canManagePanel, isStaff } from '@kwitek/common';
 import { keyBy, sortBy } from 'es-toolkit';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import * as releaseModel from '../models/release.model.js';
 import { assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
 import { createUniqueFileName, findFileByName } from '../utils/fileNames.js';
@@ -48,7 +48,7 @@ async function saveRelease(transaction, membership, release, fields) {
 }
 
 function recordDownload(membership, release, fileName) {
-  return db.transaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     await releaseModel.insertDownload(transaction, {
       releaseId: release.id,
       userId: membership.userId,
@@ -96,7 +96,7 @@ export async function updateRelease(membership, releaseId, fields) {
   const { projectId } = await getVisibleRelease(membership, releaseId);
   assertAllowed(canManagePanel(membership));
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     await lockWritableProject(transaction, projectId);
     const release = requireFound(await releaseModel.findVisibleRelease(transaction, membership, releaseId));
     await saveRelease(transaction, membership, release, fields);
@@ -108,7 +108,7 @@ export async function deleteRelease(membership, releaseId) {
   const release = await getVisibleRelease(membership, releaseId);
   assertAllowed(canManagePanel(membership));
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     await lockWritableProject(transaction, release.projectId);
     await releaseModel.deleteRelease(transaction, releaseId);
     await publishReleaseChange(transaction, membership, release);

@@ -1,5 +1,5 @@
 import { addMinutes, differenceInMinutes, startOfMinute } from 'date-fns';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import * as reminderModel from '../models/reminder.model.js';
 import { createNotifications } from './notification.service.js';
 
@@ -37,7 +37,7 @@ export async function sendDueReminders(now) {
   const scan = { now, dueBefore: addMinutes(startOfMinute(now), 1) };
 
   for (const source of REMINDER_SOURCES) {
-    await db.transaction(async (transaction) => {
+    await runTransaction(async (transaction) => {
       const reminders = await source.claimReminders(transaction, scan);
       const drafts = reminders.map((reminder) => createDraft(source, reminder, now));
       if (drafts.length > 0) await createNotifications(transaction, drafts);

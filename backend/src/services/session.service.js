@@ -1,7 +1,7 @@
 import { createSecretKey } from 'node:crypto';
 import { attempt, once } from 'es-toolkit';
 import jwt from 'jsonwebtoken';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import { getEnvironment } from '../config/environment.js';
 import * as memberModel from '../models/member.model.js';
 import * as sessionModel from '../models/session.model.js';
@@ -34,7 +34,7 @@ export async function startSession(transaction, { panelId, userId, pushToken }) 
 }
 
 export function switchPanel({ sessionId, userId }, panelId) {
-  return db.transaction(async (transaction) => {
+  return runTransaction(async (transaction) => {
     // Without this lock, the new session could outlive a concurrent password change.
     await userModel.lockUser(transaction, userId);
     const previousSession = await sessionModel.deleteSession(transaction, sessionId);
@@ -48,5 +48,5 @@ export function endSession({ sessionId }) {
 }
 
 export function setPushToken({ sessionId }, pushToken) {
-  return db.transaction((transaction) => sessionModel.assignPushToken(transaction, sessionId, pushToken));
+  return runTransaction((transaction) => sessionModel.assignPushToken(transaction, sessionId, pushToken));
 }

@@ -7,7 +7,7 @@ import {
   OPEN_TICKET_STATUSES,
   STAFF_ROLES,
 } from '@kwitek/common';
-import { db } from '../config/database.js';
+import { db, runTransaction } from '../config/database.js';
 import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
 import * as projectModel from '../models/project.model.js';
@@ -107,7 +107,7 @@ export async function createTicket(membership, { idempotencyKey, ...fields }) {
   const { panelId, userId: authorId } = membership;
 
   const ticketId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
-    const number = await panelModel.allocateTicketNumber(transaction, panelId);
+    const number = requireFound(await panelModel.allocateTicketNumber(transaction, panelId));
     await lockWritableProject(transaction, fields.projectId);
 
     const ticket = {
@@ -135,7 +135,7 @@ export async function updateTicket(membership, ticketId, fields) {
   const visibleTicket = await getVisibleTicket(membership, ticketId);
   assertCanUpdate(membership, visibleTicket, fields);
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     await lockWritableProject(transaction, visibleTicket.projectId);
     // Read again under the lock: history and counters depend on the status that is being replaced.
     const ticket = requireFound(await ticketModel.findVisibleTicket(transaction, membership, ticketId));
@@ -160,7 +160,7 @@ export async function deleteTicket(membership, ticketId) {
   const ticket = await getVisibleTicketKeys(membership, ticketId);
   assertAllowed(canDeleteTickets(membership));
 
-  await db.transaction(async (transaction) => {
+  await runTransaction(async (transaction) => {
     await lockWritableProject(transaction, ticket.projectId);
     const { status } = requireFound(await ticketModel.deleteTicket(transaction, ticketId));
     await updateCounters(transaction, ticket.projectId, { from: status, to: null });

@@ -1,9 +1,9 @@
 import { canManagePanel, STAFF_ROLES } from '@kwitek/common';
-import { db } from '../config/database.js';
-import * as panelModel from '../models/panel.model.js';
+import { db, runTransaction } from '../config/database.js';
 import * as workspaceModel from '../models/workspace.model.js';
 import { ApiError, assertAllowed, requireFound } from '../utils/errors.js';
 import { toSinglePage } from '../utils/page.js';
+import { lockMemberPanel } from './access.service.js';
 import { describeChange, publishChanges } from './event.service.js';
 import { createOnce } from './idempotency.service.js';
 
@@ -28,7 +28,7 @@ export async function createWorkspace(membership, { idempotencyKey, name, order 
   const { panelId } = membership;
 
   const workspaceId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
-    await panelModel.lockPanel(transaction, panelId);
+    await lockMemberPanel(transaction, membership);
     await workspaceModel.insertWorkspace(transaction, { id, panelId, name });
     if (order !== undefined)
       await workspaceModel.moveWorkspace(transaction, { panelId, workspaceId: id, order });
@@ -42,8 +42,8 @@ export async function updateWorkspace(membership, workspaceId, { name, order }) 
   assertAllowed(canManagePanel(membership));
   const { panelId } = membership;
 
-  await db.transaction(async (transaction) => {
-    await panelModel.lockPanel(transaction, panelId);
+  await runTransaction(async (transaction) => {
+    await lockMemberPanel(transaction, membership);
     if (name !== undefined) await workspaceModel.renameWorkspace(transaction, workspaceId, name);
     if (order !== undefined) await workspaceModel.moveWorkspace(transaction, { panelId, workspaceId, order });
     await publishWorkspaceChange(transaction, workspace);
@@ -55,8 +55,8 @@ export async function deleteWorkspace(membership, workspaceId) {
   const workspace = await getVisibleWorkspace(membership, workspaceId);
   assertAllowed(canManagePanel(membership));
 
-  await db.transaction(async (transaction) => {
-    await panelModel.lockPanel(transaction, membership.panelId);
+  await runTransaction(async (transaction) => {
+    await lockMemberPanel(transaction, membership);
     const workspaces = await workspaceModel.listVisibleWorkspaces(transaction, membership);
     if (workspaces.length === 1) throw new ApiError('last_workspace');
     if (await workspaceModel.hasProjects(transaction, workspace)) throw new ApiError('workspace_not_empty');

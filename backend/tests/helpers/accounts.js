@@ -18,6 +18,10 @@ export function postSignIn({ email }, password = TEST_PASSWORD) {
   return createApiClient().post('/auth/login').send({ email, password });
 }
 
+export function deleteAccount(member, fields) {
+  return member.delete('/me').send({ password: TEST_PASSWORD, ...fields });
+}
+
 export function postInvite(admin, fields) {
   return admin.post('/invites').send({ email: createTestEmail(), role: 'team', ...fields });
 }

@@ -29,12 +29,14 @@ export function deleteTestProject(admin, project) {
   return readBody(admin.delete(`/projects/${project.id}`).query({ confirmName: project.name }));
 }
 
+export function postTicket(member, project, fields) {
+  return member
+    .post('/tickets')
+    .send({ projectId: project.id, title: 'Checkout fails', category: 'bug', ...fields });
+}
+
 export function createTestTicket(member, project, fields) {
-  return readBody(
-    member
-      .post('/tickets')
-      .send({ projectId: project.id, title: 'Checkout fails', category: 'bug', ...fields }),
-  );
+  return readBody(postTicket(member, project, fields));
 }
 
 export function updateTestTicket(member, ticket, fields) {

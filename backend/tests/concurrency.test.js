@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { db } from '../src/config/database.js';
+import { deleteAccount, postInvite } from './helpers/accounts.js';
+import { createPanelWithTicket, createTestMember, createTestPanel } from './helpers/members.js';
+import { postTicket } from './helpers/records.js';
+import { waitUntil } from './helpers/waitUntil.js';
+
+async function countBlockedConnections() {
+  const connections = await db.raw(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return connections.length;
+}
+
+/** Queues `requests` in order on the lock of the row `id` in `table`, releases it, and returns their statuses. */
+async function queueOnRowLock(table, id, requests) {
+  const statusPromises = [];
+  await db.transaction(async (transaction) => {
+    await transaction(table).where({ id }).forNoKeyUpdate();
+    for (const request of requests) {
+      statusPromises.push(request.then((response) => response.status));
+      await waitUntil(async () => (await countBlockedConnections()) === statusPromises.length);
+    }
+  });
+  return Promise.all(statusPromises);
+}
+
+test('refuses a role change that an admin sent while being demoted', async () => {
+  const { admin: owner, panelId } = await createTestPanel();
+  const admin = await createTestMember(panelId, 'admin');
+
+  const statuses = await queueOnRowLock('panels', panelId, [
+    owner.patch(`/members/${admin.id}`).send({ role: 'team' }),
+    admin.patch(`/members/${admin.id}`).send({ role: 'admin' }),
+  ]);
+
+  assert.deepEqual(statuses, [200, 403]);
+});
+
+test('refuses an invite that an admin sent while being removed', async () => {
+  const { admin: owner, panelId } = await createTestPanel();
+  const admin = await createTestMember(panelId, 'admin');
+
+  const statuses = await queueOnRowLock('panels', panelId, [
+    owner.delete(`/members/${admin.id}`),
+    postInvite(admin, { role: 'admin' }),
+  ]);
+
+  assert.deepEqual(statuses, [204, 401]);
+});
+
+test('returns 404 for a ticket that is created while its panel is being deleted', async () => {
+  const { admin, client, project, panelId } = await createTestPanel();
+
+  const statuses = await queueOnRowLock('panels', panelId, [
+    deleteAccount(admin, { confirmName: 'Studio' }),
+    postTicket(client, project),
+  ]);
+
+  assert.deepEqual(statuses, [204, 404]);
+});
+
+test("retries the deadlock between an account's deletion and its own comment", async () => {
+  const { client, project, ticket } = await createPanelWithTicket();
+
+  const statuses = await queueOnRowLock('projects', project.id, [
+    deleteAccount(client),
+    client.post(`/tickets/${ticket.id}/comments`).send({ text: 'Goodbye', idempotencyKey: randomUUID() }),
+  ]);
+
+  assert.deepEqual(statuses, [204, 201]);
+});
