@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { WebSocketServer } from 'ws';
 import { db } from '../src/config/database.js';
 import { deleteAccount, postInvite } from './helpers/accounts.js';
 import { createPanelWithTicket, createTestMember, createTestPanel } from './helpers/members.js';
 import { postTicket } from './helpers/records.js';
+import { openSocket } from './helpers/socketClient.js';
+import { connectTestSocket } from './helpers/sockets.js';
+import { serverUrl } from './helpers/testServer.js';
 import { waitUntil } from './helpers/waitUntil.js';
 
 async function countBlockedConnections() {
@@ -71,4 +75,25 @@ test("retries the deadlock between an account's deletion and its own comment", a
   ]);
 
   assert.deepEqual(statuses, [204, 201]);
+});
+
+test('closes a socket whose session ends during the handshake', async (context) => {
+  const { client } = await createTestPanel();
+  const firstSocket = await connectTestSocket(client);
+  const { handleUpgrade } = WebSocketServer.prototype;
+  context.mock.method(
+    WebSocketServer.prototype,
+    'handleUpgrade',
+    function (request, connection, head, callback) {
+      handleUpgrade.call(this, request, connection, head, async (socket) => {
+        await client.post('/auth/logout');
+        await firstSocket.waitForCloseCode();
+        callback(socket);
+      });
+    },
+  );
+
+  const secondSocket = await openSocket(serverUrl, client.token);
+
+  assert.equal(await waitUntil(() => secondSocket.closeCode), 4401);
 });

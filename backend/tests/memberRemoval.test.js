@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sendDueReminders } from '../src/services/reminder.service.js';
-import { createProjectMeeting, getTestMeeting, shiftInstant } from './helpers/meetings.js';
+import {
+  createProjectMeeting,
+  getTestMeeting,
+  shiftInstant,
+  updateTestAttendance,
+} from './helpers/meetings.js';
 import { addTestMembership, createTestPanel } from './helpers/members.js';
 import { listPushes } from './helpers/notifications.js';
 import {
@@ -73,6 +78,17 @@ test("unassigns only a removed member's open tickets", async () => {
   assert.equal((await readBody(admin.get(`/tickets/${doneTicket.id}`))).assigneeId, team.id);
 });
 
+test("unassigns a removed member's done ticket when it is reopened", async () => {
+  const { admin, team, project } = await createTestPanel();
+  const ticket = await createTestTicket(admin, project, { assigneeId: team.id });
+  await updateTestTicket(admin, ticket, { status: 'done' });
+  await removeMember(admin, team);
+
+  const { assigneeId } = await updateTestTicket(admin, ticket, { status: 'in_progress' });
+
+  assert.equal(assigneeId, null);
+});
+
 test('takes a removed member off future meetings', async () => {
   const panel = await createTestPanel();
   const { admin, team, client } = panel;
@@ -95,4 +111,20 @@ test('sends a removed member no reminder, even on a phone that is signed in to a
 
   assert.equal(await countReminderPushes(team), 1);
   assert.equal(await countReminderPushes(otherSignIn), 0);
+});
+
+test('does not notify a removed organizer who rejoins as a client of a decline', async () => {
+  const panel = await createTestPanel();
+  const { admin, team, client, project, panelId } = panel;
+  const meeting = await createProjectMeeting({ ...panel, admin: team });
+  await removeMember(admin, team);
+  const formerOrganizer = await addTestMembership(team, {
+    panelId,
+    role: 'client',
+    projectIds: [project.id],
+  });
+
+  await updateTestAttendance(client, meeting, { rsvpStatus: 'declined' });
+
+  assert.deepEqual(await listItems(formerOrganizer, '/notifications'), []);
 });

@@ -10,6 +10,21 @@ import { createSocketRegistry } from './socketRegistry.js';
 const CLOSE_SERVICE_RESTART = 1012;
 const CLOSE_SESSION_ENDED = 4401;
 const MAX_CLIENT_FRAME_BYTES = 1024;
+// A suspended phone never completes the closing handshake, and the default would delay a shutdown by 30 s.
+const CLOSE_TIMEOUT_MS = 2000;
+
+function authenticateRequest(request) {
+  return getMembershipByToken(new URL(request.url, 'ws://localhost').searchParams.get('token'));
+}
+
+/** The `session.ended` event of a session that ends during the handshake finds no socket in the registry. */
+async function reauthenticateSocket(socket, request) {
+  try {
+    await authenticateRequest(request);
+  } catch (error) {
+    socket.close(error.status === 401 ? CLOSE_SESSION_ENDED : CLOSE_SERVICE_RESTART);
+  }
+}
 
 export async function startSocketServer(httpServer) {
   const registry = createSocketRegistry();
@@ -19,6 +34,7 @@ export async function startSocketServer(httpServer) {
     noServer: true,
     path: '/ws',
     maxPayload: MAX_CLIENT_FRAME_BYTES,
+    closeTimeout: CLOSE_TIMEOUT_MS,
     verifyClient,
   });
   const listener = await startEventListener({ onMessage: handleMessage, onDisconnect: closeAllSockets });
@@ -26,8 +42,7 @@ export async function startSocketServer(httpServer) {
 
   async function verifyClient({ req: request }, callback) {
     try {
-      const token = new URL(request.url, 'ws://localhost').searchParams.get('token');
-      request.membership = await getMembershipByToken(token);
+      request.membership = await authenticateRequest(request);
       callback(listener.isListening(), 503);
     } catch (error) {
       callback(false, error.status ?? 503);
@@ -61,6 +76,7 @@ export async function startSocketServer(httpServer) {
     socketServer.handleUpgrade(request, connection, head, (socket) => {
       socket.on('error', () => socket.terminate());
       registry.addSocket(socket, request.membership);
+      reauthenticateSocket(socket, request);
     });
   });
 

@@ -64,7 +64,10 @@ export async function announceMeetingEdits(transaction, actor, edits) {
   );
 }
 
-export function notifyMeetingDeclined(transaction, actor, meeting) {
+export async function notifyMeetingDeclined(transaction, actor, meeting) {
+  // An organizer who was removed from the panel and rejoined as a client may not see the meeting.
+  if (!meeting.participantIds.includes(meeting.organizerId)) return;
+
   const notice = { template: 'meeting_declined', meeting, userId: meeting.organizerId };
-  return createNotifications(transaction, [createDraft(actor, notice)]);
+  await createNotifications(transaction, [createDraft(actor, notice)]);
 }

@@ -3,11 +3,13 @@ import {
   canDeleteTickets,
   canEditTicketContent,
   canTriageTickets,
+  CLOSED_TICKET_STATUSES,
   isStaff,
   OPEN_TICKET_STATUSES,
   STAFF_ROLES,
 } from '@kwitek/common';
 import { db, runTransaction } from '../config/database.js';
+import * as accessModel from '../models/access.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
 import * as projectModel from '../models/project.model.js';
@@ -79,6 +81,10 @@ async function recordStatusChange(transaction, membership, ticket, fromStatus) {
     byId: membership.userId,
   });
   await updateCounters(transaction, projectId, { from: fromStatus, to: toStatus });
+  // A closed ticket keeps an assignee who is no longer staff; a reopened one must not.
+  if (ticket.assigneeId && CLOSED_TICKET_STATUSES.includes(fromStatus)) {
+    await accessModel.unassignOpenTicketsOfNonStaff(transaction, ticket.panelId, [ticket.assigneeId]);
+  }
   await publishRecordEvent(transaction, 'ticket.status', ticket);
   await notifyStatusChanged(transaction, membership, ticket);
 }
