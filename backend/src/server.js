@@ -6,6 +6,8 @@ import { createSmtpTransport } from './config/mail.js';
 import { startServer } from './startServer.js';
 import { runCommand } from './utils/command.js';
 
+const RESTART_DELAY_MS = 1000;
+
 function registerShutdownHandler(handleShutdown) {
   const handleSignal = once(handleShutdown);
   process.on('SIGTERM', handleSignal).on('SIGINT', handleSignal);
@@ -20,19 +22,21 @@ async function runServerProcess() {
     await stopServer();
     process.exit(0);
   });
-  console.log(`Kwitek is listening on port ${port}`);
+  console.log(`Kwitek is listening on port ${port} (pid ${process.pid})`);
 }
 
 function superviseServerProcesses(processCount) {
   let isStopping = false;
 
-  function forkServerProcess() {
-    const worker = cluster.fork();
-    // A process that fails before it listens would fail again, so only a later exit is followed by a restart.
-    worker.once('listening', () => worker.once('exit', () => isStopping || forkServerProcess()));
+  function restartServerProcess() {
+    if (!isStopping) cluster.fork();
   }
 
-  for (let index = 0; index < processCount; index += 1) forkServerProcess();
+  // Until one process has listened, an exit indicates a wrong setting, which a restart would not fix.
+  cluster.once('listening', () =>
+    cluster.on('exit', () => setTimeout(restartServerProcess, RESTART_DELAY_MS)),
+  );
+  for (let index = 0; index < processCount; index += 1) cluster.fork();
 
   process.exitCode = 1;
   registerShutdownHandler(() => {
@@ -43,12 +47,10 @@ function superviseServerProcesses(processCount) {
 }
 
 await runCommand(async () => {
-  if (cluster.isWorker) return runServerProcess();
-
   const { WEB_CONCURRENCY } = getEnvironment();
   await assertDatabaseReachable();
   await assertDatabaseMigrated();
-  if (WEB_CONCURRENCY === 1) return runServerProcess();
+  if (cluster.isWorker || WEB_CONCURRENCY === 1) return runServerProcess();
 
   await db.destroy();
   superviseServerProcesses(WEB_CONCURRENCY);

@@ -15,7 +15,9 @@ function createValidator(isValid, parseValue = String) {
 }
 
 function createUrlValidator(protocols) {
-  return createValidator((value) => protocols.some((protocol) => value.startsWith(`${protocol}://`)));
+  return createValidator(
+    (value) => URL.canParse(value) && protocols.some((protocol) => value.startsWith(`${protocol}://`)),
+  );
 }
 
 function createIntegerValidator(min, max = Infinity) {

@@ -50,8 +50,8 @@ export function attachUploads(transaction, membership, { mediaIds, mediaType, ow
     .returning(['id', 'name', 'size']);
 }
 
-export async function deleteMedia(transaction, mediaIds) {
-  await transaction('media').whereIn('id', mediaIds).delete();
+export async function deleteMedia(connection, mediaIds) {
+  await connection('media').whereIn('id', mediaIds).delete();
 }
 
 export async function deleteUnattachedMedia(connection, createdBefore) {

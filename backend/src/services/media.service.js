@@ -12,23 +12,32 @@ import { assertWithinPlan } from './plan.service.js';
 
 const UNATTACHED_UPLOAD_LIFETIME_DAYS = 7;
 
-async function storeMedia(media, uploadPath) {
+async function moveUpload(media, uploadPath) {
   const mediaPath = mediaStorage.getMediaPath(media.id);
+  await mediaStorage.moveFile(uploadPath, mediaPath);
+  if (media.mediaType === 'photo') {
+    await mediaStorage.moveFile(
+      mediaStorage.getThumbnailPath(uploadPath),
+      mediaStorage.getThumbnailPath(mediaPath),
+    );
+  }
+}
+
+/**
+ * Commits the row before it moves the file. A crash at any step then leaves an unattached row or a file in the
+ * upload directory, and `deleteExpiredUploads` deletes both.
+ */
+async function storeMedia(media, uploadPath) {
+  await runTransaction(async (transaction) => {
+    await mediaModel.insertMedia(transaction, media);
+    await usageModel.addStorageUsage(transaction, media.panelId, media.size);
+    await assertWithinPlan(transaction, media.panelId, 'storageBytes');
+  });
+
   try {
-    await mediaStorage.moveFile(uploadPath, mediaPath);
-    if (media.mediaType === 'photo') {
-      await mediaStorage.moveFile(
-        mediaStorage.getThumbnailPath(uploadPath),
-        mediaStorage.getThumbnailPath(mediaPath),
-      );
-    }
-    await runTransaction(async (transaction) => {
-      await mediaModel.insertMedia(transaction, media);
-      await usageModel.addStorageUsage(transaction, media.panelId, media.size);
-      await assertWithinPlan(transaction, media.panelId, 'storageBytes');
-    });
+    await moveUpload(media, uploadPath);
   } catch (error) {
-    await mediaStorage.deleteFileWithThumbnail(mediaPath);
+    await mediaModel.deleteMedia(db, [media.id]);
     throw error;
   }
 }

@@ -21,7 +21,7 @@ export function getThumbnailPath(filePath) {
   return `${filePath}.thumbnail`;
 }
 
-/** Flushes the file first, so that a committed record never points at data lost in a power failure. */
+/** Flushes the file first, so that an acknowledged upload survives a power failure. */
 export async function moveFile(sourcePath, targetPath) {
   const file = await open(sourcePath, 'r+');
   await file.sync().finally(() => file.close());

@@ -7,10 +7,16 @@ import { openSocket } from '../helpers/socketClient.js';
 import { runMaintenanceQuery } from '../helpers/testDatabase.js';
 import { waitUntil } from '../helpers/waitUntil.js';
 
+const RESTART_TIMEOUT_MS = 60_000;
+
 function dropConnections({ databaseName }) {
   return runMaintenanceQuery('select pg_terminate_backend(pid) from pg_stat_activity where datname = $1', [
     databaseName,
   ]);
+}
+
+function listListeningPids(server) {
+  return Array.from(server.getOutput().matchAll(/\(pid (\d+)\)/g), ([, pid]) => Number(pid));
 }
 
 async function startOutage({ deployment, admin }) {
@@ -81,4 +87,16 @@ test('runs jobs again after an outage', async (context) => {
 
   const mail = await waitUntil(() => panel.deployment.smtpSink.mails[0]);
   assert.equal(mail.to.text, 'marek@example.com');
+});
+
+test('replaces a server process that was killed during an outage', async (context) => {
+  const panel = await deployTestPanel(context, { settings: { WEB_CONCURRENCY: '2' } });
+  const { server } = panel;
+  await startOutage(panel);
+  process.kill(listListeningPids(server)[0], 'SIGKILL');
+  await waitUntil(() => server.getOutput().includes('DATABASE_URL: cannot connect'), RESTART_TIMEOUT_MS);
+
+  await endOutage(panel);
+
+  assert.ok(await waitUntil(() => listListeningPids(server)[2], RESTART_TIMEOUT_MS));
 });

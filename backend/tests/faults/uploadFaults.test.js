@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { readdir } from 'node:fs/promises';
 import http from 'node:http';
 import { test } from 'node:test';
+import pg from 'pg';
 import { deployTestPanel } from '../helpers/deployedPanel.js';
 import { readBody } from '../helpers/records.js';
 import { waitUntil } from '../helpers/waitUntil.js';
@@ -40,4 +42,21 @@ test('stores nothing of an aborted upload', async (context) => {
 
   await waitUntil(async () => (await panel.deployment.listStoredFileNames()).length === 0);
   assert.deepEqual(await getStorageState(panel), { fileNames: [], storageBytes: 0 });
+});
+
+test('leaves no file outside the upload directory when the server is killed before the commit', async (context) => {
+  const { deployment, server, admin } = await deployTestPanel(context);
+  const connection = new pg.Client(deployment.settings.DATABASE_URL);
+  await connection.connect();
+  await connection.query('begin; lock table panel_storage');
+  const uploadFailure = assert.rejects(
+    admin.post('/media?mediaType=file').attach('file', FILE_CONTENT, 'a.zip'),
+  );
+  const blockedLocksSql = "select from pg_locks where relation = 'panel_storage'::regclass and not granted";
+  await waitUntil(async () => (await connection.query(blockedLocksSql)).rowCount);
+
+  await server.stopServer('SIGKILL');
+  await Promise.all([uploadFailure, connection.end()]);
+
+  assert.deepEqual(await readdir(deployment.settings.MEDIA_DIRECTORY), ['uploads']);
 });
