@@ -13,6 +13,7 @@ import {
 } from './helpers/meetings.js';
 import { createOtherProject, createTestPanel } from './helpers/members.js';
 import { listNotifications } from './helpers/notifications.js';
+import { readBody } from './helpers/records.js';
 import { connectTestSocket } from './helpers/sockets.js';
 
 async function listTexts(member) {
@@ -134,3 +135,18 @@ test('moves the notifications of a meeting to its new project', async () => {
   const [invitation] = await listNotifications(panel.team, 'meeting');
   assert.equal(invitation.projectId, otherProject.id);
 });
+
+for (const [language, expectedPreview] of [
+  ['pl', 'poniedziałek, 9 stycznia, 00:00'],
+  ['ru', 'понедельник, 9 января, 00:00'],
+]) {
+  test(`formats startAt in the language ${language} and the reader's time zone`, async () => {
+    const panel = await createTestPanel();
+    await readBody(panel.client.patch('/me').send({ language, timeZone: 'America/Anchorage' }));
+
+    await createProjectMeeting(panel);
+
+    const [{ preview }] = await listNotifications(panel.client, 'meeting');
+    assert.equal(preview, expectedPreview);
+  });
+}

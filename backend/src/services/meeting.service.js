@@ -1,4 +1,3 @@
-import { tzOffset } from '@date-fns/tz';
 import { canCreateMeetings, canEditMeeting, validateMeetingInterval } from '@kwitek/common';
 import { compact, difference, range, uniq, uniqBy } from 'es-toolkit';
 import { v7 as createUuid } from 'uuid';
@@ -9,6 +8,7 @@ import { ApiError, assertAllowed, assertValidField, requireFound } from '../util
 import { computeMeetingEdits, isTimeChanged } from '../utils/meetingEdits.js';
 import { toSinglePage } from '../utils/page.js';
 import { repeatSchedule } from '../utils/recurrence.js';
+import { getUtcOffsetMinutes } from '../utils/timeZones.js';
 import { assertProjectVisible, lockMemberPanel, lockWritableProject } from './access.service.js';
 import { createOnce } from './idempotency.service.js';
 import { announceMeetingEdits } from './meetingNotification.service.js';
@@ -90,7 +90,7 @@ export async function lockOccurrences(transaction, membership, meeting, scope) {
 
 export async function getVisibleMeeting(membership, meetingId) {
   const meeting = requireFound(await meetingModel.findVisibleMeeting(db, membership, meetingId));
-  return { ...meeting, utcOffsetMinutes: tzOffset(meeting.timeZone, meeting.startAt) };
+  return { ...meeting, utcOffsetMinutes: getUtcOffsetMinutes(meeting.startAt, meeting.timeZone) };
 }
 
 export async function listTicketMeetings(membership, ticketId) {

@@ -1,17 +1,26 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
-import { enGB } from 'date-fns/locale/en-GB';
-import { pl } from 'date-fns/locale/pl';
-import { ru } from 'date-fns/locale/ru';
 import { memoize, omit } from 'es-toolkit';
 import { translateText, translateToParts } from '../locales/index.js';
 
-const DATE_LOCALES = { en: enGB, pl, ru };
+const START_TIME_OPTIONS = { dateStyle: 'full', timeStyle: 'short', hourCycle: 'h23' };
 const HIGHLIGHTED_PLACEHOLDERS = ['actor', 'project', 'ticket', 'title', 'status'];
 
 const getRelativeTimeFormat = memoize(
   (language) => new Intl.RelativeTimeFormat(language, { numeric: 'auto' }),
 );
+
+const getStartTimeFormat = memoize(
+  ({ language, timeZone }) => new Intl.DateTimeFormat(language, { ...START_TIME_OPTIONS, timeZone }),
+  { getCacheKey: ({ language, timeZone }) => `${language} ${timeZone}` },
+);
+
+/** Returns `Monday, 9 January, 10:00`. */
+function formatStartTime(startAt, language, timeZone) {
+  const parts = getStartTimeFormat({ language, timeZone }).formatToParts(startAt);
+  const { weekday, day, month, hour, minute } = Object.fromEntries(
+    parts.map(({ type, value }) => [type, value]),
+  );
+  return `${weekday}, ${day} ${month}, ${hour}:${minute}`;
+}
 
 function formatRemainingTime(minutes, language) {
   const relativeTimeFormat = getRelativeTimeFormat(language);
@@ -35,12 +44,7 @@ function getTemplateValues({ params, actor, projectName }, language) {
 }
 
 function getPreview({ params, quote, reader: { language, timeZone } }) {
-  if (params.startAt) {
-    return format(params.startAt, 'EEEE, d MMMM, HH:mm', {
-      locale: DATE_LOCALES[language],
-      in: tz(timeZone),
-    });
-  }
+  if (params.startAt) return formatStartTime(new Date(params.startAt), language, timeZone);
   return quote === '' ? translateText(language, 'notifications.photo') : quote;
 }
 

@@ -1,5 +1,5 @@
 // Temporal's plain dates and times have no zone, so no result depends on the zone of the server.
-import { Temporal } from 'temporal-polyfill';
+import { toZonedDateTime } from './timeZones.js';
 
 const WEEKDAYS_PER_WEEK = 5;
 
@@ -23,7 +23,7 @@ const DATE_ADDERS = {
 };
 
 function getLocalStart({ startAt, timeZone }) {
-  const start = Temporal.Instant.fromEpochMilliseconds(startAt.getTime()).toZonedDateTimeISO(timeZone);
+  const start = toZonedDateTime(startAt, timeZone);
   return { date: start.toPlainDate(), time: start.toPlainTime() };
 }
 

@@ -9,7 +9,8 @@ import {
   validateText,
 } from '@kwitek/common';
 import { uniq } from 'es-toolkit';
-import { isInstant, isMediaUrl, isStorableText, isUuid, normalizeTimeZone } from './formats.js';
+import { normalizeTimeZone } from '../utils/timeZones.js';
+import { isInstant, isMediaUrl, isStorableText, isUuid } from './formats.js';
 
 /** `getFieldError` returns null or `{code, limit?}`. */
 export function checkWith(chain, getFieldError) {

@@ -1,6 +1,4 @@
 import { parseISO } from 'date-fns/parseISO';
-import { attempt } from 'es-toolkit';
-import { Temporal } from 'temporal-polyfill';
 import { toMediaId, toMediaUrl } from '../utils/mediaUrl.js';
 
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
@@ -28,10 +26,4 @@ export function isMediaUrl(value) {
   if (typeof value !== 'string') return false;
   const mediaId = toMediaId(value).toLowerCase();
   return isUuid(mediaId) && value === toMediaUrl(mediaId);
-}
-
-/** Returns the IANA name in its proper case, or null for an unknown name or a bare UTC offset. */
-export function normalizeTimeZone(name) {
-  const [error, timeZone] = attempt(() => new Temporal.ZonedDateTime(0n, name.trim()).timeZoneId);
-  return error || /^[+-]/.test(timeZone) ? null : timeZone;
 }
