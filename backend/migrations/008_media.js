@@ -34,7 +34,7 @@ export async function up(knex) {
     );
 
     -- A trigger also sees cascaded deletes, so no way of deleting a record can leave its files on disk.
-    create function release_deleted_media() returns trigger language plpgsql as $$
+    create function clean_up_deleted_media() returns trigger language plpgsql as $$
     begin
       if not exists (select from deleted_media) then
         return null;
@@ -49,12 +49,12 @@ export async function up(knex) {
       from deleted_media;
       return null;
     end $$;
-    create trigger release_deleted_media after delete on media
+    create trigger clean_up_deleted_media after delete on media
       referencing old table as deleted_media
-      for each statement execute function release_deleted_media();
+      for each statement execute function clean_up_deleted_media();
   `);
 }
 
 export async function down(knex) {
-  await knex.raw('drop table panel_storage, media; drop function release_deleted_media');
+  await knex.raw('drop table panel_storage, media; drop function clean_up_deleted_media');
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { NOTIFICATION_SETTINGS } from '@kwitek/common';
 import { pick } from 'es-toolkit';
-import { getFailure, postSignIn } from './helpers/accounts.js';
+import { getStatusAndCode, postSignIn } from './helpers/accounts.js';
 import { createOtherProject, createTestPanel, signInTestMember, TEST_PASSWORD } from './helpers/members.js';
 import { readBody, uploadTestPhoto } from './helpers/records.js';
 import { connectTestSocket } from './helpers/sockets.js';
@@ -93,18 +93,18 @@ test('accepts only the new password after a change', async () => {
 
 test('ends only the other sign-ins on a password change', async () => {
   const { client } = await createTestPanel();
-  const secondPhone = await signInTestMember(client);
-  const socket = await connectTestSocket(secondPhone);
+  const secondSession = await signInTestMember(client);
+  const socket = await connectTestSocket(secondSession);
 
   await readBody(putPassword(client));
 
   assert.equal(await socket.waitForCloseCode(), 4401);
-  assert.equal((await secondPhone.get('/me')).status, 401);
+  assert.equal((await secondSession.get('/me')).status, 401);
   assert.equal((await client.get('/me')).status, 200);
 });
 
 test('returns wrong_password for a wrong currentPassword', async () => {
   const { client } = await createTestPanel();
 
-  assert.deepEqual(getFailure(await putPassword(client, 'wrong')), [401, 'wrong_password']);
+  assert.deepEqual(getStatusAndCode(await putPassword(client, 'wrong')), [401, 'wrong_password']);
 });

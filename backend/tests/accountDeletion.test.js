@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { deleteAccount, getFailure, postSignIn, postSignUp } from './helpers/accounts.js';
+import { deleteAccount, getStatusAndCode, postSignIn, postSignUp } from './helpers/accounts.js';
 import { createProjectMeeting } from './helpers/meetings.js';
 import { addTestMembership, createTestPanel } from './helpers/members.js';
 import { createTestComment, createTestTicket, readBody, uploadTestPhoto } from './helpers/records.js';
@@ -22,7 +22,7 @@ test('refuses the token and the password of a deleted account', async () => {
   await readBody(deleteAccount(client));
 
   assert.equal((await client.get('/me')).status, 401);
-  assert.deepEqual(getFailure(await postSignIn(client)), [401, 'invalid_credentials']);
+  assert.deepEqual(getStatusAndCode(await postSignIn(client)), [401, 'invalid_credentials']);
 });
 
 test('frees the address for a new account', async () => {
@@ -39,7 +39,7 @@ test('returns wrong_password and keeps the account for a wrong password', async 
 
   const response = await deleteAccount(client, { password: 'wrong' });
 
-  assert.deepEqual(getFailure(response), [401, 'wrong_password']);
+  assert.deepEqual(getStatusAndCode(response), [401, 'wrong_password']);
   assert.equal((await client.get('/me')).status, 200);
 });
 
@@ -62,7 +62,7 @@ test("deletes an owner's panel and keeps its members' accounts", async () => {
   await readBody(deleteAccount(admin, { confirmName: ' studio ' }));
 
   assert.equal((await client.get('/projects')).status, 401);
-  assert.deepEqual(getFailure(await postSignIn(client)), [403, 'no_panel']);
+  assert.deepEqual(getStatusAndCode(await postSignIn(client)), [403, 'no_panel']);
 });
 
 test("deletes an owner's avatar and their panel's files from disk", async () => {

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from 'date-fns';
 import { deleteExpiredUploads } from '../src/services/media.service.js';
-import { toMediaId } from '../src/utils/mediaUrl.js';
 import { createOtherProject, createPanelWithTicket, createTestPanel } from './helpers/members.js';
 import {
   createTestComment,
@@ -14,7 +13,7 @@ import {
   updateTestTicket,
   uploadTestPhoto,
 } from './helpers/records.js';
-import { listStoredFileNames, waitForJobs } from './helpers/testServer.js';
+import { isMediaStored } from './helpers/testServer.js';
 
 const PHOTO_OWNERS = {
   ticket: ({ admin, project }, url) => createTestTicket(admin, project, { photoUrls: [url] }),
@@ -22,11 +21,6 @@ const PHOTO_OWNERS = {
   message: ({ admin, project }, url) => createTestMessage(admin, project, { photoUrl: url }),
   cover: ({ admin, project }, url) => updateTestProject(admin, project, { coverUrl: url }),
 };
-
-async function isStored(url) {
-  await waitForJobs();
-  return (await listStoredFileNames()).some((fileName) => fileName.startsWith(toMediaId(url)));
-}
 
 for (const [ownerName, attachPhoto] of Object.entries(PHOTO_OWNERS)) {
   test(`serves a ${ownerName} photo to the project's client and not to another client`, async () => {
@@ -50,7 +44,7 @@ for (const [ownerName, attachPhoto] of Object.entries(PHOTO_OWNERS)) {
 
     await deleteTestProject(panel.admin, panel.project);
 
-    assert.equal(await isStored(url), false);
+    assert.equal(await isMediaStored(url), false);
   });
 }
 
@@ -92,7 +86,7 @@ test("deletes only the photo that an admin removes from a client's ticket", asyn
 
   await updateTestTicket(admin, ticket, { photoUrls: [photoUrls[0]] });
 
-  assert.deepEqual(await Promise.all(photoUrls.map(isStored)), [true, false]);
+  assert.deepEqual(await Promise.all(photoUrls.map(isMediaStored)), [true, false]);
 });
 
 test("subtracts a deleted photo from the panel's usage", async () => {
@@ -115,7 +109,7 @@ for (const [dayCount, isKept] of [
 
     await deleteExpiredUploads(addDays(new Date(), dayCount));
 
-    assert.equal(await isStored(url), isKept);
+    assert.equal(await isMediaStored(url), isKept);
   });
 }
 
@@ -127,5 +121,5 @@ test('keeps attached photos and avatars after 7 days', async () => {
 
   await deleteExpiredUploads(addDays(new Date(), 8));
 
-  assert.deepEqual(await Promise.all(urls.map(isStored)), [true, true]);
+  assert.deepEqual(await Promise.all(urls.map(isMediaStored)), [true, true]);
 });

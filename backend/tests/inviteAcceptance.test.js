@@ -4,7 +4,7 @@ import { pick } from 'es-toolkit';
 import {
   backdateInvite,
   createTestInvite,
-  getFailure,
+  getStatusAndCode,
   postInviteAcceptance,
   postSignIn,
 } from './helpers/accounts.js';
@@ -98,7 +98,7 @@ test("does not replace an existing account's password", async () => {
 
   const response = await postInviteAcceptance(invite, { password: 'another password' });
 
-  assert.deepEqual(getFailure(response), [401, 'account_password_required']);
+  assert.deepEqual(getStatusAndCode(response), [401, 'account_password_required']);
   assert.equal((await postSignIn(user, 'another password')).status, 401);
   assert.equal((await postInviteAcceptance(invite)).status, 201);
 });
@@ -126,7 +126,7 @@ test('refuses a code that was sent to another address than email', async () => {
 
   const response = await postInviteAcceptance(await createTestInvite(admin), { email: 'anna@example.com' });
 
-  assert.deepEqual(getFailure(response), [403, 'invite_invalid']);
+  assert.deepEqual(getStatusAndCode(response), [403, 'invite_invalid']);
 });
 
 test('returns wrong_password to a caller who sends their own email', async () => {
@@ -134,5 +134,5 @@ test('returns wrong_password to a caller who sends their own email', async () =>
 
   const response = await postInviteAcceptance(invite, { email: user.email, password: 'another password' });
 
-  assert.deepEqual(getFailure(response), [401, 'wrong_password']);
+  assert.deepEqual(getStatusAndCode(response), [401, 'wrong_password']);
 });

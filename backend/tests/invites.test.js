@@ -3,13 +3,13 @@ import { test } from 'node:test';
 import { randomUUID } from 'node:crypto';
 import {
   backdateInvite,
-  createTestEmail,
   createTestInvite,
-  getFailure,
+  getStatusAndCode,
   listMails,
   postInvite,
   postInviteAcceptance,
 } from './helpers/accounts.js';
+import { createTestEmail } from './helpers/emails.js';
 import { createTestMember, createTestPanel } from './helpers/members.js';
 import { listItems, readBody, updateTestProject } from './helpers/records.js';
 import { connectTestSocket } from './helpers/sockets.js';
@@ -71,7 +71,10 @@ test('replaces an unused invite to the same address', async () => {
 test('returns 409 for the address of a member', async () => {
   const { admin, client } = await createTestPanel();
 
-  assert.deepEqual(getFailure(await postInvite(admin, { email: client.email })), [409, 'already_member']);
+  assert.deepEqual(getStatusAndCode(await postInvite(admin, { email: client.email })), [
+    409,
+    'already_member',
+  ]);
 });
 
 test("refuses another panel's project", async () => {
@@ -89,7 +92,7 @@ test('returns 409 for an archived project', async () => {
 
   const response = await postInvite(admin, { role: 'client', projectIds: [project.id] });
 
-  assert.deepEqual(getFailure(response), [409, 'project_archived']);
+  assert.deepEqual(getStatusAndCode(response), [409, 'project_archived']);
 });
 
 test('drops a deleted project from an invite', async () => {
@@ -162,7 +165,7 @@ test('refuses the code of a revoked invite', async () => {
 
   await readBody(admin.delete(`/invites/${invite.id}`));
 
-  assert.deepEqual(getFailure(await postInviteAcceptance(invite)), [403, 'invite_invalid']);
+  assert.deepEqual(getStatusAndCode(await postInviteAcceptance(invite)), [403, 'invite_invalid']);
 });
 
 test("returns 404 for another panel's invite", async () => {
@@ -182,7 +185,7 @@ test('expires only the invites that a removed admin sent', async () => {
 
   await readBody(owner.delete(`/members/${admin.id}`));
 
-  assert.deepEqual(getFailure(await postInviteAcceptance(adminInvite)), [403, 'invite_expired']);
+  assert.deepEqual(getStatusAndCode(await postInviteAcceptance(adminInvite)), [403, 'invite_expired']);
   assert.equal((await postInviteAcceptance(ownerInvite)).status, 201);
 });
 
@@ -193,5 +196,5 @@ test('expires the invites that a demoted admin sent', async () => {
 
   await readBody(owner.patch(`/members/${admin.id}`).send({ role: 'team' }));
 
-  assert.deepEqual(getFailure(await postInviteAcceptance(invite)), [403, 'invite_expired']);
+  assert.deepEqual(getStatusAndCode(await postInviteAcceptance(invite)), [403, 'invite_expired']);
 });

@@ -6,15 +6,15 @@ import { range } from 'es-toolkit';
 import { migrateDatabase } from '../src/config/database.js';
 import { createSmtpTransport } from '../src/config/mail.js';
 import { startServer } from '../src/startServer.js';
+import { createTestEmail } from './helpers/emails.js';
 import { createHttpClient } from './helpers/httpClient.js';
 import { readBody, uploadTestPhoto } from './helpers/records.js';
-import { startSmtpSink } from './helpers/smtpSink.js';
 import { createTestEnvironment } from './helpers/testEnvironment.js';
 import { waitUntil } from './helpers/waitUntil.js';
 
-const smtpSink = await startSmtpSink();
 const environment = await createTestEnvironment();
-Object.assign(process.env, environment.settings, { SMTP_URL: smtpSink.url });
+const { smtpSink } = environment;
+Object.assign(process.env, environment.settings);
 await migrateDatabase();
 
 const mailTransport = createSmtpTransport();
@@ -23,12 +23,11 @@ const serverUrl = `http://127.0.0.1:${server.port}`;
 
 after(async () => {
   await server.stopServer();
-  await smtpSink.stopSink();
   await environment.destroyEnvironment();
 });
 
 async function signUpAdmin(fields) {
-  const credentials = { email: `${randomUUID()}@example.com`, password: randomUUID() };
+  const credentials = { email: createTestEmail(), password: randomUUID() };
   const { token } = await readBody(
     createHttpClient(serverUrl)
       .post('/auth/signup')
@@ -38,7 +37,7 @@ async function signUpAdmin(fields) {
 }
 
 function inviteClient(admin) {
-  return readBody(admin.post('/invites').send({ email: `${randomUUID()}@example.com`, role: 'client' }));
+  return readBody(admin.post('/invites').send({ email: createTestEmail(), role: 'client' }));
 }
 
 function waitForMail({ email }) {

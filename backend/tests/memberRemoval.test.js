@@ -44,14 +44,14 @@ test("revokes a removed member's token and closes their socket", async () => {
 
 test("keeps a removed member's sign-in to another panel", async () => {
   const { admin, team } = await createTestPanel();
-  const otherSignIn = await joinOtherPanel(team);
+  const otherSession = await joinOtherPanel(team);
 
   await removeMember(admin, team);
 
-  const { panels } = await readBody(otherSignIn.get('/me'));
+  const { panels } = await readBody(otherSession.get('/me'));
   assert.deepEqual(
     panels.map(({ id }) => id),
-    [otherSignIn.panelId],
+    [otherSession.panelId],
   );
 });
 
@@ -103,14 +103,14 @@ test('takes a removed member off future meetings', async () => {
 test('sends a removed member no reminder, even on a phone that is signed in to another panel', async () => {
   const panel = await createTestPanel();
   const { admin, team, client } = panel;
-  const otherSignIn = await joinOtherPanel(client);
+  const otherSession = await joinOtherPanel(client);
   const meeting = await createProjectMeeting(panel);
 
   await removeMember(admin, client);
   await sendDueReminders(new Date(shiftInstant(meeting.startAt, -meeting.reminderMinutes)));
 
   assert.equal(await countReminderPushes(team), 1);
-  assert.equal(await countReminderPushes(otherSignIn), 0);
+  assert.equal(await countReminderPushes(otherSession), 0);
 });
 
 test('does not notify a removed organizer who rejoins as a client of a decline', async () => {

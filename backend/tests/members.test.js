@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getFailure } from './helpers/accounts.js';
+import { getStatusAndCode } from './helpers/accounts.js';
 import { createOtherProject, createTestMember, createTestPanel } from './helpers/members.js';
 import { listNotifications } from './helpers/notifications.js';
 import {
@@ -118,7 +118,7 @@ test('returns 409 when a client is added to an archived project', async () => {
 
   const response = await patchMember(admin, client, { projectIds: [otherProject.id] });
 
-  assert.deepEqual(getFailure(response), [409, 'project_archived']);
+  assert.deepEqual(getStatusAndCode(response), [409, 'project_archived']);
 });
 
 test('lets a client keep an archived project while another is added', async () => {
@@ -136,8 +136,8 @@ test('returns 403 when an admin demotes or removes the owner', async () => {
   const { admin: owner, panelId } = await createTestPanel();
   const admin = await createTestMember(panelId, 'admin');
 
-  assert.deepEqual(getFailure(await patchMember(admin, owner, { role: 'team' })), [403, 'not_allowed']);
-  assert.deepEqual(getFailure(await admin.delete(`/members/${owner.id}`)), [403, 'not_allowed']);
+  assert.deepEqual(getStatusAndCode(await patchMember(admin, owner, { role: 'team' })), [403, 'not_allowed']);
+  assert.deepEqual(getStatusAndCode(await admin.delete(`/members/${owner.id}`)), [403, 'not_allowed']);
 });
 
 test('returns 403 when a team member changes their own role', async () => {

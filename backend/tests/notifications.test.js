@@ -83,14 +83,14 @@ test('pushes who commented on what and where', async () => {
 
 test('pushes only to the phones that are still signed in', async () => {
   const { admin, client, ticket } = await createPanelWithTicket();
-  const secondPhone = await signInTestMember(client);
+  const secondSession = await signInTestMember(client);
   await readBody(client.post('/auth/logout'));
 
   await createTestComment(admin, ticket);
 
   const pushCounts = [
     (await listPushes(client, 'comment')).length,
-    (await listPushes(secondPhone, 'comment')).length,
+    (await listPushes(secondSession, 'comment')).length,
   ];
   assert.deepEqual(pushCounts, [0, 1]);
 });

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { countBy, range } from 'es-toolkit';
 import { db } from '../src/config/database.js';
-import { createTestEmail, getFailure, listMails, postSignIn } from './helpers/accounts.js';
+import { getStatusAndCode, listMails, postSignIn } from './helpers/accounts.js';
+import { createTestEmail, getResetCode, getWrongResetCode } from './helpers/emails.js';
 import { createApiClient, createTestMember, createTestPanel } from './helpers/members.js';
 import { readBody } from './helpers/records.js';
 import { connectTestSocket } from './helpers/sockets.js';
@@ -21,7 +22,7 @@ function postConfirmation({ email }, code, password = NEW_PASSWORD) {
 async function requestCode(user) {
   await readBody(postRequest(user));
   const mails = await listMails(user);
-  return mails.at(-1).text.match(/\d{6}/)[0];
+  return getResetCode(mails.at(-1));
 }
 
 async function createUserWithCode() {
@@ -30,7 +31,7 @@ async function createUserWithCode() {
 }
 
 function sendWrongAttempts(user, code, attemptCount) {
-  const wrongCode = code === '000000' ? '111111' : '000000';
+  const wrongCode = getWrongResetCode(code);
   return Promise.all(range(attemptCount).map(() => postConfirmation(user, wrongCode)));
 }
 
@@ -97,7 +98,7 @@ test('refuses the right code after 5 concurrent wrong attempts', async () => {
 
   await sendWrongAttempts(user, code, 5);
 
-  assert.deepEqual(getFailure(await postConfirmation(user, code)), INVALID_CODE_FAILURE);
+  assert.deepEqual(getStatusAndCode(await postConfirmation(user, code)), INVALID_CODE_FAILURE);
 });
 
 test('keeps the code valid when the new password is too short', async () => {
@@ -120,7 +121,7 @@ test('refuses a code after 15 minutes', async () => {
 
   await backdateReset(user, '15 minutes');
 
-  assert.deepEqual(getFailure(await postConfirmation(user, code)), INVALID_CODE_FAILURE);
+  assert.deepEqual(getStatusAndCode(await postConfirmation(user, code)), INVALID_CODE_FAILURE);
 });
 
 test('invalidates a code when a new one is requested', async () => {
@@ -128,7 +129,7 @@ test('invalidates a code when a new one is requested', async () => {
 
   const code = await requestCode(user);
 
-  assert.deepEqual(getFailure(await postConfirmation(user, previousCode)), INVALID_CODE_FAILURE);
+  assert.deepEqual(getStatusAndCode(await postConfirmation(user, previousCode)), INVALID_CODE_FAILURE);
   assert.equal((await postConfirmation(user, code)).status, 204);
 });
 
@@ -136,7 +137,7 @@ test("refuses a code for another account's address", async () => {
   const { code } = await createUserWithCode();
   const { admin } = await createTestPanel();
 
-  assert.deepEqual(getFailure(await postConfirmation(admin, code)), INVALID_CODE_FAILURE);
+  assert.deepEqual(getStatusAndCode(await postConfirmation(admin, code)), INVALID_CODE_FAILURE);
 });
 
 test('stores a SHA-256 digest in place of the code', async () => {

@@ -7,7 +7,7 @@ import { countBy, range } from 'es-toolkit';
 import {
   backdateInvite,
   createTestInvite,
-  getFailure,
+  getStatusAndCode,
   postInvite,
   postInviteAcceptance,
 } from './helpers/accounts.js';
@@ -73,7 +73,7 @@ test('refuses a promotion beyond the limit, with a message that names it', async
 
   const response = await admin.patch(`/members/${client.id}`).send({ role: 'team' });
 
-  assert.deepEqual(getFailure(response), STAFF_LIMIT_FAILURE);
+  assert.deepEqual(getStatusAndCode(response), STAFF_LIMIT_FAILURE);
   assert.match(response.body.error, /allows 10 team members/);
 });
 
@@ -83,7 +83,7 @@ test('refuses to resend an expired invite beyond the limit', async () => {
   await backdateInvite(invite, '8 days');
   await addTeamMembers(panelId, 8);
 
-  assert.deepEqual(getFailure(await admin.post(`/invites/${invite.id}/resend`)), STAFF_LIMIT_FAILURE);
+  assert.deepEqual(getStatusAndCode(await admin.post(`/invites/${invite.id}/resend`)), STAFF_LIMIT_FAILURE);
 });
 
 test('allows what adds no staff in a panel that is over the limit', async () => {

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
-import supertest from 'supertest';
 import { createTestMember, createTestPanel } from './helpers/members.js';
 import { listItems, readBody, updateTestProject, uploadTestFile } from './helpers/records.js';
 import { createTestRelease, getReleaseFilePath } from './helpers/releases.js';
 import { connectTestSocket } from './helpers/sockets.js';
-import { listStoredFileNames, serverUrl } from './helpers/testServer.js';
+import { listStoredFileNames } from './helpers/testServer.js';
 
 const FILE_LIMIT_BYTES = 100 * 1024 * 1024;
 
@@ -82,7 +81,7 @@ test('does not record downloads of staff', async () => {
 test('does not record a HEAD request', async () => {
   const { admin, client, release, filePath } = await createPanelWithRelease();
 
-  await readBody(supertest(serverUrl).head(filePath).auth(client.token, { type: 'bearer' }));
+  await readBody(client.head(filePath));
 
   assert.deepEqual(await listDownloads(admin, release), []);
 });

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { toMediaId } from '../src/utils/mediaUrl.js';
 import { createTestMember, createTestPanel } from './helpers/members.js';
 import { listNotifications } from './helpers/notifications.js';
 import { listItems, readBody, uploadTestFile } from './helpers/records.js';
 import { createTestRelease, postRelease, updateTestRelease } from './helpers/releases.js';
-import { listStoredFileNames, waitForJobs } from './helpers/testServer.js';
+import { isMediaStored } from './helpers/testServer.js';
 
 function uploadNamedFiles(admin, names) {
   return Promise.all(names.map((name) => uploadTestFile(admin, { name })));
@@ -14,11 +13,6 @@ function uploadNamedFiles(admin, names) {
 
 function getFileNames(release) {
   return release.files.map((file) => file.name);
-}
-
-async function isStored(file) {
-  await waitForJobs();
-  return (await listStoredFileNames()).includes(toMediaId(file.url));
 }
 
 test('returns a release with its files and normalized links, and no downloaders, to a client', async () => {
@@ -158,7 +152,7 @@ test('deletes a removed file from disk', async () => {
 
   await updateTestRelease(admin, release, { files: [] });
 
-  assert.equal(await isStored(release.files[0]), false);
+  assert.equal(await isMediaStored(release.files[0].url), false);
 });
 
 test('keeps the only attachment when an edit would remove it', async () => {
@@ -168,7 +162,7 @@ test('keeps the only attachment when an edit would remove it', async () => {
   const response = await admin.patch(`/releases/${release.id}`).send({ files: [] });
 
   assert.equal(response.status, 400);
-  assert.equal(await isStored(release.files[0]), true);
+  assert.equal(await isMediaStored(release.files[0].url), true);
 });
 
 test('deletes the files and notifications of a deleted release', async () => {
@@ -177,6 +171,6 @@ test('deletes the files and notifications of a deleted release', async () => {
 
   await readBody(admin.delete(`/releases/${release.id}`));
 
-  assert.equal(await isStored(release.files[0]), false);
+  assert.equal(await isMediaStored(release.files[0].url), false);
   assert.deepEqual(await listNotifications(client, 'release'), []);
 });

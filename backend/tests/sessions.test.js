@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getFailure, postSignIn } from './helpers/accounts.js';
+import { getStatusAndCode, postSignIn } from './helpers/accounts.js';
 import { addTestMembership, createApiClient, createTestPanel, signInTestMember } from './helpers/members.js';
 import { listPushes } from './helpers/notifications.js';
 import { createTestTicket, readBody } from './helpers/records.js';
@@ -19,12 +19,12 @@ function postPanelSwitch(member, panelId) {
 
 test('revokes only the token that signs out', async () => {
   const { client } = await createTestPanel();
-  const secondPhone = await signInTestMember(client);
+  const secondSession = await signInTestMember(client);
 
   await readBody(client.post('/auth/logout'));
 
-  assert.deepEqual(getFailure(await client.get('/me')), [401, 'unauthenticated']);
-  assert.equal((await secondPhone.get('/me')).status, 200);
+  assert.deepEqual(getStatusAndCode(await client.get('/me')), [401, 'unauthenticated']);
+  assert.equal((await secondSession.get('/me')).status, 200);
 });
 
 test('takes a push token from the account that held it before', async () => {

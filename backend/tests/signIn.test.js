@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { pick } from 'es-toolkit';
-import { createTestEmail, getFailure, postSignIn, postSignUp } from './helpers/accounts.js';
+import { getStatusAndCode, postSignIn, postSignUp } from './helpers/accounts.js';
+import { createTestEmail } from './helpers/emails.js';
 import { createApiClient, createTestPanel } from './helpers/members.js';
 import { listItems, readBody } from './helpers/records.js';
 
@@ -60,7 +61,7 @@ test('returns 409 for the address of a member', async () => {
 
   const response = await postSignUp({ email: client.email.toUpperCase() });
 
-  assert.deepEqual(getFailure(response), [409, 'email_taken']);
+  assert.deepEqual(getStatusAndCode(response), [409, 'email_taken']);
 });
 
 test('creates one account for two concurrent sign-ups', async () => {
@@ -106,14 +107,14 @@ test('returns the same 401 for a wrong password and an unknown address', async (
   const knownAddressResponse = await postSignIn(admin, 'wrong');
   const unknownAddressResponse = await postSignIn({ email: createTestEmail() });
 
-  assert.deepEqual(getFailure(knownAddressResponse), [401, 'invalid_credentials']);
+  assert.deepEqual(getStatusAndCode(knownAddressResponse), [401, 'invalid_credentials']);
   assert.deepEqual(unknownAddressResponse.body, knownAddressResponse.body);
 });
 
 test('returns no_panel at sign-in for an account without a panel', async () => {
   const user = await createUserWithoutPanel();
 
-  assert.deepEqual(getFailure(await postSignIn(user)), [403, 'no_panel']);
+  assert.deepEqual(getStatusAndCode(await postSignIn(user)), [403, 'no_panel']);
 });
 
 test('gives an account without a panel its own at sign-up', async () => {
@@ -129,5 +130,5 @@ test('returns 409 when an account without a panel signs up with another password
 
   const response = await postSignUp({ email, password: 'another password' });
 
-  assert.deepEqual(getFailure(response), [409, 'email_taken']);
+  assert.deepEqual(getStatusAndCode(response), [409, 'email_taken']);
 });

@@ -58,9 +58,13 @@ export async function migrateDatabase() {
   return migrationNames;
 }
 
+export async function pingDatabase() {
+  await db.raw('select 1');
+}
+
 export async function assertDatabaseReachable() {
   const { host } = new URL(getDatabaseUrl());
-  await db.raw('select 1').catch((error) => {
+  await pingDatabase().catch((error) => {
     throw new Error(`DATABASE_URL: cannot connect to PostgreSQL at ${host} (${error.message || error.code})`);
   });
 }

@@ -1,6 +1,5 @@
-import { db } from '../config/database.js';
+import * as healthService from '../services/health.service.js';
 
 export async function getHealth(_request, response) {
-  await db.raw('select 1');
-  response.json({ status: 'ok' });
+  response.json(await healthService.getHealth());
 }

@@ -9,7 +9,7 @@ const MAIL_PREPARERS = {
   sendInviteMail: prepareInviteMail,
   sendResetMail: prepareResetMail,
   sendDigestMail: prepareDigestMail,
-  sendNotificationMail: prepareMeetingChangeMail,
+  sendMeetingChangeMail: prepareMeetingChangeMail,
 };
 
 export function createMailTasks(mailTransport) {

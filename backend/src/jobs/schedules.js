@@ -21,7 +21,7 @@ function startSchedule({ pattern, runTask }) {
   const cron = new Cron(pattern, { utcOffset: 0, catch: (error) => logError(runTask.name, error) }, () =>
     runExclusively(() => runTask(new Date())),
   );
-  // Catches up on whatever fell due while no process was running.
+  // Processes the work that became due while no process was running.
   cron.trigger();
 
   return function stopSchedule() {

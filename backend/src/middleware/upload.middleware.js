@@ -19,8 +19,8 @@ function throwUploadError(error) {
   if (error.code === 'LIMIT_FILE_SIZE')
     throw new ApiError('file_too_large', { limit: MAX_FILE_BYTES / 1024 ** 2 });
   // Only a file system error has `syscall`; every other one describes a malformed or aborted body.
-  assertValidField(error.syscall, 'file', 'invalid');
-  throw error;
+  if (error.syscall) throw error;
+  throw new ApiError('invalid_input', { fields: { file: { code: 'invalid' } } });
 }
 
 /** Streams the `file` part to the upload directory, once the caller is known to be allowed to upload it. */

@@ -27,7 +27,7 @@ export function unassignOpenTicketsOfNonStaff(transaction, panelId, userIds) {
     .returning(['id', 'panelId', 'projectId']);
 }
 
-export async function leaveInaccessibleFutureMeetings(transaction, panelId, userIds) {
+export async function deleteInaccessibleParticipations(transaction, panelId, userIds) {
   const rows = await transaction.raw(
     `delete from meeting_participants using meetings
     where meetings.id = meeting_participants.meeting_id and meetings.end_at > now()

@@ -5,7 +5,7 @@ import { buildProjectAccessSql } from './visibility.js';
 const MAX_QUOTE_LENGTH = 200;
 
 // Names and quotes are read from the current rows, so that a notification never keeps edited text.
-export const NOTIFICATION_COLUMNS = [
+const NOTIFICATION_COLUMNS = [
   ...[
     'id',
     'userId',

@@ -59,7 +59,7 @@ export function listConflicts(connection, membership, { startAt, endAt, particip
 }
 
 /** `userIds` must be distinct. Only staff may join when `projectId` is null. */
-export async function canAllJoin(connection, { panelId, projectId }, userIds) {
+export async function haveProjectAccess(connection, { panelId, projectId }, userIds) {
   const members = await connection('memberships')
     .where({ panelId })
     .whereIn('userId', userIds)
@@ -68,7 +68,7 @@ export async function canAllJoin(connection, { panelId, projectId }, userIds) {
   return members.length === userIds.length;
 }
 
-/** Those who stay keep their attendance. Those who leave lose their notifications about the meetings. */
+/** Keeps the attendance of retained participants, and deletes the notifications of removed ones. */
 export async function replaceParticipants(transaction, meetingIds, userIds) {
   for (const table of ['meetingParticipants', 'notifications']) {
     await transaction(table).whereIn('meetingId', meetingIds).whereNotIn('userId', userIds).delete();

@@ -35,8 +35,8 @@ const CLAIM_REMINDERS_SQL = `
   group by panel_id, project_id, target_id, event_at, offset_minutes, params`;
 
 /**
- * Records and returns the due reminders that have not gone out, grouped by target and offset. A reminder is
- * also settled by a sent one with a smaller offset. `candidates` selects one row per target and user, with
+ * Records and returns the due reminders that were not sent yet, grouped by target and offset. A sent reminder
+ * suppresses those with a larger offset. `candidates` selects one row per target and user, with
  * `panel_id, project_id, target_id, user_id, event_at, offset_minutes, params`.
  */
 function claimReminders(transaction, candidates, { dueBefore }) {

@@ -1,4 +1,4 @@
-/** Indexes this process's sockets by session id, user id and panel id. All are UUIDs, so one map serves. */
+/** Indexes this process's sockets by session id, user id and panel id. UUIDs cannot collide in one map. */
 export function createSocketRegistry() {
   const socketsById = new Map();
 

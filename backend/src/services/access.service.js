@@ -4,7 +4,7 @@ import * as accessModel from '../models/access.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
 import * as projectModel from '../models/project.model.js';
-import { ApiError, assertAllowed, requireFound } from '../utils/errors.js';
+import { ApiError, assertAllowed, requireRecord } from '../utils/errors.js';
 import {
   describeChange,
   describeMeetingChange,
@@ -13,12 +13,12 @@ import {
 } from './event.service.js';
 
 export async function assertProjectVisible(membership, projectId) {
-  requireFound(await projectModel.findVisibleProjectId(db, membership, projectId));
+  requireRecord(await projectModel.findVisibleProjectId(db, membership, projectId));
 }
 
 /** Every write to a project's content starts with this, so none can overlap an archival or a deletion. */
 export async function lockWritableProject(transaction, projectId) {
-  const project = requireFound(await projectModel.lockProject(transaction, projectId));
+  const project = requireRecord(await projectModel.lockProject(transaction, projectId));
   if (project.archived) throw new ApiError('project_archived');
 }
 
@@ -33,7 +33,7 @@ export async function lockMemberPanel(transaction, membership) {
 
 /** Waits for the panel's writes in flight and blocks new ones, ahead of a change to a member's access. */
 export async function lockPanelAndProjects(transaction, panelId) {
-  const panel = requireFound(await panelModel.lockPanel(transaction, panelId));
+  const panel = requireRecord(await panelModel.lockPanel(transaction, panelId));
   await projectModel.lockPanelProjects(transaction, panelId);
   return panel;
 }
@@ -44,7 +44,7 @@ export async function applyAccessChange(transaction, panelId, userIds) {
 
   await accessModel.deleteInaccessibleNotifications(transaction, panelId, userIds);
   const unassignedTickets = await accessModel.unassignOpenTicketsOfNonStaff(transaction, panelId, userIds);
-  const meetingIds = await accessModel.leaveInaccessibleFutureMeetings(transaction, panelId, userIds);
+  const meetingIds = await accessModel.deleteInaccessibleParticipations(transaction, panelId, userIds);
   const changedMeetings = await accessModel.listFutureMeetingAudiences(transaction, { meetingIds });
 
   await publishChanges(transaction, [

@@ -14,8 +14,8 @@ import { describeMemberChanges } from './member.service.js';
 const TYPE_BY_SETTING = invert(NOTIFICATION_SETTING_BY_TYPE);
 
 async function publishProfileChange(transaction, userId, changes) {
-  const isSeenByOthers = hasAnyField(changes, ['name', 'avatarUrl']);
-  const memberships = isSeenByOthers ? await memberModel.listUserMemberships(transaction, userId) : [];
+  const isVisibleToMembers = hasAnyField(changes, ['name', 'avatarUrl']);
+  const memberships = isVisibleToMembers ? await memberModel.listUserMemberships(transaction, userId) : [];
   await publishChanges(transaction, [
     describeUserChange('account', userId),
     ...memberships.flatMap(describeMemberChanges),

@@ -26,7 +26,7 @@ export async function replaceAttachments(transaction, membership, options) {
   return attachedMedia;
 }
 
-/** An avatar belongs to the account, so it leaves the panel that it was uploaded in, and that panel's usage. */
+/** An avatar belongs to the account, so its `panelId` is cleared and its size is subtracted from that panel. */
 export async function replaceAvatar(transaction, membership, { avatarUrl, previousAvatarUrl }) {
   const [avatar] = await replaceAttachments(transaction, membership, {
     field: 'avatarUrl',

@@ -9,11 +9,11 @@ import {
 import { db, runTransaction } from '../config/database.js';
 import * as commentModel from '../models/comment.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
-import { assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
+import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { lockWritableProject } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { describeChange, publishChanges, publishRecordEvent } from './event.service.js';
-import { createOnce } from './idempotency.service.js';
+import { createRecordOnce } from './idempotency.service.js';
 import { getVisibleTicketKeys } from './ticket.service.js';
 import { notifyCommentCreated } from './ticketNotification.service.js';
 
@@ -28,7 +28,7 @@ function assertHasContent({ text, photoUrls }) {
 }
 
 async function getVisibleComment(membership, commentId) {
-  return requireFound(await commentModel.findVisibleComment(db, membership, commentId));
+  return requireRecord(await commentModel.findVisibleComment(db, membership, commentId));
 }
 
 function replacePhotos(transaction, membership, { ticket, comment, previousUrls }) {
@@ -57,7 +57,7 @@ export async function createComment(membership, ticketId, fields) {
   if (content.isInternal) assertAllowed(canUseInternalNotes(membership));
   assertHasContent(content);
 
-  const commentId = await createOnce(membership, content.idempotencyKey, async (transaction, id) => {
+  const commentId = await createRecordOnce(membership, content.idempotencyKey, async (transaction, id) => {
     await lockWritableProject(transaction, ticket.projectId);
 
     const comment = {
@@ -86,7 +86,7 @@ export async function updateComment(membership, commentId, fields) {
 
   await runTransaction(async (transaction) => {
     await lockWritableProject(transaction, ticket.projectId);
-    const comment = requireFound(await commentModel.findVisibleComment(transaction, membership, commentId));
+    const comment = requireRecord(await commentModel.findVisibleComment(transaction, membership, commentId));
     const changes = pickChangedFields(comment, fields);
     if (!hasAnyField(changes)) return;
 
@@ -110,7 +110,7 @@ export async function deleteComment(membership, commentId) {
 
   await runTransaction(async (transaction) => {
     await lockWritableProject(transaction, ticket.projectId);
-    requireFound(await commentModel.deleteComment(transaction, commentId));
+    requireRecord(await commentModel.deleteComment(transaction, commentId));
     await commentModel.removeFromThreadSummary(transaction, comment);
     await publishCommentChange(transaction, ticket, comment);
   });

@@ -6,7 +6,7 @@ import { claimIdempotencyKey } from '../models/idempotencyKey.model.js';
  * Calls `insertRecord(transaction, id)` with a new id and returns that id. If the user has used
  * `idempotencyKey` before, it writes nothing and returns the first id.
  */
-export function createOnce({ userId }, idempotencyKey, insertRecord) {
+export function createRecordOnce({ userId }, idempotencyKey, insertRecord) {
   return runTransaction(async (transaction) => {
     const resourceId = createUuid();
     const claimedId = idempotencyKey

@@ -7,12 +7,12 @@ import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
 import * as userModel from '../models/user.model.js';
 import { generateInviteCode } from '../utils/codes.js';
-import { ApiError, assertAllowed, requireFound } from '../utils/errors.js';
+import { ApiError, assertAllowed, requireRecord } from '../utils/errors.js';
 import { composeInviteMail } from '../utils/mailContent.js';
 import { toSinglePage } from '../utils/page.js';
 import { lockMemberPanel } from './access.service.js';
 import { publishResourceChange } from './event.service.js';
-import { createOnce } from './idempotency.service.js';
+import { createRecordOnce } from './idempotency.service.js';
 import { addMembership, assertProjectsAcceptClients } from './member.service.js';
 import { assertWithinPlan } from './plan.service.js';
 
@@ -41,11 +41,11 @@ async function assertNotMember(transaction, { panelId, email }) {
 async function lockUnusedInvite(transaction, membership, inviteId) {
   const { panelId } = membership;
   await lockMemberPanel(transaction, membership);
-  return requireFound(await inviteModel.findUnusedInvite(transaction, { id: inviteId, panelId }));
+  return requireRecord(await inviteModel.findUnusedInvite(transaction, { id: inviteId, panelId }));
 }
 
 async function getInvite({ panelId }, inviteId) {
-  return requireFound(await inviteModel.findInvite(db, { id: inviteId, panelId }));
+  return requireRecord(await inviteModel.findInvite(db, { id: inviteId, panelId }));
 }
 
 /** Includes expired invites, which can be resent. */
@@ -60,7 +60,7 @@ export async function createInvite(membership, { idempotencyKey, email, role, ..
   const { panelId, userId: inviterId } = membership;
   const projectIds = isStaff({ role }) ? [] : (fields.projectIds ?? []);
 
-  const inviteId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
+  const inviteId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
     const invite = { id, panelId, inviterId, email, role, projectIds };
     await lockMemberPanel(transaction, membership);
     await assertNotMember(transaction, invite);

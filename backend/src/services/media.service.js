@@ -4,7 +4,7 @@ import { v7 as createUuid } from 'uuid';
 import { db, runTransaction } from '../config/database.js';
 import * as mediaModel from '../models/media.model.js';
 import * as usageModel from '../models/usage.model.js';
-import { assertAllowed, requireFound } from '../utils/errors.js';
+import { assertAllowed, requireRecord } from '../utils/errors.js';
 import * as mediaStorage from '../utils/mediaStorage.js';
 import { toMediaUrl } from '../utils/mediaUrl.js';
 import { processPhoto } from '../utils/photoProcessing.js';
@@ -61,7 +61,7 @@ export async function createMedia(membership, upload, { name, mediaType }) {
 
 /** Returns `{path, name, contentType, isAttachment}` for `sendStoredFile`. */
 export async function getVisibleMediaFile(membership, mediaId, variant) {
-  const { mediaType, contentType, name } = requireFound(
+  const { mediaType, contentType, name } = requireRecord(
     await mediaModel.findVisibleMedia(db, membership, mediaId),
   );
   const mediaPath = mediaStorage.getMediaPath(mediaId);

@@ -4,13 +4,13 @@ import { v7 as createUuid } from 'uuid';
 import { db, runTransaction } from '../config/database.js';
 import * as meetingModel from '../models/meeting.model.js';
 import * as participantModel from '../models/participant.model.js';
-import { ApiError, assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
+import { ApiError, assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { computeMeetingEdits, isTimeChanged } from '../utils/meetingEdits.js';
 import { toSinglePage } from '../utils/page.js';
 import { repeatSchedule } from '../utils/recurrence.js';
 import { getUtcOffsetMinutes } from '../utils/timeZones.js';
 import { assertProjectVisible, lockMemberPanel, lockWritableProject } from './access.service.js';
-import { createOnce } from './idempotency.service.js';
+import { createRecordOnce } from './idempotency.service.js';
 import { announceMeetingEdits } from './meetingNotification.service.js';
 import { getVisibleTicketKeys } from './ticket.service.js';
 
@@ -32,8 +32,12 @@ function listJoiningUserIds({ previous, updated }) {
 async function assertParticipantsHaveAccess(transaction, edits) {
   const distinctEdits = uniqBy(edits, (edit) => `${edit.updated.projectId} ${listJoiningUserIds(edit)}`);
   for (const edit of distinctEdits) {
-    const canJoin = await participantModel.canAllJoin(transaction, edit.updated, listJoiningUserIds(edit));
-    assertValidField(canJoin, 'participantIds', 'participant_without_access');
+    const hasAccess = await participantModel.haveProjectAccess(
+      transaction,
+      edit.updated,
+      listJoiningUserIds(edit),
+    );
+    assertValidField(hasAccess, 'participantIds', 'participant_without_access');
   }
 }
 
@@ -80,7 +84,7 @@ function getMeetingIds(edits) {
 export async function lockOccurrences(transaction, membership, meeting, scope) {
   await lockMemberPanel(transaction, membership);
   const occurrences = await meetingModel.listVisibleOccurrences(transaction, membership, meeting, scope);
-  requireFound(occurrences.find(({ id }) => id === meeting.id));
+  requireRecord(occurrences.find(({ id }) => id === meeting.id));
 
   for (const projectId of uniq(compact(occurrences.map((occurrence) => occurrence.projectId)))) {
     await lockWritableProject(transaction, projectId);
@@ -89,7 +93,7 @@ export async function lockOccurrences(transaction, membership, meeting, scope) {
 }
 
 export async function getVisibleMeeting(membership, meetingId) {
-  const meeting = requireFound(await meetingModel.findVisibleMeeting(db, membership, meetingId));
+  const meeting = requireRecord(await meetingModel.findVisibleMeeting(db, membership, meetingId));
   return { ...meeting, utcOffsetMinutes: getUtcOffsetMinutes(meeting.startAt, meeting.timeZone) };
 }
 
@@ -111,7 +115,7 @@ export async function createMeeting(membership, { idempotencyKey, recurrence, sy
   const { panelId, userId: organizerId } = membership;
   const participantIds = includeOrganizer(fields.participantIds, organizerId);
 
-  const meetingId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
+  const meetingId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
     const meeting = { ...fields, id, panelId, projectId, organizerId, participantIds };
     const occurrences = recurrence ? expandSeries(meeting, recurrence) : [meeting];
     const edits = occurrences.map((updated) => ({ updated }));
@@ -135,7 +139,7 @@ export async function updateMeeting(membership, meetingId, { scope, syncToDevice
   await runTransaction(async (transaction) => {
     const occurrences = await lockOccurrences(transaction, membership, meeting, scope);
     if (fields.projectId) await lockWritableProject(transaction, fields.projectId);
-    // An organizer who has left the panel has also left its future meetings, and stays out.
+    // An organizer who was removed from the panel is no longer a participant, and must not be added again.
     if (fields.participantIds && occurrences[0].participantIds.includes(meeting.organizerId)) {
       fields.participantIds = includeOrganizer(fields.participantIds, meeting.organizerId);
     }

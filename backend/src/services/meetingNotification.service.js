@@ -6,7 +6,7 @@ import { describeMeetingChange, publishChanges } from './event.service.js';
 import { createNotifications } from './notification.service.js';
 
 const USERS_PER_EVENT = 150;
-// These outlive their meeting.
+// Stored without `meetingId`, so that the deletion of the meeting does not cascade to them.
 const DETACHED_TEMPLATES = ['meeting_removed', 'meeting_cancelled'];
 
 function createDraft(actor, { template, meeting, userId }) {

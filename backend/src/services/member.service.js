@@ -4,7 +4,7 @@ import { db, runTransaction } from '../config/database.js';
 import * as inviteModel from '../models/invite.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as projectModel from '../models/project.model.js';
-import { ApiError, assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
+import { ApiError, assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/page.js';
 import {
   applyAccessChange,
@@ -16,13 +16,13 @@ import { describeChange, describeUserChange, publishChanges } from './event.serv
 import { assertWithinPlan } from './plan.service.js';
 
 async function getVisibleMember(membership, userId) {
-  return requireFound(await memberModel.findVisibleMember(db, membership, userId));
+  return requireRecord(await memberModel.findVisibleMember(db, membership, userId));
 }
 
 /** Returns the membership, with `isOwner`, as it is once the panel's writes in flight have finished. */
 async function lockMember(transaction, { panelId, userId }) {
   const panel = await lockPanelAndProjects(transaction, panelId);
-  const member = requireFound(await memberModel.findMembership(transaction, { panelId, userId }));
+  const member = requireRecord(await memberModel.findMembership(transaction, { panelId, userId }));
   return { ...member, isOwner: panel.ownerId === userId };
 }
 

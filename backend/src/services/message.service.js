@@ -3,15 +3,15 @@ import { compact } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import * as messageModel from '../models/message.model.js';
 import * as notificationModel from '../models/notification.model.js';
-import { assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
+import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { assertProjectVisible, lockWritableProject } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { publishRecordEvent, publishResourceChange } from './event.service.js';
-import { createOnce } from './idempotency.service.js';
+import { createRecordOnce } from './idempotency.service.js';
 import { createNotifications } from './notification.service.js';
 
 async function getVisibleMessage(membership, messageId) {
-  return requireFound(await messageModel.findVisibleMessage(db, membership, messageId));
+  return requireRecord(await messageModel.findVisibleMessage(db, membership, messageId));
 }
 
 async function notifyMessageCreated(transaction, message) {
@@ -37,7 +37,7 @@ export async function createMessage(
   assertValidField(text || photoUrl, 'text', 'required');
   const { panelId, userId: authorId } = membership;
 
-  const messageId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
+  const messageId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
     await lockWritableProject(transaction, projectId);
 
     const message = { id, panelId, projectId, authorId, text, photoUrl, idempotencyKey };

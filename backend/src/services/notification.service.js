@@ -1,7 +1,7 @@
 import { db, runTransaction } from '../config/database.js';
 import { enqueueJobs } from '../models/job.model.js';
 import * as notificationModel from '../models/notification.model.js';
-import { requireFound } from '../utils/errors.js';
+import { requireRecord } from '../utils/errors.js';
 import { renderNotification } from '../utils/notificationText.js';
 import { describeUserChange, publishChanges, publishNotifications } from './event.service.js';
 import { enqueuePushes } from './push.service.js';
@@ -24,17 +24,17 @@ const TYPE_BY_TEMPLATE = {
   meeting_reminder: 'meeting',
 };
 
-// These cannot wait for the digest: a closed app may still hold an alarm for the old time.
+// Mailed without the digest's delay, because a closed app may still hold an alarm for the old time.
 const IMMEDIATE_MAIL_TEMPLATES = ['meeting_moved', 'meeting_cancelled'];
 
 async function enqueueImmediateMail(transaction, notifications) {
   const payloads = notifications
     .filter(({ template }) => IMMEDIATE_MAIL_TEMPLATES.includes(template))
     .map(({ id }) => ({ notificationId: id }));
-  if (payloads.length > 0) await enqueueJobs(transaction, 'sendNotificationMail', payloads);
+  if (payloads.length > 0) await enqueueJobs(transaction, 'sendMeetingChangeMail', payloads);
 }
 
-function setRead(membership, conditions, read) {
+function setReadFlags(membership, conditions, read) {
   return runTransaction(async (transaction) => {
     const rowCount = await notificationModel.setNotificationsRead(transaction, membership, conditions, read);
     if (rowCount > 0)
@@ -69,12 +69,12 @@ export async function listNotifications(membership, page) {
 }
 
 export async function updateNotification(membership, notificationId, { read }) {
-  await setRead(membership, { id: notificationId }, read);
+  await setReadFlags(membership, { id: notificationId }, read);
   return renderNotification(
-    requireFound(await notificationModel.findOwnNotification(db, membership, notificationId)),
+    requireRecord(await notificationModel.findOwnNotification(db, membership, notificationId)),
   );
 }
 
 export function markNotificationsRead(membership, { targetId }) {
-  return setRead(membership, targetId ? { targetId } : {}, true);
+  return setReadFlags(membership, targetId ? { targetId } : {}, true);
 }

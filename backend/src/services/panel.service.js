@@ -7,7 +7,7 @@ import * as usageModel from '../models/usage.model.js';
 import * as userModel from '../models/user.model.js';
 import * as workspaceModel from '../models/workspace.model.js';
 import { hasAnyField } from '../utils/changes.js';
-import { assertAllowed, requireFound } from '../utils/errors.js';
+import { assertAllowed, requireRecord } from '../utils/errors.js';
 import { publishResourceChange } from './event.service.js';
 
 const FIRST_WORKSPACE_NAMES = { en: 'General', pl: 'Ogólne', ru: 'Основное' };
@@ -29,7 +29,7 @@ export async function createPanel(transaction, ownerId) {
 }
 
 export async function getPanel(membership) {
-  const panel = requireFound(await panelModel.findPanel(db, membership.panelId));
+  const panel = requireRecord(await panelModel.findPanel(db, membership.panelId));
   if (!canManagePanel(membership)) return panel;
   return { ...panel, limits: PLAN_LIMITS[panel.plan], usage: await usageModel.getPanelUsage(db, panel.id) };
 }

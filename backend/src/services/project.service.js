@@ -6,12 +6,12 @@ import * as memberModel from '../models/member.model.js';
 import * as projectModel from '../models/project.model.js';
 import * as workspaceModel from '../models/workspace.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
-import { ApiError, assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
+import { ApiError, assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/page.js';
 import { applyAccessChange, lockMemberPanel } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { describeChange, describeMeetingChange, publishChanges } from './event.service.js';
-import { createOnce } from './idempotency.service.js';
+import { createRecordOnce } from './idempotency.service.js';
 import { assertWithinPlan } from './plan.service.js';
 
 /** Defaults to the panel's first workspace. */
@@ -44,7 +44,7 @@ async function replaceClients(transaction, project, clientIds) {
   await applyAccessChange(transaction, panelId, xor(project.clientIds, clientIds));
 }
 
-/** Includes the project's meetings, whose device events carry its name and leave with it. */
+/** Includes the project's meetings, because their device events contain its name and are deleted on archival. */
 async function publishProjectChange(transaction, { id, panelId }) {
   const meetings = await accessModel.listFutureMeetingAudiences(transaction, { projectId: id });
   await publishChanges(transaction, [
@@ -56,7 +56,7 @@ async function publishProjectChange(transaction, { id, panelId }) {
 async function lockVisibleProject(transaction, membership, projectId) {
   await lockMemberPanel(transaction, membership);
   await projectModel.lockProject(transaction, projectId);
-  return requireFound(await projectModel.findVisibleProject(transaction, membership, projectId));
+  return requireRecord(await projectModel.findVisibleProject(transaction, membership, projectId));
 }
 
 /** An archived project accepts only a restore or the removal of clients. */
@@ -71,14 +71,14 @@ export async function listProjects(membership, { workspaceId, archived = false }
 }
 
 export async function getVisibleProject(membership, projectId) {
-  return requireFound(await projectModel.findVisibleProject(db, membership, projectId));
+  return requireRecord(await projectModel.findVisibleProject(db, membership, projectId));
 }
 
 export async function createProject(membership, { idempotencyKey, name, coverUrl, clientIds, ...fields }) {
   assertAllowed(canManagePanel(membership));
   const { panelId } = membership;
 
-  const projectId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
+  const projectId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
     await lockMemberPanel(transaction, membership);
     const workspaceId = await resolveWorkspaceId(transaction, membership, fields.workspaceId);
     await projectModel.insertProject(transaction, { id, panelId, workspaceId, name, coverUrl });

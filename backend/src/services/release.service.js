@@ -2,14 +2,14 @@ import { canManagePanel, isStaff } from '@kwitek/common';
 import { keyBy, sortBy } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import * as releaseModel from '../models/release.model.js';
-import { assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
+import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { createUniqueFileName, findFileByName } from '../utils/fileNames.js';
 import { getMediaPath } from '../utils/mediaStorage.js';
 import { toMediaId, toMediaUrl } from '../utils/mediaUrl.js';
 import { assertProjectVisible, lockWritableProject } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { publishResourceChange } from './event.service.js';
-import { createOnce } from './idempotency.service.js';
+import { createRecordOnce } from './idempotency.service.js';
 import { createNotifications } from './notification.service.js';
 
 function publishReleaseChange(transaction, { panelId }, release, roles) {
@@ -64,7 +64,7 @@ export async function listReleases(membership, projectId, page) {
 }
 
 export async function getVisibleRelease(membership, releaseId) {
-  return requireFound(await releaseModel.findVisibleRelease(db, membership, releaseId));
+  return requireRecord(await releaseModel.findVisibleRelease(db, membership, releaseId));
 }
 
 export async function createRelease(membership, projectId, { idempotencyKey, ...fields }) {
@@ -72,7 +72,7 @@ export async function createRelease(membership, projectId, { idempotencyKey, ...
   assertAllowed(canManagePanel(membership));
   const { panelId, userId: actorId } = membership;
 
-  const releaseId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
+  const releaseId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
     await lockWritableProject(transaction, projectId);
     // The row must exist before uploads can reference it.
     await releaseModel.insertRelease(transaction, { id, panelId, projectId, title: fields.title });
@@ -98,7 +98,7 @@ export async function updateRelease(membership, releaseId, fields) {
 
   await runTransaction(async (transaction) => {
     await lockWritableProject(transaction, projectId);
-    const release = requireFound(await releaseModel.findVisibleRelease(transaction, membership, releaseId));
+    const release = requireRecord(await releaseModel.findVisibleRelease(transaction, membership, releaseId));
     await saveRelease(transaction, membership, release, fields);
   });
   return getVisibleRelease(membership, releaseId);
@@ -124,7 +124,7 @@ export async function listDownloads(membership, releaseId, page) {
 /** Returns the argument of `sendStoredFile`. A client's download is recorded before any content is sent. */
 export async function startFileDownload(membership, { releaseId, fileName, includesContent }) {
   const release = await getVisibleRelease(membership, releaseId);
-  const { name, url } = requireFound(findFileByName(release.files, fileName));
+  const { name, url } = requireRecord(findFileByName(release.files, fileName));
   if (includesContent && !isStaff(membership)) await recordDownload(membership, release, name);
 
   return {

@@ -6,7 +6,7 @@ import { getEnvironment } from '../config/environment.js';
 import * as memberModel from '../models/member.model.js';
 import * as sessionModel from '../models/session.model.js';
 import * as userModel from '../models/user.model.js';
-import { ApiError, requireFound } from '../utils/errors.js';
+import { ApiError, requireRecord } from '../utils/errors.js';
 import { getAccount } from './account.service.js';
 
 // Given a string, jsonwebtoken would derive the key again on every call.
@@ -28,7 +28,7 @@ export async function getMembershipByToken(token) {
 
 /** Signs the user in to the panel, which their next sign-in opens too. Returns the token and the account. */
 export async function startSession(transaction, { panelId, userId, pushToken }) {
-  requireFound(await memberModel.markMembershipUsed(transaction, { panelId, userId }));
+  requireRecord(await memberModel.markMembershipUsed(transaction, { panelId, userId }));
   const token = await createSession(transaction, { panelId, userId, pushToken });
   return { token, ...(await getAccount({ panelId, userId }, transaction)) };
 }

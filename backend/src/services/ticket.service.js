@@ -16,12 +16,12 @@ import * as projectModel from '../models/project.model.js';
 import * as statusChangeModel from '../models/statusChange.model.js';
 import * as ticketModel from '../models/ticket.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
-import { assertAllowed, assertValidField, requireFound } from '../utils/errors.js';
+import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/page.js';
 import { assertProjectVisible, lockWritableProject } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { publishRecordEvent, publishResourceChange } from './event.service.js';
-import { createOnce } from './idempotency.service.js';
+import { createRecordOnce } from './idempotency.service.js';
 import {
   notifyStatusChanged,
   notifyTicketAssigned,
@@ -95,11 +95,11 @@ export async function listTickets(membership, filters) {
 }
 
 export async function getVisibleTicket(membership, ticketId) {
-  return requireFound(await ticketModel.findVisibleTicket(db, membership, ticketId));
+  return requireRecord(await ticketModel.findVisibleTicket(db, membership, ticketId));
 }
 
 export async function getVisibleTicketKeys(membership, ticketId) {
-  return requireFound(await ticketModel.findVisibleTicketKeys(db, membership, ticketId));
+  return requireRecord(await ticketModel.findVisibleTicketKeys(db, membership, ticketId));
 }
 
 export async function listStatusChanges(membership, ticketId) {
@@ -112,8 +112,8 @@ export async function createTicket(membership, { idempotencyKey, ...fields }) {
   if (fields.assigneeId || fields.dueAt) assertAllowed(canTriageTickets(membership));
   const { panelId, userId: authorId } = membership;
 
-  const ticketId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
-    const number = requireFound(await panelModel.allocateTicketNumber(transaction, panelId));
+  const ticketId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
+    const number = requireRecord(await panelModel.allocateTicketNumber(transaction, panelId));
     await lockWritableProject(transaction, fields.projectId);
 
     const ticket = {
@@ -144,7 +144,7 @@ export async function updateTicket(membership, ticketId, fields) {
   await runTransaction(async (transaction) => {
     await lockWritableProject(transaction, visibleTicket.projectId);
     // Read again under the lock: history and counters depend on the status that is being replaced.
-    const ticket = requireFound(await ticketModel.findVisibleTicket(transaction, membership, ticketId));
+    const ticket = requireRecord(await ticketModel.findVisibleTicket(transaction, membership, ticketId));
     const changes = pickChangedFields(ticket, fields);
     if (!hasAnyField(changes)) return;
 
@@ -168,7 +168,7 @@ export async function deleteTicket(membership, ticketId) {
 
   await runTransaction(async (transaction) => {
     await lockWritableProject(transaction, ticket.projectId);
-    const { status } = requireFound(await ticketModel.deleteTicket(transaction, ticketId));
+    const { status } = requireRecord(await ticketModel.deleteTicket(transaction, ticketId));
     await updateCounters(transaction, ticket.projectId, { from: status, to: null });
     await publishResourceChange(transaction, 'ticket', ticket);
   });

@@ -1,14 +1,14 @@
 import { canManagePanel, STAFF_ROLES } from '@kwitek/common';
 import { db, runTransaction } from '../config/database.js';
 import * as workspaceModel from '../models/workspace.model.js';
-import { ApiError, assertAllowed, requireFound } from '../utils/errors.js';
+import { ApiError, assertAllowed, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/page.js';
 import { lockMemberPanel } from './access.service.js';
 import { describeChange, publishChanges } from './event.service.js';
-import { createOnce } from './idempotency.service.js';
+import { createRecordOnce } from './idempotency.service.js';
 
 async function getVisibleWorkspace(membership, workspaceId) {
-  return requireFound(await workspaceModel.findVisibleWorkspace(db, membership, workspaceId));
+  return requireRecord(await workspaceModel.findVisibleWorkspace(db, membership, workspaceId));
 }
 
 async function publishWorkspaceChange(transaction, workspace) {
@@ -27,7 +27,7 @@ export async function createWorkspace(membership, { idempotencyKey, name, order 
   assertAllowed(canManagePanel(membership));
   const { panelId } = membership;
 
-  const workspaceId = await createOnce(membership, idempotencyKey, async (transaction, id) => {
+  const workspaceId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
     await lockMemberPanel(transaction, membership);
     await workspaceModel.insertWorkspace(transaction, { id, panelId, name });
     if (order !== undefined)

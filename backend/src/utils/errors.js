@@ -49,7 +49,7 @@ export function assertAllowed(isAllowed) {
 }
 
 /** Returns `record`, or throws `not_found` when the lookup had no result. */
-export function requireFound(record) {
+export function requireRecord(record) {
   if (!record) throw new ApiError('not_found');
   return record;
 }

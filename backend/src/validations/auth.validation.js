@@ -1,11 +1,18 @@
 import { LANGUAGES, normalizeCode, TEXT_RULES, validatePassword } from '@kwitek/common';
 import { body } from 'express-validator';
-import { checkEmail, checkEnum, checkNullableText, checkString, checkTimeZone, checkWith } from './fields.js';
+import {
+  checkEmail,
+  checkEnum,
+  checkNullableText,
+  checkString,
+  checkTimeZone,
+  checkWithValidator,
+} from './fields.js';
 
 const emailRule = checkEmail(body('email'));
 const codeRule = checkString(body('code')).customSanitizer(normalizeCode);
 
-export const newPasswordRule = checkWith(checkString(body('password')), validatePassword);
+export const newPasswordRule = checkWithValidator(checkString(body('password')), validatePassword);
 
 const newAccountRules = [
   newPasswordRule,

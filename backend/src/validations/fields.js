@@ -13,14 +13,14 @@ import { normalizeTimeZone } from '../utils/timeZones.js';
 import { isInstant, isMediaUrl, isStorableText, isUuid } from './formats.js';
 
 /** `getFieldError` returns null or `{code, limit?}`. */
-export function checkWith(chain, getFieldError) {
+export function checkWithValidator(chain, getFieldError) {
   return chain
     .custom((value) => getFieldError(value) === null)
     .withMessage((value) => getFieldError(value))
     .bail();
 }
 
-export function checkThat(chain, isValid, code = 'invalid') {
+export function checkPredicate(chain, isValid, code = 'invalid') {
   return chain
     .custom((value) => isValid(value))
     .withMessage((value) => ({ code: value === undefined ? 'required' : code }))
@@ -33,12 +33,12 @@ export function allowNull(chain) {
 }
 
 export function checkString(chain) {
-  checkThat(chain, (value) => typeof value === 'string');
-  return checkThat(chain, isStorableText, 'invalid_characters');
+  checkPredicate(chain, (value) => typeof value === 'string');
+  return checkPredicate(chain, isStorableText, 'invalid_characters');
 }
 
 export function checkText(chain, rule) {
-  return checkWith(checkString(chain), (text) => validateText(text, rule)).customSanitizer((text) =>
+  return checkWithValidator(checkString(chain), (text) => validateText(text, rule)).customSanitizer((text) =>
     text.trim(),
   );
 }
@@ -57,19 +57,21 @@ export function checkNullableText(chain, rule) {
 }
 
 export function checkEmail(chain) {
-  return checkWith(checkString(chain), validateEmail).customSanitizer(normalizeEmail);
+  return checkWithValidator(checkString(chain), validateEmail).customSanitizer(normalizeEmail);
 }
 
 export function checkLink(chain, rule) {
-  return checkWith(checkString(chain), (link) => validateLink(link, rule)).customSanitizer(normalizeLink);
+  return checkWithValidator(checkString(chain), (link) => validateLink(link, rule)).customSanitizer(
+    normalizeLink,
+  );
 }
 
 export function checkId(chain) {
-  return checkThat(chain, isUuid).toLowerCase();
+  return checkPredicate(chain, isUuid).toLowerCase();
 }
 
 export function checkEnum(chain, values) {
-  return checkThat(chain, (value) => values.includes(value));
+  return checkPredicate(chain, (value) => values.includes(value));
 }
 
 export function checkBoolean(chain) {
@@ -81,38 +83,38 @@ export function checkQueryBoolean(chain) {
 }
 
 export function checkInteger(chain, { min, max }) {
-  return checkThat(chain, (value) => Number.isInteger(value) && value >= min && value <= max);
+  return checkPredicate(chain, (value) => Number.isInteger(value) && value >= min && value <= max);
 }
 
 export function checkInstant(chain) {
-  return checkThat(chain, isInstant, 'invalid_date').toDate();
+  return checkPredicate(chain, isInstant, 'invalid_date').toDate();
 }
 
 export function checkTimeZone(chain) {
-  return checkThat(checkString(chain), normalizeTimeZone, 'invalid_time_zone').customSanitizer(
+  return checkPredicate(checkString(chain), normalizeTimeZone, 'invalid_time_zone').customSanitizer(
     normalizeTimeZone,
   );
 }
 
 export function checkMediaUrl(chain) {
-  return checkThat(chain, isMediaUrl);
+  return checkPredicate(chain, isMediaUrl);
 }
 
 export function checkArray(chain, maxLength) {
-  checkThat(chain, Array.isArray);
-  return checkWith(chain, (items) =>
+  checkPredicate(chain, Array.isArray);
+  return checkWithValidator(chain, (items) =>
     items.length > maxLength ? { code: 'too_many', limit: maxLength } : null,
   );
 }
 
 /** Drops repeated ids. */
 export function checkIds(chain, maxLength) {
-  checkThat(checkArray(chain, maxLength), (ids) => ids.every(isUuid));
+  checkPredicate(checkArray(chain, maxLength), (ids) => ids.every(isUuid));
   return chain.customSanitizer((ids) => uniq(ids.map((id) => id.toLowerCase())));
 }
 
 export function checkPhotoUrls(chain) {
-  checkThat(checkArray(chain, MAX_PHOTO_COUNT), (urls) => urls.every(isMediaUrl));
+  checkPredicate(checkArray(chain, MAX_PHOTO_COUNT), (urls) => urls.every(isMediaUrl));
   return chain.customSanitizer((urls) => uniq(urls));
 }
 

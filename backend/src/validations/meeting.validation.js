@@ -21,7 +21,7 @@ import {
   checkLink,
   checkNullableText,
   checkText,
-  checkThat,
+  checkPredicate,
   checkTimeZone,
   splitCommaList,
 } from './fields.js';
@@ -67,7 +67,7 @@ export const scopedMeetingRules = [
 export const createMeetingRules = [
   ...createCoreFieldRules(body),
   ...optionalFieldRules,
-  checkThat(body('recurrence').optional(), isRecurrence),
+  checkPredicate(body('recurrence').optional(), isRecurrence),
   idempotencyKeyRule,
 ];
 

@@ -13,8 +13,8 @@ import {
   checkNullableText,
   checkString,
   checkText,
-  checkThat,
-  checkWith,
+  checkPredicate,
+  checkWithValidator,
 } from './fields.js';
 import { isMediaUrl, isStorableText } from './formats.js';
 import { idempotencyKeyRule, pageRules, projectIdRules } from './shared.validation.js';
@@ -25,7 +25,7 @@ function getLinkError(link) {
 }
 
 function checkLinks(chain) {
-  checkWith(
+  checkWithValidator(
     checkArray(chain, MAX_RELEASE_LINK_COUNT),
     (links) => links.map(getLinkError).find(Boolean) ?? null,
   );
@@ -34,7 +34,7 @@ function checkLinks(chain) {
 
 /** Turns `[{url}]` into an array of distinct URLs. */
 function checkFiles(chain) {
-  checkThat(checkArray(chain, MAX_RELEASE_FILE_COUNT), (files) =>
+  checkPredicate(checkArray(chain, MAX_RELEASE_FILE_COUNT), (files) =>
     files.every((file) => isMediaUrl(file?.url)),
   );
   return chain.customSanitizer((files) => uniq(files.map((file) => file.url)));

@@ -1,6 +1,6 @@
 import { body, param, query } from 'express-validator';
 import { decodeCursor } from '../utils/cursor.js';
-import { checkId, checkString, checkThat } from './fields.js';
+import { checkId, checkString, checkPredicate } from './fields.js';
 import { isInstant, isUuid } from './formats.js';
 
 const MAX_PAGE_SIZE = 100;
@@ -15,8 +15,8 @@ function isCursor(value) {
 }
 
 export const pageRules = [
-  checkThat(checkString(query('limit').optional()), isPageSize).toInt(),
-  checkThat(checkString(query('cursor').optional()), isCursor).customSanitizer(decodeCursor),
+  checkPredicate(checkString(query('limit').optional()), isPageSize).toInt(),
+  checkPredicate(checkString(query('cursor').optional()), isCursor).customSanitizer(decodeCursor),
 ];
 
 export const idempotencyKeyRule = checkId(body('idempotencyKey').optional());

@@ -10,7 +10,7 @@ import {
   checkPhotoUrls,
   checkQueryBoolean,
   checkText,
-  checkThat,
+  checkPredicate,
   splitCommaList,
 } from './fields.js';
 import { isUuid } from './formats.js';
@@ -20,12 +20,12 @@ const UNASSIGNED = 'none';
 const MAX_FILTER_PROJECT_COUNT = 50;
 
 function checkEnumFilter(name, values) {
-  return checkThat(splitCommaList(query(name).optional()), (items) =>
+  return checkPredicate(splitCommaList(query(name).optional()), (items) =>
     items.every((item) => values.includes(item)),
   );
 }
 
-const assigneeFilterRule = checkThat(
+const assigneeFilterRule = checkPredicate(
   query('assigneeId').optional(),
   (value) => value === UNASSIGNED || isUuid(value),
 ).customSanitizer((value) => (value === UNASSIGNED ? null : value));

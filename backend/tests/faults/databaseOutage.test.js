@@ -30,7 +30,7 @@ async function endOutage({ deployment, admin }) {
   await waitUntil(async () => (await admin.get('/health')).ok);
 }
 
-test('answers 503 while the database is unreachable', async (context) => {
+test('returns 503 while the database is unreachable', async (context) => {
   const panel = await deployTestPanel(context);
 
   await startOutage(panel);
@@ -42,7 +42,7 @@ test('answers 503 while the database is unreachable', async (context) => {
   );
 });
 
-test('answers a write with 201 or 503 when connections drop during its transaction', async (context) => {
+test('returns 201 or 503 for a write whose connection drops during its transaction', async (context) => {
   const { deployment, admin, ticket } = await deployTestPanel(context);
   const statuses = [];
   const writes = range(150).map(async () => {

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { addMinutes, addSeconds, isPast, startOfMinute } from 'date-fns';
 import { range } from 'es-toolkit';
 import { deployTestPanel } from '../helpers/deployedPanel.js';
+import { getResetCode, getWrongResetCode } from '../helpers/emails.js';
 import { createHttpClient } from '../helpers/httpClient.js';
 import { createTestComment, listItems, readBody } from '../helpers/records.js';
 import { openSocket } from '../helpers/socketClient.js';
@@ -45,8 +46,8 @@ test('counts reset attempts across processes', async (context) => {
   const clients = [server, await deployment.startServer()].map(({ url }) => createHttpClient(url));
   const { email, password } = admin;
   await readBody(clients[0].post('/auth/reset/request').send({ email }));
-  const [code] = (await waitUntil(() => deployment.smtpSink.mails[0])).text.match(/\b\d{6}\b/);
-  const wrongAttempt = { email, password, code: code === '000000' ? '111111' : '000000' };
+  const code = getResetCode(await waitUntil(() => deployment.smtpSink.mails[0]));
+  const wrongAttempt = { email, password, code: getWrongResetCode(code) };
   await Promise.all(
     range(5).map((index) => clients[index % 2].post('/auth/reset/confirm').send(wrongAttempt)),
   );

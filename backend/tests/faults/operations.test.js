@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { deployTestPanel } from '../helpers/deployedPanel.js';
 import { spawnServer } from '../helpers/deployment.js';
+import { getResetCode } from '../helpers/emails.js';
 import { readBody } from '../helpers/records.js';
 import { openSocket } from '../helpers/socketClient.js';
 import { createTestEnvironment } from '../helpers/testEnvironment.js';
@@ -26,7 +27,7 @@ for (const [description, settings, expectedOutput] of [
   });
 }
 
-test('answers 429 once an address exceeds AUTH_RATE_LIMIT', async (context) => {
+test('returns 429 once an address exceeds AUTH_RATE_LIMIT', async (context) => {
   const { admin } = await deployTestPanel(context, { settings: { AUTH_RATE_LIMIT: '1' } });
 
   const response = await admin.post('/auth/login').send({ email: admin.email, password: admin.password });
@@ -34,7 +35,7 @@ test('answers 429 once an address exceeds AUTH_RATE_LIMIT', async (context) => {
   assert.deepEqual([response.status, response.body.code], [429, 'rate_limited']);
 });
 
-test('answers 429 once a user exceeds API_RATE_LIMIT', async (context) => {
+test('returns 429 once a user exceeds API_RATE_LIMIT', async (context) => {
   const { admin } = await deployTestPanel(context, { settings: { API_RATE_LIMIT: '2' } });
 
   const response = await admin.get('/tickets');
@@ -49,7 +50,7 @@ test('logs no token, password or code', async (context) => {
   await admin.get('/ws').query({ token });
   await admin.post('/auth/login').type('json').send(`{"password": ${password}}`);
   await readBody(admin.post('/auth/reset/request').send({ email }));
-  const [resetCode] = (await waitUntil(() => deployment.smtpSink.mails[0])).text.match(/\b\d{6}\b/);
+  const resetCode = getResetCode(await waitUntil(() => deployment.smtpSink.mails[0]));
   const invite = await readBody(admin.post('/invites').send({ email: 'marek@example.com', role: 'team' }));
   await readBody(admin.post('/auth/invite/accept').send({ code: invite.code, name: 'Marek', password }));
   await readBody(admin.post('/auth/reset/confirm').send({ email, code: resetCode, password }));

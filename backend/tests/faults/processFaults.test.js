@@ -25,7 +25,7 @@ async function listAllIds(member, path) {
 }
 
 /** Retries each write until it is acknowledged, while the server is killed and restarted. Returns the ids. */
-async function writeThroughKills({ deployment, server }, createRecord) {
+async function retryWritesAcrossRestarts({ deployment, server }, createRecord) {
   const acknowledgedIds = [];
   const writes = pLimit(8).map(range(WRITE_COUNT), async () => {
     const idempotencyKey = randomUUID();
@@ -50,7 +50,7 @@ test('stores each of 200 retried comments once while the server is killed', asyn
   const panel = await deployTestPanel(context);
   const { admin, ticket } = panel;
 
-  const acknowledgedIds = await writeThroughKills(panel, (fields) =>
+  const acknowledgedIds = await retryWritesAcrossRestarts(panel, (fields) =>
     createTestComment(admin, ticket, fields),
   );
 
@@ -62,7 +62,7 @@ test('stores and counts each of 200 retried tickets once while the server is kil
   const panel = await deployTestPanel(context);
   const { admin, project, ticket } = panel;
 
-  const acknowledgedIds = await writeThroughKills(panel, (fields) =>
+  const acknowledgedIds = await retryWritesAcrossRestarts(panel, (fields) =>
     createTestTicket(admin, project, fields),
   );
 

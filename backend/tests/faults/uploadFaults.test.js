@@ -16,7 +16,7 @@ async function getStorageState({ deployment, admin }) {
 }
 
 // A file size limit fails a write midway as a full disk does, and needs no root to set up.
-test('answers 503 and stores nothing when the disk refuses a write', async (context) => {
+test('returns 503 and stores nothing when the disk refuses a write', async (context) => {
   const panel = await deployTestPanel(context, { maxFileBlocks: 1024 });
 
   const response = await panel.admin.post('/media?mediaType=file').attach('file', FILE_CONTENT, 'a.zip');

@@ -1,12 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { db } from '../../src/config/database.js';
+import { createTestEmail } from './emails.js';
 import { createApiClient, TEST_PASSWORD } from './members.js';
 import { readBody } from './records.js';
 import { sentMails, waitForJobs } from './testServer.js';
-
-export function createTestEmail() {
-  return `${randomUUID()}@example.com`;
-}
 
 export function postSignUp(fields) {
   return createApiClient()
@@ -50,6 +46,6 @@ export async function listMails({ email }) {
 }
 
 /** Returns `[status, code]` of a response. */
-export function getFailure(response) {
+export function getStatusAndCode(response) {
   return [response.status, response.body.code];
 }

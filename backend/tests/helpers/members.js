@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import argon2 from 'argon2';
 import { db } from '../../src/config/database.js';
 import { createSession } from '../../src/services/session.service.js';
+import { createTestEmail } from './emails.js';
 import { createHttpClient } from './httpClient.js';
 import { createTestProject, createTestTicket } from './records.js';
 import { serverUrl } from './testServer.js';
@@ -19,7 +20,7 @@ export function createApiClient(token) {
 
 async function insertUser(fields) {
   const [user] = await db('users')
-    .insert({ email: `${randomUUID()}@example.com`, passwordHash, ...fields })
+    .insert({ email: createTestEmail(), passwordHash, ...fields })
     .returning(['id', 'email', 'name']);
   return user;
 }

@@ -2,12 +2,12 @@
 // take the scenario. `isProjectWrite` marks the writes that an archived project refuses.
 import { randomUUID } from 'node:crypto';
 import { mapValues } from 'es-toolkit';
+import { createTestEmail } from './emails.js';
 import { TEST_PASSWORD as password } from './members.js';
 import {
   addIdempotencyKey,
   ATTENDANCE,
   COMMENT,
-  createEmail,
   getScopeQuery,
   GOAL,
   INTERVAL,
@@ -44,13 +44,13 @@ function describeProjectWrite(access, body, query) {
 
 export const ROUTE_TABLE = {
   'GET /health': { access: PUBLIC },
-  'POST /auth/signup': { access: PUBLIC, body: () => ({ email: createEmail(), password, ...PROFILE }) },
+  'POST /auth/signup': { access: PUBLIC, body: () => ({ email: createTestEmail(), password, ...PROFILE }) },
   'POST /auth/login': { access: PUBLIC, body: ({ team }) => ({ email: team.email, password }) },
   'POST /auth/invite/accept': {
     access: PUBLIC,
     body: ({ invite }) => ({ code: invite.code, email: invite.email, password, ...PROFILE }),
   },
-  'POST /auth/reset/request': { access: PUBLIC, body: () => ({ email: createEmail() }) },
+  'POST /auth/reset/request': { access: PUBLIC, body: () => ({ email: createTestEmail() }) },
   'POST /auth/reset/confirm': {
     access: mapValues(PUBLIC, () => 403),
     body: ({ team }) => ({ email: team.email, code: '123456', password }),
@@ -78,7 +78,7 @@ export const ROUTE_TABLE = {
   'GET /invites': { access: ADMINS },
   'POST /invites': {
     access: ADMINS,
-    body: () => addIdempotencyKey({ email: createEmail(), role: 'client', projectIds: [] }),
+    body: () => addIdempotencyKey({ email: createTestEmail(), role: 'client', projectIds: [] }),
   },
   'POST /invites/:inviteId/resend': { access: { ...ADMINS, otherAdmin: 404 } },
   'DELETE /invites/:inviteId': { access: { ...ADMINS, otherAdmin: 404 } },

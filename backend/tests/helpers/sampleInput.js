@@ -46,10 +46,6 @@ export const MEETING = {
 export const ATTENDANCE = { rsvpStatus: 'tentative', reminderMinutes: 30, syncToDevice: true };
 export const PHOTO = await createTestImage().jpeg().toBuffer();
 
-export function createEmail() {
-  return `${randomUUID()}@example.com`;
-}
-
 export function addIdempotencyKey(fields) {
   return { ...fields, idempotencyKey: randomUUID() };
 }

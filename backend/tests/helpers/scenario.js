@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createTestEmail } from './emails.js';
 import { createTestGoal } from './goals.js';
 import { createProjectMeeting } from './meetings.js';
 import { createOtherProject, createTestMember, createTestOwner, createTestPanel } from './members.js';
@@ -19,7 +19,7 @@ export async function createScenario(panelOptions) {
   const { admin, client, project } = panel;
   const photo = await uploadTestPhoto(admin);
   const ticket = await createTestTicket(admin, project, { photoUrls: [photo.url] });
-  const inviteFields = { email: `${randomUUID()}@example.com`, role: 'client', projectIds: [project.id] };
+  const inviteFields = { email: createTestEmail(), role: 'client', projectIds: [project.id] };
 
   const [comment, message, goal, meeting, release, workspace, invite] = await Promise.all([
     createTestComment(admin, ticket),

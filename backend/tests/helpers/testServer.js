@@ -2,6 +2,7 @@
 import { after } from 'node:test';
 import { db, migrateDatabase } from '../../src/config/database.js';
 import { startServer } from '../../src/startServer.js';
+import { toMediaId } from '../../src/utils/mediaUrl.js';
 import { createTestEnvironment } from './testEnvironment.js';
 import { waitUntil } from './waitUntil.js';
 
@@ -29,4 +30,10 @@ after(async () => {
 /** Resolves once every queued mail, push and file deletion has run. */
 export function waitForJobs() {
   return waitUntil(async () => !(await db('graphileWorker.jobs').first('id')));
+}
+
+/** Returns whether the file or thumbnail of `mediaUrl` is on disk, once all queued deletions have run. */
+export async function isMediaStored(mediaUrl) {
+  await waitForJobs();
+  return (await listStoredFileNames()).some((fileName) => fileName.startsWith(toMediaId(mediaUrl)));
 }
