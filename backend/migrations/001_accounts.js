@@ -64,6 +64,18 @@ export async function up(knex) {
     create trigger publish_session_end after delete on sessions
       for each row execute function publish_session_end();
 
+    -- Keyed by address and not by user, so that a request for an unknown address behaves the same.
+    create table password_resets (
+      email text primary key,
+      request_id uuid not null unique default gen_random_uuid(),
+      request_count integer not null default 1,
+      requested_at timestamptz(3) not null default clock_timestamp(),
+      attempt_count integer not null default 0,
+      code_hash text,
+      expires_at timestamptz(3)
+    );
+    create index on password_resets (requested_at);
+
     create table idempotency_keys (
       user_id uuid not null references users,
       idempotency_key uuid not null,
@@ -76,7 +88,7 @@ export async function up(knex) {
 export async function down(knex) {
   await knex.raw(`
     drop view people;
-    drop table idempotency_keys, sessions, memberships, panels, users;
+    drop table idempotency_keys, password_resets, sessions, memberships, panels, users;
     drop function publish_session_end;
   `);
 }

@@ -27,7 +27,7 @@ export async function up(knex) {
     create index on media (release_id) where release_id is not null;
     create index on media (created_at) where not is_attached;
 
-    -- Apart from panels, because deletes update it while they hold a project lock.
+    -- Not a column of panels, because deletes update it while they hold a project lock.
     create table panel_storage (
       panel_id uuid primary key references panels on delete cascade,
       used_bytes bigint not null

@@ -24,6 +24,9 @@ export async function up(knex) {
     );
     create index on notifications (user_id, panel_id, created_at, id);
     create index on notifications (user_id, panel_id, target_id) where not read;
+    create index notifications_digest_idx on notifications (created_at)
+      where not read and not is_mailed
+        and template not in ('meeting_reminder', 'meeting_moved', 'meeting_cancelled');
     create index on notifications (project_id) where project_id is not null;
     create index on notifications (ticket_id) where ticket_id is not null;
     create index on notifications (comment_id) where comment_id is not null;
