@@ -177,24 +177,23 @@ test("returns 404 for another panel's invite", async () => {
   assert.equal((await admin.delete(`/invites/${id}`)).status, 404);
 });
 
-test('expires only the invites that a removed admin sent', async () => {
-  const { admin: owner, panelId } = await createTestPanel();
-  const admin = await createTestMember(panelId, 'admin');
-  const ownerInvite = await createTestInvite(owner);
-  const adminInvite = await createTestInvite(admin);
+for (const method of ['patch', 'delete']) {
+  test(`expires every open invite when a ${method} ends a member's admin role`, async () => {
+    const { admin: owner, panelId } = await createTestPanel();
+    const admin = await createTestMember(panelId, 'admin');
+    const invite = await createTestInvite(owner);
 
-  await readBody(owner.delete(`/members/${admin.id}`));
+    await readBody(owner[method](`/members/${admin.id}`).send({ role: 'team' }));
 
-  assert.deepEqual(getStatusAndCode(await postInviteAcceptance(adminInvite)), [403, 'invite_expired']);
-  assert.equal((await postInviteAcceptance(ownerInvite)).status, 201);
-});
+    assert.deepEqual(getStatusAndCode(await postInviteAcceptance(invite)), [403, 'invite_expired']);
+  });
+}
 
-test('expires the invites that a demoted admin sent', async () => {
-  const { admin: owner, panelId } = await createTestPanel();
-  const admin = await createTestMember(panelId, 'admin');
-  const invite = await createTestInvite(admin, { role: 'admin' });
+test('keeps an invite open when a team member is removed', async () => {
+  const { admin, team } = await createTestPanel();
+  const invite = await createTestInvite(admin);
 
-  await readBody(owner.patch(`/members/${admin.id}`).send({ role: 'team' }));
+  await readBody(admin.delete(`/members/${team.id}`));
 
-  assert.deepEqual(getStatusAndCode(await postInviteAcceptance(invite)), [403, 'invite_expired']);
+  assert.equal((await postInviteAcceptance(invite)).status, 201);
 });

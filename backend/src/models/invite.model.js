@@ -69,11 +69,12 @@ export function markInviteUsed(transaction, inviteId) {
   return updateInvite(transaction, inviteId, { usedAt: getDatabaseTime() });
 }
 
-export async function expireInvitesSentBy(transaction, { panelId, userId }, now) {
-  await queryUnusedInvites(transaction)
-    .where({ panelId, inviterId: userId })
+export function expireOpenInvites(transaction, panelId, now) {
+  return queryUnusedInvites(transaction)
+    .where({ panelId })
     .where('expiresAt', '>', now)
-    .update({ expiresAt: now });
+    .update({ expiresAt: now })
+    .returning(['id', 'panelId']);
 }
 
 /** A panel has at most one unused invite per address. */

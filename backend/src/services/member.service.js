@@ -27,9 +27,15 @@ async function lockMember(transaction, { panelId, userId }) {
 }
 
 async function revokePreviousAccess(transaction, member) {
-  // A former admin could otherwise return with the code of an invite that they had sent.
-  await inviteModel.expireInvitesSentBy(transaction, member, new Date());
   await applyAccessChange(transaction, member.panelId, [member.userId]);
+  if (!canManagePanel(member)) return;
+
+  // An admin can read the code of every open invite, and could otherwise rejoin with one.
+  const invites = await inviteModel.expireOpenInvites(transaction, member.panelId, new Date());
+  await publishChanges(
+    transaction,
+    invites.map((invite) => describeChange('invite', invite, ['admin'])),
+  );
 }
 
 /** Describes a change for everyone whose member list includes `member`. */

@@ -55,7 +55,7 @@ export async function createScenario(panelOptions) {
 export async function createOutsiders({ admin, panelId }) {
   const otherAdmin = await createTestOwner();
   const { otherClient } = await createOtherProject(admin);
-  const removedMember = await createTestMember(panelId, 'admin');
+  const removedMember = await createTestMember(panelId, 'team');
   await readBody(admin.delete(`/members/${removedMember.id}`));
   return { otherAdmin, otherClient, removedMember };
 }
