@@ -1,9 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '../../constants/theme';
 import OfflineBanner from './OfflineBanner';
 
-export default function Screen({ header, hasBottomInset = true, children }) {
+/**
+ * With `isKeyboardAvoiding`, `children` end above the keyboard. KeyboardAvoidingView takes its position
+ * in its parent for that in the window, so it is correct here and not inside `children`.
+ */
+export default function Screen({ header, hasBottomInset = true, isKeyboardAvoiding = false, children }) {
   const insets = useSafeAreaInsets();
   const safeAreaPadding = {
     paddingTop: insets.top,
@@ -16,7 +21,13 @@ export default function Screen({ header, hasBottomInset = true, children }) {
     <View style={[styles.screen, safeAreaPadding]}>
       <OfflineBanner />
       {header}
-      <View style={styles.content}>{children}</View>
+      {isKeyboardAvoiding ? (
+        <KeyboardAvoidingView behavior="padding" style={styles.content}>
+          {children}
+        </KeyboardAvoidingView>
+      ) : (
+        <View style={styles.content}>{children}</View>
+      )}
     </View>
   );
 }
