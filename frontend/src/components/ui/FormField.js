@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import AppText from './AppText';
+import ErrorText from './ErrorText';
 
 /** Puts a label above a control, and its error or else its hint below. */
 export default function FormField({ label, error, hint, style, children }) {
@@ -12,11 +13,7 @@ export default function FormField({ label, error, hint, style, children }) {
         </AppText>
       )}
       {children}
-      {Boolean(error) && (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="danger">
-          {error}
-        </AppText>
-      )}
+      {Boolean(error) && <ErrorText text={error} />}
       {Boolean(hint) && !error && (
         <AppText variant="secondary" color="textMuted">
           {hint}

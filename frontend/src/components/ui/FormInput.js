@@ -93,8 +93,6 @@ const styles = StyleSheet.create({
     paddingRight: theme.spacing.md,
     fontSize: theme.textStyles.body.fontSize,
     color: theme.colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 96, maxHeight: 220, paddingVertical: 14, textAlignVertical: 'top' },
 });

@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { theme } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -12,9 +12,7 @@ const HEADER_HEIGHT = 60;
 const OFFLINE_BANNER_HEIGHT = 32;
 
 function ToastCard({ text, icon, color, isVisible }) {
-  useEffect(() => {
-    if (isVisible) AccessibilityInfo.announceForAccessibility(text);
-  }, [isVisible, text]);
+  useAnnouncement(isVisible ? text : '');
 
   // The library keeps the card mounted off screen before the first toast and after each one.
   if (!text) return null;
