@@ -13,10 +13,10 @@ export function isItemDeclined(item) {
   return item.rsvpStatus === 'declined';
 }
 
-/** Returns `done`, `declined`, `overdue`, or null for an item in none of these states. */
+/** Returns `closed`, `done`, `declined`, `overdue`, or null for an item in none of these states. */
 export function getItemState(item, now) {
   if (item.type === 'meeting') return isItemDeclined(item) ? 'declined' : null;
-  if (item.isDone) return 'done';
+  if (item.isDone) return item.type === 'goal' ? 'done' : 'closed';
   return new Date(item.startAt) < now ? 'overdue' : null;
 }
 

@@ -47,6 +47,7 @@ test('lists a meeting across midnight on both days', async () => {
 test.each([
   ['Overdue', buildTicketItem('2027-01-12T08:00')],
   ['Closed', buildTicketItem('2027-01-12T08:00', { isDone: true })],
+  ['Done', buildGoalItem('2027-01-12T08:00', { isDone: true })],
   ['Declined', { ...MEETING, rsvpStatus: 'declined' }],
   ['Repeats', { ...MEETING, seriesId: 'series-1' }],
 ])('marks an item with "%s"', async (expectedMark, item) => {

@@ -6,11 +6,11 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useServices } from '../../hooks/useServices';
 import { showErrorToast } from '../../utils/toast';
 import LinkedText from '../messages/LinkedText';
-import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import ListGroup from '../ui/ListGroup';
 import AgendaList from './AgendaList';
 import AttendanceControls from './AttendanceControls';
+import MeetingNotice from './MeetingNotice';
 import MeetingSummary from './MeetingSummary';
 import ParticipantList from './ParticipantList';
 
@@ -23,10 +23,8 @@ export default function MeetingDetails({ meeting, isArchived, onRefresh }) {
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
       <MeetingSummary meeting={meeting} />
-      {isArchived && <Banner icon="archive-outline" text={t('meetings.archived')} style={styles.banner} />}
-      {hasEnded && (
-        <Banner icon="time-outline" color="textMuted" text={t('meetings.ended')} style={styles.banner} />
-      )}
+      {isArchived && <MeetingNotice icon="archive-outline" color="warning" text={t('meetings.archived')} />}
+      {hasEnded && <MeetingNotice icon="time-outline" text={t('meetings.ended')} />}
       {Boolean(meeting.callUrl) && (
         // A call can run past the meeting's end, so the button stays.
         <Button
@@ -50,6 +48,5 @@ export default function MeetingDetails({ meeting, isArchived, onRefresh }) {
 
 const styles = StyleSheet.create({
   content: { gap: theme.spacing.lg, padding: theme.spacing.lg, paddingTop: theme.spacing.xs },
-  banner: { borderRadius: theme.radii.sm, paddingVertical: theme.spacing.xs },
   notes: { padding: theme.spacing.lg },
 });

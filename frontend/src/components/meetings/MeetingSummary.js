@@ -18,6 +18,7 @@ function renderDetail(icon, text) {
   );
 }
 
+/** `meeting` can also be a calendar item, which has no `timeZone`, `recurrence` or `location`. */
 export default function MeetingSummary({ meeting }) {
   const { t } = useTranslation();
   const { formatDateTimeRange, formatTime, timeZone } = useDateFormat();
@@ -27,6 +28,7 @@ export default function MeetingSummary({ meeting }) {
     recurrence &&
     t('meetings.occurrence', { ...recurrence, frequency: t(`meetings.frequencies.${recurrence.frequency}`) });
   const planningZoneText =
+    Boolean(meeting.timeZone) &&
     meeting.timeZone !== timeZone &&
     t('meetings.plannedIn', {
       time: formatTime(getPlannedTimeOfDay(meeting)),

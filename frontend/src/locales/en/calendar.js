@@ -17,7 +17,7 @@ export default {
     goal_one: '{{count}} goal',
     goal_other: '{{count}} goals',
   },
-  states: { done: 'Closed', declined: 'Declined', overdue: 'Overdue' },
+  states: { closed: 'Closed', done: 'Done', declined: 'Declined', overdue: 'Overdue' },
   due: 'due',
   ends: 'ends',
   allDay: 'All day',

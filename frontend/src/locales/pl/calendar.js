@@ -23,7 +23,7 @@ export default {
     goal_many: '{{count}} celów',
     goal_other: '{{count}} celu',
   },
-  states: { done: 'Zamknięto', declined: 'Odrzucone', overdue: 'Po terminie' },
+  states: { closed: 'Zamknięte', done: 'Osiągnięty', declined: 'Odrzucone', overdue: 'Po terminie' },
   due: 'termin',
   ends: 'koniec',
   allDay: 'Cały dzień',

@@ -23,7 +23,7 @@ export default {
     goal_many: '{{count}} целей',
     goal_other: '{{count}} цели',
   },
-  states: { done: 'Закрыта', declined: 'Отклонена', overdue: 'Просрочена' },
+  states: { closed: 'Закрыта', done: 'Достигнута', declined: 'Отклонена', overdue: 'Просрочена' },
   due: 'срок',
   ends: 'конец',
   allDay: 'Весь день',

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { theme } from '../../constants/theme';
+import { useConnectivity } from '../../hooks/useConnectivity';
+import QueryState from '../ui/QueryState';
+import MeetingNotice from './MeetingNotice';
+import MeetingSummary from './MeetingSummary';
+
+/** Shows a meeting's cached `calendarItem` while the meeting's own `query` has no data. */
+export default function MeetingPreview({ calendarItem, query }) {
+  const { t } = useTranslation();
+  const isOffline = useConnectivity() === 'offline';
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <MeetingSummary meeting={calendarItem} />
+      {isOffline ? (
+        <MeetingNotice icon="cloud-offline-outline" text={t('meetings.detailsOffline')} />
+      ) : (
+        <QueryState query={query} />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: theme.spacing.lg, padding: theme.spacing.lg, paddingTop: theme.spacing.xs },
+});
