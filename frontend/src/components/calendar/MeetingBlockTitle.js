@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { theme } from '../../constants/theme';
+import { splitTitleLines } from '../../utils/titleLines';
 import AppText from '../ui/AppText';
 
 const LINE_HEIGHT = 12;
@@ -7,11 +8,13 @@ const INSET = 3;
 
 /** Fits `title` into a block of `height`. With `isVertical` it runs down the block, as one rotated line. */
 export default function MeetingBlockTitle({ title, height, isVertical, isDeclined }) {
+  const { fontScale } = useWindowDimensions();
   const availableLength = height - 2 * INSET;
   const textStyle = [styles.title, isDeclined && styles.struck];
   const textProps = {
     variant: 'captionStrong',
     color: isDeclined ? 'textMuted' : 'text',
+    numberOfLines: 1,
     maxFontSizeMultiplier: theme.compactFontScale,
   };
 
@@ -19,7 +22,6 @@ export default function MeetingBlockTitle({ title, height, isVertical, isDecline
     return (
       <View style={styles.rotationFrame}>
         <AppText
-          numberOfLines={1}
           style={[textStyle, styles.vertical, { width: availableLength, maxWidth: availableLength }]}
           {...textProps}
         >
@@ -29,17 +31,24 @@ export default function MeetingBlockTitle({ title, height, isVertical, isDecline
     );
   }
 
+  const scaledLineHeight = LINE_HEIGHT * Math.min(fontScale, theme.compactFontScale);
+  const lines = splitTitleLines(title, Math.floor(availableLength / scaledLineHeight));
+
+  // A multiline Text breaks a long word at any letter; a Text per line ends it with an ellipsis.
   return (
-    <AppText style={[textStyle, styles.horizontal]} {...textProps}>
-      {title.split(/\s+/, Math.floor(availableLength / LINE_HEIGHT)).join('\n')}
-    </AppText>
+    <View style={styles.lines}>
+      {lines.map((line, lineIndex) => (
+        <AppText key={lineIndex} style={textStyle} {...textProps}>
+          {line}
+        </AppText>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   title: { fontSize: 10, lineHeight: LINE_HEIGHT },
-  // With one word per line and more width than the block, a long word is clipped instead of split.
-  horizontal: { width: 200, paddingVertical: INSET, paddingLeft: 2 },
+  lines: { paddingVertical: INSET, paddingLeft: 2 },
   rotationFrame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   vertical: { transform: [{ rotate: '90deg' }] },
   struck: { textDecorationLine: 'line-through' },
