@@ -59,6 +59,7 @@ test("deleting with the typed name shows the deleted state on the client's phone
 
   await clickButton(adminPage, 'More actions');
   await clickButton(adminPage, 'Edit project');
+  await adminPage.getByRole('dialog').first().waitFor({ state: 'detached' });
   await clickButton(adminPage, 'Delete project');
   await fillFields(adminPage, { 'Type the project name': 'Website' });
   await clickButton(adminPage, 'Delete project');
