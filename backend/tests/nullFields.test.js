@@ -4,7 +4,7 @@ import { buildRouteInput, sendRouteInput } from './helpers/routeRequests.js';
 import { createScenario } from './helpers/scenario.js';
 
 const OPTIONAL_FIELDS_BY_ROUTE = {
-  'POST /auth/signup': ['name', 'language', 'timeZone'],
+  'POST /auth/signup': ['name', 'panelName', 'language', 'timeZone'],
   'POST /auth/invite/accept': ['email', 'language', 'timeZone'],
   'POST /invites': ['projectIds'],
   'POST /workspaces': ['order'],

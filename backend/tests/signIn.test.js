@@ -25,6 +25,12 @@ test('makes a new user the admin and owner of a free panel', async () => {
   assert.equal(body.membership.role, 'admin');
 });
 
+test('names the panel panelName', async () => {
+  const { panel } = await readBody(postSignUp({ name: 'Olga', panelName: ' Northline ' }));
+
+  assert.equal(panel.name, 'Northline');
+});
+
 test("creates one workspace, named in the user's language", async () => {
   const { token } = await readBody(postSignUp({ language: 'pl' }));
 

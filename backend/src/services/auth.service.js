@@ -7,13 +7,13 @@ import { getOpenInvite, redeemInvite } from './invite.service.js';
 import { createPanel } from './panel.service.js';
 import { startSession } from './session.service.js';
 
-async function startSessionInNewPanel(transaction, userId) {
-  const panelId = await createPanel(transaction, userId);
-  return startSession(transaction, { panelId, userId });
-}
-
 /** An account that is left without a panel can sign up again with its password. */
-export async function signUp(fields) {
+export async function signUp({ panelName, ...fields }) {
+  async function startSessionInNewPanel(transaction, userId) {
+    const panelId = await createPanel(transaction, userId, panelName);
+    return startSession(transaction, { panelId, userId });
+  }
+
   const { email, password, name } = fields;
   const errorCode = 'email_taken';
   const credentials = await userModel.findCredentials(db, { email });

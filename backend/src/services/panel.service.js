@@ -19,10 +19,10 @@ function savePanelChanges(panelId, changes) {
   });
 }
 
-/** Creates a panel with one workspace, named after its owner, and returns its id. */
-export async function createPanel(transaction, ownerId) {
+/** Creates a panel with one workspace and returns its id. `panelName` defaults to the owner's name. */
+export async function createPanel(transaction, ownerId, panelName) {
   const { name, language } = await userModel.findUser(transaction, ownerId);
-  const { id: panelId } = await panelModel.insertPanel(transaction, { ownerId, name });
+  const { id: panelId } = await panelModel.insertPanel(transaction, { ownerId, name: panelName ?? name });
   await memberModel.insertMembership(transaction, { panelId, userId: ownerId, role: 'admin' });
   await workspaceModel.insertWorkspace(transaction, { panelId, name: FIRST_WORKSPACE_NAMES[language] });
   return panelId;

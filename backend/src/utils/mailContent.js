@@ -11,8 +11,9 @@ function createTranslator(language) {
 export function composeInviteMail(invite) {
   const { language, inviter, panelName, role, code, hasAccount, lifetimeDays } = invite;
   const translateKey = createTranslator(language);
+  const subjectKey = inviter.name === panelName ? 'invite.subjectWithoutPanel' : 'invite.subject';
   return renderMail(invite, {
-    subject: translateKey('invite.subject', { inviter: inviter.name, panel: panelName }),
+    subject: translateKey(subjectKey, { inviter: inviter.name, panel: panelName }),
     blocks: [
       { text: translateKey(`invite.introduction.${role}`) },
       { text: translateKey(hasAccount ? 'invite.existingAccountSteps' : 'invite.newAccountSteps') },

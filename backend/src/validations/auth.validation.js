@@ -21,7 +21,11 @@ const newAccountRules = [
   checkTimeZone(body('timeZone').optional()),
 ];
 
-export const signUpRules = [emailRule, ...newAccountRules];
+export const signUpRules = [
+  emailRule,
+  checkNullableText(body('panelName'), { ...TEXT_RULES.panelName, isRequired: false }),
+  ...newAccountRules,
+];
 export const signInRules = [emailRule, checkString(body('password'))];
 export const acceptInviteRules = [codeRule, checkEmail(body('email').optional()), ...newAccountRules];
 export const requestResetRules = [emailRule];

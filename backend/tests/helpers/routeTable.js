@@ -44,7 +44,10 @@ function describeProjectWrite(access, body, query) {
 
 export const ROUTE_TABLE = {
   'GET /health': { access: PUBLIC },
-  'POST /auth/signup': { access: PUBLIC, body: () => ({ email: createTestEmail(), password, ...PROFILE }) },
+  'POST /auth/signup': {
+    access: PUBLIC,
+    body: () => ({ email: createTestEmail(), password, panelName: 'Agency', ...PROFILE }),
+  },
   'POST /auth/login': { access: PUBLIC, body: ({ team }) => ({ email: team.email, password }) },
   'POST /auth/invite/accept': {
     access: PUBLIC,

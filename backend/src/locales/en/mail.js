@@ -1,6 +1,7 @@
 export default {
   invite: {
     subject: '{{inviter}} invited you to {{panel}} on Kwitek',
+    subjectWithoutPanel: '{{inviter}} invited you to Kwitek',
     introduction: {
       admin: 'As an admin, you will manage projects, tickets and people.',
       team: 'As a team member, you will work on tickets and plan meetings.',

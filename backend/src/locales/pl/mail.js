@@ -1,6 +1,7 @@
 export default {
   invite: {
     subject: '{{inviter}} zaprasza Cię do panelu „{{panel}}” w aplikacji Kwitek',
+    subjectWithoutPanel: '{{inviter}} zaprasza Cię do aplikacji Kwitek',
     introduction: {
       admin: 'Z uprawnieniami administratora będziesz zarządzać projektami, zgłoszeniami i dostępem.',
       team: 'W zespole będziesz pracować nad zgłoszeniami i planować spotkania.',

@@ -1,6 +1,7 @@
 export default {
   invite: {
     subject: '{{inviter}} приглашает вас в панель «{{panel}}» в Kwitek',
+    subjectWithoutPanel: '{{inviter}} приглашает вас в Kwitek',
     introduction: {
       admin: 'С правами администратора вы сможете управлять проектами, заявками и участниками.',
       team: 'В команде вы сможете работать над заявками и планировать встречи.',
