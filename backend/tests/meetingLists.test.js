@@ -98,7 +98,7 @@ describe('GET /tickets/:id/meetings', () => {
 
     const meetings = await listItems(panel.client, `/tickets/${ticket.id}/meetings`);
 
-    assert.deepEqual(meetings, [{ id, title, startAt, endAt }]);
+    assert.deepEqual(meetings, [{ id, title, startAt, endAt, seriesId: null }]);
   });
 
   test('hides a meeting from a client who is not a participant', async () => {

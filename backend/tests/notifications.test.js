@@ -81,6 +81,15 @@ test('pushes who commented on what and where', async () => {
   );
 });
 
+test('pushes the commentId of a comment', async () => {
+  const { admin, client, ticket } = await createPanelWithTicket();
+
+  const comment = await createTestComment(admin, ticket);
+
+  const [{ data }] = await listPushes(client, 'comment');
+  assert.equal(data.params.commentId, comment.id);
+});
+
 test('pushes only to the phones that are still signed in', async () => {
   const { admin, client, ticket } = await createPanelWithTicket();
   const secondSession = await signInTestMember(client);

@@ -100,7 +100,7 @@ export function listUpcomingTicketMeetings(connection, membership, ticketId) {
   return queryVisibleMeetings(connection, membership)
     .whereIn('id', db('meetingTickets').where({ ticketId }).select('meetingId'))
     .where('endAt', '>', db.fn.now())
-    .select('id', 'title', 'startAt', 'endAt')
+    .select('id', 'title', 'startAt', 'endAt', 'seriesId')
     .orderBy(['startAt', 'id']);
 }
 

@@ -39,6 +39,7 @@ export function notifyCommentCreated(transaction, actor, { ticket, comment, invo
   return notifyAboutTicket(transaction, actor, ticket, {
     template: comment.isInternal ? 'internal_note' : 'comment',
     commentId: comment.id,
+    params: { commentId: comment.id },
     recipientRoles: ['admin', 'client'],
     recipientIds: involvedUserIds,
   });
