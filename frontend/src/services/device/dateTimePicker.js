@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { theme } from '../../constants/theme';
 
@@ -33,6 +33,7 @@ function InlinePicker({ value, mode = 'datetime', minimumDate, locale, onChange 
       themeVariant="dark"
       accentColor={theme.colors.accent}
       onValueChange={(event, date) => onChange(date)}
+      style={styles.inlinePicker}
     />
   );
 }
@@ -41,3 +42,8 @@ export const dateTimePicker =
   Platform.OS === 'android'
     ? { presentation: 'dialog', openDialog }
     : { presentation: 'inline', InlinePicker };
+
+const styles = StyleSheet.create({
+  // The native view sets its own width, so it would otherwise be aligned to the left.
+  inlinePicker: { alignSelf: 'center' },
+});

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
-const ANDROID_CHANNEL_ID = 'default';
+// Also the `defaultChannel` in app.json.
+export const ANDROID_CHANNEL_ID = 'default';
 
 function requestNotification({ id, title, body, data }, trigger) {
   return Notifications.scheduleNotificationAsync({

@@ -1,7 +1,11 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
+import { normalizePermission } from './permissionStatus';
+
 const JPEG_QUALITY = 0.85;
+
+let hasRequestedCameraPermission = false;
 
 function getAssets(pickerResult) {
   return pickerResult?.assets ?? [];
@@ -22,9 +26,16 @@ async function renderImage(uri, size, readImage) {
 }
 
 export const photoPicker = {
-  getCameraPermission: () => ImagePicker.getCameraPermissionsAsync(),
+  async getCameraPermission() {
+    const permission = await ImagePicker.getCameraPermissionsAsync();
+    // Android's "Only this time" grant ends with the process, and the next launch reads it as `denied`.
+    return hasRequestedCameraPermission ? permission : normalizePermission(permission);
+  },
 
-  requestCameraPermission: () => ImagePicker.requestCameraPermissionsAsync(),
+  requestCameraPermission() {
+    hasRequestedCameraPermission = true;
+    return ImagePicker.requestCameraPermissionsAsync();
+  },
 
   async launchCamera() {
     return getAssets(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }));

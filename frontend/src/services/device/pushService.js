@@ -1,6 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { ANDROID_CHANNEL_ID } from './localNotifications';
+import { normalizePermission } from './permissionStatus';
+
 function isRemote(notification) {
   return notification.request.trigger?.type === 'push';
 }
@@ -26,7 +29,7 @@ Notifications.setNotificationHandler({
 
 async function ensureAndroidChannel() {
   if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync('default', {
+    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
       name: 'Kwitek',
       importance: Notifications.AndroidImportance.HIGH,
     });
@@ -37,10 +40,8 @@ export const pushService = {
   async getPermission() {
     // Before Android 13 the permission is granted at install, so `requestPermission` never runs.
     await ensureAndroidChannel();
-    const permission = await Notifications.getPermissionsAsync();
     // From Android 13 the status is `denied` even before the first prompt.
-    const canPrompt = !permission.granted && permission.canAskAgain;
-    return canPrompt ? { ...permission, status: 'undetermined' } : permission;
+    return normalizePermission(await Notifications.getPermissionsAsync());
   },
 
   async requestPermission() {
