@@ -13,6 +13,9 @@ const colors = {
   warning: '#FF9F5A',
   success: '#5FD48F',
   danger: '#FF7A70',
+  cyan: '#55DDE0',
+  lime: '#C4E45F',
+  orchid: '#F29CEB',
   backdrop: 'rgba(0, 0, 0, 0.66)',
   photoBackdrop: '#000000',
 };
@@ -40,7 +43,8 @@ export const theme = {
   // Upper bound of the system font scale for text in controls that cannot wrap.
   compactFontScale: 1.3,
   shadow: '0 6px 20px rgba(0, 0, 0, 0.5)',
-  avatarColors: ['success', 'info', 'violet', 'warning', 'accent', 'danger'],
+  // `danger` is left out, because a name in that colour reads as an error.
+  avatarColors: ['info', 'lime', 'orchid', 'violet', 'success', 'accent', 'cyan', 'warning'],
   coverGradients: [
     ['#1F6F5C', '#E3B341'],
     ['#35358C', '#C96B9C'],
