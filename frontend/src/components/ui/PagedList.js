@@ -9,6 +9,9 @@ import Button from './Button';
 import QueryState from './QueryState';
 import Spinner from './Spinner';
 
+// In viewport heights. The default of 21 mounts a whole page of rows as soon as the list opens.
+const WINDOW_SIZE = 9;
+
 function getItemId(item) {
   return item.id;
 }
@@ -45,6 +48,7 @@ export default function PagedList({
         <FlatList
           data={items}
           keyExtractor={getItemId}
+          windowSize={WINDOW_SIZE}
           refreshControl={refreshControl}
           onEndReached={handleEndReached}
           keyboardShouldPersistTaps="handled"
