@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 
 import concurrently from 'concurrently';
@@ -5,6 +6,19 @@ import qrCode from 'qrcode-terminal';
 
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins.js';
 import { loadDevEnvironment } from '../server/environment.js';
+
+const ACCOUNT_CHECK_TIMEOUT_MS = 10_000;
+
+/** Returns false without internet access too. */
+function isSignedInToExpo() {
+  const options = {
+    shell: true,
+    stdio: 'ignore',
+    timeout: ACCOUNT_CHECK_TIMEOUT_MS,
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
+  };
+  return spawnSync('expo whoami', options).status === 0;
+}
 
 function findLanAddress() {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -14,10 +28,13 @@ function findLanAddress() {
 const { PORT, PUSH_GATEWAY_PORT, METRO_PORT, REACT_NATIVE_PACKAGER_HOSTNAME } = loadDevEnvironment();
 const lanAddress = REACT_NATIVE_PACKAGER_HOSTNAME || findLanAddress();
 const phoneUrl = `exp://${lanAddress}:${METRO_PORT}`;
+// Expo Go on an iPhone requires the account name in the manifest, which `--offline` omits.
+const isOffline = !isSignedInToExpo();
+const iphoneHint = isOffline ? '; for an iPhone, first run "npx expo login"' : '';
 const loginLines = Object.values(TEST_LOGINS).map(({ role, email }) => `  ${role.padEnd(8)}${email}`);
 
 qrCode.generate(phoneUrl, { small: true });
-console.log(`Phone     ${phoneUrl} (scan the code to open it in Expo Go)
+console.log(`Phone     ${phoneUrl} (scan the code to open it in Expo Go${iphoneHint})
 Preview   http://localhost:${METRO_PORT}
 API       http://localhost:${PORT}
 
@@ -28,7 +45,7 @@ ${loginLines.join('\n')}
 const apiCommand =
   'nodemon --quiet --no-stdin --watch ../backend/src --watch ../common/src --watch server server/index.js';
 const metroCommand = {
-  command: `expo start --offline --port ${METRO_PORT}`,
+  command: `expo start --port ${METRO_PORT} ${isOffline ? '--offline' : ''}`,
   env: {
     EXPO_PUBLIC_API_PORT: PORT,
     EXPO_PUBLIC_PUSH_GATEWAY_PORT: PUSH_GATEWAY_PORT,
