@@ -2,10 +2,9 @@ import { startServer } from '@kwitek/backend/src/startServer.js';
 
 import { startPushGateway } from './pushGateway.js';
 
-/** Starts the real server with a mail sink and the push gateway, and records what it sends through them. */
+/** Starts the real server with the push gateway, and with a mail sink that records to `sentMails`. */
 export async function startDevServer({ onMail, ...serverOptions } = {}) {
   const sentMails = [];
-  const sentPushes = [];
   const gateway = await startPushGateway({
     port: Number(process.env.PUSH_GATEWAY_PORT),
     host: process.env.HOST,
@@ -16,22 +15,16 @@ export async function startDevServer({ onMail, ...serverOptions } = {}) {
     onMail?.(mail);
   }
 
-  async function sendPush(push) {
-    sentPushes.push(push);
-    gateway.sendPush(push);
-  }
-
   const server = await startServer({
     ...serverOptions,
     mailTransport: { sendMail },
-    pushTransport: { sendPush },
+    pushTransport: { sendPush: gateway.sendPush },
   });
 
   return {
     apiUrl: `http://127.0.0.1:${server.port}`,
     pushGatewayUrl: `ws://127.0.0.1:${gateway.port}`,
     sentMails,
-    sentPushes,
     async stopServer() {
       await server.stopServer();
       gateway.stopGateway();

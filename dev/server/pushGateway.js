@@ -16,7 +16,7 @@ export async function startPushGateway({ port, host }) {
 
   return {
     port: server.address().port,
-    sendPush({ token, ...push }) {
+    async sendPush({ token, ...push }) {
       socketsByToken.get(token)?.send(JSON.stringify(push));
     },
     stopGateway() {

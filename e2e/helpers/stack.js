@@ -1,13 +1,11 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { migrateDatabase } from '@kwitek/backend/src/config/database.js';
-import { createTestDatabase } from '@kwitek/backend/tests/helpers/testDatabase.js';
+import { createTestEnvironment } from '@kwitek/backend/tests/helpers/testEnvironment.js';
 import { startDevServer } from '@kwitek/dev/server/devServer.js';
-import { EPHEMERAL_ADDRESS, loadDevEnvironment } from '@kwitek/dev/server/environment.js';
+import { EPHEMERAL_ADDRESS } from '@kwitek/dev/server/environment.js';
 import express from 'express';
 
 import { launchBrowser } from './browser.js';
@@ -27,22 +25,16 @@ async function serveExportedPreview() {
 export async function startStack() {
   const previewUrl = process.env.PREVIEW_URL ?? (await serveExportedPreview());
   const browser = await launchBrowser();
-  const database = await createTestDatabase();
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'kwitek-e2e-'));
+  const environment = await createTestEnvironment();
 
-  loadDevEnvironment();
-  Object.assign(process.env, EPHEMERAL_ADDRESS, {
-    DATABASE_URL: database.url,
-    MEDIA_DIRECTORY: mediaDirectory,
-  });
+  Object.assign(process.env, environment.settings, EPHEMERAL_ADDRESS);
   await migrateDatabase();
   const server = await startDevServer({ corsOrigin: new URL(previewUrl).origin });
 
   async function stopStack() {
     await browser.close();
     await server.stopServer();
-    await database.dropDatabase();
-    await rm(mediaDirectory, { recursive: true });
+    await environment.destroyEnvironment();
   }
 
   return { ...server, browser, previewUrl, stopStack };
