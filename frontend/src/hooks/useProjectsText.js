@@ -16,6 +16,6 @@ export function useProjectsText() {
     const canNameAll = projects.length === projectIds.length && projects.length <= MAX_NAMED_PROJECT_COUNT;
     return canNameAll
       ? projects.map(({ name }) => name).join(', ')
-      : t('members.projects.count', { count: projectIds.length });
+      : t('projects.count', { count: projectIds.length });
   };
 }

@@ -1,8 +1,10 @@
+import { LANGUAGES } from '@kwitek/common';
 import { screen } from '@testing-library/react-native';
+import i18n from '../../src/locales';
 import { selectIsSignedIn } from '../../src/store/session.slice';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
-import { mockAuthentication, renderAuthScreen } from './authHelpers';
+import { mockAuthentication, renderAuthScreen } from './authFixtures';
 
 const ACCEPT_URL = '/auth/invite/accept';
 
@@ -21,6 +23,16 @@ test('signs in with a code typed in lower case with a dash', async () => {
   const { store } = await submitInvite();
 
   expect(selectIsSignedIn(store.getState())).toBe(true);
+});
+
+test.each(LANGUAGES)('extracts the code from a pasted share text in the language %s', async (language) => {
+  const translate = i18n.getFixedT(language);
+  const values = { panel: 'ACME-WEST', email: 'anna@mail-host.example', code: 'K7MQ-4XRD' };
+  await renderAuthScreen('AcceptInvite');
+
+  await enterText('Invite code', translate('members.invite.shareText', values));
+
+  expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7MQ-4XRD');
 });
 
 test('does not count a dash towards the length of the code', async () => {

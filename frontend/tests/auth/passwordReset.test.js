@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { getCurrentRoute } from '../helpers/renderScreen';
-import { renderAuthScreen } from './authHelpers';
+import { renderAuthScreen } from './authFixtures';
 
 const EMAIL = 'olga@example.com';
 const CODE_LABEL = '6-digit code';

@@ -3,7 +3,7 @@ import { selectIsSignedIn } from '../../src/store/session.slice';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { getCurrentRoute } from '../helpers/renderScreen';
-import { mockAuthentication, renderAuthScreen } from './authHelpers';
+import { mockAuthentication, renderAuthScreen } from './authFixtures';
 
 const CREDENTIALS = { email: 'olga@example.com', password: ' pass phrase ' };
 

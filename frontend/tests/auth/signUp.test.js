@@ -1,19 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
-import { mockAuthentication, renderAuthScreen } from './authHelpers';
+import { getCurrentRoute } from '../helpers/renderScreen';
+import { mockAuthentication, renderAuthScreen } from './authFixtures';
 
-async function submitSignUp({ name = '', password = 'long enough' } = {}) {
+async function submitSignUp({ name = '', panelName = '', password = 'long enough' } = {}) {
   await renderAuthScreen('SignUp', { email: 'olga@example.com' });
   await enterText('Name', name);
+  await enterText('Company', panelName);
   await enterText('Password', password);
   await pressButton('Sign up');
 }
 
-test('omits a blank name from the request', async () => {
+test('omits a blank name and panelName from the request', async () => {
   mockAuthentication('/auth/signup');
 
-  await submitSignUp({ name: '  ' });
+  await submitSignUp({ name: '  ', panelName: ' ' });
 
   expect(listRequests('POST', '/auth/signup')[0].body).toEqual({
     email: 'olga@example.com',
@@ -21,6 +23,22 @@ test('omits a blank name from the request', async () => {
     language: 'en',
     timeZone: 'Europe/Warsaw',
   });
+});
+
+test('sends the company as panelName', async () => {
+  mockAuthentication('/auth/signup');
+
+  await submitSignUp({ panelName: ' Northline Studio ' });
+
+  expect(listRequests('POST', '/auth/signup')[0].body.panelName).toBe('Northline Studio');
+});
+
+test('links to the invite form', async () => {
+  await renderAuthScreen('SignUp');
+
+  await pressButton('I have an invite code');
+
+  expect(getCurrentRoute().name).toBe('AcceptInvite');
 });
 
 test('rejects a password of 7 characters', async () => {

@@ -8,7 +8,7 @@ import { advanceTime } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { renderScreen } from '../helpers/renderScreen';
-import { buildInvite, mockPanelLists } from './mockPanelLists';
+import { buildInvite, mockPanelLists } from './memberFixtures';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -29,7 +29,7 @@ async function openInviteSheet(invite = buildInvite()) {
 test('invites a client to the preselected project and shows the code', async () => {
   mockApi.onPost('/invites').reply(201, buildInvite());
 
-  await submitInvite('piotr@example.com', { role: 'client', projectIds: ['project-1'] });
+  await submitInvite('piotr@example.com', { projectIds: ['project-1'] });
 
   expect(listRequests('POST', '/invites')[0].body).toEqual({
     email: 'piotr@example.com',
@@ -82,13 +82,13 @@ test('copies the code', async () => {
   expect(setStringAsync).toHaveBeenCalledWith('K7MQ-4XRD');
 });
 
-test('shares the panel name, the address and the code', async () => {
+test('shares the panel name, the address, the steps and the code', async () => {
   const { services } = await openInviteSheet();
 
   await pressButton('Share');
 
   expect(services.systemActions.sharedTexts).toEqual([
-    'Join Northline Studio on Kwitek. Your invite code for piotr@example.com: K7MQ-4XRD',
+    'Join Northline Studio on Kwitek as piotr@example.com. Install the app, tap “I have an invite code” and enter K7MQ-4XRD',
   ]);
 });
 

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import routes from '../../src/navigation/routes/settings.routes';
+import { emitSocketEvent } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
-import { buildMember } from '../helpers/records';
+import { buildMember, buildProject } from '../helpers/records';
 import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
-import { mockPanelLists } from './mockPanelLists';
+import { mockProjectLists } from '../projects/projectFixtures';
+import { buildInvite, mockPanelLists } from './memberFixtures';
 
 const MEMBER_URL = '/members/user-anna';
 
@@ -35,6 +37,18 @@ test('offers the editor for a client and not for the owner', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'MemberEditor', params: { userId: 'user-anna' } });
 });
 
+test.each([
+  { projectIds: ['project-1'], expectedIds: ['project-1'] },
+  { projectIds: ['project-1', 'project-2'], expectedIds: [] },
+])('preselects $expectedIds of $projectIds for a new invite', async ({ projectIds, expectedIds }) => {
+  mockProjectLists(projectIds.map((id) => buildProject({ id })));
+  await renderScreen(routes.Members);
+
+  await pressButton('Invite');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'InviteEditor', params: { projectIds: expectedIds } });
+});
+
 test('replaces the member list for a user who is not an admin', async () => {
   mockPanelLists();
 
@@ -51,6 +65,18 @@ test('sends only projectIds when a project is added', async () => {
   await pressButton('Save');
 
   expect(listRequests('PATCH', MEMBER_URL)[0].body).toEqual({ projectIds: ['project-1', 'project-2'] });
+});
+
+test('does not restore a project that another admin removed while the form was open', async () => {
+  mockApi.onPatch(MEMBER_URL).reply(200, buildMember());
+  await renderEditor({ projectIds: ['project-1'] });
+  await pressControl('checkbox', /Online shop/);
+
+  mockPanelLists({ projectIds: [] });
+  await emitSocketEvent('resource.changed', { resource: 'member', id: 'user-anna' });
+  await pressButton('Save');
+
+  expect(listRequests('PATCH', MEMBER_URL)[0].body).toEqual({ projectIds: ['project-2'] });
 });
 
 test('offers no archived project that the client does not have', async () => {
@@ -87,6 +113,34 @@ test('removes a member after confirmation, even with unsaved changes', async () 
 
   expect(listRequests('DELETE', MEMBER_URL)).toHaveLength(1);
   expect(getCurrentRoute().name).toBe('Tabs');
+});
+
+describe('invite expiry warning', () => {
+  const WARNING_PATTERN = /open invites will expire/;
+
+  test('appears when an admin is demoted', async () => {
+    await renderEditor({ role: 'admin', projectIds: [], invites: [buildInvite()] });
+    expect(screen.queryByText(WARNING_PATTERN)).toBeNull();
+
+    await pressControl('radio', 'Team');
+
+    expect(screen.getByText(WARNING_PATTERN)).toBeOnTheScreen();
+  });
+
+  test.each([
+    { role: 'admin', hasInvite: true, expectedCount: 1 },
+    { role: 'admin', hasInvite: false, expectedCount: 0 },
+    { role: 'team', hasInvite: true, expectedCount: 0 },
+  ])(
+    'appears $expectedCount times on removal for role $role, hasInvite $hasInvite',
+    async ({ role, hasInvite, expectedCount }) => {
+      await renderEditor({ role, projectIds: [], invites: hasInvite ? [buildInvite()] : [] });
+
+      await pressButton(/Remove from panel/);
+
+      expect(screen.queryAllByText(WARNING_PATTERN)).toHaveLength(expectedCount);
+    },
+  );
 });
 
 test('shows the deleted state for a user who is no longer a member', async () => {

@@ -4,7 +4,7 @@ import { emitSocketEvent } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { renderScreen } from '../helpers/renderScreen';
-import { mockProject, PROJECT_URL } from './projectHelpers';
+import { mockProject, PROJECT_URL } from './projectFixtures';
 
 const ARCHIVED_BANNER = 'Archived and read-only';
 

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { BackHandler, Platform } from 'react-native';
 import ProjectsScreen from '../../src/screens/projects/ProjectsScreen';
 import { formatProjectCounters } from '../../src/utils/projectCounters';
-import { emitSocketEvent } from '../helpers/deviceEvents';
+import { emitSocketEvent, runAndSettle } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { createDeferredReply, mockApi } from '../helpers/mockApi';
 import { buildProject } from '../helpers/records';
 import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
-import { mockProjectLists, mockWorkspaces, WORKSPACES } from './projectHelpers';
+import { mockProjectLists, mockWorkspaces, WORKSPACES } from './projectFixtures';
 
 // ProjectCard calls this function once per render.
 jest.mock('../../src/utils/projectCounters', () => ({
@@ -34,7 +35,7 @@ test.each([
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
 
-test('points to the archive when every project is archived', async () => {
+test('mentions the archive when every project is archived', async () => {
   mockProjectLists([OLD_SHOP]);
 
   await renderScreen(ProjectsScreen);
@@ -100,6 +101,34 @@ test('lists archived projects only under the Archive toggle', async () => {
   await pressControl('switch', 'Archive');
   expect(screen.getByText('Old shop')).toBeOnTheScreen();
   expect(screen.queryByText('Website')).toBeNull();
+});
+
+test('consumes Android back to leave the archive', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderProjects();
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await pressControl('switch', 'Archive');
+  platform.restore();
+  const handleBackPress = jest.fn(addEventListener.mock.lastCall[1]);
+
+  await runAndSettle(handleBackPress);
+
+  expect(handleBackPress).toHaveReturnedWith(true);
+  expect(screen.getByRole('switch', { name: 'Archive' })).not.toBeChecked();
+});
+
+test("opens the panel switcher from the name of a client's panel", async () => {
+  await renderProjects({ role: 'client' });
+
+  await pressButton('Northline Studio');
+
+  expect(getCurrentRoute().name).toBe('Panels');
+});
+
+test("omits the panel's name when the user owns their only panel", async () => {
+  await renderProjects();
+
+  expect(screen.queryByText('Northline Studio')).toBeNull();
 });
 
 test('loads the thumbnail variant of a cover', async () => {

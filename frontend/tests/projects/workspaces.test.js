@@ -5,7 +5,7 @@ import { enterText, pressButton } from '../helpers/interactions';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
 import { buildProject, buildWorkspace } from '../helpers/records';
 import { renderScreen } from '../helpers/renderScreen';
-import { mockProjectLists, mockWorkspaces } from './projectHelpers';
+import { mockProjectLists, mockWorkspaces } from './projectFixtures';
 
 const INTERNAL_URL = '/workspaces/workspace-2';
 
@@ -45,7 +45,7 @@ test('renames a workspace', async () => {
   expect(listRequests('PATCH', INTERNAL_URL)[0].body).toEqual({ name: 'Studio' });
 });
 
-test('shows the new order before the server answers', async () => {
+test('shows the new order before the response', async () => {
   mockApi.onPatch(INTERNAL_URL).reply(createDeferredReply().waitForReply);
   await renderWorkspaces();
 

@@ -23,7 +23,7 @@ test('shows usage beside each limit', async () => {
   expect(screen.getByText('256 MB of 1 GB')).toBeOnTheScreen();
 });
 
-test('says what frees room for a reached limit only', async () => {
+test('shows the remedy text only for a reached limit', async () => {
   await renderPlan();
 
   expect(screen.getByText(/to make room/)).toHaveTextContent('Archive or delete a project to make room.');

@@ -72,7 +72,7 @@ test("counts only other panels' unread notifications", async () => {
   expect(screen.getByText('2 new')).toBeOnTheScreen();
 });
 
-test('signs out at once without unsent messages', async () => {
+test('signs out without confirmation when no message is unsent', async () => {
   await openSettingsTab();
 
   await pressButton(/Sign out/);
@@ -80,7 +80,7 @@ test('signs out at once without unsent messages', async () => {
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
-test('asks before a sign-out discards an unsent message', async () => {
+test('requires confirmation before a sign-out discards an unsent message', async () => {
   const { store } = await openSettingsTab();
   const message = buildComment({ authorId: 'user-1', panelId: 'panel-1', deliveryStatus: 'failed' });
   await runAndSettle(() => store.dispatch(messageQueued(message)));

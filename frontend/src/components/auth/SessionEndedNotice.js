@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectHasRemovableEvents } from '../../store/meetingSync.selectors';
 import { eventRemovalRequested } from '../../store/meetingSync.slice';
 import { selectExpiredEmail } from '../../store/session.slice';
@@ -12,6 +13,7 @@ export default function SessionEndedNotice() {
   const dispatch = useDispatch();
   const expiredEmail = useSelector(selectExpiredEmail);
   const hasRemovableEvents = useSelector(selectHasRemovableEvents);
+  useAnnouncement(expiredEmail && t('network.sessionEnded.title'));
 
   if (!expiredEmail) return null;
 

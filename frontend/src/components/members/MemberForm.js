@@ -1,5 +1,6 @@
+import { isAdmin } from '@kwitek/common';
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUpdateMemberMutation } from '../../api/member.api';
@@ -7,6 +8,7 @@ import { theme } from '../../constants/theme';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOverlay } from '../../hooks/useOverlay';
 import { getChangedFields } from '../../utils/forms';
+import { mergeIds } from '../../utils/mergeIds';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import ConfirmDialog from '../ui/ConfirmDialog';
@@ -17,6 +19,7 @@ import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 import ScreenHeader from '../ui/ScreenHeader';
 import AccessFields from './AccessFields';
+import InviteExpiryWarning from './InviteExpiryWarning';
 
 export default function MemberForm({ member, onRemove }) {
   const { user, role, projectIds } = member;
@@ -25,13 +28,22 @@ export default function MemberForm({ member, onRemove }) {
   const [updateMember] = useUpdateMemberMutation();
   const removalDialog = useOverlay();
   const form = useForm({ defaultValues: { role, projectIds } });
+  const selectedRole = useWatch({ control: form.control, name: 'role' });
   const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, saveChanges, {
     onSuccess: () => navigation.goBack(),
     fieldByErrorCode: { staff_limit_reached: 'role' },
   });
 
   function saveChanges(values) {
-    const changes = getChangedFields(values, form.formState.defaultValues);
+    const initialValues = form.formState.defaultValues;
+    const changes = getChangedFields(values, initialValues);
+    if (changes.projectIds) {
+      changes.projectIds = mergeIds({
+        initialIds: initialValues.projectIds,
+        editedIds: values.projectIds,
+        currentIds: projectIds,
+      });
+    }
     return updateMember({ userId: user.id, ...changes }).unwrap();
   }
 
@@ -49,6 +61,7 @@ export default function MemberForm({ member, onRemove }) {
         </AppText>
       </View>
       <AccessFields control={form.control} grantedProjectIds={projectIds} />
+      {isAdmin(member) && selectedRole !== role && <InviteExpiryWarning />}
       <ListGroup>
         <ListRow
           icon="person-remove-outline"
@@ -65,7 +78,9 @@ export default function MemberForm({ member, onRemove }) {
         confirmLabel={t('members.removal.confirm')}
         onConfirm={onRemove}
         {...removalDialog.props}
-      />
+      >
+        {isAdmin(member) && <InviteExpiryWarning />}
+      </ConfirmDialog>
       <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} />
     </FormScreen>
   );

@@ -25,7 +25,7 @@ export default function ProjectsField({ control, grantedProjectIds = [] }) {
         role="checkbox"
         aria-checked={isSelected}
         label={name}
-        description={archived && t('members.projects.archived')}
+        description={archived && t('projects.archivedBadge')}
         trailing={
           <Icon
             name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}

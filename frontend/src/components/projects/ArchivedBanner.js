@@ -5,13 +5,13 @@ import { useProjectRestore } from '../../hooks/useProjectRestore';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 
-export default function ArchivedBanner({ projectId }) {
+export default function ArchivedBanner({ projectId, style }) {
   const { t } = useTranslation();
   const membership = useMembership();
   const { restoreProject, isRestoring } = useProjectRestore(projectId);
 
   return (
-    <Banner icon="archive-outline" color="textMuted" text={t('projects.archivedBanner')}>
+    <Banner icon="archive-outline" color="textMuted" text={t('projects.archivedBanner')} style={style}>
       {canManagePanel(membership) && (
         <Button
           label={t('projects.restore.shortAction')}

@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { unionBy, without } from 'es-toolkit';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,16 +7,25 @@ import { theme } from '../../constants/theme';
 import { useOverlay } from '../../hooks/useOverlay';
 import Avatar from '../ui/Avatar';
 import IconButton from '../ui/IconButton';
+import IconHalo from '../ui/IconHalo';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 import OptionSheet from '../ui/OptionSheet';
+import ProjectInviteRows from './ProjectInviteRows';
 
-export default function ClientsField({ control, canAddClients, inviteRow }) {
+/** `project` is absent for a new project, to which nobody can be invited yet. */
+export default function ClientsField({ control, project }) {
   const { t } = useTranslation();
   const { data: members = [] } = useListMembersQuery();
   const { field, fieldState } = useController({ control, name: 'clientIds' });
   const sheet = useOverlay();
-  const clients = members.filter(({ role }) => role === 'client').map(({ user }) => user);
+  const panelClients = members.filter(({ role }) => role === 'client').map(({ user }) => user);
+  // The project's own clients are listed even if the member list has not loaded.
+  const clients = unionBy(panelClients, project?.clients ?? [], ({ id }) => id);
+  const canAddClients = !project?.archived;
+  const hasRows = project ? canAddClients || project.clientIds.length > 0 : clients.length > 0;
+
+  if (!hasRows) return null;
 
   function renderClient(client) {
     const removeButton = (
@@ -31,9 +40,10 @@ export default function ClientsField({ control, canAddClients, inviteRow }) {
     return (
       <ListRow
         key={client.id}
-        leading={<Avatar person={client} />}
+        leading={<Avatar person={client} size={40} />}
         label={client.name}
         description={client.email}
+        isSingleLine
         trailing={removeButton}
       />
     );
@@ -47,9 +57,14 @@ export default function ClientsField({ control, canAddClients, inviteRow }) {
     >
       {clients.filter(({ id }) => field.value.includes(id)).map(renderClient)}
       {canAddClients && clients.length > 0 && (
-        <ListRow icon="people-outline" label={t('projects.clients.choose')} onPress={sheet.showOverlay} />
+        <ListRow
+          leading={<IconHalo icon="people-outline" color="accent" size={40} />}
+          label={t('projects.clients.choose')}
+          description={t('projects.clients.chooseHint')}
+          onPress={sheet.showOverlay}
+        />
       )}
-      {canAddClients && inviteRow}
+      {canAddClients && project && <ProjectInviteRows projectId={project.id} />}
       <OptionSheet
         isMultiple
         title={t('projects.clients.title')}

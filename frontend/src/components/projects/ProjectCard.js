@@ -35,7 +35,7 @@ function ProjectCard({ project }) {
       </ProjectCover>
       <View style={styles.body}>
         <View style={styles.titleRow}>
-          <AppText variant="heading" numberOfLines={2} style={styles.name}>
+          <AppText variant="heading" style={styles.name}>
             {project.name}
           </AppText>
           <AvatarStack people={project.clients} />

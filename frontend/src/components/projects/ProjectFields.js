@@ -6,7 +6,7 @@ import CoverField from './CoverField';
 import WorkspaceField from './WorkspaceField';
 
 /** `project` is absent for a new project. An archived one accepts only the removal of clients. */
-export default function ProjectFields({ form, project, inviteRow }) {
+export default function ProjectFields({ form, project }) {
   const { t } = useTranslation();
   const isArchived = project?.archived ?? false;
 
@@ -24,7 +24,7 @@ export default function ProjectFields({ form, project, inviteRow }) {
         returnKeyType="done"
       />
       <WorkspaceField control={form.control} isReadOnly={isArchived} />
-      <ClientsField control={form.control} canAddClients={!isArchived} inviteRow={inviteRow} />
+      <ClientsField control={form.control} project={project} />
     </>
   );
 }

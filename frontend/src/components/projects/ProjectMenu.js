@@ -26,7 +26,7 @@ export default function ProjectMenu({ project }) {
       isActive && {
         icon: 'person-add-outline',
         label: t('projects.clients.invite'),
-        onPress: () => navigation.navigate('InviteEditor', { role: 'client', projectIds: [project.id] }),
+        onPress: () => navigation.navigate('InviteEditor', { projectIds: [project.id] }),
       },
     canCreateMeetings(membership) &&
       isActive && {

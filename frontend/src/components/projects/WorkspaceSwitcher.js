@@ -1,12 +1,15 @@
+import { canManagePanel } from '@kwitek/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useMembership } from '../../hooks/useMembership';
 import Pill from '../ui/Pill';
 import PillRow from '../ui/PillRow';
 
 /** A `selectedId` of null stands for all workspaces. */
-export default function WorkspaceSwitcher({ workspaces, selectedId, canManage, onSelect }) {
+export default function WorkspaceSwitcher({ workspaces, selectedId, onSelect }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canManage = canManagePanel(useMembership());
 
   if (workspaces.length < 2 && !canManage) return null;
 

@@ -1,17 +1,20 @@
+import { TEXT_RULES } from '@kwitek/common';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListMembersQuery } from '../../api/member.api';
+import { useUpdatePanelMutation } from '../../api/panel.api';
 import { useListWorkspacesQuery } from '../../api/workspace.api';
+import { useOverlay } from '../../hooks/useOverlay';
 import ListRow from '../ui/ListRow';
-import PanelNameSheet from './PanelNameSheet';
+import NameSheet from '../ui/NameSheet';
 
 export default function PanelAdminRows({ panel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: members } = useListMembersQuery();
   const { data: workspaces } = useListWorkspacesQuery();
-  const [isRenaming, setIsRenaming] = useState(false);
+  const [updatePanel] = useUpdatePanelMutation();
+  const renameSheet = useOverlay();
 
   return (
     <>
@@ -36,9 +39,18 @@ export default function PanelAdminRows({ panel }) {
       <ListRow
         icon="create-outline"
         label={t('settings.panelName.title')}
-        onPress={() => setIsRenaming(true)}
+        onPress={renameSheet.showOverlay}
       />
-      {isRenaming && <PanelNameSheet panel={panel} onClose={() => setIsRenaming(false)} />}
+      <NameSheet
+        title={t('settings.panelName.title')}
+        label={t('settings.panelName.label')}
+        hint={t('settings.panelName.hint')}
+        textRule={TEXT_RULES.panelName}
+        autoCapitalize="words"
+        initialName={panel.name}
+        onSave={(values) => updatePanel(values).unwrap()}
+        {...renameSheet.props}
+      />
     </>
   );
 }

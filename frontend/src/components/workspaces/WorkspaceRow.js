@@ -1,10 +1,11 @@
+import { TEXT_RULES } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
-import { useDeleteWorkspaceMutation } from '../../api/workspace.api';
+import { useDeleteWorkspaceMutation, useRenameWorkspaceMutation } from '../../api/workspace.api';
 import { useOverlay } from '../../hooks/useOverlay';
 import ActionSheet from '../ui/ActionSheet';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import ListRow from '../ui/ListRow';
-import WorkspaceSheet from './WorkspaceSheet';
+import NameSheet from '../ui/NameSheet';
 
 /** Returns the code with which the server would refuse the deletion, or null. */
 function getDeletionErrorCode({ isOnlyWorkspace, projectCount }) {
@@ -14,6 +15,7 @@ function getDeletionErrorCode({ isOnlyWorkspace, projectCount }) {
 
 export default function WorkspaceRow({ workspace, activeCount = 0, archivedCount = 0, isOnlyWorkspace }) {
   const { t } = useTranslation();
+  const [renameWorkspace] = useRenameWorkspaceMutation();
   const [deleteWorkspace] = useDeleteWorkspaceMutation();
   const menu = useOverlay();
   const renameSheet = useOverlay();
@@ -22,7 +24,7 @@ export default function WorkspaceRow({ workspace, activeCount = 0, archivedCount
     isOnlyWorkspace,
     projectCount: activeCount + archivedCount,
   });
-  const countTexts = [t('workspaces.projectCount', { count: activeCount })];
+  const countTexts = [t('projects.count', { count: activeCount })];
   if (archivedCount > 0) countTexts.push(t('workspaces.archivedCount', { archivedCount }));
 
   const actions = [
@@ -46,9 +48,14 @@ export default function WorkspaceRow({ workspace, activeCount = 0, archivedCount
         onPress={menu.showOverlay}
       />
       <ActionSheet title={workspace.name} actions={actions} {...menu.props} />
-      {renameSheet.props.isVisible && (
-        <WorkspaceSheet workspace={workspace} onClose={renameSheet.props.onClose} />
-      )}
+      <NameSheet
+        title={t('workspaces.rename')}
+        label={t('workspaces.name')}
+        textRule={TEXT_RULES.workspaceName}
+        initialName={workspace.name}
+        onSave={({ name }) => renameWorkspace({ workspaceId: workspace.id, name }).unwrap()}
+        {...renameSheet.props}
+      />
       <ConfirmDialog
         title={t('workspaces.deleteTitle', { name: workspace.name })}
         message={t('workspaces.deleteMessage')}

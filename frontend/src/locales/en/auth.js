@@ -1,6 +1,7 @@
 export default {
   tagline: 'Every client request, in one place.',
   name: 'Name',
+  optional: 'Optional',
   email: 'E-mail',
   password: 'Password',
   passwordPlaceholder: 'At least {{limit}} characters',
@@ -17,14 +18,16 @@ export default {
     createPanel: 'Create my own panel',
   },
   signUp: {
-    title: 'Your own panel',
-    description: 'A free place for your projects, your team and your clients.',
-    namePlaceholder: 'Optional',
+    title: 'Create an account',
+    description: 'You get a free panel for your projects, your team and your clients.',
+    panelName: 'Company',
+    panelNameHint: 'Your clients see this name in invites.',
     submit: 'Sign up',
   },
   invite: {
     title: 'Join with an invite',
-    description: 'Your code is in the invitation e-mail.',
+    description:
+      "Your code is in the invitation e-mail. Later, you'll sign in with the address it was sent to.",
     code: 'Invite code',
     passwordHint: 'Already use Kwitek? Enter your current password.',
     submit: 'Accept invite',

@@ -14,12 +14,11 @@ export default {
   projects: {
     title: 'Projects',
     none: 'No projects',
-    count_one: '{{count}} project',
-    count_other: '{{count}} projects',
-    archived: 'Archived',
     emptyHint: 'Without a project a client sees nothing. You can share one later.',
   },
   editor: { title: 'Member', notFound: 'No longer a member' },
+  inviteExpiryWarning:
+    'This admin could see every invite code, so open invites will expire. You can send them again.',
   removal: {
     label: 'Remove from panel',
     confirm: 'Remove',
@@ -29,7 +28,6 @@ export default {
   },
   invite: {
     action: 'Invite',
-    firstClient: 'Invite a client',
     title: 'New invite',
     submit: 'Send invite',
     sentTitle: 'Invite sent',
@@ -40,7 +38,8 @@ export default {
     singleUse: 'Works once',
     expired: 'Expired',
     share: 'Share',
-    shareText: 'Join {{panel}} on Kwitek. Your invite code for {{email}}: {{code}}',
+    shareText:
+      'Join {{panel}} on Kwitek as {{email}}. Install the app, tap “I have an invite code” and enter {{code}}',
     resend: 'Send the e-mail again',
     renew: 'Send a new code',
     revoke: 'Revoke invite',

@@ -11,7 +11,5 @@ export default {
   moveDown: 'Move {{name}} down',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'This workspace is empty, so no project is affected.',
-  projectCount_one: '{{count}} project',
-  projectCount_other: '{{count}} projects',
   archivedCount: '{{archivedCount}} archived',
 };

@@ -1,6 +1,7 @@
 export default {
   tagline: 'Wszystkie zgłoszenia klientów w jednym miejscu.',
   name: 'Imię i nazwisko',
+  optional: 'Opcjonalnie',
   email: 'E-mail',
   password: 'Hasło',
   passwordPlaceholder: 'Co najmniej {{limit}} znaków',
@@ -17,14 +18,16 @@ export default {
     createPanel: 'Utwórz własny panel',
   },
   signUp: {
-    title: 'Twój własny panel',
-    description: 'Bezpłatne miejsce dla Twoich projektów, zespołu i klientów.',
-    namePlaceholder: 'Opcjonalnie',
+    title: 'Załóż konto',
+    description: 'Dostaniesz bezpłatny panel dla swoich projektów, zespołu i klientów.',
+    panelName: 'Firma',
+    panelNameHint: 'Klienci zobaczą tę nazwę w zaproszeniach.',
     submit: 'Zarejestruj się',
   },
   invite: {
     title: 'Dołącz do panelu',
-    description: 'Kod znajdziesz w e-mailu z zaproszeniem.',
+    description:
+      'Kod znajdziesz w e-mailu z zaproszeniem. Adres, na który przyszedł, posłuży Ci do logowania.',
     code: 'Kod zaproszenia',
     passwordHint: 'Masz już konto? Wpisz swoje obecne hasło.',
     submit: 'Przyjmij zaproszenie',

@@ -14,14 +14,11 @@ export default {
   projects: {
     title: 'Projekty',
     none: 'Brak projektów',
-    count_one: '{{count}} projekt',
-    count_few: '{{count}} projekty',
-    count_many: '{{count}} projektów',
-    count_other: '{{count}} projektu',
-    archived: 'W archiwum',
     emptyHint: 'Bez projektu klient nic nie zobaczy. Możesz udostępnić go później.',
   },
   editor: { title: 'Dostęp', notFound: 'Tej osoby nie ma już w panelu' },
+  inviteExpiryWarning:
+    'Ta osoba miała wgląd w kody zaproszeń, więc otwarte zaproszenia wygasną. Możesz wysłać je ponownie.',
   removal: {
     label: 'Usuń z panelu',
     confirm: 'Usuń',
@@ -31,7 +28,6 @@ export default {
   },
   invite: {
     action: 'Zaproś',
-    firstClient: 'Zaproś klienta',
     title: 'Nowe zaproszenie',
     submit: 'Wyślij zaproszenie',
     sentTitle: 'Zaproszenie wysłane',
@@ -44,7 +40,8 @@ export default {
     singleUse: 'Jednorazowy',
     expired: 'Wygasło',
     share: 'Udostępnij',
-    shareText: 'Dołącz do panelu „{{panel}}” w aplikacji Kwitek. Kod zaproszenia dla {{email}}: {{code}}',
+    shareText:
+      'Dołącz do panelu „{{panel}}” jako {{email}}. Zainstaluj aplikację Kwitek, wybierz „Mam kod zaproszenia” i wpisz {{code}}',
     resend: 'Wyślij e-mail ponownie',
     renew: 'Wyślij nowy kod',
     revoke: 'Cofnij zaproszenie',

@@ -11,9 +11,5 @@ export default {
   moveDown: 'Przenieś niżej: {{name}}',
   deleteTitle: 'Usunąć obszar „{{name}}”?',
   deleteMessage: 'Ten obszar jest pusty, więc żaden projekt nie zniknie.',
-  projectCount_one: '{{count}} projekt',
-  projectCount_few: '{{count}} projekty',
-  projectCount_many: '{{count}} projektów',
-  projectCount_other: '{{count}} projektu',
   archivedCount: '{{archivedCount}} w archiwum',
 };

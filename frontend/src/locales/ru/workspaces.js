@@ -11,9 +11,5 @@ export default {
   moveDown: 'Переместить ниже: {{name}}',
   deleteTitle: 'Удалить пространство «{{name}}»?',
   deleteMessage: 'Оно пустое, поэтому проекты не пострадают.',
-  projectCount_one: '{{count}} проект',
-  projectCount_few: '{{count}} проекта',
-  projectCount_many: '{{count}} проектов',
-  projectCount_other: '{{count}} проекта',
   archivedCount: '{{archivedCount}} в архиве',
 };

@@ -1,13 +1,12 @@
-import { TEXT_RULES } from '@kwitek/common';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import AuthScreen from '../../components/auth/AuthScreen';
 import CurrentPasswordInput from '../../components/auth/CurrentPasswordInput';
 import InviteCodeInput from '../../components/auth/InviteCodeInput';
+import NameInput from '../../components/auth/NameInput';
 import NewPasswordInput from '../../components/auth/NewPasswordInput';
 import SubmitButton from '../../components/auth/SubmitButton';
 import Button from '../../components/ui/Button';
-import ControlledInput from '../../components/ui/ControlledInput';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSessionActions } from '../../hooks/useSessionActions';
 import { getNextFieldProps } from '../../utils/forms';
@@ -32,24 +31,12 @@ export default function AcceptInviteScreen({ navigation, route }) {
 
   return (
     <AuthScreen title={t('auth.invite.title')} description={t('auth.invite.description')}>
-      <InviteCodeInput
-        control={form.control}
-        autoFocus
-        {...getNextFieldProps(form, hasAccount ? 'password' : 'name')}
-      />
+      <InviteCodeInput form={form} autoFocus {...getNextFieldProps(form, hasAccount ? 'password' : 'name')} />
       {hasAccount ? (
         <CurrentPasswordInput control={form.control} onSubmitEditing={submitForm} />
       ) : (
         <>
-          <ControlledInput
-            control={form.control}
-            name="name"
-            label={t('auth.name')}
-            textRule={TEXT_RULES.userName}
-            autoCapitalize="words"
-            autoComplete="name"
-            {...getNextFieldProps(form, 'password')}
-          />
+          <NameInput control={form.control} {...getNextFieldProps(form, 'password')} />
           <NewPasswordInput
             control={form.control}
             hint={t('auth.invite.passwordHint')}

@@ -12,10 +12,10 @@ import ScreenHeader from '../../components/ui/ScreenHeader';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 
 export default function InviteEditorScreen({ navigation, route }) {
-  const { role = 'client', projectIds = [] } = route.params ?? {};
+  const { projectIds = [] } = route.params ?? {};
   const { t } = useTranslation();
   const [createInvite, { data: invite }] = useCreateInviteMutation();
-  const form = useForm({ defaultValues: { email: '', role, projectIds } });
+  const form = useForm({ defaultValues: { email: '', role: 'client', projectIds } });
   const { submitForm, isSubmitting } = useFormSubmit(form, sendInvite, {
     fieldByErrorCode: { already_member: 'email', staff_limit_reached: 'role' },
   });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useListInvitesQuery } from '../../api/invite.api';
 import { useListMembersQuery } from '../../api/member.api';
+import { useListProjectsQuery } from '../../api/project.api';
 import InviteRow from '../../components/members/InviteRow';
 import MemberRow from '../../components/members/MemberRow';
 import FloatingButton from '../../components/ui/FloatingButton';
@@ -20,13 +21,14 @@ export default function MembersScreen({ navigation }) {
   const { t } = useTranslation();
   const membersQuery = useListMembersQuery();
   const invitesQuery = useListInvitesQuery();
+  const { data: projects = [] } = useListProjectsQuery();
   const getProjectsText = useProjectsText();
   const refreshControl = useRefreshControl(() =>
     Promise.all([membersQuery.refetch(), invitesQuery.refetch()]),
   );
 
   function openInviteEditor() {
-    navigation.navigate('InviteEditor');
+    navigation.navigate('InviteEditor', { projectIds: projects.length === 1 ? [projects[0].id] : [] });
   }
 
   function renderMember(member) {
@@ -57,7 +59,7 @@ export default function MembersScreen({ navigation }) {
             {clients.length === 0 && (
               <ListRow
                 icon="person-add-outline"
-                label={t('members.invite.firstClient')}
+                label={t('projects.clients.invite')}
                 onPress={openInviteEditor}
               />
             )}

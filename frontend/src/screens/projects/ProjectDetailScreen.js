@@ -3,6 +3,7 @@ import ChatTab from '../../components/chat/ChatTab';
 import GoalsTab from '../../components/goals/GoalsTab';
 import UnsentMessages from '../../components/messages/UnsentMessages';
 import ArchivedBanner from '../../components/projects/ArchivedBanner';
+import FirstClientPrompt from '../../components/projects/FirstClientPrompt';
 import ProjectMenu from '../../components/projects/ProjectMenu';
 import ProjectTabBar from '../../components/projects/ProjectTabBar';
 import ReleasesTab from '../../components/releases/ReleasesTab';
@@ -29,7 +30,7 @@ export default function ProjectDetailScreen({ navigation, route }) {
     >
       {(project) => (
         // A notification can change `projectId` of the open screen; the key resets the tab's state then.
-        <Screen key={project.id}>
+        <Screen key={project.id} isKeyboardAvoiding>
           <ScreenHeader
             title={project.name}
             subtitle={formatProjectCounters(project)}
@@ -41,6 +42,7 @@ export default function ProjectDetailScreen({ navigation, route }) {
             onSelect={(tab) => navigation.setParams({ tab })}
           />
           {project.archived && <ArchivedBanner projectId={project.id} />}
+          {selectedTab === 'tickets' && <FirstClientPrompt project={project} />}
           <SelectedTab project={project} />
         </Screen>
       )}

@@ -1,18 +1,18 @@
-import { canManagePanel } from '@kwitek/common';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useListProjectsQuery } from '../../api/project.api';
 import { useListWorkspacesQuery } from '../../api/workspace.api';
+import PanelLink from '../../components/projects/PanelLink';
 import ProjectCard from '../../components/projects/ProjectCard';
 import ProjectsEmptyState from '../../components/projects/ProjectsEmptyState';
+import ProjectsHeaderActions from '../../components/projects/ProjectsHeaderActions';
 import WorkspaceSwitcher from '../../components/projects/WorkspaceSwitcher';
-import IconButton from '../../components/ui/IconButton';
 import QueryState from '../../components/ui/QueryState';
 import TabScreen from '../../components/ui/TabScreen';
 import { theme } from '../../constants/theme';
-import { useMembership } from '../../hooks/useMembership';
+import { useArchiveToggle } from '../../hooks/useArchiveToggle';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 
 function renderProject({ item }) {
@@ -21,8 +21,7 @@ function renderProject({ item }) {
 
 export default function ProjectsScreen({ navigation }) {
   const { t } = useTranslation();
-  const canManage = canManagePanel(useMembership());
-  const [isArchiveShown, setIsArchiveShown] = useState(false);
+  const [isArchiveShown, setIsArchiveShown] = useArchiveToggle();
   const [selectedWorkspaceId, setSelectedWorkspaceId] = useState(null);
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -38,7 +37,6 @@ export default function ProjectsScreen({ navigation }) {
   const workspaceId = workspaces.find(({ id }) => id === selectedWorkspaceId)?.id ?? null;
   const hasActiveProjects = activeQuery.data?.length > 0;
   const hasArchivedProjects = archivedQuery.data?.length > 0;
-  const hasArchiveToggle = isArchiveShown || hasArchivedProjects || (canManage && hasActiveProjects);
 
   function openEditor() {
     setIsArchiveShown(false);
@@ -46,29 +44,13 @@ export default function ProjectsScreen({ navigation }) {
   }
 
   const actions = (
-    <>
-      {hasActiveProjects && (
-        <IconButton
-          icon="search"
-          variant="filled"
-          label={t('projects.allTickets')}
-          onPress={() => navigation.navigate('AllTickets')}
-        />
-      )}
-      {hasArchiveToggle && (
-        <IconButton
-          role="switch"
-          aria-checked={isArchiveShown}
-          icon="archive-outline"
-          variant={isArchiveShown ? 'selected' : 'filled'}
-          label={t('projects.archiveTitle')}
-          onPress={() => setIsArchiveShown(!isArchiveShown)}
-        />
-      )}
-      {canManage && (
-        <IconButton icon="add" variant="primary" label={t('projects.addProject')} onPress={openEditor} />
-      )}
-    </>
+    <ProjectsHeaderActions
+      hasActiveProjects={hasActiveProjects}
+      hasArchivedProjects={hasArchivedProjects}
+      isArchiveShown={isArchiveShown}
+      onToggleArchive={() => setIsArchiveShown(!isArchiveShown)}
+      onCreate={openEditor}
+    />
   );
 
   return (
@@ -76,11 +58,11 @@ export default function ProjectsScreen({ navigation }) {
       title={isArchiveShown ? t('projects.archiveTitle') : t('common.tabs.projects')}
       actions={actions}
     >
+      <PanelLink />
       {(hasActiveProjects || hasArchivedProjects) && (
         <WorkspaceSwitcher
           workspaces={workspaces}
           selectedId={workspaceId}
-          canManage={canManage}
           onSelect={setSelectedWorkspaceId}
         />
       )}

@@ -26,7 +26,7 @@ export default function JoinPanelScreen() {
       footer={<Button label={t('auth.invite.submit')} isLoading={isSubmitting} onPress={submitForm} />}
     >
       <InviteCodeInput
-        control={form.control}
+        form={form}
         hint={t('settings.panels.codeHint', { email })}
         autoFocus
         {...getNextFieldProps(form, 'password')}

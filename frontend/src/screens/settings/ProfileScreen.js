@@ -1,11 +1,10 @@
-import { TEXT_RULES } from '@kwitek/common';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUpdateAccountMutation } from '../../api/account.api';
+import NameInput from '../../components/auth/NameInput';
 import SinglePhotoField from '../../components/photos/SinglePhotoField';
 import Avatar from '../../components/ui/Avatar';
-import ControlledInput from '../../components/ui/ControlledInput';
 import DiscardGuard from '../../components/ui/DiscardGuard';
 import FormScreen from '../../components/ui/FormScreen';
 import HeaderButton from '../../components/ui/HeaderButton';
@@ -42,16 +41,7 @@ export default function ProfileScreen({ navigation }) {
         renderPreview={(avatarUrl) => <Avatar person={{ ...user, avatarUrl }} size={104} />}
         style={styles.avatar}
       />
-      <ControlledInput
-        control={form.control}
-        name="name"
-        label={t('auth.name')}
-        textRule={TEXT_RULES.userName}
-        autoCapitalize="words"
-        autoComplete="name"
-        returnKeyType="done"
-        onSubmitEditing={submitForm}
-      />
+      <NameInput control={form.control} returnKeyType="done" onSubmitEditing={submitForm} />
       <ListGroup title={t('settings.profile.account')}>
         <ListRow icon="mail-outline" label={user.email} color="textMuted" />
         <ListRow

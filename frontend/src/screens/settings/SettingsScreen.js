@@ -1,5 +1,4 @@
 import { canManagePanel } from '@kwitek/common';
-import { sumBy } from 'es-toolkit';
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -17,13 +16,13 @@ import { theme } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useDeviceCalendarLabel } from '../../hooks/useDeviceCalendarLabel';
 import { useIsNotificationPermissionDenied } from '../../hooks/useIsNotificationPermissionDenied';
+import { countUnreadInOtherPanels } from '../../utils/panels';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const { user, panel, membership, panels } = useAccount();
   const calendarLabel = useDeviceCalendarLabel();
   const isPermissionDenied = useIsNotificationPermissionDenied();
-  const otherPanels = panels.filter(({ id }) => id !== panel.id);
 
   return (
     <TabScreen title={t('common.tabs.settings')}>
@@ -67,7 +66,7 @@ export default function SettingsScreen({ navigation }) {
           <ListRow
             icon="swap-horizontal-outline"
             label={t('settings.panels.title')}
-            trailing={<UnreadChip unreadCount={sumBy(otherPanels, ({ unreadCount }) => unreadCount)} />}
+            trailing={<UnreadChip unreadCount={countUnreadInOtherPanels({ panel, panels })} />}
             onPress={() => navigation.navigate('Panels')}
           />
         </ListGroup>

@@ -1,20 +1,22 @@
+import { TEXT_RULES } from '@kwitek/common';
 import { countBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useListProjectsQuery } from '../../api/project.api';
-import { useListWorkspacesQuery } from '../../api/workspace.api';
+import { useCreateWorkspaceMutation, useListWorkspacesQuery } from '../../api/workspace.api';
 import FloatingButton from '../../components/ui/FloatingButton';
 import HeaderButton from '../../components/ui/HeaderButton';
 import IconButton from '../../components/ui/IconButton';
 import ListGroup from '../../components/ui/ListGroup';
+import NameSheet from '../../components/ui/NameSheet';
 import QueryState from '../../components/ui/QueryState';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import WorkspaceOrderRow from '../../components/workspaces/WorkspaceOrderRow';
 import WorkspaceRow from '../../components/workspaces/WorkspaceRow';
-import WorkspaceSheet from '../../components/workspaces/WorkspaceSheet';
 import { theme } from '../../constants/theme';
+import { useOverlay } from '../../hooks/useOverlay';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 
 function countByWorkspace(projects = []) {
@@ -28,7 +30,8 @@ export default function WorkspacesScreen() {
   const archivedCounts = countByWorkspace(useListProjectsQuery({ archived: true }).data);
   const refreshControl = useRefreshControl(query.refetch);
   const [isReordering, setIsReordering] = useState(false);
-  const [isCreating, setIsCreating] = useState(false);
+  const [createWorkspace] = useCreateWorkspaceMutation();
+  const creationSheet = useOverlay();
 
   const reorderButton = isReordering ? (
     <HeaderButton label={t('common.done')} onPress={() => setIsReordering(false)} />
@@ -64,11 +67,17 @@ export default function WorkspacesScreen() {
             <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
               <ListGroup hint={t('workspaces.hint')}>{workspaces.map(renderRow)}</ListGroup>
             </ScrollView>
-            <FloatingButton label={t('workspaces.newWorkspace')} onPress={() => setIsCreating(true)} />
+            <FloatingButton label={t('workspaces.newWorkspace')} onPress={creationSheet.showOverlay} />
           </>
         )}
       </QueryState>
-      {isCreating && <WorkspaceSheet onClose={() => setIsCreating(false)} />}
+      <NameSheet
+        title={t('workspaces.newWorkspace')}
+        label={t('workspaces.name')}
+        textRule={TEXT_RULES.workspaceName}
+        onSave={({ name }, { idempotencyKey }) => createWorkspace({ name, idempotencyKey }).unwrap()}
+        {...creationSheet.props}
+      />
     </Screen>
   );
 }

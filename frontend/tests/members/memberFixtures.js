@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns';
 import { mockApi } from '../helpers/mockApi';
 import { buildAccount, buildMember, buildPage, buildProject } from '../helpers/records';
+import { mockProjectLists } from '../projects/projectFixtures';
 
 export function buildInvite(fields) {
   return {
@@ -16,15 +17,15 @@ export function buildInvite(fields) {
   };
 }
 
-/** The panel has its owner, the client Anna, two active projects and the archived `project-3`. */
-export function mockPanelLists({ projectIds = ['project-1'], invites = [] } = {}) {
+/** The panel has its owner, the member Anna, two active projects and the archived `project-3`. */
+export function mockPanelLists({ role = 'client', projectIds = ['project-1'], invites = [] } = {}) {
   const owner = buildMember({ user: buildAccount().user, role: 'admin', projectIds: [] });
-  const activeProjects = [buildProject(), buildProject({ id: 'project-2', name: 'Online shop' })];
-  const archivedProjects = [buildProject({ id: 'project-3', name: 'Campaign', archived: true })];
 
-  mockApi.onGet('/members').reply(200, buildPage([owner, buildMember({ projectIds })]));
+  mockApi.onGet('/members').reply(200, buildPage([owner, buildMember({ role, projectIds })]));
   mockApi.onGet('/invites').reply(200, buildPage(invites));
-  mockApi
-    .onGet('/projects')
-    .reply(({ params }) => [200, buildPage(params?.archived ? archivedProjects : activeProjects)]);
+  mockProjectLists([
+    buildProject(),
+    buildProject({ id: 'project-2', name: 'Online shop' }),
+    buildProject({ id: 'project-3', name: 'Campaign', archived: true }),
+  ]);
 }

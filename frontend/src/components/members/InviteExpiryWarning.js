@@ -1,0 +1,20 @@
+import { isFuture } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useListInvitesQuery } from '../../api/invite.api';
+import { theme } from '../../constants/theme';
+import Banner from '../ui/Banner';
+
+/** The server expires the panel's open invites when an admin is removed or demoted. */
+export default function InviteExpiryWarning() {
+  const { t } = useTranslation();
+  const { data: invites = [] } = useListInvitesQuery();
+
+  if (!invites.some(({ expiresAt }) => isFuture(expiresAt))) return null;
+
+  return <Banner icon="time-outline" text={t('members.inviteExpiryWarning')} style={styles.banner} />;
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingVertical: theme.spacing.xs, borderRadius: theme.radii.sm },
+});

@@ -1,0 +1,33 @@
+import { canManagePanel } from '@kwitek/common';
+import { ScrollView, StyleSheet } from 'react-native';
+import { theme } from '../../constants/theme';
+import { useMembership } from '../../hooks/useMembership';
+import ListGroup from '../ui/ListGroup';
+import ProjectInviteRows from './ProjectInviteRows';
+
+/** The first ticket hides the prompt too, because an internal project never gets a client. */
+export default function FirstClientPrompt({ project }) {
+  const membership = useMembership();
+  const isEmpty = project.clientIds.length === 0 && project.openCount + project.doneCount === 0;
+
+  if (!isEmpty || project.archived || !canManagePanel(membership)) return null;
+
+  return (
+    <ScrollView alwaysBounceVertical={false} style={styles.prompt}>
+      <ListGroup>
+        <ProjectInviteRows projectId={project.id} />
+      </ListGroup>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '30%',
+    marginHorizontal: theme.spacing.lg,
+    marginTop: theme.spacing.md,
+    marginBottom: theme.spacing.xs,
+  },
+});
