@@ -17,7 +17,7 @@ export async function startNetworkLink(targetUrl) {
     sockets.add(socket);
     pipeline(socket, net.connect({ ...targetAddress, noDelay: true }), socket, () => sockets.delete(socket));
   });
-  await once(proxy.listen(0, url.hostname), 'listening');
+  await once(proxy.listen(0, url.hostname).unref(), 'listening');
   url.port = proxy.address().port;
 
   function setConnected(value) {
