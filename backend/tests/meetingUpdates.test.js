@@ -171,3 +171,14 @@ test("publishes nothing to the project's client who is not a participant", async
 
   assert.deepEqual(await socket.readFrames(), []);
 });
+
+test('publishes a future meeting to its participants when its project is archived', async () => {
+  const panel = await createTestPanel();
+  const meeting = await createProjectMeeting(panel);
+  const socket = await connectTestSocket(panel.client);
+
+  await updateTestProject(panel.admin, panel.project, { archived: true });
+
+  const changedIds = (await socket.readPayloads('resource.changed')).map((change) => change.id);
+  assert.deepEqual(changedIds, [panel.project.id, meeting.id]);
+});

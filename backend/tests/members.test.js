@@ -9,6 +9,7 @@ import {
   listItems,
   readBody,
   updateTestProject,
+  updateTestTicket,
 } from './helpers/records.js';
 import { connectTestSocket } from './helpers/sockets.js';
 
@@ -144,4 +145,15 @@ test('returns 403 when a team member changes their own role', async () => {
   const { team } = await createTestPanel();
 
   assert.equal((await patchMember(team, team, { role: 'admin' })).status, 403);
+});
+
+test('returns 403 when an assignee who became a client reopens their done ticket', async () => {
+  const { admin, team, project } = await createTestPanel();
+  const ticket = await createTestTicket(admin, project, { assigneeId: team.id });
+  await updateTestTicket(team, ticket, { status: 'done' });
+  await readBody(patchMember(admin, team, { role: 'client', projectIds: [project.id] }));
+
+  const response = await team.patch(`/tickets/${ticket.id}`).send({ status: 'new' });
+
+  assert.equal(response.status, 403);
 });
