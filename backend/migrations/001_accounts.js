@@ -7,6 +7,8 @@ export async function up(knex) {
       name text not null,
       avatar_url text,
       language text not null default 'en' check (language in ('en', 'pl', 'ru')),
+      -- Null means that each phone follows its device's language. The server renders texts in language.
+      chosen_language text check (chosen_language in ('en', 'pl', 'ru')),
       time_zone text not null default 'UTC',
       sync_all_meetings boolean not null default false,
       muted_notification_types text[] not null default '{}',

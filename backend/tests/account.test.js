@@ -32,6 +32,16 @@ test('updates the profile', async () => {
   assert.deepEqual(pick(user, Object.keys(changes)), changes);
 });
 
+test('stores chosenLanguage and clears it with null', async () => {
+  const { client } = await createTestPanel();
+
+  for (const chosenLanguage of ['pl', null]) {
+    const { user } = await readBody(client.patch('/me').send({ chosenLanguage }));
+
+    assert.equal(user.chosenLanguage, chosenLanguage);
+  }
+});
+
 test("announces a client's new name to staff and not to another project's client", async () => {
   const { admin, client } = await createTestPanel();
   const { otherClient } = await createOtherProject(admin);

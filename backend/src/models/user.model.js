@@ -6,6 +6,7 @@ const PROFILE_COLUMNS = [
   'name',
   'avatarUrl',
   'language',
+  'chosenLanguage',
   'timeZone',
   'syncAllMeetings',
   'createdAt',

@@ -15,6 +15,7 @@ export const updateAccountRules = [
   checkText(body('name').optional(), TEXT_RULES.userName),
   checkMediaUrl(allowNull(body('avatarUrl'))),
   checkEnum(body('language').optional(), LANGUAGES),
+  checkEnum(allowNull(body('chosenLanguage')), LANGUAGES),
   checkTimeZone(body('timeZone').optional()),
   checkBoolean(body('syncAllMeetings').optional()),
 ];

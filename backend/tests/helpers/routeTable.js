@@ -65,7 +65,10 @@ export const ROUTE_TABLE = {
   'POST /auth/logout': { access: MEMBERS },
 
   'GET /me': { access: MEMBERS },
-  'PATCH /me': { access: MEMBERS, body: () => ({ ...PROFILE, avatarUrl: null, syncAllMeetings: true }) },
+  'PATCH /me': {
+    access: MEMBERS,
+    body: () => ({ ...PROFILE, chosenLanguage: 'pl', avatarUrl: null, syncAllMeetings: true }),
+  },
   'DELETE /me': { access: MEMBERS, body: () => ({ password, confirmName: 'Studio' }) },
   'PUT /me/password': { access: MEMBERS, body: () => ({ currentPassword: password, password }) },
   'PUT /me/push-token': { access: MEMBERS, body: () => ({ token: randomUUID() }) },
