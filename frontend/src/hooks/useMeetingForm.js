@@ -4,10 +4,13 @@ import { useForm } from 'react-hook-form';
 import { useCreateMeetingMutation, useUpdateMeetingMutation } from '../api/meeting.api';
 import { getChangedFields } from '../utils/forms';
 import { buildNewMeetingBody, getMeetingValues, getNewMeetingValues } from '../utils/meetingForm';
+import { showFailureToast } from '../utils/toast';
 import { useAccount } from './useAccount';
 import { useDateFormat } from './useDateFormat';
 import { useFormSubmit } from './useFormSubmit';
 import { useSeriesScope } from './useSeriesScope';
+
+const PICKER_FIELD_NAMES = ['startAt', 'endAt', 'timeZone', 'projectId', 'participantIds', 'ticketIds'];
 
 /** Edits `meeting`, or without one creates a meeting from the route's `presets`. */
 export function useMeetingForm(meeting, presets) {
@@ -41,5 +44,13 @@ export function useMeetingForm(meeting, presets) {
   }
 
   const submission = useFormSubmit(form, meeting ? sendChanges : sendNewMeeting, { onSuccess: closeEditor });
-  return { form, scopeSheet, ...submission };
+
+  async function submitForm() {
+    await submission.submitForm();
+    // An invalid text input takes the focus and scrolls into view. A picker's error can stay off screen.
+    const pickerError = PICKER_FIELD_NAMES.map((name) => form.getFieldState(name).error).find(Boolean);
+    if (pickerError) showFailureToast(pickerError.message);
+  }
+
+  return { ...submission, form, scopeSheet, submitForm };
 }

@@ -58,6 +58,15 @@ test('sends only the changed fields of an edit', async () => {
   expect(listRequests('PATCH', '/goals/goal-1')[0].body).toEqual({ title: 'Design freeze' });
 });
 
+test('closes without a request when nothing changed', async () => {
+  await renderEditor('goal-1');
+
+  await pressButton('Save');
+
+  expect(listRequests('PATCH', '/goals/goal-1')).toEqual([]);
+  expect(getCurrentRoute().name).toBe('Tabs');
+});
+
 test('asks before it discards changes', async () => {
   await renderEditor('goal-1');
   await enterText('Title', 'Design freeze');

@@ -50,16 +50,19 @@ test('excludes the edited meeting from the conflicts', async () => {
   });
 });
 
-test('warns of an event in the device calendar', async () => {
+test.each([
+  ['Dentist', 'Your device calendar has “Dentist” at 10:30'],
+  ['', 'Your device calendar has an event at 10:30'],
+])('warns of a device event with the title "%s"', async (title, expectedWarning) => {
   const services = createFakeServices();
   services.deviceCalendar.setPermission('granted');
   services.deviceCalendar.addEvent({
-    title: 'Dentist',
+    title,
     startDate: CONFLICT.startAt,
     endDate: CONFLICT.endAt,
   });
 
   await renderEditor({ startAt: START_AT }, { services });
 
-  expect(await screen.findByText('Your device calendar has “Dentist” at 10:30')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedWarning)).toBeOnTheScreen();
 });

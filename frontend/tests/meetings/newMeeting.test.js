@@ -112,13 +112,13 @@ test.each([
   ['projectId', 'unavailable', 'This is no longer available. Choose again.'],
   ['participantIds', 'participant_without_access', 'Clients can only join meetings of their own projects'],
   ['ticketIds', 'ticket_outside_project', "Choose tickets from the meeting's project"],
-])("shows the server's %s error and keeps the form", async (fieldName, code, expectedError) => {
+])("shows the server's %s error under its field and as a toast", async (fieldName, code, expectedError) => {
   await renderTitledEditor();
   mockApi.onPost('/meetings').reply(400, { code: 'invalid_input', fields: { [fieldName]: { code } } });
 
   await saveMeeting();
 
-  expect(screen.getByText(expectedError)).toBeOnTheScreen();
+  expect(screen.getAllByText(expectedError)).toHaveLength(2);
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Kickoff');
 });
 

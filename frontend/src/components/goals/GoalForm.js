@@ -39,9 +39,11 @@ export default function GoalForm({ projectId, goal, onDelete }) {
   const form = useForm({ defaultValues: initialValues });
   const deadline = useController({ control: form.control, name: 'deadline' });
 
-  function saveGoal(values, { idempotencyKey }) {
+  async function saveGoal(values, { idempotencyKey }) {
     if (!goal) return createGoal({ projectId, ...values, idempotencyKey }).unwrap();
-    return updateGoal({ goalId: goal.id, ...getChangedFields(values, initialValues) }).unwrap();
+
+    const changes = getChangedFields(values, initialValues);
+    return Object.keys(changes).length > 0 ? updateGoal({ goalId: goal.id, ...changes }).unwrap() : goal;
   }
 
   const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, saveGoal, {

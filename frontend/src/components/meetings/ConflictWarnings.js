@@ -1,6 +1,6 @@
 import { validateMeetingInterval } from '@kwitek/common';
-import { uniqBy } from 'es-toolkit';
 import { isSameDay } from 'date-fns';
+import { uniqBy } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,9 +42,9 @@ export default function ConflictWarnings({ control, meetingId }) {
     }),
   );
   if (deviceEvent && participantIds.includes(userId)) {
-    warnings.push(
-      t('meetings.conflicts.device', { title: deviceEvent.title, time: formatStart(deviceEvent.startDate) }),
-    );
+    const { title, startDate } = deviceEvent;
+    const translationKey = title ? 'meetings.conflicts.device' : 'meetings.conflicts.untitledDevice';
+    warnings.push(t(translationKey, { title, time: formatStart(startDate) }));
   }
   if (!isIntervalValid || warnings.length === 0) return null;
 

@@ -63,6 +63,7 @@ export default {
     participant: '{{name}} has another meeting at {{time}}',
     own: 'You have “{{title}}” at {{time}}',
     device: 'Your device calendar has “{{title}}” at {{time}}',
+    untitledDevice: 'Your device calendar has an event at {{time}}',
   },
   scope: {
     title: 'Apply to',

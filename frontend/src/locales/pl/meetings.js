@@ -63,6 +63,7 @@ export default {
     participant: '{{name}} ma inne spotkanie o {{time}}',
     own: 'O {{time}} masz spotkanie „{{title}}”',
     device: 'O {{time}} masz w kalendarzu telefonu „{{title}}”',
+    untitledDevice: 'O {{time}} masz wydarzenie w kalendarzu telefonu',
   },
   scope: {
     title: 'Które spotkania zmienić?',

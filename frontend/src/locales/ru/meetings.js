@@ -63,6 +63,7 @@ export default {
     participant: '{{name}}: другая встреча в {{time}}',
     own: 'В {{time}} у вас встреча «{{title}}»',
     device: 'В {{time}} у вас в календаре телефона «{{title}}»',
+    untitledDevice: 'В {{time}} у вас событие в календаре телефона',
   },
   scope: {
     title: 'Какие встречи изменить?',
