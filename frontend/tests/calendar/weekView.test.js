@@ -43,6 +43,13 @@ test("opens the day's list from a block that is too narrow to tap precisely", as
   expect(screen.getAllByText('Meeting · Website')).toHaveLength(3);
 });
 
+test('keeps only the accessible name of a block among four simultaneous meetings', async () => {
+  await renderWeek(buildSimultaneousMeetings(['Demo', 'Retro', 'Kickoff', 'Audit']));
+
+  expect(screen.getByLabelText(/^Audit/)).toBeOnTheScreen();
+  expect(screen.queryByText('Audit')).toBeNull();
+});
+
 test("opens a day's only deadline", async () => {
   await renderWeek([buildTicketItem('2027-01-15T15:00', { id: 'ticket-1' })]);
 
@@ -68,6 +75,18 @@ test('plans a meeting in an empty slot', async () => {
   expect(getCurrentRoute()).toMatchObject({
     name: 'MeetingEditor',
     params: { startAt: '2027-01-13T13:00:00.000Z' },
+  });
+});
+
+test('plans a meeting from the list of a day that already has one', async () => {
+  await renderWeek(buildSimultaneousMeetings(['Demo']));
+  await pressByLabel('Thursday, 14 January, 1 meeting');
+
+  await pressByLabel('Plan a meeting');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'MeetingEditor',
+    params: { startAt: '2027-01-14T09:00:00.000Z' },
   });
 });
 

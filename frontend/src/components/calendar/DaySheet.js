@@ -1,13 +1,16 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { getItemState } from '../../utils/calendarItems';
 import { getDefaultStart } from '../../utils/meetingForm';
 import BottomSheet from '../ui/BottomSheet';
+import Button from '../ui/Button';
 import EmptyDay from './EmptyDay';
 import EntryRow from './EntryRow';
 
 export default function DaySheet({ now, dayKey, entries = [], onOpenItem, onPlan, onClose }) {
+  const { t } = useTranslation();
   const { formatLongDay } = useDateFormat();
 
   function openItem(item) {
@@ -20,8 +23,17 @@ export default function DaySheet({ now, dayKey, entries = [], onOpenItem, onPlan
     onPlan(getDefaultStart(dayKey, now));
   }
 
+  const footer = onPlan && entries.length > 0 && (
+    <Button variant="secondary" icon="add" label={t('calendar.planMeeting')} onPress={planMeeting} />
+  );
+
   return (
-    <BottomSheet title={formatLongDay(dayKey)} onClose={onClose} contentStyle={styles.content}>
+    <BottomSheet
+      title={formatLongDay(dayKey)}
+      footer={footer}
+      onClose={onClose}
+      contentStyle={styles.content}
+    >
       {entries.map((entry) => (
         <EntryRow
           key={entry.key}

@@ -8,6 +8,9 @@ import { isItemDeclined } from '../../utils/calendarItems';
 import Touchable from '../ui/Touchable';
 import MeetingBlockTitle from './MeetingBlockTitle';
 
+// A narrower block has no room for the height of a rotated line.
+const MIN_TITLE_WIDTH_RATIO = 1 / 3;
+
 /** A block that continues from the previous day starts at midnight, which is usually scrolled out of view. */
 function getTitleAlignment({ isFirstDay, isLastDay }) {
   if (isFirstDay) return 'flex-start';
@@ -50,12 +53,14 @@ export default function MeetingBlock({ block, onOpenItem, onOpenDay }) {
           isDeclined && styles.declinedBlock,
         ]}
       >
-        <MeetingBlockTitle
-          title={item.title}
-          height={frame.height}
-          isVertical={widthRatio < 1}
-          isDeclined={isDeclined}
-        />
+        {widthRatio >= MIN_TITLE_WIDTH_RATIO && (
+          <MeetingBlockTitle
+            title={item.title}
+            height={frame.height}
+            isVertical={widthRatio < 1}
+            isDeclined={isDeclined}
+          />
+        )}
       </View>
     </Touchable>
   );

@@ -31,7 +31,7 @@ function NotificationRow({ notification, dayTitle = null, onPress }) {
       <Touchable aria-label={label} style={styles.row} onPress={() => onPress(notification)}>
         <NotificationIcon notification={notification} />
         <View style={styles.content}>
-          <AppText color={read ? 'textMuted' : 'text'} numberOfLines={4} style={styles.text}>
+          <AppText color={read ? 'textMuted' : 'text'} style={styles.text}>
             {read ? text : textParts.map(renderTextPart)}
           </AppText>
           {Boolean(preview) && (
