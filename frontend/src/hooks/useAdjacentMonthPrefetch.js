@@ -1,5 +1,5 @@
 import { addMonths, startOfMonth } from 'date-fns';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { calendarApi } from '../api/calendar.api';
 import { getMonthQueryRange } from '../utils/calendarDays';
 import { useDateFormat } from './useDateFormat';
@@ -8,7 +8,8 @@ import { useDateFormat } from './useDateFormat';
 export function useAdjacentMonthPrefetch(date) {
   const { weekStartsOn } = useDateFormat();
   const prefetchItems = calendarApi.usePrefetch('listCalendarItems');
-  const monthTimestamp = startOfMonth(date).getTime();
+  // The requests start after the month of `date` is painted.
+  const monthTimestamp = useDeferredValue(startOfMonth(date).getTime());
 
   useEffect(() => {
     for (const monthOffset of [-1, 1]) {

@@ -44,10 +44,10 @@ export function listWeekDayKeys(date, weekStartsOn) {
 
 /** Returns one entry for each local day that the calendar `item` occupies. */
 function createDayEntries(item) {
-  const start = new Date(item.startAt);
+  const start = getDayKey(item.startAt);
   // `endAt` is exclusive: a meeting that ends at midnight does not occupy the next day.
-  const end = item.endAt ? Date.parse(item.endAt) - 1 : start;
-  const dayKeys = listDayKeys({ start, end });
+  const end = item.endAt ? getDayKey(Date.parse(item.endAt) - 1) : start;
+  const dayKeys = start === end ? [start] : listDayKeys({ start, end });
 
   return dayKeys.map((dayKey, index) => ({
     key: `${item.id}:${dayKey}`,

@@ -31,6 +31,20 @@ test('renders two day cells when the selection moves', async () => {
   expect(summarizeEntries).toHaveBeenCalledTimes(2);
 });
 
+test('renders each of the 28 day cells once on a change to February', async () => {
+  await pressByLabel('Next month');
+
+  expect(summarizeEntries).toHaveBeenCalledTimes(28);
+});
+
+test('keeps the day cells mounted on a month change', async () => {
+  const firstCell = screen.getByLabelText(/^Monday, 28 December/);
+
+  await pressByLabel('Next month');
+
+  expect(firstCell).toHaveAccessibleName(/^Monday, 1 February/);
+});
+
 test('renders no day cell and no row when a minute passes', async () => {
   await advanceTime(millisecondsInMinute);
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import CalendarScreen from '../../src/screens/calendar/CalendarScreen';
 import { advanceTime, emitSocketEvent } from '../helpers/deviceEvents';
 import { createDeferredReply, mockApi } from '../helpers/mockApi';
@@ -63,6 +64,14 @@ test('shows the next month before its request is answered', async () => {
   await pressByLabel('Next month');
 
   expect(screen.getByText('Content freeze')).toBeOnTheScreen();
+});
+
+test('lists more rows than fit below the grid after the selection moves', async () => {
+  await renderCalendar(range(6).map(() => buildTicketItem('2027-01-15T15:00')));
+
+  await pressByLabel(/^Friday, 15 January/);
+
+  expect(screen.getAllByText('#42 Checkout button')).toHaveLength(6);
 });
 
 test('returns to the current day', async () => {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
@@ -7,14 +8,7 @@ import OptionSheet from '../ui/OptionSheet';
 import Pill from '../ui/Pill';
 import SegmentedControl from '../ui/SegmentedControl';
 
-export default function CalendarToolbar({
-  viewNames,
-  viewName,
-  projects,
-  selectedProject,
-  onChangeView,
-  onChangeProject,
-}) {
+function CalendarToolbar({ viewNames, viewName, projects, selectedProject, onChangeView, onChangeProject }) {
   const { t } = useTranslation();
   const filterSheet = useOverlay();
 
@@ -62,6 +56,8 @@ export default function CalendarToolbar({
     </View>
   );
 }
+
+export default memo(CalendarToolbar);
 
 const styles = StyleSheet.create({
   toolbar: { gap: theme.spacing.xs, paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.xs },

@@ -1,27 +1,32 @@
 import { isSameMonth } from 'date-fns';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useDayLabel } from '../../hooks/useDayLabel';
 import { listMonthWeeks } from '../../utils/calendarDays';
 import DayCell from './DayCell';
 import WeekdayLabels from './WeekdayLabels';
 
-export default function MonthGrid({ selectedDayKey, todayKey, entriesByDay, onSelectDay }) {
+function MonthGrid({ selectedDayKey, todayKey, entriesByDay, onSelectDay }) {
   const { weekStartsOn } = useDateFormat();
+  const formatLabel = useDayLabel();
   const weeks = listMonthWeeks(selectedDayKey, weekStartsOn);
 
+  // With positions as keys, a month change updates the cells instead of remounting them.
   return (
     <View>
-      <WeekdayLabels dayKeys={weeks[0]} />
-      {weeks.map((dayKeys) => (
-        <View key={dayKeys[0]} style={styles.week}>
-          {dayKeys.map((dayKey) => (
+      <WeekdayLabels />
+      {weeks.map((dayKeys, weekIndex) => (
+        <View key={weekIndex} style={styles.week}>
+          {dayKeys.map((dayKey, dayIndex) => (
             <DayCell
-              key={dayKey}
+              key={dayIndex}
               dayKey={dayKey}
               entries={entriesByDay[dayKey]}
               isToday={dayKey === todayKey}
               isSelected={dayKey === selectedDayKey}
               isOutsideMonth={!isSameMonth(dayKey, selectedDayKey)}
+              formatLabel={formatLabel}
               onSelect={onSelectDay}
             />
           ))}
@@ -30,6 +35,8 @@ export default function MonthGrid({ selectedDayKey, todayKey, entriesByDay, onSe
     </View>
   );
 }
+
+export default memo(MonthGrid);
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },

@@ -1,4 +1,5 @@
 import { addMonths, isSameMonth, startOfMonth } from 'date-fns';
+import { useDeferredValue } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useCalendarMonth } from '../../hooks/useCalendarMonth';
@@ -15,14 +16,22 @@ import MonthGrid from './MonthGrid';
 import PeriodHeader from './PeriodHeader';
 import PeriodSwiper from './PeriodSwiper';
 
-// The rows that fit below the grid. The others render in later batches, which keeps a month change short.
-const VISIBLE_ROW_COUNT = 5;
+// The rows that fit below the grid. The others render after the first frame, which keeps a month change short.
+const VISIBLE_ROW_COUNT = 4;
+const WINDOW_SCREEN_COUNT = 3;
+
+/** With positions as keys, another day updates the rows instead of remounting them. */
+function getRowKey(entry, index) {
+  return String(index);
+}
 
 export default function MonthView({ now, selectedDayKey, projectId, onSelectDay, onOpenItem, onPlan }) {
   const { formatMonth } = useDateFormat();
   const { query, entriesByDay } = useCalendarMonth(selectedDayKey, projectId);
   const refreshControl = useRefreshControl(query.refetch);
   const todayKey = getDayKey(now);
+  const entries = entriesByDay[selectedDayKey] ?? [];
+  const isDayChanging = useDeferredValue(selectedDayKey) !== selectedDayKey;
 
   function shiftMonth(direction) {
     const month = addMonths(startOfMonth(selectedDayKey), direction);
@@ -33,8 +42,9 @@ export default function MonthView({ now, selectedDayKey, projectId, onSelectDay,
     <>
       <PeriodHeader period="month" title={formatMonth(selectedDayKey)} onShift={shiftMonth} />
       <FlatList
-        data={entriesByDay[selectedDayKey]}
-        initialNumToRender={VISIBLE_ROW_COUNT}
+        data={isDayChanging ? entries.slice(0, VISIBLE_ROW_COUNT) : entries}
+        windowSize={WINDOW_SCREEN_COUNT}
+        keyExtractor={getRowKey}
         renderItem={({ item: entry }) => (
           <EntryRow entry={entry} itemState={getItemState(entry.item, now)} onOpen={onOpenItem} />
         )}

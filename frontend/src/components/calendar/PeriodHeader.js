@@ -10,9 +10,11 @@ export default function PeriodHeader({ period, title, onShift }) {
 
   return (
     <View style={styles.header}>
-      <AppText role="heading" aria-live="polite" variant="heading" style={styles.title}>
-        {title}
-      </AppText>
+      <View aria-live="polite" style={styles.title}>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+      </View>
       <IconButton
         icon="chevron-back"
         color="textMuted"

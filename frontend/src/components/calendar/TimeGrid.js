@@ -24,7 +24,7 @@ export default function TimeGrid({ now, dayKeys, entriesByDay, refreshControl, .
       <View style={styles.columns}>
         {dayKeys.map((dayKey, index) => (
           <DayColumn
-            key={dayKey}
+            key={index}
             dayKey={dayKey}
             entries={entriesByDay[dayKey]}
             isToday={index === todayIndex}

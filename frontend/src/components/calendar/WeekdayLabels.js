@@ -1,15 +1,18 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { listWeekDayKeys } from '../../utils/calendarDays';
 import AppText from '../ui/AppText';
 
 /** Hidden from screen readers, because each DayCell names its weekday. */
-export default function WeekdayLabels({ dayKeys }) {
-  const { formatWeekday } = useDateFormat();
+function WeekdayLabels() {
+  const { formatWeekday, weekStartsOn } = useDateFormat();
+  const weekdays = listWeekDayKeys(new Date(), weekStartsOn).map(formatWeekday);
 
   return (
     <View aria-hidden style={styles.row}>
-      {dayKeys.map(formatWeekday).map((weekday) => (
+      {weekdays.map((weekday) => (
         <AppText
           key={weekday}
           variant="caption"
@@ -24,6 +27,8 @@ export default function WeekdayLabels({ dayKeys }) {
     </View>
   );
 }
+
+export default memo(WeekdayLabels);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: theme.spacing.xs },

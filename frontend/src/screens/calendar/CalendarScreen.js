@@ -17,6 +17,7 @@ import { getItemRoute } from '../../utils/calendarItems';
 import { getDefaultStart } from '../../utils/meetingForm';
 
 const VIEWS = { month: MonthView, week: WeekView, agenda: AgendaView };
+const VIEW_NAMES = Object.keys(VIEWS);
 
 export default function CalendarScreen({ navigation }) {
   const { t } = useTranslation();
@@ -30,7 +31,8 @@ export default function CalendarScreen({ navigation }) {
   // A new value remounts the view, which resets its scroll position.
   const [viewKey, setViewKey] = useState(0);
 
-  const selectedDayKey = chosenDayKey ?? getDayKey(now);
+  // `chosenDayKey` is no longer a local midnight after the device changes its time zone.
+  const selectedDayKey = getDayKey(chosenDayKey ?? now);
   // The filter ends when its project is archived, deleted or no longer shared.
   const selectedProject = projects.find(({ id }) => id === filterProjectId);
   const projectId = selectedProject?.id ?? null;
@@ -65,7 +67,7 @@ export default function CalendarScreen({ navigation }) {
   return (
     <TabScreen title={t('common.tabs.calendar')} actions={actions}>
       <CalendarToolbar
-        viewNames={Object.keys(VIEWS)}
+        viewNames={VIEW_NAMES}
         viewName={viewName}
         projects={projects}
         selectedProject={selectedProject}
