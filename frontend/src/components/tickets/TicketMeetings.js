@@ -11,8 +11,8 @@ export default function TicketMeetings({ ticketId }) {
   const navigation = useNavigation();
   const { formatDateTime } = useDateFormat();
   const { currentData: meetings = [] } = useListTicketMeetingsQuery(ticketId);
-  // The occurrences of a series share a title, and only the earliest is shown.
-  const nextMeetings = uniqBy(meetings, ({ title }) => title);
+  // `meetings` is sorted by `startAt`, so this keeps the next occurrence of each series.
+  const nextMeetings = uniqBy(meetings, ({ id, seriesId }) => seriesId ?? id);
 
   if (meetings.length === 0) return null;
 
