@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import TicketsTab from '../../src/components/tickets/TicketsTab';
 import { pressButton, pressControl } from '../helpers/interactions';
-import { mockApi } from '../helpers/mockApi';
+import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildPage, buildProject, buildTicket } from '../helpers/records';
 import { getCurrentRoute, renderComponent } from '../helpers/renderScreen';
 import { getLastListParameters, mockMembers, OPEN_STATUSES, TEAM_MEMBER } from './ticketFixtures';
 
 function renderTicketsTab({ project, ...options } = {}) {
   mockMembers();
-  return renderComponent(<TicketsTab project={buildProject(project)} />, options);
+  return renderComponent(<TicketsTab project={buildProject({ doneCount: 3, ...project })} />, options);
 }
 
 test('requests the open tickets of the project first', async () => {
@@ -37,8 +37,28 @@ test('opens the ticket of a pressed row', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'TicketDetail', params: { ticketId: 'ticket-1' } });
 });
 
-test('lists done and rejected tickets after one press', async () => {
-  await renderTicketsTab({ project: { doneCount: 3 } });
+test('offers no filters in a project without tickets', async () => {
+  await renderTicketsTab({ project: { openCount: 0, doneCount: 0 } });
+
+  expect(screen.getByText('No tickets yet')).toBeVisible();
+  expect(screen.getByRole('button')).toHaveAccessibleName('New ticket');
+});
+
+test('lists a rejected ticket after one press, although no counter includes it', async () => {
+  const ticket = buildTicket({ title: 'Out of scope', status: 'rejected' });
+  mockApi
+    .onGet('/tickets')
+    .reply(({ params }) => [200, buildPage(params.status === OPEN_STATUSES ? [] : [ticket])]);
+  await renderTicketsTab({ project: { openCount: 0, doneCount: 0 } });
+
+  await pressButton('Show done and rejected');
+
+  expect(screen.getByText('Out of scope')).toBeVisible();
+});
+
+test('offers done and rejected tickets below the last open one', async () => {
+  mockApi.onGet('/tickets').reply(200, buildPage([buildTicket()]));
+  await renderTicketsTab();
 
   await pressButton('Show done and rejected');
 
@@ -66,6 +86,26 @@ test('combines the four filters', async () => {
     category: 'idea',
     assigneeId: TEAM_MEMBER.id,
   });
+});
+
+test('requests no members until the assignee filter is opened', async () => {
+  await renderTicketsTab();
+
+  expect(listRequests('GET', '/members')).toEqual([]);
+});
+
+test.each([
+  ['Status: Open', 'All', 'Status: All'],
+  ['Status: Open', 'On hold', 'Status: On hold'],
+  ['Assignee', 'Marek Nowak', 'Assignee: Marek Nowak'],
+  ['Assignee', 'Unassigned', 'Assignee: Unassigned'],
+])('labels the filter "%s" with the selection "%s"', async (buttonName, optionName, expectedButtonName) => {
+  await renderTicketsTab();
+
+  await pressButton(buttonName);
+  await pressControl('radio', optionName);
+
+  expect(screen.getByRole('button', { name: expectedButtonName })).toBeVisible();
 });
 
 test('offers to clear filters that match nothing', async () => {

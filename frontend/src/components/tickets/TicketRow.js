@@ -12,7 +12,6 @@ import Avatar from '../ui/Avatar';
 import Chip from '../ui/Chip';
 import Touchable from '../ui/Touchable';
 import DueDateChip from './DueDateChip';
-import TicketStatusChip from './TicketStatusChip';
 
 function TicketRow({ ticket, hasProjectName = false }) {
   const { t } = useTranslation();
@@ -20,13 +19,14 @@ function TicketRow({ ticket, hasProjectName = false }) {
   const getPersonName = usePersonName();
   const { formatDate } = useDateFormat();
   const { number, title, assignee, dueAt, commentCount } = ticket;
+  const status = describeTicketValue(t, 'status', ticket.status);
   const priority = describeTicketValue(t, 'priority', ticket.priority);
   const category = describeTicketValue(t, 'category', ticket.category);
 
   const accessibleName = compact([
     `#${number} ${title}`,
     hasProjectName && ticket.projectName,
-    t(`ticketStatus.${ticket.status}`),
+    status.label,
     priority.label,
     category.label,
     assignee && getPersonName(assignee),
@@ -54,7 +54,7 @@ function TicketRow({ ticket, hasProjectName = false }) {
       </View>
       <View style={[styles.line, styles.details]}>
         <View style={styles.chips}>
-          <TicketStatusChip status={ticket.status} />
+          <Chip {...status} />
           <Chip {...priority} isPlain />
           <Chip {...category} isPlain />
           {dueAt && <DueDateChip ticket={ticket} />}

@@ -1,44 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useListTicketsInfiniteQuery } from '../../api/ticket.api';
 import { theme } from '../../constants/theme';
-import { DEFAULT_TICKET_FILTERS, getFilterParameters } from '../../utils/ticketFilters';
-import EmptyState from '../ui/EmptyState';
+import { useProjectTickets } from '../../hooks/useProjectTickets';
+import { CLOSED_TICKET_FILTERS, DEFAULT_TICKET_FILTERS } from '../../utils/ticketFilters';
 import FloatingButton from '../ui/FloatingButton';
 import PagedList from '../ui/PagedList';
 import Pill from '../ui/Pill';
 import TicketFilterBar from './TicketFilterBar';
 import TicketRow from './TicketRow';
+import TicketsEmptyState from './TicketsEmptyState';
 
 function renderTicket({ item }) {
   return <TicketRow ticket={item} />;
 }
 
-export default function TicketsTab({ project }) {
+function TicketsTab({ project }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [filters, setFilters] = useState(DEFAULT_TICKET_FILTERS);
-  const query = useListTicketsInfiniteQuery({ projectId: project.id, ...getFilterParameters(filters) });
+  const { query, hasMatches, isProjectEmpty } = useProjectTickets(project, filters);
   const isFiltered = !isEqual(filters, DEFAULT_TICKET_FILTERS);
 
-  const emptyState = isFiltered ? (
-    <EmptyState
-      icon="funnel-outline"
-      color="textMuted"
-      title={t('tickets.list.noMatchTitle')}
-      message={t('tickets.list.noMatchMessage')}
-      actionLabel={t('tickets.filters.clear')}
-      actionVariant="secondary"
-      onAction={() => setFilters(DEFAULT_TICKET_FILTERS)}
-    />
-  ) : (
-    <EmptyState
-      icon="ticket-outline"
-      title={t('tickets.list.emptyTitle')}
-      message={!project.archived && t('tickets.list.emptyMessage')}
+  const emptyState = (
+    <TicketsEmptyState
+      isFiltered={isFiltered}
+      isProjectEmpty={isProjectEmpty}
+      isArchived={project.archived}
+      onFiltersChange={setFilters}
     />
   );
 
@@ -46,19 +37,18 @@ export default function TicketsTab({ project }) {
     <Pill
       label={t('tickets.list.showClosed')}
       icon="checkmark-done"
-      onPress={() => setFilters({ ...filters, status: 'closed' })}
+      onPress={() => setFilters(CLOSED_TICKET_FILTERS)}
     />
   );
-  const hasTickets = project.openCount + project.doneCount > 0;
-  const isClosedTicketsButtonVisible = hasTickets && !isFiltered && !query.hasNextPage;
-  const footerProps = isClosedTicketsButtonVisible && {
+  const listsAllOpenTickets = hasMatches && !isFiltered && !query.hasNextPage;
+  const footerProps = listsAllOpenTickets && {
     ListFooterComponent: closedTicketsButton,
     ListFooterComponentStyle: styles.footer,
   };
 
   return (
     <>
-      <TicketFilterBar filters={filters} onChange={setFilters} />
+      {(isFiltered || !isProjectEmpty) && <TicketFilterBar filters={filters} onChange={setFilters} />}
       <PagedList
         query={query}
         renderItem={renderTicket}
@@ -75,6 +65,8 @@ export default function TicketsTab({ project }) {
     </>
   );
 }
+
+export default memo(TicketsTab);
 
 const styles = StyleSheet.create({
   footer: { alignItems: 'center', marginTop: theme.spacing.md },

@@ -18,6 +18,7 @@ export default {
   filters: {
     open: 'Open',
     closed: 'Done and rejected',
+    all: 'All',
     oneStatus: 'One status only',
     anyone: 'Anyone',
     clear: 'Clear filters',

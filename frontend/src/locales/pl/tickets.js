@@ -20,8 +20,9 @@ export default {
   filters: {
     open: 'Otwarte',
     closed: 'Gotowe i odrzucone',
+    all: 'Wszystkie',
     oneStatus: 'Tylko jeden status',
-    anyone: 'Dowolny',
+    anyone: 'Dowolna osoba',
     clear: 'Wyczyść filtry',
   },
   list: {

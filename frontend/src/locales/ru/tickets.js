@@ -10,7 +10,7 @@ export default {
   },
   priority: { low: 'Низкий', normal: 'Обычный', high: 'Высокий', urgent: 'Срочный' },
   category: { bug: 'Ошибка', idea: 'Идея', question: 'Вопрос', change: 'Правка' },
-  unassigned: 'Не назначен',
+  unassigned: 'Без исполнителя',
   overdue: 'Просрочена',
   commentCount_one: '{{count}} комментарий',
   commentCount_few: '{{count}} комментария',
@@ -20,6 +20,7 @@ export default {
   filters: {
     open: 'Открытые',
     closed: 'Закрытые',
+    all: 'Все',
     oneStatus: 'Только один статус',
     anyone: 'Любой',
     clear: 'Сбросить фильтры',

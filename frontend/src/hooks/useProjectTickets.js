@@ -1,0 +1,18 @@
+import { getPageItems } from '../api/lists';
+import { useListTicketsInfiniteQuery } from '../api/ticket.api';
+import { CLOSED_TICKET_FILTERS, getFilterParameters } from '../utils/ticketFilters';
+
+/** Returns the `query` of the tickets that match `filters`, and whether `project` has no ticket at all. */
+export function useProjectTickets({ id: projectId, openCount, doneCount }, filters) {
+  const hasCountedTickets = openCount + doneCount > 0;
+  // Neither counter includes rejected tickets.
+  const closedQuery = useListTicketsInfiniteQuery(
+    { projectId, ...getFilterParameters(CLOSED_TICKET_FILTERS) },
+    { skip: hasCountedTickets },
+  );
+  const query = useListTicketsInfiniteQuery({ projectId, ...getFilterParameters(filters) });
+  const hasMatches = getPageItems(query.currentData).length > 0;
+  const hasClosedTickets = getPageItems(closedQuery.currentData).length > 0;
+
+  return { query, hasMatches, isProjectEmpty: !hasCountedTickets && !hasMatches && !hasClosedTickets };
+}
