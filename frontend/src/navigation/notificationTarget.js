@@ -1,9 +1,12 @@
 import { StackActions } from '@react-navigation/native';
-import { isEqual } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import { navigationRef } from './navigationRef';
 
-function getNotificationRoute({ type, template, projectId, targetId }) {
+function getNotificationRoute({ type, template, projectId, targetId, params }) {
   switch (template) {
+    case 'comment':
+    case 'internal_note':
+      return { name: 'TicketDetail', params: { ticketId: targetId, commentId: params.commentId } };
     case 'chat':
       return { name: 'ProjectDetail', params: { projectId, tab: 'chat' } };
     case 'release':
@@ -21,14 +24,21 @@ function getNotificationRoute({ type, template, projectId, targetId }) {
   }
 }
 
+/** Ignores `commentId`, which only selects a scroll position within the screen. */
+function isCurrentRoute(name, params) {
+  const route = navigationRef.getCurrentRoute();
+  return route.name === name && isEqual(omit(route.params, ['commentId']), omit(params, ['commentId']));
+}
+
 /** Opens the screen that a notification, or a push's `data`, leads to. */
 export function openNotificationTarget(notification) {
   const { name, params } = getNotificationRoute(notification);
-  const currentRoute = navigationRef.getCurrentRoute();
 
   if (name === 'Tabs') {
     navigationRef.dispatch(StackActions.popTo(name, params));
-  } else if (currentRoute.name !== name || !isEqual(currentRoute.params, params)) {
+  } else if (isCurrentRoute(name, params)) {
+    navigationRef.setParams(params);
+  } else {
     // `navigate` would reuse an open screen of another record, with that record's composer text.
     navigationRef.dispatch(StackActions.push(name, params));
   }

@@ -41,6 +41,7 @@ export default function ChatMessageList({ thread: { messages, query }, actions, 
         initialNumToRender={15}
         maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         onEndReached={handleEndReached}
         onScroll={({ nativeEvent }) =>
           setIsFarFromNewest(nativeEvent.contentOffset.y > SCROLL_BUTTON_THRESHOLD)

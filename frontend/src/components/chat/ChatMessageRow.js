@@ -30,10 +30,11 @@ function ChatMessageRow({ message, isOwn, isFirstOfDay, isFirstOfGroup, isLastOf
         <Pressable
           accessible={false}
           onLongPress={openMenu}
-          style={[
+          style={({ pressed }) => [
             styles.bubble,
             isOwn ? styles.ownBubble : styles.otherBubble,
             photoUrl && styles.photoBubble,
+            pressed && styles.pressed,
           ]}
         >
           {!isOwn && isFirstOfGroup && (
@@ -76,6 +77,7 @@ const styles = StyleSheet.create({
   ownBubble: { borderBottomRightRadius: 4, backgroundColor: theme.colors.accentSurface },
   otherBubble: { borderBottomLeftRadius: 4, backgroundColor: theme.colors.surface },
   photoBubble: { width: 256 },
+  pressed: { opacity: theme.opacities.pressed },
   photo: { width: '100%', height: 160, marginVertical: theme.spacing.xs },
   status: { alignSelf: 'flex-end' },
 });

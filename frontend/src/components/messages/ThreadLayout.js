@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-/** Keeps `composer` directly above the keyboard, and gives `children` the remaining height. */
+/** Gives `children` the height above `composer`. The enclosing Screen needs `isKeyboardAvoiding`. */
 export default function ThreadLayout({ composer, children }) {
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.layout}>
+    <View style={styles.layout}>
       <View style={styles.content}>{children}</View>
       {composer}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -7,6 +7,7 @@ import { theme } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useScrollToRow } from '../../hooks/useScrollToRow';
 import { buildActivityItems } from '../../utils/threadItems';
 import OlderMessagesButton from '../messages/OlderMessagesButton';
 import AppText from '../ui/AppText';
@@ -15,9 +16,16 @@ import SectionTitle from '../ui/SectionTitle';
 import CommentRow from './CommentRow';
 import StatusChangeRow from './StatusChangeRow';
 
-/** Scrolls `summary` together with the ticket's comments and status changes, oldest first. */
+// The summary takes about half of the viewport.
+const INITIAL_ROW_COUNT = 5;
+
+/**
+ * Scrolls `summary` together with the ticket's comments and status changes, oldest first.
+ * The comment with `targetCommentId` is highlighted and scrolled into view.
+ */
 export default function ActivityList({
   ticketId,
+  targetCommentId,
   thread: { messages, query },
   actions,
   summary,
@@ -42,10 +50,16 @@ export default function ActivityList({
     [messages, query.hasNextPage, statusChanges],
   );
 
-  function renderItem({ item: { at, comment, statusChange } }) {
+  const isTarget = ({ comment }) => comment !== undefined && comment.id === targetCommentId;
+  const targetIndex = items.findIndex(isTarget);
+  const retryScroll = useScrollToRow(listProps.ref, { rowId: targetCommentId, rowIndex: targetIndex });
+
+  function renderItem({ item: { at, comment, statusChange }, index }) {
     const time = isSameDay(at, now) ? formatTime(at) : formatDateTime(at, now);
-    if (comment) return <CommentRow comment={comment} time={time} actions={actions} />;
-    return <StatusChangeRow statusChange={statusChange} time={time} />;
+    if (statusChange) return <StatusChangeRow statusChange={statusChange} time={time} />;
+    return (
+      <CommentRow comment={comment} time={time} isHighlighted={index === targetIndex} actions={actions} />
+    );
   }
 
   function renderEmptyText() {
@@ -57,7 +71,10 @@ export default function ActivityList({
       data={items}
       renderItem={renderItem}
       refreshControl={refreshControl}
+      initialNumToRender={Math.max(targetIndex, 0) + INITIAL_ROW_COUNT}
+      onScrollToIndexFailed={retryScroll}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       ListHeaderComponent={
         <View style={styles.header}>
           {summary}

@@ -11,7 +11,7 @@ import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import Chip from '../ui/Chip';
 
-function CommentRow({ comment, time, actions }) {
+function CommentRow({ comment, time, isHighlighted, actions }) {
   const { t } = useTranslation();
   const getPersonName = usePersonName();
   const openMenu = () => actions.openMenu(comment);
@@ -20,7 +20,12 @@ function CommentRow({ comment, time, actions }) {
     <Pressable
       accessible={false}
       onLongPress={openMenu}
-      style={({ pressed }) => [styles.row, comment.isInternal && styles.internal, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.row,
+        comment.isInternal && styles.internal,
+        isHighlighted && styles.highlighted,
+        pressed && styles.pressed,
+      ]}
     >
       <Avatar person={comment.author} />
       <View style={styles.content}>
@@ -34,7 +39,9 @@ function CommentRow({ comment, time, actions }) {
           )}
         </View>
         {Boolean(comment.text) && <LinkedText text={comment.text} onLongPress={openMenu} />}
-        <PhotoThumbnails urls={comment.photoUrls} onLongPress={openMenu} style={styles.photos} />
+        {comment.photoUrls.length > 0 && (
+          <PhotoThumbnails urls={comment.photoUrls} onLongPress={openMenu} style={styles.photos} />
+        )}
         {comment.deliveryStatus === 'failed' && <DeliveryFailure message={comment} actions={actions} />}
       </View>
     </Pressable>
@@ -59,6 +66,8 @@ const styles = StyleSheet.create({
     borderColor: getTint('warning', 0.5),
     backgroundColor: getTint('warning', 0.06),
   },
+  // Neutral, because an amber tint would resemble an internal note.
+  highlighted: { backgroundColor: theme.colors.surfaceRaised },
   pressed: { backgroundColor: theme.colors.surface },
   content: { flex: 1, gap: 2 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -8,7 +9,7 @@ import AppText from '../ui/AppText';
 import TicketFieldPills from './TicketFieldPills';
 import TicketMeetings from './TicketMeetings';
 
-export default function TicketSummary({ ticket, isReadOnly }) {
+function TicketSummary({ ticket, isReadOnly }) {
   const getPersonName = usePersonName();
   const { formatDateTime } = useDateFormat();
 
@@ -24,11 +25,13 @@ export default function TicketSummary({ ticket, isReadOnly }) {
       </View>
       <TicketFieldPills ticket={ticket} isReadOnly={isReadOnly} />
       {Boolean(ticket.description) && <LinkedText text={ticket.description} />}
-      <PhotoThumbnails urls={ticket.photoUrls} />
+      {ticket.photoUrls.length > 0 && <PhotoThumbnails urls={ticket.photoUrls} />}
       <TicketMeetings ticketId={ticket.id} />
     </View>
   );
 }
+
+export default memo(TicketSummary);
 
 const styles = StyleSheet.create({
   summary: {

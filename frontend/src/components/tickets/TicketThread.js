@@ -15,7 +15,7 @@ import ActivityList from './ActivityList';
 import CommentEditor from './CommentEditor';
 import TicketSummary from './TicketSummary';
 
-export default function TicketThread({ ticket, isReadOnly, onRefresh }) {
+export default function TicketThread({ ticket, targetCommentId, isReadOnly, onRefresh }) {
   const { t } = useTranslation();
   const membership = useMembership();
   const thread = useThread('comment', ticket.id);
@@ -61,6 +61,7 @@ export default function TicketThread({ ticket, isReadOnly, onRefresh }) {
     <ThreadLayout composer={!isReadOnly && composer}>
       <ActivityList
         ticketId={ticket.id}
+        targetCommentId={targetCommentId}
         thread={thread}
         actions={messageActions}
         summary={<TicketSummary ticket={ticket} isReadOnly={isReadOnly} />}

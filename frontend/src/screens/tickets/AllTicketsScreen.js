@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useListTicketsInfiniteQuery } from '../../api/ticket.api';
 import TicketRow from '../../components/tickets/TicketRow';
 import EmptyState from '../../components/ui/EmptyState';
@@ -45,7 +44,7 @@ export default function AllTicketsScreen() {
   );
 
   return (
-    <Screen header={<ScreenHeader title={t('tickets.all.title')} />}>
+    <Screen header={<ScreenHeader title={t('tickets.all.title')} />} isKeyboardAvoiding>
       <SearchInput
         aria-label={t('tickets.all.search')}
         placeholder={t('tickets.all.searchPlaceholder')}
@@ -65,14 +64,11 @@ export default function AllTicketsScreen() {
           />
         ))}
       </PillRow>
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.results}>
-        <PagedList query={query} renderItem={renderTicket} emptyState={emptyState} />
-      </KeyboardAvoidingView>
+      <PagedList query={query} renderItem={renderTicket} emptyState={emptyState} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: theme.spacing.lg, marginVertical: theme.spacing.xs },
-  results: { flex: 1 },
 });

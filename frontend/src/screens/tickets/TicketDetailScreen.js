@@ -11,7 +11,7 @@ import { useTicket } from '../../hooks/useTicket';
 
 export default function TicketDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { ticketId } = route.params;
+  const { ticketId, commentId } = route.params;
   const query = useTicket(ticketId);
   const isDeleted = query.error?.status === 404;
   const ticket = isDeleted ? undefined : query.data;
@@ -26,11 +26,17 @@ export default function TicketDetailScreen({ route }) {
   );
 
   return (
-    <Screen header={header}>
+    <Screen header={header} isKeyboardAvoiding>
       {isReadOnly && <ArchivedBanner projectId={project.id} />}
       <QueryState query={query} notFoundTitle={t('tickets.detail.deletedTitle')}>
         {() => (
-          <TicketThread key={ticket.id} ticket={ticket} isReadOnly={isReadOnly} onRefresh={query.refetch} />
+          <TicketThread
+            key={ticket.id}
+            ticket={ticket}
+            targetCommentId={commentId}
+            isReadOnly={isReadOnly}
+            onRefresh={query.refetch}
+          />
         )}
       </QueryState>
       {isDeleted && <UnsentMessages threadId={ticketId} />}
