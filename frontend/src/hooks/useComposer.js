@@ -1,6 +1,6 @@
 import { getTextLength, TEXT_RULES } from '@kwitek/common';
 import { without } from 'es-toolkit';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { triggerHaptic } from '../utils/haptics';
 import { showErrorToast } from '../utils/toast';
@@ -17,12 +17,12 @@ export function useComposer({ draftKey, initialContent = EMPTY_CONTENT, onSend }
   const { t } = useTranslation();
   const { initialDraft, saveDraft, clearDraft } = useDraft(draftKey);
   const [content, setContent] = useState(initialDraft?.content ?? initialContent);
-  const [pendingFiles, setPendingFiles] = useState(initialDraft?.pendingFiles ?? []);
   const [isSending, setIsSending] = useState(false);
   const photoUploads = useUploads(
     ({ url }) => setContent((current) => ({ ...current, photoUrls: [...current.photoUrls, url] })),
-    { interruptedFiles: pendingFiles, onPendingFilesChange: setPendingFiles },
+    { interruptedFiles: initialDraft?.pendingFiles },
   );
+  const { pendingFiles } = photoUploads;
 
   const text = content.text.trim();
   const limit = TEXT_RULES.message.maxLength;
@@ -32,10 +32,10 @@ export function useComposer({ draftKey, initialContent = EMPTY_CONTENT, onSend }
   const hasFailedUpload = photoUploads.uploads.some(({ hasFailed }) => hasFailed);
   const hasDraft = pendingFiles.length > 0 || (!isEmpty && content !== initialContent);
 
+  const persistDraft = useEffectEvent(() => (hasDraft ? saveDraft({ content, pendingFiles }) : clearDraft()));
   useEffect(() => {
-    if (hasDraft) saveDraft({ content, pendingFiles });
-    else clearDraft();
-  }, [clearDraft, content, hasDraft, pendingFiles, saveDraft]);
+    persistDraft();
+  }, [content, pendingFiles.length]);
 
   function updateContent(changes) {
     setContent((current) => ({ ...current, ...changes }));

@@ -9,12 +9,13 @@ import { useServices } from './useServices';
 
 /**
  * Offers the camera and the gallery, and passes at most `limit` resized files to `onPick`.
+ * `onPreparingChange` reports the interval in which they are picked and resized, which can take seconds.
  * The caller renders `pickerSheet`, which also has a remove action if `onRemove` is given.
  *
  * Android may destroy the app while the system picker is open. `pickerKey` is persisted meanwhile,
  * so that only the form that opened the picker recovers its result.
  */
-export function usePhotoPicker({ pickerKey, limit, onPick, onRemove }) {
+export function usePhotoPicker({ pickerKey, limit, onPick, onPreparingChange, onRemove }) {
   const { t } = useTranslation();
   const { photoPicker } = useServices();
   const { initialDraft: interruptedPickerKey, saveDraft, clearDraft } = useDraft('photoPicker');
@@ -23,12 +24,14 @@ export function usePhotoPicker({ pickerKey, limit, onPick, onRemove }) {
 
   async function runPicker(getFiles) {
     saveDraft(pickerKey);
+    onPreparingChange(true);
     try {
       const files = await getFiles(photoPicker, { limit });
       onPick(files.slice(0, limit));
     } catch {
       showFailureToast(t('photos.pickFailed'));
     }
+    onPreparingChange(false);
     clearDraft();
   }
 

@@ -14,18 +14,17 @@ function createUpload(file) {
 
 /**
  * Uploads files and passes each `{url, name, size}` to `onUploaded`, which must not read render-time state.
- * `uploads` lists the running and failed ones; while it has any, `blockingReason` says why not to submit.
- * A draft stores their files from `onPendingFilesChange`; as `interruptedFiles` they are offered for a retry.
+ * `uploads` lists the running and failed ones. While it has any, or `isPreparing` announces more files,
+ * `blockingReason` says why not to submit.
+ * A draft stores `pendingFiles`; as `interruptedFiles` they are offered for a retry.
  */
-export function useUploads(
-  onUploaded,
-  { mediaType = 'photo', interruptedFiles = [], onPendingFilesChange } = {},
-) {
+export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles = [] } = {}) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [uploads, setUploads] = useState(() =>
     interruptedFiles.map((file) => ({ ...createUpload(file), hasFailed: true })),
   );
+  const [isPreparing, setIsPreparing] = useState(false);
   // One transfer at a time keeps the files in the order in which they were picked.
   const [enqueueTransfer] = useState(() => pLimit(1));
 
@@ -66,22 +65,20 @@ export function useUploads(
   }
 
   function getBlockingReason() {
-    if (uploads.length === 0) return null;
+    if (uploads.length === 0 && !isPreparing) return null;
     const reason = uploads.some(({ hasFailed }) => hasFailed) ? 'uploadFailed' : 'uploadInProgress';
     return t(`${TRANSLATION_AREAS[mediaType]}.${reason}`);
   }
-
-  const reportPendingFiles = useEffectEvent(() => onPendingFilesChange?.(uploads.map(({ file }) => file)));
-  useEffect(() => {
-    reportPendingFiles();
-  }, [uploads.length]);
 
   const abortUploads = useEffectEvent(() => uploads.forEach(({ controller }) => controller.abort()));
   useEffect(() => () => abortUploads(), []);
 
   return {
     uploads,
+    pendingFiles: uploads.map(({ file }) => file),
+    isPreparing,
     blockingReason: getBlockingReason(),
+    setIsPreparing,
     startUploads,
     retryUpload: sendUpload,
     cancelUpload,

@@ -63,6 +63,16 @@ test('keeps text over the limit and states the excess', async () => {
   expect(getSendButton()).toBeDisabled();
 });
 
+test('disables Send while a photo is being resized', async () => {
+  const { services } = await renderTicketDetail();
+  jest.spyOn(services.photoPicker, 'convertImage').mockReturnValue(new Promise(() => {}));
+  await enterText('Write a comment', 'See the photo');
+
+  await addGalleryPhoto();
+
+  expect(getSendButton()).toBeDisabled();
+});
+
 test('disables Send until a failed upload is resolved', async () => {
   await renderTicketDetail();
   await setConnectivity('offline');

@@ -54,6 +54,15 @@ describe('picking', () => {
     expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
   });
 
+  test('blocks the submit while a photo is being resized', async () => {
+    const { services } = await renderNewTicket();
+    jest.spyOn(services.photoPicker, 'convertImage').mockReturnValue(new Promise(() => {}));
+
+    await addGalleryPhoto();
+
+    expect(await submitTicket()).toBeUndefined();
+  });
+
   test('reports a photo that cannot be decoded', async () => {
     const { services } = await renderNewTicket();
     jest.spyOn(services.photoPicker, 'convertImage').mockRejectedValue(new Error('Decoding failed'));

@@ -5,8 +5,8 @@ import { getTint, theme } from '../../constants/theme';
 import { useComposer } from '../../hooks/useComposer';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import AttachmentTiles from '../photos/AttachmentTiles';
-import AppText from '../ui/AppText';
 import Banner from '../ui/Banner';
+import ErrorText from '../ui/ErrorText';
 import IconButton from '../ui/IconButton';
 import ComposerInput from './ComposerInput';
 
@@ -31,6 +31,7 @@ export default function Composer({
     pickerKey: draftKey,
     limit: maxPhotoCount - photoCount,
     onPick: photoUploads.startUploads,
+    onPreparingChange: photoUploads.setIsPreparing,
   });
 
   function getSendButtonProps() {
@@ -42,7 +43,7 @@ export default function Composer({
   return (
     <View style={[styles.composer, isInternal && styles.internalComposer]}>
       {isInternal && <Banner icon="lock-closed" text={t('messages.internalNote.hint')} />}
-      {photoCount > 0 && (
+      {(photoCount > 0 || photoUploads.isPreparing) && (
         <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.row}>
           <AttachmentTiles
             photoUrls={photoUrls}
@@ -51,17 +52,13 @@ export default function Composer({
           />
         </ScrollView>
       )}
-      {errorText && (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="danger" style={styles.error}>
-          {errorText}
-        </AppText>
-      )}
+      {errorText && <ErrorText text={errorText} style={styles.error} />}
       <View style={styles.row}>
         <IconButton
           icon="image-outline"
           label={t('photos.add')}
           variant="filled"
-          isDisabled={photoCount >= maxPhotoCount}
+          isDisabled={photoCount >= maxPhotoCount || photoUploads.isPreparing}
           onPress={openPicker}
         />
         <ComposerInput

@@ -60,8 +60,6 @@ const styles = StyleSheet.create({
     paddingVertical: VERTICAL_PADDING,
     fontSize: theme.textStyles.body.fontSize,
     color: theme.colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   internalSwitch: { margin: -BORDER_WIDTH, marginLeft: -theme.spacing.md },
 });

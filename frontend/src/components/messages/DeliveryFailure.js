@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { copyText } from '../../utils/clipboard';
 import { getErrorText } from '../../utils/toast';
-import AppText from '../ui/AppText';
 import Button from '../ui/Button';
+import ErrorText from '../ui/ErrorText';
 
 /** Says why the server rejected a queued `message`, and offers Retry, Copy and Delete. */
 export default function DeliveryFailure({ message, actions }) {
@@ -12,9 +12,7 @@ export default function DeliveryFailure({ message, actions }) {
 
   return (
     <View>
-      <AppText role="alert" variant="secondary" color="danger">
-        {getErrorText(message.error)}
-      </AppText>
+      <ErrorText text={getErrorText(message.error)} />
       <View style={styles.actions}>
         <Button
           label={t('common.retry')}

@@ -3,13 +3,12 @@ import { theme } from '../../constants/theme';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 import AuthorizedImage from './AuthorizedImage';
-
-export const PHOTO_TILE_SIZE = 80;
+import { photoStyles } from './photoStyles';
 
 /** A photo in a form or composer, with a remove button. `children` are drawn over the photo. */
 export default function AttachmentTile({ url, removeLabel, onRemove, children }) {
   return (
-    <View style={styles.tile}>
+    <View style={photoStyles.tile}>
       <AuthorizedImage url={url} variant="thumbnail" style={StyleSheet.absoluteFill} />
       {children}
       <Touchable aria-label={removeLabel} onPress={onRemove} style={styles.removeButton}>
@@ -22,13 +21,6 @@ export default function AttachmentTile({ url, removeLabel, onRemove, children })
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    width: PHOTO_TILE_SIZE,
-    height: PHOTO_TILE_SIZE,
-    borderRadius: theme.radii.sm,
-    backgroundColor: theme.colors.surfaceRaised,
-    overflow: 'hidden',
-  },
   removeButton: {
     position: 'absolute',
     top: 0,

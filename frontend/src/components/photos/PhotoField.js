@@ -1,5 +1,6 @@
 import { MAX_PHOTO_COUNT } from '@kwitek/common';
 import { without } from 'es-toolkit';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
@@ -8,8 +9,8 @@ import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useUploads } from '../../hooks/useUploads';
 import FormField from '../ui/FormField';
 import IconButton from '../ui/IconButton';
-import { PHOTO_TILE_SIZE } from './AttachmentTile';
 import AttachmentTiles from './AttachmentTiles';
+import { photoStyles } from './photoStyles';
 
 /**
  * Edits two values of a react-hook-form `form`: `photoUrls`, and `pendingFiles` for photos not yet uploaded.
@@ -20,34 +21,45 @@ export default function PhotoField({ form, pickerKey }) {
   const setPhotoUrls = (urls) => form.setValue('photoUrls', urls, { shouldDirty: true });
   const photoUploads = useUploads(({ url }) => setPhotoUrls([...form.getValues('photoUrls'), url]), {
     interruptedFiles: form.getValues('pendingFiles'),
-    onPendingFilesChange: (files) => form.setValue('pendingFiles', files, { shouldDirty: true }),
   });
-  const { uploads, blockingReason, startUploads } = photoUploads;
+  const { pendingFiles, isPreparing, blockingReason, setIsPreparing, startUploads } = photoUploads;
   const { value: photoUrls, errorText } = useUploadFieldController({
     control: form.control,
     name: 'photoUrls',
     blockingReason,
   });
-  const photoCount = photoUrls.length + uploads.length;
+  const photoCount = photoUrls.length + pendingFiles.length;
   const limit = MAX_PHOTO_COUNT - photoCount;
-  const { openPicker, pickerSheet } = usePhotoPicker({ pickerKey, limit, onPick: startUploads });
+  const { openPicker, pickerSheet } = usePhotoPicker({
+    pickerKey,
+    limit,
+    onPick: startUploads,
+    onPreparingChange: setIsPreparing,
+  });
+
+  const savePendingFiles = useEffectEvent(() =>
+    form.setValue('pendingFiles', pendingFiles, { shouldDirty: true }),
+  );
+  useEffect(() => {
+    savePendingFiles();
+  }, [pendingFiles.length]);
 
   return (
     <FormField label={t('photos.fieldLabel', { photoCount, maxCount: MAX_PHOTO_COUNT })} error={errorText}>
-      <View style={styles.tiles}>
+      <View style={photoStyles.tiles}>
         <AttachmentTiles
           photoUrls={photoUrls}
           photoUploads={photoUploads}
           onRemove={(url) => setPhotoUrls(without(photoUrls, url))}
         />
-        {limit > 0 && (
+        {limit > 0 && !isPreparing && (
           <IconButton
             icon="camera-outline"
             iconSize={24}
             color="textMuted"
             label={t('photos.add')}
             onPress={openPicker}
-            style={styles.addButton}
+            style={[photoStyles.tile, styles.addButton]}
           />
         )}
       </View>
@@ -57,13 +69,10 @@ export default function PhotoField({ form, pickerKey }) {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },
   addButton: {
-    width: PHOTO_TILE_SIZE,
-    height: PHOTO_TILE_SIZE,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: getTint('textMuted', 0.45),
-    borderRadius: theme.radii.sm,
+    backgroundColor: theme.colors.surface,
   },
 });

@@ -22,9 +22,8 @@ export default function SinglePhotoField({
   style,
 }) {
   const setPhotoUrl = (url) => form.setValue(name, url, { shouldDirty: true });
-  const { uploads, blockingReason, startUploads, retryUpload, cancelUpload } = useUploads(({ url }) =>
-    setPhotoUrl(url),
-  );
+  const photoUploads = useUploads(({ url }) => setPhotoUrl(url));
+  const { uploads, blockingReason, setIsPreparing, startUploads, retryUpload, cancelUpload } = photoUploads;
   const { value: photoUrl, errorText } = useUploadFieldController({
     control: form.control,
     name,
@@ -41,6 +40,7 @@ export default function SinglePhotoField({
     pickerKey,
     limit: 1,
     onPick: replaceUpload,
+    onPreparingChange: setIsPreparing,
     onRemove: photoUrl && !upload ? () => setPhotoUrl(null) : undefined,
   });
 

@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import { theme } from '../../constants/theme';
+
+const TILE_SIZE = 80;
+
+export const photoStyles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    borderRadius: theme.radii.sm,
+    backgroundColor: theme.colors.surfaceRaised,
+    overflow: 'hidden',
+  },
+});
