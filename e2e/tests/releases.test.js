@@ -23,7 +23,7 @@ async function publishRelease(phone, file) {
   await page.getByText('No downloads yet').waitFor();
 }
 
-test("acceptance check 10: the admin sees the name and time of a client's download", async () => {
+test("the admin sees the name and time of a client's download", async () => {
   const { admin, client } = await createTestPanel();
   const adminPhone = await openReleasesTab(admin);
   const clientPhone = await openReleasesTab(client);

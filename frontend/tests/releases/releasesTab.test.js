@@ -47,7 +47,7 @@ test.each([
   ['a client', { role: 'client' }],
   ['a team member', { role: 'team' }],
   ['an admin of an archived project', { project: { archived: true } }],
-])('offers %s the download as the only button', async (_name, options) => {
+])('offers %s the download as the only button', async (description, options) => {
   await renderReleasesTab(options);
 
   expect(screen.getByRole('button')).toHaveAccessibleName('Download Handbook.pdf, 48 MB');
@@ -56,7 +56,7 @@ test.each([
 test.each([
   ['the empty state', []],
   ['the floating button', [buildRelease()]],
-])('opens the editor from %s', async (_name, releases) => {
+])('opens the editor from %s', async (description, releases) => {
   await renderReleasesTab({ releases });
 
   await pressButton('New release');

@@ -11,7 +11,6 @@ const TILE_SIZE = 40;
 export default function AttachmentRow({
   icon,
   name,
-  nameLineCount = 1,
   description,
   descriptionColor = 'textMuted',
   progress,
@@ -27,7 +26,7 @@ export default function AttachmentRow({
         <Icon name={icon} color="text" />
       </View>
       <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={nameLineCount}>
+        <AppText variant="label" numberOfLines={3}>
           {name}
         </AppText>
         <AppText variant="caption" color={descriptionColor} numberOfLines={1} style={styles.description}>

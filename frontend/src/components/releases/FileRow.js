@@ -19,7 +19,6 @@ export default function FileRow({ file: { name, size = 0 }, progress, ...rowProp
     <AttachmentRow
       icon={getFileIcon(name)}
       name={name}
-      nameLineCount={3}
       description={description}
       progress={progress}
       {...rowProps}

@@ -14,8 +14,8 @@ import ListRow from '../ui/ListRow';
 import FileRow from './FileRow';
 import UploadRow from './UploadRow';
 
-/** Returns the translation key of the reason to refuse `document` as an addition to `fileCount` files. */
-function getRefusalKey(document, fileCount) {
+/** Returns the translation key of the error in adding `document` to `fileCount` files, or null. */
+function getValidationErrorKey(document, fileCount) {
   if (document.size > MAX_FILE_BYTES) return 'releases.fileTooLarge';
   if (validateText(document.name, TEXT_RULES.fileName)) return 'releases.fileNameTooLong';
   return fileCount >= MAX_RELEASE_FILE_COUNT ? 'releases.tooManyFiles' : null;
@@ -25,7 +25,7 @@ function getRefusalKey(document, fileCount) {
 export default function ReleaseFilesField({ form, fileUploads, onChange }) {
   const { t } = useTranslation();
   const { fileTransfer } = useServices();
-  const [refusalText, setRefusalText] = useState('');
+  const [selectionErrorText, setSelectionErrorText] = useState('');
   const { uploads, blockingReason, startUploads, retryUpload, cancelUpload } = fileUploads;
   const { value: files, errorText } = useUploadFieldController({
     control: form.control,
@@ -37,14 +37,14 @@ export default function ReleaseFilesField({ form, fileUploads, onChange }) {
 
   function addDocuments(documents) {
     const acceptedDocuments = [];
-    const refusalTexts = new Set();
+    const errorTexts = new Set();
     for (const document of documents) {
-      const refusalKey = getRefusalKey(document, fileCount + acceptedDocuments.length);
-      if (refusalKey) refusalTexts.add(t(refusalKey, { name: document.name, ...limits }));
+      const errorKey = getValidationErrorKey(document, fileCount + acceptedDocuments.length);
+      if (errorKey) errorTexts.add(t(errorKey, { name: document.name, ...limits }));
       else acceptedDocuments.push(document);
     }
     form.clearErrors('files');
-    setRefusalText([...refusalTexts].join('\n'));
+    setSelectionErrorText([...errorTexts].join('\n'));
     startUploads(acceptedDocuments);
   }
 
@@ -52,7 +52,7 @@ export default function ReleaseFilesField({ form, fileUploads, onChange }) {
     <ListGroup
       title={t('releases.files')}
       hint={t('releases.filesHint', limits)}
-      error={errorText || refusalText}
+      error={errorText || selectionErrorText}
     >
       {fileCount > 0 && (
         <View style={styles.files}>

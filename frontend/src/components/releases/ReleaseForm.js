@@ -78,6 +78,7 @@ export default function ReleaseForm({ projectId, release }) {
         textRule={TEXT_RULES.title}
         label={t('releases.title')}
         placeholder={t('releases.titlePlaceholder')}
+        autoFocus={!release}
         {...getNextFieldProps(form, 'note')}
       />
       <ControlledInput

@@ -8,6 +8,7 @@ import { useCreateTicketMutation } from '../../api/ticket.api';
 import { useDraft } from '../../hooks/useDraft';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useMembership } from '../../hooks/useMembership';
+import { useProject } from '../../hooks/useProject';
 import { showToast } from '../../utils/toast';
 import PhotoField from '../photos/PhotoField';
 import Button from '../ui/Button';
@@ -37,6 +38,7 @@ export default function NewTicketForm({ projectId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canTriage = canTriageTickets(useMembership());
+  const { data: project } = useProject(projectId);
   const [createTicket] = useCreateTicketMutation();
   const draftKey = `ticket:${projectId}`;
   const { initialDraft, saveDraft, clearDraft } = useDraft(draftKey);
@@ -67,10 +69,10 @@ export default function NewTicketForm({ projectId }) {
 
   return (
     <FormScreen
-      header={<ScreenHeader title={t('tickets.editor.newTitle')} hasCloseButton />}
+      header={<ScreenHeader title={t('tickets.editor.newTitle')} subtitle={project?.name} hasCloseButton />}
       footer={<Button label={t('tickets.editor.create')} isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <TicketTextFields form={form} />
+      <TicketTextFields form={form} autoFocus={!initialDraft} />
       <TicketEnumField control={form.control} name="category" />
       <TicketEnumField control={form.control} name="priority" />
       <PhotoField form={form} pickerKey={draftKey} />

@@ -24,7 +24,7 @@ export default function TicketFieldPills({ ticket, isReadOnly }) {
   const membership = useMembership();
   const now = useCurrentTime();
   const getPersonName = usePersonName();
-  const { formatDateTime } = useDateFormat();
+  const { formatDate, formatDateTime, getRelativeDayName } = useDateFormat();
   const [updateTicket] = useUpdateTicketMutation();
   const [openField, setOpenField] = useState(null);
   const canTriage = !isReadOnly && canTriageTickets(membership);
@@ -49,8 +49,10 @@ export default function TicketFieldPills({ ticket, isReadOnly }) {
   function describeDueDate() {
     if (!ticket.dueAt)
       return { label: t('tickets.dueDate.none'), icon: 'calendar-outline', color: 'textMuted' };
-    const date = formatDateTime(ticket.dueAt, now);
-    if (!isTicketOverdue(ticket, now)) return { label: date, icon: 'calendar-outline' };
+    const dateTime = formatDateTime(ticket.dueAt, now);
+    if (!isTicketOverdue(ticket, now)) return { label: dateTime, icon: 'calendar-outline' };
+    // With the prefix, a weekday, a date and a time exceed the width of a small phone.
+    const date = getRelativeDayName(ticket.dueAt, now) ? dateTime : formatDate(ticket.dueAt);
     return { label: `${t('tickets.overdue')} · ${date}`, icon: 'alert-circle', color: 'danger' };
   }
 

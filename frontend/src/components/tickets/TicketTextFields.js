@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getNextFieldProps } from '../../utils/forms';
 import ControlledInput from '../ui/ControlledInput';
 
-export default function TicketTextFields({ form }) {
+export default function TicketTextFields({ form, autoFocus = false }) {
   const { t } = useTranslation();
 
   return (
@@ -14,6 +14,7 @@ export default function TicketTextFields({ form }) {
         textRule={TEXT_RULES.title}
         label={t('tickets.fields.title')}
         placeholder={t('tickets.editor.titlePlaceholder')}
+        autoFocus={autoFocus}
         {...getNextFieldProps(form, 'description')}
       />
       <ControlledInput

@@ -23,7 +23,7 @@ export default {
   internalNote: {
     title: 'Notatka wewnętrzna',
     placeholder: 'Notatka',
-    hint: 'Notatka wewnętrzna · klienci jej nie zobaczą',
+    hint: 'Klienci nie zobaczą tej notatki',
     send: 'Dodaj notatkę wewnętrzną',
   },
   chat: {
