@@ -51,7 +51,7 @@ test('after a reset the old password fails and the new one signs in', async () =
   await page.getByRole('heading', { name: 'Projects' }).waitFor();
 });
 
-test('an accepted invite shows the shared project', async () => {
+test('an invite code is accepted in lower case with a dash and spaces', async () => {
   const { code } = await createClientInvite(await createTestPanel());
   const { page } = await openPhone();
 

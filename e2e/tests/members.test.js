@@ -3,11 +3,7 @@ import { test } from 'node:test';
 
 import { clickButton, fillFields } from '../helpers/controls.js';
 import { createTestPanel, createUniqueEmail, openPhone, waitForMail } from '../helpers/index.js';
-
-async function openSettingsRow({ page }, name) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name }).click();
-}
+import { openSettingsRow } from '../helpers/settings.js';
 
 async function openMemberEditor(admin, member) {
   const phone = await openPhone(admin);
@@ -25,13 +21,13 @@ test("an invited client joins with the code from the admin's screen", async () =
   await openSettingsRow(adminPhone, 'Members and invites');
   await clickButton(adminPage, 'Invite');
   await fillFields(adminPage, { 'E-mail': email });
-  await adminPage.getByRole('checkbox', { name: 'Website' }).click();
+  await adminPage.getByRole('checkbox', { name: 'Website' }).check();
   await clickButton(adminPage, 'Send invite');
   const code = await adminPage.getByText(/^[A-Z\d]{4}-[A-Z\d]{4}$/).textContent();
   await waitForMail(email, new RegExp(code.replace('-', '')));
   await clickButton(adminPage, 'Done');
 
-  const { page: clientPage } = await openPhone(null);
+  const { page: clientPage } = await openPhone();
   await clickButton(clientPage, 'I have an invite code');
   await fillFields(clientPage, { 'Invite code': code, Name: 'Piotr Mazur', Password: 'a long password' });
   await clickButton(clientPage, 'Accept invite');
@@ -40,7 +36,7 @@ test("an invited client joins with the code from the admin's screen", async () =
   await adminPage.getByRole('button', { name: 'Piotr Mazur Website' }).waitFor();
 });
 
-test('a project that is taken from a client disappears from their phone', async () => {
+test("revoking a client's project access removes the project from their phone", async () => {
   const { admin, client } = await createTestPanel();
   const { page: clientPage } = await openPhone(client);
   await clientPage.getByRole('button', { name: 'Website' }).waitFor();

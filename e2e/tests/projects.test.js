@@ -17,7 +17,7 @@ test("a project created with a cover and a client appears on the client's phone"
     pickFiles(page.getByRole('button', { name: 'gallery' }), [await renderImage('brokenCheckout')]),
   ]);
   await fillFields(page, { Name: 'Online shop' });
-  await clickButton(page, 'Choose clients');
+  await clickButton(page, /^Choose clients/);
   await page.getByRole('checkbox', { name: client.name }).click();
   await clickButton(page, 'Done');
   await clickButton(page, 'Create project');
