@@ -38,7 +38,7 @@ test.each([
 
 test('lists a meeting across midnight on both days', async () => {
   await renderCalendar([buildMeetingItem('2027-01-12T23:00', '2027-01-13T01:00')]);
-  expect(screen.getByLabelText(/^Weekly review, 23:00 – Wed/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Weekly review, 23:00 starts/)).toBeOnTheScreen();
 
   await pressByLabel('Wednesday, 13 January, 1 meeting');
 

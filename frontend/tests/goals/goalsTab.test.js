@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import GoalsTab from '../../src/components/goals/GoalsTab';
 import Touchable from '../../src/components/ui/Touchable';
 import { theme } from '../../src/constants/theme';
 import { advanceTime, setAppState } from '../helpers/deviceEvents';
+import { pressButton, pressControl } from '../helpers/interactions';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
 import { buildProject } from '../helpers/records';
 import { getCurrentRoute, renderComponent } from '../helpers/renderScreen';
@@ -62,8 +63,7 @@ describe('marking a goal done', () => {
     mockApi.onPatch('/goals/goal-1').reply(createDeferredReply().waitForReply);
     await renderTab({ role: 'team' });
 
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Done: Content freeze' }));
-    await advanceTime();
+    await pressControl('checkbox', 'Done: Content freeze');
 
     expect(screen.getByRole('checkbox')).toBeChecked();
     expect(listRequests('PATCH', '/goals/goal-1')).toMatchObject([{ body: { done: true } }]);
@@ -73,8 +73,7 @@ describe('marking a goal done', () => {
     mockApi.onPatch('/goals/goal-1').reply(409, { code: 'project_archived' });
     await renderTab();
 
-    fireEvent.press(screen.getByRole('checkbox'));
-    await advanceTime();
+    await pressControl('checkbox');
 
     expect(screen.getByRole('checkbox')).not.toBeChecked();
     expect(screen.getByText('This project is archived and read-only')).toBeOnTheScreen();
@@ -100,8 +99,7 @@ test.each([
 test('opens the editor when an admin presses a goal', async () => {
   await renderTab();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Content freeze' }));
-  await advanceTime();
+  await pressButton('Content freeze');
 
   expect(getCurrentRoute()).toMatchObject({
     name: 'GoalEditor',
@@ -113,7 +111,7 @@ test('opens the description with its links when a client presses a goal', async 
   mockGoals([buildGoal({ description: 'Texts are at https://example.com/texts' })]);
   await renderTab({ role: 'client' });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Content freeze' }));
+  await pressButton('Content freeze');
 
   expect(await screen.findByRole('link', { name: 'https://example.com/texts' })).toBeOnTheScreen();
 });
@@ -135,7 +133,7 @@ test('loads the goals on Retry after an error', async () => {
   await renderTab();
   mockGoals([buildGoal()]);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Content freeze')).toBeOnTheScreen();
 });

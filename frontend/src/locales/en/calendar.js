@@ -19,6 +19,7 @@ export default {
   },
   states: { closed: 'Closed', done: 'Done', declined: 'Declined', overdue: 'Overdue' },
   due: 'due',
+  starts: 'starts',
   ends: 'ends',
   allDay: 'All day',
   repeats: 'Repeats',

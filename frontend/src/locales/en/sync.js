@@ -10,8 +10,7 @@ export default {
   noCalendars: 'This phone has no calendar that can take events. Add a calendar account in its settings.',
   syncAll: 'Sync all my meetings',
   syncAllHint: 'With the switch off, you choose meeting by meeting.',
-  intro:
-    'Keep your meetings in Google or Apple Calendar. They move and disappear there when they do in Kwitek.',
+  intro: 'Keep your meetings in Google or Apple Calendar. Changes and cancellations follow automatically.',
   oneWayHint:
     'Edit meetings in Kwitek: changes made in the calendar are undone. Your other events never leave this phone.',
   syncedTo: 'In {{calendar}}',

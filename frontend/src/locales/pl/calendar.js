@@ -25,6 +25,7 @@ export default {
   },
   states: { closed: 'Zamknięte', done: 'Osiągnięty', declined: 'Odrzucone', overdue: 'Po terminie' },
   due: 'termin',
+  starts: 'start',
   ends: 'koniec',
   allDay: 'Cały dzień',
   repeats: 'Powtarza się',

@@ -25,6 +25,7 @@ export default {
   },
   states: { closed: 'Закрыта', done: 'Достигнута', declined: 'Отклонена', overdue: 'Просрочена' },
   due: 'срок',
+  starts: 'начало',
   ends: 'конец',
   allDay: 'Весь день',
   repeats: 'Повторяется',
