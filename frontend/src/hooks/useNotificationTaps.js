@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { useCallback, useEffect, useRef } from 'react';
 import { useSelector, useStore } from 'react-redux';
+import { closeStackScreens } from '../navigation/closeStackScreens';
 import { openNotificationTarget } from '../navigation/notificationTarget';
 import { acceptNotificationTap } from '../store/notification.thunks';
 import { selectIsSignedIn, selectPanelId } from '../store/session.slice';
@@ -28,7 +29,6 @@ export function useNotificationTaps() {
 
   useEffect(() => {
     async function handleTap({ data: notification }) {
-      if (!selectIsSignedIn(store.getState())) return;
       try {
         await store.dispatch(acceptNotificationTap(notification));
         pendingNotificationRef.current = notification;
@@ -39,7 +39,14 @@ export function useNotificationTaps() {
     }
     // A token allows one panel switch, so a second tap waits for the first.
     const limitConcurrency = pLimit(1);
-    return pushService.onOpen((push) => limitConcurrency(handleTap, push));
+
+    return pushService.onOpen((push) => {
+      if (!selectIsSignedIn(store.getState())) return;
+      const enqueueTap = () => limitConcurrency(handleTap, push);
+      if (push.data.panelId === selectPanelId(store.getState())) enqueueTap();
+      // A panel switch unmounts the navigator, which no DiscardGuard could prevent.
+      else closeStackScreens(enqueueTap);
+    });
   }, [openPendingTarget, pushService, store]);
 
   function handleNavigationReady() {

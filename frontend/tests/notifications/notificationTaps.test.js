@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { createFakeServices } from '../../../dev/fakes/fakeServices';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { advanceTime, emitSocketEvent, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
+import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildAccount, buildNotification, buildPage } from '../helpers/records';
 import { renderApp } from '../helpers/renderApp';
@@ -44,6 +45,32 @@ test("switches panel and opens the ticket of a push from the user's other panel"
   expect(listRequests('POST', '/auth/switch-panel')).toMatchObject([{ body: { panelId: 'panel-2' } }]);
   expect(getCurrentRoute()).toMatchObject({ name: 'TicketDetail', params: { ticketId: 'ticket-2' } });
   expect(listRequests('GET', '/tickets/ticket-2')[0].headers.Authorization).toBe('Bearer token-panel-2');
+});
+
+async function tapOtherPanelPushOverChangedForm() {
+  const { services } = await renderApp();
+  mockPanelSwitch(buildAccount({ panel: { id: 'panel-2' } }));
+  await runAndSettle(() => navigationRef.navigate('TicketEditor', { projectId: 'project-1' }));
+  await enterText('Title', 'Unsaved title');
+  await tapPush(services, { panelId: 'panel-2', targetId: 'ticket-2' });
+}
+
+test('keeps a changed form and its panel when the user declines to discard it for a push', async () => {
+  await tapOtherPanelPushOverChangedForm();
+
+  await pressButton('Keep editing');
+
+  expect(screen.getByDisplayValue('Unsaved title')).toBeOnTheScreen();
+  expect(listRequests('POST', '/auth/switch-panel')).toHaveLength(0);
+});
+
+test("opens another panel's push once the user has discarded the changed form", async () => {
+  await tapOtherPanelPushOverChangedForm();
+
+  await pressButton('Discard');
+  await advanceTime();
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'TicketDetail', params: { ticketId: 'ticket-2' } });
 });
 
 test('switches panel once for two simultaneous taps', async () => {
