@@ -23,6 +23,45 @@ const IMPORT_ZONES = [
   createLayerZone('frontend/src', 'services', ['screens', 'components', 'hooks']),
 ];
 
+const COLOR_LITERAL_RESTRICTION = {
+  selector: 'Literal[value=/^(#[0-9a-fA-F]{6,8}$|rgba?\\()/]',
+  message: 'Colour literals belong in constants/theme.js.',
+};
+
+// Node and the browser accept everything below, so neither Jest nor the preview would fail on it.
+const HERMES_MESSAGE = 'Hermes may lack this. Use es-toolkit or date-fns.';
+const NON_HERMES_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'isWellFormed' },
+  { property: 'toWellFormed' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Promise', property: 'withResolvers' },
+  { object: 'Intl' },
+];
+const BROWSER_GLOBALS = ['crypto', 'document', 'localStorage', 'location', 'navigator', 'window'];
+const PHONE_SYNTAX_RESTRICTIONS = [
+  {
+    // Methods of Set.
+    selector: 'CallExpression[callee.property.name=/^(union|intersection|difference|isSu(b|per)setOf)$/]',
+    message: HERMES_MESSAGE,
+  },
+  {
+    selector:
+      'JSXExpressionContainer LogicalExpression[operator="&&"] > :matches([name=/^count$|Count$/], [property.name=/^(count|length|size)$|Count$/]).left',
+    message: 'A count of 0 is rendered outside Text, which is an error on a phone. Compare it with 0.',
+  },
+  {
+    selector: 'JSXOpeningElement[name.name=/^(App)?Text$/] > JSXAttribute[name.name="aria-live"]',
+    message: 'Text ignores aria-live on a phone. Use useAnnouncement.',
+  },
+  {
+    selector: 'JSXAttribute[name.name="automaticOffset"]',
+    message: 'Its measurement fails during a screen transition. Use <Screen isKeyboardAvoiding>.',
+  },
+];
+
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'dev/.data/']),
   js.configs.recommended,
@@ -46,16 +85,15 @@ export default defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['frontend/src/**'],
+    files: ['frontend/src/**', 'frontend/App.js', 'frontend/index.js', 'common/src/**', 'dev/phone.js'],
     ignores: ['frontend/src/constants/theme.js'],
     rules: {
-      'no-restricted-syntax': [
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
+      'no-restricted-properties': [
         'error',
-        {
-          selector: 'Literal[value=/^(#[0-9a-fA-F]{6,8}$|rgba?\\()/]',
-          message: 'Colour literals belong in constants/theme.js.',
-        },
+        ...NON_HERMES_PROPERTIES.map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
       ],
+      'no-restricted-syntax': ['error', COLOR_LITERAL_RESTRICTION, ...PHONE_SYNTAX_RESTRICTIONS],
     },
   },
 ]);
