@@ -1,5 +1,6 @@
+import { cloneDeep, isEqual } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { getFieldErrorText } from '../utils/forms';
 import { triggerHaptic } from '../utils/haptics';
 import { getErrorText, showErrorToast } from '../utils/toast';
@@ -25,11 +26,13 @@ function showSubmitError(form, error, fieldByErrorCode) {
 
 /**
  * Validates a react-hook-form `form` and passes its values to `sendValues(values, {idempotencyKey})`.
- * The key stays the same until a request succeeds, so a retry after a timeout creates one record.
+ * A retry with unchanged values reuses the key, so it creates one record. Changed values get a new key,
+ * because the server would answer the old one with the stored record and ignore the changes.
+ * `restoredAttempt` is the `{values, idempotencyKey}` of an unconfirmed request before a restart.
  */
-export function useFormSubmit(form, sendValues, { onSuccess, fieldByErrorCode = {} } = {}) {
+export function useFormSubmit(form, sendValues, { onSuccess, fieldByErrorCode = {}, restoredAttempt } = {}) {
   const { isSubmitting } = form.formState;
-  const [idempotencyKey, setIdempotencyKey] = useState(() => randomUUID());
+  const unconfirmedAttemptRef = useRef(restoredAttempt);
   const [submission, setSubmission] = useState(null);
   const handleSuccess = useEffectEvent(({ result, values }) => onSuccess?.(result, values));
 
@@ -40,10 +43,13 @@ export function useFormSubmit(form, sendValues, { onSuccess, fieldByErrorCode = 
   }, [submission]);
 
   async function sendValidValues(values) {
+    const attempt = unconfirmedAttemptRef.current;
+    const idempotencyKey = isEqual(values, attempt?.values) ? attempt.idempotencyKey : randomUUID();
+    unconfirmedAttemptRef.current = { values: cloneDeep(values), idempotencyKey };
     try {
       const result = await sendValues(values, { idempotencyKey });
       triggerHaptic();
-      setIdempotencyKey(randomUUID());
+      unconfirmedAttemptRef.current = undefined;
       setSubmission({ result, values });
     } catch (error) {
       showSubmitError(form, error, fieldByErrorCode);

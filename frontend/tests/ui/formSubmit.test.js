@@ -100,6 +100,18 @@ test('reuses the idempotency key until a request succeeds', async () => {
   expect(nextKey).not.toBe(failedKey);
 });
 
+test('sends values that were edited after a failure with a new idempotency key', async () => {
+  const sendValues = jest.fn().mockRejectedValueOnce({ code: 'timeout' });
+  await renderEditedForm({ sendValues });
+  await pressButton('Save');
+
+  await enterText('Title', 'Launch party');
+  await pressButton('Save');
+
+  const [failedKey, editedKey] = listIdempotencyKeys(sendValues);
+  expect(editedKey).not.toBe(failedKey);
+});
+
 test('ignores a submit while a request is in flight', async () => {
   const sendValues = jest.fn(createDeferredReply().waitForReply);
   await renderEditedForm({ sendValues });

@@ -51,10 +51,7 @@ export default function NewTicketForm({ projectId }) {
     return form.subscribe({ formState: { values: true }, callback });
   }, [clearDraft, form, saveDraft]);
 
-  async function sendTicket(values, submission) {
-    // An unchanged draft that was submitted before a restart may already be stored on the server.
-    const isResubmission = restoredKey !== undefined && isEqual(values, defaultValues);
-    const idempotencyKey = isResubmission ? restoredKey : submission.idempotencyKey;
+  async function sendTicket(values, { idempotencyKey }) {
     saveDraft({ ...values, idempotencyKey });
 
     const fields = omit(values, canTriage ? ['pendingFiles'] : ['pendingFiles', 'assigneeId', 'dueAt']);
@@ -65,6 +62,7 @@ export default function NewTicketForm({ projectId }) {
 
   const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, sendTicket, {
     onSuccess: () => navigation.goBack(),
+    restoredAttempt: restoredKey && { values: defaultValues, idempotencyKey: restoredKey },
   });
 
   return (
