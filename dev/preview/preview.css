@@ -17,6 +17,11 @@ textarea {
   field-sizing: content;
 }
 
+/* A Switch that is on keeps its `thumbColor` on a phone. */
+div:has(+ input[role='switch']:checked) {
+  background-color: #eef3ef !important;
+}
+
 .date-time-input {
   box-sizing: border-box;
   width: 100%;

@@ -1,8 +1,10 @@
+import { mapValues } from 'es-toolkit';
 import { StyleSheet, Text } from 'react-native';
 import { theme } from '../../constants/theme';
 
 export default function AppText({ variant = 'body', color = 'text', style, ...textProps }) {
-  return <Text style={[styles[variant], { color: theme.colors[color] }, style]} {...textProps} />;
+  return <Text style={[variantStyles[variant], colorStyles[color], style]} {...textProps} />;
 }
 
-const styles = StyleSheet.create(theme.textStyles);
+const variantStyles = StyleSheet.create(theme.textStyles);
+const colorStyles = StyleSheet.create(mapValues(theme.colors, (color) => ({ color })));

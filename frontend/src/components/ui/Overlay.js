@@ -2,11 +2,12 @@ import { Portal } from '@gorhom/portal';
 import { useNavigation } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '../../constants/theme';
+import { interceptBackPress } from '../../utils/backPress';
 import { OverlayContext } from './OverlayProvider';
 
 /**
@@ -29,14 +30,7 @@ export default function Overlay({ onClose, style, children }) {
   // A tap on a system notification can open another screen beneath the overlay.
   useEffect(() => navigation.addListener('blur', () => closeOverlay()), [navigation]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeOverlay();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => interceptBackPress(() => closeOverlay()), []);
 
   return (
     <Portal>

@@ -21,7 +21,6 @@ export default function SwitchRow({ label, isChecked, isDisabled = false, onChan
             value={isChecked}
             trackColor={TRACK_COLORS}
             thumbColor={theme.colors.text}
-            activeThumbColor={theme.colors.text}
             ios_backgroundColor={theme.colors.border}
           />
         </View>
