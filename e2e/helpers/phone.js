@@ -35,6 +35,8 @@ export async function createPhone({ browser, previewUrl, apiUrl, pushGatewayUrl 
     locale: LOCALES_BY_LANGUAGE[language] ?? language,
     timezoneId: timeZone,
     hasTouch: true,
+    // Skips the animations of sheets and dialogs, during which a click can miss.
+    reducedMotion: 'reduce',
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
