@@ -7,6 +7,7 @@ import { registerRootComponent } from 'expo';
 
 import { connectToPushGateway } from '../fakes/pushGatewayClient';
 import { getServerUrls } from '../serverUrls';
+import { suppressClicksAfterDrag } from './dragClicks';
 import PreviewPage from './panel/PreviewPage';
 import { createPreviewDevice } from './previewDevice';
 
@@ -21,6 +22,7 @@ function registerApp() {
   // The dev panel and end-to-end tests drive the device through this global.
   window.kwitekDevice = device;
 
+  suppressClicksAfterDrag();
   const runtime = createAppRuntime({ apiUrl, services: device.services });
   registerRootComponent(() => <App runtime={runtime} />);
 }
