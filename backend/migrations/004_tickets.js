@@ -35,6 +35,8 @@ export async function up(knex) {
     );
     create index on tickets (project_id, created_at, id);
     create index on tickets (panel_id, created_at, id);
+    create index on tickets (project_id, created_at, id) where status not in ('done', 'rejected');
+    create index on tickets (panel_id, created_at, id) where status not in ('done', 'rejected');
     create index on tickets (panel_id, created_at, id) where is_awaiting_reply;
     create index on tickets (assignee_id, created_at, id) where assignee_id is not null;
     create index on tickets (author_id, created_at, id);

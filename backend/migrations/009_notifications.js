@@ -11,7 +11,8 @@ export async function up(knex) {
       target_id uuid,
       -- A notification is deleted with any record that one of these columns references.
       project_id uuid references projects on delete cascade,
-      ticket_id uuid references tickets on delete cascade,
+      -- Deferred, so that a ticket and its notifications can be inserted in either order.
+      ticket_id uuid references tickets on delete cascade deferrable initially deferred,
       comment_id uuid references comments on delete cascade,
       message_id uuid references messages on delete cascade,
       goal_id uuid references goals on delete cascade,
@@ -34,9 +35,25 @@ export async function up(knex) {
     create index on notifications (goal_id) where goal_id is not null;
     create index on notifications (meeting_id) where meeting_id is not null;
     create index on notifications (release_id) where release_id is not null;
+
+    -- A trigger spares the writing transaction a round trip while it holds its locks. Batches of 50 keep an
+    -- event under the 8,000-byte limit of NOTIFY.
+    create function publish_notifications() returns trigger language plpgsql as $$
+    begin
+      perform pg_notify('kwitek_events', json_build_object(
+        'event', 'notification.new',
+        'notifications', json_agg(json_build_object('id', id, 'userId', user_id))
+      )::text)
+      from (select id, user_id, (row_number() over () - 1) / 50 as batch from new_notifications) as batched
+      group by batch;
+      return null;
+    end $$;
+    create trigger publish_notifications after insert on notifications
+      referencing new table as new_notifications
+      for each statement execute function publish_notifications();
   `);
 }
 
 export async function down(knex) {
-  await knex.raw('drop table notifications');
+  await knex.raw('drop table notifications; drop function publish_notifications');
 }

@@ -18,7 +18,7 @@ Object.assign(process.env, environment.settings);
 await migrateDatabase();
 
 const mailTransport = createSmtpTransport();
-const server = await startServer({ mailTransport, runsSchedules: false });
+const server = await startServer({ mailTransport }, ['web', 'jobs']);
 const serverUrl = `http://127.0.0.1:${server.port}`;
 
 after(async () => {

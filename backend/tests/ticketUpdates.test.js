@@ -86,6 +86,15 @@ test('counts a ticket once when it is set to done concurrently', async () => {
   assert.deepEqual(await getCounters(admin, project), { openCount: 0, doneCount: 1 });
 });
 
+test('counts concurrent status changes of different tickets exactly', async () => {
+  const { admin, project } = await createTestPanel();
+  const tickets = await Promise.all(range(20).map(() => createTestTicket(admin, project)));
+
+  await Promise.all(tickets.map((ticket) => updateTestTicket(admin, ticket, { status: 'done' })));
+
+  assert.deepEqual(await getCounters(admin, project), { openCount: 0, doneCount: 20 });
+});
+
 test('subtracts a ticket once when it is deleted concurrently', async () => {
   const { admin, project } = await createTestPanel();
   await createTestTicket(admin, project);

@@ -1,4 +1,9 @@
-import { db, getConnectionOptions, migrateDatabase } from '@kwitek/backend/src/config/database.js';
+import {
+  closeDatabase,
+  db,
+  getConnectionOptions,
+  migrateDatabase,
+} from '@kwitek/backend/src/config/database.js';
 import { runCommand } from '@kwitek/backend/src/utils/command.js';
 import { runMaintenanceQuery } from '@kwitek/backend/tests/helpers/testDatabase.js';
 import pg from 'pg';
@@ -30,7 +35,7 @@ async function seedEmptyDatabase() {
   if (await db('users').first('id')) return;
 
   console.log('Seeding the database...');
-  const { apiUrl, stopServer } = await startDevServer({ runsSchedules: false });
+  const { apiUrl, stopServer } = await startDevServer({ components: ['web', 'jobs'] });
   await seedDatabase(apiUrl).finally(stopServer);
 }
 
@@ -41,5 +46,5 @@ await runCommand(async () => {
   await createDatabaseIfMissing();
   await migrateDatabase();
   await seedEmptyDatabase();
-  await db.destroy();
+  await closeDatabase();
 });

@@ -3,7 +3,7 @@ import { startServer } from '@kwitek/backend/src/startServer.js';
 import { startPushGateway } from './pushGateway.js';
 
 /** Starts the real server with the push gateway, and with a mail sink that records to `sentMails`. */
-export async function startDevServer({ onMail, ...serverOptions } = {}) {
+export async function startDevServer({ onMail, components, ...serverOptions } = {}) {
   const sentMails = [];
   const gateway = await startPushGateway({
     port: Number(process.env.PUSH_GATEWAY_PORT),
@@ -15,11 +15,14 @@ export async function startDevServer({ onMail, ...serverOptions } = {}) {
     onMail?.(mail);
   }
 
-  const server = await startServer({
-    ...serverOptions,
-    mailTransport: { sendMail },
-    pushTransport: { sendPush: gateway.sendPush },
-  });
+  const server = await startServer(
+    {
+      ...serverOptions,
+      mailTransport: { sendMail },
+      pushTransport: { sendPush: gateway.sendPush },
+    },
+    components,
+  );
 
   return {
     apiUrl: `http://127.0.0.1:${server.port}`,

@@ -3,9 +3,9 @@ import { camelCase, mapKeys, memoize, retry, snakeCase } from 'es-toolkit';
 import { runMigrations } from 'graphile-worker';
 import knex from 'knex';
 import { jobLogger } from '../utils/logger.js';
+import { connectionPool } from './connectionPool.js';
 import { getDatabaseUrl } from './environment.js';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
 const DEADLOCK_DETECTED = '40P01';
 const MAX_DEADLOCK_RETRY_COUNT = 2;
 
@@ -16,20 +16,10 @@ function toRecord(row) {
   return typeof row === 'object' && row !== null ? mapKeys(row, (_value, key) => toPropertyName(key)) : row;
 }
 
-export function getConnectionOptions() {
-  return {
-    connectionString: getDatabaseUrl(),
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-  };
-}
-
 /** Identifiers are camelCase in the query builder and in results, and snake_case in raw SQL. */
 export const db = knex({
   client: 'pg',
-  connection: getConnectionOptions,
-  pool: { min: 0, max: 10 },
-  acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
+  connectionPool,
   // Keeps bound values, such as codes and password hashes, out of logged error messages.
   compileSqlOnError: false,
   migrations: { directory: fileURLToPath(new URL('../../migrations', import.meta.url)) },
@@ -56,6 +46,10 @@ export async function migrateDatabase() {
   await runMigrations({ connectionString: getDatabaseUrl(), logger: jobLogger });
   const [, migrationNames] = await db.migrate.latest();
   return migrationNames;
+}
+
+export function closeDatabase() {
+  return connectionPool.end();
 }
 
 export async function pingDatabase() {

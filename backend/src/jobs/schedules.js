@@ -10,7 +10,8 @@ import { releaseAbandonedJobs } from './worker.js';
 // Every server process runs these, outside the job queue so that a stalled mail server cannot delay them.
 // Each takes `now`, and must be safe to run in several processes at once.
 const SCHEDULES = [
-  { pattern: '* * * * *', runTask: sendDueReminders },
+  // The second scan sends what the first skipped because its project was locked for an edit.
+  { pattern: '0,3 * * * * *', runTask: sendDueReminders },
   { pattern: '* * * * *', runTask: enqueueDueDigests },
   { pattern: '* * * * *', runTask: releaseAbandonedJobs },
   { pattern: '0 * * * *', runTask: deleteExpiredUploads },

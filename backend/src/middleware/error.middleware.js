@@ -2,8 +2,9 @@ import { ApiError } from '../utils/errors.js';
 import { logError } from '../utils/logger.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
-// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+// SQLSTATE classes: connection exception, invalid transaction state, transaction rollback, insufficient
+// resources, operator intervention.
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|25|40|53|57)/;
 const TRANSIENT_SYSTEM_CODES = [
   'ECONNREFUSED',
   'ECONNRESET',
@@ -16,9 +17,8 @@ const TRANSIENT_SYSTEM_CODES = [
   'EDQUOT',
   'EFBIG',
 ];
-// pg and knex report these failures with a message and no code.
-const LOST_CONNECTION_PATTERN =
-  /Connection terminated|not queryable|timeout expired|Timeout acquiring a connection/;
+// pg reports these failures with a message and no code.
+const LOST_CONNECTION_PATTERN = /Connection terminated|not queryable|timeout expired|timeout exceeded/;
 
 function isTransient(error) {
   return (

@@ -1,6 +1,6 @@
 import { canUseInternalNotes } from '@kwitek/common';
 import { db } from '../config/database.js';
-import { addToColumn, fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
+import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
 import { whereVisibleTo } from './visibility.js';
 
 const COMMENT_COLUMNS = [
@@ -21,9 +21,8 @@ function selectCommentsForRole(connection, membership) {
   return canUseInternalNotes(membership) ? query : query.where('isInternal', false);
 }
 
-function buildCounterChange(comment, amount) {
-  const column = comment.isInternal ? 'internalNoteCount' : 'publicCommentCount';
-  return { [column]: addToColumn(column, amount) };
+function getCounterColumn(comment) {
+  return comment.isInternal ? 'internalNoteCount' : 'publicCommentCount';
 }
 
 /** The caller must have checked that the ticket is visible to `membership`. */
@@ -60,7 +59,6 @@ export async function deleteComment(transaction, commentId) {
 /** Updates the ticket's summary of its thread, and returns the ids of the people involved in the ticket. */
 export async function addToThreadSummary(transaction, comment) {
   const changes = {
-    ...buildCounterChange(comment, 1),
     commenterIds: db.raw('array_append(array_remove(commenter_ids, ?), ?)', [
       comment.authorId,
       comment.authorId,
@@ -74,6 +72,7 @@ export async function addToThreadSummary(transaction, comment) {
   const [ticket] = await transaction('tickets')
     .where('id', comment.ticketId)
     .update(changes)
+    .increment(getCounterColumn(comment))
     .returning(['authorId', 'assigneeId', 'commenterIds'])
     .modify(prepareStatement);
   return [ticket.authorId, ticket.assigneeId, ...ticket.commenterIds];
@@ -93,5 +92,6 @@ export async function removeFromThreadSummary(transaction, deletedComment) {
 
   await transaction('tickets')
     .where('id', deletedComment.ticketId)
-    .update({ ...buildCounterChange(deletedComment, -1), lastClientTextAt, commenterIds });
+    .update({ lastClientTextAt, commenterIds })
+    .decrement(getCounterColumn(deletedComment));
 }

@@ -1,5 +1,5 @@
 import { db } from '../config/database.js';
-import { addToColumn, prepareStatement } from './query.js';
+import { prepareStatement } from './query.js';
 
 const PANEL_COLUMNS = ['id', 'name', 'ownerId', 'plan'];
 
@@ -37,7 +37,7 @@ export function lockPanel(transaction, panelId) {
 export async function allocateTicketNumber(transaction, panelId) {
   const [panel] = await transaction('panels')
     .where('id', panelId)
-    .update({ ticketSeq: addToColumn('ticketSeq', 1) })
+    .increment('ticketSeq')
     .returning('ticketSeq')
     .modify(prepareStatement);
   return panel?.ticketSeq;

@@ -1,5 +1,5 @@
 import { db } from '../config/database.js';
-import { addToColumn, getDatabaseTime, prepareStatement } from './query.js';
+import { getDatabaseTime, prepareStatement } from './query.js';
 import { whereVisibleTo } from './visibility.js';
 
 const PROJECT_COLUMNS = [
@@ -45,17 +45,23 @@ export function findVisibleProjectId(connection, membership, projectId) {
     .modify(prepareStatement);
 }
 
-/** `FOR SHARE` would deadlock two transactions that go on to update the project's counters. */
-export function lockProject(transaction, projectId) {
-  return transaction('projects')
-    .where('id', projectId)
-    .first('archived')
-    .forNoKeyUpdate()
-    .modify(prepareStatement);
+function queryArchivedFlag(transaction, projectId) {
+  return transaction('projects').where('id', projectId).first('archived').modify(prepareStatement);
 }
 
-export async function lockPanelProjects(transaction, panelId) {
-  await transaction('projects').where({ panelId }).select('id').orderBy('id').forNoKeyUpdate();
+/** Conflicts only with an exclusive lock. `FOR SHARE` would deadlock two holders that update the counters. */
+export function lockProjectShared(transaction, projectId) {
+  return queryArchivedFlag(transaction, projectId).forKeyShare();
+}
+
+/** Conflicts with itself and with an exclusive lock. */
+export function lockProject(transaction, projectId) {
+  return queryArchivedFlag(transaction, projectId).forNoKeyUpdate();
+}
+
+/** Waits for every write to the projects that match `conditions`, and blocks new ones. */
+export async function lockProjectsExclusively(transaction, conditions) {
+  await transaction('projects').where(conditions).select('id').orderBy('id').forUpdate();
 }
 
 export async function insertProject(transaction, project) {
@@ -71,10 +77,7 @@ export async function updateProject(transaction, projectId, changes) {
 export async function incrementTicketCounters(transaction, projectId, { openCount, doneCount }) {
   await transaction('projects')
     .where('id', projectId)
-    .update({
-      openCount: addToColumn('openCount', openCount),
-      doneCount: addToColumn('doneCount', doneCount),
-    })
+    .increment({ openCount, doneCount })
     .modify(prepareStatement);
 }
 

@@ -1,20 +1,14 @@
-import { hash } from 'node:crypto';
 import { db } from '../config/database.js';
 import { encodeCursor } from '../utils/cursor.js';
 
 const DEFAULT_PAGE_SIZE = 50;
 
 /**
- * Names the statement, so that each connection parses and plans it once. Apply it last, and only where one
- * plan suits every parameter value, as in a lookup by key.
+ * Makes each connection parse and plan the statement once. Use it only where one plan suits every parameter
+ * value, as in a lookup by key.
  */
 export function prepareStatement(query) {
-  return query.options({ name: hash('sha1', query.toSQL().sql) });
-}
-
-/** The value for an update that adds to `column`. Knex's `increment` cannot be combined with `prepareStatement`. */
-export function addToColumn(column, amount) {
-  return db.raw('?? + ?', [column, amount]);
+  return query.options({ isPrepared: true });
 }
 
 /** Selects `{id, name, avatarUrl}`, or null, for the user in `userIdColumn`. */

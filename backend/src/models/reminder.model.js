@@ -9,7 +9,7 @@ const DEADLINE_OFFSET_MINUTES = [60, 24 * 60];
 const MAX_MEETING_MINUTES = MAX_MEETING_DAYS * 24 * 60;
 
 // The key share locks keep every referenced row until commit, so no concurrent delete can fail the scan.
-// They skip only rows that are being deleted. The sort gives concurrent scans one lock order.
+// They skip exclusively locked rows. The sort gives concurrent scans one lock order.
 const CLAIM_REMINDERS_SQL = `
   with due as (
     select * from (:candidates) as candidates

@@ -74,6 +74,10 @@ export function findVisibleTicketKeys(connection, membership, ticketId) {
     .modify(prepareStatement);
 }
 
+export function lockTicket(transaction, ticketId) {
+  return transaction('tickets').where('id', ticketId).first('id').forNoKeyUpdate().modify(prepareStatement);
+}
+
 export async function insertTicket(transaction, ticket) {
   await transaction('tickets')
     .insert({

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { getConnectionOptions } from '../config/database.js';
+import { getConnectionOptions } from '../config/connectionPool.js';
 import { EVENT_CHANNEL } from '../models/event.model.js';
 import { logError } from '../utils/logger.js';
 

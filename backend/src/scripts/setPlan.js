@@ -1,5 +1,5 @@
 import { normalizeEmail } from '@kwitek/common';
-import { assertDatabaseReachable, db } from '../config/database.js';
+import { assertDatabaseReachable, closeDatabase } from '../config/database.js';
 import { PLAN_LIMITS } from '../config/plans.js';
 import { setOwnerPlan } from '../services/panel.service.js';
 import { runCommand } from '../utils/command.js';
@@ -13,6 +13,6 @@ await runCommand(async () => {
 
   await assertDatabaseReachable();
   const panelName = await setOwnerPlan(normalizeEmail(ownerEmail), plan);
-  await db.destroy();
+  await closeDatabase();
   console.log(`Set the plan of "${panelName}" to ${plan}`);
 });

@@ -4,6 +4,7 @@ import * as accessModel from '../models/access.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
 import * as projectModel from '../models/project.model.js';
+import * as ticketModel from '../models/ticket.model.js';
 import { ApiError, assertAllowed, requireRecord } from '../utils/errors.js';
 import {
   describeChange,
@@ -16,10 +17,19 @@ export async function assertProjectVisible(membership, projectId) {
   requireRecord(await projectModel.findVisibleProjectId(db, membership, projectId));
 }
 
-/** Every write to a project's content starts with this, so none can overlap an archival or a deletion. */
+function assertProjectWritable(project) {
+  if (requireRecord(project).archived) throw new ApiError('project_archived');
+}
+
+/** Starts a write to a project's content, so that it cannot overlap an archival or a change of access. */
 export async function lockWritableProject(transaction, projectId) {
-  const project = requireRecord(await projectModel.lockProject(transaction, projectId));
-  if (project.archived) throw new ApiError('project_archived');
+  assertProjectWritable(await projectModel.lockProject(transaction, projectId));
+}
+
+/** Does the same for a ticket and its comments, but lets writes to different tickets run in parallel. */
+export async function lockWritableTicket(transaction, ticket) {
+  assertProjectWritable(await projectModel.lockProjectShared(transaction, ticket.projectId));
+  requireRecord(await ticketModel.lockTicket(transaction, ticket.id));
 }
 
 /** Throws if `membership` was removed or given another role while the request waited for the lock. */
@@ -34,7 +44,7 @@ export async function lockMemberPanel(transaction, membership) {
 /** Waits for the panel's writes in flight and blocks new ones, ahead of a change to a member's access. */
 export async function lockPanelAndProjects(transaction, panelId) {
   const panel = requireRecord(await panelModel.lockPanel(transaction, panelId));
-  await projectModel.lockPanelProjects(transaction, panelId);
+  await projectModel.lockProjectsExclusively(transaction, { panelId });
   return panel;
 }
 

@@ -10,7 +10,7 @@ import { db, runTransaction } from '../config/database.js';
 import * as commentModel from '../models/comment.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
-import { lockWritableProject } from './access.service.js';
+import { lockWritableTicket } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { describeChange, publishChanges, publishRecordEvent } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
@@ -58,7 +58,7 @@ export async function createComment(membership, ticketId, fields) {
   assertHasContent(content);
 
   const commentId = await createRecordOnce(membership, content.idempotencyKey, async (transaction, id) => {
-    await lockWritableProject(transaction, ticket.projectId);
+    await lockWritableTicket(transaction, ticket);
 
     const comment = {
       ...content,
@@ -67,11 +67,12 @@ export async function createComment(membership, ticketId, fields) {
       authorId: membership.userId,
       isFromClient: !isStaff(membership),
     };
-    await commentModel.insertComment(transaction, comment);
+    const [involvedUserIds] = await Promise.all([
+      commentModel.addToThreadSummary(transaction, comment),
+      commentModel.insertComment(transaction, comment),
+      publishRecordEvent(transaction, 'comment.new', { ...ticket, id }, getReaderRoles(comment)),
+    ]);
     await replacePhotos(transaction, membership, { ticket, comment });
-    const involvedUserIds = await commentModel.addToThreadSummary(transaction, comment);
-
-    await publishRecordEvent(transaction, 'comment.new', { ...ticket, id }, getReaderRoles(comment));
     await notifyCommentCreated(transaction, membership, { ticket, comment, involvedUserIds });
   });
   return getVisibleComment(membership, commentId);
@@ -85,7 +86,7 @@ export async function updateComment(membership, commentId, fields) {
   const ticket = await getVisibleTicketKeys(membership, visibleComment.ticketId);
 
   await runTransaction(async (transaction) => {
-    await lockWritableProject(transaction, ticket.projectId);
+    await lockWritableTicket(transaction, ticket);
     const comment = requireRecord(await commentModel.findVisibleComment(transaction, membership, commentId));
     const changes = pickChangedFields(comment, fields);
     if (!hasAnyField(changes)) return;
@@ -109,7 +110,7 @@ export async function deleteComment(membership, commentId) {
   const ticket = await getVisibleTicketKeys(membership, comment.ticketId);
 
   await runTransaction(async (transaction) => {
-    await lockWritableProject(transaction, ticket.projectId);
+    await lockWritableTicket(transaction, ticket);
     requireRecord(await commentModel.deleteComment(transaction, commentId));
     await commentModel.removeFromThreadSummary(transaction, comment);
     await publishCommentChange(transaction, ticket, comment);

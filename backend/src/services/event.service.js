@@ -2,11 +2,7 @@
 // `{panelId, projectId?, roles?}`: the members signed in to that panel who have one of the roles and may read
 // the project. `userIds` reaches those users in whichever panel they are signed in to.
 import { STAFF_ROLES } from '@kwitek/common';
-import { chunk } from 'es-toolkit';
 import { publishEvents } from '../models/event.model.js';
-
-// Keeps an event under the 8,000-byte limit of NOTIFY.
-const NOTIFICATIONS_PER_EVENT = 80;
 
 function createChangeEvent({ audience, userIds, ...payload }) {
   return { event: 'resource.changed', audience, userIds, payload: { projectId: null, ...payload } };
@@ -38,13 +34,4 @@ export function publishResourceChange(transaction, resource, record, roles) {
 /** Publishes `comment.new`, `chat.message` or `ticket.status`. Each server process loads the record itself. */
 export function publishRecordEvent(transaction, event, { id, panelId, projectId }, roles) {
   return publishEvents(transaction, [{ event, id, audience: { panelId, projectId, roles } }]);
-}
-
-export function publishNotifications(transaction, notifications) {
-  const references = notifications.map(({ id, userId }) => ({ id, userId }));
-  const events = chunk(references, NOTIFICATIONS_PER_EVENT).map((batch) => ({
-    event: 'notification.new',
-    notifications: batch,
-  }));
-  return publishEvents(transaction, events);
 }

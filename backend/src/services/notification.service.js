@@ -3,7 +3,7 @@ import { enqueueJobs } from '../models/job.model.js';
 import * as notificationModel from '../models/notification.model.js';
 import { requireRecord } from '../utils/errors.js';
 import { renderNotification } from '../utils/notificationText.js';
-import { describeUserChange, publishChanges, publishNotifications } from './event.service.js';
+import { describeUserChange, publishChanges } from './event.service.js';
 import { enqueuePushes } from './push.service.js';
 
 const TYPE_BY_TEMPLATE = {
@@ -54,7 +54,6 @@ export async function createNotifications(transaction, drafts) {
   const notifications = await notificationModel.insertNotifications(transaction, typedDrafts);
   if (notifications.length === 0) return notifications;
 
-  await publishNotifications(transaction, notifications);
   await enqueuePushes(transaction, notifications);
   await enqueueImmediateMail(transaction, notifications);
   return notifications;

@@ -55,7 +55,7 @@ async function publishProjectChange(transaction, { id, panelId }) {
 
 async function lockVisibleProject(transaction, membership, projectId) {
   await lockMemberPanel(transaction, membership);
-  await projectModel.lockProject(transaction, projectId);
+  await projectModel.lockProjectsExclusively(transaction, { id: projectId });
   return requireRecord(await projectModel.findVisibleProject(transaction, membership, projectId));
 }
 

@@ -18,7 +18,7 @@ import * as ticketModel from '../models/ticket.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/page.js';
-import { assertProjectVisible, lockWritableProject } from './access.service.js';
+import { assertProjectVisible, lockWritableProject, lockWritableTicket } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { publishRecordEvent, publishResourceChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
@@ -74,19 +74,18 @@ function replacePhotos(transaction, membership, ticket, previousUrls) {
 
 async function recordStatusChange(transaction, membership, ticket, fromStatus) {
   const { id: ticketId, projectId, status: toStatus } = ticket;
-  await statusChangeModel.insertStatusChange(transaction, {
-    ticketId,
-    fromStatus,
-    toStatus,
-    byId: membership.userId,
-  });
-  await updateCounters(transaction, projectId, { from: fromStatus, to: toStatus });
+  const statusChange = { ticketId, fromStatus, toStatus, byId: membership.userId };
   // A closed ticket keeps an assignee who is no longer staff; a reopened one must not.
   if (ticket.assigneeId && CLOSED_TICKET_STATUSES.includes(fromStatus)) {
     await accessModel.unassignOpenTicketsOfNonStaff(transaction, ticket.panelId, [ticket.assigneeId]);
   }
-  await publishRecordEvent(transaction, 'ticket.status', ticket);
-  await notifyStatusChanged(transaction, membership, ticket);
+  await Promise.all([
+    notifyStatusChanged(transaction, membership, ticket),
+    statusChangeModel.insertStatusChange(transaction, statusChange),
+    publishRecordEvent(transaction, 'ticket.status', ticket),
+  ]);
+  // Last, because the project's other status changes wait from here until the commit.
+  await updateCounters(transaction, projectId, { from: fromStatus, to: toStatus });
 }
 
 export async function listTickets(membership, filters) {
@@ -113,9 +112,9 @@ export async function createTicket(membership, { idempotencyKey, ...fields }) {
   const { panelId, userId: authorId } = membership;
 
   const ticketId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
+    await publishResourceChange(transaction, 'ticket', { id, panelId, projectId: fields.projectId });
+    // The panel's other creates wait from here until the commit, so the statements are sent together.
     const number = requireRecord(await panelModel.allocateTicketNumber(transaction, panelId));
-    await lockWritableProject(transaction, fields.projectId);
-
     const ticket = {
       ...TICKET_DEFAULTS,
       ...fields,
@@ -126,12 +125,13 @@ export async function createTicket(membership, { idempotencyKey, ...fields }) {
       isFromClient: !isStaff(membership),
     };
     if (ticket.assigneeId) await assertAssignable(transaction, ticket);
-    await ticketModel.insertTicket(transaction, ticket);
+    await Promise.all([
+      ticketModel.insertTicket(transaction, ticket),
+      updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status }),
+      lockWritableProject(transaction, ticket.projectId),
+      notifyTicketCreated(transaction, membership, ticket),
+    ]);
     await replacePhotos(transaction, membership, ticket, []);
-    await updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status });
-
-    await publishResourceChange(transaction, 'ticket', ticket);
-    await notifyTicketCreated(transaction, membership, ticket);
     if (ticket.assigneeId) await notifyTicketAssigned(transaction, membership, ticket);
   });
   return getVisibleTicket(membership, ticketId);
@@ -142,7 +142,7 @@ export async function updateTicket(membership, ticketId, fields) {
   assertCanUpdate(membership, visibleTicket, fields);
 
   await runTransaction(async (transaction) => {
-    await lockWritableProject(transaction, visibleTicket.projectId);
+    await lockWritableTicket(transaction, visibleTicket);
     // Read again under the lock: history and counters depend on the status that is being replaced.
     const ticket = requireRecord(await ticketModel.findVisibleTicket(transaction, membership, ticketId));
     const changes = pickChangedFields(ticket, fields);
@@ -153,11 +153,11 @@ export async function updateTicket(membership, ticketId, fields) {
     await ticketModel.updateTicket(transaction, ticket, changes);
     await replacePhotos(transaction, membership, updatedTicket, ticket.photoUrls);
 
-    if (changes.status) await recordStatusChange(transaction, membership, updatedTicket, ticket.status);
     if (changes.assigneeId) await notifyTicketAssigned(transaction, membership, updatedTicket);
     if (hasAnyField(changes, [...CONTENT_FIELDS, ...TRIAGE_FIELDS])) {
       await publishResourceChange(transaction, 'ticket', ticket);
     }
+    if (changes.status) await recordStatusChange(transaction, membership, updatedTicket, ticket.status);
   });
   return getVisibleTicket(membership, ticketId);
 }
@@ -167,7 +167,7 @@ export async function deleteTicket(membership, ticketId) {
   assertAllowed(canDeleteTickets(membership));
 
   await runTransaction(async (transaction) => {
-    await lockWritableProject(transaction, ticket.projectId);
+    await lockWritableTicket(transaction, ticket);
     const { status } = requireRecord(await ticketModel.deleteTicket(transaction, ticketId));
     await updateCounters(transaction, ticket.projectId, { from: status, to: null });
     await publishResourceChange(transaction, 'ticket', ticket);

@@ -14,11 +14,14 @@ export const sentMails = [];
 export const sentPushes = [];
 
 await migrateDatabase();
-const server = await startServer({
-  mailTransport: { sendMail: async (mail) => sentMails.push(mail) },
-  pushTransport: { sendPush: async (push) => sentPushes.push(push) },
-  runsSchedules: false,
-});
+// Tests call the scheduled tasks themselves, with a time of their own.
+const server = await startServer(
+  {
+    mailTransport: { sendMail: async (mail) => sentMails.push(mail) },
+    pushTransport: { sendPush: async (push) => sentPushes.push(push) },
+  },
+  ['web', 'jobs'],
+);
 
 export const serverUrl = `http://127.0.0.1:${server.port}`;
 

@@ -1,0 +1,38 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createApp } from './app.js';
+import { getEnvironment } from './config/environment.js';
+import { startSocketServer } from './realtime/socketServer.js';
+
+// Longer than the 60 s after which proxies commonly drop an idle upstream connection.
+const IDLE_TIMEOUT_MS = 65_000;
+const DRAIN_INTERVAL_MS = 50;
+
+function createHttpServer(app) {
+  // A large upload on a slow network may take any time, so only inactivity times a request out.
+  const httpServer = createServer(
+    { requestTimeout: 0, headersTimeout: IDLE_TIMEOUT_MS, keepAliveTimeout: IDLE_TIMEOUT_MS },
+    app,
+  );
+  return httpServer.setTimeout(IDLE_TIMEOUT_MS);
+}
+
+async function drainHttpServer(httpServer) {
+  // `close` leaves a keep-alive connection open if a request was in flight on it.
+  const timer = setInterval(() => httpServer.closeIdleConnections(), DRAIN_INTERVAL_MS);
+  await once(httpServer.close(), 'close');
+  clearInterval(timer);
+}
+
+/** Serves HTTP and sockets. `appOptions` go to `createApp`. */
+export async function startWebServer(appOptions) {
+  const { PORT, HOST } = getEnvironment();
+  const httpServer = createHttpServer(createApp(appOptions));
+  const stopSocketServer = await startSocketServer(httpServer);
+  await once(httpServer.listen(PORT, HOST), 'listening');
+
+  return {
+    port: httpServer.address().port,
+    stopWebServer: () => Promise.all([drainHttpServer(httpServer), stopSocketServer()]),
+  };
+}
