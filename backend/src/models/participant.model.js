@@ -45,15 +45,19 @@ export function listAttendedMeetings(connection, userId, windowStart) {
     .orderBy(['startAt', 'meetings.id']);
 }
 
+/** Starts from the few overlapping meetings, so that no participant's whole history is read. */
 export function listConflicts(connection, membership, { startAt, endAt, participantIds, excludeId }) {
-  const query = queryAttendees(connection)
-    .leftJoin('projects', 'projects.id', 'meetings.projectId')
+  const overlappingIds = db('meetings')
     .modify(whereVisibleTo, membership, 'meetings')
     .modify(whereOverlaps, startAt, endAt)
+    .select('id');
+  if (excludeId) overlappingIds.whereNot('id', excludeId);
+
+  return queryAttendees(connection)
+    .leftJoin('projects', 'projects.id', 'meetings.projectId')
+    .whereRaw('meetings.id = any(array ?)', [overlappingIds])
     .whereIn('memberships.userId', participantIds)
-    .whereRaw('projects.archived is not true');
-  if (excludeId) query.whereNot('meetings.id', excludeId);
-  return query
+    .whereRaw('projects.archived is not true')
     .select(selectPerson('memberships.userId', 'user'), 'meetingId', 'title', 'startAt', 'endAt')
     .orderBy(['startAt', 'meetingId', 'position']);
 }

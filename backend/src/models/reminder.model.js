@@ -31,7 +31,9 @@ const CLAIM_REMINDERS_SQL = `
     returning target_id, user_id
   )
   select panel_id, project_id, target_id, event_at, offset_minutes, params, array_agg(user_id) as user_ids
-  from due join claimed using (target_id, user_id)
+  from due
+  -- "is true" makes this a hash lookup. Planned as a join, it is a nested loop that grows quadratically.
+  where ((target_id, user_id) in (select * from claimed)) is true
   group by panel_id, project_id, target_id, event_at, offset_minutes, params`;
 
 /**

@@ -1,4 +1,5 @@
 import { isStaff, OPEN_TICKET_STATUSES } from '@kwitek/common';
+import { intersection } from 'es-toolkit';
 import { db } from '../config/database.js';
 import { buildSearchQuery, buildSearchVector } from '../utils/searchText.js';
 import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
@@ -54,7 +55,13 @@ function applyFilters(query, { panelId }, filters) {
 }
 
 export function listVisibleTickets(connection, membership, { sort, limit, cursor, ...filters }) {
-  const query = selectVisibleTickets(connection, membership).modify(applyFilters, membership, filters);
+  // With two different lists of projects, the planner would underestimate the matches and sort them all.
+  const projectIds = intersection(membership.projectIds, filters.projectIds ?? membership.projectIds);
+  const query = selectVisibleTickets(connection, { ...membership, projectIds }).modify(
+    applyFilters,
+    membership,
+    filters,
+  );
   return fetchPage(
     query,
     { limit, cursor },

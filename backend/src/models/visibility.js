@@ -4,9 +4,7 @@ import { db } from '../config/database.js';
 /** Limits `table` to the panel of `membership` and, for a client, to their projects. */
 export function whereVisibleTo(query, membership, table, projectIdColumn = 'projectId') {
   query.where(`${table}.panelId`, membership.panelId);
-  if (!isStaff(membership)) {
-    query.whereRaw('?? = any(?)', [`${table}.${projectIdColumn}`, membership.projectIds]);
-  }
+  if (!isStaff(membership)) query.whereIn(`${table}.${projectIdColumn}`, membership.projectIds);
 }
 
 /** Limits `memberships` to the panel and, for a client, to staff and the clients of shared projects. */
