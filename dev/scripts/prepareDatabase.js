@@ -1,9 +1,5 @@
-import {
-  closeDatabase,
-  db,
-  getConnectionOptions,
-  migrateDatabase,
-} from '@kwitek/backend/src/config/database.js';
+import { getConnectionOptions } from '@kwitek/backend/src/config/connectionPool.js';
+import { closeDatabase, db, migrateDatabase } from '@kwitek/backend/src/config/database.js';
 import { runCommand } from '@kwitek/backend/src/utils/command.js';
 import { runMaintenanceQuery } from '@kwitek/backend/tests/helpers/testDatabase.js';
 import pg from 'pg';
@@ -31,9 +27,8 @@ async function createDatabaseIfMissing() {
   }
 }
 
+/** `stopServer` also closes the database. */
 async function seedEmptyDatabase() {
-  if (await db('users').first('id')) return;
-
   console.log('Seeding the database...');
   const { apiUrl, stopServer } = await startDevServer({ components: ['web', 'jobs'] });
   await seedDatabase(apiUrl).finally(stopServer);
@@ -45,6 +40,6 @@ Object.assign(process.env, EPHEMERAL_ADDRESS);
 await runCommand(async () => {
   await createDatabaseIfMissing();
   await migrateDatabase();
-  await seedEmptyDatabase();
-  await closeDatabase();
+  if (await db('users').first('id')) await closeDatabase();
+  else await seedEmptyDatabase();
 });
