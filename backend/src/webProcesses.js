@@ -15,7 +15,7 @@ export function startWebProcesses(processCount) {
   cluster.once('listening', () => (hasListened = true));
   cluster.on('exit', () => {
     // Until one process has listened, an exit indicates a wrong setting, which a restart would not fix.
-    if (!hasListened) process.exit(1);
+    if (!hasListened && !isStopping) process.exit(1);
     setTimeout(forkProcess, RESTART_DELAY_MS);
   });
   for (let index = 0; index < processCount; index += 1) forkProcess();

@@ -7,7 +7,7 @@ import { sendDueReminders } from '../services/reminder.service.js';
 import { logError } from '../utils/logger.js';
 import { releaseAbandonedJobs } from './worker.js';
 
-// Every server process runs these, outside the job queue so that a stalled mail server cannot delay them.
+// These run outside the job queue, so that a stalled mail server cannot delay them.
 // Each takes `now`, and must be safe to run in several processes at once.
 const SCHEDULES = [
   // The second scan sends what the first skipped because its project was locked for an edit.

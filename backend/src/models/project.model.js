@@ -21,6 +21,11 @@ const PROJECT_COLUMNS = [
   )) as clients`),
 ];
 
+// PostgreSQL grants a shared row lock ahead of a waiting exclusive one, so overlapping ticket writes could block
+// a change of access indefinitely. These advisory locks on the panel are granted in order, before the row lock.
+const SHARED_QUEUE_LOCK = db.raw('pg_advisory_xact_lock_shared(hashtext(panel_id::text))');
+const EXCLUSIVE_QUEUE_LOCK = db.raw('pg_advisory_xact_lock(hashtext(panel_id::text))');
+
 function queryVisibleProjects(connection, membership) {
   return connection('projects').modify(whereVisibleTo, membership, 'projects', 'id');
 }
@@ -51,7 +56,7 @@ function queryArchivedFlag(transaction, projectId) {
 
 /** Conflicts only with an exclusive lock. `FOR SHARE` would deadlock two holders that update the counters. */
 export function lockProjectShared(transaction, projectId) {
-  return queryArchivedFlag(transaction, projectId).forKeyShare();
+  return queryArchivedFlag(transaction, projectId).select(SHARED_QUEUE_LOCK).forKeyShare();
 }
 
 /** Conflicts with itself and with an exclusive lock. */
@@ -61,7 +66,11 @@ export function lockProject(transaction, projectId) {
 
 /** Waits for every write to the projects that match `conditions`, and blocks new ones. */
 export async function lockProjectsExclusively(transaction, conditions) {
-  await transaction('projects').where(conditions).select('id').orderBy('id').forUpdate();
+  await transaction('projects')
+    .where(conditions)
+    .select('id', EXCLUSIVE_QUEUE_LOCK)
+    .orderBy('id')
+    .forUpdate();
 }
 
 export async function insertProject(transaction, project) {

@@ -8,6 +8,7 @@ import {
 } from '@kwitek/common';
 import { db, runTransaction } from '../config/database.js';
 import * as commentModel from '../models/comment.model.js';
+import { awaitStatements } from '../models/query.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { lockWritableTicket } from './access.service.js';
@@ -67,7 +68,7 @@ export async function createComment(membership, ticketId, fields) {
       authorId: membership.userId,
       isFromClient: !isStaff(membership),
     };
-    const [involvedUserIds] = await Promise.all([
+    const [involvedUserIds] = await awaitStatements([
       commentModel.addToThreadSummary(transaction, comment),
       commentModel.insertComment(transaction, comment),
       publishRecordEvent(transaction, 'comment.new', { ...ticket, id }, getReaderRoles(comment)),

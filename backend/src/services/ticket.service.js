@@ -13,6 +13,7 @@ import * as accessModel from '../models/access.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
 import * as projectModel from '../models/project.model.js';
+import { awaitStatements } from '../models/query.js';
 import * as statusChangeModel from '../models/statusChange.model.js';
 import * as ticketModel from '../models/ticket.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
@@ -79,7 +80,7 @@ async function recordStatusChange(transaction, membership, ticket, fromStatus) {
   if (ticket.assigneeId && CLOSED_TICKET_STATUSES.includes(fromStatus)) {
     await accessModel.unassignOpenTicketsOfNonStaff(transaction, ticket.panelId, [ticket.assigneeId]);
   }
-  await Promise.all([
+  await awaitStatements([
     notifyStatusChanged(transaction, membership, ticket),
     statusChangeModel.insertStatusChange(transaction, statusChange),
     publishRecordEvent(transaction, 'ticket.status', ticket),
@@ -125,7 +126,7 @@ export async function createTicket(membership, { idempotencyKey, ...fields }) {
       isFromClient: !isStaff(membership),
     };
     if (ticket.assigneeId) await assertAssignable(transaction, ticket);
-    await Promise.all([
+    await awaitStatements([
       ticketModel.insertTicket(transaction, ticket),
       updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status }),
       lockWritableProject(transaction, ticket.projectId),

@@ -41,6 +41,15 @@ test('delivers an event to a socket on another process', async (context) => {
   assert.deepEqual(await waitUntil(() => socket.frames[0]), { event: 'comment.new', payload: comment });
 });
 
+test('runs a job that a cluster worker has queued', async (context) => {
+  const { deployment, admin } = await deployTestPanel(context, { settings: { WEB_CONCURRENCY: '2' } });
+
+  await readBody(admin.post('/invites').send({ email: 'marek@example.com', role: 'team' }));
+
+  const mail = await waitUntil(() => deployment.smtpSink.mails[0]);
+  assert.equal(mail.to.text, 'marek@example.com');
+});
+
 test('counts reset attempts across processes', async (context) => {
   const { deployment, server, admin } = await deployTestPanel(context);
   const clients = [server, await deployment.startServer()].map(({ url }) => createHttpClient(url));
