@@ -36,6 +36,14 @@ test('shows limits and usage to an admin', async () => {
   assert.deepEqual(usage, { activeProjects: 1, staff: 3, storageBytes: size });
 });
 
+test('limits only storage on the pro plan', async () => {
+  const { admin } = await createTestPanel({ plan: 'pro' });
+
+  const { limits } = await readBody(admin.get('/panel'));
+
+  assert.deepEqual(limits, { activeProjects: null, staff: null, storageBytes: 100 * 1024 ** 3 });
+});
+
 test('omits limits and usage for a team member', async () => {
   const { admin, team, panelId } = await createTestPanel();
 

@@ -56,6 +56,19 @@ for (const name of ['50% off?.html', 'Say "yes"; a+b.txt', '.env']) {
   });
 }
 
+for (const [name, expectedHeader] of [
+  ['a.txt"; filename="b.exe', 'attachment; filename="a.txt\\"; filename=\\"b.exe"'],
+  ['a\r\nSet-Cookie: b=c', 'attachment; filename="a__Set-Cookie: b=c"'],
+]) {
+  test(`keeps the name ${JSON.stringify(name)} inside one header parameter`, async () => {
+    const { client, filePath } = await createPanelWithRelease({ name });
+
+    const response = await client.get(filePath);
+
+    assert.equal(response.headers['content-disposition'], expectedHeader);
+  });
+}
+
 test('records every download of a client', async () => {
   const { admin, client, release, filePath } = await createPanelWithRelease();
 

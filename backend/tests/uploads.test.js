@@ -91,6 +91,16 @@ test('refuses a photo over 64 megapixels from its header alone', async () => {
   assert.deepEqual([response.status, response.body.code], [413, 'image_too_large']);
 });
 
+test('rejects a file name of 201 characters', async () => {
+  const { admin } = await createTestPanel();
+
+  const response = await admin
+    .post('/media?mediaType=file')
+    .attach('file', Buffer.from('x'), 'x'.repeat(201));
+
+  assert.deepEqual(response.body.fields, { name: { code: 'too_long', limit: 200 } });
+});
+
 test('returns 400 without a file part', async () => {
   const { client } = await createTestPanel();
 
