@@ -20,7 +20,7 @@ export default {
   setupFiles: ['react-native-gesture-handler/jestSetup', './tests/helpers/nativeMocks.js'],
   setupFilesAfterEnv: ['./tests/helpers/testLifecycle.js'],
   transformIgnorePatterns: [`${packagePattern}(?!${ES_MODULE_PACKAGES.join('|')})`, ...otherPatterns],
-  fakeTimers: { enableGlobally: true },
+  fakeTimers: { enableGlobally: true, now: Date.parse('2027-01-12T10:00:00Z') },
   // The first test of a file also pays for the transform of the modules that React Native loads lazily.
   testTimeout: 120_000,
 };

@@ -27,9 +27,11 @@ afterEach(async () => {
 after(stack.stopStack);
 
 /** Opens the app on a new phone, signed in as `member` if one is given. It closes when the test ends. */
-export async function openPhone(member, options) {
-  const phone = await createPhone(stack, options);
+export async function openPhone(member, { now, timeZone = 'Europe/Warsaw', ...options } = {}) {
+  const phone = await createPhone(stack, { timeZone, ...options });
   openPhones.push(phone);
+  // Set before the app starts, so that its clock never runs backwards.
+  if (now) await phone.page.clock.setSystemTime(now);
   await phone.startApp();
   if (member) await phone.signIn(member);
   return phone;

@@ -28,7 +28,7 @@ async function swipeHorizontally(page, startX, endX) {
   await page.mouse.up();
 }
 
-test('acceptance check 8: the agenda lists a ticket, a goal and a meeting under their dates', async () => {
+test('the agenda lists a ticket, a goal and a meeting under their dates', async () => {
   const { admin, client, project } = await createTestPanel();
   await createTestTicket(admin, project, { dueAt: '2027-03-02T12:00:00+01:00' });
   await admin.post(`/projects/${project.id}/goals`, {

@@ -10,6 +10,11 @@ async function createPanelWithTicket() {
   return { ...panel, ticket: await createTestTicket(panel.client, panel.project) };
 }
 
+async function listCommentTexts(member, ticket) {
+  const { items: comments } = await member.get(`/tickets/${ticket.id}/comments`);
+  return comments.map(({ text }) => text);
+}
+
 async function listPushTemplates(phone) {
   const { pushes } = await phone.getDeviceState();
   return pushes.map(({ data }) => data.template);
@@ -64,11 +69,21 @@ test('an offline comment shows as pending and is sent once on reconnect', async 
 
   await page.getByText('Pending').waitFor({ state: 'detached' });
   await page.getByText('Written on the plane').waitFor();
-  const { items: comments } = await admin.get(`/tickets/${ticket.id}/comments`);
-  assert.deepEqual(
-    comments.map(({ text }) => text),
-    ['Written on the plane'],
-  );
+  assert.deepEqual(await listCommentTexts(admin, ticket), ['Written on the plane']);
+});
+
+test('a comment written on Wi-Fi without internet is sent once the server is reachable', async () => {
+  const { admin, client, ticket } = await createPanelWithTicket();
+  const { page, setServerReachable } = await openTicket(client, ticket);
+  await page.getByText('No comments yet').waitFor();
+  setServerReachable(false);
+
+  await sendComment(page, 'Written on the train');
+  await page.getByText('Pending').waitFor();
+  setServerReachable(true);
+
+  await page.getByText('Pending').waitFor({ state: 'detached' });
+  assert.deepEqual(await listCommentTexts(admin, ticket), ['Written on the train']);
 });
 
 test("an internal note never reaches the client's phone", async () => {
