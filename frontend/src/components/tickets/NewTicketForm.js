@@ -47,8 +47,8 @@ export default function NewTicketForm({ projectId }) {
   const hasChanges = useWatch({ control: form.control, compute: hasInput });
 
   useEffect(() => {
-    const callback = ({ values }) => (hasInput(values) ? saveDraft(values) : clearDraft());
-    return form.subscribe({ formState: { values: true }, callback });
+    const updateDraft = ({ values }) => (hasInput(values) ? saveDraft(values) : clearDraft());
+    return form.subscribe({ formState: { values: true }, callback: updateDraft });
   }, [clearDraft, form, saveDraft]);
 
   async function sendTicket(values, { idempotencyKey }) {
