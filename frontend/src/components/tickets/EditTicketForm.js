@@ -11,7 +11,7 @@ import Button from '../ui/Button';
 import DiscardGuard from '../ui/DiscardGuard';
 import FormScreen from '../ui/FormScreen';
 import ScreenHeader from '../ui/ScreenHeader';
-import TicketTextFields from './TicketTextFields';
+import TitleDescriptionFields from '../ui/TitleDescriptionFields';
 
 /** Edits a ticket's content. Its other fields are changed in place, by `TicketFieldPills`. */
 export default function EditTicketForm({ ticket }) {
@@ -38,7 +38,7 @@ export default function EditTicketForm({ ticket }) {
       header={<ScreenHeader title={t('tickets.editor.editTitle')} hasCloseButton />}
       footer={<Button label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <TicketTextFields form={form} />
+      <TitleDescriptionFields form={form} keyPrefix="tickets.editor" />
       <PhotoField form={form} pickerKey={`ticketEdit:${ticket.id}`} />
       <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} />
     </FormScreen>

@@ -15,8 +15,8 @@ import Button from '../ui/Button';
 import DiscardGuard from '../ui/DiscardGuard';
 import FormScreen from '../ui/FormScreen';
 import ScreenHeader from '../ui/ScreenHeader';
+import TitleDescriptionFields from '../ui/TitleDescriptionFields';
 import TicketEnumField from './TicketEnumField';
-import TicketTextFields from './TicketTextFields';
 import TicketTriageFields from './TicketTriageFields';
 
 const EMPTY_VALUES = {
@@ -70,7 +70,7 @@ export default function NewTicketForm({ projectId }) {
       header={<ScreenHeader title={t('tickets.editor.newTitle')} subtitle={project?.name} hasCloseButton />}
       footer={<Button label={t('tickets.editor.create')} isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <TicketTextFields form={form} autoFocus={!initialDraft} />
+      <TitleDescriptionFields form={form} keyPrefix="tickets.editor" autoFocus={!initialDraft} />
       <TicketEnumField control={form.control} name="category" />
       <TicketEnumField control={form.control} name="priority" />
       <PhotoField form={form} pickerKey={draftKey} />

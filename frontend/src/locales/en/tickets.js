@@ -1,7 +1,5 @@
 export default {
   fields: {
-    title: 'Title',
-    description: 'Description',
     status: 'Status',
     priority: 'Priority',
     category: 'Category',
@@ -33,6 +31,8 @@ export default {
   editor: {
     newTitle: 'New ticket',
     editTitle: 'Edit ticket',
+    title: 'Title',
+    description: 'Description',
     titlePlaceholder: 'What is it about?',
     descriptionPlaceholder: 'Add details, steps or links',
     create: 'Create ticket',

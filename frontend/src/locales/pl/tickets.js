@@ -1,7 +1,5 @@
 export default {
   fields: {
-    title: 'Tytuł',
-    description: 'Opis',
     status: 'Status',
     priority: 'Priorytet',
     category: 'Kategoria',
@@ -35,6 +33,8 @@ export default {
   editor: {
     newTitle: 'Nowe zgłoszenie',
     editTitle: 'Edytuj zgłoszenie',
+    title: 'Tytuł',
+    description: 'Opis',
     titlePlaceholder: 'Czego dotyczy zgłoszenie?',
     descriptionPlaceholder: 'Dodaj szczegóły, kroki lub linki',
     create: 'Utwórz zgłoszenie',

@@ -1,7 +1,5 @@
 export default {
   fields: {
-    title: 'Название',
-    description: 'Описание',
     status: 'Статус',
     priority: 'Приоритет',
     category: 'Категория',
@@ -35,6 +33,8 @@ export default {
   editor: {
     newTitle: 'Новая заявка',
     editTitle: 'Изменить заявку',
+    title: 'Название',
+    description: 'Описание',
     titlePlaceholder: 'О чём заявка?',
     descriptionPlaceholder: 'Добавьте подробности, шаги или ссылки',
     create: 'Создать заявку',
