@@ -118,8 +118,8 @@ test('gives a muted type no push and no list entry', async () => {
 
 for (const [language, expectedText] of [
   ['en', 'Olga set #1 in Website to On hold'],
-  ['pl', 'Olga zmienia status #1 w projekcie Website na „Wstrzymane”'],
-  ['ru', 'Olga меняет статус #1 в проекте «Website» на «На паузе»'],
+  ['pl', 'Olga zmienia status zgłoszenia #1 w projekcie „Website” na „Wstrzymane”'],
+  ['ru', 'Olga переводит заявку #1 проекта «Website» в статус «На паузе»'],
 ]) {
   test(`renders an existing notification after the reader switches to ${language}`, async () => {
     const { admin, client, ticket } = await createPanelWithTicket();

@@ -15,7 +15,7 @@ export default {
     account_password_required: 'This e-mail already has an account. Enter its current password.',
     unauthenticated: 'Sign in again to continue',
     not_allowed: 'Not allowed',
-    no_panel: 'This account is no longer in any panel. Use an invite code, or sign up to get your own.',
+    no_panel: 'This account is no longer in any panel. Use an invite code, or create your own panel.',
     invite_invalid: 'This invite code is not valid',
     invite_expired: 'Invite expired, ask for a new one',
     reset_code_invalid: 'This code is wrong or has expired',

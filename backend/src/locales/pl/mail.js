@@ -11,13 +11,13 @@ export default {
     existingAccountSteps:
       'W aplikacji Kwitek otwórz Ustawienia → Panele, a potem wpisz ten kod i swoje obecne hasło:',
     lifetime: 'Kod jest jednorazowy i ważny przez {{days}} dni.',
-    footer: 'Jeśli to zaproszenie nie jest do Ciebie, po prostu je zignoruj.',
+    footer: 'Jeśli nie spodziewasz się tego zaproszenia, po prostu je zignoruj.',
   },
   reset: {
     subject: 'Ustaw nowe hasło w aplikacji Kwitek',
     steps: 'Wpisz ten kod w aplikacji, aby ustawić nowe hasło:',
     lifetime: 'Kod jest ważny przez {{minutes}} minut. Nie podawaj go nikomu.',
-    footer: 'Jeśli to nie Twoja prośba, zignoruj tę wiadomość. Hasło pozostanie bez zmian.',
+    footer: 'Jeśli prośba o kod nie pochodzi od Ciebie, zignoruj tę wiadomość. Hasło pozostanie bez zmian.',
   },
   digest: {
     subject_one: '{{count}} nieprzeczytane powiadomienie w aplikacji Kwitek',

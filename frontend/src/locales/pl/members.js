@@ -14,7 +14,7 @@ export default {
   projects: {
     title: 'Projekty',
     none: 'Brak projektów',
-    emptyHint: 'Bez projektu klient nic nie zobaczy. Możesz udostępnić go później.',
+    emptyHint: 'Bez projektu klient nic nie zobaczy. Dostęp możesz nadać później.',
   },
   editor: { title: 'Dostęp', notFound: 'Tej osoby nie ma już w panelu' },
   inviteExpiryWarning:

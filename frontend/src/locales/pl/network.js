@@ -1,7 +1,7 @@
 export default {
   messageRejected: 'Nie udało się wysłać wiadomości. Znajdziesz ją w Ustawieniach. {{reason}}',
   sessionEnded: {
-    title: 'Nastąpiło wylogowanie',
+    title: 'Wylogowano Cię',
     message: 'Zaloguj się ponownie. Szkice i niewysłane wiadomości zostały zachowane.',
     removeEvents: 'Usuń spotkania Kwitka z mojego kalendarza',
   },
@@ -15,7 +15,7 @@ export default {
       ticket: 'Nowe zgłoszenie',
     },
     statuses: { pending: 'Oczekuje', failed: 'Nie wysłano', draft: 'Szkic' },
-    otherPanel: 'Aby wysłać, przełącz się na panel {{panel}}',
+    otherPanel: 'Aby wysłać, przełącz się na panel „{{panel}}”',
     formerPanel: 'Nie należysz już do tego panelu',
     open: 'Otwórz',
     deleteTitle: 'Usunąć bez wysyłania?',

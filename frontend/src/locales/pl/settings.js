@@ -22,7 +22,7 @@ export default {
   deletion: {
     title: 'Usuń konto',
     heading: 'Tego nie da się cofnąć',
-    profile: 'Usuniemy Twoje imię, zdjęcie i adres e-mail.',
+    profile: 'Usuniemy Twoje imię i nazwisko, zdjęcie oraz adres e-mail.',
     content: 'Twoje wpisy w cudzych panelach zostaną z podpisem „Usunięty użytkownik”.',
     panel: 'Zespół i klienci stracą panel „{{panel}}” ze wszystkimi projektami, zgłoszeniami i plikami.',
     nameLabel: 'Aby potwierdzić, wpisz „{{panel}}”',
