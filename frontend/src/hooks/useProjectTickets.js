@@ -1,6 +1,8 @@
 import { getPageItems } from '../api/lists';
 import { useListTicketsInfiniteQuery } from '../api/ticket.api';
-import { CLOSED_TICKET_FILTERS, getFilterParameters } from '../utils/ticketFilters';
+import { DEFAULT_TICKET_FILTERS, getFilterParameters } from '../utils/ticketFilters';
+
+const CLOSED_TICKET_FILTERS = { ...DEFAULT_TICKET_FILTERS, statusGroup: 'closed' };
 
 /** Returns the `query` of the tickets that match `filters`, and whether `project` has no ticket at all. */
 export function useProjectTickets({ id: projectId, openCount, doneCount }, filters) {
@@ -14,5 +16,5 @@ export function useProjectTickets({ id: projectId, openCount, doneCount }, filte
   const hasMatches = getPageItems(query.currentData).length > 0;
   const hasClosedTickets = getPageItems(closedQuery.currentData).length > 0;
 
-  return { query, hasMatches, isProjectEmpty: !hasCountedTickets && !hasMatches && !hasClosedTickets };
+  return { query, isProjectEmpty: !hasCountedTickets && !hasMatches && !hasClosedTickets };
 }

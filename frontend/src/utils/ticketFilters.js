@@ -1,29 +1,26 @@
 import { CLOSED_TICKET_STATUSES, isStaff, OPEN_TICKET_STATUSES } from '@kwitek/common';
 import { describeTicketValue } from './ticketOptions';
 
-const STATUS_GROUPS = { open: OPEN_TICKET_STATUSES, closed: CLOSED_TICKET_STATUSES, all: [] };
 const NO_ASSIGNEE_FILTER = 'none';
 
-/** `status` is a key of `STATUS_GROUPS` or one status; `assigneeId` is null for any assignee. */
+export const STATUS_GROUPS = { open: OPEN_TICKET_STATUSES, closed: CLOSED_TICKET_STATUSES };
+
+/** `statusGroup` is a key of `STATUS_GROUPS`, and applies while `status` is empty. */
 export const DEFAULT_TICKET_FILTERS = {
-  status: 'open',
+  statusGroup: 'open',
+  status: [],
   priority: [],
   category: [],
   assigneeId: null,
   assignee: null,
 };
-export const CLOSED_TICKET_FILTERS = { ...DEFAULT_TICKET_FILTERS, status: 'closed' };
 
-export function getFilterParameters({ status, priority, category, assigneeId }) {
-  return { status: STATUS_GROUPS[status] ?? [status], priority, category, assigneeId };
+export function hasFieldFilter({ status, priority, category, assigneeId }) {
+  return status.length > 0 || priority.length > 0 || category.length > 0 || assigneeId !== null;
 }
 
-export function listStatusGroups(t) {
-  return [
-    { value: 'open', label: t('tickets.filters.open'), icon: 'radio-button-on' },
-    { value: 'closed', label: t('tickets.filters.closed'), icon: 'checkmark-done' },
-    { value: 'all', label: t('tickets.filters.all'), icon: 'albums-outline' },
-  ];
+export function getFilterParameters({ statusGroup, status, priority, category, assigneeId }) {
+  return { status: status.length > 0 ? status : STATUS_GROUPS[statusGroup], priority, category, assigneeId };
 }
 
 export function listAssigneeGroups(t) {
@@ -33,17 +30,18 @@ export function listAssigneeGroups(t) {
   ];
 }
 
-/** Returns the selection of the filter `field` as text, which is empty if that filter is not set. */
+/** Returns the selection of the filter `field` as text such as `High +1`, or '' if that filter is not set. */
 export function formatFilterSelection(t, field, filters) {
-  const { status, assigneeId, assignee } = filters;
-  switch (field) {
-    case 'status':
-      return t(status in STATUS_GROUPS ? `tickets.filters.${status}` : `ticketStatus.${status}`);
-    case 'assignee':
-      return assigneeId === NO_ASSIGNEE_FILTER ? t('tickets.unassigned') : (assignee?.name ?? '');
-    default:
-      return filters[field].map((value) => describeTicketValue(t, field, value).label).join(', ');
+  if (field === 'assignee') {
+    return filters.assigneeId === NO_ASSIGNEE_FILTER
+      ? t('tickets.unassigned')
+      : (filters.assignee?.name ?? '');
   }
+
+  const [firstValue, ...otherValues] = filters[field];
+  if (!firstValue) return '';
+  const { label } = describeTicketValue(t, field, firstValue);
+  return otherValues.length > 0 ? `${label} +${otherValues.length}` : label;
 }
 
 /** Maps each view of All tickets that `membership` has to the query parameters of `GET /tickets`. */

@@ -2,13 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { FlatList } from 'react-native';
 import MessageStatus from '../../src/components/messages/MessageStatus';
-import TicketsTab from '../../src/components/tickets/TicketsTab';
 import { advanceTime, emitSocketEvent } from '../helpers/deviceEvents';
 import { enterText } from '../helpers/interactions';
 import { mockApi } from '../helpers/mockApi';
-import { buildChatMessage, buildComment, buildPage, buildProject, buildTicket } from '../helpers/records';
-import { renderComponent } from '../helpers/renderScreen';
-import { renderTicketDetail } from '../tickets/ticketFixtures';
+import { buildChatMessage, buildComment, buildPage, buildTicket } from '../helpers/records';
+import { renderTicketDetail, renderTicketsTab } from '../tickets/ticketFixtures';
 import { renderChat } from './messageFixtures';
 
 // Every render of a comment row or a chat row renders one MessageStatus.
@@ -83,7 +81,7 @@ describe('list of 5,000 rows', () => {
   function renderTickets(texts) {
     const tickets = texts.map((title) => buildTicket({ id: title, title }));
     mockApi.onGet('/tickets').reply(200, buildPage(tickets));
-    return renderComponent(<TicketsTab project={buildProject()} />);
+    return renderTicketsTab();
   }
 
   function renderMessages(texts) {

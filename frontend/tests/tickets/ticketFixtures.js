@@ -1,10 +1,11 @@
+import ProjectTabs from '../../src/components/projects/ProjectTabs';
 import TicketDetailScreen from '../../src/screens/tickets/TicketDetailScreen';
 import TicketEditorScreen from '../../src/screens/tickets/TicketEditorScreen';
 import { advanceTime } from '../helpers/deviceEvents';
 import { pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildMember, buildPage, buildPerson, buildProject, buildTicket } from '../helpers/records';
-import { renderScreen } from '../helpers/renderScreen';
+import { renderComponent, renderScreen } from '../helpers/renderScreen';
 
 export const CURRENT_USER = buildPerson({ id: 'user-1', name: 'Olga Petrova' });
 export const TEAM_MEMBER = buildPerson({ id: 'user-marek', name: 'Marek Nowak' });
@@ -19,6 +20,12 @@ export function mockMembers() {
 
 export function getLastListParameters() {
   return listRequests('GET', '/tickets').at(-1).params;
+}
+
+export function renderTicketsTab({ project, ...options } = {}) {
+  mockMembers();
+  const tabs = <ProjectTabs project={buildProject({ doneCount: 3, ...project })} selectedTab="tickets" />;
+  return renderComponent(tabs, options);
 }
 
 export async function renderTicketDetail({ ticket, project, comments, statusChanges = [], ...options } = {}) {

@@ -1,7 +1,13 @@
-import { isEqual } from 'es-toolkit';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DEFAULT_TICKET_FILTERS, formatFilterSelection } from '../../utils/ticketFilters';
+import { StyleSheet, View } from 'react-native';
+import { theme } from '../../constants/theme';
+import {
+  DEFAULT_TICKET_FILTERS,
+  formatFilterSelection,
+  hasFieldFilter,
+  STATUS_GROUPS,
+} from '../../utils/ticketFilters';
 import Pill from '../ui/Pill';
 import PillRow from '../ui/PillRow';
 import TicketFilterSheet from './TicketFilterSheet';
@@ -12,7 +18,26 @@ function TicketFilterBar({ filters, onChange }) {
   const { t } = useTranslation();
   const [openField, setOpenField] = useState(null);
 
-  function renderPill(field) {
+  function updateFilters(changes) {
+    onChange({ ...filters, ...changes });
+  }
+
+  function renderGroupPill(statusGroup) {
+    const isSelected = filters.statusGroup === statusGroup && filters.status.length === 0;
+
+    return (
+      <Pill
+        key={statusGroup}
+        role="radio"
+        aria-checked={isSelected}
+        label={t(`tickets.filters.${statusGroup}`)}
+        isSelected={isSelected}
+        onPress={() => updateFilters({ statusGroup, status: [] })}
+      />
+    );
+  }
+
+  function renderFieldPill(field) {
     const fieldName = t(`tickets.fields.${field}`);
     const selection = formatFilterSelection(t, field, filters);
 
@@ -31,8 +56,10 @@ function TicketFilterBar({ filters, onChange }) {
   return (
     <>
       <PillRow>
-        {FILTER_FIELDS.map(renderPill)}
-        {!isEqual(filters, DEFAULT_TICKET_FILTERS) && (
+        {Object.keys(STATUS_GROUPS).map(renderGroupPill)}
+        <View style={styles.divider} />
+        {FILTER_FIELDS.map(renderFieldPill)}
+        {hasFieldFilter(filters) && (
           <Pill label={t('common.clear')} icon="close" onPress={() => onChange(DEFAULT_TICKET_FILTERS)} />
         )}
       </PillRow>
@@ -40,7 +67,7 @@ function TicketFilterBar({ filters, onChange }) {
         <TicketFilterSheet
           field={openField}
           filters={filters}
-          onChange={(changes) => onChange({ ...filters, ...changes })}
+          onChange={updateFilters}
           onClose={() => setOpenField(null)}
         />
       )}
@@ -49,3 +76,7 @@ function TicketFilterBar({ filters, onChange }) {
 }
 
 export default memo(TicketFilterBar);
+
+const styles = StyleSheet.create({
+  divider: { width: 1, marginVertical: theme.spacing.md, backgroundColor: theme.colors.border },
+});

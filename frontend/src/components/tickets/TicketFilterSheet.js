@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { listAssigneeGroups, listStatusGroups } from '../../utils/ticketFilters';
+import { listAssigneeGroups } from '../../utils/ticketFilters';
 import { listTicketOptions } from '../../utils/ticketOptions';
 import OptionSheet from '../ui/OptionSheet';
 import AssigneeSheet from './AssigneeSheet';
@@ -19,19 +19,13 @@ export default function TicketFilterSheet({ field, filters, onChange, onClose })
     );
   }
 
-  const options = listTicketOptions(t, field);
-  const sections =
-    field === 'status'
-      ? [{ options: listStatusGroups(t) }, { title: t('tickets.filters.oneStatus'), options }]
-      : [{ options }];
-
   return (
     <OptionSheet
       title={t(`tickets.fields.${field}`)}
-      sections={sections}
+      options={listTicketOptions(t, field)}
       value={filters[field]}
-      isMultiple={field !== 'status'}
-      onChange={(value) => onChange({ [field]: value })}
+      isMultiple
+      onChange={(values) => onChange({ [field]: values })}
       onClose={onClose}
     />
   );

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { CLOSED_TICKET_FILTERS, DEFAULT_TICKET_FILTERS } from '../../utils/ticketFilters';
+import { DEFAULT_TICKET_FILTERS, hasFieldFilter } from '../../utils/ticketFilters';
 import EmptyState from '../ui/EmptyState';
 
-export default function TicketsEmptyState({ isFiltered, isProjectEmpty, isArchived, onFiltersChange }) {
+export default function TicketsEmptyState({ filters, isProjectEmpty, isArchived, onFiltersChange }) {
   const { t } = useTranslation();
 
-  if (isFiltered) {
+  if (hasFieldFilter(filters)) {
     return (
       <EmptyState
         icon="funnel-outline"
@@ -19,14 +19,22 @@ export default function TicketsEmptyState({ isFiltered, isProjectEmpty, isArchiv
     );
   }
 
+  if (filters.statusGroup === 'closed') {
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        color="textMuted"
+        title={t('tickets.list.noClosedTitle')}
+        message={t('tickets.list.noClosedMessage')}
+      />
+    );
+  }
+
   return (
     <EmptyState
       icon="ticket-outline"
-      title={isProjectEmpty ? t('tickets.all.empty.all') : t('tickets.list.emptyTitle')}
-      message={!isArchived && t('tickets.list.emptyMessage')}
-      actionLabel={t('tickets.list.showClosed')}
-      actionVariant="link"
-      onAction={isProjectEmpty ? undefined : () => onFiltersChange(CLOSED_TICKET_FILTERS)}
+      title={isProjectEmpty ? t('tickets.all.empty.all') : t('tickets.list.noOpenTitle')}
+      message={!isArchived && t('tickets.list.noOpenMessage')}
     />
   );
 }

@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { theme } from '../../constants/theme';
 import { useProjectTickets } from '../../hooks/useProjectTickets';
-import { CLOSED_TICKET_FILTERS, DEFAULT_TICKET_FILTERS } from '../../utils/ticketFilters';
+import { DEFAULT_TICKET_FILTERS } from '../../utils/ticketFilters';
 import FloatingButton from '../ui/FloatingButton';
 import PagedList from '../ui/PagedList';
-import Pill from '../ui/Pill';
 import TicketFilterBar from './TicketFilterBar';
 import TicketRow from './TicketRow';
 import TicketsEmptyState from './TicketsEmptyState';
@@ -17,44 +14,30 @@ function renderTicket({ item }) {
   return <TicketRow ticket={item} />;
 }
 
-function TicketsTab({ project }) {
+function TicketsTab({ project, filters, onFiltersChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [filters, setFilters] = useState(DEFAULT_TICKET_FILTERS);
-  const { query, hasMatches, isProjectEmpty } = useProjectTickets(project, filters);
-  const isFiltered = !isEqual(filters, DEFAULT_TICKET_FILTERS);
+  const { query, isProjectEmpty } = useProjectTickets(project, filters);
+  // A filter that outlives the project's last ticket has to stay visible, or it would hide the next one.
+  const hasFilterBar = !isProjectEmpty || !isEqual(filters, DEFAULT_TICKET_FILTERS);
 
   const emptyState = (
     <TicketsEmptyState
-      isFiltered={isFiltered}
+      filters={filters}
       isProjectEmpty={isProjectEmpty}
       isArchived={project.archived}
-      onFiltersChange={setFilters}
+      onFiltersChange={onFiltersChange}
     />
   );
-
-  const closedTicketsButton = (
-    <Pill
-      label={t('tickets.list.showClosed')}
-      icon="checkmark-done"
-      onPress={() => setFilters(CLOSED_TICKET_FILTERS)}
-    />
-  );
-  const listsAllOpenTickets = hasMatches && !isFiltered && !query.hasNextPage;
-  const footerProps = listsAllOpenTickets && {
-    ListFooterComponent: closedTicketsButton,
-    ListFooterComponentStyle: styles.footer,
-  };
 
   return (
     <>
-      {(isFiltered || !isProjectEmpty) && <TicketFilterBar filters={filters} onChange={setFilters} />}
+      {hasFilterBar && <TicketFilterBar filters={filters} onChange={onFiltersChange} />}
       <PagedList
         query={query}
         renderItem={renderTicket}
         emptyState={emptyState}
         hasFloatingButton={!project.archived}
-        {...footerProps}
       />
       {!project.archived && (
         <FloatingButton
@@ -67,7 +50,3 @@ function TicketsTab({ project }) {
 }
 
 export default memo(TicketsTab);
-
-const styles = StyleSheet.create({
-  footer: { alignItems: 'center', marginTop: theme.spacing.md },
-});
