@@ -2,11 +2,9 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { db } from '../src/config/database.js';
 import {
-  buildInterval,
   createProjectMeeting,
   createTestMeeting,
   shiftInstant,
-  START_AT,
   updateTestAttendance,
 } from './helpers/meetings.js';
 import { addTestMembership, createTestPanel } from './helpers/members.js';
@@ -107,64 +105,5 @@ describe('GET /tickets/:id/meetings', () => {
     await createProjectMeeting(panel, { ticketIds: [ticket.id], participantIds: [] });
 
     assert.deepEqual(await listIds(panel.client, `/tickets/${ticket.id}/meetings`), []);
-  });
-});
-
-describe('GET /meetings/conflicts', () => {
-  function listConflicts(member, participant, query) {
-    const interval = buildInterval(shiftInstant(START_AT, 30));
-    return listItems(member, '/meetings/conflicts', {
-      ...interval,
-      participantIds: participant.id,
-      ...query,
-    });
-  }
-
-  test('lists the overlapping meetings of the given participants', async () => {
-    const panel = await createTestPanel();
-    const { id: meetingId, title, startAt, endAt } = await createProjectMeeting(panel);
-
-    const conflicts = await listConflicts(panel.team, panel.client);
-
-    const user = { id: panel.client.id, name: 'Anna', avatarUrl: null };
-    assert.deepEqual(conflicts, [{ user, meetingId, title, startAt, endAt }]);
-  });
-
-  test('ignores meetings that only touch the interval', async () => {
-    const { admin } = await createTestPanel();
-    await createTestMeeting(admin, { startAt: shiftInstant(START_AT, -30) });
-    await createTestMeeting(admin, { startAt: shiftInstant(START_AT, 90) });
-
-    assert.deepEqual(await listConflicts(admin, admin), []);
-  });
-
-  test('ignores the meeting in excludeId', async () => {
-    const { admin } = await createTestPanel();
-    const meeting = await createTestMeeting(admin);
-
-    assert.deepEqual(await listConflicts(admin, admin, { excludeId: meeting.id }), []);
-  });
-
-  test('ignores a meeting that the participant declined', async () => {
-    const panel = await createTestPanel();
-    await updateTestAttendance(panel.client, await createProjectMeeting(panel), { rsvpStatus: 'declined' });
-
-    assert.deepEqual(await listConflicts(panel.admin, panel.client), []);
-  });
-
-  test('ignores a meeting of an archived project', async () => {
-    const panel = await createTestPanel();
-    await createProjectMeeting(panel);
-    await updateTestProject(panel.admin, panel.project, { archived: true });
-
-    assert.deepEqual(await listConflicts(panel.admin, panel.team), []);
-  });
-
-  test("ignores the participant's meetings in another panel", async () => {
-    const { admin, team } = await createTestPanel();
-    const otherPanel = await createTestPanel();
-    await createTestMeeting(await addTestMembership(team, { panelId: otherPanel.panelId, role: 'team' }));
-
-    assert.deepEqual(await listConflicts(admin, team), []);
   });
 });

@@ -5,7 +5,9 @@ import {
   MAX_EMAIL_LENGTH,
   MAX_LINK_LENGTH,
   MAX_MEETING_DAYS,
+  MAX_OCCURRENCE_COUNT,
   MAX_PASSWORD_LENGTH,
+  MIN_OCCURRENCE_COUNT,
   MIN_PASSWORD_LENGTH,
 } from './limits.js';
 import { normalizeEmail, normalizeLink } from './normalization.js';
@@ -58,4 +60,12 @@ export function validateMeetingInterval(startAt, endAt) {
   if (durationMs <= 0) return { code: 'end_not_after_start' };
   if (durationMs > MAX_MEETING_DAYS * DAY_MS) return { code: 'meeting_too_long', limit: MAX_MEETING_DAYS };
   return null;
+}
+
+export function isValidOccurrenceCount(occurrenceCount) {
+  return (
+    Number.isInteger(occurrenceCount) &&
+    occurrenceCount >= MIN_OCCURRENCE_COUNT &&
+    occurrenceCount <= MAX_OCCURRENCE_COUNT
+  );
 }

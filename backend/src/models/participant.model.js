@@ -45,11 +45,15 @@ export function listAttendedMeetings(connection, userId, windowStart) {
     .orderBy(['startAt', 'meetings.id']);
 }
 
+function whereOverlapsAny(query, intervals) {
+  for (const { startAt, endAt } of intervals) query.orWhere((group) => whereOverlaps(group, startAt, endAt));
+}
+
 /** Starts from the few overlapping meetings, so that no participant's whole history is read. */
-export function listConflicts(connection, membership, { startAt, endAt, participantIds, excludeId }) {
+export function listConflicts(connection, membership, { intervals, participantIds, excludeId }) {
   const overlappingIds = db('meetings')
     .modify(whereVisibleTo, membership, 'meetings')
-    .modify(whereOverlaps, startAt, endAt)
+    .where((query) => whereOverlapsAny(query, intervals))
     .select('id');
   if (excludeId) overlappingIds.whereNot('id', excludeId);
 

@@ -1,5 +1,5 @@
 import { canCreateMeetings, canEditMeeting, validateMeetingInterval } from '@kwitek/common';
-import { compact, difference, range, uniq, uniqBy } from 'es-toolkit';
+import { compact, difference, uniq, uniqBy } from 'es-toolkit';
 import { v7 as createUuid } from 'uuid';
 import { db, runTransaction } from '../config/database.js';
 import * as meetingModel from '../models/meeting.model.js';
@@ -7,7 +7,7 @@ import * as participantModel from '../models/participant.model.js';
 import { ApiError, assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { computeMeetingEdits, isTimeChanged } from '../utils/meetingEdits.js';
 import { toSinglePage } from '../utils/page.js';
-import { repeatSchedule } from '../utils/recurrence.js';
+import { expandSchedule } from '../utils/recurrence.js';
 import { getUtcOffsetMinutes } from '../utils/timeZones.js';
 import { assertProjectVisible, lockMemberPanel, lockWritableProject } from './access.service.js';
 import { createRecordOnce } from './idempotency.service.js';
@@ -64,9 +64,9 @@ async function saveEdits(transaction, membership, edits, { participantIds, ticke
 
 function expandSeries(meeting, { frequency, occurrenceCount }) {
   const seriesId = createUuid();
-  return range(occurrenceCount).map((index) => ({
+  return expandSchedule(meeting, { frequency, occurrenceCount }).map((schedule, index) => ({
     ...meeting,
-    ...repeatSchedule(meeting, frequency, index),
+    ...schedule,
     id: index === 0 ? meeting.id : createUuid(),
     seriesId,
     recurrence: { frequency, occurrenceCount, occurrenceNumber: index + 1 },
@@ -102,10 +102,18 @@ export async function listTicketMeetings(membership, ticketId) {
   return toSinglePage(await meetingModel.listUpcomingTicketMeetings(db, membership, ticketId));
 }
 
-export async function listConflicts(membership, filters) {
+/** Also returns the `intervals` of the occurrences, which the phone compares with its own calendar. */
+export async function listConflicts(
+  membership,
+  { participantIds, excludeId, frequency, occurrenceCount, ...schedule },
+) {
   assertAllowed(canCreateMeetings(membership));
-  assertValidInterval(filters);
-  return toSinglePage(await participantModel.listConflicts(db, membership, filters));
+  assertValidInterval(schedule);
+
+  const schedules = frequency ? expandSchedule(schedule, { frequency, occurrenceCount }) : [schedule];
+  const intervals = schedules.map(({ startAt, endAt }) => ({ startAt, endAt }));
+  const filters = { intervals, participantIds, excludeId };
+  return { ...toSinglePage(await participantModel.listConflicts(db, membership, filters)), intervals };
 }
 
 export async function createMeeting(membership, { idempotencyKey, recurrence, syncToDevice, ...fields }) {

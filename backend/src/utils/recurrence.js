@@ -1,4 +1,5 @@
 // Temporal's plain dates and times have no zone, so no result depends on the zone of the server.
+import { range } from 'es-toolkit';
 import { toZonedDateTime } from './timeZones.js';
 
 const WEEKDAYS_PER_WEEK = 5;
@@ -43,6 +44,11 @@ export function repeatSchedule(schedule, frequency, stepCount) {
   const { date, time } = getLocalStart(schedule);
   const repeatDate = DATE_ADDERS[frequency](date, stepCount);
   return moveSchedule(schedule, toInstant({ date: repeatDate, time, timeZone: schedule.timeZone }));
+}
+
+/** Returns the schedule of every occurrence of a series that starts with `schedule`. */
+export function expandSchedule(schedule, { frequency, occurrenceCount }) {
+  return range(occurrenceCount).map((stepCount) => repeatSchedule(schedule, frequency, stepCount));
 }
 
 /** Returns the schedule of `occurrence` once an earlier one of its series changes from `previous` to `updated`. */

@@ -1,8 +1,7 @@
 import {
+  isValidOccurrenceCount,
   MAX_AGENDA_TICKET_COUNT,
-  MAX_OCCURRENCE_COUNT,
   MAX_PARTICIPANT_COUNT,
-  MIN_OCCURRENCE_COUNT,
   RECURRENCE_FREQUENCIES,
   REMINDER_MINUTES,
   RSVP_STATUSES,
@@ -20,20 +19,16 @@ import {
   checkInstant,
   checkLink,
   checkNullableText,
-  checkText,
   checkPredicate,
+  checkString,
+  checkText,
   checkTimeZone,
   splitCommaList,
 } from './fields.js';
 import { idempotencyKeyRule } from './shared.validation.js';
 
 function isRecurrence({ frequency, occurrenceCount }) {
-  return (
-    RECURRENCE_FREQUENCIES.includes(frequency) &&
-    Number.isInteger(occurrenceCount) &&
-    occurrenceCount >= MIN_OCCURRENCE_COUNT &&
-    occurrenceCount <= MAX_OCCURRENCE_COUNT
-  );
+  return RECURRENCE_FREQUENCIES.includes(frequency) && isValidOccurrenceCount(occurrenceCount);
 }
 
 /** `createChain` takes a field name. These fields are required in a create and optional in an update. */
@@ -84,6 +79,11 @@ export const updateAttendanceRules = [
   checkBoolean(body('syncToDevice').optional()),
 ];
 
+/** The query parameter `name` is required with `frequency`, and ignored without it. */
+function createSeriesChain(name) {
+  return query(name).if(query('frequency').exists());
+}
+
 export const listConflictsRules = [
   checkInstant(query('startAt')),
   checkInstant(query('endAt')),
@@ -92,4 +92,10 @@ export const listConflictsRules = [
     MAX_PARTICIPANT_COUNT,
   ),
   checkId(query('excludeId').optional()),
+  checkEnum(query('frequency').optional(), RECURRENCE_FREQUENCIES),
+  checkPredicate(
+    checkString(createSeriesChain('occurrenceCount')).customSanitizer(Number),
+    isValidOccurrenceCount,
+  ),
+  checkTimeZone(createSeriesChain('timeZone')),
 ];

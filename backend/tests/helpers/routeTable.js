@@ -10,13 +10,13 @@ import {
   COMMENT,
   getScopeQuery,
   GOAL,
-  INTERVAL,
   MEETING,
   PAGE,
   PHOTO,
   PROFILE,
   PROJECT,
   RELEASE,
+  SERIES_SCHEDULE,
   TICKET,
   TICKET_FILTERS,
   TICKET_VIEWS,
@@ -143,7 +143,7 @@ export const ROUTE_TABLE = {
   },
   'GET /meetings/conflicts': {
     access: STAFF,
-    query: ({ team }) => ({ ...INTERVAL, participantIds: team.id, excludeId: undefined }),
+    query: ({ team }) => ({ ...SERIES_SCHEDULE, participantIds: team.id, excludeId: undefined }),
   },
   'POST /meetings': describeProjectWrite({ ...PROJECT_MEMBERS, client: 403 }, ({ project }) =>
     addIdempotencyKey({ ...MEETING, projectId: project.id, syncToDevice: true, recurrence: null }),

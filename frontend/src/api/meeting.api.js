@@ -30,7 +30,6 @@ const meetingApi = api.injectEndpoints({
         url: '/meetings/conflicts',
         params: { ...params, participantIds: participantIds.join(',') },
       }),
-      transformResponse: getResponseItems,
       providesTags: ['Meeting'],
     }),
     createMeeting: build.mutation({

@@ -1,9 +1,7 @@
 import {
   isStaff,
   MAX_AGENDA_TICKET_COUNT,
-  MAX_OCCURRENCE_COUNT,
   MAX_PARTICIPANT_COUNT,
-  MIN_OCCURRENCE_COUNT,
   validateMeetingInterval,
 } from '@kwitek/common';
 import {
@@ -77,15 +75,6 @@ export function getShiftedEnd({ startAt, endAt }, newStart) {
   if (!validateMeetingInterval(startAt, endAt))
     return addMilliseconds(newStart, differenceInMilliseconds(endAt, startAt));
   return validateMeetingInterval(newStart, endAt) ? addHours(newStart, 1) : new Date(endAt);
-}
-
-export function isValidOccurrenceCount(text) {
-  const occurrenceCount = Number(text);
-  return (
-    Number.isInteger(occurrenceCount) &&
-    occurrenceCount >= MIN_OCCURRENCE_COUNT &&
-    occurrenceCount <= MAX_OCCURRENCE_COUNT
-  );
 }
 
 export function canJoinMeeting(member, projectId) {

@@ -3,7 +3,7 @@ import { createFakeServices } from '../../../dev/fakes/fakeServices';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildPage } from '../helpers/records';
-import { MAREK, mockMeeting, OLGA, renderEditor } from './meetingFixtures';
+import { MAREK, mockMeeting, OLGA, renderEditor, selectOption } from './meetingFixtures';
 
 const START_AT = '2027-01-13T09:00:00.000Z';
 const CONFLICT = {
@@ -15,6 +15,13 @@ const CONFLICT = {
 
 function mockConflict(fields) {
   mockApi.onGet('/meetings/conflicts').reply(200, buildPage([{ ...CONFLICT, ...fields }]));
+}
+
+function renderWithDeviceEvents(events) {
+  const services = createFakeServices();
+  services.deviceCalendar.setPermission('granted');
+  events.forEach((event) => services.deviceCalendar.addEvent(event));
+  return renderEditor({ startAt: START_AT }, { services });
 }
 
 test.each([
@@ -54,15 +61,72 @@ test.each([
   ['Dentist', 'Your device calendar has “Dentist” at 10:30'],
   ['', 'Your device calendar has an event at 10:30'],
 ])('warns of a device event with the title "%s"', async (title, expectedWarning) => {
-  const services = createFakeServices();
-  services.deviceCalendar.setPermission('granted');
-  services.deviceCalendar.addEvent({
-    title,
-    startDate: CONFLICT.startAt,
-    endDate: CONFLICT.endAt,
-  });
-
-  await renderEditor({ startAt: START_AT }, { services });
+  await renderWithDeviceEvents([{ title, startDate: CONFLICT.startAt, endDate: CONFLICT.endAt }]);
 
   expect(await screen.findByText(expectedWarning)).toBeOnTheScreen();
+});
+
+describe('a new series', () => {
+  const intervals = [
+    { startAt: START_AT, endAt: '2027-01-13T10:00:00.000Z' },
+    { startAt: '2027-01-20T09:00:00.000Z', endAt: '2027-01-20T10:00:00.000Z' },
+    { startAt: '2027-01-27T09:00:00.000Z', endAt: '2027-01-27T10:00:00.000Z' },
+    { startAt: '2027-02-03T09:00:00.000Z', endAt: '2027-02-03T10:00:00.000Z' },
+  ];
+
+  function mockSeriesConflicts(conflicts) {
+    mockApi
+      .onGet('/meetings/conflicts')
+      .reply(({ params }) => [200, params.frequency ? { ...buildPage(conflicts), intervals } : buildPage()]);
+  }
+
+  function getLastRequestParams() {
+    return listRequests('GET', '/meetings/conflicts').at(-1).params;
+  }
+
+  test('is checked with its recurrence and time zone', async () => {
+    await renderEditor({ startAt: START_AT });
+
+    await selectOption('Repeat', 'Weekly');
+
+    expect(getLastRequestParams()).toMatchObject({
+      frequency: 'weekly',
+      occurrenceCount: '4',
+      timeZone: 'Europe/Warsaw',
+    });
+  });
+
+  test('is checked as one meeting while its number of meetings is invalid', async () => {
+    await renderEditor({ startAt: START_AT });
+    await selectOption('Repeat', 'Weekly');
+
+    await enterText('Number of meetings', '1');
+
+    expect(getLastRequestParams()).not.toHaveProperty('frequency');
+  });
+
+  test("names a participant's first overlap and counts the others", async () => {
+    mockSeriesConflicts(intervals.slice(1).map((interval) => ({ ...CONFLICT, ...interval, user: MAREK })));
+    await renderEditor({ startAt: START_AT });
+
+    await selectOption('Repeat', 'Weekly');
+
+    expect(
+      await screen.findByText('Marek Nowak has another meeting at 10:00 (Wed 20 Jan) and 2 more overlaps'),
+    ).toBeOnTheScreen();
+  });
+
+  test('warns only of the device events that overlap an occurrence', async () => {
+    mockSeriesConflicts([]);
+    await renderWithDeviceEvents([
+      { title: 'Gym', startDate: '2027-01-21T09:30:00.000Z', endDate: '2027-01-21T10:30:00.000Z' },
+      { title: 'Dentist', startDate: '2027-01-27T09:30:00.000Z', endDate: '2027-01-27T10:30:00.000Z' },
+    ]);
+
+    await selectOption('Repeat', 'Weekly');
+
+    expect(
+      await screen.findByText('Your device calendar has “Dentist” at 10:30 (Wed 27 Jan)'),
+    ).toBeOnTheScreen();
+  });
 });

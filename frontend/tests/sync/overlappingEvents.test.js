@@ -7,7 +7,7 @@ import { buildDeviceEvent, buildMeeting, createSyncServices } from './syncFixtur
 
 function OverlapCount() {
   const { id, startAt, endAt } = buildMeeting();
-  const events = useOverlappingDeviceEvents({ startAt, endAt, excludedMeetingIds: [id] });
+  const events = useOverlappingDeviceEvents([{ startAt, endAt }], [id]);
   return <Text>{events.length} overlapping</Text>;
 }
 

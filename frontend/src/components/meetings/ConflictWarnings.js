@@ -1,52 +1,50 @@
-import { validateMeetingInterval } from '@kwitek/common';
 import { isSameDay } from 'date-fns';
-import { uniqBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useListMeetingConflictsQuery } from '../../api/meeting.api';
 import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useMeetingConflicts } from '../../hooks/useMeetingConflicts';
 import { useMembership } from '../../hooks/useMembership';
-import { useOverlappingDeviceEvents } from '../../hooks/useOverlappingDeviceEvents';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 
-/** Lists the first overlapping meeting of each participant, and the user's first overlapping device event. */
+/** One warning per participant and one for the device calendar. Each names its first overlap and counts the rest. */
 export default function ConflictWarnings({ control, meetingId }) {
   const { t } = useTranslation();
   const { userId } = useMembership();
   const { formatShortDay, formatTime } = useDateFormat();
-  const [startAt, endAt, participantIds] = useWatch({
-    control,
-    name: ['startAt', 'endAt', 'participantIds'],
-  });
-  const isIntervalValid = !validateMeetingInterval(startAt, endAt);
-
-  const { currentData: conflicts = [] } = useListMeetingConflictsQuery(
-    { startAt, endAt, participantIds, excludeId: meetingId },
-    { skip: !isIntervalValid },
-  );
-  const excludedMeetingIds = [meetingId, ...conflicts.map((conflict) => conflict.meetingId)];
-  const [deviceEvent] = useOverlappingDeviceEvents({ startAt, endAt, excludedMeetingIds });
+  const startAt = useWatch({ control, name: 'startAt' });
+  const { conflicts, deviceEvents } = useMeetingConflicts(control, meetingId);
 
   function formatStart(date) {
     return isSameDay(date, startAt) ? formatTime(date) : `${formatTime(date)} (${formatShortDay(date)})`;
   }
 
-  const warnings = uniqBy(conflicts, ({ user }) => user.id).map((conflict) =>
-    t(conflict.user.id === userId ? 'meetings.conflicts.own' : 'meetings.conflicts.participant', {
-      name: conflict.user.name,
-      title: conflict.title,
-      time: formatStart(conflict.startAt),
-    }),
-  );
-  if (deviceEvent && participantIds.includes(userId)) {
-    const { title, startDate } = deviceEvent;
-    const translationKey = title ? 'meetings.conflicts.device' : 'meetings.conflicts.untitledDevice';
-    warnings.push(t(translationKey, { title, time: formatStart(startDate) }));
+  function describeConflict(conflict) {
+    const { user, title } = conflict;
+    const translationKey = user.id === userId ? 'meetings.conflicts.own' : 'meetings.conflicts.participant';
+    return t(translationKey, { name: user.name, title, time: formatStart(conflict.startAt) });
   }
-  if (!isIntervalValid || warnings.length === 0) return null;
+
+  function describeDeviceEvent({ title, startDate }) {
+    const translationKey = title ? 'meetings.conflicts.device' : 'meetings.conflicts.untitledDevice';
+    return t(translationKey, { title, time: formatStart(startDate) });
+  }
+
+  function summarizeOverlaps([firstOverlap, ...otherOverlaps], describeOverlap) {
+    const warning = describeOverlap(firstOverlap);
+    if (otherOverlaps.length === 0) return warning;
+    return t('meetings.conflicts.withOthers', { warning, count: otherOverlaps.length });
+  }
+
+  const conflictsByUserId = groupBy(conflicts, ({ user }) => user.id);
+  const warnings = Object.values(conflictsByUserId).map((userConflicts) =>
+    summarizeOverlaps(userConflicts, describeConflict),
+  );
+  if (deviceEvents.length > 0) warnings.push(summarizeOverlaps(deviceEvents, describeDeviceEvent));
+  if (warnings.length === 0) return null;
 
   return (
     <View aria-live="polite" style={styles.warnings}>

@@ -52,9 +52,9 @@ export default function MeetingForm({ meeting, presets }) {
         returnKeyType="done"
       />
       <IntervalFields form={form} />
+      <ScheduleFields control={control} isNew={!meeting} />
       <AudienceFields form={form} organizerId={meeting ? meeting.organizerId : userId} />
       <ConflictWarnings control={control} meetingId={meeting?.id} />
-      <ScheduleFields control={control} isNew={!meeting} />
       {isParticipant && <Controller control={control} name="syncToDevice" render={renderSyncField} />}
       <AgendaField control={control} />
       <ControlledInput

@@ -1,10 +1,9 @@
-import { MAX_OCCURRENCE_COUNT, MIN_OCCURRENCE_COUNT } from '@kwitek/common';
+import { isValidOccurrenceCount, MAX_OCCURRENCE_COUNT, MIN_OCCURRENCE_COUNT } from '@kwitek/common';
 import { clamp } from 'es-toolkit';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { theme } from '../../constants/theme';
-import { isValidOccurrenceCount } from '../../utils/meetingForm';
 import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';
 
@@ -13,7 +12,7 @@ export default function OccurrenceCountRow({ control }) {
   const label = t('meetings.fields.occurrenceCount');
 
   function validateCount(text, { frequency }) {
-    if (!frequency || isValidOccurrenceCount(text)) return true;
+    if (!frequency || isValidOccurrenceCount(Number(text))) return true;
     return t('meetings.occurrenceCount.outOfRange', {
       minimum: MIN_OCCURRENCE_COUNT,
       maximum: MAX_OCCURRENCE_COUNT,

@@ -64,6 +64,8 @@ export default {
     own: 'You have “{{title}}” at {{time}}',
     device: 'Your device calendar has “{{title}}” at {{time}}',
     untitledDevice: 'Your device calendar has an event at {{time}}',
+    withOthers_one: '{{warning}} and {{count}} more overlap',
+    withOthers_other: '{{warning}} and {{count}} more overlaps',
   },
   scope: {
     title: 'Apply to',

@@ -64,6 +64,10 @@ export default {
     own: 'O {{time}} masz spotkanie „{{title}}”',
     device: 'O {{time}} masz w kalendarzu telefonu „{{title}}”',
     untitledDevice: 'O {{time}} masz wydarzenie w kalendarzu telefonu',
+    withOthers_one: '{{warning}} i jeszcze {{count}} konflikt terminów',
+    withOthers_few: '{{warning}} i jeszcze {{count}} konflikty terminów',
+    withOthers_many: '{{warning}} i jeszcze {{count}} konfliktów terminów',
+    withOthers_other: '{{warning}} i jeszcze {{count}} konfliktu terminów',
   },
   scope: {
     title: 'Które spotkania zmienić?',

@@ -64,6 +64,10 @@ export default {
     own: 'В {{time}} у вас встреча «{{title}}»',
     device: 'В {{time}} у вас в календаре телефона «{{title}}»',
     untitledDevice: 'В {{time}} у вас событие в календаре телефона',
+    withOthers_one: '{{warning}} и ещё {{count}} пересечение',
+    withOthers_few: '{{warning}} и ещё {{count}} пересечения',
+    withOthers_many: '{{warning}} и ещё {{count}} пересечений',
+    withOthers_other: '{{warning}} и ещё {{count}} пересечения',
   },
   scope: {
     title: 'Какие встречи изменить?',
