@@ -1,11 +1,12 @@
-/** Returns an API client whose methods resolve to the response body and reject on a non-2xx status. */
+/** Returns an API client whose methods resolve to parsed JSON or a Buffer, and reject on a non-2xx status. */
 export function createApiClient(apiUrl, token) {
   async function sendRequest(method, path, { headers, body }) {
     const authorization = token && { Authorization: `Bearer ${token}` };
     const response = await fetch(apiUrl + path, { method, body, headers: { ...authorization, ...headers } });
-    const text = await response.text();
-    if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
-    return response.headers.get('Content-Type')?.includes('json') ? JSON.parse(text) : text;
+    if (!response.ok)
+      throw new Error(`${method} ${path} answered ${response.status}: ${await response.text()}`);
+    const isJson = response.headers.get('Content-Type')?.includes('json');
+    return isJson ? response.json() : Buffer.from(await response.arrayBuffer());
   }
 
   function sendJson(method, path, body) {
@@ -23,6 +24,8 @@ export function createApiClient(apiUrl, token) {
   }
 
   return {
+    sendJson,
+    uploadMedia,
     get: (path) => sendJson('GET', path),
     post: (path, body) => sendJson('POST', path, body),
     patch: (path, body) => sendJson('PATCH', path, body),
