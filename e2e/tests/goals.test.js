@@ -17,7 +17,7 @@ test('counts a goal due in 2 hours down, and shows it as overdue after the deadl
     await page.getByRole('button', { name: 'Done' }).click();
   }
   await page.clock.setSystemTime(new Date('2040-03-05T10:00:00Z'));
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Create goal' }).click();
   await page.getByText('1 h 59 m').waitFor();
 
   await page.clock.fastForward('02:05:00');

@@ -14,3 +14,15 @@ test.each([
 ])('formats %j as "%s"', (duration, expectedText) => {
   expect(formatCountdown(milliseconds(duration), i18n.getFixedT('en'))).toBe(expectedText);
 });
+
+test.each([
+  ['pl', 1, '1 dzień 0 godz.'],
+  ['pl', 5, '5 dni 0 godz.'],
+  ['ru', 2, '2 дня 0 ч'],
+  ['ru', 5, '5 дней 0 ч'],
+  ['ru', 21, '21 день 0 ч'],
+])('uses the %s plural form for %i days', (language, days, expectedText) => {
+  const text = formatCountdown(milliseconds({ days }), i18n.getFixedT(language));
+
+  expect(text.replaceAll('\u00a0', ' ')).toBe(expectedText);
+});

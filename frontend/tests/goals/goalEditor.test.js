@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import goalRoutes from '../../src/navigation/routes/goal.routes';
 import GoalEditorScreen from '../../src/screens/goals/GoalEditorScreen';
 import { emitSocketEvent, openSocket, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
 import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
-import { buildGoal, GOALS_URL, mockGoals } from './goalFixtures';
+import { buildGoal, GOAL_URL, GOALS_URL, mockGoals } from './goalFixtures';
 
 function renderEditor(goalId) {
   mockGoals([buildGoal()]);
@@ -19,7 +20,7 @@ test('creates a goal with the picked deadline and closes', async () => {
 
   await enterText('Title', 'Launch');
   await pressButton(/^Deadline, time/);
-  await pressButton('Save');
+  await pressButton('Create goal');
 
   expect(listRequests('POST', GOALS_URL)).toMatchObject([
     { body: { title: 'Launch', deadline, idempotencyKey: expect.any(String) } },
@@ -27,11 +28,24 @@ test('creates a goal with the picked deadline and closes', async () => {
   expect(getCurrentRoute().name).toBe('Tabs');
 });
 
+test.each([
+  ['2027-01-15T14:30:00Z', 'Due in 3 d 4 h'],
+  ['2027-01-12T09:00:00Z', 'This deadline has passed'],
+])('describes the picked deadline %s as "%s"', async (deadline, expectedHint) => {
+  jest.setSystemTime(new Date('2027-01-12T10:00:00Z'));
+  const { services } = await renderEditor();
+  services.dateTimePicker.setNextValue(new Date(deadline));
+
+  await pressButton(/^Deadline, time/);
+
+  expect(screen.getByText(expectedHint)).toBeOnTheScreen();
+});
+
 test('requires a title', async () => {
   await renderEditor();
 
   await enterText('Title', '   ');
-  await pressButton('Save');
+  await pressButton('Create goal');
 
   expect(screen.getByText('Fill this in')).toBeOnTheScreen();
   expect(listRequests('POST', GOALS_URL)).toEqual([]);
@@ -42,20 +56,32 @@ test('keeps the form while offline', async () => {
   await enterText('Title', 'Launch');
   await setConnectivity('offline');
 
-  await pressButton('Save');
+  await pressButton('Create goal');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Launch');
   expect(listRequests('POST', GOALS_URL)).toEqual([]);
 });
 
 test('sends only the changed fields of an edit', async () => {
-  mockApi.onPatch('/goals/goal-1').reply(200, buildGoal());
+  mockApi.onPatch(GOAL_URL).reply(200, buildGoal());
   await renderEditor('goal-1');
 
   await enterText('Title', 'Design freeze');
   await pressButton('Save');
 
-  expect(listRequests('PATCH', '/goals/goal-1')[0].body).toEqual({ title: 'Design freeze' });
+  expect(listRequests('PATCH', GOAL_URL)[0].body).toEqual({ title: 'Design freeze' });
+});
+
+test('does not send back a field that someone else changed during the edit', async () => {
+  mockApi.onPatch(GOAL_URL).reply(200, buildGoal());
+  await renderEditor('goal-1');
+  await enterText('Title', 'Design freeze');
+  mockGoals([buildGoal({ description: 'Added by Marek' })]);
+  await emitSocketEvent('resource.changed', { resource: 'goal', id: 'goal-1', projectId: 'project-1' });
+
+  await pressButton('Save');
+
+  expect(listRequests('PATCH', GOAL_URL)[0].body).toEqual({ title: 'Design freeze' });
 });
 
 test('closes without a request when nothing changed', async () => {
@@ -63,7 +89,7 @@ test('closes without a request when nothing changed', async () => {
 
   await pressButton('Save');
 
-  expect(listRequests('PATCH', '/goals/goal-1')).toEqual([]);
+  expect(listRequests('PATCH', GOAL_URL)).toEqual([]);
   expect(getCurrentRoute().name).toBe('Tabs');
 });
 
@@ -77,14 +103,21 @@ test('asks before it discards changes', async () => {
   expect(getCurrentRoute().name).toBe('Tested');
 });
 
-test('deletes an edited goal after one confirmation and closes', async () => {
-  mockApi.onDelete('/goals/goal-1').reply(204, '');
+test('sends no deletion before its confirmation', async () => {
+  await renderEditor('goal-1');
+
+  await pressButton('Delete goal');
+
+  expect(listRequests('DELETE', GOAL_URL)).toEqual([]);
+});
+
+test('closes without the discard dialog after an edited goal is deleted', async () => {
+  mockApi.onDelete(GOAL_URL).reply(204, '');
   await renderEditor('goal-1');
   await enterText('Title', 'Design freeze');
 
-  await pressButton('Delete goal');
-  expect(listRequests('DELETE', '/goals/goal-1')).toEqual([]);
   mockGoals([]);
+  await pressButton('Delete goal');
   await pressButton('Delete goal');
 
   expect(getCurrentRoute().name).toBe('Tabs');
@@ -92,7 +125,7 @@ test('deletes an edited goal after one confirmation and closes', async () => {
 
 test('closes after a deletion whose socket event precedes its response', async () => {
   const { waitForReply, sendReply } = createDeferredReply();
-  mockApi.onDelete('/goals/goal-1').reply(waitForReply);
+  mockApi.onDelete(GOAL_URL).reply(waitForReply);
   await renderEditor('goal-1');
   await openSocket();
   await pressButton('Delete goal');
@@ -105,7 +138,13 @@ test('closes after a deletion whose socket event precedes its response', async (
   expect(getCurrentRoute().name).toBe('Tabs');
 });
 
-test('says that a deleted goal no longer exists', async () => {
+test('shows no form to a team member', async () => {
+  await renderScreen(goalRoutes.GoalEditor, { params: { projectId: 'project-1' }, role: 'team' });
+
+  expect(screen.queryByLabelText('Title')).toBeNull();
+});
+
+test('shows the not-found state for a deleted goal', async () => {
   await renderEditor('goal-2');
 
   expect(screen.getByText('This goal was deleted')).toBeOnTheScreen();

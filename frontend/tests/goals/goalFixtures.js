@@ -2,6 +2,7 @@ import { mockApi } from '../helpers/mockApi';
 import { buildPage } from '../helpers/records';
 
 export const GOALS_URL = '/projects/project-1/goals';
+export const GOAL_URL = '/goals/goal-1';
 
 export function buildGoal(fields) {
   return {

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { formatCountdown } from '../../utils/countdown';
+import { formatCountdown, getRemainingMs } from '../../utils/countdown';
 import AppText from '../ui/AppText';
 
 function getCountdownColor(remainingMs) {
@@ -15,8 +15,7 @@ export default function GoalCountdown({ deadline }) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormat();
   const currentTime = useCurrentTime();
-  // The text stays for the minute after `currentTime`, so a tick exactly on the minute must round down too.
-  const remainingMs = new Date(deadline) - currentTime - 1;
+  const remainingMs = getRemainingMs(deadline, currentTime);
 
   return (
     <>

@@ -50,12 +50,15 @@ export default function GoalsTab({ project }) {
     );
   }
 
+  const emptyHint = t(canManage ? 'goals.emptyAdminHint' : 'goals.emptyHint');
   const emptyState = (
     <EmptyState
       icon="flag-outline"
       color="violet"
       title={t('goals.empty')}
-      {...(canManage && { message: t('goals.emptyHint'), actionLabel: t('goals.new'), onAction: openEditor })}
+      message={project.archived ? undefined : emptyHint}
+      actionLabel={t('goals.new')}
+      onAction={canManage ? openEditor : undefined}
     />
   );
 

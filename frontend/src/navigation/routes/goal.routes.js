@@ -1,3 +1,4 @@
 import GoalEditorScreen from '../../screens/goals/GoalEditorScreen';
+import { withAdminGuard } from '../withAdminGuard';
 
-export default { GoalEditor: GoalEditorScreen };
+export default { GoalEditor: withAdminGuard(GoalEditorScreen) };
