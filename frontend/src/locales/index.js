@@ -4,9 +4,9 @@ import { DEFAULT_LANGUAGE, LANGUAGES, SHARED_TRANSLATIONS } from '@kwitek/common
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import en from './en';
-import pl from './pl';
-import ru from './ru';
+import * as en from './en';
+import * as pl from './pl';
+import * as ru from './ru';
 
 export function getDeviceLanguage() {
   const [{ languageCode }] = getLocales();

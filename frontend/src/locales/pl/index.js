@@ -1,35 +1,16 @@
-import auth from './auth';
-import calendar from './calendar';
-import common from './common';
-import goals from './goals';
-import meetings from './meetings';
-import members from './members';
-import messages from './messages';
-import network from './network';
-import notifications from './notifications';
-import photos from './photos';
-import projects from './projects';
-import releases from './releases';
-import settings from './settings';
-import sync from './sync';
-import tickets from './tickets';
-import workspaces from './workspaces';
-
-export default {
-  auth,
-  calendar,
-  common,
-  goals,
-  meetings,
-  members,
-  messages,
-  network,
-  notifications,
-  photos,
-  projects,
-  releases,
-  settings,
-  sync,
-  tickets,
-  workspaces,
-};
+export { default as auth } from './auth';
+export { default as calendar } from './calendar';
+export { default as common } from './common';
+export { default as goals } from './goals';
+export { default as meetings } from './meetings';
+export { default as members } from './members';
+export { default as messages } from './messages';
+export { default as network } from './network';
+export { default as notifications } from './notifications';
+export { default as photos } from './photos';
+export { default as projects } from './projects';
+export { default as releases } from './releases';
+export { default as settings } from './settings';
+export { default as sync } from './sync';
+export { default as tickets } from './tickets';
+export { default as workspaces } from './workspaces';
