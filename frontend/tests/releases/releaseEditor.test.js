@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import releaseRoutes from '../../src/navigation/routes/release.routes';
 import ReleaseEditorScreen from '../../src/screens/releases/ReleaseEditorScreen';
 import { setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
@@ -93,15 +94,23 @@ test('uploads at most 20 files', async () => {
   expect(listUploadedNames(services)).toHaveLength(20);
 });
 
-test('shows the progress of an upload and does not publish during it', async () => {
+test('shows the progress of an upload', async () => {
   const { services, reportProgress } = createPendingTransfer('uploadFile');
   await renderNewRelease({ services });
   await pickDocuments(services, [buildDocument('Build.zip')]);
+
   await reportProgress(50);
+
+  expect(screen.getByText('4 MB of 8 MB')).toBeOnTheScreen();
+});
+
+test('does not publish during an upload', async () => {
+  const { services } = createPendingTransfer('uploadFile');
+  await renderNewRelease({ services });
+  await pickDocuments(services, [buildDocument('Build.zip')]);
 
   await pressButton('Publish release');
 
-  expect(screen.getByText('4 MB of 8 MB')).toBeOnTheScreen();
   expect(screen.getByText(/still uploading/)).toBeOnTheScreen();
   expect(listBodies('POST', RELEASES_URL)).toEqual([]);
 });
@@ -118,19 +127,27 @@ test('cancels one upload and continues with the next', async () => {
   expect(screen.getByRole('button', { name: 'Remove Fonts.zip' })).toBeOnTheScreen();
 });
 
-test('keeps the draft after a failed upload and publishes it after a retry', async () => {
-  const services = await renderNewRelease();
-  jest.spyOn(services.fileTransfer, 'uploadFile').mockRejectedValueOnce(new Error('Connection lost'));
-  await pickDocuments(services, [buildDocument('Build.zip')]);
-  await pressButton('Publish release');
-  expect(screen.getByText('A file was not uploaded. Retry or remove it.')).toBeOnTheScreen();
+describe('after a failed upload', () => {
+  beforeEach(async () => {
+    const services = await renderNewRelease();
+    jest.spyOn(services.fileTransfer, 'uploadFile').mockRejectedValueOnce(new Error('Connection lost'));
+    await pickDocuments(services, [buildDocument('Build.zip')]);
+    await pressButton('Publish release');
+  });
 
-  await pressButton('Retry upload of Build.zip');
-  await pressButton('Publish release');
+  test('refuses to publish', () => {
+    expect(screen.getByText('A file was not uploaded. Retry or remove it.')).toBeOnTheScreen();
+    expect(listBodies('POST', RELEASES_URL)).toEqual([]);
+  });
 
-  expect(listBodies('POST', RELEASES_URL)).toMatchObject([
-    { title: 'Version 2', files: [{ url: '/media/1' }] },
-  ]);
+  test('publishes the kept draft after a retry', async () => {
+    await pressButton('Retry upload of Build.zip');
+    await pressButton('Publish release');
+
+    expect(listBodies('POST', RELEASES_URL)).toMatchObject([
+      { title: 'Version 2', files: [{ url: '/media/1' }] },
+    ]);
+  });
 });
 
 test('keeps the form when publishing offline', async () => {
@@ -154,16 +171,23 @@ test('refuses a javascript: link under its field', async () => {
   expect(listBodies('POST', RELEASES_URL)).toEqual([]);
 });
 
-test('shows the attachment_required error until a link is added', async () => {
-  await renderNewRelease();
-  const fields = { files: { code: 'attachment_required' } };
-  mockApi.onPost(RELEASES_URL).reply(400, { code: 'invalid_input', fields });
-  await pressButton('Publish release');
-  expect(screen.getByText('Add a file or a link')).toBeOnTheScreen();
+describe('the attachment_required error', () => {
+  beforeEach(async () => {
+    await renderNewRelease();
+    const fields = { files: { code: 'attachment_required' } };
+    mockApi.onPost(RELEASES_URL).reply(400, { code: 'invalid_input', fields });
+    await pressButton('Publish release');
+  });
 
-  await addLinks(['example.com']);
+  test('is shown in the form', () => {
+    expect(screen.getByText('Add a file or a link')).toBeOnTheScreen();
+  });
 
-  expect(screen.queryByText('Add a file or a link')).toBeNull();
+  test('is cleared when a link is added', async () => {
+    await addLinks(['example.com']);
+
+    expect(screen.queryByText('Add a file or a link')).toBeNull();
+  });
 });
 
 test('removes the chosen link', async () => {
@@ -195,7 +219,7 @@ test('replaces a file of a release', async () => {
   expect(listBodies('PATCH', RELEASE_URL)).toEqual([{ files: [{ url: '/media/1' }] }]);
 });
 
-test('asks before closing during an upload, and then aborts it', async () => {
+test('aborts a running upload when the form is discarded', async () => {
   const { services, isAborted } = createPendingTransfer('uploadFile');
   await renderScreen(ReleaseEditorScreen, { params: { projectId: 'project-1' }, services });
   await pickDocuments(services, [buildDocument('Build.zip')]);
@@ -204,6 +228,12 @@ test('asks before closing during an upload, and then aborts it', async () => {
   await pressButton('Discard');
 
   expect(isAborted()).toBe(true);
+});
+
+test('shows no form to a team member', async () => {
+  await renderScreen(releaseRoutes.ReleaseEditor, { params: { projectId: 'project-1' }, role: 'team' });
+
+  expect(screen.queryByLabelText('Title')).toBeNull();
 });
 
 test('shows the not-found state for a deleted release', async () => {

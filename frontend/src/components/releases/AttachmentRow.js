@@ -11,6 +11,7 @@ const TILE_SIZE = 40;
 export default function AttachmentRow({
   icon,
   name,
+  nameProps,
   description,
   descriptionColor = 'textMuted',
   progress,
@@ -26,7 +27,7 @@ export default function AttachmentRow({
         <Icon name={icon} color="text" />
       </View>
       <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={3}>
+        <AppText variant="label" numberOfLines={3} {...nameProps}>
           {name}
         </AppText>
         <AppText variant="caption" color={descriptionColor} numberOfLines={1} style={styles.description}>

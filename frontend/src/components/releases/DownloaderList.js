@@ -11,6 +11,7 @@ import DownloadHistory from './DownloadHistory';
 
 const COLLAPSED_ROW_COUNT = 4;
 
+/** `downloaders` has an entry for each client of the project, also for one who has not downloaded. */
 export default function DownloaderList({ releaseId, downloaders }) {
   const { t } = useTranslation();
   const historySheet = useOverlay();
@@ -18,13 +19,17 @@ export default function DownloaderList({ releaseId, downloaders }) {
   const visibleDownloaders = isExpanded ? downloaders : downloaders.slice(0, COLLAPSED_ROW_COUNT);
   const downloadedCount = downloaders.filter((downloader) => downloader.lastDownloadedAt).length;
 
+  function getSummaryText() {
+    if (downloadedCount === 0) return t('releases.noDownloads');
+    if (downloaders.length === 1) return t('releases.downloadedByOnlyClient');
+    return t('releases.downloadedByClients', { downloadedCount, clientCount: downloaders.length });
+  }
+
   return (
     <View style={styles.section}>
       <View style={styles.header}>
         <AppText variant="label" color="textMuted" style={styles.summary}>
-          {downloadedCount > 0
-            ? t('releases.downloadSummary', { downloadedCount, count: downloaders.length })
-            : t('releases.noDownloads')}
+          {getSummaryText()}
         </AppText>
         {downloadedCount > 0 && (
           <Button label={t('releases.history')} variant="link" isCompact onPress={historySheet.showOverlay} />

@@ -12,18 +12,23 @@ export default function DownloaderRow({ user, fileNames, downloadedAt }) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormat();
   const getPersonName = usePersonName();
-  const now = useCurrentTime();
+  const currentTime = useCurrentTime();
 
   return (
     <View accessible style={styles.row}>
       <Avatar person={user} />
       <View style={styles.texts}>
         <View style={styles.headline}>
-          <AppText variant="secondary" color={downloadedAt ? 'text' : 'textMuted'} style={styles.name}>
+          <AppText
+            variant="secondary"
+            color={downloadedAt ? 'text' : 'textMuted'}
+            numberOfLines={1}
+            style={styles.name}
+          >
             {getPersonName(user)}
           </AppText>
           <AppText variant="caption" color="textMuted">
-            {downloadedAt ? formatDateTime(downloadedAt, now) : t('releases.notYet')}
+            {downloadedAt ? formatDateTime(downloadedAt, currentTime) : t('releases.notYet')}
           </AppText>
         </View>
         {fileNames.length > 0 && (

@@ -5,6 +5,9 @@ import { copyText } from '../../utils/clipboard';
 import { showErrorToast } from '../../utils/toast';
 import AttachmentRow from './AttachmentRow';
 
+// The end of a host name identifies the site, so a long one is truncated at its start.
+const HOST_TEXT_PROPS = { numberOfLines: 1, ellipsizeMode: 'head' };
+
 export default function LinkRow({ link }) {
   const { t } = useTranslation();
   const { systemActions } = useServices();
@@ -15,6 +18,7 @@ export default function LinkRow({ link }) {
       role="link"
       icon="link-outline"
       name={host}
+      nameProps={HOST_TEXT_PROPS}
       description={path || t('releases.link')}
       actionIcon="open-outline"
       onPress={() => systemActions.openLink(link).catch(showErrorToast)}

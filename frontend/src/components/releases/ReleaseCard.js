@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import LinkedText from '../messages/LinkedText';
 import AppText from '../ui/AppText';
 import DownloaderList from './DownloaderList';
 import DownloadRow from './DownloadRow';
 import LinkRow from './LinkRow';
 import ReleaseMenu from './ReleaseMenu';
+import ReleaseNote from './ReleaseNote';
 
 function ReleaseCard({ release, isEditable = false }) {
   const { formatDate } = useDateFormat();
@@ -27,7 +27,7 @@ function ReleaseCard({ release, isEditable = false }) {
         </View>
         {isEditable && <ReleaseMenu release={release} style={styles.menu} />}
       </View>
-      {Boolean(note) && <LinkedText text={note} variant="secondary" color="textMuted" style={styles.note} />}
+      {Boolean(note) && <ReleaseNote note={note} style={styles.note} />}
       {files.map((file) => (
         <DownloadRow key={file.url} releaseId={id} file={file} />
       ))}

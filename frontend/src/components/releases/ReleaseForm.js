@@ -1,19 +1,17 @@
-import { TEXT_RULES } from '@kwitek/common';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateReleaseMutation, useUpdateReleaseMutation } from '../../api/release.api';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useProject } from '../../hooks/useProject';
 import { useUploads } from '../../hooks/useUploads';
-import { getChangedFields, getNextFieldProps } from '../../utils/forms';
+import { getChangedFields } from '../../utils/forms';
 import Button from '../ui/Button';
-import ControlledInput from '../ui/ControlledInput';
 import DiscardGuard from '../ui/DiscardGuard';
 import FormScreen from '../ui/FormScreen';
 import ScreenHeader from '../ui/ScreenHeader';
+import TitleDescriptionFields from '../ui/TitleDescriptionFields';
 import ReleaseFilesField from './ReleaseFilesField';
 import ReleaseLinksField from './ReleaseLinksField';
 
@@ -36,8 +34,7 @@ export default function ReleaseForm({ projectId, release }) {
   const { data: project } = useProject(projectId);
   const [createRelease] = useCreateReleaseMutation();
   const [updateRelease] = useUpdateReleaseMutation();
-  const [initialValues] = useState(() => toFormValues(release));
-  const form = useForm({ defaultValues: initialValues });
+  const form = useForm({ defaultValues: toFormValues(release) });
   const setFiles = (files) => form.setValue('files', files, { shouldDirty: true });
   const fileUploads = useUploads((file) => setFiles([...form.getValues('files'), file]), {
     mediaType: 'file',
@@ -46,7 +43,7 @@ export default function ReleaseForm({ projectId, release }) {
   function saveRelease(values, { idempotencyKey }) {
     const fields = toRequestFields(values);
     if (!release) return createRelease({ projectId, ...fields, idempotencyKey }).unwrap();
-    const changes = getChangedFields(fields, toRequestFields(initialValues));
+    const changes = getChangedFields(fields, toRequestFields(form.formState.defaultValues));
     return updateRelease({ releaseId: release.id, ...changes }).unwrap();
   }
 
@@ -72,23 +69,7 @@ export default function ReleaseForm({ projectId, release }) {
         />
       }
     >
-      <ControlledInput
-        control={form.control}
-        name="title"
-        textRule={TEXT_RULES.title}
-        label={t('releases.title')}
-        placeholder={t('releases.titlePlaceholder')}
-        autoFocus={!release}
-        {...getNextFieldProps(form, 'note')}
-      />
-      <ControlledInput
-        control={form.control}
-        name="note"
-        textRule={TEXT_RULES.description}
-        label={t('releases.note')}
-        placeholder={t('releases.notePlaceholder')}
-        multiline
-      />
+      <TitleDescriptionFields form={form} keyPrefix="releases" descriptionName="note" autoFocus={!release} />
       <ReleaseFilesField form={form} fileUploads={fileUploads} onChange={setFiles} />
       <ReleaseLinksField form={form} />
       <DiscardGuard hasChanges={hasChanges && !isSaved} />

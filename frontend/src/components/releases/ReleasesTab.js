@@ -22,12 +22,14 @@ export default function ReleasesTab({ project }) {
     navigation.navigate('ReleaseEditor', { projectId: project.id });
   }
 
+  const emptyHint = t(canManage ? 'releases.emptyAdminHint' : 'releases.emptyHint');
   const emptyState = (
     <EmptyState
       icon="cube-outline"
       title={t('releases.empty')}
-      message={project.archived ? undefined : t(canManage ? 'releases.emptyAdminHint' : 'releases.emptyHint')}
-      {...(canManage && { actionLabel: t('releases.new'), onAction: openEditor })}
+      message={project.archived ? undefined : emptyHint}
+      actionLabel={t('releases.new')}
+      onAction={canManage ? openEditor : undefined}
     />
   );
 

@@ -1,3 +1,4 @@
 import ReleaseEditorScreen from '../../screens/releases/ReleaseEditorScreen';
+import { withAdminGuard } from '../withAdminGuard';
 
-export default { ReleaseEditor: ReleaseEditorScreen };
+export default { ReleaseEditor: withAdminGuard(ReleaseEditorScreen) };
