@@ -1,17 +1,25 @@
 import Toast from 'react-native-toast-message';
 import i18n from '../locales';
 
+const MIN_DURATION_MS = 4000;
+const DURATION_PER_CHARACTER_MS = 70;
+
 /** Translates an API error by its `code`. Any other error gets the general text. */
 export function getErrorText({ code, limit }) {
   return i18n.t([`network.errors.${code}`, `errors.${code}`, 'errors.internal_error'], { limit });
 }
 
+function showTypedToast(type, text) {
+  const visibilityTime = Math.max(MIN_DURATION_MS, text.length * DURATION_PER_CHARACTER_MS);
+  Toast.show({ type, text1: text, visibilityTime });
+}
+
 export function showToast(text) {
-  Toast.show({ type: 'success', text1: text });
+  showTypedToast('success', text);
 }
 
 export function showFailureToast(text) {
-  Toast.show({ type: 'error', text1: text });
+  showTypedToast('error', text);
 }
 
 export function showErrorToast(error) {

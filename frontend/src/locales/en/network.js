@@ -1,5 +1,5 @@
 export default {
-  messageRejected: "Your message wasn't sent and is kept in Settings. {{reason}}",
+  messageRejected: "Your message wasn't sent and is kept in Settings.\n{{reason}}",
   sessionEnded: {
     title: 'You were signed out',
     message: 'Sign in again to continue. Your drafts and unsent messages are kept.',

@@ -1,5 +1,5 @@
 export default {
-  messageRejected: 'Nie udało się wysłać wiadomości. Znajdziesz ją w Ustawieniach. {{reason}}',
+  messageRejected: 'Nie udało się wysłać wiadomości. Znajdziesz ją w Ustawieniach.\n{{reason}}',
   sessionEnded: {
     title: 'Wylogowano Cię',
     message: 'Zaloguj się ponownie. Szkice i niewysłane wiadomości zostały zachowane.',
