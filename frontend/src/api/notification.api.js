@@ -9,13 +9,20 @@ export function getUnreadCount(data) {
   return data?.pages[0].unreadCount ?? 0;
 }
 
-function markCachedRead(isMatch, { isEveryNotification = false } = {}) {
-  return api.util.updateQueryData('listNotifications', undefined, ({ pages }) => {
-    const matches = pages.flatMap((page) => page.items).filter((item) => !item.read && isMatch(item));
-    for (const notification of matches) notification.read = true;
-    // `unreadCount` also covers the pages that are not loaded.
-    pages[0].unreadCount = isEveryNotification ? 0 : Math.max(pages[0].unreadCount - matches.length, 0);
-  });
+function markMatchesRead({ pages }, isMatch) {
+  const matches = pages.flatMap((page) => page.items).filter((item) => !item.read && isMatch(item));
+  for (const notification of matches) notification.read = true;
+  pages[0].unreadCount = Math.max(pages[0].unreadCount - matches.length, 0);
+}
+
+/** Builds an `onQueryStarted` that applies `recipe(draft, argument)` to the list and undoes it on failure. */
+function updateListOptimistically(recipe) {
+  return (argument, { dispatch, queryFulfilled }) => {
+    const patch = dispatch(
+      api.util.updateQueryData('listNotifications', undefined, (draft) => recipe(draft, argument)),
+    );
+    undoOnFailure(queryFulfilled, [patch]);
+  };
 }
 
 export const notificationApi = api.injectEndpoints({
@@ -32,23 +39,25 @@ export const notificationApi = api.injectEndpoints({
         data: { read: true },
       }),
       invalidatesTags: CHANGED_TAGS,
-      onQueryStarted(notificationId, { dispatch, queryFulfilled }) {
-        undoOnFailure(queryFulfilled, [dispatch(markCachedRead(({ id }) => id === notificationId))]);
-      },
+      onQueryStarted: updateListOptimistically((draft, notificationId) => {
+        markMatchesRead(draft, (notification) => notification.id === notificationId);
+      }),
     }),
     markTargetRead: build.mutation({
       query: (targetId) => ({ method: 'POST', url: '/notifications/read-all', data: { targetId } }),
       invalidatesTags: CHANGED_TAGS,
-      onQueryStarted(targetId, { dispatch, queryFulfilled }) {
-        undoOnFailure(queryFulfilled, [dispatch(markCachedRead((item) => item.targetId === targetId))]);
-      },
+      onQueryStarted: updateListOptimistically((draft, targetId) => {
+        markMatchesRead(draft, (notification) => notification.targetId === targetId);
+      }),
     }),
     markAllRead: build.mutation({
       query: () => ({ method: 'POST', url: '/notifications/read-all', data: {} }),
       invalidatesTags: CHANGED_TAGS,
-      onQueryStarted(argument, { dispatch, queryFulfilled }) {
-        undoOnFailure(queryFulfilled, [dispatch(markCachedRead(() => true, { isEveryNotification: true }))]);
-      },
+      onQueryStarted: updateListOptimistically((draft) => {
+        markMatchesRead(draft, () => true);
+        // `unreadCount` also covers the pages that are not loaded.
+        draft.pages[0].unreadCount = 0;
+      }),
     }),
   }),
 });

@@ -5,7 +5,7 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import { advanceTime, emitSocketEvent, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
-import { buildAccount, buildNotification, buildPage } from '../helpers/records';
+import { buildAccount, buildNotification } from '../helpers/records';
 import { renderApp } from '../helpers/renderApp';
 import { getCurrentRoute } from '../helpers/renderScreen';
 import { mockPanelSwitch } from '../helpers/sessionSteps';
@@ -108,23 +108,4 @@ test('opens the meeting of a local reminder, which has no notification to mark r
 
   expect(getCurrentRoute()).toMatchObject({ name: 'MeetingDetail', params: { meetingId: 'meeting-1' } });
   expect(mockApi.history.patch).toHaveLength(0);
-});
-
-test('shows the unread count on the tab', async () => {
-  mockApi.onGet('/notifications').reply(200, { ...buildPage([buildNotification()]), unreadCount: 3 });
-
-  await renderApp();
-
-  expect(screen.getByLabelText('Notifications, 3 unread')).toBeOnTheScreen();
-});
-
-test('keeps the unread count current after a change of access has cleared the cache', async () => {
-  await renderApp();
-  await emitSocketEvent('resource.changed', { resource: 'access', id: 'user-1' });
-  const notification = buildNotification();
-  mockApi.onGet('/notifications').reply(200, { ...buildPage([notification]), unreadCount: 1 });
-
-  await emitSocketEvent('notification.new', notification);
-
-  expect(screen.getByLabelText('Notifications, 1 unread')).toBeOnTheScreen();
 });

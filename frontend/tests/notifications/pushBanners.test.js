@@ -4,9 +4,10 @@ import { useUnreadCount } from '../../src/hooks/useUnreadCount';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { advanceTime, emitSocketEvent, runAndSettle, setAppState } from '../helpers/deviceEvents';
 import { listRequests, mockApi } from '../helpers/mockApi';
-import { buildNotification, buildPage } from '../helpers/records';
+import { buildNotification } from '../helpers/records';
 import { renderComponent, renderScreen } from '../helpers/renderScreen';
 import { signOutUser } from '../helpers/sessionSteps';
+import { mockNotifications } from './notificationFixtures';
 
 let services;
 
@@ -66,13 +67,9 @@ describe('screen being read', () => {
     return null;
   }
 
-  function mockUnreadNotification(notification) {
-    mockApi.onGet('/notifications').reply(200, { ...buildPage([notification]), unreadCount: 1 });
-  }
-
   async function receiveNotification(fields) {
     const notification = buildNotification(fields);
-    mockUnreadNotification(notification);
+    mockNotifications([notification]);
     await emitSocketEvent('notification.new', notification);
     await advanceTime();
   }
@@ -82,7 +79,7 @@ describe('screen being read', () => {
   }
 
   test('marks its notifications read when it opens', async () => {
-    mockUnreadNotification(buildNotification());
+    mockNotifications([buildNotification()]);
 
     await renderScreen(TicketScreen, { services });
 
@@ -95,7 +92,7 @@ describe('screen being read', () => {
       mockApi.resetHistory();
     });
 
-    test('marks its own read, without a banner', async () => {
+    test('marks a notification of its ticket read, without a banner', async () => {
       await receiveNotification();
 
       expect(listBanners()).toEqual([]);

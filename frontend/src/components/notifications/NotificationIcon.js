@@ -1,18 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { theme } from '../../constants/theme';
 import Avatar from '../ui/Avatar';
+import Icon from '../ui/Icon';
 import IconHalo from '../ui/IconHalo';
 
 const ICON_SIZE = 40;
+const BADGE_SIZE = 22;
 
 // The colours are those of tickets, goals and meetings in the calendar.
-const REMINDER_ICONS = {
+const REMINDER_ICONS_BY_TEMPLATE = {
   ticket_due: { icon: 'ticket', color: 'info' },
   goal_due: { icon: 'flag', color: 'violet' },
   meeting_reminder: { icon: 'alarm', color: 'accent' },
 };
 
-export default function NotificationIcon({ notification: { actor, template } }) {
-  const reminderIcon = REMINDER_ICONS[template];
+const BADGE_ICONS_BY_TYPE = {
+  ticket_new: 'ticket',
+  comment: 'chatbubble',
+  assigned: 'person',
+  status: 'swap-horizontal',
+  chat: 'chatbubbles',
+  release: 'cube',
+  meeting: 'calendar-clear',
+};
 
-  if (actor && !reminderIcon) return <Avatar person={actor} size={ICON_SIZE} />;
-  return <IconHalo icon="notifications" {...reminderIcon} size={ICON_SIZE} />;
+/** Shows the icon of a reminder, or else the actor's avatar with a badge for the type. */
+export default function NotificationIcon({ notification: { actor, type, template } }) {
+  const reminderIcon = REMINDER_ICONS_BY_TEMPLATE[template];
+
+  if (reminderIcon) return <IconHalo {...reminderIcon} size={ICON_SIZE} />;
+  if (!actor) return <IconHalo icon="notifications" size={ICON_SIZE} />;
+
+  return (
+    <View style={styles.container}>
+      <Avatar person={actor} size={ICON_SIZE} />
+      <View style={styles.badge}>
+        <Icon name={BADGE_ICONS_BY_TYPE[type]} size={11} color="text" />
+      </View>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'flex-start' },
+  badge: {
+    position: 'absolute',
+    right: -6,
+    bottom: -6,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: theme.colors.background,
+    borderRadius: theme.radii.pill,
+    backgroundColor: theme.colors.border,
+  },
+});

@@ -1,27 +1,20 @@
 import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import AppText from '../ui/AppText';
 import SectionTitle from '../ui/SectionTitle';
 import Touchable from '../ui/Touchable';
 import NotificationIcon from './NotificationIcon';
-
-function renderTextPart({ text, isHighlighted }, index) {
-  return (
-    <Text key={index} style={isHighlighted && styles.highlight}>
-      {text}
-    </Text>
-  );
-}
+import NotificationText from './NotificationText';
 
 /** `dayTitle` is set on the first row of each day. */
 function NotificationRow({ notification, dayTitle = null, onPress }) {
   const { t } = useTranslation();
   const { formatTime } = useDateFormat();
-  const { text, textParts, preview, read, createdAt } = notification;
+  const { text, preview, read, createdAt } = notification;
   const time = formatTime(createdAt);
   const label = compact([!read && t('notifications.unread'), text, preview, time]).join('. ');
 
@@ -31,19 +24,17 @@ function NotificationRow({ notification, dayTitle = null, onPress }) {
       <Touchable aria-label={label} style={styles.row} onPress={() => onPress(notification)}>
         <NotificationIcon notification={notification} />
         <View style={styles.content}>
-          <AppText color={read ? 'textMuted' : 'text'} style={styles.text}>
-            {read ? text : textParts.map(renderTextPart)}
-          </AppText>
+          <View style={styles.headline}>
+            <NotificationText notification={notification} style={styles.text} />
+            <AppText variant="caption" color="textMuted">
+              {time}
+            </AppText>
+          </View>
           {Boolean(preview) && (
-            <AppText variant="secondary" color="textMuted" numberOfLines={2}>
+            <AppText variant="secondary" color="textMuted" numberOfLines={2} style={styles.preview}>
               {preview}
             </AppText>
           )}
-        </View>
-        <View style={styles.status}>
-          <AppText variant="caption" color="textMuted">
-            {time}
-          </AppText>
           {!read && <View style={styles.unreadDot} />}
         </View>
       </Touchable>
@@ -56,9 +47,18 @@ export default memo(NotificationRow);
 const styles = StyleSheet.create({
   dayTitle: { marginTop: theme.spacing.sm, marginBottom: theme.spacing.xs },
   row: { flexDirection: 'row', gap: theme.spacing.md, paddingVertical: theme.spacing.md },
-  content: { flex: 1, justifyContent: 'center', gap: 2 },
-  text: { fontSize: 15, lineHeight: 20 },
-  highlight: { fontWeight: '700' },
-  status: { alignItems: 'flex-end', gap: theme.spacing.sm, paddingTop: 2 },
-  unreadDot: { width: 8, height: 8, borderRadius: theme.radii.pill, backgroundColor: theme.colors.accent },
+  content: { flex: 1, gap: 2 },
+  headline: { flexDirection: 'row', alignItems: 'baseline', gap: theme.spacing.sm },
+  text: { flex: 1 },
+  // The margin keeps the preview clear of the dot.
+  preview: { marginRight: theme.spacing.md },
+  unreadDot: {
+    position: 'absolute',
+    top: 28,
+    right: 0,
+    width: 8,
+    height: 8,
+    borderRadius: theme.radii.pill,
+    backgroundColor: theme.colors.accent,
+  },
 });
