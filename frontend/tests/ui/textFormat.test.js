@@ -7,6 +7,8 @@ test.each([
   [1536, 'en', '1.5 KB'],
   [2.4 * 1024 ** 2, 'pl', '2,4 MB'],
   [48.2 * 1024 ** 2, 'ru', '48 МБ'],
+  [999 * 1024 ** 2, 'en', '999 MB'],
+  [1020 * 1024 ** 2, 'en', '1 GB'],
   [1024 ** 3, 'en', '1 GB'],
 ])('formats %d bytes in %s as "%s"', async (byteCount, language, expectedText) => {
   await i18n.changeLanguage(language);
