@@ -33,7 +33,7 @@ test("archiving makes the project read-only on the client's phone until it is re
 
   await clickButton(adminPage, 'More actions');
   await clickButton(adminPage, 'Archive project');
-  await clickButton(adminPage.getByRole('dialog', { name: 'Archive Website?' }), 'Archive project');
+  await clickButton(adminPage.getByRole('dialog', { name: 'Archive this project?' }), 'Archive project');
   await clientPage.getByText('Archived and read-only').waitFor();
   assert.equal(await newTicketButton.count(), 0);
 

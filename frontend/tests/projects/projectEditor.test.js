@@ -34,7 +34,7 @@ describe('new project', () => {
   test('sends the name, cover, workspace and clients', async () => {
     await pressButton('Cover photo');
     await pressButton(/gallery/);
-    await pressButton('Workspace');
+    await pressButton('Workspace: Clients');
     await pressControl('radio', 'Internal');
     await addClient('Anna Kowalska');
 
@@ -96,6 +96,14 @@ describe('existing project', () => {
     await pressButton('Save');
 
     expect(getSentChanges()).toEqual({ name: 'Shop' });
+  });
+
+  test('closes after a save', async () => {
+    await renderEditor();
+
+    await enterText('Name', 'Shop');
+    await pressButton('Save');
+
     expect(getCurrentRoute().name).toBe('Tabs');
   });
 
@@ -116,6 +124,14 @@ describe('existing project', () => {
     await renderEditor({ clientIds: ['user-anna'], clients: [buildPerson()] });
 
     expect(screen.getByText('Anna Kowalska')).toBeOnTheScreen();
+  });
+
+  test('omits the workspace field when the workspaces fail to load', async () => {
+    mockApi.onGet('/workspaces').networkError();
+
+    await renderEditor();
+
+    expect(screen.queryByText('Workspace')).toBeNull();
   });
 
   test('makes the fields of an archived project read-only', async () => {

@@ -94,11 +94,17 @@ test('passes the selected workspace to the editor', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'ProjectEditor', params: { workspaceId: 'workspace-2' } });
 });
 
-test('lists archived projects only under the Archive toggle', async () => {
+test('omits archived projects by default', async () => {
   await renderProjects();
+
   expect(screen.queryByText('Old shop')).toBeNull();
+});
+
+test('lists only archived projects under the Archive toggle', async () => {
+  await renderProjects();
 
   await pressControl('switch', 'Archive');
+
   expect(screen.getByText('Old shop')).toBeOnTheScreen();
   expect(screen.queryByText('Website')).toBeNull();
 });

@@ -10,7 +10,7 @@ export default function ArchiveProjectDialog({ project, ...dialogProps }) {
     <ConfirmDialog
       icon="archive-outline"
       isDestructive={false}
-      title={t('projects.archive.title', { name: project.name })}
+      title={t('projects.archive.title')}
       message={t('projects.archive.message')}
       confirmLabel={t('projects.archive.action')}
       onConfirm={() => updateProject({ projectId: project.id, archived: true }).unwrap()}

@@ -22,10 +22,12 @@ export default function ClientsField({ control, project }) {
   const panelClients = members.filter(({ role }) => role === 'client').map(({ user }) => user);
   // The project's own clients are listed even if the member list has not loaded.
   const clients = unionBy(panelClients, project?.clients ?? [], ({ id }) => id);
-  const canAddClients = !project?.archived;
-  const hasRows = project ? canAddClients || project.clientIds.length > 0 : clients.length > 0;
+  const isArchived = project?.archived ?? false;
+  const canInvite = project !== undefined && !isArchived;
+  const canChoose = clients.length > 0 && !isArchived;
+  const hasSavedClients = project?.clientIds.length > 0;
 
-  if (!hasRows) return null;
+  if (!canInvite && !canChoose && !hasSavedClients) return null;
 
   function renderClient(client) {
     const removeButton = (
@@ -52,11 +54,12 @@ export default function ClientsField({ control, project }) {
   return (
     <ListGroup
       title={t('projects.clients.title')}
-      hint={canAddClients ? t('projects.clients.hint') : t('projects.clients.archivedHint')}
+      hint={t(isArchived ? 'projects.clients.archivedHint' : 'projects.clients.hint')}
       error={fieldState.error?.message}
     >
       {clients.filter(({ id }) => field.value.includes(id)).map(renderClient)}
-      {canAddClients && clients.length > 0 && (
+      {canInvite && <ProjectInviteRows projectId={project.id} />}
+      {canChoose && (
         <ListRow
           leading={<IconHalo icon="people-outline" color="accent" size={40} />}
           label={t('projects.clients.choose')}
@@ -64,7 +67,6 @@ export default function ClientsField({ control, project }) {
           onPress={sheet.showOverlay}
         />
       )}
-      {canAddClients && project && <ProjectInviteRows projectId={project.id} />}
       <OptionSheet
         isMultiple
         title={t('projects.clients.title')}
@@ -72,6 +74,7 @@ export default function ClientsField({ control, project }) {
           value: client.id,
           label: client.name,
           description: client.email,
+          isSingleLine: true,
           leading: <Avatar person={client} />,
         }))}
         value={field.value}

@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   },
   archivedChip: { backgroundColor: theme.colors.surfaceRaised },
   body: { gap: theme.spacing.sm, padding: theme.spacing.lg },
-  titleRow: { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
+  titleRow: { minHeight: 26, flexDirection: 'row', alignItems: 'flex-start', gap: theme.spacing.md },
   name: { flex: 1 },
 });

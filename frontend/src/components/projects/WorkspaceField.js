@@ -13,13 +13,17 @@ export default function WorkspaceField({ control, isReadOnly }) {
   const sheet = useOverlay();
   // The server puts a project without a `workspaceId` into the first workspace.
   const selectedId = field.value ?? workspaces[0]?.id;
+  // The selected workspace may have been deleted since the form opened.
+  const selectedName = workspaces.find(({ id }) => id === selectedId)?.name ?? t('projects.chooseWorkspace');
+
+  if (workspaces.length === 0) return null;
 
   return (
-    <ListGroup error={fieldState.error?.message}>
+    <ListGroup title={t('projects.workspace')} error={fieldState.error?.message}>
       <ListRow
         icon="folder-outline"
-        label={t('projects.workspace')}
-        value={workspaces.find(({ id }) => id === selectedId)?.name}
+        label={selectedName}
+        aria-label={`${t('projects.workspace')}: ${selectedName}`}
         onPress={isReadOnly ? undefined : sheet.showOverlay}
       />
       <OptionSheet

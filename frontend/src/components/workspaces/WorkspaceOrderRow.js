@@ -36,7 +36,7 @@ export default function WorkspaceOrderRow({ workspace, index, workspaceCount }) 
     </View>
   );
 
-  return <ListRow icon="folder-outline" label={name} trailing={buttons} />;
+  return <ListRow icon="folder-outline" label={name} isSingleLine trailing={buttons} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import { TEXT_RULES } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
 import { useDeleteWorkspaceMutation, useRenameWorkspaceMutation } from '../../api/workspace.api';
 import { useOverlay } from '../../hooks/useOverlay';
+import { useWorkspaceProjectCounts } from '../../hooks/useWorkspaceProjectCounts';
 import ActionSheet from '../ui/ActionSheet';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import ListRow from '../ui/ListRow';
@@ -13,10 +14,11 @@ function getDeletionErrorCode({ isOnlyWorkspace, projectCount }) {
   return projectCount > 0 ? 'workspace_not_empty' : null;
 }
 
-export default function WorkspaceRow({ workspace, activeCount = 0, archivedCount = 0, isOnlyWorkspace }) {
+export default function WorkspaceRow({ workspace, isOnlyWorkspace }) {
   const { t } = useTranslation();
   const [renameWorkspace] = useRenameWorkspaceMutation();
   const [deleteWorkspace] = useDeleteWorkspaceMutation();
+  const { activeCount, archivedCount, isLoaded } = useWorkspaceProjectCounts(workspace.id);
   const menu = useOverlay();
   const renameSheet = useOverlay();
   const deleteDialog = useOverlay();
@@ -44,7 +46,7 @@ export default function WorkspaceRow({ workspace, activeCount = 0, archivedCount
       <ListRow
         icon="folder-outline"
         label={workspace.name}
-        description={countTexts.join(' · ')}
+        description={isLoaded ? countTexts.join(' · ') : undefined}
         onPress={menu.showOverlay}
       />
       <ActionSheet title={workspace.name} actions={actions} {...menu.props} />
@@ -57,8 +59,8 @@ export default function WorkspaceRow({ workspace, activeCount = 0, archivedCount
         {...renameSheet.props}
       />
       <ConfirmDialog
-        title={t('workspaces.deleteTitle', { name: workspace.name })}
-        message={t('workspaces.deleteMessage')}
+        title={t('workspaces.deleteTitle')}
+        message={t('workspaces.deleteMessage', { name: workspace.name })}
         confirmLabel={t('common.delete')}
         onConfirm={() => deleteWorkspace(workspace.id).unwrap()}
         {...deleteDialog.props}

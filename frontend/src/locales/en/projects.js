@@ -3,6 +3,7 @@ export default {
   newProject: 'New project',
   createProject: 'Create project',
   editProject: 'Edit project',
+  editorTitle: 'Edit project',
   planMeeting: 'Plan a meeting',
   allTickets: 'All tickets',
   archiveTitle: 'Archive',
@@ -18,12 +19,13 @@ export default {
   name: 'Name',
   namePlaceholder: 'For example, Website',
   workspace: 'Workspace',
+  chooseWorkspace: 'Choose a workspace',
   tabs: { tickets: 'Tickets', goals: 'Goals', releases: 'Releases', chat: 'Chat' },
   cover: 'Cover photo',
   addCover: 'Add a cover photo',
   clients: {
     title: 'Clients',
-    hint: 'Clients see only the projects they are added to.',
+    hint: 'Clients see only their own projects.',
     archivedHint: 'Restore the project to add clients.',
     choose: 'Choose clients',
     chooseHint: 'Already in your panel',
@@ -33,7 +35,7 @@ export default {
   },
   archive: {
     action: 'Archive project',
-    title: 'Archive {{name}}?',
+    title: 'Archive this project?',
     message:
       'It becomes read-only, leaves the calendar and sends no reminders. You can restore it at any time.',
   },

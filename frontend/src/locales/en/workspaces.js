@@ -9,7 +9,7 @@ export default {
   reorder: 'Reorder',
   moveUp: 'Move {{name}} up',
   moveDown: 'Move {{name}} down',
-  deleteTitle: 'Delete {{name}}?',
-  deleteMessage: 'This workspace is empty, so no project is affected.',
+  deleteTitle: 'Delete this workspace?',
+  deleteMessage: '“{{name}}” is empty, so no project is affected.',
   archivedCount: '{{archivedCount}} archived',
 };

@@ -9,7 +9,7 @@ export default {
   reorder: 'Zmień kolejność',
   moveUp: 'Przenieś wyżej: {{name}}',
   moveDown: 'Przenieś niżej: {{name}}',
-  deleteTitle: 'Usunąć obszar „{{name}}”?',
-  deleteMessage: 'Ten obszar jest pusty, więc żaden projekt nie zniknie.',
+  deleteTitle: 'Usunąć ten obszar?',
+  deleteMessage: 'Obszar „{{name}}” jest pusty, więc żaden projekt nie zniknie.',
   archivedCount: '{{archivedCount}} w archiwum',
 };

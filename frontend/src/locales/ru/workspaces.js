@@ -9,7 +9,7 @@ export default {
   reorder: 'Изменить порядок',
   moveUp: 'Переместить выше: {{name}}',
   moveDown: 'Переместить ниже: {{name}}',
-  deleteTitle: 'Удалить пространство «{{name}}»?',
-  deleteMessage: 'Оно пустое, поэтому проекты не пострадают.',
+  deleteTitle: 'Удалить пространство?',
+  deleteMessage: 'Пространство «{{name}}» пустое, поэтому проекты не пострадают.',
   archivedCount: '{{archivedCount}} в архиве',
 };

@@ -1,9 +1,7 @@
 import { TEXT_RULES } from '@kwitek/common';
-import { countBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useListProjectsQuery } from '../../api/project.api';
 import { useCreateWorkspaceMutation, useListWorkspacesQuery } from '../../api/workspace.api';
 import FloatingButton from '../../components/ui/FloatingButton';
 import HeaderButton from '../../components/ui/HeaderButton';
@@ -19,15 +17,9 @@ import { theme } from '../../constants/theme';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 
-function countByWorkspace(projects = []) {
-  return countBy(projects, (project) => project.workspaceId);
-}
-
 export default function WorkspacesScreen() {
   const { t } = useTranslation();
   const query = useListWorkspacesQuery();
-  const activeCounts = countByWorkspace(useListProjectsQuery().data);
-  const archivedCounts = countByWorkspace(useListProjectsQuery({ archived: true }).data);
   const refreshControl = useRefreshControl(query.refetch);
   const [isReordering, setIsReordering] = useState(false);
   const [createWorkspace] = useCreateWorkspaceMutation();
@@ -46,15 +38,7 @@ export default function WorkspacesScreen() {
         <WorkspaceOrderRow key={id} workspace={workspace} index={index} workspaceCount={workspaces.length} />
       );
     }
-    return (
-      <WorkspaceRow
-        key={id}
-        workspace={workspace}
-        activeCount={activeCounts[id]}
-        archivedCount={archivedCounts[id]}
-        isOnlyWorkspace={workspaces.length === 1}
-      />
-    );
+    return <WorkspaceRow key={id} workspace={workspace} isOnlyWorkspace={workspaces.length === 1} />;
   }
 
   return (
