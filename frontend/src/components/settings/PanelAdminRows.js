@@ -21,13 +21,13 @@ export default function PanelAdminRows({ panel }) {
       <ListRow
         icon="people-outline"
         label={t('members.settingsLabel')}
-        value={members?.length}
+        count={members?.length}
         onPress={() => navigation.navigate('Members')}
       />
       <ListRow
         icon="folder-outline"
         label={t('workspaces.title')}
-        value={workspaces?.length}
+        count={workspaces?.length}
         onPress={() => navigation.navigate('Workspaces')}
       />
       <ListRow

@@ -15,7 +15,7 @@ export default function UnsentRow() {
     <ListRow
       icon="file-tray-outline"
       label={t('network.unsent.title')}
-      value={unsentCount}
+      count={unsentCount}
       onPress={() => navigation.navigate('Unsent')}
     />
   );

@@ -22,8 +22,10 @@ export default function UsageRow({ panel, name, icon, formatValue = String }) {
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
-        <Icon name={icon} />
-        <AppText style={styles.label}>{label}</AppText>
+        <View style={styles.heading}>
+          <Icon name={icon} />
+          <AppText style={styles.label}>{label}</AppText>
+        </View>
         <AppText variant="label" color={isNearLimit ? 'warning' : 'text'}>
           {amountText}
         </AppText>
@@ -49,6 +51,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: theme.colors.border,
   },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
-  label: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.spacing.sm },
+  heading: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
+  label: { flexShrink: 1 },
 });

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: theme.spacing.sm,
     paddingHorizontal: theme.spacing.xl,
-    paddingVertical: theme.spacing.xs,
+    paddingVertical: theme.spacing.sm,
     borderRadius: theme.radii.pill,
   },
   compact: { minHeight: theme.sizes.touchTarget, paddingHorizontal: theme.spacing.lg },

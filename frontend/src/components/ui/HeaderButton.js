@@ -16,7 +16,7 @@ export default function HeaderButton({ label, isLoading = false, isDisabled = fa
       <AppText
         variant="button"
         color="accent"
-        maxFontSizeMultiplier={theme.compactFontScale}
+        allowFontScaling={false}
         style={isLoading && styles.hiddenLabel}
       >
         {label}
@@ -30,8 +30,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: theme.sizes.touchTarget,
     justifyContent: 'center',
-    paddingLeft: theme.spacing.xs,
-    paddingRight: theme.spacing.md,
+    paddingHorizontal: theme.spacing.md,
   },
   hiddenLabel: { opacity: 0 },
 });

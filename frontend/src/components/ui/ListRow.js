@@ -1,19 +1,36 @@
+import { isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
+function renderValue(value) {
+  if (isValidElement(value)) return value;
+  return (
+    <AppText color="textMuted" numberOfLines={2} style={styles.text}>
+      {value}
+    </AppText>
+  );
+}
+
+/**
+ * `value`, a text or an element, moves below the label when it does not fit beside it. `count` and
+ * `trailing` stay at the end of the row.
+ */
 export default function ListRow({
   label,
   description,
   value,
+  count,
   icon,
   isDisabled,
   color,
   iconColor = color,
   descriptionColor = 'textMuted',
   isSingleLine = false,
+  labelLineCount = isSingleLine ? 1 : undefined,
+  descriptionLineCount = isSingleLine ? 1 : undefined,
   leading,
   trailing,
   onPress,
@@ -22,9 +39,6 @@ export default function ListRow({
   ...containerProps
 }) {
   const Container = onPress ? Touchable : View;
-  const lineCount = isSingleLine ? 1 : undefined;
-  // A one-word label cannot wrap, so the value beside it shrinks instead.
-  const isValueFlexible = value !== undefined && !description && !/\s/.test(label);
 
   return (
     <Container
@@ -35,25 +49,24 @@ export default function ListRow({
     >
       {leading}
       {icon && <Icon name={icon} color={isDisabled ? 'textMuted' : iconColor} />}
-      <View style={[styles.texts, isValueFlexible && styles.rigidTexts]}>
-        <AppText color={isDisabled ? 'textMuted' : color} numberOfLines={lineCount}>
-          {label}
-        </AppText>
+      <View style={styles.texts}>
+        <View style={styles.labelAndValue}>
+          <AppText
+            color={isDisabled ? 'textMuted' : color}
+            numberOfLines={labelLineCount}
+            style={styles.text}
+          >
+            {label}
+          </AppText>
+          {Boolean(value) && renderValue(value)}
+        </View>
         {Boolean(description) && (
-          <AppText variant="secondary" color={descriptionColor} numberOfLines={lineCount}>
+          <AppText variant="secondary" color={descriptionColor} numberOfLines={descriptionLineCount}>
             {description}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText
-          color="textMuted"
-          numberOfLines={2}
-          style={[styles.value, isValueFlexible && styles.flexibleValue]}
-        >
-          {value}
-        </AppText>
-      )}
+      {count !== undefined && <AppText color="textMuted">{count}</AppText>}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={16} style={styles.chevron} />}
     </Container>
@@ -73,8 +86,12 @@ const styles = StyleSheet.create({
   // The description of a disabled row gives the reason, so it keeps its contrast.
   disabled: { opacity: 1 },
   texts: { flexGrow: 1, flexShrink: 1, paddingVertical: theme.spacing.md },
-  value: { flexShrink: 0, maxWidth: '42%', textAlign: 'right' },
-  rigidTexts: { flexShrink: 0, maxWidth: '60%' },
-  flexibleValue: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  labelAndValue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: theme.spacing.md,
+  },
+  text: { flexShrink: 1 },
   chevron: { marginLeft: -theme.spacing.xs },
 });

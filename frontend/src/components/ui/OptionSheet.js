@@ -3,15 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import BottomSheet from './BottomSheet';
 import Button from './Button';
-import Icon from './Icon';
 import SectionTitle from './SectionTitle';
+import SelectionMark from './SelectionMark';
 import SheetRow from './SheetRow';
-
-function renderIndicator(isSelected, isMultiple) {
-  if (isSelected)
-    return <Icon name={isMultiple ? 'checkmark-circle' : 'checkmark'} size={24} color="accent" />;
-  return isMultiple && <Icon name="ellipse-outline" size={24} />;
-}
 
 /** With `isMultiple`, `value` is an array and the sheet stays open after each `onChange`. */
 export default function OptionSheet({
@@ -43,7 +37,7 @@ export default function OptionSheet({
         role={isMultiple ? 'checkbox' : 'radio'}
         aria-checked={isSelected}
         iconColor={color}
-        trailing={renderIndicator(isSelected, isMultiple)}
+        trailing={<SelectionMark isSelected={isSelected} isMultiple={isMultiple} />}
         onPress={() => selectOption(optionValue)}
         {...rowProps}
       />

@@ -43,7 +43,7 @@ export default {
   notCached: { title: 'Brak połączenia', message: 'Dane wczytają się, gdy tylko wróci internet.' },
   notFound: {
     title: 'Tego już tu nie ma',
-    message: 'Element został usunięty albo nie masz już do niego dostępu.',
+    message: 'Te dane usunięto albo nie masz już do nich dostępu.',
     goBack: 'Wróć',
   },
   renderError: { title: 'Coś poszło nie tak', message: 'Twoje dane i niewysłane wiadomości są bezpieczne.' },
