@@ -12,6 +12,11 @@ textarea {
   outline: none;
 }
 
+/* In a row, a Text shrinks below its longest word on a phone. */
+:where([dir='auto']) {
+  min-width: 0;
+}
+
 /* A multiline TextInput grows with its text on a phone. */
 textarea {
   field-sizing: content;
