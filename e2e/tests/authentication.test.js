@@ -78,7 +78,7 @@ test('an invite to an existing account requires its current password', async () 
   const { page } = await openPhone();
 
   await submitInvite(page, code);
-  await page.getByText('This e-mail already has an account').waitFor();
+  await page.getByText('The invited address already has an account').waitFor();
   await fillFields(page, { Password: client.password });
   await clickButton(page, 'Accept invite');
 

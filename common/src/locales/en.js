@@ -12,7 +12,7 @@ export default {
     invalid_input: 'Check what you entered and try again',
     invalid_credentials: 'Wrong e-mail or password',
     wrong_password: 'Wrong password',
-    account_password_required: 'This e-mail already has an account. Enter its current password.',
+    account_password_required: 'The invited address already has an account. Enter its current password.',
     unauthenticated: 'Sign in again to continue',
     not_allowed: 'Not allowed',
     no_panel: 'This account is no longer in any panel. Use an invite code, or create your own panel.',

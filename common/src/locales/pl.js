@@ -12,7 +12,7 @@ export default {
     invalid_input: 'Sprawdź wpisane dane i spróbuj ponownie',
     invalid_credentials: 'Nieprawidłowy e-mail lub hasło',
     wrong_password: 'Nieprawidłowe hasło',
-    account_password_required: 'Konto z tym adresem już istnieje. Wpisz obecne hasło do tego konta.',
+    account_password_required: 'Konto z adresem z zaproszenia już istnieje. Wpisz swoje obecne hasło.',
     unauthenticated: 'Zaloguj się ponownie, aby kontynuować',
     not_allowed: 'Brak uprawnień',
     no_panel: 'To konto nie należy już do żadnego panelu. Użyj kodu zaproszenia albo utwórz własny panel.',

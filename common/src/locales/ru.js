@@ -12,7 +12,7 @@ export default {
     invalid_input: 'Проверьте введённые данные и повторите попытку',
     invalid_credentials: 'Неверный адрес почты или пароль',
     wrong_password: 'Неверный пароль',
-    account_password_required: 'Аккаунт с этим адресом уже есть. Введите текущий пароль от него.',
+    account_password_required: 'Аккаунт с адресом из приглашения уже есть. Введите свой текущий пароль.',
     unauthenticated: 'Войдите снова, чтобы продолжить',
     not_allowed: 'Недостаточно прав',
     no_panel:

@@ -1,8 +1,8 @@
 import { canManagePanel } from '@kwitek/common';
-import { useMembership } from '../hooks/useMembership';
 import NotFoundState from '../components/ui/NotFoundState';
 import Screen from '../components/ui/Screen';
 import ScreenHeader from '../components/ui/ScreenHeader';
+import { useMembership } from '../hooks/useMembership';
 
 /** Replaces `AdminScreen` if the user loses the admin role while it is open. */
 export function withAdminGuard(AdminScreen) {

@@ -12,6 +12,8 @@ import { buildInvite, mockPanelLists } from './memberFixtures';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
+const PAST_DATE = '2027-01-01T00:00:00.000Z';
+
 async function submitInvite(email, params) {
   mockPanelLists();
   await renderScreen(InviteEditorScreen, { params });
@@ -26,7 +28,7 @@ async function openInviteSheet(invite = buildInvite()) {
   return runtime;
 }
 
-test('invites a client to the preselected project and shows the code', async () => {
+test('invites a client to the preselected project', async () => {
   mockApi.onPost('/invites').reply(201, buildInvite());
 
   await submitInvite('piotr@example.com', { projectIds: ['project-1'] });
@@ -37,6 +39,13 @@ test('invites a client to the preselected project and shows the code', async () 
     projectIds: ['project-1'],
     idempotencyKey: expect.any(String),
   });
+});
+
+test('shows the code of a sent invite', async () => {
+  mockApi.onPost('/invites').reply(201, buildInvite());
+
+  await submitInvite('piotr@example.com');
+
   expect(screen.getByText('K7MQ-4XRD')).toBeOnTheScreen();
 });
 
@@ -62,6 +71,17 @@ test('lists an invite with its code and remaining days', async () => {
   await renderScreen(MembersScreen);
 
   expect(screen.getByText('K7MQ-4XRD · expires in 6 days')).toBeOnTheScreen();
+});
+
+test('lists the invites on Retry after their request failed', async () => {
+  mockPanelLists();
+  mockApi.onGet('/invites').reply(500, { code: 'internal_error' });
+  await renderScreen(MembersScreen);
+  mockPanelLists({ invites: [buildInvite()] });
+
+  await pressButton(/Retry/);
+
+  expect(screen.getByText('piotr@example.com')).toBeOnTheScreen();
 });
 
 test('marks an invite as expired while the list is open', async () => {
@@ -92,11 +112,16 @@ test('shares the panel name, the address, the steps and the code', async () => {
   ]);
 });
 
-test('hides an expired code and shows the new one after a resend', async () => {
+test('hides the code of an expired invite', async () => {
+  await openInviteSheet(buildInvite({ expiresAt: PAST_DATE }));
+
+  expect(screen.queryByText(/K7MQ-4XRD/)).toBeNull();
+});
+
+test('shows the new code after an expired invite is resent', async () => {
   const renewedInvite = buildInvite({ code: 'ABCD2345' });
   mockApi.onPost('/invites/invite-1/resend').reply(200, renewedInvite);
-  await openInviteSheet(buildInvite({ expiresAt: '2027-01-01T00:00:00.000Z' }));
-  expect(screen.queryByText('K7MQ-4XRD')).toBeNull();
+  await openInviteSheet(buildInvite({ expiresAt: PAST_DATE }));
   mockPanelLists({ invites: [renewedInvite] });
 
   await pressButton(/Send a new code/);

@@ -27,10 +27,18 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('offers the editor for a client and not for the owner', async () => {
+test('offers no editor for the owner', async () => {
+  mockPanelLists();
+
+  await renderScreen(routes.Members);
+
+  expect(screen.getByText('Olga Petrova')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Olga Petrova/ })).toBeNull();
+});
+
+test('opens the editor of a pressed member', async () => {
   mockPanelLists();
   await renderScreen(routes.Members, { routes });
-  expect(screen.queryByRole('button', { name: /Olga Petrova/ })).toBeNull();
 
   await pressButton(/Anna Kowalska/);
 

@@ -49,12 +49,12 @@ test('opens system settings when the permission is denied', async () => {
 
   await pressButton(/Open settings/);
 
-  expect(screen.getByText(DENIED_TEXT)).toBeOnTheScreen();
   expect(services.systemActions.openedSettingsCount).toBe(1);
 });
 
 test('hides the notice once the permission is granted in system settings', async () => {
   const { services } = await renderWithDeniedPermission();
+  expect(screen.getByText(DENIED_TEXT)).toBeOnTheScreen();
 
   await setAppState('background');
   services.pushService.setPermission('granted');

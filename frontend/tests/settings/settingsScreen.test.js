@@ -1,8 +1,8 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import SettingsScreen from '../../src/screens/settings/SettingsScreen';
 import { messageQueued } from '../../src/store/offlineQueue.slice';
 import { selectIsSignedIn } from '../../src/store/session.slice';
-import { advanceTime, runAndSettle } from '../helpers/deviceEvents';
+import { runAndSettle } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildAccount, buildComment } from '../helpers/records';
@@ -40,14 +40,20 @@ test.each(['team', 'client'])('hides the admin rows from the role %s', async (ro
   expect(ADMIN_LABELS.filter((label) => screen.queryByText(label))).toEqual([]);
 });
 
-test('applies a chosen language and sends it to the server', async () => {
-  await renderScreen(SettingsScreen);
+describe('a chosen language', () => {
+  beforeEach(async () => {
+    await renderScreen(SettingsScreen);
+    await pressButton(/Language/);
+    await pressControl('radio', /Polski/);
+  });
 
-  await pressButton(/Language/);
-  await pressControl('radio', /Polski/);
+  test('applies to the open screen', () => {
+    expect(screen.getByText('Ustawienia')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Ustawienia')).toBeOnTheScreen();
-  expect(listRequests('PATCH', '/me')[0].body).toEqual({ language: 'pl', chosenLanguage: 'pl' });
+  test('is sent to the server', () => {
+    expect(listRequests('PATCH', '/me')[0].body).toEqual({ language: 'pl', chosenLanguage: 'pl' });
+  });
 });
 
 test('renames the panel', async () => {
@@ -87,12 +93,10 @@ test('requires confirmation before a sign-out discards an unsent message', async
 
   await pressButton(/Sign out/);
 
-  const dialog = within(screen.getByLabelText('Sign out?'));
-  expect(dialog.getByText(/drafts and unsent messages \(1\)/)).toBeOnTheScreen();
+  expect(screen.getByText(/drafts and unsent messages \(1\)/)).toBeOnTheScreen();
   expect(selectIsSignedIn(store.getState())).toBe(true);
 
-  fireEvent.press(dialog.getByRole('button', { name: 'Sign out' }));
-  await advanceTime();
+  await pressButton('Sign out');
 
   expect(selectIsSignedIn(store.getState())).toBe(false);
 });

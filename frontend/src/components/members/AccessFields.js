@@ -5,7 +5,7 @@ import FormField from '../ui/FormField';
 import SegmentedControl from '../ui/SegmentedControl';
 import ProjectsField from './ProjectsField';
 
-const ROLES_BY_ACCESS = ['client', 'team', 'admin'];
+const ROLE_ORDER = ['client', 'team', 'admin'];
 
 /** Edits the form values `role` and `projectIds`. */
 export default function AccessFields({ control, grantedProjectIds }) {
@@ -22,7 +22,7 @@ export default function AccessFields({ control, grantedProjectIds }) {
       >
         <SegmentedControl
           label={t('members.role')}
-          options={ROLES_BY_ACCESS.map((value) => ({ value, label: t(`members.roles.${value}`) }))}
+          options={ROLE_ORDER.map((value) => ({ value, label: t(`members.roles.${value}`) }))}
           value={role}
           onChange={field.onChange}
         />

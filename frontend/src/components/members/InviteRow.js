@@ -27,7 +27,7 @@ export default function InviteRow({ invite, projectsText }) {
         label={invite.email}
         description={isExpired ? t('members.invite.expired') : `${formattedCode} · ${expiryText}`}
         descriptionColor={isExpired ? 'warning' : 'textMuted'}
-        isSingleLine
+        labelLineCount={1}
         onPress={sheet.showOverlay}
       />
       <InviteSheet

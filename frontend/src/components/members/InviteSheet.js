@@ -1,10 +1,11 @@
 import { isStaff } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useResendInviteMutation } from '../../api/invite.api';
 import { showErrorToast, showToast } from '../../utils/toast';
 import AppText from '../ui/AppText';
 import BottomSheet from '../ui/BottomSheet';
+import Chip from '../ui/Chip';
 import SheetRow from '../ui/SheetRow';
 import InviteCodeCard from './InviteCodeCard';
 
@@ -29,7 +30,11 @@ export default function InviteSheet({ invite, isExpired, projectsText, isVisible
       <AppText variant="secondary" color="textMuted">
         {isStaff(invite) ? roleText : `${roleText} · ${projectsText}`}
       </AppText>
-      {!isExpired && <InviteCodeCard invite={invite} />}
+      {isExpired ? (
+        <Chip icon="time-outline" color="warning" label={t('members.invite.expired')} style={styles.chip} />
+      ) : (
+        <InviteCodeCard invite={invite} />
+      )}
       <View>
         <SheetRow
           icon="paper-plane-outline"
@@ -47,3 +52,7 @@ export default function InviteSheet({ invite, isExpired, projectsText, isVisible
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { alignSelf: 'flex-start' },
+});

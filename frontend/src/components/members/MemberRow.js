@@ -27,7 +27,8 @@ export default function MemberRow({ member, projectsText }) {
       label={user.name}
       description={isStaff(member) ? user.email : projectsText}
       trailing={renderChip()}
-      isSingleLine
+      labelLineCount={2}
+      descriptionLineCount={1}
       onPress={isEditable ? () => navigation.navigate('MemberEditor', { userId: user.id }) : undefined}
     />
   );

@@ -2,10 +2,10 @@ import { xor } from 'es-toolkit';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useListProjectsQuery } from '../../api/project.api';
-import Icon from '../ui/Icon';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 import QueryState from '../ui/QueryState';
+import SelectionMark from '../ui/SelectionMark';
 
 export default function ProjectsField({ control, grantedProjectIds = [] }) {
   const { t } = useTranslation();
@@ -26,13 +26,7 @@ export default function ProjectsField({ control, grantedProjectIds = [] }) {
         aria-checked={isSelected}
         label={name}
         description={archived && t('projects.archivedBadge')}
-        trailing={
-          <Icon
-            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-            size={24}
-            color={isSelected ? 'accent' : 'textMuted'}
-          />
-        }
+        trailing={<SelectionMark isSelected={isSelected} isMultiple />}
         hasChevron={false}
         onPress={() => field.onChange(xor(field.value, [id]))}
       />
@@ -41,17 +35,19 @@ export default function ProjectsField({ control, grantedProjectIds = [] }) {
 
   function renderProjects(activeProjects) {
     const projects = [...activeProjects, ...listedArchivedProjects];
-    return (
-      <ListGroup
-        title={t('members.projects.title')}
-        hint={field.value.length === 0 && t('members.projects.emptyHint')}
-        error={fieldState.error?.message}
-      >
-        {projects.map(renderProject)}
-        {projects.length === 0 && <ListRow label={t('members.projects.none')} color="textMuted" />}
-      </ListGroup>
-    );
+    if (projects.length === 0) return <ListRow label={t('members.projects.none')} color="textMuted" />;
+    return projects.map(renderProject);
   }
 
-  return <QueryState query={activeProjectsQuery}>{renderProjects}</QueryState>;
+  return (
+    <ListGroup
+      title={t('members.projects.title')}
+      hint={field.value.length === 0 && t('members.projects.emptyHint')}
+      error={fieldState.error?.message}
+    >
+      <QueryState query={activeProjectsQuery} isCompact>
+        {renderProjects}
+      </QueryState>
+    </ListGroup>
+  );
 }

@@ -34,7 +34,7 @@ export default {
   },
   reset: {
     requestTitle: 'Reset your password',
-    requestDescription: "Enter your account's address and we'll send you a 6-digit code.",
+    requestDescription: "Enter your e-mail address and we'll send you a code.",
     sendCode: 'Send code',
     confirmTitle: 'Check your e-mail',
     confirmDescription: 'Enter the 6-digit code sent to {{email}}. It is valid for {{minutes}} minutes.',

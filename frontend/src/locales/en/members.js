@@ -16,7 +16,11 @@ export default {
     none: 'No projects',
     emptyHint: 'Without a project a client sees nothing. You can share one later.',
   },
-  editor: { title: 'Member', notFound: 'No longer a member' },
+  editor: {
+    title: 'Member',
+    notFound: 'No longer a member',
+    notFoundMessage: 'They were removed, or deleted their account.',
+  },
   inviteExpiryWarning:
     'This admin could see every invite code, so open invites will expire. You can send them again.',
   removal: {

@@ -19,7 +19,7 @@ export default {
     title: 'Delete account',
     heading: "This can't be undone",
     profile: 'Your name, photo and e-mail address are erased.',
-    content: 'What you wrote in other people’s panels stays, as “Deleted user”.',
+    content: "What you wrote in other people's panels stays, as “Deleted user”.",
     panel: '“{{panel}}” is deleted for your team and clients, with all its projects, tickets and files.',
     nameLabel: 'Type “{{panel}}” to confirm',
     submit: 'Delete my account',

@@ -4,7 +4,7 @@ export default {
   optional: 'Opcjonalnie',
   email: 'E-mail',
   password: 'Hasło',
-  passwordPlaceholder: 'Co najmniej {{limit}} znaków',
+  passwordPlaceholder: 'Min. {{limit}} znaków',
   forgotPassword: 'Nie pamiętasz hasła?',
   signIn: {
     submit: 'Zaloguj się',
@@ -34,7 +34,7 @@ export default {
   },
   reset: {
     requestTitle: 'Zresetuj hasło',
-    requestDescription: 'Podaj adres swojego konta, a wyślemy Ci 6-cyfrowy kod.',
+    requestDescription: 'Podaj swój adres e-mail, a wyślemy Ci kod.',
     sendCode: 'Wyślij kod',
     confirmTitle: 'Sprawdź pocztę',
     confirmDescription: 'Wpisz 6-cyfrowy kod wysłany na {{email}}. Jest ważny przez {{minutes}} minut.',

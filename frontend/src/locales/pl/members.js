@@ -16,7 +16,11 @@ export default {
     none: 'Brak projektów',
     emptyHint: 'Bez projektu klient nic nie zobaczy. Dostęp możesz nadać później.',
   },
-  editor: { title: 'Dostęp', notFound: 'Tej osoby nie ma już w panelu' },
+  editor: {
+    title: 'Dostęp',
+    notFound: 'Tej osoby nie ma już w panelu',
+    notFoundMessage: 'Odebrano jej dostęp albo usunęła swoje konto.',
+  },
   inviteExpiryWarning:
     'Ta osoba miała wgląd w kody zaproszeń, więc otwarte zaproszenia wygasną. Możesz wysłać je ponownie.',
   removal: {

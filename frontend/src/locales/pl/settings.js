@@ -22,14 +22,14 @@ export default {
   deletion: {
     title: 'Usuń konto',
     heading: 'Tego nie da się cofnąć',
-    profile: 'Usuniemy Twoje imię i nazwisko, zdjęcie oraz adres e-mail.',
+    profile: 'Usuniemy Twój adres e-mail, zdjęcie oraz imię i nazwisko.',
     content: 'Twoje wpisy w cudzych panelach zostaną z podpisem „Usunięty użytkownik”.',
     panel: 'Zespół i klienci stracą panel „{{panel}}” ze wszystkimi projektami, zgłoszeniami i plikami.',
     nameLabel: 'Aby potwierdzić, wpisz „{{panel}}”',
     submit: 'Usuń moje konto',
   },
   notifications: {
-    off: 'Wył.',
+    off: 'Wyłączone',
     deniedTitle: 'Powiadomienia są wyłączone w telefonie',
     deniedMessage: 'Dopóki ich nie włączysz, nie zobaczysz banerów ani przypomnień o spotkaniach.',
     sections: { tickets: 'Zgłoszenia', projects: 'Projekty', email: 'E-mail' },
@@ -43,7 +43,7 @@ export default {
       deadlines: 'Terminy',
       meetings: 'Spotkania i przypomnienia',
       releases: 'Nowe wydania',
-      emailDigest: 'Nieprzeczytane na e-mail',
+      emailDigest: 'Nieprzeczytane na pocztę',
     },
     emailHint:
       'To, czego nie przeczytasz w 15 minut, najwyżej raz na godzinę. O przeniesionych i odwołanych spotkaniach piszemy od razu.',

@@ -4,11 +4,11 @@ export default {
   optional: 'Необязательно',
   email: 'Эл. почта',
   password: 'Пароль',
-  passwordPlaceholder: 'Не менее {{limit}} символов',
+  passwordPlaceholder: 'От {{limit}} символов',
   forgotPassword: 'Забыли пароль?',
   signIn: {
     submit: 'Войти',
-    useInvite: 'У меня есть код приглашения',
+    useInvite: 'Войти по приглашению',
     signUpPrompt: 'Нет аккаунта?',
     signUp: 'Создать аккаунт',
   },
@@ -33,7 +33,7 @@ export default {
   },
   reset: {
     requestTitle: 'Сброс пароля',
-    requestDescription: 'Укажите адрес своего аккаунта, и мы отправим код из 6 цифр.',
+    requestDescription: 'Укажите свою почту, и мы отправим на неё код.',
     sendCode: 'Отправить код',
     confirmTitle: 'Проверьте почту',
     confirmDescription: 'Введите код из 6 цифр, отправленный на {{email}}. Он действует {{minutes}} минут.',

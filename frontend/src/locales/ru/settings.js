@@ -29,7 +29,7 @@ export default {
     submit: 'Удалить мой аккаунт',
   },
   notifications: {
-    off: 'Выкл.',
+    off: 'Отключены',
     deniedTitle: 'Уведомления отключены на телефоне',
     deniedMessage: 'Пока вы их не разрешите, баннеры и напоминания о встречах приходить не будут.',
     sections: { tickets: 'Заявки', projects: 'Проекты', email: 'Почта' },

@@ -17,7 +17,7 @@ export default function AcceptInviteScreen({ navigation, route }) {
   const { acceptInvite } = useSessionActions();
   const form = useForm({ defaultValues: { code: '', name: '', password: '' } });
   const { submitForm, isSubmitting } = useFormSubmit(form, sendValues, {
-    fieldByErrorCode: { account_password_required: 'password' },
+    fieldByErrorCode: { invite_invalid: 'code', account_password_required: 'password' },
   });
 
   async function sendValues({ name, ...credentials }) {

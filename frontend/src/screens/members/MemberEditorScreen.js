@@ -25,7 +25,9 @@ export default function MemberEditorScreen({ navigation, route }) {
   return (
     <Screen header={<ScreenHeader title={t('members.editor.title')} />}>
       <QueryState query={membersQuery}>
-        {() => <NotFoundState title={t('members.editor.notFound')} />}
+        {() => (
+          <NotFoundState title={t('members.editor.notFound')} message={t('members.editor.notFoundMessage')} />
+        )}
       </QueryState>
     </Screen>
   );

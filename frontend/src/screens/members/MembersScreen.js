@@ -21,6 +21,7 @@ export default function MembersScreen({ navigation }) {
   const { t } = useTranslation();
   const membersQuery = useListMembersQuery();
   const invitesQuery = useListInvitesQuery();
+  const isInviteListEmpty = invitesQuery.data?.length === 0;
   const { data: projects = [] } = useListProjectsQuery();
   const getProjectsText = useProjectsText();
   const refreshControl = useRefreshControl(() =>
@@ -38,14 +39,9 @@ export default function MembersScreen({ navigation }) {
   }
 
   function renderInvites(invites) {
-    if (invites.length === 0) return null;
-    return (
-      <ListGroup title={t('members.sections.invites')}>
-        {invites.map((invite) => (
-          <InviteRow key={invite.id} invite={invite} projectsText={getProjectsText(invite.projectIds)} />
-        ))}
-      </ListGroup>
-    );
+    return invites.map((invite) => (
+      <InviteRow key={invite.id} invite={invite} projectsText={getProjectsText(invite.projectIds)} />
+    ));
   }
 
   function renderMembers(members) {
@@ -64,7 +60,13 @@ export default function MembersScreen({ navigation }) {
               />
             )}
           </ListGroup>
-          <QueryState query={invitesQuery}>{renderInvites}</QueryState>
+          {!isInviteListEmpty && (
+            <ListGroup title={t('members.sections.invites')}>
+              <QueryState query={invitesQuery} isCompact>
+                {renderInvites}
+              </QueryState>
+            </ListGroup>
+          )}
         </ScrollView>
         <FloatingButton label={t('members.invite.action')} onPress={openInviteEditor} />
       </>

@@ -22,7 +22,7 @@ export default function DeleteAccountScreen() {
   const { deleteAccount } = useSessionActions();
   const ownedPanel = panels.find(({ isOwner }) => isOwner);
   const form = useForm({ defaultValues: { confirmName: '', password: '' } });
-  const { submitForm, isSubmitting } = useFormSubmit(form, (values) => deleteAccount(values), {
+  const { submitForm, isSubmitting } = useFormSubmit(form, deleteAccount, {
     fieldByErrorCode: { wrong_password: 'password' },
   });
 

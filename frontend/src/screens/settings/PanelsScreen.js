@@ -5,10 +5,10 @@ import { useGetAccountQuery } from '../../api/account.api';
 import UnreadChip from '../../components/settings/UnreadChip';
 import Avatar from '../../components/ui/Avatar';
 import FormScreen from '../../components/ui/FormScreen';
-import Icon from '../../components/ui/Icon';
 import ListGroup from '../../components/ui/ListGroup';
 import ListRow from '../../components/ui/ListRow';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import SelectionMark from '../../components/ui/SelectionMark';
 import { theme } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useSessionActions } from '../../hooks/useSessionActions';
@@ -36,7 +36,7 @@ export default function PanelsScreen({ navigation }) {
   }
 
   function renderStatus({ id, unreadCount }) {
-    if (id === currentPanel.id) return <Icon name="checkmark" size={24} color="accent" />;
+    if (id === currentPanel.id) return <SelectionMark isSelected />;
     if (id === pendingPanelId) return <ActivityIndicator color={theme.colors.accent} />;
     return <UnreadChip unreadCount={unreadCount} />;
   }
