@@ -28,7 +28,9 @@ export async function up(knex) {
     create index notifications_digest_idx on notifications (created_at)
       where not read and not is_mailed
         and template not in ('meeting_reminder', 'meeting_moved', 'meeting_cancelled');
-    create index on notifications (project_id) where project_id is not null;
+    create index notifications_staff_only_idx on notifications (user_id, panel_id)
+      where template = 'internal_note' or project_id is null;
+    create index on notifications (project_id, user_id) where project_id is not null;
     create index on notifications (ticket_id) where ticket_id is not null;
     create index on notifications (comment_id) where comment_id is not null;
     create index on notifications (message_id) where message_id is not null;

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getStatusAndCode } from './helpers/accounts.js';
+import { createTestMeeting } from './helpers/meetings.js';
 import { createOtherProject, createTestMember, createTestPanel } from './helpers/members.js';
 import { listNotifications } from './helpers/notifications.js';
 import {
@@ -15,6 +16,10 @@ import { connectTestSocket } from './helpers/sockets.js';
 
 function patchMember(admin, member, fields) {
   return admin.patch(`/members/${member.id}`).send(fields);
+}
+
+async function listNotifiedProjectIds(member) {
+  return (await listItems(member, '/notifications')).map(({ projectId }) => projectId);
 }
 
 async function listMemberNames(member, query) {
@@ -110,6 +115,27 @@ test('deletes the internal note notifications of a team member who becomes a cli
   await readBody(patchMember(admin, team, { role: 'client', projectIds: [project.id] }));
 
   assert.deepEqual(await listNotifications(team, 'comment'), []);
+});
+
+test('deletes the notifications without a project of a team member who becomes a client', async () => {
+  const { admin, team, project } = await createTestPanel();
+  await createTestMeeting(admin, { participantIds: [team.id] });
+
+  await readBody(patchMember(admin, team, { role: 'client', projectIds: [project.id] }));
+
+  assert.deepEqual(await listNotifications(team, 'meeting'), []);
+});
+
+test('deletes only the notifications of the project that a client loses, and only theirs', async () => {
+  const { admin, client, project } = await createTestPanel();
+  const { otherProject, otherClient } = await createOtherProject(admin);
+  await readBody(patchMember(admin, client, { projectIds: [project.id, otherProject.id] }));
+  await Promise.all([createTestTicket(admin, project), createTestTicket(admin, otherProject)]);
+
+  await readBody(patchMember(admin, client, { projectIds: [project.id] }));
+
+  assert.deepEqual(await listNotifiedProjectIds(client), [project.id]);
+  assert.deepEqual(await listNotifiedProjectIds(otherClient), [otherProject.id]);
 });
 
 test('returns 409 when a client is added to an archived project', async () => {

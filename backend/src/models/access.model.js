@@ -4,14 +4,27 @@ import { db } from '../config/database.js';
 import { getDatabaseTime } from './query.js';
 import { buildProjectAccessSql } from './visibility.js';
 
+// The predicate of `notifications_staff_only_idx`.
+const IS_STAFF_ONLY_SQL = "(template = 'internal_note' or project_id is null)";
+
+/** Two statements, so that each finds its rows by index and neither reads a client's whole history. */
 export async function deleteInaccessibleNotifications(transaction, panelId, userIds) {
-  await transaction.raw(
-    `delete from notifications using memberships
-    where (notifications.panel_id, notifications.user_id) = (memberships.panel_id, memberships.user_id)
-      and memberships.panel_id = ? and memberships.user_id = any(?) and memberships.role = 'client'
-      and (notifications.template = 'internal_note' or not ${buildProjectAccessSql('notifications.project_id')})`,
-    [panelId, userIds],
-  );
+  const clients = db('memberships')
+    .where({ 'memberships.panelId': panelId, role: 'client' })
+    .whereIn('userId', userIds)
+    .select('userId');
+  const missingGrants = clients
+    .clone()
+    .join('projects', 'projects.panelId', 'memberships.panelId')
+    .whereRaw(`not ${buildProjectAccessSql('projects.id')}`)
+    .select('projects.id');
+
+  await transaction('notifications').whereIn(['userId', 'projectId'], missingGrants).delete();
+  await transaction('notifications')
+    .where({ panelId })
+    .whereIn('userId', clients)
+    .whereRaw(IS_STAFF_ONLY_SQL)
+    .delete();
 }
 
 export function unassignOpenTicketsOfNonStaff(transaction, panelId, userIds) {
@@ -27,18 +40,19 @@ export function unassignOpenTicketsOfNonStaff(transaction, panelId, userIds) {
     .returning(['id', 'panelId', 'projectId']);
 }
 
+/** Starts from the panel's future meetings, so that no participant's whole history is read. */
 export async function deleteInaccessibleParticipations(transaction, panelId, userIds) {
   const rows = await transaction.raw(
     `delete from meeting_participants using meetings
-    where meetings.id = meeting_participants.meeting_id and meetings.end_at > now()
-      and meetings.panel_id = ? and meeting_participants.user_id = any(?)
+    where meetings.id = meeting_participants.meeting_id and meeting_participants.user_id = any(:userIds)
+      and meetings.id = any(array(select id from meetings where panel_id = :panelId and end_at > now()))
       and not exists (
         select from memberships
-        where memberships.panel_id = meetings.panel_id and memberships.user_id = meeting_participants.user_id
+        where memberships.panel_id = :panelId and memberships.user_id = meeting_participants.user_id
           and ${buildProjectAccessSql('meetings.project_id')}
       )
     returning meetings.id`,
-    [panelId, userIds],
+    { panelId, userIds },
   );
   return rows.map((row) => row.id);
 }
