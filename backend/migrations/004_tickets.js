@@ -1,3 +1,5 @@
+const IS_OPEN = "status not in ('done', 'rejected')";
+
 export async function up(knex) {
   await knex.raw(`
     create table tickets (
@@ -33,15 +35,25 @@ export async function up(knex) {
       unique (panel_id, number),
       foreign key (panel_id, project_id) references projects (panel_id, id) on delete cascade
     );
-    create index on tickets (project_id, created_at, id);
+    -- Each pair serves one list, for staff by panel and for clients by project. Without the second of a pair,
+    -- the planner intersects the first with a project's whole history.
     create index on tickets (panel_id, created_at, id);
-    create index on tickets (project_id, created_at, id) where status not in ('done', 'rejected');
-    create index on tickets (panel_id, created_at, id) where status not in ('done', 'rejected');
+    create index on tickets (project_id, created_at, id);
+    create index on tickets (panel_id, created_at, id) where ${IS_OPEN};
+    create index on tickets (project_id, created_at, id) where ${IS_OPEN};
     create index on tickets (panel_id, created_at, id) where is_awaiting_reply;
-    create index on tickets (assignee_id, created_at, id) where assignee_id is not null;
-    create index on tickets (author_id, created_at, id);
+    create index on tickets (project_id, created_at, id) where is_awaiting_reply;
     create index on tickets (panel_id, due_at) where due_at is not null;
-    create index on tickets (due_at) where due_at is not null;
+    create index on tickets (project_id, due_at) where due_at is not null;
+    -- A project implies its panel. Taking the two as independent, the planner underestimates a client's matches.
+    create statistics tickets_project_panel_stats (dependencies) on project_id, panel_id from tickets;
+
+    create index on tickets (author_id, created_at, id);
+    create index on tickets (assignee_id, created_at, id) where assignee_id is not null;
+    -- These keep closed tickets out of the assigned view, the overdue view and the scan for reminders.
+    create index on tickets (assignee_id, project_id) where assignee_id is not null and ${IS_OPEN};
+    create index on tickets (project_id, due_at) where due_at is not null and ${IS_OPEN};
+    create index on tickets (due_at) where due_at is not null and ${IS_OPEN};
     -- Every search scans the pending list, so it is kept at the minimum size.
     create index on tickets using gin (search_vector) with (gin_pending_list_limit = 64);
 

@@ -42,9 +42,10 @@ export function listCalendarItems(connection, membership, { projectId, ...range 
   const items = selectMeetings(membership, range)
     .unionAll([selectTickets(membership, range), selectGoals(membership, range)])
     .as('items');
+  const projects = db('projects').where('panelId', membership.panelId).as('projects');
 
   const query = connection(items)
-    .leftJoin('projects', 'projects.id', 'items.projectId')
+    .leftJoin(projects, 'projects.id', 'items.projectId')
     .whereRaw('projects.archived is not true');
   if (projectId) query.where('items.projectId', projectId);
   return query.select('items.*', 'projects.name as projectName').orderBy(['startAt', 'items.id']);

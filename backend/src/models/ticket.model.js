@@ -40,9 +40,15 @@ function selectVisibleTickets(connection, membership) {
   );
 }
 
+/** With `not in`, the planner would assume that half of the tickets are archived. */
+function whereProjectActive(query, panelId) {
+  const archivedIds = db('projects').where({ panelId, archived: true }).select('id');
+  query.whereRaw('project_id <> all(array ?)', [archivedIds]);
+}
+
 function applyFilters(query, { panelId }, filters) {
   if (filters.projectIds) query.whereIn('projectId', filters.projectIds);
-  else query.whereNotIn('projectId', db('projects').where({ panelId, archived: true }).select('id'));
+  else query.modify(whereProjectActive, panelId);
 
   if (filters.status) query.whereIn('status', filters.status);
   if (filters.priority) query.whereIn('priority', filters.priority);
