@@ -7,7 +7,7 @@ export async function listReleases({ membership, input }, response) {
 }
 
 export async function getRelease({ membership, input }, response) {
-  response.json(await releaseService.getVisibleRelease(membership, input.releaseId));
+  response.json(await releaseService.getRelease(membership, input.releaseId));
 }
 
 export async function createRelease({ membership, input }, response) {

@@ -8,17 +8,10 @@ const RELEASE_COLUMNS = ['id', 'projectId', 'title', 'note', 'files', 'links', '
 const DOWNLOADERS_COLUMN = db.raw(`to_json(array(
   select json_build_object(
     'user', (select person from people where people.id = user_id),
-    'fileNames', coalesce(file_names, '{}'),
-    'lastDownloadedAt', to_char(last_downloaded_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    'fileNames', array_agg(distinct file_name),
+    'lastDownloadedAt', to_char(max(at) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
   )
-  from (
-    select user_id, array_agg(distinct file_name) as file_names, max(at) as last_downloaded_at
-    from downloads where release_id = releases.id group by user_id
-  ) as downloaded
-  full join (
-    select user_id, position from project_clients where project_id = releases.project_id
-  ) as clients using (user_id)
-  order by last_downloaded_at desc nulls last, position
+  from downloads where release_id = releases.id group by user_id order by max(at) desc, user_id
 )) as downloaders`);
 
 function selectReleasesForRole(connection, membership) {

@@ -1,5 +1,5 @@
 import { canManagePanel, isStaff } from '@kwitek/common';
-import { keyBy, sortBy } from 'es-toolkit';
+import { keyBy, sortBy, unionBy } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import * as releaseModel from '../models/release.model.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
@@ -11,6 +11,7 @@ import { replaceAttachments } from './attachment.service.js';
 import { publishResourceChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { createNotifications } from './notification.service.js';
+import { getVisibleProject } from './project.service.js';
 
 function publishReleaseChange(transaction, { panelId }, release, roles) {
   return publishResourceChange(transaction, 'release', { ...release, panelId }, roles);
@@ -58,13 +59,30 @@ function recordDownload(membership, release, fileName) {
   });
 }
 
-export async function listReleases(membership, projectId, page) {
-  await assertProjectVisible(membership, projectId);
-  return releaseModel.listReleases(db, membership, projectId, page);
+/** Appends to an admin's `downloaders` the project's clients who have not downloaded the release. */
+function addPendingDownloaders(release, project) {
+  const clientEntries = project.clients.map((user) => ({ user, fileNames: [], lastDownloadedAt: null }));
+  return { ...release, downloaders: unionBy(release.downloaders, clientEntries, ({ user }) => user.id) };
 }
 
-export async function getVisibleRelease(membership, releaseId) {
+async function getVisibleRelease(membership, releaseId) {
   return requireRecord(await releaseModel.findVisibleRelease(db, membership, releaseId));
+}
+
+export async function listReleases(membership, projectId, page) {
+  await assertProjectVisible(membership, projectId);
+  const releasePage = await releaseModel.listReleases(db, membership, projectId, page);
+  if (!canManagePanel(membership)) return releasePage;
+
+  const project = await getVisibleProject(membership, projectId);
+  return { ...releasePage, items: releasePage.items.map((item) => addPendingDownloaders(item, project)) };
+}
+
+export async function getRelease(membership, releaseId) {
+  const release = await getVisibleRelease(membership, releaseId);
+  if (!canManagePanel(membership)) return release;
+
+  return addPendingDownloaders(release, await getVisibleProject(membership, release.projectId));
 }
 
 export async function createRelease(membership, projectId, { idempotencyKey, ...fields }) {
@@ -89,7 +107,7 @@ export async function createRelease(membership, projectId, { idempotencyKey, ...
       },
     ]);
   });
-  return getVisibleRelease(membership, releaseId);
+  return getRelease(membership, releaseId);
 }
 
 export async function updateRelease(membership, releaseId, fields) {
@@ -101,7 +119,7 @@ export async function updateRelease(membership, releaseId, fields) {
     const release = requireRecord(await releaseModel.findVisibleRelease(transaction, membership, releaseId));
     await saveRelease(transaction, membership, release, fields);
   });
-  return getVisibleRelease(membership, releaseId);
+  return getRelease(membership, releaseId);
 }
 
 export async function deleteRelease(membership, releaseId) {
