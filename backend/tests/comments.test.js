@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createPanelWithTicket } from './helpers/members.js';
+import { listNotifications } from './helpers/notifications.js';
 import { createTestComment, listItems, readBody, uploadTestPhoto } from './helpers/records.js';
 
 async function listTexts(member, ticket) {
@@ -79,4 +80,20 @@ test('keeps commentCount right after a delete', async () => {
   await readBody(admin.delete(`/comments/${comment.id}`));
 
   assert.equal((await readBody(client.get(`/tickets/${ticket.id}`))).commentCount, 1);
+});
+
+test('notifies a commenter until their last comment is deleted', async () => {
+  const { team, client, ticket } = await createPanelWithTicket();
+  const ownComments = [await createTestComment(team, ticket), await createTestComment(team, ticket)];
+
+  await readBody(team.delete(`/comments/${ownComments[0].id}`));
+  await createTestComment(client, ticket, { text: 'One left' });
+  await readBody(team.delete(`/comments/${ownComments[1].id}`));
+  await createTestComment(client, ticket, { text: 'None left' });
+
+  const notifications = await listNotifications(team, 'comment');
+  assert.deepEqual(
+    notifications.map(({ preview }) => preview),
+    ['One left'],
+  );
 });
