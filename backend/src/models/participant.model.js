@@ -45,21 +45,25 @@ export function listAttendedMeetings(connection, userId, windowStart) {
     .orderBy(['startAt', 'meetings.id']);
 }
 
+/** `intervals` are in ascending order. The first one's start bounds the index range of a long series. */
 function whereOverlapsAny(query, intervals) {
-  for (const { startAt, endAt } of intervals) query.orWhere((group) => whereOverlaps(group, startAt, endAt));
+  query.where('meetings.endAt', '>', intervals[0].startAt).where((alternatives) => {
+    for (const { startAt, endAt } of intervals) {
+      alternatives.orWhere((group) => whereOverlaps(group, startAt, endAt));
+    }
+  });
 }
 
-/** Starts from the few overlapping meetings, so that no participant's whole history is read. */
+/** A CTE of the few overlapping meetings shadows the table, so that no join reads the panel's history. */
 export function listConflicts(connection, membership, { intervals, participantIds, excludeId }) {
-  const overlappingIds = db('meetings')
+  const overlappingMeetings = db('meetings')
     .modify(whereVisibleTo, membership, 'meetings')
-    .where((query) => whereOverlapsAny(query, intervals))
-    .select('id');
-  if (excludeId) overlappingIds.whereNot('id', excludeId);
+    .modify(whereOverlapsAny, intervals);
+  if (excludeId) overlappingMeetings.whereNot('id', excludeId);
 
   return queryAttendees(connection)
+    .withMaterialized('meetings', overlappingMeetings)
     .leftJoin('projects', 'projects.id', 'meetings.projectId')
-    .whereRaw('meetings.id = any(array ?)', [overlappingIds])
     .whereIn('memberships.userId', participantIds)
     .whereRaw('projects.archived is not true')
     .select(selectPerson('memberships.userId', 'user'), 'meetingId', 'title', 'startAt', 'endAt')
