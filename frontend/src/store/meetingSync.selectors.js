@@ -88,3 +88,7 @@ export function selectAlarmReminderIds(state) {
 export function selectHasLocalReminder(state, { meetingId, startAt, reminderMinutes }) {
   return state.meetingSync.heldReminderIds.includes(buildReminderId(meetingId, startAt, reminderMinutes));
 }
+
+export function selectMeetingPreview(state, meetingId) {
+  return state.meetingSync.meetingPreviews.find(({ id }) => id === meetingId);
+}

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit';
-import { sessionExpired, signedOut } from './appEvents';
+import { isSessionEnd, sessionExpired, signedOut } from './appEvents';
 
 const INITIAL_USER_STATE = {
   userId: null,
@@ -10,7 +10,10 @@ const INITIAL_USER_STATE = {
   // The user's device events as of the last run: `{id, calendarId, meetingId, endAt, reminderIds}`.
   storedEvents: [],
   failedMeetingIds: [],
+  // The reminders that this phone will ring or has rung for.
   heldReminderIds: [],
+  // The upcoming meetings as of the last run, for a meeting screen without cached data.
+  meetingPreviews: [],
   // What an ended session has left to remove from the phone: `reminders`, `all` or null.
   pendingCleanup: null,
 };
@@ -46,6 +49,8 @@ const meetingSyncSlice = createSlice({
       state.runStatus = 'running';
     },
 
+    previewsReceived: (state, { payload: meetingPreviews }) => assignChanges(state, { meetingPreviews }),
+
     calendarReconciled(state, { payload: { calendarId, storedEvents, failedMeetingIds } }) {
       assignChanges(state, { storedEvents, failedMeetingIds });
       if (calendarId === state.calendarId && failedMeetingIds.length === 0) state.isMovePending = false;
@@ -74,6 +79,9 @@ const meetingSyncSlice = createSlice({
     builder.addCase(sessionExpired, (state) => {
       state.pendingCleanup ??= 'reminders';
     });
+    builder.addMatcher(isSessionEnd, (state) => {
+      state.meetingPreviews = [];
+    });
   },
 });
 
@@ -83,6 +91,7 @@ export const {
   calendarReconciled,
   cleanupFinished,
   eventRemovalRequested,
+  previewsReceived,
   remindersReconciled,
   syncFinished,
   syncStarted,

@@ -1,6 +1,7 @@
 import { memoize, noop } from 'es-toolkit';
 import { sendRequest } from '../api/httpClient';
 import i18n from '../locales';
+import { buildMeetingPreviews } from '../services/meetingSync/buildMeetingPreviews';
 import { createSerialRunner } from '../services/meetingSync/createSerialRunner';
 import { reconcileCalendar } from '../services/meetingSync/reconcileCalendar';
 import { reconcileReminders } from '../services/meetingSync/reconcileReminders';
@@ -9,6 +10,7 @@ import {
   calendarAccessRead,
   calendarReconciled,
   cleanupFinished,
+  previewsReceived,
   remindersReconciled,
   syncFinished,
   syncStarted,
@@ -67,6 +69,7 @@ function syncUserMeetings(userId) {
     ]);
     if (selectUserId(getState()) !== userId) return;
 
+    dispatch(previewsReceived(buildMeetingPreviews(meetings)));
     try {
       await dispatch(updateDeviceEvents(meetings, new Date(windowStart)));
     } finally {

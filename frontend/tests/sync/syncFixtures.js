@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns';
+import { range } from 'es-toolkit';
 import { createFakeDeviceCalendar } from '../../../dev/fakes/fakeDeviceCalendar';
 import { createFakeServices } from '../../../dev/fakes/fakeServices';
 import { calendarChosen } from '../../src/store/meetingSync.slice';
@@ -10,6 +11,7 @@ import { createTestRuntime } from '../helpers/testRuntime';
 export const PLATFORMS = ['ios', 'android'];
 export const MOVED_INTERVAL = { startAt: '2027-01-14T09:00:00.000Z', endAt: '2027-01-14T09:30:00.000Z' };
 
+/** An item of `GET /me/meetings`. */
 export function buildMeeting({ attendance, ...fields } = {}) {
   return {
     id: 'meeting-1',
@@ -26,6 +28,16 @@ export function buildMeeting({ attendance, ...fields } = {}) {
     attendance: { rsvpStatus: null, reminderMinutes: 15, syncToDevice: true, ...attendance },
     ...fields,
   };
+}
+
+/** `addSteps` is a date-fns function such as `addDays`. The ids run from `meeting-1`. */
+export function buildSeries(occurrenceCount, addSteps, firstMeeting = buildMeeting()) {
+  return range(occurrenceCount).map((index) => ({
+    ...firstMeeting,
+    id: `meeting-${index + 1}`,
+    startAt: addSteps(firstMeeting.startAt, index).toISOString(),
+    endAt: addSteps(firstMeeting.endAt, index).toISOString(),
+  }));
 }
 
 /** A native event that Kwitek did not create, at the time of `buildMeeting()`. */

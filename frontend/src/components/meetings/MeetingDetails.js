@@ -3,20 +3,17 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { useServices } from '../../hooks/useServices';
-import { showErrorToast } from '../../utils/toast';
 import LinkedText from '../messages/LinkedText';
-import Button from '../ui/Button';
 import ListGroup from '../ui/ListGroup';
 import AgendaList from './AgendaList';
 import AttendanceControls from './AttendanceControls';
+import JoinCallButton from './JoinCallButton';
 import MeetingNotice from './MeetingNotice';
 import MeetingSummary from './MeetingSummary';
 import ParticipantList from './ParticipantList';
 
 export default function MeetingDetails({ meeting, isArchived, onRefresh }) {
   const { t } = useTranslation();
-  const { systemActions } = useServices();
   const refreshControl = useRefreshControl(onRefresh);
   const hasEnded = new Date(meeting.endAt) <= useCurrentTime();
 
@@ -25,15 +22,8 @@ export default function MeetingDetails({ meeting, isArchived, onRefresh }) {
       <MeetingSummary meeting={meeting} />
       {isArchived && <MeetingNotice icon="archive-outline" color="warning" text={t('meetings.archived')} />}
       {hasEnded && <MeetingNotice icon="time-outline" text={t('meetings.ended')} />}
-      {Boolean(meeting.callUrl) && (
-        // A call can run past the meeting's end, so the button stays.
-        <Button
-          icon="videocam"
-          variant={hasEnded ? 'secondary' : 'primary'}
-          label={t('meetings.joinCall')}
-          onPress={() => systemActions.openExternalLink(meeting.callUrl).catch(showErrorToast)}
-        />
-      )}
+      {/* A call can run past the meeting's end, so the button stays. */}
+      <JoinCallButton callUrl={meeting.callUrl} variant={hasEnded ? 'secondary' : 'primary'} />
       {meeting.attendance && !hasEnded && <AttendanceControls meeting={meeting} isDisabled={isArchived} />}
       <ParticipantList participants={meeting.participants} organizerId={meeting.organizerId} />
       {meeting.tickets.length > 0 && <AgendaList tickets={meeting.tickets} />}

@@ -3,17 +3,19 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import QueryState from '../ui/QueryState';
+import JoinCallButton from './JoinCallButton';
 import MeetingNotice from './MeetingNotice';
 import MeetingSummary from './MeetingSummary';
 
-/** Shows a meeting's cached `calendarItem` while the meeting's own `query` has no data. */
-export default function MeetingPreview({ calendarItem, query }) {
+/** Shows `preview`, the stored part of a meeting, while the meeting's own `query` has no data. */
+export default function MeetingPreview({ preview, query }) {
   const { t } = useTranslation();
   const isOffline = useConnectivity() === 'offline';
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <MeetingSummary meeting={calendarItem} />
+      <MeetingSummary meeting={preview} />
+      <JoinCallButton callUrl={preview.callUrl} />
       {isOffline ? (
         <MeetingNotice icon="cloud-offline-outline" text={t('meetings.detailsOffline')} />
       ) : (

@@ -2,7 +2,7 @@ export default {
   notFound: 'This meeting is no longer available',
   archived: 'The project is archived, so this meeting cannot be changed',
   ended: 'This meeting has ended',
-  detailsOffline: "The details will load when you're back online",
+  detailsOffline: "The rest will load when you're back online",
   newMeeting: 'New meeting',
   editMeeting: 'Edit meeting',
   fields: {

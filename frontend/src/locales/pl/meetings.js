@@ -2,7 +2,7 @@ export default {
   notFound: 'To spotkanie nie jest już dostępne',
   archived: 'Projekt jest w archiwum, więc spotkania nie można zmieniać',
   ended: 'To spotkanie już się zakończyło',
-  detailsOffline: 'Szczegóły wczytają się, gdy wróci internet',
+  detailsOffline: 'Reszta wczyta się po połączeniu z internetem',
   newMeeting: 'Nowe spotkanie',
   editMeeting: 'Edytuj spotkanie',
   fields: {

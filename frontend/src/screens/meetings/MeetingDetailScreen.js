@@ -10,6 +10,7 @@ import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { useActiveTarget } from '../../hooks/useActiveTarget';
 import { useProject } from '../../hooks/useProject';
+import { selectMeetingPreview } from '../../store/meetingSync.selectors';
 
 function findCalendarItem(state, meetingId) {
   return listCachedData(state, 'listCalendarItems')
@@ -23,7 +24,10 @@ export default function MeetingDetailScreen({ route }) {
   const query = useGetMeetingQuery(meetingId);
   const isNotFound = query.error?.status === 404;
   const meeting = isNotFound ? undefined : query.currentData;
-  const calendarItem = useSelector((state) => !meeting && !isNotFound && findCalendarItem(state, meetingId));
+  const preview = useSelector((state) => {
+    if (meeting || isNotFound) return undefined;
+    return selectMeetingPreview(state, meetingId) ?? findCalendarItem(state, meetingId);
+  });
   const isArchived = useProject(meeting?.projectId).data?.archived ?? false;
   useActiveTarget(meetingId);
 
@@ -31,8 +35,8 @@ export default function MeetingDetailScreen({ route }) {
 
   return (
     <Screen header={<ScreenHeader title={t('calendar.types.meeting')} action={menu} />}>
-      {calendarItem ? (
-        <MeetingPreview calendarItem={calendarItem} query={query} />
+      {preview ? (
+        <MeetingPreview preview={preview} query={query} />
       ) : (
         <QueryState query={query} notFoundTitle={t('meetings.notFound')}>
           {() => <MeetingDetails meeting={meeting} isArchived={isArchived} onRefresh={query.refetch} />}
