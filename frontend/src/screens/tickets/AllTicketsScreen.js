@@ -5,8 +5,7 @@ import { useListTicketsInfiniteQuery } from '../../api/ticket.api';
 import TicketRow from '../../components/tickets/TicketRow';
 import EmptyState from '../../components/ui/EmptyState';
 import PagedList from '../../components/ui/PagedList';
-import Pill from '../../components/ui/Pill';
-import PillRow from '../../components/ui/PillRow';
+import PillRadioGroup from '../../components/ui/PillRadioGroup';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import SearchInput from '../../components/ui/SearchInput';
@@ -28,6 +27,7 @@ export default function AllTicketsScreen() {
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const query = useListTicketsInfiniteQuery({ ...views[selectedView], search });
+  const viewOptions = Object.keys(views).map((value) => ({ value, label: t(`tickets.all.views.${value}`) }));
 
   const emptyState = search ? (
     <EmptyState
@@ -52,18 +52,7 @@ export default function AllTicketsScreen() {
         onChangeText={setSearchText}
         style={styles.search}
       />
-      <PillRow role="radiogroup">
-        {Object.keys(views).map((view) => (
-          <Pill
-            key={view}
-            role="radio"
-            aria-checked={view === selectedView}
-            label={t(`tickets.all.views.${view}`)}
-            isSelected={view === selectedView}
-            onPress={() => setSelectedView(view)}
-          />
-        ))}
-      </PillRow>
+      <PillRadioGroup options={viewOptions} value={selectedView} onChange={setSelectedView} />
       <PagedList query={query} renderItem={renderTicket} emptyState={emptyState} />
     </Screen>
   );
