@@ -4,14 +4,20 @@ import { pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildPage, buildProject, buildTicket } from '../helpers/records';
 import { renderScreen } from '../helpers/renderScreen';
-import { getLastListParameters, OPEN_STATUSES, renderTicketsTab, TEAM_MEMBER } from './ticketFixtures';
+import {
+  getLastListParameters,
+  OPEN_STATUSES,
+  PROJECT_URL,
+  renderTicketsTab,
+  TEAM_MEMBER,
+} from './ticketFixtures';
 
 const CLOSED_STATUSES = 'done,rejected';
 
 async function selectOptions(fieldName, optionNames) {
   await pressButton(fieldName);
   for (const optionName of optionNames) await pressControl('checkbox', optionName);
-  await pressButton('Done');
+  await pressButton('Show tickets');
 }
 
 async function selectAssignee(optionName) {
@@ -85,7 +91,7 @@ test('unchecks Open while the status filter is set', async () => {
 });
 
 test('keeps the filters while another tab is selected', async () => {
-  mockApi.onGet('/projects/project-1').reply(200, buildProject({ doneCount: 3 }));
+  mockApi.onGet(PROJECT_URL).reply(200, buildProject({ doneCount: 3 }));
   await renderScreen(ProjectDetailScreen, { params: { projectId: 'project-1' } });
   await selectOptions('Priority', ['High']);
 

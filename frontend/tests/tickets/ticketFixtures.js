@@ -9,6 +9,7 @@ import { renderComponent, renderScreen } from '../helpers/renderScreen';
 
 export const CURRENT_USER = buildPerson({ id: 'user-1', name: 'Olga Petrova' });
 export const TEAM_MEMBER = buildPerson({ id: 'user-marek', name: 'Marek Nowak' });
+export const PROJECT_URL = '/projects/project-1';
 export const TICKET_URL = '/tickets/ticket-1';
 export const COMMENTS_URL = `${TICKET_URL}/comments`;
 export const OPEN_STATUSES = 'new,in_progress,unclear,on_hold,deferred';
@@ -31,7 +32,7 @@ export function renderTicketsTab({ project, ...options } = {}) {
 export async function renderTicketDetail({ ticket, project, comments, statusChanges = [], ...options } = {}) {
   mockMembers();
   mockApi.onGet(TICKET_URL).reply(200, buildTicket(ticket));
-  mockApi.onGet('/projects/project-1').reply(200, buildProject(project));
+  mockApi.onGet(PROJECT_URL).reply(200, buildProject(project));
   mockApi.onGet(`${TICKET_URL}/status-changes`).reply(200, buildPage(statusChanges));
   if (comments) mockApi.onGet(COMMENTS_URL).reply(200, buildPage(comments));
 
@@ -43,6 +44,7 @@ export async function renderTicketDetail({ ticket, project, comments, statusChan
 
 export function renderNewTicket(options) {
   mockMembers();
+  mockApi.onGet(PROJECT_URL).reply(200, buildProject());
   mockApi.onPost('/tickets').reply(201, buildTicket({ number: 7 }));
   return renderScreen(TicketEditorScreen, { params: { projectId: 'project-1' }, ...options });
 }

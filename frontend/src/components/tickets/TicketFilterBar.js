@@ -8,6 +8,7 @@ import {
   hasFieldFilter,
   STATUS_GROUPS,
 } from '../../utils/ticketFilters';
+import Button from '../ui/Button';
 import Pill from '../ui/Pill';
 import PillRow from '../ui/PillRow';
 import TicketFilterSheet from './TicketFilterSheet';
@@ -42,27 +43,37 @@ function TicketFilterBar({ filters, onChange }) {
     const selection = formatFilterSelection(t, field, filters);
 
     return (
-      <Pill
-        key={field}
-        label={selection || fieldName}
-        aria-label={selection ? `${fieldName}: ${selection}` : fieldName}
-        isSelected={selection !== ''}
-        hasChevron
-        onPress={() => setOpenField(field)}
-      />
+      <View key={field} style={styles.fieldPill}>
+        <Pill
+          label={selection || fieldName}
+          aria-label={selection ? `${fieldName}: ${selection}` : fieldName}
+          isSelected={selection !== ''}
+          hasChevron
+          onPress={() => setOpenField(field)}
+        />
+      </View>
     );
   }
 
   return (
-    <>
-      <PillRow>
-        {Object.keys(STATUS_GROUPS).map(renderGroupPill)}
-        <View style={styles.divider} />
-        {FILTER_FIELDS.map(renderFieldPill)}
-        {hasFieldFilter(filters) && (
-          <Pill label={t('common.clear')} icon="close" onPress={() => onChange(DEFAULT_TICKET_FILTERS)} />
-        )}
-      </PillRow>
+    <View style={styles.bar}>
+      <View style={styles.pills}>
+        <PillRow>
+          {Object.keys(STATUS_GROUPS).map(renderGroupPill)}
+          <View style={styles.divider} />
+          {FILTER_FIELDS.map(renderFieldPill)}
+        </PillRow>
+      </View>
+      {/* Does not scroll, so that it also reveals a filter that is out of view. */}
+      {hasFieldFilter(filters) && (
+        <Button
+          label={t('tickets.filters.clearShort')}
+          variant="link"
+          isCompact
+          onPress={() => onChange(DEFAULT_TICKET_FILTERS)}
+          style={styles.clearButton}
+        />
+      )}
       {openField !== null && (
         <TicketFilterSheet
           field={openField}
@@ -71,12 +82,16 @@ function TicketFilterBar({ filters, onChange }) {
           onClose={() => setOpenField(null)}
         />
       )}
-    </>
+    </View>
   );
 }
 
 export default memo(TicketFilterBar);
 
 const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  pills: { flex: 1 },
+  fieldPill: { maxWidth: 220 },
+  clearButton: { paddingLeft: theme.spacing.md, paddingRight: theme.spacing.lg },
   divider: { width: 1, marginVertical: theme.spacing.md, backgroundColor: theme.colors.border },
 });

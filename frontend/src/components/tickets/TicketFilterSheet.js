@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { listAssigneeGroups } from '../../utils/ticketFilters';
 import { listTicketOptions } from '../../utils/ticketOptions';
+import Button from '../ui/Button';
 import OptionSheet from '../ui/OptionSheet';
 import AssigneeSheet from './AssigneeSheet';
 
@@ -25,6 +26,7 @@ export default function TicketFilterSheet({ field, filters, onChange, onClose })
       options={listTicketOptions(t, field)}
       value={filters[field]}
       isMultiple
+      footer={<Button label={t('tickets.filters.showTickets')} onPress={onClose} />}
       onChange={(values) => onChange({ [field]: values })}
       onClose={onClose}
     />

@@ -18,6 +18,8 @@ export default {
     closed: 'Closed',
     anyone: 'Anyone',
     clear: 'Clear filters',
+    clearShort: 'Clear',
+    showTickets: 'Show tickets',
   },
   list: {
     noOpenTitle: 'No open tickets',
