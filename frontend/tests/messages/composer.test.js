@@ -19,21 +19,42 @@ async function enterInternalNote(text) {
 
 beforeEach(() => mockMessageCreation(COMMENTS_URL, buildComment));
 
-test('sends trimmed text with its photos, and leaves no draft', async () => {
-  const { restartApp } = await renderTicketDetail();
+test('sends trimmed text with its photos', async () => {
+  await renderTicketDetail();
   await enterText('Write a comment', '  Fixed\n');
   await addGalleryPhoto();
 
   await pressButton('Send');
-  await advanceTime();
-  await restartApp();
 
   expect(listRequests('POST', COMMENTS_URL)[0].body).toMatchObject({
     text: 'Fixed',
     photoUrls: ['/media/1'],
     isInternal: false,
   });
+});
+
+test('leaves no draft after Send', async () => {
+  const { restartApp } = await renderTicketDetail();
+  await enterText('Write a comment', 'Fixed');
+  await pressButton('Send');
+  await advanceTime();
+
+  await restartApp();
+
   expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('');
+});
+
+test.each([
+  ['', 1],
+  ['a', 0],
+])('with the text "%s", shows %i placeholders', async (text, expectedCount) => {
+  await renderTicketDetail();
+
+  await enterText('Write a comment', text);
+
+  expect(screen.queryAllByText('Write a comment', { includeHiddenElements: true })).toHaveLength(
+    expectedCount,
+  );
 });
 
 test('disables Send for blank text', async () => {
@@ -73,17 +94,24 @@ test('disables Send while a photo is being resized', async () => {
   expect(getSendButton()).toBeDisabled();
 });
 
-test('disables Send until a failed upload is resolved', async () => {
-  await renderTicketDetail();
-  await setConnectivity('offline');
-  await enterText('Write a comment', 'See the photo');
+describe('failed upload', () => {
+  beforeEach(async () => {
+    await renderTicketDetail();
+    await setConnectivity('offline');
+    await enterText('Write a comment', 'See the photo');
+    await addGalleryPhoto();
+  });
 
-  await addGalleryPhoto();
-  expect(screen.getByText('A photo was not uploaded. Retry or remove it.')).toBeVisible();
-  expect(getSendButton()).toBeDisabled();
+  test('disables Send and states the reason', () => {
+    expect(screen.getByText('A photo was not uploaded. Retry or remove it.')).toBeVisible();
+    expect(getSendButton()).toBeDisabled();
+  });
 
-  await pressButton('Cancel upload');
-  expect(getSendButton()).toBeEnabled();
+  test('enables Send once it is cancelled', async () => {
+    await pressButton('Cancel upload');
+
+    expect(getSendButton()).toBeEnabled();
+  });
 });
 
 test('keeps a photo that is not uploaded across a restart', async () => {

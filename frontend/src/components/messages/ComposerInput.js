@@ -1,30 +1,50 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
+import AppText from '../ui/AppText';
 import IconButton from '../ui/IconButton';
 
 const BORDER_WIDTH = 1;
+const HORIZONTAL_PADDING = 14;
 const VERTICAL_PADDING = 10;
 
-export default function ComposerInput({ isInternal, hasInternalSwitch, onToggleInternal, ...inputProps }) {
+export default function ComposerInput({
+  value,
+  placeholder,
+  isInternal,
+  hasInternalSwitch,
+  onToggleInternal,
+  ...inputProps
+}) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const isEmpty = value === '';
   const minHeight = theme.textStyles.body.lineHeight * Math.max(fontScale, 1) + 2 * VERTICAL_PADDING;
   // On iOS, a multiline input that is cleared by code keeps the height of its last text.
-  const height = inputProps.value === '' ? minHeight : undefined;
+  const height = isEmpty ? minHeight : undefined;
 
   return (
     <View style={[styles.frame, isInternal && styles.internalFrame]}>
-      <TextInput
-        multiline
-        aria-label={inputProps.placeholder}
-        keyboardAppearance="dark"
-        placeholderTextColor={theme.colors.textMuted}
-        cursorColor={theme.colors.accent}
-        selectionColor={getTint('accent', 0.6)}
-        style={[styles.input, { minHeight, height }]}
-        {...inputProps}
-      />
+      <View style={styles.field}>
+        {/* The native placeholder of a multiline input wraps, and `height` would clip its second line. */}
+        {isEmpty && (
+          <View aria-hidden style={styles.placeholder}>
+            <AppText color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+              {placeholder}
+            </AppText>
+          </View>
+        )}
+        <TextInput
+          multiline
+          aria-label={placeholder}
+          value={value}
+          keyboardAppearance="dark"
+          cursorColor={theme.colors.accent}
+          selectionColor={getTint('accent', 0.6)}
+          style={[styles.input, { minHeight, height }]}
+          {...inputProps}
+        />
+      </View>
       {hasInternalSwitch && (
         <IconButton
           role="switch"
@@ -52,14 +72,20 @@ const styles = StyleSheet.create({
     backgroundColor: theme.colors.surface,
   },
   internalFrame: { borderColor: theme.colors.warning },
+  field: { flex: 1 },
+  placeholder: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    paddingHorizontal: HORIZONTAL_PADDING,
+  },
   input: {
-    flex: 1,
-    minWidth: 0,
     maxHeight: 132,
-    paddingHorizontal: 14,
+    paddingHorizontal: HORIZONTAL_PADDING,
     paddingVertical: VERTICAL_PADDING,
     fontSize: theme.textStyles.body.fontSize,
     color: theme.colors.text,
   },
-  internalSwitch: { margin: -BORDER_WIDTH, marginLeft: -theme.spacing.md },
+  // The touch target overlaps the input's right padding.
+  internalSwitch: { margin: -BORDER_WIDTH, marginLeft: -20 },
 });
