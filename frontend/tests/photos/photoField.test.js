@@ -8,6 +8,7 @@ import { addGalleryPhoto, renderNewTicket } from '../tickets/ticketFixtures';
 
 const CAMERA_ASSET = { uri: 'file:///camera/photo.jpg' };
 
+/** Resolves to the request's body, or to undefined if the form sent none. */
 async function submitTicket() {
   await enterText('Title', 'With photos');
   await pressButton('Create ticket');
@@ -96,13 +97,21 @@ describe('picking', () => {
 });
 
 describe('uploading', () => {
-  test('shows progress and blocks the submit meanwhile', async () => {
+  test('shows its progress', async () => {
+    const { services } = await renderNewTicket();
+    mockStalledUpload(services);
+
+    await addGalleryPhoto();
+
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
+  });
+
+  test('blocks the submit and states the reason', async () => {
     const { services } = await renderNewTicket();
     mockStalledUpload(services);
     await addGalleryPhoto();
 
     expect(await submitTicket()).toBeUndefined();
-    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
     expect(screen.getByText('A photo is still uploading. Try again in a moment.')).toBeVisible();
   });
 
@@ -117,12 +126,20 @@ describe('uploading', () => {
     expect(await submitTicket()).toMatchObject({ photoUrls: [] });
   });
 
+  test('reports a photo picked offline', async () => {
+    await renderNewTicket();
+    await setConnectivity('offline');
+
+    await addGalleryPhoto();
+
+    // One is the banner and one is the toast.
+    expect(screen.getAllByText("You're offline")).toHaveLength(2);
+  });
+
   test('keeps a photo picked offline for a retry', async () => {
     await renderNewTicket();
     await setConnectivity('offline');
     await addGalleryPhoto();
-    // One is the banner and one is the toast.
-    expect(screen.getAllByText("You're offline")).toHaveLength(2);
 
     await setConnectivity('online');
     await pressButton('Retry upload');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { pressButton } from '../helpers/interactions';
 import { buildChatMessage, buildComment } from '../helpers/records';
@@ -32,4 +32,26 @@ test('opens the original of a pressed thumbnail in the viewer', async () => {
 
   expect(screen.getByText('2 of 2')).toBeVisible();
   expect(listImagePaths()).toContain('/media/2');
+});
+
+describe('original that fails to load', () => {
+  const ERROR_TEXT = 'This photo could not be loaded';
+
+  beforeEach(async () => {
+    await renderTicketDetail({ ticket: { photoUrls: ['/media/1'] } });
+    await pressButton('Open photo 1 of 1');
+    const originalIndex = listImagePaths().indexOf('/media/1');
+    fireEvent(screen.UNSAFE_getAllByType(Image)[originalIndex], 'error');
+  });
+
+  test('is reported', () => {
+    expect(screen.getByText(ERROR_TEXT)).toBeVisible();
+  });
+
+  test('is loaded again on Retry', async () => {
+    await pressButton('Retry');
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    expect(screen.queryByText(ERROR_TEXT)).toBeNull();
+  });
 });

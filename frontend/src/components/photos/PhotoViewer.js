@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery } from 'react-native-zoom-toolkit';
 import { theme } from '../../constants/theme';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 import Overlay from '../ui/Overlay';
 import Pill from '../ui/Pill';
@@ -12,15 +14,23 @@ import ViewerPhoto from './ViewerPhoto';
 
 const DISMISS_DISTANCE = 120;
 
-function renderPhoto(url) {
-  return <ViewerPhoto url={url} />;
-}
-
 /** Shows `urls` full screen: swipe to change, pinch or double-tap to zoom, drag vertically to close. */
 export default function PhotoViewer({ urls, initialIndex, onClose }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
+  const [failedUrls, setFailedUrls] = useState([]);
+  const [retryCount, setRetryCount] = useState(0);
+
+  function addFailedUrl(url) {
+    setFailedUrls((current) => [...current, url]);
+  }
+
+  // An image requests its source again only when it is mounted again, so `retryCount` is the gallery's key.
+  function retryLoading() {
+    setFailedUrls([]);
+    setRetryCount(retryCount + 1);
+  }
 
   function handleVerticalPull({ translateY, released }) {
     'worklet';
@@ -31,9 +41,10 @@ export default function PhotoViewer({ urls, initialIndex, onClose }) {
     <Overlay onClose={onClose}>
       <View role="dialog" aria-label={t('photos.title')} style={styles.viewer}>
         <Gallery
+          key={retryCount}
           data={urls}
-          renderItem={renderPhoto}
-          initialIndex={initialIndex}
+          renderItem={(url) => <ViewerPhoto url={url} onError={addFailedUrl} />}
+          initialIndex={index}
           windowSize={3}
           gap={theme.spacing.xl}
           onIndexChange={setIndex}
@@ -49,6 +60,15 @@ export default function PhotoViewer({ urls, initialIndex, onClose }) {
             />
           )}
         </View>
+        {failedUrls.includes(urls[index]) && (
+          <Banner
+            icon="alert-circle-outline"
+            text={t('photos.loadFailed')}
+            style={[styles.error, { bottom: insets.bottom }]}
+          >
+            <Button label={t('common.retry')} variant="link" isCompact onPress={retryLoading} />
+          </Banner>
+        )}
       </View>
     </Overlay>
   );
@@ -64,5 +84,13 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginTop: theme.spacing.sm,
     pointerEvents: 'box-none',
+  },
+  error: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    margin: theme.spacing.md,
+    borderRadius: theme.radii.md,
+    backgroundColor: theme.colors.surfaceRaised,
   },
 });

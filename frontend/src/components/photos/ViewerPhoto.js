@@ -1,20 +1,22 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { theme } from '../../constants/theme';
-import Banner from '../ui/Banner';
 import Spinner from '../ui/Spinner';
 import AuthorizedImage from './AuthorizedImage';
 
 /** The cached thumbnail stays beneath the original, so it shows while that loads and when offline. */
-export default function ViewerPhoto({ url }) {
-  const { t } = useTranslation();
+export default function ViewerPhoto({ url, onError }) {
   const { width, height } = useWindowDimensions();
   const [aspectRatio, setAspectRatio] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
   // The gallery limits panning to the size of this view, so it has to match the photo's.
   const size = aspectRatio ? fitContainer(aspectRatio, { width, height }) : { width, height };
+
+  function handleError() {
+    setHasFailed(true);
+    onError(url);
+  }
 
   return (
     <View style={[styles.photo, size]}>
@@ -24,16 +26,19 @@ export default function ViewerPhoto({ url }) {
         contentFit="contain"
         allowDownscaling={false}
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-        onError={() => setHasFailed(true)}
+        onError={handleError}
         style={StyleSheet.absoluteFill}
       />
-      {!aspectRatio && !hasFailed && <Spinner />}
-      {hasFailed && <Banner icon="alert-circle-outline" text={t('photos.loadFailed')} style={styles.error} />}
+      {!aspectRatio && !hasFailed && (
+        <View style={styles.spinnerBackdrop}>
+          <Spinner size="small" />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   photo: { alignItems: 'center', justifyContent: 'center' },
-  error: { borderRadius: theme.radii.pill, backgroundColor: theme.colors.surface },
+  spinnerBackdrop: { borderRadius: theme.radii.pill, backgroundColor: theme.colors.backdrop },
 });
