@@ -4,8 +4,8 @@ import { SCROLL_BUTTON_THRESHOLD } from '../components/messages/ScrollToNewestBu
 const END_TOLERANCE = 24;
 
 /**
- * Once a FlatList with `listProps` has been scrolled to its end, keeps it there when rows are added or
- * the keyboard opens, until the user scrolls back.
+ * Once a FlatList with `listRef` and `listProps` has been scrolled to its end, keeps it there when rows
+ * are added or the keyboard opens, until the user scrolls back.
  */
 export function useScrollToEnd() {
   const listRef = useRef(null);
@@ -13,10 +13,8 @@ export function useScrollToEnd() {
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 
   function updateMetrics(changes) {
-    const { offset, contentHeight, viewportHeight, isFollowingEnd } = Object.assign(
-      metricsRef.current,
-      changes,
-    );
+    metricsRef.current = { ...metricsRef.current, ...changes };
+    const { offset, contentHeight, viewportHeight, isFollowingEnd } = metricsRef.current;
     const endDistance = contentHeight - viewportHeight - offset;
     setIsFarFromEnd(!isFollowingEnd && viewportHeight > 0 && endDistance > SCROLL_BUTTON_THRESHOLD);
   }
@@ -36,10 +34,10 @@ export function useScrollToEnd() {
   }
 
   return {
+    listRef,
     isFarFromEnd,
     scrollToEnd: () => followEnd({ isFollowingEnd: true }),
     listProps: {
-      ref: listRef,
       onScroll: handleScroll,
       onLayout: ({ nativeEvent }) => followEnd({ viewportHeight: nativeEvent.layout.height }),
       onContentSizeChange: (contentWidth, contentHeight) => followEnd({ contentHeight }),

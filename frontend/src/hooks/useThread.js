@@ -40,5 +40,5 @@ export function useThread(threadType, threadId) {
     [dispatch, emptyContent, threadId, threadType],
   );
 
-  return { messages, query, ...actions };
+  return { threadType, messages, query, ...actions };
 }

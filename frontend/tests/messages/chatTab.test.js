@@ -7,9 +7,14 @@ import { buildChatMessage, buildPage } from '../helpers/records';
 import { addGalleryPhoto, CURRENT_USER } from '../tickets/ticketFixtures';
 import { MESSAGES_URL, mockMessageCreation, openMessageMenu, renderChat } from './messageFixtures';
 
-test('replaces the empty state with an arriving message', async () => {
+test('shows an empty state without messages', async () => {
   await renderChat();
+
   expect(screen.getByText('No messages yet')).toBeVisible();
+});
+
+test('shows an arriving message with its author', async () => {
+  await renderChat();
 
   await emitSocketEvent('chat.message', buildChatMessage({ text: 'Good morning' }));
 
@@ -17,17 +22,24 @@ test('replaces the empty state with an arriving message', async () => {
   expect(screen.getByText('Anna Kowalska')).toBeVisible();
 });
 
-test('announces a message that arrives while older ones are in view', async () => {
-  await renderChat({ messages: [buildChatMessage()] });
-  const size = { width: 390, height: 2000 };
-  fireEvent.scroll(screen.getByText('Hello'), {
-    nativeEvent: { contentOffset: { y: 500 }, contentSize: size, layoutMeasurement: size },
+describe('scrolled to older messages', () => {
+  beforeEach(async () => {
+    await renderChat({ messages: [buildChatMessage()] });
+    const size = { width: 390, height: 2000 };
+    fireEvent.scroll(screen.getByText('Hello'), {
+      nativeEvent: { contentOffset: { y: 500 }, contentSize: size, layoutMeasurement: size },
+    });
   });
-  expect(screen.getByRole('button', { name: 'Scroll to the newest' })).toBeVisible();
 
-  await emitSocketEvent('chat.message', buildChatMessage());
+  test('offers to scroll to the newest', () => {
+    expect(screen.getByRole('button', { name: 'Scroll to the newest' })).toBeVisible();
+  });
 
-  expect(screen.getByRole('button', { name: 'New messages' })).toBeVisible();
+  test('announces an arriving message', async () => {
+    await emitSocketEvent('chat.message', buildChatMessage());
+
+    expect(screen.getByRole('button', { name: 'New messages' })).toBeVisible();
+  });
 });
 
 test('sends one photo without text', async () => {
@@ -51,6 +63,19 @@ test('shows a pending message in a chat that has never loaded', async () => {
 
   expect(screen.getByText('After the flight')).toBeVisible();
   expect(screen.getByText('Pending')).toBeVisible();
+});
+
+test('delivers a rejected message on Retry', async () => {
+  mockApi.onPost(MESSAGES_URL).reply(409, { code: 'project_archived' });
+  await renderChat();
+  await enterText('Message', 'Too late');
+  await pressButton('Send');
+  mockMessageCreation(MESSAGES_URL, buildChatMessage);
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Too late')).toBeVisible();
+  expect(screen.queryByText('Not sent')).toBeNull();
 });
 
 test('shows one separator per day', async () => {

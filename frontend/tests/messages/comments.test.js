@@ -26,18 +26,25 @@ async function sendComment(text) {
   await pressButton('Send');
 }
 
-test('shows an offline comment as pending until it is delivered', async () => {
-  mockMessageCreation(COMMENTS_URL, buildComment);
-  await renderTicketDetail();
-  await setConnectivity('offline');
+describe('comment sent offline', () => {
+  beforeEach(async () => {
+    mockMessageCreation(COMMENTS_URL, buildComment);
+    await renderTicketDetail();
+    await setConnectivity('offline');
+    await sendComment('From the train');
+  });
 
-  await sendComment('From the train');
-  expect(screen.getByText('From the train')).toBeVisible();
-  expect(screen.getByText('Pending')).toBeVisible();
+  test('is shown as pending', () => {
+    expect(screen.getByText('From the train')).toBeVisible();
+    expect(screen.getByText('Pending')).toBeVisible();
+  });
 
-  await setConnectivity('online');
-  expect(listRequests('POST', COMMENTS_URL)).toHaveLength(1);
-  expect(screen.queryByText('Pending')).toBeNull();
+  test('is delivered on reconnect', async () => {
+    await setConnectivity('online');
+
+    expect(listRequests('POST', COMMENTS_URL)).toHaveLength(1);
+    expect(screen.queryByText('Pending')).toBeNull();
+  });
 });
 
 describe('rejected comment', () => {

@@ -15,9 +15,7 @@ test.each([
 test('keeps every character of the text', () => {
   const text = 'Zażółć  İSTANBUL 👩‍💻\r\n\nExample.com/Cart\t<b>{{name}}</b>';
 
-  expect(
-    splitTextByLinks(text)
-      .map((segment) => segment.text)
-      .join(''),
-  ).toBe(text);
+  const segmentTexts = splitTextByLinks(text).map((segment) => segment.text);
+
+  expect(segmentTexts.join('')).toBe(text);
 });

@@ -4,7 +4,7 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import { emitSocketEvent, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { mockApi } from '../helpers/mockApi';
-import { buildAccount, buildProject } from '../helpers/records';
+import { buildAccount, buildPage, buildProject, buildTicket } from '../helpers/records';
 import { renderApp } from '../helpers/renderApp';
 import { signInAs } from '../helpers/sessionSteps';
 
@@ -131,4 +131,17 @@ test("lists the title and description of a new ticket's draft", async () => {
   await openUnsentScreen();
 
   expect(screen.getByText('Broken form\n\nNothing is sent')).toBeOnTheScreen();
+});
+
+test("names the ticket of a comment's draft", async () => {
+  const ticket = buildTicket({ number: 42, title: 'Broken form' });
+  mockApi.onGet('/tickets').reply(200, buildPage([ticket]));
+  mockApi.onGet('/tickets/ticket-1').reply(200, ticket);
+  await openRoute('AllTickets');
+  await pressButton(/^#42/);
+  await enterText('Write a comment', TYPED_TEXT);
+
+  await openUnsentScreen();
+
+  expect(screen.getByText('#42 Broken form')).toBeOnTheScreen();
 });

@@ -26,11 +26,17 @@ test('opens on the tab of the route', async () => {
   expect(screen.getByRole('tab', { name: 'Releases' })).toBeSelected();
 });
 
-test('loads a tab only when it is selected', async () => {
+test('does not load an unselected tab', async () => {
   await renderDetail();
+
   expect(listRequests('GET', `${PROJECT_URL}/goals`)).toHaveLength(0);
+});
+
+test('loads a tab when it is selected', async () => {
+  await renderDetail();
 
   await pressControl('tab', 'Goals');
+
   expect(listRequests('GET', `${PROJECT_URL}/goals`)).toHaveLength(1);
 });
 
@@ -49,15 +55,22 @@ test('offers a team member no management action', async () => {
   expect(screen.queryByRole('button', { name: /project|Invite/ })).toBeNull();
 });
 
-test('archives the project after confirmation', async () => {
-  await renderDetail();
+describe('Archive project', () => {
+  beforeEach(async () => {
+    await renderDetail();
+    await pressButton('More actions');
+    await pressButton('Archive project');
+  });
 
-  await pressButton('More actions');
-  await pressButton('Archive project');
-  expect(listRequests('PATCH', PROJECT_URL)).toEqual([]);
+  test('sends no request before the confirmation', () => {
+    expect(listRequests('PATCH', PROJECT_URL)).toEqual([]);
+  });
 
-  await pressButton('Archive project');
-  expect(screen.getByText(ARCHIVED_BANNER)).toBeOnTheScreen();
+  test('archives the project once confirmed', async () => {
+    await pressButton('Archive project');
+
+    expect(screen.getByText(ARCHIVED_BANNER)).toBeOnTheScreen();
+  });
 });
 
 test('restores an archived project from the banner', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { emitSocketEvent, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
+import { emitSocketEvent, setConnectivity } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
 import { buildNotification, buildPage } from '../helpers/records';
@@ -34,28 +34,40 @@ test('is read-only in an archived project', async () => {
   expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
 });
 
-test('shows a new status before the response, and reverts it on a refusal', async () => {
-  const { waitForReply, sendReply } = createDeferredReply();
-  mockApi.onPatch(TICKET_URL).reply(waitForReply);
-  await renderTicketDetail();
+describe('status change', () => {
+  async function selectDoneStatus() {
+    await pressButton('Status: New');
+    await pressControl('radio', 'Done');
+  }
 
-  await pressButton('Status: New');
-  await pressControl('radio', 'Done');
-  expect(screen.getByLabelText('Status: Done')).toBeVisible();
+  beforeEach(() => renderTicketDetail());
 
-  await runAndSettle(() => sendReply(403, { code: 'not_allowed' }));
-  expect(screen.getByLabelText('Status: New')).toBeVisible();
-  expect(screen.getByText('Not allowed')).toBeOnTheScreen();
-});
+  test('is shown before the response', async () => {
+    mockApi.onPatch(TICKET_URL).reply(createDeferredReply().waitForReply);
 
-test('keeps the status when it is changed offline', async () => {
-  await renderTicketDetail();
-  await setConnectivity('offline');
+    await selectDoneStatus();
 
-  await pressButton('Status: New');
-  await pressControl('radio', 'Done');
+    expect(screen.getByLabelText('Status: Done')).toBeVisible();
+  });
 
-  expect(screen.getByLabelText('Status: New')).toBeVisible();
+  test('is reverted with the reason when the server rejects it', async () => {
+    mockApi.onPatch(TICKET_URL).reply(403, { code: 'not_allowed' });
+    // A completed refetch would restore the status without the rollback.
+    mockApi.onGet(TICKET_URL).reply(createDeferredReply().waitForReply);
+
+    await selectDoneStatus();
+
+    expect(screen.getByLabelText('Status: New')).toBeVisible();
+    expect(screen.getByText('Not allowed')).toBeOnTheScreen();
+  });
+
+  test('is reverted when offline', async () => {
+    await setConnectivity('offline');
+
+    await selectDoneStatus();
+
+    expect(screen.getByLabelText('Status: New')).toBeVisible();
+  });
 });
 
 test.each([
@@ -91,6 +103,15 @@ test.each([
   expect(screen.queryByText(/Overdue/) !== null).toBe(expectedIsOverdue);
 });
 
+test.each([
+  [PAST_INSTANT, 'Overdue · 5 Jan'],
+  ['2027-01-12T06:30:00.000Z', 'Overdue · 07:30'],
+])('labels the past due date %s as "%s"', async (dueAt, expectedLabel) => {
+  await renderTicketDetail({ ticket: { dueAt } });
+
+  expect(screen.getByText(expectedLabel)).toBeVisible();
+});
+
 test('lists status changes', async () => {
   const statusChange = { id: 'change-1', from: 'new', to: 'done', by: TEAM_MEMBER, at: PAST_INSTANT };
   await renderTicketDetail({ statusChanges: [statusChange] });
@@ -107,17 +128,25 @@ test('lets a client edit their own ticket but not delete it or plan a meeting', 
   expect(screen.queryByRole('button', { name: /Delete|Plan/ })).toBeNull();
 });
 
-test('deletes the ticket after a confirmation', async () => {
-  mockApi.onDelete(TICKET_URL).reply(204);
-  await renderTicketDetail();
-  await pressButton('More actions');
-  await pressButton('Delete ticket');
-  expect(listRequests('DELETE', TICKET_URL)).toHaveLength(0);
+describe('Delete ticket', () => {
+  beforeEach(async () => {
+    mockApi.onDelete(TICKET_URL).reply(204);
+    await renderTicketDetail();
+    await pressButton('More actions');
+    await pressButton('Delete ticket');
+  });
 
-  await pressButton('Delete ticket');
+  test('asks for confirmation before any request', () => {
+    expect(screen.getByText('Delete ticket #1?')).toBeOnTheScreen();
+    expect(listRequests('DELETE', TICKET_URL)).toHaveLength(0);
+  });
 
-  expect(listRequests('DELETE', TICKET_URL)).toHaveLength(1);
-  expect(getCurrentRoute().name).toBe('Tabs');
+  test('deletes the ticket and closes its screen once confirmed', async () => {
+    await pressButton('Delete ticket');
+
+    expect(listRequests('DELETE', TICKET_URL)).toHaveLength(1);
+    expect(getCurrentRoute().name).toBe('Tabs');
+  });
 });
 
 test('shows the deleted state when someone else deletes the ticket', async () => {

@@ -3,14 +3,13 @@ import TicketEditorScreen from '../../src/screens/tickets/TicketEditorScreen';
 import { advanceTime, emitSocketEvent, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
-import { buildTicket } from '../helpers/records';
+import { buildProject, buildTicket } from '../helpers/records';
 import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
-import { addGalleryPhoto, renderNewTicket, TEAM_MEMBER, TICKET_URL } from './ticketFixtures';
+import { addGalleryPhoto, PROJECT_URL, renderNewTicket, TEAM_MEMBER, TICKET_URL } from './ticketFixtures';
 
 describe('new ticket', () => {
   test("sends a client's fields without assignee and due date", async () => {
     await renderNewTicket({ role: 'client' });
-    expect(screen.queryByText('Assignee')).toBeNull();
 
     await enterText('Title', 'Add a newsletter form');
     await enterText('Description', 'In the footer');
@@ -28,6 +27,20 @@ describe('new ticket', () => {
       photoUrls: ['/media/1'],
       idempotencyKey: expect.any(String),
     });
+  });
+
+  test('offers a client no assignee or due date', async () => {
+    await renderNewTicket({ role: 'client' });
+
+    expect(screen.queryByText(/Assignee|Due date/)).toBeNull();
+  });
+
+  test('closes with the number of the created ticket', async () => {
+    await renderNewTicket();
+    await enterText('Title', 'Add a newsletter form');
+
+    await pressButton('Create ticket');
+
     expect(screen.getByText('Ticket #7 created')).toBeOnTheScreen();
     expect(getCurrentRoute().name).toBe('Tabs');
   });
@@ -77,6 +90,27 @@ describe('new ticket', () => {
     // One is the banner and one is the toast.
     expect(screen.getAllByText("You're offline")).toHaveLength(2);
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Written on a train');
+  });
+
+  test('disables Create ticket when the project is archived', async () => {
+    await renderNewTicket();
+    mockApi.onGet(PROJECT_URL).reply(200, buildProject({ archived: true }));
+
+    await emitSocketEvent('resource.changed', { resource: 'project', id: 'project-1' });
+
+    expect(screen.getByText('Archived and read-only')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Create ticket' })).toBeDisabled();
+  });
+
+  test('keeps the draft readable when the project is deleted', async () => {
+    await renderNewTicket();
+    await enterText('Title', 'Unfinished');
+    mockApi.onGet(PROJECT_URL).reply(404, { code: 'not_found' });
+
+    await emitSocketEvent('resource.changed', { resource: 'project', id: 'project-1' });
+
+    expect(screen.getByText('This project is gone')).toBeVisible();
+    expect(screen.getByText('Unfinished')).toBeVisible();
   });
 
   test('restores the draft after a restart', async () => {

@@ -20,12 +20,14 @@ export default function ChatMessageList({ thread: { messages, query }, actions, 
     if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
   }
 
-  function renderItem({ item: { key, ...rowProps } }) {
+  function renderItem({ item: { message, isFirstOfDay, isFirstOfGroup, isLastOfGroup } }) {
     return (
       <ChatMessageRow
-        key={key}
-        {...rowProps}
-        isOwn={rowProps.message.authorId === userId}
+        message={message}
+        isOwn={message.authorId === userId}
+        isFirstOfDay={isFirstOfDay}
+        isFirstOfGroup={isFirstOfGroup}
+        isLastOfGroup={isLastOfGroup}
         actions={actions}
       />
     );

@@ -52,9 +52,11 @@ function ChatMessageRow({ message, isOwn, isFirstOfDay, isFirstOfGroup, isLastOf
             onPress={openMenu}
             style={styles.status}
           />
-          {message.deliveryStatus === 'failed' && <DeliveryFailure message={message} actions={actions} />}
         </Pressable>
       </View>
+      {message.deliveryStatus === 'failed' && (
+        <DeliveryFailure message={message} actions={actions} isRightAligned />
+      )}
     </View>
   );
 }

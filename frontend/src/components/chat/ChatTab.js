@@ -18,7 +18,6 @@ export default function ChatTab({ project }) {
   const [deleteMessage] = useDeleteMessageMutation();
   const { messageActions, overlays } = useMessageActions({
     thread,
-    threadType: 'chat',
     isReadOnly: project.archived,
     onDelete: (messageId) => deleteMessage({ messageId, projectId: project.id }).unwrap(),
   });

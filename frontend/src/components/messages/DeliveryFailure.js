@@ -1,39 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
-import { copyText } from '../../utils/clipboard';
 import { getErrorText } from '../../utils/toast';
-import Button from '../ui/Button';
 import ErrorText from '../ui/ErrorText';
+import Pill from '../ui/Pill';
+import UnsentActions from './UnsentActions';
 
 /** Says why the server rejected a queued `message`, and offers Retry, Copy and Delete. */
-export default function DeliveryFailure({ message, actions }) {
+export default function DeliveryFailure({ message, actions, isRightAligned = false }) {
   const { t } = useTranslation();
 
   return (
-    <View>
-      <ErrorText text={getErrorText(message.error)} />
-      <View style={styles.actions}>
-        <Button
+    <View style={[styles.failure, isRightAligned && styles.rightAligned]}>
+      <ErrorText text={getErrorText(message.error)} style={isRightAligned && styles.rightAlignedText} />
+      <UnsentActions text={message.text} onDelete={() => actions.confirmDeletion(message)}>
+        <Pill
           label={t('common.retry')}
-          variant="link"
-          isCompact
+          icon="refresh"
+          color="accent"
+          isRaised
           onPress={() => actions.retryMessage(message.id)}
         />
-        {Boolean(message.text) && (
-          <Button label={t('common.copy')} variant="link" isCompact onPress={() => copyText(message.text)} />
-        )}
-        <Button
-          label={t('common.delete')}
-          variant="link"
-          isCompact
-          onPress={() => actions.confirmDeletion(message)}
-        />
-      </View>
+      </UnsentActions>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.spacing.lg },
+  failure: { gap: 2, marginTop: theme.spacing.xs },
+  rightAligned: { alignItems: 'flex-end' },
+  rightAlignedText: { textAlign: 'right' },
 });

@@ -1,5 +1,5 @@
-import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { DELIVERY_APPEARANCE } from '../../constants/deliveryAppearance';
 import Chip from '../ui/Chip';
 import Touchable from '../ui/Touchable';
 
@@ -8,15 +8,10 @@ const HIT_SLOP = 14;
 /** A message's time or delivery state. As a button it gives screen readers the long-press actions. */
 export default function MessageStatus({ message, time, onPress, style }) {
   const { t } = useTranslation();
-
-  function getChipProps() {
-    if (message.deliveryStatus === 'pending') return { label: t('messages.pending'), icon: 'time-outline' };
-    if (message.deliveryStatus === 'failed')
-      return { label: t('messages.notSent'), icon: 'alert-circle', color: 'danger' };
-    return { label: compact([time, message.editedAt && t('messages.edited')]).join(' · ') };
-  }
-
-  const chipProps = getChipProps();
+  const { deliveryStatus, editedAt } = message;
+  const chipProps = deliveryStatus
+    ? { label: t(`messages.deliveryStatus.${deliveryStatus}`), ...DELIVERY_APPEARANCE[deliveryStatus] }
+    : { label: editedAt ? `${time} · ${t('messages.edited')}` : time };
 
   return (
     <Touchable

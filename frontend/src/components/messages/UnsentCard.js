@@ -1,25 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { findListedProject } from '../../api/project.api';
+import { findListedTicket } from '../../api/ticket.api';
+import { DELIVERY_APPEARANCE } from '../../constants/deliveryAppearance';
 import { theme } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useOverlay } from '../../hooks/useOverlay';
 import { discardUnsentItem } from '../../store/unsent.thunks';
-import { copyText } from '../../utils/clipboard';
 import { getErrorText } from '../../utils/toast';
 import AppText from '../ui/AppText';
-import Button from '../ui/Button';
 import Chip from '../ui/Chip';
 import ConfirmDialog from '../ui/ConfirmDialog';
+import Pill from '../ui/Pill';
+import UnsentActions from './UnsentActions';
 
-const STATUS_COLORS = { pending: 'warning', failed: 'danger', draft: 'textMuted' };
+/** Returns undefined unless a cached list has the ticket or project with `targetId`. */
+function findTargetName(state, targetId) {
+  const ticket = findListedTicket(state, targetId);
+  return ticket ? `#${ticket.number} ${ticket.title}` : findListedProject(state, targetId)?.name;
+}
 
 /** Shows an `item` of `selectUnsentItems`, with Copy, Delete and, if `onOpen` is given, Open. */
 export default function UnsentCard({ item, onOpen }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { panel, panels } = useAccount();
-  const dialog = useOverlay();
+  const targetName = useSelector((state) => findTargetName(state, item.targetId));
+  const deleteDialog = useOverlay();
 
   function getReasonText() {
     if (item.error) return getErrorText(item.error);
@@ -35,32 +43,35 @@ export default function UnsentCard({ item, onOpen }) {
   return (
     <View style={styles.card}>
       <View style={styles.header}>
-        <AppText variant="captionStrong" color="textMuted" style={styles.type}>
+        <AppText variant="captionStrong" color="textMuted">
           {t(`network.unsent.types.${item.type}`)}
         </AppText>
-        <Chip label={t(`network.unsent.statuses.${item.status}`)} color={STATUS_COLORS[item.status]} />
+        <Chip label={t(`messages.deliveryStatus.${item.status}`)} {...DELIVERY_APPEARANCE[item.status]} />
       </View>
+      {targetName && (
+        <AppText variant="label" color="textMuted" numberOfLines={1}>
+          {targetName}
+        </AppText>
+      )}
       <AppText numberOfLines={6}>{item.text || t('photos.title')}</AppText>
       {reasonText && (
         <AppText variant="secondary" color={item.error ? 'danger' : 'textMuted'}>
           {reasonText}
         </AppText>
       )}
-      <View style={styles.actions}>
-        {onOpen && (
-          <Button label={t('network.unsent.open')} variant="link" isCompact onPress={() => onOpen(item)} />
-        )}
-        {Boolean(item.text) && (
-          <Button label={t('common.copy')} variant="link" isCompact onPress={() => copyText(item.text)} />
-        )}
-        <Button label={t('common.delete')} variant="link" isCompact onPress={dialog.showOverlay} />
-      </View>
+      <UnsentActions text={item.text} onDelete={deleteDialog.showOverlay} style={styles.actions}>
+        <View style={styles.mainAction}>
+          {onOpen && (
+            <Pill label={t('network.unsent.open')} color="accent" isRaised onPress={() => onOpen(item)} />
+          )}
+        </View>
+      </UnsentActions>
       <ConfirmDialog
         title={t('network.unsent.deleteTitle')}
         message={t('network.unsent.deleteWarning')}
         confirmLabel={t('common.delete')}
         onConfirm={() => dispatch(discardUnsentItem(item))}
-        {...dialog.props}
+        {...deleteDialog.props}
       />
     </View>
   );
@@ -70,11 +81,18 @@ const styles = StyleSheet.create({
   card: {
     gap: theme.spacing.xs,
     paddingTop: theme.spacing.md,
+    paddingBottom: theme.spacing.sm,
     paddingHorizontal: theme.spacing.lg,
     borderRadius: theme.radii.md,
     backgroundColor: theme.colors.surface,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
-  type: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.spacing.lg },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: theme.spacing.xs,
+  },
+  actions: { marginRight: -theme.spacing.md },
+  mainAction: { flexGrow: 1, alignItems: 'flex-start' },
 });

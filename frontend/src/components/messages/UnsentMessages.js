@@ -4,9 +4,9 @@ import { theme } from '../../constants/theme';
 import { selectUnsentItems } from '../../store/unsent.selectors';
 import UnsentCard from './UnsentCard';
 
-/** Lists the queued messages and drafts of a thread that no longer exists, so that their text can be copied. */
-export default function UnsentMessages({ threadId }) {
-  const items = useSelector(selectUnsentItems).filter(({ targetId }) => targetId === threadId);
+/** Lists the queued messages and drafts of a deleted ticket or project, so that they can be copied. */
+export default function UnsentMessages({ targetId }) {
+  const items = useSelector(selectUnsentItems).filter((item) => item.targetId === targetId);
 
   if (items.length === 0) return null;
 

@@ -10,10 +10,10 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useScrollToRow } from '../../hooks/useScrollToRow';
 import { buildActivityItems } from '../../utils/threadItems';
 import OlderMessagesButton from '../messages/OlderMessagesButton';
-import AppText from '../ui/AppText';
 import QueryState from '../ui/QueryState';
 import SectionTitle from '../ui/SectionTitle';
 import CommentRow from './CommentRow';
+import NoCommentsRow from './NoCommentsRow';
 import StatusChangeRow from './StatusChangeRow';
 
 // The summary takes about half of the viewport.
@@ -29,6 +29,7 @@ export default function ActivityList({
   thread: { messages, query },
   actions,
   summary,
+  listRef,
   onRefresh,
   ...listProps
 }) {
@@ -52,7 +53,7 @@ export default function ActivityList({
 
   const isTarget = ({ comment }) => comment !== undefined && comment.id === targetCommentId;
   const targetIndex = items.findIndex(isTarget);
-  const retryScroll = useScrollToRow(listProps.ref, { rowId: targetCommentId, rowIndex: targetIndex });
+  const retryScroll = useScrollToRow(listRef, { rowId: targetCommentId, rowIndex: targetIndex });
 
   function renderItem({ item: { at, comment, statusChange }, index }) {
     const time = isSameDay(at, now) ? formatTime(at) : formatDateTime(at, now);
@@ -62,12 +63,9 @@ export default function ActivityList({
     );
   }
 
-  function renderEmptyText() {
-    return messages.length === 0 && <AppText color="textMuted">{t('messages.comment.empty')}</AppText>;
-  }
-
   return (
     <FlatList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       refreshControl={refreshControl}
@@ -82,7 +80,11 @@ export default function ActivityList({
           <OlderMessagesButton query={query} />
         </View>
       }
-      ListFooterComponent={<QueryState query={query}>{renderEmptyText}</QueryState>}
+      ListFooterComponent={
+        <QueryState query={query} isCompact>
+          {() => messages.length === 0 && <NoCommentsRow />}
+        </QueryState>
+      }
       ListFooterComponentStyle={styles.footer}
       contentContainerStyle={styles.content}
       {...listProps}

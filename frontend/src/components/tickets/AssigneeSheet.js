@@ -26,6 +26,7 @@ export default function AssigneeSheet({ extraOptions, onChange, ...sheetProps })
     ...staff.map((person) => ({
       value: person.id,
       label: getPersonName(person),
+      labelLineCount: 2,
       leading: <Avatar person={person} size={AVATAR_SIZE} />,
     })),
   ];
@@ -41,7 +42,9 @@ export default function AssigneeSheet({ extraOptions, onChange, ...sheetProps })
       onChange={handleChange}
       {...sheetProps}
     >
-      <QueryState query={query}>{() => null}</QueryState>
+      <QueryState query={query} isCompact>
+        {() => null}
+      </QueryState>
     </OptionSheet>
   );
 }

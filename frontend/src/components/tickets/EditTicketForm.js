@@ -7,13 +7,11 @@ import { useUpdateTicketMutation } from '../../api/ticket.api';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { getChangedFields } from '../../utils/forms';
 import PhotoField from '../photos/PhotoField';
-import Button from '../ui/Button';
 import DiscardGuard from '../ui/DiscardGuard';
-import FormScreen from '../ui/FormScreen';
-import ScreenHeader from '../ui/ScreenHeader';
 import TitleDescriptionFields from '../ui/TitleDescriptionFields';
+import TicketFormScreen from './TicketFormScreen';
 
-/** Edits a ticket's content. Its other fields are changed in place, by `TicketFieldPills`. */
+/** Edits a ticket's content. Its other fields are changed in place, by `TicketFields`. */
 export default function EditTicketForm({ ticket }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,13 +32,16 @@ export default function EditTicketForm({ ticket }) {
   });
 
   return (
-    <FormScreen
-      header={<ScreenHeader title={t('tickets.editor.editTitle')} hasCloseButton />}
-      footer={<Button label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />}
+    <TicketFormScreen
+      projectId={ticket.projectId}
+      title={t('tickets.editor.editTitle')}
+      submitLabel={t('common.save')}
+      isSubmitting={isSubmitting}
+      onSubmit={submitForm}
     >
       <TitleDescriptionFields form={form} keyPrefix="tickets.editor" />
       <PhotoField form={form} pickerKey={`ticketEdit:${ticket.id}`} />
       <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} />
-    </FormScreen>
+    </TicketFormScreen>
   );
 }

@@ -8,15 +8,12 @@ import { useCreateTicketMutation } from '../../api/ticket.api';
 import { useDraft } from '../../hooks/useDraft';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useMembership } from '../../hooks/useMembership';
-import { useProject } from '../../hooks/useProject';
 import { showToast } from '../../utils/toast';
 import PhotoField from '../photos/PhotoField';
-import Button from '../ui/Button';
 import DiscardGuard from '../ui/DiscardGuard';
-import FormScreen from '../ui/FormScreen';
-import ScreenHeader from '../ui/ScreenHeader';
 import TitleDescriptionFields from '../ui/TitleDescriptionFields';
 import TicketEnumField from './TicketEnumField';
+import TicketFormScreen from './TicketFormScreen';
 import TicketTriageFields from './TicketTriageFields';
 
 const EMPTY_VALUES = {
@@ -38,7 +35,6 @@ export default function NewTicketForm({ projectId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canTriage = canTriageTickets(useMembership());
-  const { data: project } = useProject(projectId);
   const [createTicket] = useCreateTicketMutation();
   const draftKey = `ticket:${projectId}`;
   const { initialDraft, saveDraft, clearDraft } = useDraft(draftKey);
@@ -52,6 +48,7 @@ export default function NewTicketForm({ projectId }) {
   }, [clearDraft, form, saveDraft]);
 
   async function sendTicket(values, { idempotencyKey }) {
+    // With the key in the draft, a retry after a restart creates no second ticket.
     saveDraft({ ...values, idempotencyKey });
 
     const fields = omit(values, canTriage ? ['pendingFiles'] : ['pendingFiles', 'assigneeId', 'dueAt']);
@@ -66,9 +63,12 @@ export default function NewTicketForm({ projectId }) {
   });
 
   return (
-    <FormScreen
-      header={<ScreenHeader title={t('tickets.editor.newTitle')} subtitle={project?.name} hasCloseButton />}
-      footer={<Button label={t('tickets.editor.create')} isLoading={isSubmitting} onPress={submitForm} />}
+    <TicketFormScreen
+      projectId={projectId}
+      title={t('tickets.editor.newTitle')}
+      submitLabel={t('tickets.editor.create')}
+      isSubmitting={isSubmitting}
+      onSubmit={submitForm}
     >
       <TitleDescriptionFields form={form} keyPrefix="tickets.editor" autoFocus={!initialDraft} />
       <TicketEnumField control={form.control} name="category" />
@@ -76,6 +76,6 @@ export default function NewTicketForm({ projectId }) {
       <PhotoField form={form} pickerKey={draftKey} />
       {canTriage && <TicketTriageFields control={form.control} />}
       <DiscardGuard hasChanges={hasChanges && !isSaved} onDiscard={clearDraft} />
-    </FormScreen>
+    </TicketFormScreen>
   );
 }

@@ -10,7 +10,8 @@ import TicketStatusChip from './TicketStatusChip';
 
 function StatusChangeRow({ statusChange: { by, from, to }, time }) {
   const { t } = useTranslation();
-  const name = usePersonName()(by);
+  const getPersonName = usePersonName();
+  const name = getPersonName(by);
   const description = t('tickets.detail.statusChange', {
     name,
     from: t(`ticketStatus.${from}`),

@@ -24,6 +24,7 @@ export default function TicketMeetings({ ticketId }) {
           icon="videocam-outline"
           iconColor="accent"
           label={meeting.title}
+          labelLineCount={2}
           description={formatDateTime(meeting.startAt)}
           onPress={() => navigation.push('MeetingDetail', { meetingId: meeting.id })}
         />

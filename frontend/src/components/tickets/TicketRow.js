@@ -47,7 +47,7 @@ function TicketRow({ ticket, hasProjectName = false }) {
       )}
       <View style={styles.line}>
         <AppText color="textMuted">#{number}</AppText>
-        <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+        <AppText variant="bodyStrong" numberOfLines={3} style={styles.title}>
           {title}
         </AppText>
         {assignee && <Avatar person={assignee} size={24} />}

@@ -6,7 +6,7 @@ import { usePersonName } from '../../hooks/usePersonName';
 import LinkedText from '../messages/LinkedText';
 import PhotoThumbnails from '../photos/PhotoThumbnails';
 import AppText from '../ui/AppText';
-import TicketFieldPills from './TicketFieldPills';
+import TicketFields from './TicketFields';
 import TicketMeetings from './TicketMeetings';
 
 function TicketSummary({ ticket, isReadOnly }) {
@@ -19,11 +19,16 @@ function TicketSummary({ ticket, isReadOnly }) {
         <AppText role="heading" variant="title" selectable>
           {ticket.title}
         </AppText>
-        <AppText variant="secondary" color="textMuted">
-          {getPersonName(ticket.author)} · {formatDateTime(ticket.createdAt)}
-        </AppText>
+        <View style={styles.byline}>
+          <AppText variant="secondary" color="textMuted" numberOfLines={1} style={styles.authorName}>
+            {getPersonName(ticket.author)}
+          </AppText>
+          <AppText variant="secondary" color="textMuted">
+            · {formatDateTime(ticket.createdAt)}
+          </AppText>
+        </View>
       </View>
-      <TicketFieldPills ticket={ticket} isReadOnly={isReadOnly} />
+      <TicketFields ticket={ticket} isReadOnly={isReadOnly} />
       {Boolean(ticket.description) && <LinkedText text={ticket.description} />}
       {ticket.photoUrls.length > 0 && <PhotoThumbnails urls={ticket.photoUrls} />}
       <TicketMeetings ticketId={ticket.id} />
@@ -41,4 +46,6 @@ const styles = StyleSheet.create({
     borderBottomColor: theme.colors.border,
   },
   titles: { gap: theme.spacing.xs },
+  byline: { flexDirection: 'row', gap: theme.spacing.xs },
+  authorName: { flexShrink: 1 },
 });

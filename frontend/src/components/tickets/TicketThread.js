@@ -21,10 +21,9 @@ export default function TicketThread({ ticket, targetCommentId, isReadOnly, onRe
   const thread = useThread('comment', ticket.id);
   const [deleteComment] = useDeleteCommentMutation();
   const [editedComment, setEditedComment] = useState(null);
-  const { listProps, isFarFromEnd, scrollToEnd } = useScrollToEnd();
+  const { listRef, listProps, isFarFromEnd, scrollToEnd } = useScrollToEnd();
   const { messageActions, overlays } = useMessageActions({
     thread,
-    threadType: 'comment',
     isReadOnly,
     onEdit: setEditedComment,
     onDelete: (commentId) => deleteComment({ commentId, ticketId: ticket.id }).unwrap(),
@@ -65,6 +64,7 @@ export default function TicketThread({ ticket, targetCommentId, isReadOnly, onRe
         thread={thread}
         actions={messageActions}
         summary={<TicketSummary ticket={ticket} isReadOnly={isReadOnly} />}
+        listRef={listRef}
         onRefresh={onRefresh}
         {...listProps}
       />

@@ -1,7 +1,6 @@
 export default {
   send: 'Send',
-  pending: 'Pending',
-  notSent: 'Not sent',
+  deliveryStatus: { draft: 'Draft', pending: 'Pending', failed: 'Not sent' },
   edited: 'edited',
   showActions: 'Show actions',
   showOlder: 'Show earlier',

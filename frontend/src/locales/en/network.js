@@ -9,7 +9,6 @@ export default {
     title: 'Unsent and drafts',
     emptyTitle: 'Nothing left to send',
     types: { comment: 'Comment', commentEdit: 'Edited comment', chat: 'Chat message', ticket: 'New ticket' },
-    statuses: { pending: 'Pending', failed: 'Not sent', draft: 'Draft' },
     otherPanel: 'Switch to {{panel}} to send it',
     formerPanel: "You're no longer a member of its panel",
     open: 'Open',

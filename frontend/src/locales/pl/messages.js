@@ -1,7 +1,6 @@
 export default {
   send: 'Wyślij',
-  pending: 'Oczekuje',
-  notSent: 'Nie wysłano',
+  deliveryStatus: { draft: 'Szkic', pending: 'Oczekuje', failed: 'Nie wysłano' },
   edited: 'edytowano',
   showActions: 'Pokaż opcje',
   showOlder: 'Pokaż wcześniejsze',

@@ -14,7 +14,6 @@ export default {
       chat: 'Wiadomość',
       ticket: 'Nowe zgłoszenie',
     },
-    statuses: { pending: 'Oczekuje', failed: 'Nie wysłano', draft: 'Szkic' },
     otherPanel: 'Aby wysłać, przełącz się na panel „{{panel}}”',
     formerPanel: 'Nie należysz już do tego panelu',
     open: 'Otwórz',

@@ -14,11 +14,10 @@ export default {
       chat: 'Сообщение',
       ticket: 'Новая заявка',
     },
-    statuses: { pending: 'В очереди', failed: 'Не отправлено', draft: 'Черновик' },
     otherPanel: 'Чтобы отправить, перейдите в панель «{{panel}}»',
     formerPanel: 'У вас больше нет доступа к этой панели',
     open: 'Открыть',
-    deleteTitle: 'Удалить, не отправляя?',
+    deleteTitle: 'Удалить без отправки?',
     deleteWarning: 'Единственная копия хранится на этом телефоне.',
   },
   errors: {

@@ -17,7 +17,7 @@ export default function ProjectDetailScreen({ navigation, route }) {
     <QueryScreen
       query={query}
       notFoundTitle={t('projects.notFound')}
-      notFoundFooter={<UnsentMessages threadId={projectId} />}
+      notFoundFooter={<UnsentMessages targetId={projectId} />}
     >
       {(project) => (
         // A notification can change `projectId` of the open screen; the key resets the tabs' state then.

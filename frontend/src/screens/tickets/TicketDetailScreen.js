@@ -39,7 +39,7 @@ export default function TicketDetailScreen({ route }) {
           />
         )}
       </QueryState>
-      {isDeleted && <UnsentMessages threadId={ticketId} />}
+      {isDeleted && <UnsentMessages targetId={ticketId} />}
     </Screen>
   );
 }

@@ -1,19 +1,39 @@
 import { useTranslation } from 'react-i18next';
+import UnsentMessages from '../../components/messages/UnsentMessages';
 import EditTicketForm from '../../components/tickets/EditTicketForm';
 import NewTicketForm from '../../components/tickets/NewTicketForm';
 import QueryScreen from '../../components/ui/QueryScreen';
+import { useProject } from '../../hooks/useProject';
 import { useTicket } from '../../hooks/useTicket';
 
 export default function TicketEditorScreen({ route }) {
   const { t } = useTranslation();
   const { projectId, ticketId } = route.params;
-  const query = useTicket(ticketId);
+  const projectQuery = useProject(projectId);
+  const ticketQuery = useTicket(ticketId);
 
-  if (!ticketId) return <NewTicketForm projectId={projectId} />;
+  if (ticketId) {
+    return (
+      <QueryScreen
+        query={ticketQuery}
+        title={t('tickets.editor.editTitle')}
+        notFoundTitle={t('tickets.detail.deletedTitle')}
+        hasCloseButton
+      >
+        {(ticket) => <EditTicketForm ticket={ticket} />}
+      </QueryScreen>
+    );
+  }
 
   return (
-    <QueryScreen query={query} notFoundTitle={t('tickets.detail.deletedTitle')} hasCloseButton>
-      {(ticket) => <EditTicketForm ticket={ticket} />}
+    <QueryScreen
+      query={projectQuery}
+      title={t('tickets.editor.newTitle')}
+      notFoundTitle={t('projects.notFound')}
+      notFoundFooter={<UnsentMessages targetId={projectId} />}
+      hasCloseButton
+    >
+      {() => <NewTicketForm projectId={projectId} />}
     </QueryScreen>
   );
 }

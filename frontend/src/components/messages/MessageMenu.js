@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { copyText } from '../../utils/clipboard';
+import ActionSheet from '../ui/ActionSheet';
+
+export default function MessageMenu({ message, permissions, onEdit, onDelete, ...sheetProps }) {
+  const { t } = useTranslation();
+  const { canCopy, canEdit, canDelete } = permissions;
+
+  const actions = [
+    canCopy && { label: t('common.copy'), icon: 'copy-outline', onPress: () => copyText(message.text) },
+    canEdit && { label: t('common.edit'), icon: 'create-outline', onPress: () => onEdit(message) },
+    canDelete && {
+      label: t('common.delete'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => onDelete(message),
+    },
+  ];
+
+  return <ActionSheet actions={actions} {...sheetProps} />;
+}

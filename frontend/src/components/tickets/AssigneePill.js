@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { useOverlay } from '../../hooks/useOverlay';
+import { usePersonName } from '../../hooks/usePersonName';
+import Avatar from '../ui/Avatar';
+import AssigneeSheet from './AssigneeSheet';
+import TicketFieldPill from './TicketFieldPill';
+
+export default function AssigneePill({ ticket: { assignee, assigneeId }, isEditable, onChange }) {
+  const { t } = useTranslation();
+  const getPersonName = usePersonName();
+  const sheet = useOverlay();
+
+  if (!assignee && !isEditable) return null;
+
+  const appearance = assignee
+    ? { label: getPersonName(assignee), leading: <Avatar person={assignee} size={22} /> }
+    : { label: t('tickets.unassigned'), icon: 'person-outline', color: 'textMuted' };
+
+  return (
+    <>
+      <TicketFieldPill field="assignee" isEditable={isEditable} onEdit={sheet.showOverlay} {...appearance} />
+      {/* Mounting the sheet requests the members. */}
+      {sheet.props.isVisible && <AssigneeSheet value={assigneeId} onChange={onChange} {...sheet.props} />}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { isSameDay } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { useDueDatePicker } from '../../hooks/useDueDatePicker';
+import { isTicketOverdue } from '../../utils/ticketDueDate';
+import TicketFieldPill from './TicketFieldPill';
+
+export default function DueDatePill({ ticket, isEditable, onChange }) {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  const { formatDate, formatDateTime, formatTime } = useDateFormat();
+  const { openDueDatePicker, dueDateSheets } = useDueDatePicker(ticket.dueAt, (dueAt) => onChange({ dueAt }));
+
+  if (!ticket.dueAt && !isEditable) return null;
+
+  function getAppearance() {
+    const { dueAt } = ticket;
+    if (!dueAt) return { label: t('tickets.dueDate.none'), icon: 'calendar-outline', color: 'textMuted' };
+    if (!isTicketOverdue(ticket, now)) return { label: formatDateTime(dueAt, now), icon: 'calendar-outline' };
+
+    // With the prefix, a day and a time exceed the width of a small phone.
+    const dateText = isSameDay(dueAt, now) ? formatTime(dueAt) : formatDate(dueAt);
+    return { label: `${t('tickets.overdue')} · ${dateText}`, icon: 'alert-circle', color: 'danger' };
+  }
+
+  return (
+    <>
+      <TicketFieldPill
+        field="dueAt"
+        isEditable={isEditable}
+        onEdit={openDueDatePicker}
+        {...getAppearance()}
+      />
+      {dueDateSheets}
+    </>
+  );
+}
