@@ -12,8 +12,9 @@ textarea {
   outline: none;
 }
 
-/* In a row, a Text shrinks below its longest word on a phone. */
+/* On a phone, a Text shrinks only with `flexShrink`, and then also below its longest word. */
 :where([dir='auto']) {
+  flex-shrink: 0;
   min-width: 0;
 }
 
