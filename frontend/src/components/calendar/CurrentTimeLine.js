@@ -42,7 +42,6 @@ const styles = StyleSheet.create({
   dot: {
     position: 'absolute',
     top: -3,
-    left: -4,
     width: 8,
     height: 8,
     borderRadius: theme.radii.pill,

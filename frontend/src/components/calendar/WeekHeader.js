@@ -1,14 +1,17 @@
 import { partition } from 'es-toolkit';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { theme } from '../../constants/theme';
-import { TIME_AXIS_WIDTH } from '../../constants/weekGrid';
+import { useCalendarWeek } from '../../hooks/useCalendarWeek';
 import { useDayLabel } from '../../hooks/useDayLabel';
+import { getDayKey } from '../../utils/calendarDays';
 import { isMeetingEntry } from '../../utils/calendarItems';
 import DayCell from './DayCell';
 import DeadlineCell from './DeadlineCell';
 import WeekdayLabels from './WeekdayLabels';
 
-export default function WeekHeader({ dayKeys, todayKey, entriesByDay, onOpenItem, onOpenDay }) {
+/** The day numbers and deadlines of the week of `selectedDayKey`. */
+function WeekHeader({ now, selectedDayKey, projectId, onOpenItem, onOpenDay }) {
+  const { dayKeys, entriesByDay } = useCalendarWeek(selectedDayKey, projectId);
   const formatLabel = useDayLabel();
   const days = dayKeys.map((dayKey) => {
     const [meetingEntries, deadlineEntries] = partition(entriesByDay[dayKey] ?? [], isMeetingEntry);
@@ -16,7 +19,7 @@ export default function WeekHeader({ dayKeys, todayKey, entriesByDay, onOpenItem
   });
 
   return (
-    <View style={styles.header}>
+    <View>
       <WeekdayLabels />
       <View style={styles.row}>
         {days.map(({ dayKey, meetingEntries }, dayIndex) => (
@@ -24,7 +27,7 @@ export default function WeekHeader({ dayKeys, todayKey, entriesByDay, onOpenItem
             key={dayIndex}
             dayKey={dayKey}
             entries={meetingEntries}
-            isToday={dayKey === todayKey}
+            isToday={dayKey === getDayKey(now)}
             formatLabel={formatLabel}
             onSelect={onOpenDay}
           />
@@ -45,12 +48,8 @@ export default function WeekHeader({ dayKeys, todayKey, entriesByDay, onOpenItem
   );
 }
 
+export default memo(WeekHeader);
+
 const styles = StyleSheet.create({
-  header: {
-    paddingLeft: TIME_AXIS_WIDTH,
-    paddingRight: theme.spacing.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: theme.colors.border,
-  },
   row: { flexDirection: 'row' },
 });

@@ -1,38 +1,61 @@
-import { addWeeks } from 'date-fns';
+import { addWeeks, differenceInCalendarWeeks } from 'date-fns';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCalendarMonth } from '../../hooks/useCalendarMonth';
+import { theme } from '../../constants/theme';
+import { TIME_AXIS_WIDTH } from '../../constants/weekGrid';
+import { useCalendarWeek } from '../../hooks/useCalendarWeek';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { usePeriodPager } from '../../hooks/usePeriodPager';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { getDayKey, listWeekDayKeys } from '../../utils/calendarDays';
+import { getDayKey } from '../../utils/calendarDays';
 import QueryState from '../ui/QueryState';
 import DaySheet from './DaySheet';
-import PeriodHeader from './PeriodHeader';
-import PeriodSwiper from './PeriodSwiper';
+import PageStrip from './PageStrip';
+import PeriodPager from './PeriodPager';
 import TimeGrid from './TimeGrid';
+import WeekColumns from './WeekColumns';
 import WeekHeader from './WeekHeader';
+
+const UNIX_EPOCH = new Date(0);
+const RIGHT_INSET = theme.spacing.sm;
 
 export default function WeekView({ now, selectedDayKey, projectId, onSelectDay, onOpenItem, onPlan }) {
   const { formatDayRange, weekStartsOn } = useDateFormat();
-  const { query, entriesByDay } = useCalendarMonth(selectedDayKey, projectId);
+  const { query, dayKeys, entriesByDay } = useCalendarWeek(selectedDayKey, projectId);
   const refreshControl = useRefreshControl(query.refetch);
   const [openDayKey, setOpenDayKey] = useState(null);
-  const dayKeys = listWeekDayKeys(selectedDayKey, weekStartsOn);
-  const weekProps = { dayKeys, entriesByDay, onOpenItem, onOpenDay: setOpenDayKey };
+  const pager = usePeriodPager({
+    periodIndex: differenceInCalendarWeeks(selectedDayKey, UNIX_EPOCH, { weekStartsOn }),
+    horizontalInset: TIME_AXIS_WIDTH + RIGHT_INSET,
+    getPageDayKey: (offset) => getDayKey(addWeeks(selectedDayKey, offset)),
+    onSelectDay,
+  });
+  const pageProps = { now, projectId, onOpenItem, onOpenDay: setOpenDayKey };
 
-  function shiftWeek(direction) {
-    onSelectDay(getDayKey(addWeeks(selectedDayKey, direction)));
+  function renderGrid() {
+    return (
+      <TimeGrid refreshControl={refreshControl}>
+        <PageStrip
+          pager={pager}
+          renderPage={(dayKey) => <WeekColumns selectedDayKey={dayKey} onPlan={onPlan} {...pageProps} />}
+          style={styles.strip}
+        />
+      </TimeGrid>
+    );
   }
 
   return (
-    <View style={styles.container}>
-      <PeriodHeader period="week" title={formatDayRange(dayKeys[0], dayKeys.at(-1))} onShift={shiftWeek} />
-      <PeriodSwiper onShift={shiftWeek} style={styles.container}>
-        <WeekHeader todayKey={getDayKey(now)} {...weekProps} />
-        <QueryState query={query}>
-          {() => <TimeGrid now={now} refreshControl={refreshControl} onPlan={onPlan} {...weekProps} />}
-        </QueryState>
-      </PeriodSwiper>
+    <>
+      <PeriodPager pager={pager} period="week" title={formatDayRange(dayKeys[0], dayKeys.at(-1))}>
+        <View style={styles.header}>
+          <PageStrip
+            pager={pager}
+            renderPage={(dayKey) => <WeekHeader selectedDayKey={dayKey} {...pageProps} />}
+            style={styles.strip}
+          />
+        </View>
+        <QueryState query={query}>{renderGrid}</QueryState>
+      </PeriodPager>
       {openDayKey !== null && (
         <DaySheet
           now={now}
@@ -43,10 +66,11 @@ export default function WeekView({ now, selectedDayKey, projectId, onSelectDay, 
           onClose={() => setOpenDayKey(null)}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, overflow: 'hidden' },
+  header: { borderBottomWidth: 1, borderBottomColor: theme.colors.border },
+  strip: { marginLeft: TIME_AXIS_WIDTH, marginRight: RIGHT_INSET },
 });

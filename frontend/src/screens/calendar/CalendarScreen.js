@@ -9,7 +9,6 @@ import TodayButton from '../../components/calendar/TodayButton';
 import WeekView from '../../components/calendar/WeekView';
 import IconButton from '../../components/ui/IconButton';
 import TabScreen from '../../components/ui/TabScreen';
-import { useAdjacentMonthPrefetch } from '../../hooks/useAdjacentMonthPrefetch';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useMembership } from '../../hooks/useMembership';
 import { getDayKey } from '../../utils/calendarDays';
@@ -37,7 +36,6 @@ export default function CalendarScreen({ navigation }) {
   const selectedProject = projects.find(({ id }) => id === filterProjectId);
   const projectId = selectedProject?.id ?? null;
   const CalendarView = VIEWS[viewName];
-  useAdjacentMonthPrefetch(selectedDayKey);
 
   const openItem = useCallback((item) => navigation.navigate(...getItemRoute(item)), [navigation]);
   const planMeeting = useCallback(

@@ -1,0 +1,74 @@
+import { getMonth } from 'date-fns';
+import { memo, useDeferredValue, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { theme } from '../../constants/theme';
+import { useCalendarMonth } from '../../hooks/useCalendarMonth';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { getDayKey } from '../../utils/calendarDays';
+import { getItemState } from '../../utils/calendarItems';
+import { getDefaultStart } from '../../utils/meetingForm';
+import QueryState from '../ui/QueryState';
+import DayHeading from './DayHeading';
+import EmptyDay from './EmptyDay';
+import EntryRow from './EntryRow';
+import MonthGrid from './MonthGrid';
+
+// The rows that fit below the grid. The others render after the first frame, which keeps a day change short.
+const VISIBLE_ROW_COUNT = 4;
+const WINDOW_SCREEN_COUNT = 3;
+
+/** With indexes as keys, another day updates the rows instead of remounting them. */
+function getRowKey(entry, index) {
+  return String(index);
+}
+
+/** The grid of the month of `selectedDayKey`, above the entries of that day. */
+function MonthPage({ now, selectedDayKey, projectId, onSelectDay, onOpenItem, onPlan }) {
+  const { query, entriesByDay } = useCalendarMonth(selectedDayKey, projectId);
+  const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef(null);
+  const todayKey = getDayKey(now);
+  const monthIndex = getMonth(selectedDayKey);
+  const entries = entriesByDay[selectedDayKey] ?? [];
+  const isDayChanging = useDeferredValue(selectedDayKey) !== selectedDayKey;
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [monthIndex]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={isDayChanging ? entries.slice(0, VISIBLE_ROW_COUNT) : entries}
+      windowSize={WINDOW_SCREEN_COUNT}
+      keyExtractor={getRowKey}
+      renderItem={({ item: entry }) => (
+        <EntryRow entry={entry} itemState={getItemState(entry.item, now)} onOpen={onOpenItem} />
+      )}
+      ListHeaderComponent={
+        <>
+          <MonthGrid
+            selectedDayKey={selectedDayKey}
+            todayKey={todayKey}
+            entriesByDay={entriesByDay}
+            onSelectDay={onSelectDay}
+          />
+          <DayHeading dayKey={selectedDayKey} todayKey={todayKey} />
+        </>
+      }
+      ListEmptyComponent={
+        <QueryState query={query}>
+          {() => <EmptyDay onPlan={onPlan && (() => onPlan(getDefaultStart(selectedDayKey, now)))} />}
+        </QueryState>
+      }
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+export default memo(MonthPage);
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: theme.spacing.lg, paddingBottom: theme.spacing.lg },
+});

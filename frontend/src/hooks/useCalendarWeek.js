@@ -1,0 +1,11 @@
+import { listWeekDayKeys } from '../utils/calendarDays';
+import { useCalendarMonth } from './useCalendarMonth';
+import { useDateFormat } from './useDateFormat';
+
+/** Adds the `dayKeys` of the week of `date` to `useCalendarMonth`, whose grid always contains that week. */
+export function useCalendarWeek(date, projectId) {
+  const { weekStartsOn } = useDateFormat();
+  const { query, entriesByDay } = useCalendarMonth(date, projectId);
+
+  return { query, entriesByDay, dayKeys: listWeekDayKeys(date, weekStartsOn) };
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+const ACTIVATION_DISTANCE = 16;
+const SHIFT_DISTANCE = 64;
+const FLING_SECONDS = 0.1;
+const SNAP_TIMING = { easing: Easing.out(Easing.cubic) };
+
+/**
+ * Returns a horizontal `swipeGesture`, and the `swipeStyle` of an Animated.View that follows it.
+ * Calls `onShift(1)` after a swipe to the left and `onShift(-1)` after one to the right.
+ */
+export function usePageSwipe(pageWidth, onShift) {
+  // `translateX` rests at `-swipedDistance`, which `left` cancels. Resetting it after a swipe would flicker,
+  // because the UI thread applies the reset in another frame than React's commit of the shifted pages.
+  const [swipedDistance, setSwipedDistance] = useState(0);
+  const translateX = useSharedValue(0);
+  const translateStyle = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
+
+  function handleSwipeEnd({ translationX, velocityX }, isCompleted) {
+    const projectedDistance = translationX + velocityX * FLING_SECONDS;
+    const isShift = isCompleted && Math.abs(projectedDistance) >= SHIFT_DISTANCE;
+    const direction = isShift ? -Math.sign(projectedDistance) : 0;
+    const nextSwipedDistance = swipedDistance + direction * pageWidth;
+
+    translateX.set(withTiming(-nextSwipedDistance, SNAP_TIMING));
+    setSwipedDistance(nextSwipedDistance);
+    if (isShift) onShift(direction);
+  }
+
+  const swipeGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(({ translationX }) => translateX.set(translationX - swipedDistance))
+    .onEnd(handleSwipeEnd);
+
+  return { swipeGesture, swipeStyle: [{ left: swipedDistance }, translateStyle] };
+}
