@@ -1,7 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { theme } from '../../constants/theme';
 
 /** Decorative: the control or text next to it carries the accessible name. */
-export default function Icon({ name, size = 20, color = 'textMuted', style }) {
+function Icon({ name, size = 20, color = 'textMuted', style }) {
   return <Ionicons aria-hidden name={name} size={size} color={theme.colors[color]} style={style} />;
 }
+
+export default memo(Icon);
