@@ -147,5 +147,5 @@ test('shows no form to a team member', async () => {
 test('shows the not-found state for a deleted goal', async () => {
   await renderEditor('goal-2');
 
-  expect(screen.getByText('This goal was deleted')).toBeOnTheScreen();
+  expect(screen.getByText('This goal is gone')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { theme } from '../../constants/theme';
 import SectionTitle from '../ui/SectionTitle';
 
 /** Lists open goals by deadline, which is the order of `goals`, then done goals with the latest first. */
-export default function GoalList({ goals, renderGoal, ...listProps }) {
+export default function GoalList({ goals, renderGoal, hasFloatingButton, ...listProps }) {
   const { t } = useTranslation();
   const [doneGoals, openGoals] = partition(goals, (goal) => goal.done);
 
@@ -24,18 +24,14 @@ export default function GoalList({ goals, renderGoal, ...listProps }) {
     <FlatList
       data={[...openGoals, ...doneGoals.reverse()]}
       renderItem={renderItem}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, hasFloatingButton && styles.floatingButtonInset]}
       {...listProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    paddingHorizontal: theme.spacing.lg,
-    paddingTop: theme.spacing.md,
-    paddingBottom: theme.sizes.floatingButtonInset,
-  },
+  content: { flexGrow: 1, padding: theme.spacing.lg, paddingTop: theme.spacing.md },
+  floatingButtonInset: { paddingBottom: theme.sizes.floatingButtonInset },
   sectionTitle: { marginTop: theme.spacing.xs, marginBottom: theme.spacing.md },
 });

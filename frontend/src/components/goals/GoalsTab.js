@@ -25,6 +25,7 @@ export default function GoalsTab({ project }) {
   const [viewedGoal, setViewedGoal] = useState(null);
   const canManage = canManageGoals(membership) && !project.archived;
   const canComplete = canCompleteGoals(membership) && !project.archived;
+  const hasFloatingButton = canManage && goalsQuery.currentData?.length > 0;
 
   const openEditor = useCallback(
     (goal) => navigation.navigate('GoalEditor', { projectId: project.id, goalId: goal?.id }),
@@ -55,7 +56,7 @@ export default function GoalsTab({ project }) {
     <EmptyState
       icon="flag-outline"
       color="violet"
-      title={t('goals.empty')}
+      title={t(project.archived ? 'goals.emptyArchived' : 'goals.empty')}
       message={project.archived ? undefined : emptyHint}
       actionLabel={t('goals.new')}
       onAction={canManage ? openEditor : undefined}
@@ -69,12 +70,11 @@ export default function GoalsTab({ project }) {
           <GoalList
             goals={goals}
             renderGoal={renderGoal}
+            hasFloatingButton={hasFloatingButton}
             refreshControl={refreshControl}
             ListEmptyComponent={emptyState}
           />
-          {canManage && goals.length > 0 && (
-            <FloatingButton label={t('goals.new')} onPress={() => openEditor()} />
-          )}
+          {hasFloatingButton && <FloatingButton label={t('goals.new')} onPress={() => openEditor()} />}
           {viewedGoal && (
             <BottomSheet title={viewedGoal.title} onClose={() => setViewedGoal(null)}>
               <LinkedText text={viewedGoal.description} />

@@ -26,7 +26,7 @@ export default function ReleasesTab({ project }) {
   const emptyState = (
     <EmptyState
       icon="cube-outline"
-      title={t('releases.empty')}
+      title={t(project.archived ? 'releases.emptyArchived' : 'releases.empty')}
       message={project.archived ? undefined : emptyHint}
       actionLabel={t('releases.new')}
       onAction={canManage ? openEditor : undefined}
