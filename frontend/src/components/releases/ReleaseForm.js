@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useCreateReleaseMutation, useUpdateReleaseMutation } from '../../api/release.api';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useProject } from '../../hooks/useProject';
@@ -52,6 +53,12 @@ export default function ReleaseForm({ projectId, release }) {
   });
   const hasChanges = form.formState.isDirty || fileUploads.uploads.length > 0;
 
+  function handleSubmitPress() {
+    // An error of `files` has no input to focus, so the keyboard would cover it.
+    Keyboard.dismiss();
+    submitForm();
+  }
+
   return (
     <FormScreen
       header={
@@ -65,7 +72,7 @@ export default function ReleaseForm({ projectId, release }) {
         <Button
           label={t(release ? 'common.save' : 'releases.publish')}
           isLoading={isSubmitting}
-          onPress={submitForm}
+          onPress={handleSubmitPress}
         />
       }
     >
