@@ -109,6 +109,15 @@ test('lists only archived projects under the Archive toggle', async () => {
   expect(screen.queryByText('Website')).toBeNull();
 });
 
+test('names the workspace as the reason when its filter hides every archived project', async () => {
+  await renderProjects();
+  await pressControl('switch', 'Archive');
+
+  await pressControl('radio', 'Internal');
+
+  expect(screen.getByText('This workspace has no archived projects.')).toBeOnTheScreen();
+});
+
 test('consumes Android back to leave the archive', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderProjects();
@@ -151,6 +160,18 @@ test('renders only the changed card again after a refetch', async () => {
   await emitSocketEvent('resource.changed', { resource: 'ticket', id: 'ticket-1', projectId: 'project-1' });
 
   expect(formatProjectCounters.mock.calls.map(([project]) => project.name)).toEqual(['Website']);
+});
+
+test('loads the workspaces together with the projects on Retry', async () => {
+  mockApi.onGet('/projects').reply(500, { code: 'internal_error' });
+  mockApi.onGet('/workspaces').reply(500, { code: 'internal_error' });
+  await renderScreen(ProjectsScreen);
+  mockWorkspaces();
+  mockProjectLists([WEBSITE]);
+
+  await pressButton('Retry');
+
+  expect(screen.getByRole('radio', { name: 'Internal' })).toBeOnTheScreen();
 });
 
 test('shows cached projects after a restart before any response', async () => {

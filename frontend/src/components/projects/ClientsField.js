@@ -13,6 +13,16 @@ import ListRow from '../ui/ListRow';
 import OptionSheet from '../ui/OptionSheet';
 import ProjectInviteRows from './ProjectInviteRows';
 
+function getClientRowProps(client) {
+  return {
+    leading: <Avatar person={client} size={40} />,
+    label: client.name,
+    labelLineCount: 1,
+    description: client.email,
+    descriptionLineCount: 1,
+  };
+}
+
 /** `project` is absent for a new project, to which nobody can be invited yet. */
 export default function ClientsField({ control, project }) {
   const { t } = useTranslation();
@@ -39,16 +49,7 @@ export default function ClientsField({ control, project }) {
         style={styles.removeButton}
       />
     );
-    return (
-      <ListRow
-        key={client.id}
-        leading={<Avatar person={client} size={40} />}
-        label={client.name}
-        description={client.email}
-        isSingleLine
-        trailing={removeButton}
-      />
-    );
+    return <ListRow key={client.id} {...getClientRowProps(client)} trailing={removeButton} />;
   }
 
   return (
@@ -70,13 +71,7 @@ export default function ClientsField({ control, project }) {
       <OptionSheet
         isMultiple
         title={t('projects.clients.title')}
-        options={clients.map((client) => ({
-          value: client.id,
-          label: client.name,
-          description: client.email,
-          isSingleLine: true,
-          leading: <Avatar person={client} />,
-        }))}
+        options={clients.map((client) => ({ value: client.id, ...getClientRowProps(client) }))}
         value={field.value}
         onChange={field.onChange}
         {...sheet.props}

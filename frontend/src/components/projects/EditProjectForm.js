@@ -43,7 +43,7 @@ export default function EditProjectForm({ project }) {
 
   const header = (
     <ScreenHeader
-      title={t('projects.editorTitle')}
+      title={t('projects.editProject')}
       hasCloseButton
       action={<HeaderButton label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />}
     />

@@ -59,6 +59,13 @@ const styles = StyleSheet.create({
   },
   archivedChip: { backgroundColor: theme.colors.surfaceRaised },
   body: { gap: theme.spacing.sm, padding: theme.spacing.lg },
-  titleRow: { minHeight: 26, flexDirection: 'row', alignItems: 'flex-start', gap: theme.spacing.md },
-  name: { flex: 1 },
+  // The avatars move below a long name, which would otherwise have to break inside its words.
+  titleRow: {
+    minHeight: 26,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: theme.spacing.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { useMembership } from '../../hooks/useMembership';
 import EmptyState from '../ui/EmptyState';
 
 function getEmptyReason({ membership, isArchiveShown, isFiltered, hasArchivedProjects }) {
-  if (isArchiveShown) return 'archive';
+  if (isArchiveShown) return isFiltered ? 'workspaceArchive' : 'archive';
   if (isFiltered) return 'workspace';
   if (hasArchivedProjects) return 'allArchived';
   if (canManagePanel(membership)) return 'admin';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../hooks/useMembership';
 import Pill from '../ui/Pill';
-import PillRow from '../ui/PillRow';
+import PillRadioGroup from '../ui/PillRadioGroup';
 
 /** A `selectedId` of null stands for all workspaces. */
 export default function WorkspaceSwitcher({ workspaces, selectedId, onSelect }) {
@@ -13,18 +13,13 @@ export default function WorkspaceSwitcher({ workspaces, selectedId, onSelect }) 
 
   if (workspaces.length < 2 && !canManage) return null;
 
+  const options = [
+    { value: null, label: t('common.all') },
+    ...workspaces.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+
   return (
-    <PillRow>
-      {[{ id: null, name: t('common.all') }, ...workspaces].map(({ id, name }) => (
-        <Pill
-          key={id}
-          role="radio"
-          aria-checked={id === selectedId}
-          isSelected={id === selectedId}
-          label={name}
-          onPress={() => onSelect(id)}
-        />
-      ))}
+    <PillRadioGroup options={options} value={selectedId} onChange={onSelect}>
       {canManage && (
         <Pill
           icon="options-outline"
@@ -33,6 +28,6 @@ export default function WorkspaceSwitcher({ workspaces, selectedId, onSelect }) 
           onPress={() => navigation.navigate('Workspaces')}
         />
       )}
-    </PillRow>
+    </PillRadioGroup>
   );
 }

@@ -36,7 +36,7 @@ export default function WorkspaceOrderRow({ workspace, index, workspaceCount }) 
     </View>
   );
 
-  return <ListRow icon="folder-outline" label={name} isSingleLine trailing={buttons} />;
+  return <ListRow icon="folder-outline" label={name} labelLineCount={1} trailing={buttons} />;
 }
 
 const styles = StyleSheet.create({

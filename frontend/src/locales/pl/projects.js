@@ -3,7 +3,6 @@ export default {
   newProject: 'Nowy projekt',
   createProject: 'Utwórz projekt',
   editProject: 'Edytuj projekt',
-  editorTitle: 'Edytuj projekt',
   planMeeting: 'Zaplanuj spotkanie',
   allTickets: 'Wszystkie zgłoszenia',
   archiveTitle: 'Archiwum',
@@ -57,7 +56,7 @@ export default {
   empty: {
     admin: {
       title: 'Utwórz pierwszy projekt',
-      message: 'Potem zaproś klienta i zbieraj jego prośby jako zgłoszenia.',
+      message: 'Potem zaproś klienta i przyjmuj od niego zgłoszenia.',
     },
     team: {
       title: 'Nie ma jeszcze projektów',
@@ -68,6 +67,10 @@ export default {
       message: 'Poproś o dostęp osobę, która Cię zaprosiła.',
     },
     workspace: { title: 'Brak projektów', message: 'W tym obszarze roboczym nie ma aktywnych projektów.' },
+    workspaceArchive: {
+      title: 'Brak projektów',
+      message: 'W tym obszarze roboczym nie ma zarchiwizowanych projektów.',
+    },
     allArchived: {
       title: 'Brak aktywnych projektów',
       message: 'Wcześniejsze projekty znajdziesz w archiwum.',

@@ -12,7 +12,12 @@ export default function ProjectEditorScreen({ route }) {
   if (!projectId) return <NewProjectForm initialWorkspaceId={workspaceId} />;
 
   return (
-    <QueryScreen query={query} notFoundTitle={t('projects.notFound')} hasCloseButton>
+    <QueryScreen
+      query={query}
+      title={t('projects.editProject')}
+      notFoundTitle={t('projects.notFound')}
+      hasCloseButton
+    >
       {(project) => <EditProjectForm project={project} />}
     </QueryScreen>
   );

@@ -31,12 +31,16 @@ export default function ProjectsScreen({ navigation }) {
   const archivedQuery = useListProjectsQuery({ archived: true });
   const { data: workspaces = [], refetch: refetchWorkspaces } = useListWorkspacesQuery();
   const query = isArchiveShown ? archivedQuery : activeQuery;
-  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), refetchWorkspaces()]));
+  const refreshControl = useRefreshControl(refetchLists);
 
   // The selected workspace may have been deleted since.
   const workspaceId = workspaces.find(({ id }) => id === selectedWorkspaceId)?.id ?? null;
   const hasActiveProjects = activeQuery.data?.length > 0;
   const hasArchivedProjects = archivedQuery.data?.length > 0;
+
+  function refetchLists() {
+    return Promise.all([activeQuery.refetch(), archivedQuery.refetch(), refetchWorkspaces()]);
+  }
 
   function openEditor() {
     setIsArchiveShown(false);
@@ -66,7 +70,7 @@ export default function ProjectsScreen({ navigation }) {
           onSelect={setSelectedWorkspaceId}
         />
       )}
-      <QueryState query={query}>
+      <QueryState query={{ ...query, refetch: refetchLists }}>
         {(projects) => (
           <FlatList
             ref={listRef}
