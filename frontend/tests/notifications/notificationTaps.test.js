@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { createFakeServices } from '../../../dev/fakes/fakeServices';
 import { navigationRef } from '../../src/navigation/navigationRef';
-import { advanceTime, emitSocketEvent, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
+import { advanceTime, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildAccount, buildNotification } from '../helpers/records';
@@ -50,8 +50,8 @@ test("switches panel and opens the ticket of a push from the user's other panel"
 async function tapOtherPanelPushOverChangedForm() {
   const { services } = await renderApp();
   mockPanelSwitch(buildAccount({ panel: { id: 'panel-2' } }));
-  await runAndSettle(() => navigationRef.navigate('TicketEditor', { projectId: 'project-1' }));
-  await enterText('Title', 'Unsaved title');
+  await runAndSettle(() => navigationRef.navigate('ProjectEditor'));
+  await enterText('Name', 'Unsaved name');
   await tapPush(services, { panelId: 'panel-2', targetId: 'ticket-2' });
 }
 
@@ -60,7 +60,7 @@ test('keeps a changed form and its panel when the user declines to discard it fo
 
   await pressButton('Keep editing');
 
-  expect(screen.getByDisplayValue('Unsaved title')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Unsaved name')).toBeOnTheScreen();
   expect(listRequests('POST', '/auth/switch-panel')).toHaveLength(0);
 });
 
