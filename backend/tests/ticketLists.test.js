@@ -135,3 +135,13 @@ for (const [stepNames, isAwaitingReply] of [
     assert.deepEqual(await listNumbers(admin, { awaitingReply: true }), isAwaitingReply ? [1] : []);
   });
 }
+
+test('returns 404 when one of the requested projects is not visible', async () => {
+  const { admin, client, project } = await createTestPanel();
+  const hiddenProject = await createTestProject(admin);
+  await createTestTicket(client, project);
+
+  const response = await client.get(`/tickets?projectId=${project.id},${hiddenProject.id}`);
+
+  assert.equal(response.status, 404);
+});

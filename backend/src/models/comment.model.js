@@ -16,8 +16,9 @@ const COMMENT_COLUMNS = [
   selectPerson('comments.authorId', 'author'),
 ];
 
-function selectCommentsForRole(connection, membership) {
-  const query = connection('comments').select(COMMENT_COLUMNS);
+function selectVisibleComments(connection, membership) {
+  const visibleTicketIds = db('tickets').modify(whereVisibleTo, membership, 'tickets').select('id');
+  const query = connection('comments').whereIn('ticketId', visibleTicketIds).select(COMMENT_COLUMNS);
   return canUseInternalNotes(membership) ? query : query.where('isInternal', false);
 }
 
@@ -25,18 +26,14 @@ function getCounterColumn(comment) {
   return comment.isInternal ? 'internalNoteCount' : 'publicCommentCount';
 }
 
-/** The caller must have checked that the ticket is visible to `membership`. */
-export function listComments(connection, membership, ticketId, page) {
-  const query = selectCommentsForRole(connection, membership).where({ ticketId });
+export function listVisibleComments(connection, membership, ticketId, page) {
+  const query = selectVisibleComments(connection, membership).where({ ticketId });
   return fetchPage(query, page, { table: 'comments', isPrepared: true });
 }
 
 export function findVisibleComment(connection, membership, commentId) {
-  return selectCommentsForRole(connection, membership)
+  return selectVisibleComments(connection, membership)
     .where('id', commentId)
-    .whereExists(
-      db('tickets').whereRaw('tickets.id = comments.ticket_id').modify(whereVisibleTo, membership, 'tickets'),
-    )
     .first()
     .modify(prepareStatement);
 }
@@ -82,13 +79,22 @@ export async function removeFromThreadSummary(transaction, deletedComment) {
   const lastClientTextAt = db.raw(`(
     select case when texts.is_from_client then texts.created_at end
     from (
-      select is_from_client, created_at from comments where ticket_id = tickets.id and not is_internal
+      (
+        select is_from_client, created_at from comments where ticket_id = tickets.id and not is_internal
+        order by created_at desc limit 1
+      )
       union all
       select tickets.is_from_client, tickets.created_at
     ) as texts
     order by texts.created_at desc limit 1
   )`);
-  const commenterIds = db.raw('array(select distinct author_id from comments where ticket_id = tickets.id)');
+  const commenterIds = db.raw(
+    `case
+      when exists (select from comments where ticket_id = tickets.id and author_id = :authorId) then commenter_ids
+      else array_remove(commenter_ids, :authorId)
+    end`,
+    { authorId: deletedComment.authorId },
+  );
 
   await transaction('tickets')
     .where('id', deletedComment.ticketId)

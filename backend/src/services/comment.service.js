@@ -47,9 +47,11 @@ function publishCommentChange(transaction, ticket, comment) {
   return publishChanges(transaction, [{ ...change, ticketId: ticket.id }]);
 }
 
-export async function listComments(membership, ticketId, page) {
-  await getVisibleTicketKeys(membership, ticketId);
-  return commentModel.listComments(db, membership, ticketId, page);
+export async function listComments(membership, ticketId, pageOptions) {
+  const page = await commentModel.listVisibleComments(db, membership, ticketId, pageOptions);
+  // A ticket that is not visible also yields an empty page, but must answer 404.
+  if (page.items.length === 0) await getVisibleTicketKeys(membership, ticketId);
+  return page;
 }
 
 export async function createComment(membership, ticketId, fields) {

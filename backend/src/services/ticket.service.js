@@ -8,6 +8,7 @@ import {
   OPEN_TICKET_STATUSES,
   STAFF_ROLES,
 } from '@kwitek/common';
+import { difference } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import * as accessModel from '../models/access.model.js';
 import * as memberModel from '../models/member.model.js';
@@ -90,8 +91,13 @@ async function recordStatusChange(transaction, membership, ticket, fromStatus) {
 }
 
 export async function listTickets(membership, filters) {
-  for (const projectId of filters.projectIds ?? []) await assertProjectVisible(membership, projectId);
-  return ticketModel.listVisibleTickets(db, membership, filters);
+  const page = await ticketModel.listVisibleTickets(db, membership, filters);
+  // A listed ticket proves that its project is visible. Any other requested project may require a 404.
+  const listedProjectIds = page.items.map(({ projectId }) => projectId);
+  for (const projectId of difference(filters.projectIds ?? [], listedProjectIds)) {
+    await assertProjectVisible(membership, projectId);
+  }
+  return page;
 }
 
 export async function getVisibleTicket(membership, ticketId) {
