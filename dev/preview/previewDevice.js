@@ -31,6 +31,14 @@ function adaptCalendarPermission(deviceCalendar) {
   };
 }
 
+/** Moves the app to the background and back, as a visit to system settings does on a phone. */
+function simulateAppSwitch() {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+  delete document.visibilityState;
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 /** The phone around the app: its services, and the system state that outlives a page reload. */
 export function createPreviewDevice(initialSettings) {
   const settings = loadSettings(initialSettings);
@@ -49,8 +57,7 @@ export function createPreviewDevice(initialSettings) {
 
   function setPermission(name, status) {
     permissionsByName[name].setPermission(status);
-    // On a phone the user returns from system settings, which brings the app to the foreground.
-    document.dispatchEvent(new Event('visibilitychange'));
+    simulateAppSwitch();
   }
 
   function getSettings() {

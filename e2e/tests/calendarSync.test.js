@@ -35,6 +35,17 @@ async function openSyncingPhone(member, options) {
   return phone;
 }
 
+/** Resolves once the editor shows its disabled sync switch. */
+async function openEditorWithoutPermission() {
+  const { admin } = await createTestPanel();
+  const phone = await openPhone(admin, { permissions: { calendar: 'denied' } });
+  const { page } = phone;
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await page.getByRole('button', { name: 'New meeting' }).click();
+  await page.getByRole('switch', { name: 'Sync to device calendar', disabled: true }).waitFor();
+  return phone;
+}
+
 function waitForEventIntervals(phone, expectedIntervals) {
   return waitUntil(async () => {
     const { calendar } = await phone.getDeviceState();
@@ -44,15 +55,19 @@ function waitForEventIntervals(phone, expectedIntervals) {
 }
 
 test('disables the sync switch and shows the hint when calendar permission is denied', async () => {
-  const { admin } = await createTestPanel();
-  const { page, getDeviceState } = await openPhone(admin, { permissions: { calendar: 'denied' } });
+  const { page, getDeviceState } = await openEditorWithoutPermission();
 
-  await page.getByRole('tab', { name: 'Calendar' }).click();
-  await page.getByRole('button', { name: 'New meeting' }).click();
-  await page.getByRole('switch', { name: 'Sync to device calendar', disabled: true }).waitFor();
   await page.getByRole('button', { name: 'Allow calendar access in settings' }).click();
 
   assert.equal((await getDeviceState()).openedSettingsCount, 1);
+});
+
+test('enables the sync switch after calendar access is allowed in system settings', async () => {
+  const { page, setPermission } = await openEditorWithoutPermission();
+
+  await setPermission('calendar', 'granted');
+
+  await page.getByRole('switch', { name: 'Sync to device calendar', disabled: false }).waitFor();
 });
 
 test("updates a participant's device calendar when the organizer creates, moves and cancels", async () => {
