@@ -69,7 +69,7 @@ test('moving this and the following meetings leaves the earlier one and keeps th
   await clickButton(page, 'Save');
   await clickButton(page, 'This and following');
 
-  await page.getByText('Monday, 14 June · 11:00 – 12:30').waitFor();
+  await page.getByText(/^Monday, 14 June ·\s*11:00 – 12:30$/).waitFor();
   assert.deepEqual(
     (await listCalendarItems(admin)).map((item) => item.startAt),
     ['2055-06-07T13:00:00.000Z', '2055-06-14T09:00:00.000Z', '2055-06-21T09:00:00.000Z'],

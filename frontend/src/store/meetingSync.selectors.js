@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isFuture, isPast } from 'date-fns';
+import { isFuture } from 'date-fns';
 import { isCalendarSelectable } from '../services/meetingSync/reconcileCalendar';
 import { buildReminderId, getMeetingReminderId } from '../services/meetingSync/reminderId';
 
@@ -53,16 +53,15 @@ export function selectSyncStatus(state) {
   return runStatus === 'failed' || failedMeetingIds.length > 0 ? 'failed' : 'synced';
 }
 
-/** Returns `off` or a value of `selectSyncStatus`, for a meeting that the user attends. */
+/** Returns `off` or a value of `selectSyncStatus`, for an upcoming meeting that the user attends. */
 export function selectMeetingSyncStatus(state, meeting) {
   const access = selectCalendarAccess(state);
   const { runStatus, failedMeetingIds } = state.meetingSync;
-  const isSyncRequested = meeting.attendance.syncToDevice && meeting.attendance.rsvpStatus !== 'declined';
+  const isSyncRequested = meeting.attendance.syncToDevice;
   const hasEvent = selectHasDeviceEvent(state, meeting.id);
 
   if (access === 'denied') return access;
-  // A past meeting can be outside the synced window, where no event is to be expected.
-  if (!hasEvent && (!isSyncRequested || isPast(meeting.endAt))) return 'off';
+  if (!hasEvent && !isSyncRequested) return 'off';
   if (!hasEvent && access !== 'ready') return access;
   if (failedMeetingIds.includes(meeting.id)) return runStatus === 'running' ? 'waiting' : 'failed';
   if (runStatus === 'failed') return 'failed';

@@ -62,9 +62,15 @@ export function createDateFormat({ language, uses24HourClock, weekStartsOn, t })
     return `${formatPattern(start, 'd')} – ${formatWithOptionalYear(end, 'd MMMM')}`;
   }
 
+  /** Returns the two halves of a range's text, between which a line may break. */
+  function formatDateTimeRangeParts(start, end) {
+    if (isSameDay(start, end))
+      return [`${formatLongDay(start)} ·`, `${formatTime(start)} – ${formatTime(end)}`];
+    return [`${formatShortDay(start)}, ${formatTime(start)} –`, `${formatShortDay(end)}, ${formatTime(end)}`];
+  }
+
   function formatDateTimeRange(start, end) {
-    if (isSameDay(start, end)) return `${formatLongDay(start)} · ${formatTime(start)} – ${formatTime(end)}`;
-    return `${formatShortDay(start)}, ${formatTime(start)} – ${formatShortDay(end)}, ${formatTime(end)}`;
+    return formatDateTimeRangeParts(start, end).join(' ');
   }
 
   return {
@@ -81,5 +87,6 @@ export function createDateFormat({ language, uses24HourClock, weekStartsOn, t })
     formatDateTime,
     formatDayRange,
     formatDateTimeRange,
+    formatDateTimeRangeParts,
   };
 }

@@ -1,3 +1,4 @@
+import MeetingDetailScreen from '../../src/screens/meetings/MeetingDetailScreen';
 import MeetingEditorScreen from '../../src/screens/meetings/MeetingEditorScreen';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { mockApi } from '../helpers/mockApi';
@@ -7,6 +8,8 @@ import { renderScreen } from '../helpers/renderScreen';
 export const MEETING_URL = '/meetings/meeting-1';
 export const OLGA = buildPerson({ id: 'user-1', name: 'Olga Petrova' });
 export const MAREK = buildPerson({ id: 'user-marek', name: 'Marek Nowak' });
+export const PAST_INTERVAL = { startAt: '2027-01-11T09:00:00.000Z', endAt: '2027-01-11T10:00:00.000Z' };
+export const SYNCED_ATTENDANCE = { rsvpStatus: null, reminderMinutes: 15, syncToDevice: true };
 export const SERIES_FIELDS = {
   seriesId: 'series-1',
   recurrence: { frequency: 'weekly', occurrenceCount: 12, occurrenceNumber: 2 },
@@ -49,6 +52,11 @@ export function mockMeeting(fields) {
   mockApi.onPatch(MEETING_URL).reply(200, meeting);
   mockApi.onPatch(`${MEETING_URL}/attendance`).reply(200, meeting);
   mockApi.onDelete(MEETING_URL).reply(204);
+}
+
+export function renderDetail(fields, options) {
+  mockMeeting(fields);
+  return renderScreen(MeetingDetailScreen, { params: { meetingId: 'meeting-1' }, ...options });
 }
 
 export function renderEditor(params, options) {

@@ -9,7 +9,7 @@ import { buildMeeting, createSyncedPhone } from '../sync/syncFixtures';
 import { MEETING_URL, mockMeeting } from './meetingFixtures';
 
 describe('a meeting that only the calendar has listed', () => {
-  const TIME_TEXT = 'Tuesday, 12 January · 12:00 – 13:00';
+  const TIME_TEXT = '12:00 – 13:00';
 
   beforeEach(async () => {
     await renderCalendar([buildMeetingItem('2027-01-12T12:00', '2027-01-12T13:00', { id: 'meeting-1' })], {

@@ -4,6 +4,7 @@ import { createFakeDeviceCalendar } from '../../../dev/fakes/fakeDeviceCalendar'
 import { createFakeServices } from '../../../dev/fakes/fakeServices';
 import { calendarChosen } from '../../src/store/meetingSync.slice';
 import { syncMeetings } from '../../src/store/meetingSync.thunks';
+import { setAppState } from '../helpers/deviceEvents';
 import { mockApi } from '../helpers/mockApi';
 import { buildPage } from '../helpers/records';
 import { createTestRuntime } from '../helpers/testRuntime';
@@ -29,6 +30,12 @@ export function buildMeeting({ attendance, ...fields } = {}) {
     ...fields,
   };
 }
+
+/** A meeting that gets a device event, and one that gets a local reminder instead. */
+export const SYNCED_AND_UNSYNCED_MEETINGS = [
+  buildMeeting(),
+  buildMeeting({ id: 'meeting-2', attendance: { syncToDevice: false } }),
+];
 
 /** `addSteps` is a date-fns function such as `addDays`. The ids run from `meeting-1`. */
 export function buildSeries(occurrenceCount, addSteps, firstMeeting = buildMeeting()) {
@@ -87,6 +94,17 @@ export async function createSyncedPhone({
     listEvents: () => services.deviceCalendar.getState().events,
     listScheduledReminders: () => services.localNotifications.getState().scheduled,
   };
+}
+
+/** `applyChange` stands for what the user does in another app, such as system settings. */
+export async function changeInBackground(applyChange) {
+  await setAppState('background');
+  applyChange();
+  await setAppState('active');
+}
+
+export function rejectNextCall(service, methodName) {
+  jest.spyOn(service, methodName).mockRejectedValueOnce(new Error(`${methodName} failed`));
 }
 
 /** Returns a function that counts the calendar writes made since this call. */

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import TicketStatusChip from '../tickets/TicketStatusChip';
+import { describeTicketValue } from '../../utils/ticketOptions';
 import AppText from '../ui/AppText';
 import ListGroup from '../ui/ListGroup';
-import ListRow from '../ui/ListRow';
+import StatusRow from './StatusRow';
 
 export default function AgendaList({ tickets }) {
   const { t } = useTranslation();
@@ -12,15 +12,14 @@ export default function AgendaList({ tickets }) {
   return (
     <ListGroup title={t('meetings.fields.agenda')}>
       {tickets.map(({ id, number, title, status }) => (
-        <ListRow
+        <StatusRow
           key={id}
           label={
             <>
               <AppText color="textMuted">#{number}</AppText> {title}
             </>
           }
-          trailing={<TicketStatusChip status={status} />}
-          hasChevron={false}
+          status={describeTicketValue(t, 'status', status)}
           onPress={() => navigation.navigate('TicketDetail', { ticketId: id })}
         />
       ))}

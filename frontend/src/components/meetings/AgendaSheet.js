@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { getPageItems } from '../../api/lists';
 import { useListTicketsInfiniteQuery } from '../../api/ticket.api';
 import { describeTicketValue } from '../../utils/ticketOptions';
-import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import OptionSheet from '../ui/OptionSheet';
 import QueryState from '../ui/QueryState';
+import SheetRow from '../ui/SheetRow';
 import AgendaSearchInput from './AgendaSearchInput';
 
 /** Offers the project's open tickets. A search also finds closed ones. */
@@ -20,7 +20,13 @@ export default function AgendaSheet({ projectId, ...sheetProps }) {
 
   const options = getPageItems(query.currentData).map(({ id, number, title, status }) => {
     const { label, color } = describeTicketValue(t, 'status', status);
-    return { value: id, label: `#${number} ${title}`, description: label, descriptionColor: color };
+    return {
+      value: id,
+      label: `#${number} ${title}`,
+      labelLineCount: 2,
+      description: label,
+      descriptionColor: color,
+    };
   });
 
   function renderListEnd() {
@@ -34,12 +40,11 @@ export default function AgendaSheet({ projectId, ...sheetProps }) {
         />
       );
     }
-    return (
-      options.length === 0 && (
-        <AppText color="textMuted">
-          {search ? t('meetings.agenda.noMatch') : t('meetings.agenda.noOpenTickets')}
-        </AppText>
-      )
+    if (options.length > 0) return null;
+    return search ? (
+      <SheetRow icon="search-outline" color="textMuted" label={t('meetings.agenda.noMatch')} />
+    ) : (
+      <SheetRow icon="ticket-outline" color="textMuted" label={t('meetings.agenda.noOpenTickets')} />
     );
   }
 
@@ -51,7 +56,9 @@ export default function AgendaSheet({ projectId, ...sheetProps }) {
       isMultiple
       {...sheetProps}
     >
-      <QueryState query={query}>{renderListEnd}</QueryState>
+      <QueryState query={query} isCompact>
+        {renderListEnd}
+      </QueryState>
     </OptionSheet>
   );
 }

@@ -15,6 +15,7 @@ export default function AgendaTicketRow({ ticketId, onRemove }) {
   return (
     <ListRow
       label={label}
+      labelLineCount={2}
       trailing={
         <IconButton
           icon="close"

@@ -48,7 +48,7 @@ export default function AttendanceControls({ meeting, isDisabled }) {
         />
         <MeetingSyncRow
           meeting={meeting}
-          isDisabled={isDisabled}
+          isDisabled={isDisabled || hasDeclined}
           onChange={(syncToDevice) => changeAttendance({ syncToDevice })}
         />
       </ListGroup>

@@ -8,6 +8,7 @@ import { validateParticipants } from '../../utils/meetingForm';
 import AvatarStack from '../ui/AvatarStack';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
+import QueryState from '../ui/QueryState';
 import OptionRow from './OptionRow';
 import ParticipantSheet from './ParticipantSheet';
 
@@ -15,7 +16,8 @@ import ParticipantSheet from './ParticipantSheet';
 export default function AudienceFields({ form, organizerId }) {
   const { t } = useTranslation();
   const participantSheet = useOverlay();
-  const { data: projects = [] } = useListProjectsQuery();
+  const projectsQuery = useListProjectsQuery();
+  const projects = projectsQuery.data ?? [];
   const membersQuery = useListMembersQuery();
   const members = membersQuery.data ?? [];
 
@@ -46,12 +48,14 @@ export default function AudienceFields({ form, organizerId }) {
         ]}
         value={projectField.value}
         onChange={changeProject}
-      />
+      >
+        {!projectsQuery.data && <QueryState query={projectsQuery} isCompact />}
+      </OptionRow>
       <ListRow
         icon="people-outline"
         label={t('meetings.fields.participants')}
         aria-label={[t('meetings.fields.participants'), ...people.map(({ name }) => name)].join(', ')}
-        trailing={<AvatarStack people={people} />}
+        value={<AvatarStack people={people} />}
         onPress={participantSheet.showOverlay}
       />
       <ParticipantSheet

@@ -18,7 +18,7 @@ export default function CancelMeetingDialog({ meeting, onClose }) {
   async function cancelMeeting() {
     await deleteMeeting({ meetingId: meeting.id, scope: selectedScope }).unwrap();
     navigation.goBack();
-    showToast(t(`meetings.cancel.success.${selectedScope}`));
+    showToast(t('meetings.cancel.success', { context: selectedScope }));
   }
 
   function renderScope(scope) {
@@ -41,7 +41,7 @@ export default function CancelMeetingDialog({ meeting, onClose }) {
       icon="calendar-clear-outline"
       title={t('meetings.cancel.title')}
       message={t('meetings.cancel.message')}
-      confirmLabel={t('meetings.cancel.action')}
+      confirmLabel={t('meetings.cancel.action', { context: selectedScope })}
       cancelLabel={t('meetings.cancel.keep')}
       onConfirm={cancelMeeting}
       onClose={onClose}

@@ -7,19 +7,18 @@ import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useMeetingConflicts } from '../../hooks/useMeetingConflicts';
 import { useMembership } from '../../hooks/useMembership';
-import AppText from '../ui/AppText';
-import Icon from '../ui/Icon';
+import IconText from '../ui/IconText';
 
 /** One warning per participant and one for the device calendar. Each names its first overlap and counts the rest. */
 export default function ConflictWarnings({ control, meetingId }) {
   const { t } = useTranslation();
   const { userId } = useMembership();
-  const { formatShortDay, formatTime } = useDateFormat();
+  const { formatDate, formatTime } = useDateFormat();
   const startAt = useWatch({ control, name: 'startAt' });
   const { conflicts, deviceEvents } = useMeetingConflicts(control, meetingId);
 
   function formatStart(date) {
-    return isSameDay(date, startAt) ? formatTime(date) : `${formatTime(date)} (${formatShortDay(date)})`;
+    return isSameDay(date, startAt) ? formatTime(date) : `${formatTime(date)} (${formatDate(date)})`;
   }
 
   function describeConflict(conflict) {
@@ -49,19 +48,14 @@ export default function ConflictWarnings({ control, meetingId }) {
   return (
     <View aria-live="polite" style={styles.warnings}>
       {warnings.map((warning, index) => (
-        <View key={index} style={styles.warning}>
-          <Icon name="warning-outline" size={18} color="warning" />
-          <AppText variant="secondary" color="warning" style={styles.text}>
-            {warning}
-          </AppText>
-        </View>
+        <IconText key={index} icon="warning-outline" color="warning">
+          {warning}
+        </IconText>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  warnings: { gap: theme.spacing.xs, marginTop: -theme.spacing.sm, paddingHorizontal: theme.spacing.lg },
-  warning: { flexDirection: 'row', gap: theme.spacing.sm },
-  text: { flex: 1 },
+  warnings: { gap: theme.spacing.sm, marginTop: -theme.spacing.sm, paddingHorizontal: theme.spacing.lg },
 });

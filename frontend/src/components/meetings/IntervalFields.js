@@ -1,6 +1,8 @@
 import { validateMeetingInterval } from '@kwitek/common';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { theme } from '../../constants/theme';
 import { createFieldRules } from '../../utils/forms';
 import { getShiftedEnd } from '../../utils/meetingForm';
 import DateTimePills from '../ui/DateTimePills';
@@ -33,6 +35,7 @@ export default function IntervalFields({ form }) {
       <ListRow
         label={label}
         trailing={<DateTimePills label={label} value={new Date(value)} onChange={onChange} />}
+        style={styles.row}
       />
     );
   }
@@ -44,3 +47,8 @@ export default function IntervalFields({ form }) {
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  // Pills that do not fit beside the label move below it together.
+  row: { flexWrap: 'wrap', rowGap: 0, paddingVertical: theme.spacing.xs },
+});

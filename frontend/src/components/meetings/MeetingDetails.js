@@ -25,7 +25,11 @@ export default function MeetingDetails({ meeting, isArchived, onRefresh }) {
       {/* A call can run past the meeting's end, so the button stays. */}
       <JoinCallButton callUrl={meeting.callUrl} variant={hasEnded ? 'secondary' : 'primary'} />
       {meeting.attendance && !hasEnded && <AttendanceControls meeting={meeting} isDisabled={isArchived} />}
-      <ParticipantList participants={meeting.participants} organizerId={meeting.organizerId} />
+      <ParticipantList
+        participants={meeting.participants}
+        organizerId={meeting.organizerId}
+        hasEnded={hasEnded}
+      />
       {meeting.tickets.length > 0 && <AgendaList tickets={meeting.tickets} />}
       {Boolean(meeting.notes) && (
         <ListGroup title={t('meetings.fields.notes')}>

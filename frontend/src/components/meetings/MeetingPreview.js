@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useConnectivity } from '../../hooks/useConnectivity';
+import ListGroup from '../ui/ListGroup';
 import QueryState from '../ui/QueryState';
 import JoinCallButton from './JoinCallButton';
 import MeetingNotice from './MeetingNotice';
@@ -19,7 +20,9 @@ export default function MeetingPreview({ preview, query }) {
       {isOffline ? (
         <MeetingNotice icon="cloud-offline-outline" text={t('meetings.detailsOffline')} />
       ) : (
-        <QueryState query={query} />
+        <ListGroup>
+          <QueryState query={query} isCompact />
+        </ListGroup>
       )}
     </ScrollView>
   );

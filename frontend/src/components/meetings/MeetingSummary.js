@@ -5,63 +5,53 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { getPlannedTimeOfDay } from '../../utils/meetings';
 import LinkedText from '../messages/LinkedText';
 import AppText from '../ui/AppText';
-import Icon from '../ui/Icon';
+import IconText from '../ui/IconText';
 
-function renderDetail(icon, text) {
-  return (
-    <View style={styles.detail}>
-      <Icon name={icon} size={16} style={styles.icon} />
-      <AppText variant="secondary" color="textMuted" style={styles.text}>
-        {text}
-      </AppText>
-    </View>
-  );
-}
-
-/** `meeting` can also be a calendar item, which has no `timeZone`, `recurrence` or `location`. */
+/** `meeting` can also be a preview, which has no `timeZone` or `recurrence`. */
 export default function MeetingSummary({ meeting }) {
   const { t } = useTranslation();
-  const { formatDateTimeRange, formatTime, timeZone } = useDateFormat();
-  const { projectName, recurrence, location } = meeting;
-
-  const recurrenceText =
-    recurrence &&
-    t('meetings.occurrence', { ...recurrence, frequency: t(`meetings.frequencies.${recurrence.frequency}`) });
-  const planningZoneText =
-    Boolean(meeting.timeZone) &&
-    meeting.timeZone !== timeZone &&
-    t('meetings.plannedIn', {
-      time: formatTime(getPlannedTimeOfDay(meeting)),
-      timeZone: meeting.timeZone.replaceAll('_', ' '),
-    });
+  const { formatDateTimeRangeParts, formatTime, timeZone: deviceTimeZone } = useDateFormat();
+  const { title, startAt, endAt, timeZone, projectName, recurrence, location } = meeting;
+  const isPlannedInOtherZone = Boolean(timeZone) && timeZone !== deviceTimeZone;
 
   return (
     <View style={styles.summary}>
       <AppText role="heading" variant="title" selectable>
-        {meeting.title}
+        {title}
       </AppText>
-      <AppText>{formatDateTimeRange(meeting.startAt, meeting.endAt)}</AppText>
-      {planningZoneText && renderDetail('globe-outline', planningZoneText)}
-      {(projectName || recurrenceText) && (
+      <View accessible style={styles.timeRange}>
+        {formatDateTimeRangeParts(startAt, endAt).map((text) => (
+          <AppText key={text}>{text}</AppText>
+        ))}
+      </View>
+      {isPlannedInOtherZone && (
+        <IconText icon="globe-outline">
+          {t('meetings.plannedIn', {
+            time: formatTime(getPlannedTimeOfDay(meeting)),
+            timeZone: timeZone.replaceAll('_', ' '),
+          })}
+        </IconText>
+      )}
+      {Boolean(projectName || recurrence) && (
         <View style={styles.details}>
-          {projectName && renderDetail('albums-outline', projectName)}
-          {recurrenceText && renderDetail('repeat', recurrenceText)}
+          {Boolean(projectName) && <IconText icon="albums-outline">{projectName}</IconText>}
+          {recurrence && (
+            <IconText icon="repeat">
+              {t('meetings.occurrence', {
+                ...recurrence,
+                frequency: t(`meetings.frequencies.${recurrence.frequency}`),
+              })}
+            </IconText>
+          )}
         </View>
       )}
-      {Boolean(location) && (
-        <View style={styles.detail}>
-          <Icon name="location-outline" size={16} style={styles.icon} />
-          <LinkedText text={location} variant="secondary" color="textMuted" style={styles.text} />
-        </View>
-      )}
+      {Boolean(location) && <IconText icon="location-outline" TextComponent={LinkedText} text={location} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: theme.spacing.xs },
+  timeRange: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.spacing.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.spacing.lg, rowGap: theme.spacing.xs },
-  detail: { maxWidth: '100%', flexDirection: 'row', gap: 6 },
-  icon: { marginTop: 2 },
-  text: { flexShrink: 1 },
 });

@@ -2,8 +2,11 @@ import { useOverlay } from '../../hooks/useOverlay';
 import ListRow from '../ui/ListRow';
 import OptionSheet from '../ui/OptionSheet';
 
-/** A row that shows the label of the chosen option. `onChange` is called only for a different value. */
-export default function OptionRow({ label, options, value, onChange, ...rowProps }) {
+/**
+ * A row that shows the label of the chosen option. `onChange` is called only for a different value.
+ * `children` follow the options in the sheet.
+ */
+export default function OptionRow({ label, options, value, onChange, children, ...rowProps }) {
   const optionSheet = useOverlay();
 
   return (
@@ -20,7 +23,9 @@ export default function OptionRow({ label, options, value, onChange, ...rowProps
         options={options}
         value={value}
         onChange={(newValue) => newValue !== value && onChange(newValue)}
-      />
+      >
+        {children}
+      </OptionSheet>
     </>
   );
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { usePersonName } from '../../hooks/usePersonName';
 import Avatar from '../ui/Avatar';
-import Chip from '../ui/Chip';
 import ListGroup from '../ui/ListGroup';
-import ListRow from '../ui/ListRow';
+import StatusRow from './StatusRow';
 
 const RSVP_APPEARANCE = {
   accepted: { icon: 'checkmark', color: 'success' },
@@ -12,21 +11,22 @@ const RSVP_APPEARANCE = {
   unanswered: { icon: 'time-outline', color: 'textMuted' },
 };
 
-export default function ParticipantList({ participants, organizerId }) {
+export default function ParticipantList({ participants, organizerId, hasEnded }) {
   const { t } = useTranslation();
   const getPersonName = usePersonName();
 
   function renderParticipant({ user, rsvpStatus }) {
     const statusKey = rsvpStatus ?? 'unanswered';
+    const statusLabel = t(`meetings.rsvpStatuses.${statusKey}`, { context: hasEnded ? 'ended' : undefined });
     return (
-      <ListRow
+      <StatusRow
         key={user.id}
         accessible
         role="listitem"
         leading={<Avatar person={user} />}
         label={getPersonName(user)}
         description={user.id === organizerId && t('meetings.roles.organizer')}
-        trailing={<Chip label={t(`meetings.rsvpStatuses.${statusKey}`)} {...RSVP_APPEARANCE[statusKey]} />}
+        status={{ label: statusLabel, ...RSVP_APPEARANCE[statusKey] }}
       />
     );
   }

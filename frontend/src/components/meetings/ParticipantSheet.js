@@ -17,7 +17,7 @@ export default function ParticipantSheet({ membersQuery, projectId, organizerId,
 
   function createOption(member) {
     const { user } = member;
-    const option = { value: user.id, label: user.name, leading: <Avatar person={user} /> };
+    const option = { value: user.id, label: user.name, labelLineCount: 2, leading: <Avatar person={user} /> };
 
     if (user.id === organizerId)
       return { ...option, description: t('meetings.roles.organizer'), isDisabled: true };
@@ -36,7 +36,7 @@ export default function ParticipantSheet({ membersQuery, projectId, organizerId,
       value={value}
       {...sheetProps}
     >
-      <QueryState query={membersQuery}>
+      <QueryState query={membersQuery} isCompact>
         {() =>
           !projectId && (
             <AppText variant="secondary" color="textMuted">

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { theme } from '../../constants/theme';
 import { selectChosenCalendar, selectSelectableCalendars } from '../../store/meetingSync.selectors';
 import { formatAccountLabel } from '../../utils/deviceCalendarLabels';
-import AppText from '../ui/AppText';
+import EmptyState from '../ui/EmptyState';
 import OptionSheet from '../ui/OptionSheet';
 
 const NEW_CALENDAR = { id: 'new', title: 'Kwitek', color: theme.colors.accent, isLocal: true };
@@ -47,7 +47,13 @@ export default function CalendarSheet({ canCreateCalendar = false, onChoose, onC
       }
       {...sheetProps}
     >
-      {sections.length === 0 && <AppText color="textMuted">{t('sync.noCalendars')}</AppText>}
+      {sections.length === 0 && (
+        <EmptyState
+          icon="calendar-outline"
+          title={t('sync.noCalendars.title')}
+          message={t('sync.noCalendars.message')}
+        />
+      )}
     </OptionSheet>
   );
 }

@@ -4,19 +4,21 @@ import { selectEventCalendar, selectMeetingSyncStatus } from '../../store/meetin
 import { formatCalendarLabel } from '../../utils/deviceCalendarLabels';
 import SyncToggleRow from './SyncToggleRow';
 
-/** The sync switch of a meeting that the user attends, with the state of its event on this phone. */
+/**
+ * The sync switch of a meeting that the user attends, with the state of its event on this phone.
+ * `isDisabled` marks a meeting that gets no event: a declined one, or one of an archived project.
+ */
 export default function MeetingSyncRow({ meeting, isDisabled = false, onChange }) {
   const { t } = useTranslation();
-  const status = useSelector((state) => selectMeetingSyncStatus(state, meeting));
+  const status = useSelector((state) => (isDisabled ? 'off' : selectMeetingSyncStatus(state, meeting)));
   const calendar = useSelector((state) => selectEventCalendar(state, meeting.id));
-  const isDeclined = meeting.attendance.rsvpStatus === 'declined';
 
   return (
     <SyncToggleRow
-      isChecked={meeting.attendance.syncToDevice && !isDeclined}
-      isDisabled={isDisabled || isDeclined}
+      isChecked={meeting.attendance.syncToDevice && !isDisabled}
+      isDisabled={isDisabled}
       hasCalendarRow={false}
-      status={isDisabled ? 'off' : status}
+      status={status}
       statusText={
         status === 'synced' ? t('sync.syncedTo', { calendar: formatCalendarLabel(calendar, t) }) : null
       }

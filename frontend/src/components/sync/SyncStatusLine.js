@@ -4,8 +4,7 @@ import { useDispatch } from 'react-redux';
 import { theme } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
 import { syncMeetings } from '../../store/meetingSync.thunks';
-import AppText from '../ui/AppText';
-import Icon from '../ui/Icon';
+import IconText from '../ui/IconText';
 import Touchable from '../ui/Touchable';
 
 const APPEARANCE_BY_STATUS = {
@@ -17,7 +16,7 @@ const APPEARANCE_BY_STATUS = {
   calendarMissing: { icon: 'warning-outline', color: 'warning' },
 };
 
-/** The line under a sync switch. For a status that needs the user, it is the button of the next step. */
+/** The last line of the sync rows. For a status that needs the user, it is the button of the next step. */
 export default function SyncStatusLine({ status, text, onChooseCalendar }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -38,10 +37,9 @@ export default function SyncStatusLine({ status, text, onChooseCalendar }) {
       aria-live="polite"
       style={[styles.line, !handlePress && styles.passiveLine]}
     >
-      <Icon name={icon} size={14} color={color} style={styles.icon} />
-      <AppText variant="secondary" color={color} style={styles.text}>
+      <IconText icon={icon} color={color}>
         {text ?? t(`sync.status.${status}`)}
-      </AppText>
+      </IconText>
     </Container>
   );
 }
@@ -50,8 +48,6 @@ const styles = StyleSheet.create({
   // Overlaps the padding of the row above, to sit directly under its label and still be a full touch target.
   line: {
     minHeight: theme.sizes.touchTarget,
-    flexDirection: 'row',
-    gap: theme.spacing.xs + 2,
     marginTop: -theme.spacing.lg,
     marginLeft: 48,
     marginRight: theme.spacing.lg,
@@ -59,6 +55,4 @@ const styles = StyleSheet.create({
     paddingBottom: theme.spacing.md,
   },
   passiveLine: { pointerEvents: 'none' },
-  icon: { marginTop: 3 },
-  text: { flexShrink: 1 },
 });

@@ -13,7 +13,7 @@ function getAccessStatus(access, isChecked) {
 
 /**
  * Rows for a ListGroup. `onChange(true)` is called only after the phone has permission and a calendar.
- * Without `status`, the line under the switch reports only problems with calendar access.
+ * Without `status`, the status line reports only problems with calendar access.
  */
 export default function SyncToggleRow({
   label,
@@ -45,9 +45,6 @@ export default function SyncToggleRow({
         isDisabled={isDisabled || isDenied}
         onChange={handleChange}
       />
-      {lineStatus !== 'off' && (
-        <SyncStatusLine status={lineStatus} text={statusText} onChooseCalendar={() => openPicker()} />
-      )}
       {hasCalendarRow && !isDenied && (
         <ListRow
           icon="calendar-outline"
@@ -55,6 +52,9 @@ export default function SyncToggleRow({
           value={calendar ? formatCalendarLabel(calendar, t) : t(`sync.access.${access}`)}
           onPress={() => openPicker()}
         />
+      )}
+      {lineStatus !== 'off' && (
+        <SyncStatusLine status={lineStatus} text={statusText} onChooseCalendar={() => openPicker()} />
       )}
       {pickerSheet}
     </>

@@ -7,7 +7,10 @@ export default {
   sheetTitle: 'Add meetings to',
   defaultCalendar: 'Default',
   newCalendar: 'New calendar',
-  noCalendars: 'This phone has no calendar that can take events. Add a calendar account in its settings.',
+  noCalendars: {
+    title: 'No calendar found',
+    message: "Add a calendar account, such as Google or iCloud, in the phone's settings.",
+  },
   syncAll: 'Sync all my meetings',
   syncAllHint: 'With the switch off, you choose meeting by meeting.',
   intro: 'Keep your meetings in Google or Apple Calendar. Changes and cancellations follow automatically.',

@@ -7,11 +7,13 @@ export default {
   sheetTitle: 'Dodawaj spotkania do',
   defaultCalendar: 'Domyślny',
   newCalendar: 'Nowy kalendarz',
-  noCalendars:
-    'W tym telefonie nie ma kalendarza, w którym można zapisywać wydarzenia. Dodaj konto kalendarza w ustawieniach.',
+  noCalendars: {
+    title: 'Brak kalendarza',
+    message: 'Dodaj konto z kalendarzem, np. Google lub iCloud, w ustawieniach telefonu.',
+  },
   syncAll: 'Zapisuj wszystkie moje spotkania',
   syncAllHint: 'Gdy przełącznik jest wyłączony, decydujesz o każdym spotkaniu osobno.',
-  intro: 'Miej spotkania w Kalendarzu Google lub Apple. Przełożone i odwołane zaktualizują się same.',
+  intro: 'Zapisuj spotkania w Kalendarzu Google lub Apple. Przełożone i odwołane zaktualizują się same.',
   oneWayHint:
     'Spotkania edytuj w aplikacji Kwitek: zmiany wprowadzone w kalendarzu zostaną cofnięte. Twoje pozostałe wydarzenia nie opuszczają telefonu.',
   syncedTo: 'W kalendarzu {{calendar}}',

@@ -22,7 +22,7 @@ export default {
   placeholders: {
     title: 'О чём пойдёт речь?',
     callUrl: 'Вставьте ссылку',
-    location: 'Переговорная или адрес',
+    location: 'Кабинет или адрес',
     notes: 'Их увидят все участники',
   },
   frequencies: {
@@ -51,7 +51,7 @@ export default {
   noProjectHint: 'Только для команды',
   roles: { organizer: 'Организатор', staff: 'Команда', clients: 'Клиенты' },
   clientsNeedProject: 'Чтобы пригласить клиентов, сначала выберите их проект.',
-  cannotJoin: 'Может участвовать только во встречах своих проектов',
+  cannotJoin: 'Может участвовать только во встречах по своим проектам',
   agenda: {
     needsProject: 'Выберите проект, чтобы добавить заявки',
     search: 'Поиск заявок',
@@ -70,7 +70,7 @@ export default {
     withOthers_other: '{{warning}} и ещё {{count}} пересечения',
   },
   scope: {
-    title: 'Какие встречи изменить?',
+    title: 'Какие встречи это затронет?',
     this: 'Только эту',
     following: 'Эту и следующие',
   },
@@ -80,19 +80,23 @@ export default {
   rsvpAnswers: { accepted: 'Да', tentative: 'Возможно', declined: 'Нет' },
   rsvpStatuses: {
     accepted: 'Придёт',
+    accepted_ended: 'Принято',
     tentative: 'Возможно',
     declined: 'Не придёт',
+    declined_ended: 'Отклонено',
     unanswered: 'Нет ответа',
   },
-  declinedHint: 'Напоминания и события в календаре телефона не будет.',
+  declinedHint: 'Напоминание не придёт, а встреча не попадёт в календарь телефона.',
   myReminder: 'Напомнить',
   openProject: 'Открыть проект',
   copyCallLink: 'Скопировать ссылку на звонок',
   cancel: {
     action: 'Отменить встречу',
+    action_following: 'Отменить встречи',
     title: 'Отменить встречу?',
     message: 'Она исчезнет из календаря, а участники получат уведомление.',
     keep: 'Не отменять',
-    success: { this: 'Встреча отменена', following: 'Встречи отменены' },
+    success: 'Встреча отменена',
+    success_following: 'Встречи отменены',
   },
 };

@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../helpers/interactions';
+import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
+import {
+  MEETING_URL,
+  PAST_INTERVAL,
+  renderDetail,
+  selectOption,
+  SERIES_FIELDS,
+  SYNCED_ATTENDANCE,
+} from './meetingFixtures';
+
+const ATTENDANCE_URL = `${MEETING_URL}/attendance`;
+
+test('shows an answer before the server confirms it', async () => {
+  await renderDetail({}, { role: 'client' });
+  mockApi.onPatch(ATTENDANCE_URL).reply(createDeferredReply().waitForReply);
+
+  await pressControl('radio', 'No');
+
+  expect(screen.getByRole('radio', { name: 'No' })).toBeChecked();
+  expect(screen.getByText('Not going')).toBeOnTheScreen();
+});
+
+test('reverts an answer that the server refuses', async () => {
+  await renderDetail();
+  mockApi.onPatch(ATTENDANCE_URL).reply(403, { code: 'not_allowed' });
+
+  await pressControl('radio', 'Yes');
+
+  expect(screen.getByRole('radio', { name: 'Yes' })).not.toBeChecked();
+  expect(screen.getByText('Not allowed')).toBeOnTheScreen();
+});
+
+test.each([
+  [{ rsvpStatus: 'tentative' }, () => pressControl('radio', 'Maybe')],
+  [{ reminderMinutes: 0 }, () => selectOption('My reminder', 'At the start')],
+  [{ syncToDevice: false }, () => pressControl('switch', 'Sync to device calendar')],
+])('applies %j to the following meetings of a series', async (expectedBody, changeAttendance) => {
+  await renderDetail({ ...SERIES_FIELDS, attendance: SYNCED_ATTENDANCE });
+  await changeAttendance();
+
+  await pressButton('This and following');
+
+  expect(listRequests('PATCH', ATTENDANCE_URL)).toMatchObject([
+    { body: expectedBody, params: { scope: 'following' } },
+  ]);
+});
+
+test('asks no scope for the last meeting of a series', async () => {
+  await renderDetail({ ...SERIES_FIELDS, recurrence: { ...SERIES_FIELDS.recurrence, occurrenceNumber: 12 } });
+
+  await pressControl('radio', 'Yes');
+
+  expect(listRequests('PATCH', ATTENDANCE_URL)).toMatchObject([{ params: { scope: 'this' } }]);
+});
+
+test.each([
+  ['the user does not attend', { attendance: null }],
+  ['the meeting has ended', PAST_INTERVAL],
+])('asks for no answer when %s', async (description, fields) => {
+  await renderDetail(fields);
+
+  expect(screen.getByText('Weekly review')).toBeOnTheScreen();
+  expect(screen.queryByText('Are you going?')).toBeNull();
+});
+
+test('shows the sync of a declined meeting as off, with no status line', async () => {
+  await renderDetail({ attendance: { ...SYNCED_ATTENDANCE, rsvpStatus: 'declined' } });
+
+  expect(screen.getByRole('switch', { checked: false })).toBeDisabled();
+  expect(screen.queryByText('Choose a calendar on this phone')).toBeNull();
+});

@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+import MeetingEditorScreen from '../../src/screens/meetings/MeetingEditorScreen';
+import { pressButton, pressControl } from '../helpers/interactions';
+import { mockApi } from '../helpers/mockApi';
+import { buildPage, buildProject } from '../helpers/records';
+import { renderScreen } from '../helpers/renderScreen';
+import { renderEditor, selectOption } from './meetingFixtures';
+
+test.each([
+  ['only staff without a project', null, ['Olga Petrova', 'Marek Nowak']],
+  ["staff and the project's clients", 'project-1', ['Olga Petrova', 'Marek Nowak', 'Anna Kowalska']],
+])('offers %s', async (description, projectId, expectedNames) => {
+  await renderEditor({ projectId });
+
+  await pressButton(/^Participants/);
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(expectedNames.length);
+  for (const name of expectedNames) expect(screen.getByRole('checkbox', { name })).toBeOnTheScreen();
+});
+
+test('keeps the organizer among the participants', async () => {
+  await renderEditor();
+
+  await pressButton(/^Participants/);
+
+  expect(screen.getByRole('checkbox', { name: 'Olga Petrova', checked: true })).toBeDisabled();
+});
+
+test('reports a client who may not join after the project changes', async () => {
+  await renderEditor({ projectId: 'project-1' });
+  await pressButton(/^Participants/);
+  await pressControl('checkbox', 'Anna Kowalska');
+  await pressButton('Done');
+
+  await selectOption('Project', 'Shop');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Clients can only join meetings of their own projects');
+});
+
+test('lists the projects on Retry after their request failed', async () => {
+  mockApi.onGet('/projects').reply(503, { code: 'service_unavailable' });
+  await renderScreen(MeetingEditorScreen);
+  await pressButton('Project');
+  mockApi.onGet('/projects').reply(200, buildPage([buildProject()]));
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('radio', { name: 'Website' })).toBeOnTheScreen();
+});
