@@ -1,6 +1,12 @@
 import { addMonths } from 'date-fns';
-import { range } from 'es-toolkit';
-import { buildMeeting, createSyncedPhone, MOVED_INTERVAL, PLATFORMS, trackWrites } from './syncFixtures';
+import {
+  buildMeeting,
+  buildSeries,
+  createSyncedPhone,
+  MOVED_INTERVAL,
+  PLATFORMS,
+  trackWrites,
+} from './syncFixtures';
 
 describe.each(PLATFORMS)('device event content on %s', (platform) => {
   test('writes the fields of the meeting and the personal reminder offset', async () => {
@@ -88,14 +94,7 @@ describe.each(PLATFORMS)('device event content on %s', (platform) => {
   });
 
   test('deletes every event of a cancelled series of 104 months', async () => {
-    const { startAt, endAt } = buildMeeting();
-    const meetings = range(104).map((index) =>
-      buildMeeting({
-        id: `meeting-${index}`,
-        startAt: addMonths(startAt, index).toISOString(),
-        endAt: addMonths(endAt, index).toISOString(),
-      }),
-    );
+    const meetings = buildSeries(104, addMonths);
     const { listEvents, runSync } = await createSyncedPhone({ platform, meetings });
     expect(listEvents()).toHaveLength(104);
 
@@ -104,7 +103,7 @@ describe.each(PLATFORMS)('device event content on %s', (platform) => {
     expect(listEvents()).toEqual([]);
   });
 
-  test('keeps the event of a meeting that aged out of the server list', async () => {
+  test('keeps the event of a meeting that ended before the window of the server list', async () => {
     const { listEvents, runSync } = await createSyncedPhone({ platform });
     const expectedEvents = listEvents();
 

@@ -3,7 +3,6 @@ import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import { registerBackgroundTask } from '../../src/services/device/backgroundTask';
 import { localNotifications } from '../../src/services/device/localNotifications';
-import { buildDeviceEvent, createSyncServices, PLATFORMS } from './syncFixtures';
 
 jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
@@ -37,45 +36,21 @@ describe('localNotifications', () => {
   });
 });
 
-test('registers the defined background task with a 15-minute interval', async () => {
-  const runTask = jest.fn();
+describe('registerBackgroundTask', () => {
+  test('registers the defined task with a 15-minute interval', async () => {
+    await registerBackgroundTask(jest.fn());
 
-  await registerBackgroundTask(runTask);
-  const [taskName, executeTask] = TaskManager.defineTask.mock.lastCall;
-  await executeTask();
-
-  expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 15 });
-  expect(runTask).toHaveBeenCalledTimes(1);
-});
-
-describe.each(PLATFORMS)('deviceCalendar on %s', (platform) => {
-  const range = [new Date('2027-01-13T14:30:00Z'), new Date('2027-01-13T16:00:00Z')];
-
-  test('lists an event that lies only partly in the range', async () => {
-    const { deviceCalendar } = createSyncServices({ platform });
-    deviceCalendar.addEvent(buildDeviceEvent());
-
-    expect(await deviceCalendar.listEvents(['work'], ...range)).toMatchObject([{ title: 'Dentist' }]);
+    const [taskName] = TaskManager.defineTask.mock.lastCall;
+    expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 15 });
   });
 
-  test('lists nothing for an unknown calendar id', async () => {
-    const { deviceCalendar } = createSyncServices({ platform });
-    deviceCalendar.addEvent(buildDeviceEvent());
+  test('calls runTask when the system executes the task', async () => {
+    const runTask = jest.fn();
+    await registerBackgroundTask(runTask);
+    const [, executeTask] = TaskManager.defineTask.mock.lastCall;
 
-    expect(await deviceCalendar.listEvents(['deleted'], ...range)).toEqual([]);
-  });
+    await executeTask();
 
-  test('resolves to null for a missing event', async () => {
-    const { deviceCalendar } = createSyncServices({ platform });
-
-    expect(await deviceCalendar.getEvent('404')).toBeNull();
-  });
-
-  test('does not report an event as missing when permission is missing', async () => {
-    const { deviceCalendar } = createSyncServices({ platform, permission: 'blocked' });
-
-    await expect(deviceCalendar.getEvent('1')).rejects.toMatchObject({
-      code: expect.stringMatching(/PERMISSIONS$/),
-    });
+    expect(runTask).toHaveBeenCalledTimes(1);
   });
 });

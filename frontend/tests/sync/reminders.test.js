@@ -1,10 +1,10 @@
 import { addDays } from 'date-fns';
-import { range } from 'es-toolkit';
 import { socketEventReceived } from '../../src/store/appEvents';
 import { languageChosen } from '../../src/store/preferences.slice';
+import { dispatchAndSettle } from '../helpers/deviceEvents';
 import { mockApi } from '../helpers/mockApi';
 import { buildNotification } from '../helpers/records';
-import { buildMeeting, createSyncedPhone, MOVED_INTERVAL } from './syncFixtures';
+import { buildMeeting, buildSeries, createSyncedPhone, MOVED_INTERVAL, rejectNextCall } from './syncFixtures';
 
 const SYNCED_MEETING = buildMeeting();
 const UNSYNCED_MEETING = buildMeeting({ attendance: { syncToDevice: false } });
@@ -13,7 +13,7 @@ const AFTER_REMINDER_DATE = new Date('2027-01-13T13:45:02Z');
 const MOVED_REMINDER_DATE = new Date('2027-01-14T08:45:00Z');
 
 describe('local reminders', () => {
-  test('schedules a notification that opens a meeting without a device event', async () => {
+  test('schedules a notification for a meeting without a device event', async () => {
     const { listScheduledReminders } = await createSyncedPhone({ meetings: [UNSYNCED_MEETING] });
 
     expect(listScheduledReminders()).toMatchObject([
@@ -55,12 +55,7 @@ describe('local reminders', () => {
   });
 
   test('schedules only the nearest 60 reminders', async () => {
-    const meetings = range(104).map((index) => ({
-      ...UNSYNCED_MEETING,
-      id: `meeting-${index}`,
-      startAt: addDays(UNSYNCED_MEETING.startAt, index).toISOString(),
-      endAt: addDays(UNSYNCED_MEETING.endAt, index).toISOString(),
-    }));
+    const meetings = buildSeries(104, addDays, UNSYNCED_MEETING);
 
     const { listScheduledReminders } = await createSyncedPhone({ meetings: meetings.toReversed() });
 
@@ -71,20 +66,22 @@ describe('local reminders', () => {
   test('rewrites notifications in a newly chosen language', async () => {
     const { store, listScheduledReminders } = await createSyncedPhone({ meetings: [UNSYNCED_MEETING] });
 
-    store.dispatch(languageChosen('pl'));
-    await jest.advanceTimersByTimeAsync(0);
+    await dispatchAndSettle(store, languageChosen('pl'));
 
     expect(listScheduledReminders()).toMatchObject([{ body: 'Zaczyna się za 15 minut · Website' }]);
   });
 
-  test.each(['listEvents', 'updateEvent'])('covers a moved meeting when %s fails', async (methodName) => {
-    const { deviceCalendar, listScheduledReminders, runSync } = await createSyncedPhone();
-    jest.spyOn(deviceCalendar, methodName).mockRejectedValue(new Error('Calendar call failed'));
+  test.each(['listEvents', 'updateEvent'])(
+    'schedules a notification for a moved meeting when %s fails',
+    async (methodName) => {
+      const { deviceCalendar, listScheduledReminders, runSync } = await createSyncedPhone();
+      rejectNextCall(deviceCalendar, methodName);
 
-    await runSync([buildMeeting(MOVED_INTERVAL)]);
+      await runSync([buildMeeting(MOVED_INTERVAL)]);
 
-    expect(listScheduledReminders()).toMatchObject([{ date: MOVED_REMINDER_DATE }]);
-  });
+      expect(listScheduledReminders()).toMatchObject([{ date: MOVED_REMINDER_DATE }]);
+    },
+  );
 
   test('adds no notification to the remaining alarm after calendar permission is revoked', async () => {
     const { deviceCalendar, listScheduledReminders, runSync } = await createSyncedPhone();
@@ -115,8 +112,7 @@ describe("the server's reminder", () => {
       text: 'Server reminder',
       params: { startAt, reminderMinutes: 15 },
     });
-    store.dispatch(socketEventReceived({ event: 'notification.new', payload }));
-    await jest.advanceTimersByTimeAsync(0);
+    await dispatchAndSettle(store, socketEventReceived({ event: 'notification.new', payload }));
     return localNotifications.getState().presented.map((notification) => notification.title);
   }
 
@@ -151,7 +147,7 @@ describe("the server's reminder", () => {
 
   test('shows a banner when scheduling the local notification failed', async () => {
     const phone = await createSyncedPhone({ meetings: [] });
-    jest.spyOn(phone.localNotifications, 'schedule').mockRejectedValue(new Error('Scheduling failed'));
+    rejectNextCall(phone.localNotifications, 'schedule');
     await phone.runSync([UNSYNCED_MEETING]);
 
     expect(await receiveServerReminder(phone)).toEqual(['Server reminder']);

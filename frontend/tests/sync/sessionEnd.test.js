@@ -9,21 +9,38 @@ import { createDeferredReply, mockApi } from '../helpers/mockApi';
 import { buildAccount } from '../helpers/records';
 import { renderScreen } from '../helpers/renderScreen';
 import { signInAs } from '../helpers/sessionSteps';
-import { buildDeviceEvent, buildMeeting, createSyncedPhone, mockMeetings } from './syncFixtures';
+import {
+  buildDeviceEvent,
+  buildMeeting,
+  createSyncedPhone,
+  mockMeetings,
+  rejectNextCall,
+  SYNCED_AND_UNSYNCED_MEETINGS,
+} from './syncFixtures';
 
 describe('the end of a session', () => {
-  const meetings = [buildMeeting(), buildMeeting({ id: 'meeting-2', attendance: { syncToDevice: false } })];
+  const meetings = SYNCED_AND_UNSYNCED_MEETINGS;
 
-  test('a sign-out removes future events and reminders, and keeps past and foreign events', async () => {
-    const pastInterval = { startAt: '2027-01-05T09:00:00.000Z', endAt: '2027-01-05T10:00:00.000Z' };
-    const pastMeeting = buildMeeting({ id: 'meeting-3', title: 'Kick-off', ...pastInterval });
-    const phone = await createSyncedPhone({ meetings: [...meetings, pastMeeting] });
-    phone.deviceCalendar.addEvent(buildDeviceEvent());
+  test('a sign-out removes future events and reminders', async () => {
+    const { store, listEvents, listScheduledReminders } = await createSyncedPhone({ meetings });
 
-    await dispatchAndSettle(phone.store, signOut());
+    await dispatchAndSettle(store, signOut());
 
-    expect(phone.listEvents()).toMatchObject([{ title: 'Kick-off' }, { title: 'Dentist' }]);
-    expect(phone.listScheduledReminders()).toEqual([]);
+    expect(listEvents()).toEqual([]);
+    expect(listScheduledReminders()).toEqual([]);
+  });
+
+  test('a sign-out keeps past and foreign events', async () => {
+    const pastMeeting = buildMeeting({
+      startAt: '2027-01-05T09:00:00.000Z',
+      endAt: '2027-01-05T10:00:00.000Z',
+    });
+    const { store, deviceCalendar, listEvents } = await createSyncedPhone({ meetings: [pastMeeting] });
+    deviceCalendar.addEvent(buildDeviceEvent());
+
+    await dispatchAndSettle(store, signOut());
+
+    expect(listEvents()).toMatchObject([{ title: 'Weekly review' }, { title: 'Dentist' }]);
   });
 
   test('a response that arrives after the sign-out leaves nothing on the phone', async () => {
@@ -41,7 +58,7 @@ describe('the end of a session', () => {
 
   test('a failed cleanup is repeated at the next start', async () => {
     const { store, deviceCalendar, listEvents } = await createSyncedPhone();
-    jest.spyOn(deviceCalendar, 'deleteEvent').mockRejectedValueOnce(new Error('Delete failed'));
+    rejectNextCall(deviceCalendar, 'deleteEvent');
     await dispatchAndSettle(store, signOut());
     expect(listEvents()).toHaveLength(1);
 
@@ -100,13 +117,13 @@ describe('the events of a removed member', () => {
     expect(phone.listEvents()).toEqual([]);
   });
 
-  test('are removed when the account is told that it has no panel', async () => {
+  test('are removed when the sign-in of that account returns no_panel', async () => {
     await signInWithoutPanel(' Olga@Example.com ');
 
     expect(phone.listEvents()).toEqual([]);
   });
 
-  test('stay when another account is told that it has no panel', async () => {
+  test('stay when the sign-in of another account returns no_panel', async () => {
     await signInWithoutPanel('marek@example.com');
 
     expect(phone.listEvents()).toHaveLength(1);

@@ -1,12 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import SyncToggleRow from '../../src/components/sync/SyncToggleRow';
 import DeviceCalendarScreen from '../../src/screens/sync/DeviceCalendarScreen';
-import { setAppState } from '../helpers/deviceEvents';
-import { pressControl } from '../helpers/interactions';
+import { pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildAccount } from '../helpers/records';
 import { renderComponent, renderScreen } from '../helpers/renderScreen';
-import { buildMeeting, createSyncServices, mockMeetings, PLATFORMS } from './syncFixtures';
+import {
+  buildMeeting,
+  changeInBackground,
+  createSyncServices,
+  mockMeetings,
+  PLATFORMS,
+} from './syncFixtures';
 
 const SETTINGS_HINT = 'Allow calendar access in settings';
 
@@ -24,13 +29,20 @@ describe('the sync switch', () => {
     expect(deviceCalendar.getState().permission).toBe('undetermined');
   });
 
-  test('turns on only after a calendar is chosen', async () => {
+  test('stays off until a calendar is chosen', async () => {
     const { onChange } = await renderToggle();
 
     await pressControl('switch');
+
     expect(onChange).not.toHaveBeenCalled();
+  });
+
+  test('turns on with the chosen calendar', async () => {
+    const { onChange } = await renderToggle();
+    await pressControl('switch');
 
     await pressControl('radio', 'Home');
+
     expect(onChange).toHaveBeenCalledWith(true);
     expect(screen.getByText('Home · iCloud')).toBeOnTheScreen();
   });
@@ -58,7 +70,7 @@ describe('the sync switch', () => {
   test('opens system settings from the hint', async () => {
     const { systemActions } = await renderToggle({ permission: 'blocked' });
 
-    await pressControl('button', SETTINGS_HINT);
+    await pressButton(SETTINGS_HINT);
 
     expect(systemActions.openedSettingsCount).toBe(1);
   });
@@ -67,9 +79,7 @@ describe('the sync switch', () => {
     const { deviceCalendar } = await renderToggle({ permission: 'blocked' });
     mockApi.onGet('/me/meetings').networkError();
 
-    await setAppState('background');
-    deviceCalendar.setPermission('granted');
-    await setAppState('active');
+    await changeInBackground(() => deviceCalendar.setPermission('granted'));
 
     expect(screen.getByRole('switch')).toBeEnabled();
     expect(screen.queryByText(SETTINGS_HINT)).toBeNull();
@@ -77,30 +87,41 @@ describe('the sync switch', () => {
 });
 
 describe('the calendar sheet', () => {
-  test('lists writable calendars under their account', async () => {
-    await renderToggle({ platform: 'android' });
-
+  async function openSheet(calendarOptions) {
+    await renderToggle(calendarOptions);
     await pressControl('switch');
+  }
+
+  test('names the account of its calendars', async () => {
+    await openSheet({ platform: 'android' });
 
     expect(screen.getByText('Google · olga@example.com')).toBeOnTheScreen();
+  });
+
+  test.each(PLATFORMS)('marks the default calendar on %s', async (platform) => {
+    await openSheet({ platform });
+
     expect(screen.getByRole('radio', { name: 'Work' })).toHaveTextContent(/Default/);
+  });
+
+  test('omits a read-only calendar', async () => {
+    await openSheet();
+
+    expect(screen.getByText('Personal')).toBeOnTheScreen();
     expect(screen.queryByText('Holidays')).toBeNull();
   });
 
   test('creates an on-device calendar once on android', async () => {
-    await renderToggle({ platform: 'android', calendars: [] });
-    await pressControl('switch');
+    await openSheet({ platform: 'android', calendars: [] });
 
     await pressControl('radio', 'Kwitek');
-    await pressControl('button', 'Kwitek · This phone');
+    await pressButton('Kwitek · This phone');
 
     expect(screen.getByRole('radio')).toBeChecked();
   });
 
-  test('explains the next step on an iPhone without a writable calendar', async () => {
-    await renderToggle({ platform: 'ios', calendars: [] });
-
-    await pressControl('switch');
+  test('explains the next step on ios without a writable calendar', async () => {
+    await openSheet({ platform: 'ios', calendars: [] });
 
     expect(screen.getByText(/Add a calendar account/)).toBeOnTheScreen();
   });

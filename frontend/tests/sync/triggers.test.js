@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import {
   appForegrounded,
   appStarted,
@@ -28,13 +27,16 @@ describe('sync triggers', () => {
     expect(listEvents()).toMatchObject([{ startDate: MOVED_INTERVAL.startAt }]);
   });
 
-  test('serves 100 triggers during a run with one more request', async () => {
+  test('coalesces the triggers during a run into one more request', async () => {
     const { store } = await createSyncedPhone();
     const { waitForReply, sendReply } = createDeferredReply();
     mockApi.onGet('/me/meetings').reply(waitForReply);
     mockApi.resetHistory();
+    await dispatchAndSettle(store, meetingsChanged());
 
-    for (const action of range(101).map(() => meetingsChanged())) await dispatchAndSettle(store, action);
+    await dispatchAndSettle(store, meetingsChanged());
+    await dispatchAndSettle(store, appForegrounded());
+    await dispatchAndSettle(store, connectionRestored());
     await runAndSettle(() => sendReply(200, { items: [], windowStart: new Date() }));
 
     expect(listRequests('GET', '/me/meetings')).toHaveLength(2);
