@@ -26,16 +26,19 @@ export default function PagedList({
 }) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(query.refetch);
-  const pageItems = getPageItems(query.currentData);
+  const isNotFound = query.error?.status === 404;
+  const data = isNotFound ? undefined : query.currentData;
+  const pageItems = getPageItems(data);
+  const hasNextPage = data !== undefined && query.hasNextPage;
   // An item that moved between two page requests is in both pages.
   const items = useMemo(() => uniqBy(pageItems, getItemId), [pageItems]);
 
   function handleEndReached() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+    if (hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
   }
 
   function renderFooter() {
-    if (!query.hasNextPage) return null;
+    if (!hasNextPage) return null;
     if (query.isFetching) return <Spinner size="small" />;
     return (
       <Button label={t('common.loadMore')} variant="link" isCompact onPress={() => query.fetchNextPage()} />
@@ -43,27 +46,23 @@ export default function PagedList({
   }
 
   return (
-    <QueryState query={query}>
-      {() => (
-        <FlatList
-          data={items}
-          keyExtractor={getItemId}
-          windowSize={WINDOW_SIZE}
-          refreshControl={refreshControl}
-          onEndReached={handleEndReached}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          ListEmptyComponent={emptyState}
-          ListFooterComponent={renderFooter()}
-          contentContainerStyle={[
-            styles.content,
-            contentContainerStyle,
-            hasFloatingButton && styles.floatingButtonInset,
-          ]}
-          {...listProps}
-        />
-      )}
-    </QueryState>
+    <FlatList
+      data={items}
+      keyExtractor={getItemId}
+      windowSize={WINDOW_SIZE}
+      refreshControl={refreshControl}
+      onEndReached={handleEndReached}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListEmptyComponent={<QueryState query={query}>{() => emptyState}</QueryState>}
+      ListFooterComponent={renderFooter()}
+      contentContainerStyle={[
+        styles.content,
+        contentContainerStyle,
+        hasFloatingButton && styles.floatingButtonInset,
+      ]}
+      {...listProps}
+    />
   );
 }
 
