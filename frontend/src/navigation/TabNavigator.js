@@ -80,5 +80,13 @@ const styles = StyleSheet.create({
     marginHorizontal: -5,
     maxWidth: 96,
   },
-  badge: { fontSize: 11, fontWeight: '700', color: theme.colors.onAccent },
+  // A badge is at most as wide as its icon, so `99+` needs the reduced padding.
+  badge: {
+    end: -10,
+    paddingHorizontal: 3,
+    fontFamily: 'System',
+    fontSize: 11,
+    fontWeight: '700',
+    color: theme.colors.onAccent,
+  },
 });

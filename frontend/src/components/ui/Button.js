@@ -6,6 +6,7 @@ import Touchable from './Touchable';
 
 const LABEL_COLORS = { primary: 'onAccent', secondary: 'text', danger: 'onAccent', link: 'accent' };
 
+/** While loading, a spinner covers the hidden content, so that the button keeps its size. */
 export default function Button({
   label,
   icon,
@@ -17,6 +18,7 @@ export default function Button({
   ...touchableProps
 }) {
   const labelColor = LABEL_COLORS[variant];
+  const contentStyle = isLoading && styles.hidden;
 
   return (
     <Touchable
@@ -26,11 +28,15 @@ export default function Button({
       style={[styles.button, isCompact && styles.compact, styles[variant], style]}
       {...touchableProps}
     >
-      {isLoading && <ActivityIndicator color={theme.colors[labelColor]} />}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 20} color={labelColor} />}
-      <AppText variant={isCompact ? 'label' : 'button'} color={labelColor} style={styles.label}>
+      {icon && <Icon name={icon} size={isCompact ? 18 : 20} color={labelColor} style={contentStyle} />}
+      <AppText
+        variant={isCompact ? 'label' : 'button'}
+        color={labelColor}
+        style={[styles.label, contentStyle]}
+      >
         {label}
       </AppText>
+      {isLoading && <ActivityIndicator color={theme.colors[labelColor]} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 }
@@ -52,4 +58,5 @@ const styles = StyleSheet.create({
   danger: { backgroundColor: theme.colors.danger },
   link: { minHeight: theme.sizes.touchTarget, minWidth: theme.sizes.touchTarget, paddingHorizontal: 0 },
   label: { flexShrink: 1, textAlign: 'center' },
+  hidden: { opacity: 0 },
 });
