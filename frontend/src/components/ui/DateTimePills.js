@@ -33,12 +33,5 @@ export default function DateTimePills({ label, value, minimumDate, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  // The high shrink factor makes the pills wrap before the label of their row does.
-  pills: {
-    flexShrink: 1000,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: theme.spacing.sm,
-  },
+  pills: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.spacing.sm },
 });

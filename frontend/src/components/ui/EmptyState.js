@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     padding: theme.spacing.xl,
   },
   halo: { marginBottom: theme.spacing.sm },
-  text: { maxWidth: 300, textAlign: 'center' },
+  text: { width: '100%', maxWidth: 300, textAlign: 'center' },
   action: { minWidth: 148, marginTop: theme.spacing.lg },
 });

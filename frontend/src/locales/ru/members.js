@@ -19,7 +19,7 @@ export default {
   editor: {
     title: 'Участник',
     notFound: 'Этого участника больше нет в панели',
-    notFoundMessage: 'Доступ закрыт или аккаунт удалён.',
+    notFoundMessage: 'Доступ закрыт, или аккаунт удалён.',
   },
   inviteExpiryWarning:
     'Администратору известны коды приглашений, поэтому они перестанут действовать. Можно отправить новые.',
@@ -36,10 +36,10 @@ export default {
     submit: 'Отправить',
     sentTitle: 'Приглашение отправлено',
     sentMessage: 'Этот код придёт на {{email}}. Его можно передать и лично.',
-    expiresIn_one: 'ещё {{count}} день',
-    expiresIn_few: 'ещё {{count}} дня',
-    expiresIn_many: 'ещё {{count}} дней',
-    expiresIn_other: 'ещё {{count}} дня',
+    expiresIn_one: 'ещё {{count}}\u00A0день',
+    expiresIn_few: 'ещё {{count}}\u00A0дня',
+    expiresIn_many: 'ещё {{count}}\u00A0дней',
+    expiresIn_other: 'ещё {{count}}\u00A0дня',
     expiresSoon: 'скоро истечёт',
     singleUse: 'Одноразовый',
     expired: 'Срок истёк',

@@ -49,6 +49,7 @@ export default function PanelsScreen({ navigation }) {
         aria-checked={panel.id === currentPanel.id}
         leading={<Avatar person={panel} size={40} style={styles.logo} />}
         label={panel.name}
+        labelLineCount={2}
         description={panel.isOwner ? t('members.owner') : t(`members.roles.${panel.role}`)}
         trailing={renderStatus(panel)}
         hasChevron={false}

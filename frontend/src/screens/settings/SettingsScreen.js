@@ -33,7 +33,8 @@ export default function SettingsScreen({ navigation }) {
             leading={<Avatar person={user} size={44} />}
             label={user.name}
             description={user.email}
-            isSingleLine
+            labelLineCount={1}
+            descriptionLineCount={1}
             onPress={() => navigation.navigate('Profile')}
           />
         </ListGroup>
