@@ -29,5 +29,5 @@ export default function MeetingPreview({ preview, query }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: theme.spacing.lg, padding: theme.spacing.lg, paddingTop: theme.spacing.xs },
+  content: { gap: theme.spacing.lg, padding: theme.spacing.lg, paddingTop: theme.spacing.xs },
 });
