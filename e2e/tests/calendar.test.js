@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { waitUntil } from '@kwitek/backend/tests/helpers/waitUntil.js';
+
 import { openCalendar } from '../helpers/calendar.js';
 import { createTestPanel, createTestTicket } from '../helpers/index.js';
 
@@ -26,6 +28,13 @@ async function swipeHorizontally(page, startX, endX) {
   await page.mouse.down();
   await page.mouse.move(endX, 320, { steps: 10 });
   await page.mouse.up();
+}
+
+function waitForDayInViewport(page, name) {
+  return waitUntil(async () => {
+    const { x, width } = await page.getByRole('button', { name, exact: true }).boundingBox();
+    return x >= 0 && x + width <= page.viewportSize().width;
+  });
 }
 
 test('the agenda lists a ticket, a goal and a meeting under their dates', async () => {
@@ -97,14 +106,20 @@ for (const [timeZone, utcOffset] of [
   });
 }
 
-test('a swipe changes the month and the week', async () => {
+test('a swipe to the left shows the next month', async () => {
   const { admin } = await createTestPanel();
   const { page } = await openCalendar(admin, { now: NOW, viewName: 'Month' });
 
   await swipeHorizontally(page, 330, 60);
-  await page.getByRole('heading', { name: 'April 2027' }).waitFor();
 
-  await page.getByRole('radio', { name: 'Week' }).click();
+  await waitForDayInViewport(page, 'Thursday, 15 April');
+});
+
+test('a swipe to the right shows the previous week', async () => {
+  const { admin } = await createTestPanel();
+  const { page } = await openCalendar(admin, { now: NOW, viewName: 'Week' });
+
   await swipeHorizontally(page, 60, 330);
-  await page.getByRole('heading', { name: '22 – 28 March' }).waitFor();
+
+  await waitForDayInViewport(page, 'Monday, 22 February');
 });

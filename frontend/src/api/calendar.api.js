@@ -1,7 +1,7 @@
 import { api } from './baseApi';
 import { getResponseItems } from './lists';
 
-export const calendarApi = api.injectEndpoints({
+const calendarApi = api.injectEndpoints({
   endpoints: (build) => ({
     listCalendarItems: build.query({
       query: (range) => ({ url: '/calendar', params: range }),
@@ -12,6 +12,7 @@ export const calendarApi = api.injectEndpoints({
 });
 
 export const { useListCalendarItemsQuery } = calendarApi;
+export const useCalendarQueryState = calendarApi.endpoints.listCalendarItems.useQueryState;
 
 export function selectCalendarItems(state, range) {
   return calendarApi.endpoints.listCalendarItems.select(range)(state).data;

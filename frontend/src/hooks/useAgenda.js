@@ -1,15 +1,19 @@
 import { addMonths, endOfMonth, max, startOfMonth } from 'date-fns';
 import { range, takeWhile } from 'es-toolkit';
 import { useState } from 'react';
-import { shallowEqual, useSelector } from 'react-redux';
-import { selectCalendarItems } from '../api/calendar.api';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { refetchCalendar, selectCalendarItems, useCalendarQueryState } from '../api/calendar.api';
 import { getMonthQueryRange, groupEntriesByDay, listDayKeys } from '../utils/calendarDays';
 import { useDateFormat } from './useDateFormat';
 
 const MONTHS_PER_PAGE = 3;
 
-/** Reads the cached months from `now` on as SectionList sections. The caller loads each of `months`. */
+/**
+ * Reads the cached months from `now` on as SectionList sections. The caller subscribes to each of
+ * `queryRanges`. `query` is that of the first missing month, or else the last; it refetches every month.
+ */
 export function useAgenda(now, projectId) {
+  const dispatch = useDispatch();
   const { weekStartsOn } = useDateFormat();
   const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
   const months = range(monthCount).map((monthOffset) => addMonths(startOfMonth(now), monthOffset));
@@ -27,14 +31,17 @@ export function useAgenda(now, projectId) {
       .filter((dayKey) => dayKey in entriesByDay)
       .map((dayKey) => ({ key: String(dayKey), dayKey, data: entriesByDay[dayKey] }));
   });
-  const pendingMonth = months[loadedItemLists.length];
+  const missingRange = queryRanges[loadedItemLists.length];
+  const queryState = useCalendarQueryState(missingRange ?? queryRanges.at(-1));
 
   return {
     sections,
-    months,
-    pendingMonth,
+    queryRanges,
+    query: { ...queryState, refetch: () => dispatch(refetchCalendar()) },
+    isLoaded: !missingRange,
+    lastDay: endOfMonth(months.at(-1)),
     // Two empty months end the automatic paging; a short list would otherwise request months forever.
-    isAutoPaging: !pendingMonth && sections.some(({ dayKey }) => dayKey >= months.at(-2)),
+    isAutoPaging: !missingRange && sections.some(({ dayKey }) => dayKey >= months.at(-2)),
     addPage: () => setMonthCount(monthCount + MONTHS_PER_PAGE),
   };
 }

@@ -9,5 +9,9 @@ export function useCalendarMonth(date, projectId) {
   const { weekStartsOn } = useDateFormat();
   const query = useListCalendarItemsQuery(getMonthQueryRange(date, weekStartsOn));
 
-  return { query, entriesByDay: groupEntriesByDay(query.currentData ?? NO_ITEMS, projectId) };
+  return {
+    query,
+    isLoaded: query.currentData !== undefined,
+    entriesByDay: groupEntriesByDay(query.currentData ?? NO_ITEMS, projectId),
+  };
 }

@@ -5,7 +5,7 @@ import { useDateFormat } from './useDateFormat';
 /** Adds the `dayKeys` of the week of `date` to `useCalendarMonth`, whose grid always contains that week. */
 export function useCalendarWeek(date, projectId) {
   const { weekStartsOn } = useDateFormat();
-  const { query, entriesByDay } = useCalendarMonth(date, projectId);
+  const calendarMonth = useCalendarMonth(date, projectId);
 
-  return { query, entriesByDay, dayKeys: listWeekDayKeys(date, weekStartsOn) };
+  return { ...calendarMonth, dayKeys: listWeekDayKeys(date, weekStartsOn) };
 }

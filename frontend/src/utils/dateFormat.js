@@ -28,12 +28,12 @@ export function createDateFormat({ language, uses24HourClock, weekStartsOn, t })
     return formatWithOptionalYear(date, 'd MMM');
   }
 
-  function formatWeekday(date) {
-    return upperFirst(formatPattern(date, WEEKDAY_PATTERNS[language]));
+  function formatLongDate(date) {
+    return formatWithOptionalYear(date, 'd MMMM');
   }
 
   function formatShortDay(date) {
-    return `${formatWeekday(date)} ${formatDate(date)}`;
+    return `${upperFirst(formatPattern(date, WEEKDAY_PATTERNS[language]))} ${formatDate(date)}`;
   }
 
   function formatLongDay(date) {
@@ -59,7 +59,7 @@ export function createDateFormat({ language, uses24HourClock, weekStartsOn, t })
 
   function formatDayRange(start, end) {
     if (!isSameMonth(start, end)) return `${formatDate(start)} – ${formatDate(end)}`;
-    return `${formatPattern(start, 'd')} – ${formatWithOptionalYear(end, 'd MMMM')}`;
+    return `${formatPattern(start, 'd')} – ${formatLongDate(end)}`;
   }
 
   /** Returns the two halves of a range's text, between which a line may break. */
@@ -78,7 +78,7 @@ export function createDateFormat({ language, uses24HourClock, weekStartsOn, t })
     weekStartsOn,
     formatTime,
     formatDate,
-    formatWeekday,
+    formatLongDate,
     formatShortDay,
     formatLongDay,
     formatMonth,

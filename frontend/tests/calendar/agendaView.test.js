@@ -5,8 +5,11 @@ import {
   buildGoalItem,
   buildMeetingItem,
   buildTicketItem,
+  mockCalendarItems,
   pressByLabel,
+  pressRetry,
   renderCalendar,
+  renderCalendarWithServerError,
   selectView,
 } from './calendarFixtures';
 
@@ -34,9 +37,14 @@ test('groups items under their days, from today on', async () => {
   );
 });
 
+test('shows three months at first', async () => {
+  await renderAgenda([buildTicketItem('2027-03-10T15:00')]);
+
+  expect(screen.getByText('Shown until 31 March')).toBeOnTheScreen();
+});
+
 test('loads later months at the end of the list', async () => {
   await renderAgenda([buildTicketItem('2027-03-10T15:00'), buildGoalItem('2027-05-20T18:00')]);
-  expect(screen.queryByText('Content freeze')).toBeNull();
 
   await scrollToEnd();
 
@@ -64,6 +72,26 @@ test('shows the empty state', async () => {
   await renderAgenda([]);
 
   expect(screen.getByText('Nothing coming up')).toBeOnTheScreen();
+});
+
+test('loads every month with one Retry after a server error', async () => {
+  await renderCalendarWithServerError();
+  await selectView('Agenda');
+  mockCalendarItems([buildGoalItem('2027-03-20T18:00')]);
+
+  await pressRetry();
+
+  expect(screen.getByText('Content freeze')).toBeOnTheScreen();
+});
+
+test('keeps the loaded months above the error of a later one', async () => {
+  await renderAgenda([buildGoalItem('2027-01-20T18:00')]);
+  mockApi.onGet('/calendar').reply(503, { code: 'service_unavailable' });
+
+  await pressByLabel('Look further ahead');
+
+  expect(screen.getByText('Content freeze')).toBeOnTheScreen();
+  expect(screen.getByText("Couldn't load this")).toBeOnTheScreen();
 });
 
 test('reads what the month view cached, after a restart without a network', async () => {

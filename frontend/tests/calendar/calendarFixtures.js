@@ -46,6 +46,11 @@ export function renderCalendar(items, options) {
   return renderScreen(CalendarScreen, options);
 }
 
+export function renderCalendarWithServerError() {
+  mockApi.onGet('/calendar').reply(503, { code: 'service_unavailable' });
+  return renderScreen(CalendarScreen);
+}
+
 export function selectView(name) {
   return pressControl('radio', name);
 }
@@ -53,5 +58,10 @@ export function selectView(name) {
 /** Finds the control by label, because a role query with a name is slow on a grid of this size. */
 export async function pressByLabel(label) {
   fireEvent.press(screen.getByLabelText(label));
+  await advanceTime();
+}
+
+export async function pressRetry() {
+  fireEvent.press(screen.getByText('Retry'));
   await advanceTime();
 }

@@ -1,17 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import CalendarScreen from '../../src/screens/calendar/CalendarScreen';
 import { advanceTime, emitSocketEvent } from '../helpers/deviceEvents';
 import { createDeferredReply, mockApi } from '../helpers/mockApi';
 import { buildPage, buildProject } from '../helpers/records';
-import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
+import { getCurrentRoute } from '../helpers/renderScreen';
 import {
   buildGoalItem,
   buildMeetingItem,
   buildTicketItem,
   mockCalendarItems,
   pressByLabel,
+  pressRetry,
   renderCalendar,
+  renderCalendarWithServerError,
 } from './calendarFixtures';
 
 const MEETING = buildMeetingItem('2027-01-12T12:00', '2027-01-12T13:00');
@@ -36,13 +37,16 @@ test.each([
   expect(getCurrentRoute()).toMatchObject(expectedRoute);
 });
 
-test('lists a meeting across midnight on both days', async () => {
-  await renderCalendar([buildMeetingItem('2027-01-12T23:00', '2027-01-13T01:00')]);
-  expect(screen.getByLabelText(/^Weekly review, 23:00 starts/)).toBeOnTheScreen();
+test.each([
+  ['Wednesday, 13 January', '23:00 starts'],
+  ['Thursday, 14 January', 'All day'],
+  ['Friday, 15 January', '01:00 ends'],
+])('lists a three-day meeting on %s as "%s"', async (day, expectedTime) => {
+  await renderCalendar([buildMeetingItem('2027-01-13T23:00', '2027-01-15T01:00')]);
 
-  await pressByLabel('Wednesday, 13 January, 1 meeting');
+  await pressByLabel(`${day}, 1 meeting`);
 
-  expect(screen.getByLabelText(/^Weekly review, 01:00 ends/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(`Weekly review, ${expectedTime}, Meeting, Website`)).toBeOnTheScreen();
 });
 
 test.each([
@@ -57,7 +61,7 @@ test.each([
   expect(screen.getByLabelText(new RegExp(`Website, ${expectedMark}$`))).toBeOnTheScreen();
 });
 
-test('shows the next month before its request is answered', async () => {
+test('shows the next month without waiting for a request', async () => {
   await renderCalendar([buildGoalItem('2027-02-01T18:00')]);
   mockApi.onGet('/calendar').reply(createDeferredReply().waitForReply);
 
@@ -74,7 +78,30 @@ test('lists more rows than fit below the grid after the selection moves', async 
   expect(screen.getAllByText('#42 Checkout button')).toHaveLength(6);
 });
 
-test('returns to the current day', async () => {
+test('hides the adjacent months from screen readers', async () => {
+  await renderCalendar([]);
+
+  expect(screen.getByLabelText('Monday, 15 February', { includeHiddenElements: true })).not.toBeVisible();
+});
+
+test('changes the month when a day of the previous one is selected', async () => {
+  await renderCalendar([]);
+
+  await pressByLabel('Tuesday, 29 December 2026');
+
+  expect(screen.getByText('December 2026')).toBeOnTheScreen();
+});
+
+test('selects the current day on a return to its month', async () => {
+  await renderCalendar([]);
+  await pressByLabel('Next month');
+
+  await pressByLabel('Previous month');
+
+  expect(screen.getByLabelText('Tuesday, 12 January')).toBeSelected();
+});
+
+test('returns to the current day on Today', async () => {
   await renderCalendar([]);
   await pressByLabel('Previous month');
 
@@ -126,11 +153,10 @@ test('shows a meeting that another user creates', async () => {
 });
 
 test('loads the month on Retry after an error', async () => {
-  mockApi.onGet('/calendar').reply(503, { code: 'service_unavailable' });
-  await renderScreen(CalendarScreen);
+  await renderCalendarWithServerError();
   mockCalendarItems([MEETING]);
 
-  await pressByLabel('Retry');
+  await pressRetry();
 
   expect(screen.getByText('Weekly review')).toBeOnTheScreen();
 });

@@ -21,11 +21,15 @@ function computeColumns(timeRanges) {
   );
 }
 
-function isOverlapping(first, second) {
-  const startsBeforeEndOf = (block, other) =>
-    block.startMinute < other.endMinute &&
-    block.columnIndex / block.columnCount < (other.columnIndex + other.columnSpan) / other.columnCount;
-  return startsBeforeEndOf(first, second) && startsBeforeEndOf(second, first);
+/** Compares the top left corner of `block` with the bottom right corner of `otherBlock`. */
+function isStartBeforeEnd(block, otherBlock) {
+  const left = block.columnIndex / block.columnCount;
+  const otherRight = (otherBlock.columnIndex + otherBlock.columnSpan) / otherBlock.columnCount;
+  return block.startMinute < otherBlock.endMinute && left < otherRight;
+}
+
+function isOverlapping(block, otherBlock) {
+  return isStartBeforeEnd(block, otherBlock) && isStartBeforeEnd(otherBlock, block);
 }
 
 test('gives consecutive meetings the full width', () => {

@@ -1,11 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { getCurrentRoute } from '../helpers/renderScreen';
 import {
   buildGoalItem,
   buildMeetingItem,
   buildTicketItem,
+  mockCalendarItems,
   pressByLabel,
+  pressRetry,
   renderCalendar,
+  renderCalendarWithServerError,
   selectView,
 } from './calendarFixtures';
 
@@ -96,12 +99,46 @@ test('offers a client no slots', async () => {
   expect(screen.queryByLabelText(/^Plan a meeting/)).toBeNull();
 });
 
-test('draws the current time only in the current week', async () => {
+test('draws the current time in the current week', async () => {
   await renderWeek([]);
+
   expect(screen.getByLabelText('Now, 11:00')).toBeOnTheScreen();
+});
+
+test('draws no current time in another week', async () => {
+  await renderWeek([]);
 
   await pressByLabel('Next week');
 
-  expect(screen.getByText('18 – 24 January')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Now/)).toBeNull();
+});
+
+test("shows the next week's meetings", async () => {
+  await renderWeek([buildMeetingItem('2027-01-20T10:00', '2027-01-20T11:00')]);
+
+  await pressByLabel('Next week');
+
+  expect(screen.getByLabelText(/^Weekly review, Wednesday, 20 January/)).toBeOnTheScreen();
+});
+
+describe('after a server error', () => {
+  beforeEach(async () => {
+    await renderCalendarWithServerError();
+    await selectView('Week');
+  });
+
+  test('loads the week on Retry', async () => {
+    mockCalendarItems(buildSimultaneousMeetings(['Demo']));
+
+    await pressRetry();
+
+    expect(screen.getByText('Demo')).toBeOnTheScreen();
+  });
+
+  test("shows the error in a day's sheet, instead of an empty day", async () => {
+    await pressByLabel('Thursday, 14 January');
+
+    const sheet = screen.getAllByLabelText('Thursday, 14 January').at(-1);
+    expect(within(sheet).getByText("Couldn't load this")).toBeOnTheScreen();
+  });
 });

@@ -1,8 +1,7 @@
-import { useCalendarMonth } from '../../hooks/useCalendarMonth';
-import QueryState from '../ui/QueryState';
+import { useListCalendarItemsQuery } from '../../api/calendar.api';
 
 /** Holds the query subscription of one month, because a hook cannot subscribe to a variable number. */
-export default function AgendaMonthLoader({ month, projectId, isStateVisible }) {
-  const { query } = useCalendarMonth(month, projectId);
-  return isStateVisible && <QueryState query={query}>{() => null}</QueryState>;
+export default function AgendaMonthLoader({ queryRange }) {
+  useListCalendarItemsQuery(queryRange);
+  return null;
 }

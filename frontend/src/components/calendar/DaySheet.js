@@ -6,10 +6,11 @@ import { getItemState } from '../../utils/calendarItems';
 import { getDefaultStart } from '../../utils/meetingForm';
 import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
+import QueryState from '../ui/QueryState';
 import EmptyDay from './EmptyDay';
 import EntryRow from './EntryRow';
 
-export default function DaySheet({ now, dayKey, entries = [], onOpenItem, onPlan, onClose }) {
+export default function DaySheet({ now, dayKey, query, entries = [], onOpenItem, onPlan, onClose }) {
   const { t } = useTranslation();
   const { formatLongDay } = useDateFormat();
 
@@ -43,7 +44,9 @@ export default function DaySheet({ now, dayKey, entries = [], onOpenItem, onPlan
           style={styles.row}
         />
       ))}
-      {entries.length === 0 && <EmptyDay onPlan={onPlan && planMeeting} />}
+      {entries.length === 0 && (
+        <QueryState query={query}>{() => <EmptyDay onPlan={onPlan && planMeeting} />}</QueryState>
+      )}
     </BottomSheet>
   );
 }

@@ -23,7 +23,7 @@ function renderBadge({ type, items, isDimmed }) {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={isDimmed && styles.struck}
+        style={[styles.label, isDimmed && styles.struck]}
       >
         {hasNumber ? `#${items[0].number}` : items.length}
       </AppText>
@@ -62,10 +62,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 3,
-    marginHorizontal: 2,
+    gap: 2,
+    marginHorizontal: 1,
     paddingVertical: 3,
     borderRadius: theme.radii.pill,
   },
+  label: { flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

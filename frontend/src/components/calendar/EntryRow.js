@@ -13,6 +13,9 @@ import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 
+const TIME_WIDTH_24_HOUR = 44;
+const TIME_WIDTH_12_HOUR = 66;
+
 /** `itemState` is the result of `getItemState`; as a prop it spares the row a render each minute. */
 function EntryRow({ entry, itemState, onOpen, style }) {
   const { item } = entry;
@@ -23,6 +26,7 @@ function EntryRow({ entry, itemState, onOpen, style }) {
   const isSynced = useSelector((state) => selectHasDeviceEvent(state, item.id));
 
   const { icon, color } = CALENDAR_APPEARANCE[item.type];
+  const timeWidth = uses24HourClock ? TIME_WIDTH_24_HOUR : TIME_WIDTH_12_HOUR;
   const isDimmed = isItemDimmed(item);
   const textColor = isDimmed ? 'textMuted' : 'text';
   const isOverdue = itemState === 'overdue';
@@ -43,7 +47,7 @@ function EntryRow({ entry, itemState, onOpen, style }) {
       onPress={() => onOpen(item)}
       style={[styles.row, style]}
     >
-      <View style={{ width: (uses24HourClock ? 42 : 66) * fontScale }}>
+      <View style={{ width: timeWidth * fontScale }}>
         <AppText variant="label" color={isOverdue ? 'danger' : textColor}>
           {timeLines[0]}
         </AppText>

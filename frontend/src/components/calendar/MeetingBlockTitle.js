@@ -1,5 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { theme } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
 import { splitTitleLines } from '../../utils/titleLines';
 import AppText from '../ui/AppText';
 
@@ -8,14 +7,14 @@ const INSET = 3;
 
 /** Fits `title` into a block of `height`. With `isVertical` it runs down the block, as one rotated line. */
 export default function MeetingBlockTitle({ title, height, isVertical, isDeclined }) {
-  const { fontScale } = useWindowDimensions();
   const availableLength = height - 2 * INSET;
   const textStyle = [styles.title, isDeclined && styles.struck];
   const textProps = {
     variant: 'captionStrong',
     color: isDeclined ? 'textMuted' : 'text',
     numberOfLines: 1,
-    maxFontSizeMultiplier: theme.compactFontScale,
+    // A day column cannot widen, so a larger font leaves two letters of a word. The day's sheet does scale.
+    allowFontScaling: false,
   };
 
   if (isVertical) {
@@ -31,8 +30,7 @@ export default function MeetingBlockTitle({ title, height, isVertical, isDecline
     );
   }
 
-  const scaledLineHeight = LINE_HEIGHT * Math.min(fontScale, theme.compactFontScale);
-  const lines = splitTitleLines(title, Math.floor(availableLength / scaledLineHeight));
+  const lines = splitTitleLines(title, Math.floor(availableLength / LINE_HEIGHT));
 
   // A multiline Text breaks a long word at any letter; a Text per line ends it with an ellipsis.
   return (

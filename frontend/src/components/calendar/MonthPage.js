@@ -7,11 +7,11 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { getDayKey } from '../../utils/calendarDays';
 import { getItemState } from '../../utils/calendarItems';
 import { getDefaultStart } from '../../utils/meetingForm';
-import QueryState from '../ui/QueryState';
 import DayHeading from './DayHeading';
 import EmptyDay from './EmptyDay';
 import EntryRow from './EntryRow';
 import MonthGrid from './MonthGrid';
+import PendingMonthCard from './PendingMonthCard';
 
 // The rows that fit below the grid. The others render after the first frame, which keeps a day change short.
 const VISIBLE_ROW_COUNT = 4;
@@ -24,7 +24,7 @@ function getRowKey(entry, index) {
 
 /** The grid of the month of `selectedDayKey`, above the entries of that day. */
 function MonthPage({ now, selectedDayKey, projectId, onSelectDay, onOpenItem, onPlan }) {
-  const { query, entriesByDay } = useCalendarMonth(selectedDayKey, projectId);
+  const { query, isLoaded, entriesByDay } = useCalendarMonth(selectedDayKey, projectId);
   const refreshControl = useRefreshControl(query.refetch);
   const listRef = useRef(null);
   const todayKey = getDayKey(now);
@@ -32,6 +32,7 @@ function MonthPage({ now, selectedDayKey, projectId, onSelectDay, onOpenItem, on
   const entries = entriesByDay[selectedDayKey] ?? [];
   const isDayChanging = useDeferredValue(selectedDayKey) !== selectedDayKey;
 
+  // The pager reuses this page for another month, which must not inherit its scroll offset.
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [monthIndex]);
@@ -53,13 +54,15 @@ function MonthPage({ now, selectedDayKey, projectId, onSelectDay, onOpenItem, on
             entriesByDay={entriesByDay}
             onSelectDay={onSelectDay}
           />
-          <DayHeading dayKey={selectedDayKey} todayKey={todayKey} />
+          {isLoaded ? (
+            <DayHeading dayKey={selectedDayKey} todayKey={todayKey} />
+          ) : (
+            <PendingMonthCard query={query} />
+          )}
         </>
       }
       ListEmptyComponent={
-        <QueryState query={query}>
-          {() => <EmptyDay onPlan={onPlan && (() => onPlan(getDefaultStart(selectedDayKey, now)))} />}
-        </QueryState>
+        isLoaded && <EmptyDay onPlan={onPlan && (() => onPlan(getDefaultStart(selectedDayKey, now)))} />
       }
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}

@@ -11,7 +11,7 @@ export default function PeriodHeader({ period, title, onShift }) {
   return (
     <View style={styles.header}>
       <View aria-live="polite" style={styles.title}>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="heading" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </AppText>
       </View>

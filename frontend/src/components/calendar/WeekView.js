@@ -8,41 +8,28 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { usePeriodPager } from '../../hooks/usePeriodPager';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { getDayKey } from '../../utils/calendarDays';
-import QueryState from '../ui/QueryState';
 import DaySheet from './DaySheet';
 import PageStrip from './PageStrip';
+import PendingMonthCard from './PendingMonthCard';
 import PeriodPager from './PeriodPager';
 import TimeGrid from './TimeGrid';
 import WeekColumns from './WeekColumns';
 import WeekHeader from './WeekHeader';
 
 const UNIX_EPOCH = new Date(0);
-const RIGHT_INSET = theme.spacing.sm;
 
 export default function WeekView({ now, selectedDayKey, projectId, onSelectDay, onOpenItem, onPlan }) {
   const { formatDayRange, weekStartsOn } = useDateFormat();
-  const { query, dayKeys, entriesByDay } = useCalendarWeek(selectedDayKey, projectId);
+  const { query, isLoaded, dayKeys, entriesByDay } = useCalendarWeek(selectedDayKey, projectId);
   const refreshControl = useRefreshControl(query.refetch);
   const [openDayKey, setOpenDayKey] = useState(null);
   const pager = usePeriodPager({
     periodIndex: differenceInCalendarWeeks(selectedDayKey, UNIX_EPOCH, { weekStartsOn }),
-    horizontalInset: TIME_AXIS_WIDTH + RIGHT_INSET,
+    horizontalInset: TIME_AXIS_WIDTH,
     getPageDayKey: (offset) => getDayKey(addWeeks(selectedDayKey, offset)),
     onSelectDay,
   });
   const pageProps = { now, projectId, onOpenItem, onOpenDay: setOpenDayKey };
-
-  function renderGrid() {
-    return (
-      <TimeGrid refreshControl={refreshControl}>
-        <PageStrip
-          pager={pager}
-          renderPage={(dayKey) => <WeekColumns selectedDayKey={dayKey} onPlan={onPlan} {...pageProps} />}
-          style={styles.strip}
-        />
-      </TimeGrid>
-    );
-  }
 
   return (
     <>
@@ -54,12 +41,22 @@ export default function WeekView({ now, selectedDayKey, projectId, onSelectDay, 
             style={styles.strip}
           />
         </View>
-        <QueryState query={query}>{renderGrid}</QueryState>
+        <View style={styles.grid}>
+          <TimeGrid refreshControl={refreshControl}>
+            <PageStrip
+              pager={pager}
+              renderPage={(dayKey) => <WeekColumns selectedDayKey={dayKey} onPlan={onPlan} {...pageProps} />}
+              style={styles.strip}
+            />
+          </TimeGrid>
+          {!isLoaded && <PendingMonthCard query={query} style={styles.pendingCard} />}
+        </View>
       </PeriodPager>
       {openDayKey !== null && (
         <DaySheet
           now={now}
           dayKey={openDayKey}
+          query={query}
           entries={entriesByDay[openDayKey]}
           onOpenItem={onOpenItem}
           onPlan={onPlan}
@@ -72,5 +69,7 @@ export default function WeekView({ now, selectedDayKey, projectId, onSelectDay, 
 
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 1, borderBottomColor: theme.colors.border },
-  strip: { marginLeft: TIME_AXIS_WIDTH, marginRight: RIGHT_INSET },
+  strip: { marginLeft: TIME_AXIS_WIDTH },
+  grid: { flex: 1 },
+  pendingCard: { position: 'absolute', left: 0, right: 0, top: 0, padding: theme.spacing.lg },
 });

@@ -1,4 +1,6 @@
+import { getDay } from 'date-fns';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -7,21 +9,22 @@ import AppText from '../ui/AppText';
 
 /** Hidden from screen readers, because each DayCell names its weekday. */
 function WeekdayLabels() {
-  const { formatWeekday, weekStartsOn } = useDateFormat();
-  const weekdays = listWeekDayKeys(new Date(), weekStartsOn).map(formatWeekday);
+  const { t } = useTranslation();
+  const { weekStartsOn } = useDateFormat();
+  const weekdayIndexes = listWeekDayKeys(new Date(), weekStartsOn).map((dayKey) => getDay(dayKey));
 
   return (
     <View aria-hidden style={styles.row}>
-      {weekdays.map((weekday) => (
+      {weekdayIndexes.map((weekdayIndex) => (
         <AppText
-          key={weekday}
+          key={weekdayIndex}
           variant="caption"
           color="textMuted"
           numberOfLines={1}
           maxFontSizeMultiplier={theme.compactFontScale}
           style={styles.label}
         >
-          {weekday}
+          {t(`calendar.weekdays.${weekdayIndex}`)}
         </AppText>
       ))}
     </View>

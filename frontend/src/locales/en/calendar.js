@@ -3,6 +3,7 @@ export default {
   views: { month: 'Month', week: 'Week', agenda: 'Agenda' },
   previous: { month: 'Previous month', week: 'Previous week' },
   next: { month: 'Next month', week: 'Next week' },
+  weekdays: { 0: 'Sun', 1: 'Mon', 2: 'Tue', 3: 'Wed', 4: 'Thu', 5: 'Fri', 6: 'Sat' },
   filter: {
     title: 'Filter by project',
     allProjects: 'All projects',

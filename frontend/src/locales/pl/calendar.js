@@ -3,6 +3,7 @@ export default {
   views: { month: 'Miesiąc', week: 'Tydzień', agenda: 'Lista' },
   previous: { month: 'Poprzedni miesiąc', week: 'Poprzedni tydzień' },
   next: { month: 'Następny miesiąc', week: 'Następny tydzień' },
+  weekdays: { 0: 'Nd', 1: 'Pn', 2: 'Wt', 3: 'Śr', 4: 'Cz', 5: 'Pt', 6: 'So' },
   filter: {
     title: 'Filtruj według projektu',
     allProjects: 'Wszystkie projekty',
@@ -36,11 +37,11 @@ export default {
   planMeetingAt: 'Zaplanuj spotkanie: {{day}}, {{time}}',
   emptyDay: 'Na ten dzień nic nie zaplanowano',
   agenda: {
-    emptyTitle: 'Nic w planach',
+    emptyTitle: 'Na razie brak planów',
     emptyMessage: 'Tu pojawią się spotkania, terminy zgłoszeń i cele.',
     noMatchTitle: 'W tym projekcie nic nie zaplanowano',
     showAllProjects: 'Pokaż wszystkie projekty',
-    shownUntil: 'Pokazano do {{date}}',
+    shownUntil: 'Plany do {{date}}',
     showLater: 'Pokaż kolejne miesiące',
   },
 };

@@ -3,6 +3,7 @@ export default {
   views: { month: 'Месяц', week: 'Неделя', agenda: 'Список' },
   previous: { month: 'Предыдущий месяц', week: 'Предыдущая неделя' },
   next: { month: 'Следующий месяц', week: 'Следующая неделя' },
+  weekdays: { 0: 'Вс', 1: 'Пн', 2: 'Вт', 3: 'Ср', 4: 'Чт', 5: 'Пт', 6: 'Сб' },
   filter: {
     title: 'Фильтр по проекту',
     allProjects: 'Все проекты',
@@ -38,9 +39,9 @@ export default {
   agenda: {
     emptyTitle: 'Планов пока нет',
     emptyMessage: 'Здесь появятся встречи, сроки заявок и цели.',
-    noMatchTitle: 'В этом проекте планов пока нет',
+    noMatchTitle: 'В этом проекте пока нет планов',
     showAllProjects: 'Показать все проекты',
-    shownUntil: 'Показано по {{date}}',
-    showLater: 'Показать дальше',
+    shownUntil: 'Планы по {{date}}',
+    showLater: 'Следующие месяцы',
   },
 };
