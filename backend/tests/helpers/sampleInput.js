@@ -4,7 +4,7 @@ import { buildInterval, START_AT } from './meetings.js';
 import { createTestImage } from './records.js';
 
 export const PAGE = { limit: 10, cursor: undefined };
-export const INTERVAL = buildInterval(START_AT);
+const INTERVAL = buildInterval(START_AT);
 export const SERIES_SCHEDULE = { ...INTERVAL, timeZone: 'UTC', frequency: 'weekly', occurrenceCount: 2 };
 export const PROFILE = { name: 'Piotr', language: 'pl', timeZone: 'Europe/Warsaw' };
 export const PROJECT = { name: 'Portal', workspaceId: undefined, coverUrl: null, clientIds: undefined };
