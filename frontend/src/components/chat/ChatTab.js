@@ -34,13 +34,11 @@ export default function ChatTab({ project }) {
 
   function renderEmptyState() {
     return (
-      <ScrollView contentContainerStyle={styles.emptyContent}>
-        <EmptyState
-          icon="chatbubbles-outline"
-          title={t('messages.chat.emptyTitle')}
-          message={!project.archived && t('messages.chat.emptyMessage')}
-        />
-      </ScrollView>
+      <EmptyState
+        icon="chatbubbles-outline"
+        title={t('messages.chat.emptyTitle')}
+        message={!project.archived && t('messages.chat.emptyMessage')}
+      />
     );
   }
 
@@ -63,7 +61,9 @@ export default function ChatTab({ project }) {
           onScrollToNewest={scrollToNewest}
         />
       ) : (
-        <QueryState query={thread.query}>{renderEmptyState}</QueryState>
+        <ScrollView contentContainerStyle={styles.emptyContent}>
+          <QueryState query={thread.query}>{renderEmptyState}</QueryState>
+        </ScrollView>
       )}
       {overlays}
     </ThreadLayout>

@@ -13,10 +13,12 @@ export const SCROLL_BUTTON_THRESHOLD = 80;
 export default function ScrollToNewestButton({ query, onPress }) {
   const { t } = useTranslation();
   const newestCreatedAt = getPageItems(query.currentData)[0]?.createdAt ?? '';
+  // The first value of `newestCreatedAt` after the thread has loaded; the button can mount before that.
   const [initialCreatedAt, setInitialCreatedAt] = useState(null);
   if (initialCreatedAt === null && query.currentData) setInitialCreatedAt(newestCreatedAt);
+  const hasNewMessage = initialCreatedAt !== null && newestCreatedAt > initialCreatedAt;
 
-  if (initialCreatedAt !== null && newestCreatedAt > initialCreatedAt) {
+  if (hasNewMessage) {
     return (
       <Button
         icon="arrow-down"

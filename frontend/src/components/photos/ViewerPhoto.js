@@ -40,5 +40,10 @@ export default function ViewerPhoto({ url, onError }) {
 
 const styles = StyleSheet.create({
   photo: { alignItems: 'center', justifyContent: 'center' },
-  spinnerBackdrop: { borderRadius: theme.radii.pill, backgroundColor: theme.colors.backdrop },
+  spinnerBackdrop: {
+    width: theme.sizes.control,
+    height: theme.sizes.control,
+    borderRadius: theme.radii.pill,
+    backgroundColor: theme.colors.backdrop,
+  },
 });

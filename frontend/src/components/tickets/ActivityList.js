@@ -10,10 +10,9 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useScrollToRow } from '../../hooks/useScrollToRow';
 import { buildActivityItems } from '../../utils/threadItems';
 import OlderMessagesButton from '../messages/OlderMessagesButton';
-import QueryState from '../ui/QueryState';
 import SectionTitle from '../ui/SectionTitle';
 import CommentRow from './CommentRow';
-import NoCommentsRow from './NoCommentsRow';
+import CommentsPlaceholder from './CommentsPlaceholder';
 import StatusChangeRow from './StatusChangeRow';
 
 // The summary takes about half of the viewport.
@@ -80,11 +79,7 @@ export default function ActivityList({
           <OlderMessagesButton query={query} />
         </View>
       }
-      ListFooterComponent={
-        <QueryState query={query} isCompact>
-          {() => messages.length === 0 && <NoCommentsRow />}
-        </QueryState>
-      }
+      ListFooterComponent={<CommentsPlaceholder query={query} isEmpty={messages.length === 0} />}
       ListFooterComponentStyle={styles.footer}
       contentContainerStyle={styles.content}
       {...listProps}

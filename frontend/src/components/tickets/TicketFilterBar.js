@@ -8,7 +8,7 @@ import {
   hasFieldFilter,
   STATUS_GROUPS,
 } from '../../utils/ticketFilters';
-import Button from '../ui/Button';
+import IconButton from '../ui/IconButton';
 import Pill from '../ui/Pill';
 import PillRow from '../ui/PillRow';
 import TicketFilterSheet from './TicketFilterSheet';
@@ -66,10 +66,10 @@ function TicketFilterBar({ filters, onChange }) {
       </View>
       {/* Does not scroll, so that it also reveals a filter that is out of view. */}
       {hasFieldFilter(filters) && (
-        <Button
-          label={t('tickets.filters.clearShort')}
-          variant="link"
-          isCompact
+        <IconButton
+          icon="close-circle"
+          color="accent"
+          label={t('common.clear')}
           onPress={() => onChange(DEFAULT_TICKET_FILTERS)}
           style={styles.clearButton}
         />
@@ -92,6 +92,11 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center' },
   pills: { flex: 1 },
   fieldPill: { maxWidth: 220 },
-  clearButton: { paddingLeft: theme.spacing.md, paddingRight: theme.spacing.lg },
+  clearButton: {
+    marginRight: theme.spacing.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: theme.colors.border,
+    borderRadius: 0,
+  },
   divider: { width: 1, marginVertical: theme.spacing.md, backgroundColor: theme.colors.border },
 });

@@ -23,7 +23,7 @@ function TicketSummary({ ticket, isReadOnly }) {
           <AppText variant="secondary" color="textMuted" numberOfLines={1} style={styles.authorName}>
             {getPersonName(ticket.author)}
           </AppText>
-          <AppText variant="secondary" color="textMuted">
+          <AppText variant="secondary" color="textMuted" style={styles.creationTime}>
             · {formatDateTime(ticket.createdAt)}
           </AppText>
         </View>
@@ -48,4 +48,5 @@ const styles = StyleSheet.create({
   titles: { gap: theme.spacing.xs },
   byline: { flexDirection: 'row', gap: theme.spacing.xs },
   authorName: { flexShrink: 1 },
+  creationTime: { maxWidth: '75%' },
 });

@@ -33,7 +33,7 @@ export default function TicketsEmptyState({ filters, isProjectEmpty, isArchived,
   return (
     <EmptyState
       icon="ticket-outline"
-      title={isProjectEmpty ? t('tickets.all.empty.all') : t('tickets.list.noOpenTitle')}
+      title={isProjectEmpty ? t('tickets.all.emptyTitles.all') : t('tickets.list.noOpenTitle')}
       message={!isArchived && t('tickets.list.noOpenMessage')}
     />
   );

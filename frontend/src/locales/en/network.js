@@ -8,6 +8,7 @@ export default {
   unsent: {
     title: 'Unsent and drafts',
     emptyTitle: 'Nothing left to send',
+    emptyMessage: 'Drafts and messages that have not gone out are kept here.',
     types: { comment: 'Comment', commentEdit: 'Edited comment', chat: 'Chat message', ticket: 'New ticket' },
     otherPanel: 'Switch to {{panel}} to send it',
     formerPanel: "You're no longer a member of its panel",

@@ -18,7 +18,6 @@ export default {
     closed: 'Closed',
     anyone: 'Anyone',
     clear: 'Clear filters',
-    clearShort: 'Clear',
     showTickets: 'Show tickets',
   },
   list: {
@@ -64,13 +63,21 @@ export default {
       overdue: 'Overdue',
       createdByMe: 'Created by me',
     },
-    empty: {
+    emptyTitles: {
       all: 'No tickets yet',
-      assignedToMe: 'Nothing is assigned to you',
-      awaitingReply: 'No client is waiting for a reply',
-      unassigned: 'Every open ticket has an assignee',
-      overdue: 'Nothing is overdue',
-      createdByMe: 'You have not created a ticket yet',
+      assignedToMe: 'Nothing assigned',
+      awaitingReply: 'All answered',
+      unassigned: 'All assigned',
+      overdue: 'All on time',
+      createdByMe: 'None from you yet',
+    },
+    emptyMessages: {
+      all: 'Open a project to create the first one.',
+      assignedToMe: 'Open tickets assigned to you appear here.',
+      awaitingReply: 'No client is waiting for a reply.',
+      unassigned: 'Every open ticket has an assignee.',
+      overdue: 'No open ticket is past its due date.',
+      createdByMe: 'Open a project to create a ticket.',
     },
   },
 };

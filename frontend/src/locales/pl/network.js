@@ -7,7 +7,8 @@ export default {
   },
   unsent: {
     title: 'Niewysłane i szkice',
-    emptyTitle: 'Nic nie czeka na wysłanie',
+    emptyTitle: 'Wszystko wysłane',
+    emptyMessage: 'Tu trafiają szkice i niewysłane wiadomości.',
     types: {
       comment: 'Komentarz',
       commentEdit: 'Edycja komentarza',

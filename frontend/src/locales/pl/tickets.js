@@ -20,7 +20,6 @@ export default {
     closed: 'Zamknięte',
     anyone: 'Dowolna osoba',
     clear: 'Wyczyść filtry',
-    clearShort: 'Wyczyść',
     showTickets: 'Pokaż zgłoszenia',
   },
   list: {
@@ -66,13 +65,21 @@ export default {
       overdue: 'Po terminie',
       createdByMe: 'Utworzone przeze mnie',
     },
-    empty: {
-      all: 'Nie ma jeszcze zgłoszeń',
-      assignedToMe: 'Nie masz przypisanych zgłoszeń',
-      awaitingReply: 'Żaden klient nie czeka na odpowiedź',
-      unassigned: 'Każde otwarte zgłoszenie ma wykonawcę',
-      overdue: 'Brak zgłoszeń po terminie',
-      createdByMe: 'Nie masz jeszcze własnych zgłoszeń',
+    emptyTitles: {
+      all: 'Brak zgłoszeń',
+      assignedToMe: 'Nic na Ciebie nie czeka',
+      awaitingReply: 'Wszystko na bieżąco',
+      unassigned: 'Wszystko przypisane',
+      overdue: 'Wszystko w terminie',
+      createdByMe: 'Nie masz zgłoszeń',
+    },
+    emptyMessages: {
+      all: 'Otwórz projekt, aby dodać pierwsze zgłoszenie.',
+      assignedToMe: 'Tu zobaczysz otwarte zgłoszenia przypisane do Ciebie.',
+      awaitingReply: 'Żaden klient nie czeka na odpowiedź.',
+      unassigned: 'Każde otwarte zgłoszenie ma wykonawcę.',
+      overdue: 'Żadne otwarte zgłoszenie nie jest opóźnione.',
+      createdByMe: 'Otwórz projekt, aby dodać zgłoszenie.',
     },
   },
 };

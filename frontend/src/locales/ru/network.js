@@ -7,7 +7,8 @@ export default {
   },
   unsent: {
     title: 'Исходящие и черновики',
-    emptyTitle: 'Ничего не ждёт отправки',
+    emptyTitle: 'Всё отправлено',
+    emptyMessage: 'Здесь хранятся черновики и неотправленные сообщения.',
     types: {
       comment: 'Комментарий',
       commentEdit: 'Правка комментария',

@@ -20,7 +20,6 @@ export default {
     closed: 'Закрытые',
     anyone: 'Любой',
     clear: 'Сбросить фильтры',
-    clearShort: 'Сбросить',
     showTickets: 'Показать заявки',
   },
   list: {
@@ -66,13 +65,21 @@ export default {
       overdue: 'Просроченные',
       createdByMe: 'Созданы мной',
     },
-    empty: {
+    emptyTitles: {
       all: 'Заявок пока нет',
-      assignedToMe: 'Вам ничего не назначено',
-      awaitingReply: 'Никто из клиентов не ждёт ответа',
-      unassigned: 'У всех открытых заявок есть исполнитель',
-      overdue: 'Просроченных заявок нет',
-      createdByMe: 'Вы ещё не создавали заявок',
+      assignedToMe: 'Для вас заявок нет',
+      awaitingReply: 'Всем ответили',
+      unassigned: 'Всё назначено',
+      overdue: 'Всё в срок',
+      createdByMe: 'У вас пока нет заявок',
+    },
+    emptyMessages: {
+      all: 'Откройте проект, чтобы создать первую.',
+      assignedToMe: 'Здесь появятся открытые заявки, назначенные вам.',
+      awaitingReply: 'Никто из клиентов не ждёт ответа.',
+      unassigned: 'У каждой открытой заявки есть исполнитель.',
+      overdue: 'Просроченных заявок нет.',
+      createdByMe: 'Откройте проект, чтобы создать заявку.',
     },
   },
 };

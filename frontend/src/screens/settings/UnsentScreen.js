@@ -33,7 +33,11 @@ export default function UnsentScreen({ navigation }) {
       {items.length > 0 ? (
         items.map(renderItem)
       ) : (
-        <EmptyState icon="checkmark-done-outline" title={t('network.unsent.emptyTitle')} />
+        <EmptyState
+          icon="checkmark-done-outline"
+          title={t('network.unsent.emptyTitle')}
+          message={t('network.unsent.emptyMessage')}
+        />
       )}
     </FormScreen>
   );

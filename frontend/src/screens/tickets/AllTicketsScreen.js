@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useListTicketsInfiniteQuery } from '../../api/ticket.api';
+import AllTicketsEmptyState from '../../components/tickets/AllTicketsEmptyState';
 import TicketRow from '../../components/tickets/TicketRow';
-import EmptyState from '../../components/ui/EmptyState';
 import PagedList from '../../components/ui/PagedList';
 import PillRadioGroup from '../../components/ui/PillRadioGroup';
 import Screen from '../../components/ui/Screen';
@@ -14,8 +14,6 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMembership } from '../../hooks/useMembership';
 import { getTicketViews } from '../../utils/ticketFilters';
 
-const DEFAULT_VIEW = 'all';
-
 function renderTicket({ item }) {
   return <TicketRow ticket={item} hasProjectName />;
 }
@@ -23,24 +21,14 @@ function renderTicket({ item }) {
 export default function AllTicketsScreen() {
   const { t } = useTranslation();
   const views = getTicketViews(useMembership());
-  const [selectedView, setSelectedView] = useState(DEFAULT_VIEW);
+  const [selectedView, setSelectedView] = useState('all');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const query = useListTicketsInfiniteQuery({ ...views[selectedView], search });
   const viewOptions = Object.keys(views).map((value) => ({ value, label: t(`tickets.all.views.${value}`) }));
 
-  const emptyState = search ? (
-    <EmptyState
-      icon="search"
-      color="textMuted"
-      title={t('tickets.list.noMatchTitle')}
-      message={t('tickets.all.noMatchMessage')}
-      actionLabel={t('tickets.all.searchAll')}
-      actionVariant="secondary"
-      onAction={selectedView === DEFAULT_VIEW ? undefined : () => setSelectedView(DEFAULT_VIEW)}
-    />
-  ) : (
-    <EmptyState icon="file-tray-outline" title={t(`tickets.all.empty.${selectedView}`)} />
+  const emptyState = (
+    <AllTicketsEmptyState view={selectedView} hasSearch={search !== ''} onViewChange={setSelectedView} />
   );
 
   return (
