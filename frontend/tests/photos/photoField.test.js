@@ -5,6 +5,7 @@ import { advanceTime, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests } from '../helpers/mockApi';
 import { addGalleryPhoto, renderNewTicket } from '../tickets/ticketFixtures';
+import { mockStalledUpload } from './photoFixtures';
 
 const CAMERA_ASSET = { uri: 'file:///camera/photo.jpg' };
 
@@ -13,13 +14,6 @@ async function submitTicket() {
   await enterText('Title', 'With photos');
   await pressButton('Create ticket');
   return listRequests('POST', '/tickets')[0]?.body;
-}
-
-function mockStalledUpload({ fileTransfer }) {
-  return jest.spyOn(fileTransfer, 'uploadFile').mockImplementation(({ onProgress, signal }) => {
-    onProgress({ loadedBytes: 40, totalBytes: 100 });
-    return new Promise((resolve, reject) => signal.addEventListener('abort', reject));
-  });
 }
 
 describe('picking', () => {

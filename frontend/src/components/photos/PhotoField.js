@@ -1,33 +1,22 @@
 import { MAX_PHOTO_COUNT } from '@kwitek/common';
 import { without } from 'es-toolkit';
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
-import { useUploadFieldController } from '../../hooks/useUploadFieldController';
+import { usePhotoField } from '../../hooks/usePhotoField';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { useUploads } from '../../hooks/useUploads';
 import FormField from '../ui/FormField';
 import IconButton from '../ui/IconButton';
 import AttachmentTiles from './AttachmentTiles';
 import { photoStyles } from './photoStyles';
 
-/**
- * Edits two values of a react-hook-form `form`: `photoUrls`, and `pendingFiles` for photos not yet uploaded.
- * The latter makes them part of the form's draft and dirty state, and is empty whenever the form submits.
- */
+/** Edits two values of a react-hook-form `form`: `photoUrls`, and `pendingFiles` for photos not yet uploaded. */
 export default function PhotoField({ form, pickerKey }) {
   const { t } = useTranslation();
   const setPhotoUrls = (urls) => form.setValue('photoUrls', urls, { shouldDirty: true });
-  const photoUploads = useUploads(({ url }) => setPhotoUrls([...form.getValues('photoUrls'), url]), {
-    interruptedFiles: form.getValues('pendingFiles'),
-  });
-  const { pendingFiles, isPreparing, blockingReason, setIsPreparing, startUploads } = photoUploads;
-  const { value: photoUrls, errorText } = useUploadFieldController({
-    control: form.control,
-    name: 'photoUrls',
-    blockingReason,
-  });
+  const addPhoto = ({ url }) => setPhotoUrls([...form.getValues('photoUrls'), url]);
+  const { value: photoUrls, errorText, photoUploads } = usePhotoField(form, 'photoUrls', addPhoto);
+  const { pendingFiles, isPreparing, setIsPreparing, startUploads } = photoUploads;
   const photoCount = photoUrls.length + pendingFiles.length;
   const limit = MAX_PHOTO_COUNT - photoCount;
   const { openPicker, pickerSheet } = usePhotoPicker({
@@ -36,13 +25,6 @@ export default function PhotoField({ form, pickerKey }) {
     onPick: startUploads,
     onPreparingChange: setIsPreparing,
   });
-
-  const savePendingFiles = useEffectEvent(() =>
-    form.setValue('pendingFiles', pendingFiles, { shouldDirty: true }),
-  );
-  useEffect(() => {
-    savePendingFiles();
-  }, [pendingFiles.length]);
 
   return (
     <FormField label={t('photos.fieldLabel', { photoCount, maxCount: MAX_PHOTO_COUNT })} error={errorText}>

@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
-import { useUploadFieldController } from '../../hooks/useUploadFieldController';
+import { usePhotoField } from '../../hooks/usePhotoField';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { useUploads } from '../../hooks/useUploads';
 import FormField from '../ui/FormField';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 import UploadStatusRow from './UploadStatusRow';
 
 /**
- * Edits the value `name` of a react-hook-form `form`: the URL of one uploaded photo, or null.
+ * Edits two values of a react-hook-form `form`: `name`, the URL of one photo or null, and `pendingFiles`.
  * `renderPreview(url)` also receives the local URI of a photo that is being uploaded.
  */
 export default function SinglePhotoField({
@@ -21,14 +20,9 @@ export default function SinglePhotoField({
   badgeInset = 0,
   style,
 }) {
-  const setPhotoUrl = (url) => form.setValue(name, url, { shouldDirty: true });
-  const photoUploads = useUploads(({ url }) => setPhotoUrl(url));
-  const { uploads, blockingReason, setIsPreparing, startUploads, retryUpload, cancelUpload } = photoUploads;
-  const { value: photoUrl, errorText } = useUploadFieldController({
-    control: form.control,
-    name,
-    blockingReason,
-  });
+  const setUrl = (url) => form.setValue(name, url, { shouldDirty: true });
+  const { value: photoUrl, errorText, photoUploads } = usePhotoField(form, name, ({ url }) => setUrl(url));
+  const { uploads, setIsPreparing, startUploads, retryUpload, cancelUpload } = photoUploads;
   const [upload] = uploads;
 
   function replaceUpload(files) {
@@ -41,7 +35,7 @@ export default function SinglePhotoField({
     limit: 1,
     onPick: replaceUpload,
     onPreparingChange: setIsPreparing,
-    onRemove: photoUrl && !upload ? () => setPhotoUrl(null) : undefined,
+    onRemove: photoUrl && !upload ? () => setUrl(null) : undefined,
   });
 
   return (

@@ -23,12 +23,12 @@ export default function EditProjectForm({ project }) {
   const navigation = useNavigation();
   const [updateProject] = useUpdateProjectMutation();
   const lifecycle = useProjectLifecycle(project);
-  const form = useForm({ defaultValues: { name, coverUrl, workspaceId, clientIds } });
+  const form = useForm({ defaultValues: { name, coverUrl, pendingFiles: [], workspaceId, clientIds } });
   const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, saveChanges, {
     onSuccess: () => navigation.goBack(),
   });
 
-  function saveChanges(values) {
+  function saveChanges({ pendingFiles, ...values }) {
     const initialValues = form.formState.defaultValues;
     const changes = getChangedFields(values, initialValues);
     if (changes.clientIds) {

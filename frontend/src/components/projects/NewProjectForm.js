@@ -14,13 +14,19 @@ export default function NewProjectForm({ initialWorkspaceId = null }) {
   const navigation = useNavigation();
   const [createProject] = useCreateProjectMutation();
   const form = useForm({
-    defaultValues: { name: '', coverUrl: null, workspaceId: initialWorkspaceId, clientIds: [] },
+    defaultValues: {
+      name: '',
+      coverUrl: null,
+      pendingFiles: [],
+      workspaceId: initialWorkspaceId,
+      clientIds: [],
+    },
   });
   const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, saveProject, {
     onSuccess: (project) => navigation.replace('ProjectDetail', { projectId: project.id }),
   });
 
-  function saveProject(values, { idempotencyKey }) {
+  function saveProject({ pendingFiles, ...values }, { idempotencyKey }) {
     return createProject({
       ...values,
       workspaceId: values.workspaceId ?? undefined,

@@ -20,7 +20,7 @@ export default function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const { user } = useAccount();
   const [updateAccount] = useUpdateAccountMutation();
-  const form = useForm({ defaultValues: { name: user.name, avatarUrl: user.avatarUrl } });
+  const form = useForm({ defaultValues: { name: user.name, avatarUrl: user.avatarUrl, pendingFiles: [] } });
   const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, saveChanges, {
     onSuccess: () => navigation.goBack(),
   });
