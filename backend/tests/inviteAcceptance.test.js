@@ -136,3 +136,25 @@ test('returns wrong_password to a caller who sends their own email', async () =>
 
   assert.deepEqual(getStatusAndCode(response), [401, 'wrong_password']);
 });
+
+test("treats an existing account's short password as a wrong one", async () => {
+  const { user, invite } = await inviteExistingAccount();
+
+  const response = await postInviteAcceptance(invite, { email: user.email, password: 'short' });
+
+  assert.deepEqual(getStatusAndCode(response), [401, 'wrong_password']);
+});
+
+for (const [passwordLength, expectedError] of [
+  [7, { code: 'too_short', limit: 8 }],
+  [129, { code: 'too_long', limit: 128 }],
+]) {
+  test(`refuses a new account's password of ${passwordLength} characters`, async () => {
+    const { admin } = await createTestPanel();
+    const invite = await createTestInvite(admin);
+
+    const response = await postInviteAcceptance(invite, { password: 'p'.repeat(passwordLength) });
+
+    assert.deepEqual(response.body.fields, { password: expectedError });
+  });
+}

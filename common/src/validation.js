@@ -39,6 +39,11 @@ export function validatePassword(password) {
   return null;
 }
 
+/** For a password that may be an existing one. `validateText` would reject one that consists of spaces. */
+export function validatePasswordPresence(password) {
+  return password === '' ? { code: 'required' } : null;
+}
+
 export function validateEmail(email) {
   const textError = validateText(email, { isRequired: true, maxLength: MAX_EMAIL_LENGTH });
   if (textError) return textError;

@@ -1,7 +1,8 @@
+import { validatePassword } from '@kwitek/common';
 import { db } from '../config/database.js';
 import * as memberModel from '../models/member.model.js';
 import * as userModel from '../models/user.model.js';
-import { ApiError, assertValidField } from '../utils/errors.js';
+import { ApiError, assertNoFieldError, assertValidField } from '../utils/errors.js';
 import { runWithNewUser, runWithVerifiedUser } from './credentials.service.js';
 import { getOpenInvite, redeemInvite } from './invite.service.js';
 import { createPanel } from './panel.service.js';
@@ -58,6 +59,7 @@ export async function acceptInvite({ code, email: expectedEmail, ...fields }) {
     return runWithVerifiedUser({ credentials, password: fields.password, errorCode }, joinPanel);
   }
   assertValidField(fields.name, 'name', 'required');
+  assertNoFieldError('password', validatePassword(fields.password));
   // The address is taken by now if a concurrent request has accepted this invite.
   return runWithNewUser({ ...fields, email, errorCode: 'invite_invalid' }, joinPanel);
 }

@@ -4,7 +4,7 @@ import { v7 as createUuid } from 'uuid';
 import { db, runTransaction } from '../config/database.js';
 import * as meetingModel from '../models/meeting.model.js';
 import * as participantModel from '../models/participant.model.js';
-import { ApiError, assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
+import { assertAllowed, assertNoFieldError, assertValidField, requireRecord } from '../utils/errors.js';
 import { computeMeetingEdits, isTimeChanged } from '../utils/meetingEdits.js';
 import { toSinglePage } from '../utils/page.js';
 import { expandSchedule } from '../utils/recurrence.js';
@@ -15,8 +15,7 @@ import { announceMeetingEdits } from './meetingNotification.service.js';
 import { getVisibleTicketKeys } from './ticket.service.js';
 
 function assertValidInterval({ startAt, endAt }) {
-  const fieldError = validateMeetingInterval(startAt, endAt);
-  if (fieldError) throw new ApiError('invalid_input', { fields: { endAt: fieldError } });
+  assertNoFieldError('endAt', validateMeetingInterval(startAt, endAt));
 }
 
 function includeOrganizer(participantIds, organizerId) {

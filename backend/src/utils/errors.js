@@ -39,6 +39,11 @@ export class ApiError extends Error {
   }
 }
 
+/** `fieldError` is the result of a validator of `@kwitek/common`: null or `{code, limit?}`. */
+export function assertNoFieldError(field, fieldError) {
+  if (fieldError) throw new ApiError('invalid_input', { fields: { [field]: fieldError } });
+}
+
 /** `code` is a key of the `fieldErrors` texts. */
 export function assertValidField(isValid, field, code) {
   if (!isValid) throw new ApiError('invalid_input', { fields: { [field]: { code } } });

@@ -11,11 +11,11 @@ import {
 
 const emailRule = checkEmail(body('email'));
 const codeRule = checkString(body('code')).customSanitizer(normalizeCode);
+const passwordRule = checkString(body('password'));
 
 export const newPasswordRule = checkWithValidator(checkString(body('password')), validatePassword);
 
-const newAccountRules = [
-  newPasswordRule,
+const profileRules = [
   checkNullableText(body('name'), { ...TEXT_RULES.userName, isRequired: false }),
   checkEnum(body('language').optional(), LANGUAGES),
   checkTimeZone(body('timeZone').optional()),
@@ -24,9 +24,16 @@ const newAccountRules = [
 export const signUpRules = [
   emailRule,
   checkNullableText(body('panelName'), { ...TEXT_RULES.panelName, isRequired: false }),
-  ...newAccountRules,
+  newPasswordRule,
+  ...profileRules,
 ];
-export const signInRules = [emailRule, checkString(body('password'))];
-export const acceptInviteRules = [codeRule, checkEmail(body('email').optional()), ...newAccountRules];
+export const signInRules = [emailRule, passwordRule];
+// The service checks the length of `password`, because only a new account's password has to meet it.
+export const acceptInviteRules = [
+  codeRule,
+  checkEmail(body('email').optional()),
+  passwordRule,
+  ...profileRules,
+];
 export const requestResetRules = [emailRule];
 export const confirmResetRules = [emailRule, codeRule, newPasswordRule];

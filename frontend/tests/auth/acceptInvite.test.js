@@ -8,13 +8,24 @@ import { mockAuthentication, renderAuthScreen } from './authFixtures';
 
 const ACCEPT_URL = '/auth/invite/accept';
 
-async function submitInvite(code = 'k7mq-4xrd') {
+async function submitInvite({ code = 'k7mq-4xrd', password = 'long enough' } = {}) {
   const runtime = await renderAuthScreen('AcceptInvite');
   await enterText('Invite code', code);
   await enterText('Name', 'Anna');
-  await enterText('Password', 'long enough');
+  await enterText('Password', password);
   await pressButton('Accept invite');
   return runtime;
+}
+
+async function submitInviteWithAccount() {
+  await renderAuthScreen('AcceptInvite', { hasAccount: true });
+  await enterText('Invite code', 'K7MQ4XRD');
+  await enterText('Password', 'long enough');
+  await pressButton('Accept invite');
+}
+
+function mockFieldErrors(fields) {
+  mockApi.onPost(ACCEPT_URL).reply(400, { code: 'invalid_input', fields });
 }
 
 test('signs in with a code typed in lower case with a dash', async () => {
@@ -36,7 +47,7 @@ test.each(LANGUAGES)('extracts the code from a pasted share text in the language
 });
 
 test('does not count a dash towards the length of the code', async () => {
-  await submitInvite('K7MQ-4XR');
+  await submitInvite({ code: 'K7MQ-4XR' });
 
   expect(screen.getByRole('alert')).toHaveTextContent('Use at least 8 characters');
 });
@@ -71,11 +82,33 @@ test('asks for the current password when the address has an account', async () =
 
 test('sends no name for an existing account', async () => {
   mockAuthentication(ACCEPT_URL);
-  await renderAuthScreen('AcceptInvite', { hasAccount: true });
 
-  await enterText('Invite code', 'K7MQ4XRD');
-  await enterText('Password', 'long enough');
-  await pressButton('Accept invite');
+  await submitInviteWithAccount();
 
   expect(listRequests('POST', ACCEPT_URL)[0].body).not.toHaveProperty('name');
+});
+
+test('asks for the current password after a short one when the address has an account', async () => {
+  mockApi.onPost(ACCEPT_URL).reply(401, { code: 'account_password_required' });
+
+  await submitInvite({ password: 'short' });
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Enter its current password/);
+});
+
+test("shows the server's minimum length for a new account's password", async () => {
+  mockFieldErrors({ password: { code: 'too_short', limit: 8 } });
+
+  await submitInvite({ password: 'short' });
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Use at least 8 characters');
+});
+
+test('asks for a name when the code was sent to an address without an account', async () => {
+  mockFieldErrors({ name: { code: 'required' } });
+
+  await submitInviteWithAccount();
+
+  expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+  expect(screen.getByRole('alert')).toHaveTextContent(i18n.t('fieldErrors.required'));
 });

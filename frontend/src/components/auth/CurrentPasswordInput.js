@@ -1,10 +1,6 @@
+import { validatePasswordPresence } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
 import ControlledInput from '../ui/ControlledInput';
-
-// `validateText` trims, so it would reject a password that consists of spaces.
-function validateCurrentPassword(password) {
-  return password === '' ? { code: 'required' } : null;
-}
 
 export default function CurrentPasswordInput(inputProps) {
   const { t } = useTranslation();
@@ -14,7 +10,7 @@ export default function CurrentPasswordInput(inputProps) {
       name="password"
       type="password"
       label={t('auth.password')}
-      validate={validateCurrentPassword}
+      validate={validatePasswordPresence}
       returnKeyType="go"
       {...inputProps}
     />

@@ -1,3 +1,4 @@
+import { validatePasswordPresence } from '@kwitek/common';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import AuthScreen from '../../components/auth/AuthScreen';
@@ -25,6 +26,7 @@ export default function AcceptInviteScreen({ navigation, route }) {
       await acceptInvite(hasAccount ? credentials : { ...credentials, name });
     } catch (error) {
       if (error.code === 'account_password_required') navigation.setParams({ hasAccount: true });
+      if (error.fields?.name) navigation.setParams({ hasAccount: false });
       throw error;
     }
   }
@@ -37,8 +39,10 @@ export default function AcceptInviteScreen({ navigation, route }) {
       ) : (
         <>
           <NameInput control={form.control} {...getNextFieldProps(form, 'password')} />
+          {/* Only the server knows whether the password is a new one, so it checks the length. */}
           <NewPasswordInput
             control={form.control}
+            validate={validatePasswordPresence}
             hint={t('auth.invite.passwordHint')}
             onSubmitEditing={submitForm}
           />
