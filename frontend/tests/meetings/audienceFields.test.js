@@ -4,7 +4,7 @@ import { pressButton, pressControl } from '../helpers/interactions';
 import { mockApi } from '../helpers/mockApi';
 import { buildPage, buildProject } from '../helpers/records';
 import { renderScreen } from '../helpers/renderScreen';
-import { renderEditor, selectOption } from './meetingFixtures';
+import { mockMeeting, renderEditor, selectOption } from './meetingFixtures';
 
 test.each([
   ['only staff without a project', null, ['Olga Petrova', 'Marek Nowak']],
@@ -46,4 +46,29 @@ test('lists the projects on Retry after their request failed', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByRole('radio', { name: 'Website' })).toBeOnTheScreen();
+});
+
+test('names a selected project that is archived', async () => {
+  const project = buildProject({ id: 'project-3', name: 'Old site', archived: true });
+  mockApi.onGet('/projects/project-3').reply(200, project);
+
+  await renderEditor({ projectId: 'project-3' });
+
+  expect(screen.getByRole('button', { name: 'Project' })).toHaveTextContent(/Old site/);
+});
+
+describe('an edited meeting whose project and member requests fail', () => {
+  beforeEach(async () => {
+    mockMeeting();
+    for (const url of ['/projects', '/projects/project-1', '/members']) mockApi.onGet(url).networkError();
+    await renderScreen(MeetingEditorScreen, { params: { meetingId: 'meeting-1' } });
+  });
+
+  test('names its project', () => {
+    expect(screen.getByRole('button', { name: 'Project' })).toHaveTextContent(/Website/);
+  });
+
+  test('names its participants', () => {
+    expect(screen.getByRole('button', { name: 'Participants, Marek Nowak, Olga Petrova' })).toBeOnTheScreen();
+  });
 });

@@ -1,23 +1,22 @@
+import { unionBy } from 'es-toolkit';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useListMembersQuery } from '../../api/member.api';
-import { useListProjectsQuery } from '../../api/project.api';
+import { useAccount } from '../../hooks/useAccount';
 import { useOverlay } from '../../hooks/useOverlay';
 import { createFieldRules } from '../../utils/forms';
 import { validateParticipants } from '../../utils/meetingForm';
 import AvatarStack from '../ui/AvatarStack';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
-import QueryState from '../ui/QueryState';
-import OptionRow from './OptionRow';
 import ParticipantSheet from './ParticipantSheet';
+import ProjectRow from './ProjectRow';
 
 /** The project and the participants. They share a card because the project decides who may join. */
-export default function AudienceFields({ form, organizerId }) {
+export default function AudienceFields({ form, meeting }) {
   const { t } = useTranslation();
   const participantSheet = useOverlay();
-  const projectsQuery = useListProjectsQuery();
-  const projects = projectsQuery.data ?? [];
+  const { user: currentUser } = useAccount();
   const membersQuery = useListMembersQuery();
   const members = membersQuery.data ?? [];
 
@@ -29,7 +28,11 @@ export default function AudienceFields({ form, organizerId }) {
     name: 'participantIds',
     rules: createFieldRules((userIds, { projectId }) => validateParticipants(userIds, projectId, members)),
   });
-  const people = members.map(({ user }) => user).filter(({ id }) => participantsField.value.includes(id));
+  // The initial participants are shown even if the member list has not loaded.
+  const initialParticipants = meeting?.participants ?? [{ user: currentUser }];
+  const people = unionBy(members, initialParticipants, ({ user }) => user.id)
+    .map(({ user }) => user)
+    .filter(({ id }) => participantsField.value.includes(id));
 
   function changeProject(projectId) {
     projectField.onChange(projectId);
@@ -39,18 +42,7 @@ export default function AudienceFields({ form, organizerId }) {
 
   return (
     <ListGroup error={(errors.projectId ?? errors.participantIds)?.message}>
-      <OptionRow
-        icon="albums-outline"
-        label={t('meetings.fields.project')}
-        options={[
-          { value: null, label: t('meetings.noProject'), description: t('meetings.noProjectHint') },
-          ...projects.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
-        value={projectField.value}
-        onChange={changeProject}
-      >
-        {!projectsQuery.data && <QueryState query={projectsQuery} isCompact />}
-      </OptionRow>
+      <ProjectRow meeting={meeting} projectId={projectField.value} onChange={changeProject} />
       <ListRow
         icon="people-outline"
         label={t('meetings.fields.participants')}
@@ -62,7 +54,7 @@ export default function AudienceFields({ form, organizerId }) {
         {...participantSheet.props}
         membersQuery={membersQuery}
         projectId={projectField.value}
-        organizerId={organizerId}
+        organizerId={meeting ? meeting.organizerId : currentUser.id}
         value={participantsField.value}
         onChange={participantsField.onChange}
       />

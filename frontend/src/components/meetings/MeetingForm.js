@@ -53,7 +53,7 @@ export default function MeetingForm({ meeting, presets }) {
       />
       <IntervalFields form={form} />
       <ScheduleFields control={control} isNew={!meeting} />
-      <AudienceFields form={form} organizerId={meeting ? meeting.organizerId : userId} />
+      <AudienceFields form={form} meeting={meeting} />
       <ConflictWarnings control={control} meetingId={meeting?.id} />
       {isParticipant && <Controller control={control} name="syncToDevice" render={renderSyncField} />}
       <AgendaField control={control} />
