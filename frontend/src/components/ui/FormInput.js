@@ -12,6 +12,8 @@ const PROPS_BY_TYPE = {
   url: { ...VERBATIM_PROPS, inputMode: 'url' },
   password: { ...VERBATIM_PROPS, autoComplete: 'current-password' },
   newPassword: { ...VERBATIM_PROPS, autoComplete: 'new-password' },
+  // One line of text that wraps instead of scrolling sideways. The return key submits it.
+  wrappingLine: { multiline: true, returnKeyType: 'done', submitBehavior: 'blurAndSubmit' },
 };
 
 export default function FormInput({
@@ -22,6 +24,7 @@ export default function FormInput({
   icon,
   trailing,
   style,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -30,6 +33,12 @@ export default function FormInput({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const isPassword = type === 'password' || type === 'newPassword';
+  const isWrappingLine = type === 'wrappingLine';
+
+  function handleChangeText(text) {
+    // A multiline input keeps the line breaks of pasted text.
+    onChangeText(isWrappingLine ? text.replace(/[\r\n]+/g, ' ') : text);
+  }
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -52,9 +61,14 @@ export default function FormInput({
           placeholderTextColor={theme.colors.textMuted}
           cursorColor={theme.colors.accent}
           selectionColor={getTint('accent', 0.6)}
+          onChangeText={handleChangeText}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            isWrappingLine && styles.wrappingLine,
+            inputProps.multiline && styles.multiline,
+          ]}
           {...PROPS_BY_TYPE[type]}
           {...inputProps}
         />
@@ -94,5 +108,6 @@ const styles = StyleSheet.create({
     fontSize: theme.textStyles.body.fontSize,
     color: theme.colors.text,
   },
+  wrappingLine: { maxHeight: 160, paddingVertical: 15 },
   multiline: { minHeight: 96, maxHeight: 220, paddingVertical: 14, textAlignVertical: 'top' },
 });

@@ -29,6 +29,7 @@ export default function TitleDescriptionFields({
       <ControlledInput
         {...getFieldProps('title')}
         {...getNextFieldProps(form, descriptionName)}
+        type="wrappingLine"
         textRule={TEXT_RULES.title}
         autoFocus={autoFocus}
       />
