@@ -3,7 +3,7 @@ const IS_OPEN = "status not in ('done', 'rejected')";
 export async function up(knex) {
   await knex.raw(`
     create table tickets (
-      id uuid primary key,
+      id uuid,
       panel_id uuid not null,
       project_id uuid not null,
       number integer not null,
@@ -32,6 +32,8 @@ export async function up(knex) {
       search_vector tsvector not null,
       created_at timestamptz(3) not null default clock_timestamp(),
       updated_at timestamptz(3) not null default clock_timestamp(),
+      -- Covers a visibility check by id. Otherwise its generic plan reads all of a panel's index entries.
+      primary key (id) include (panel_id, project_id),
       unique (panel_id, number),
       foreign key (panel_id, project_id) references projects (panel_id, id) on delete cascade
     );
