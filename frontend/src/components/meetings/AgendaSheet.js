@@ -56,7 +56,7 @@ export default function AgendaSheet({ projectId, ...sheetProps }) {
       isMultiple
       {...sheetProps}
     >
-      <QueryState query={query} isCompact>
+      <QueryState query={query} isCompact RowComponent={SheetRow}>
         {renderListEnd}
       </QueryState>
     </OptionSheet>

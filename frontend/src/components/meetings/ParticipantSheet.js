@@ -6,6 +6,7 @@ import Avatar from '../ui/Avatar';
 import AppText from '../ui/AppText';
 import OptionSheet from '../ui/OptionSheet';
 import QueryState from '../ui/QueryState';
+import SheetRow from '../ui/SheetRow';
 
 export default function ParticipantSheet({ membersQuery, projectId, organizerId, value, ...sheetProps }) {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export default function ParticipantSheet({ membersQuery, projectId, organizerId,
       value={value}
       {...sheetProps}
     >
-      <QueryState query={membersQuery} isCompact>
+      <QueryState query={membersQuery} isCompact RowComponent={SheetRow}>
         {() =>
           !projectId && (
             <AppText variant="secondary" color="textMuted">

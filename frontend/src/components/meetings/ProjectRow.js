@@ -3,6 +3,7 @@ import { useListProjectsQuery } from '../../api/project.api';
 import { useProject } from '../../hooks/useProject';
 import { getErrorText } from '../../utils/toast';
 import QueryState from '../ui/QueryState';
+import SheetRow from '../ui/SheetRow';
 import OptionRow from './OptionRow';
 
 /** Offers the active projects. `meeting` is the edited meeting, if any. */
@@ -35,7 +36,7 @@ export default function ProjectRow({ meeting, projectId, onChange }) {
       value={projectId}
       onChange={onChange}
     >
-      {!projectsQuery.data && <QueryState query={projectsQuery} isCompact />}
+      {!projectsQuery.data && <QueryState query={projectsQuery} isCompact RowComponent={SheetRow} />}
     </OptionRow>
   );
 }

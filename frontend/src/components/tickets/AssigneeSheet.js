@@ -5,6 +5,7 @@ import Avatar from '../ui/Avatar';
 import IconHalo from '../ui/IconHalo';
 import OptionSheet from '../ui/OptionSheet';
 import QueryState from '../ui/QueryState';
+import SheetRow from '../ui/SheetRow';
 
 const AVATAR_SIZE = 32;
 
@@ -42,7 +43,7 @@ export default function AssigneeSheet({ extraOptions, onChange, ...sheetProps })
       onChange={handleChange}
       {...sheetProps}
     >
-      <QueryState query={query} isCompact>
+      <QueryState query={query} isCompact RowComponent={SheetRow}>
         {() => null}
       </QueryState>
     </OptionSheet>

@@ -5,8 +5,8 @@ import AppText from './AppText';
 import EmptyState from './EmptyState';
 import ListRow from './ListRow';
 
-/** With `isCompact` it is a row for a ListGroup, for a section that fails while its screen stays usable. */
-export default function QueryError({ error, isCompact = false, onRetry }) {
+/** With `isCompact` it is one `RowComponent`, for a section that fails while its screen stays usable. */
+export default function QueryError({ error, isCompact = false, RowComponent = ListRow, onRetry }) {
   const { t } = useTranslation();
   const isOffline = useConnectivity() === 'offline';
   const { icon, color, title } = isOffline
@@ -15,7 +15,7 @@ export default function QueryError({ error, isCompact = false, onRetry }) {
 
   if (isCompact) {
     return (
-      <ListRow
+      <RowComponent
         icon={icon}
         iconColor={color}
         label={title}
