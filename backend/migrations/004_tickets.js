@@ -56,8 +56,11 @@ export async function up(knex) {
     create index on tickets (assignee_id, project_id) where assignee_id is not null and ${IS_OPEN};
     create index on tickets (project_id, due_at) where due_at is not null and ${IS_OPEN};
     create index on tickets (due_at) where due_at is not null and ${IS_OPEN};
+
     -- Every search scans the pending list, so it is kept at the minimum size.
     create index on tickets using gin (search_vector) with (gin_pending_list_limit = 64);
+    -- With the default of 100, the planner takes some common prefixes for rare and sorts all of their matches.
+    alter table tickets alter search_vector set statistics 300;
 
     create table status_changes (
       id uuid primary key default gen_random_uuid(),
