@@ -41,16 +41,14 @@ export default function WeekView({ now, selectedDayKey, projectId, onSelectDay, 
             style={styles.strip}
           />
         </View>
-        <View style={styles.grid}>
-          <TimeGrid refreshControl={refreshControl}>
-            <PageStrip
-              pager={pager}
-              renderPage={(dayKey) => <WeekColumns selectedDayKey={dayKey} onPlan={onPlan} {...pageProps} />}
-              style={styles.strip}
-            />
-          </TimeGrid>
-          {!isLoaded && <PendingMonthCard query={query} style={styles.pendingCard} />}
-        </View>
+        {!isLoaded && <PendingMonthCard query={query} style={styles.pendingCard} />}
+        <TimeGrid refreshControl={refreshControl}>
+          <PageStrip
+            pager={pager}
+            renderPage={(dayKey) => <WeekColumns selectedDayKey={dayKey} onPlan={onPlan} {...pageProps} />}
+            style={styles.strip}
+          />
+        </TimeGrid>
       </PeriodPager>
       {openDayKey !== null && (
         <DaySheet
@@ -70,6 +68,5 @@ export default function WeekView({ now, selectedDayKey, projectId, onSelectDay, 
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 1, borderBottomColor: theme.colors.border },
   strip: { marginLeft: TIME_AXIS_WIDTH },
-  grid: { flex: 1 },
-  pendingCard: { position: 'absolute', left: 0, right: 0, top: 0, padding: theme.spacing.lg },
+  pendingCard: { paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.sm },
 });
