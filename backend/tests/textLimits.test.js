@@ -22,10 +22,11 @@ const TEXT_FIELDS = [
   routes.flatMap((route) => Object.entries(rules).map(([field, rule]) => ({ route, field, rule }))),
 );
 
-const SYNTAX_TEXT = `'"? \\? $1 :a {{b}} <i>\r\n%`;
-const trimmedTexts = fc
+const SYNTAX_TEXT = `'"? \\? $1 :a {{b}} <i> %`;
+const SPACED_TEXT = 'Price  list\r\n\t2027';
+const textsWithoutWhitespace = fc
   .string({ unit: 'binary', minLength: 1, maxLength: 40 })
-  .filter((text) => text === text.trim() && !text.includes('\0'));
+  .filter((text) => !/[\s\0]/.test(text));
 
 const scenario = await createScenario({ plan: 'pro' });
 
@@ -36,7 +37,7 @@ function sendText(route, field, text) {
 
 for (const { route, field, rule } of TEXT_FIELDS) {
   test(`${route} returns ${field} unchanged, up to ${rule.maxLength} characters`, async () => {
-    const property = fc.asyncProperty(trimmedTexts, async (text) => {
+    const property = fc.asyncProperty(textsWithoutWhitespace, async (text) => {
       const { body } = await sendText(route, field, text);
       assert.equal((body.user ?? body)[field], text);
     });
@@ -46,6 +47,13 @@ for (const { route, field, rule } of TEXT_FIELDS) {
       numRuns: 8,
       examples: [[SYNTAX_TEXT], ['😀'.repeat(rule.maxLength)]],
     });
+  });
+
+  test(`${route} normalizes the whitespace of ${field}`, async () => {
+    const { body } = await sendText(route, field, ` ${SPACED_TEXT}\n`);
+
+    const isSingleLine = ['name', 'title', 'location'].includes(field);
+    assert.equal((body.user ?? body)[field], isSingleLine ? 'Price list 2027' : SPACED_TEXT);
   });
 
   test(`${route} rejects ${field} of ${rule.maxLength + 1} characters`, async () => {

@@ -1,13 +1,13 @@
 /** Rules for `validateText`, shared by forms and request validation. Lengths count Unicode code points. */
 export const TEXT_RULES = {
-  userName: { isRequired: true, maxLength: 60 },
-  panelName: { isRequired: true, maxLength: 60 },
-  workspaceName: { isRequired: true, maxLength: 40 },
-  projectName: { isRequired: true, maxLength: 60 },
-  title: { isRequired: true, maxLength: 120 },
+  userName: { isRequired: true, isSingleLine: true, maxLength: 60 },
+  panelName: { isRequired: true, isSingleLine: true, maxLength: 60 },
+  workspaceName: { isRequired: true, isSingleLine: true, maxLength: 40 },
+  projectName: { isRequired: true, isSingleLine: true, maxLength: 60 },
+  title: { isRequired: true, isSingleLine: true, maxLength: 120 },
   description: { maxLength: 5000 },
   message: { maxLength: 3000 },
-  location: { maxLength: 200 },
+  location: { isSingleLine: true, maxLength: 200 },
   fileName: { isRequired: true, maxLength: 200 },
   search: { maxLength: 200 },
 };

@@ -1,6 +1,11 @@
 // `example.com:8080` has a port, not a scheme.
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i;
 
+/** Trims `text`. With `isSingleLine`, also replaces each run of whitespace, line breaks included, with a space. */
+export function normalizeText(text, { isSingleLine = false }) {
+  return (isSingleLine ? text.replace(/\s+/g, ' ') : text).trim();
+}
+
 export function normalizeEmail(email) {
   return email.trim().normalize('NFC').toLowerCase();
 }
@@ -22,7 +27,7 @@ export function normalizeLink(link) {
 }
 
 function normalizeName(name) {
-  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
+  return normalizeText(name.normalize('NFKC'), { isSingleLine: true }).toLowerCase();
 }
 
 /** Compares the name typed to confirm a deletion, ignoring case, spacing and Unicode form. */

@@ -10,7 +10,7 @@ import {
   MIN_OCCURRENCE_COUNT,
   MIN_PASSWORD_LENGTH,
 } from './limits.js';
-import { normalizeEmail, normalizeLink } from './normalization.js';
+import { normalizeEmail, normalizeLink, normalizeText } from './normalization.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const LINK_OPTIONS = {
@@ -25,8 +25,8 @@ export function getTextLength(text) {
   return [...text].length;
 }
 
-export function validateText(text, { isRequired = false, maxLength }) {
-  const textLength = getTextLength(text.trim());
+export function validateText(text, { isRequired = false, isSingleLine = false, maxLength }) {
+  const textLength = getTextLength(normalizeText(text, { isSingleLine }));
   if (isRequired && textLength === 0) return { code: 'required' };
   if (textLength > maxLength) return { code: 'too_long', limit: maxLength };
   return null;

@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isSameName, normalizeCode, normalizeEmail, normalizeLink } from '../src/index.js';
+import { isSameName, normalizeCode, normalizeEmail, normalizeLink, normalizeText } from '../src/index.js';
+
+test('normalizeText collapses the whitespace of a single-line text', () => {
+  assert.equal(normalizeText(' New\r\n\tprice   list ', { isSingleLine: true }), 'New price list');
+});
+
+test('normalizeText only trims any other text', () => {
+  assert.equal(normalizeText(' Steps:\n\n  1. Pay\n', {}), 'Steps:\n\n  1. Pay');
+});
 
 test('normalizeEmail trims and lowercases', () => {
   assert.equal(normalizeEmail(' User@Example.com '), 'user@example.com');

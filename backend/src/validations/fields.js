@@ -6,6 +6,7 @@ import {
   normalizeLink,
   validateEmail,
   validateLink,
+  normalizeText,
   validateText,
 } from '@kwitek/common';
 import { uniq } from 'es-toolkit';
@@ -39,7 +40,7 @@ export function checkString(chain) {
 
 export function checkText(chain, rule) {
   return checkWithValidator(checkString(chain), (text) => validateText(text, rule)).customSanitizer((text) =>
-    text.trim(),
+    normalizeText(text, rule),
   );
 }
 
