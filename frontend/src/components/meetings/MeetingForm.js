@@ -45,11 +45,11 @@ export default function MeetingForm({ meeting, presets }) {
       <ControlledInput
         control={control}
         name="title"
+        type="wrappingLine"
         label={t('meetings.fields.title')}
         placeholder={t('meetings.placeholders.title')}
         textRule={TEXT_RULES.title}
         autoFocus={!meeting}
-        returnKeyType="done"
       />
       <IntervalFields form={form} />
       <ScheduleFields control={control} isNew={!meeting} />
@@ -70,6 +70,7 @@ export default function MeetingForm({ meeting, presets }) {
       <ControlledInput
         control={control}
         name="location"
+        type="wrappingLine"
         icon="location-outline"
         label={t('meetings.fields.location')}
         placeholder={t('meetings.placeholders.location')}
