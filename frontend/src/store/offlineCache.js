@@ -10,10 +10,12 @@ export const MAX_CACHE_ENTRY_COUNT = 150;
 // Android reads at most about 2 MB per AsyncStorage entry, and a UTF-16 code unit takes up to 3 bytes.
 const MAX_STORED_CACHE_LENGTH = 600_000;
 
-function isUsefulOffline({ data, error, originalArgs }) {
+function isUsefulOffline({ data, endpointName, error, originalArgs }) {
   const isInaccessible = error?.status === 403 || error?.status === 404;
   const isSearch = isPlainObject(originalArgs) && Boolean(originalArgs.search);
-  return data !== undefined && !isInaccessible && !isSearch;
+  // Each change of a meeting's time or participants adds an entry, which would evict that of a screen.
+  const isConflictCheck = endpointName === 'listMeetingConflicts';
+  return data !== undefined && !isInaccessible && !isSearch && !isConflictCheck;
 }
 
 function listRetainedEntries(state) {

@@ -177,4 +177,14 @@ describe('entries without a mounted screen', () => {
 
     expect(api.util.selectCachedArgsForQuery(store.getState(), 'listTickets')).toEqual([]);
   });
+
+  test('are not kept for a check of meeting conflicts', async () => {
+    const { store } = await createTestRuntime();
+    const request = api.endpoints.listMeetingConflicts.initiate({ participantIds: [] }, { subscribe: false });
+    await store.dispatch(request).unwrap();
+
+    await advanceTime(120_000);
+
+    expect(api.util.selectCachedArgsForQuery(store.getState(), 'listMeetingConflicts')).toEqual([]);
+  });
 });
