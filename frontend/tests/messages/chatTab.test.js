@@ -40,6 +40,12 @@ describe('scrolled to older messages', () => {
 
     expect(screen.getByRole('button', { name: 'New messages' })).toBeVisible();
   });
+
+  test("does not announce the user's own message", async () => {
+    await emitSocketEvent('chat.message', buildChatMessage({ author: CURRENT_USER }));
+
+    expect(screen.getByRole('button', { name: 'Scroll to the newest' })).toBeVisible();
+  });
 });
 
 test('sends one photo without text', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getPageItems } from '../../api/lists';
 import { theme } from '../../constants/theme';
+import { useMembership } from '../../hooks/useMembership';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 
@@ -12,11 +13,14 @@ export const SCROLL_BUTTON_THRESHOLD = 80;
 /** An open thread raises no notification banner, so this announces messages that arrive out of view. */
 export default function ScrollToNewestButton({ query, onPress }) {
   const { t } = useTranslation();
-  const newestCreatedAt = getPageItems(query.currentData)[0]?.createdAt ?? '';
-  // The first value of `newestCreatedAt` after the thread has loaded; the button can mount before that.
+  const { userId } = useMembership();
+  const messages = getPageItems(query.currentData);
+  // The newest `createdAt` at the first render with a loaded thread; the button can mount before that.
   const [initialCreatedAt, setInitialCreatedAt] = useState(null);
-  if (initialCreatedAt === null && query.currentData) setInitialCreatedAt(newestCreatedAt);
-  const hasNewMessage = initialCreatedAt !== null && newestCreatedAt > initialCreatedAt;
+  if (initialCreatedAt === null && query.currentData) setInitialCreatedAt(messages[0]?.createdAt ?? '');
+  const hasNewMessage =
+    initialCreatedAt !== null &&
+    messages.some(({ authorId, createdAt }) => authorId !== userId && createdAt > initialCreatedAt);
 
   if (hasNewMessage) {
     return (
