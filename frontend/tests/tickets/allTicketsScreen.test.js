@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { accountApi } from '../../src/api/account.api';
 import AllTicketsScreen from '../../src/screens/tickets/AllTicketsScreen';
+import { dispatchAndSettle } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
-import { buildPage, buildTicket } from '../helpers/records';
+import { buildAccount, buildPage, buildTicket } from '../helpers/records';
 import { renderScreen } from '../helpers/renderScreen';
 import { CURRENT_USER, getLastListParameters, OPEN_STATUSES } from './ticketFixtures';
 
@@ -11,6 +13,18 @@ test('names the project of each ticket', async () => {
   await renderScreen(AllTicketsScreen);
 
   expect(screen.getByText('Online shop')).toBeVisible();
+});
+
+test('tells a screen reader which tickets are overdue', async () => {
+  const tickets = [
+    buildTicket({ id: 'ticket-1', number: 1, dueAt: '2027-01-11T10:00:00.000Z' }),
+    buildTicket({ id: 'ticket-2', number: 2, dueAt: '2027-01-13T10:00:00.000Z' }),
+  ];
+  mockApi.onGet('/tickets').reply(200, buildPage(tickets));
+
+  await renderScreen(AllTicketsScreen);
+
+  expect(screen.getByRole('button', { name: /Overdue/ })).toHaveAccessibleName(/^#1 /);
 });
 
 test.each([
@@ -31,6 +45,16 @@ test('hides the staff views from a client', async () => {
   await renderScreen(AllTicketsScreen, { role: 'client' });
 
   expect(screen.getAllByRole('radio')).toHaveLength(2);
+});
+
+test('returns to all tickets when a change of role removes the selected view', async () => {
+  const { store } = await renderScreen(AllTicketsScreen, { role: 'team' });
+  await pressControl('radio', 'Overdue');
+  mockApi.onGet('/me').reply(200, buildAccount({ role: 'client' }));
+
+  await dispatchAndSettle(store, accountApi.endpoints.getAccount.initiate());
+
+  expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
 });
 
 test('sends one trimmed search for consecutive keystrokes', async () => {

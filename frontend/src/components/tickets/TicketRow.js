@@ -6,6 +6,7 @@ import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { usePersonName } from '../../hooks/usePersonName';
 import { memoizeRow } from '../../utils/memoizeRow';
+import { isTicketOverdue } from '../../utils/ticketDueDate';
 import { describeTicketValue } from '../../utils/ticketOptions';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
@@ -31,6 +32,7 @@ function TicketRow({ ticket, hasProjectName = false }) {
     category.label,
     assignee && getPersonName(assignee),
     dueAt && `${t('tickets.fields.dueAt')} ${formatDate(dueAt)}`,
+    isTicketOverdue(ticket, new Date()) && t('tickets.overdue'),
     commentCount > 0 && t('tickets.commentCount', { count: commentCount }),
   ]).join(', ');
 

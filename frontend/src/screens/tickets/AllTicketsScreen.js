@@ -22,13 +22,15 @@ export default function AllTicketsScreen() {
   const { t } = useTranslation();
   const views = getTicketViews(useMembership());
   const [selectedView, setSelectedView] = useState('all');
+  // A change of role can remove the selected view.
+  const view = selectedView in views ? selectedView : 'all';
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
-  const query = useListTicketsInfiniteQuery({ ...views[selectedView], search });
+  const query = useListTicketsInfiniteQuery({ ...views[view], search });
   const viewOptions = Object.keys(views).map((value) => ({ value, label: t(`tickets.all.views.${value}`) }));
 
   const emptyState = (
-    <AllTicketsEmptyState view={selectedView} hasSearch={search !== ''} onViewChange={setSelectedView} />
+    <AllTicketsEmptyState view={view} hasSearch={search !== ''} onViewChange={setSelectedView} />
   );
 
   return (
@@ -40,7 +42,7 @@ export default function AllTicketsScreen() {
         onChangeText={setSearchText}
         style={styles.search}
       />
-      <PillRadioGroup options={viewOptions} value={selectedView} onChange={setSelectedView} />
+      <PillRadioGroup options={viewOptions} value={view} onChange={setSelectedView} />
       <PagedList query={query} renderItem={renderTicket} emptyState={emptyState} />
     </Screen>
   );
