@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/fakeServices';
+import { advanceTime } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildPage } from '../helpers/records';
@@ -17,11 +18,11 @@ function mockConflict(fields) {
   mockApi.onGet('/meetings/conflicts').reply(200, buildPage([{ ...CONFLICT, ...fields }]));
 }
 
-function renderWithDeviceEvents(events) {
+function renderWithDeviceEvents(events, params = { startAt: START_AT }) {
   const services = createFakeServices();
   services.deviceCalendar.setPermission('granted');
   events.forEach((event) => services.deviceCalendar.addEvent(event));
-  return renderEditor({ startAt: START_AT }, { services });
+  return renderEditor(params, { services });
 }
 
 test.each([
@@ -65,6 +66,22 @@ test.each([
 
   expect(await screen.findByText(expectedWarning)).toBeOnTheScreen();
 });
+
+test.each([
+  [1, 'attends', [MAREK.id, OLGA.id]],
+  [0, 'does not attend', [MAREK.id]],
+])(
+  'shows %i device warnings for a meeting that the user %s',
+  async (expectedCount, description, participantIds) => {
+    const event = { title: 'Dentist', startDate: CONFLICT.startAt, endDate: CONFLICT.endAt };
+    mockMeeting({ participantIds });
+
+    await renderWithDeviceEvents([event], { meetingId: 'meeting-1' });
+    await advanceTime();
+
+    expect(screen.queryAllByText(/Dentist/)).toHaveLength(expectedCount);
+  },
+);
 
 describe('a new series', () => {
   const intervals = [
@@ -119,6 +136,8 @@ describe('a new series', () => {
   test('warns only of the device events that overlap an occurrence', async () => {
     mockSeriesConflicts([]);
     await renderWithDeviceEvents([
+      { title: 'Breakfast', startDate: '2027-01-20T08:00:00.000Z', endDate: intervals[1].startAt },
+      { title: 'Lunch', startDate: intervals[1].endAt, endDate: '2027-01-20T11:00:00.000Z' },
       { title: 'Gym', startDate: '2027-01-21T09:30:00.000Z', endDate: '2027-01-21T10:30:00.000Z' },
       { title: 'Dentist', startDate: '2027-01-27T09:30:00.000Z', endDate: '2027-01-27T10:30:00.000Z' },
     ]);

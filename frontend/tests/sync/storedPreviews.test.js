@@ -1,8 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addDays } from 'date-fns';
+import { meetingsChanged, socketEventReceived } from '../../src/store/appEvents';
 import { selectMeetingPreview } from '../../src/store/meetingSync.selectors';
 import { expireSession, signOut } from '../../src/store/session.thunks';
-import { dispatchAndSettle } from '../helpers/deviceEvents';
-import { buildSeries, createSyncedPhone } from './syncFixtures';
+import { dispatchAndSettle, runAndSettle } from '../helpers/deviceEvents';
+import { createDeferredReply, mockApi } from '../helpers/mockApi';
+import { buildMeeting, buildSeries, createSyncedPhone, mockMeetings } from './syncFixtures';
 
 function hasPreview(store, meetingId) {
   return selectMeetingPreview(store.getState(), meetingId) !== undefined;
@@ -17,10 +20,31 @@ test('stores previews of the nearest 200 meetings that have not ended', async ()
   expect(meetings.filter(({ id }) => hasPreview(store, id))).toEqual(meetings.slice(1, 201));
 });
 
+test("stores a meeting's location but not its notes", async () => {
+  const meetings = [buildMeeting({ location: 'Room 2', notes: 'Discuss the budget' })];
+  const { flushStorage } = await createSyncedPhone({ meetings });
+
+  await flushStorage();
+
+  const storedSlice = await AsyncStorage.getItem('kwitek.meetingSync');
+  expect(storedSlice).toContain('Room 2');
+  expect(storedSlice).not.toContain('Discuss the budget');
+});
+
 test('drops the preview of a cancelled meeting', async () => {
   const { store, runSync } = await createSyncedPhone();
 
   await runSync([]);
+
+  expect(hasPreview(store, 'meeting-1')).toBe(false);
+});
+
+test('drops a preview when the user is removed from its project', async () => {
+  const { store } = await createSyncedPhone();
+  const payload = { resource: 'access', id: 'user-1' };
+  mockMeetings([]);
+
+  await dispatchAndSettle(store, socketEventReceived({ event: 'resource.changed', payload }));
 
   expect(hasPreview(store, 'meeting-1')).toBe(false);
 });
@@ -32,6 +56,18 @@ test.each([
   const { store } = await createSyncedPhone();
 
   await dispatchAndSettle(store, endSession());
+
+  expect(hasPreview(store, 'meeting-1')).toBe(false);
+});
+
+test('stores no preview from a response that arrives after the sign-out', async () => {
+  const { store } = await createSyncedPhone();
+  const { waitForReply, sendReply } = createDeferredReply();
+  mockApi.onGet('/me/meetings').reply(waitForReply);
+  await dispatchAndSettle(store, meetingsChanged());
+  await dispatchAndSettle(store, signOut());
+
+  await runAndSettle(() => sendReply(200, { items: [buildMeeting()], windowStart: new Date() }));
 
   expect(hasPreview(store, 'meeting-1')).toBe(false);
 });
