@@ -43,6 +43,25 @@ test('mentions the archive when every project is archived', async () => {
   expect(screen.getByText('Earlier projects are in the archive.')).toBeOnTheScreen();
 });
 
+test('opens the archive from the empty state of a client whose projects are all archived', async () => {
+  mockProjectLists([OLD_SHOP]);
+  await renderScreen(ProjectsScreen, { role: 'client' });
+
+  await pressButton('Open the archive');
+
+  expect(screen.getByText('Old shop')).toBeOnTheScreen();
+});
+
+test('returns to the active projects from an empty archive', async () => {
+  mockProjectLists([WEBSITE]);
+  await renderScreen(ProjectsScreen);
+  await pressControl('switch', 'Archive');
+
+  await pressButton('Show active projects');
+
+  expect(screen.getByText('Website')).toBeOnTheScreen();
+});
+
 test.each(['team', 'client'])('shows no management control to the %s role', async (role) => {
   await renderProjects({ role });
 

@@ -11,19 +11,31 @@ function getEmptyReason({ membership, isArchiveShown, isFiltered, hasArchivedPro
   return isStaff(membership) ? 'team' : 'client';
 }
 
-export default function ProjectsEmptyState({ isArchiveShown, isFiltered, hasArchivedProjects, onCreate }) {
+export default function ProjectsEmptyState({
+  isArchiveShown,
+  isFiltered,
+  hasArchivedProjects,
+  onCreate,
+  onToggleArchive,
+}) {
   const { t } = useTranslation();
   const membership = useMembership();
   const reason = getEmptyReason({ membership, isArchiveShown, isFiltered, hasArchivedProjects });
-  const canCreate = canManagePanel(membership) && !isArchiveShown;
+
+  function getActionProps() {
+    if (isArchiveShown) return { actionLabel: t('projects.showActive'), onAction: onToggleArchive };
+    if (canManagePanel(membership)) return { actionLabel: t('projects.newProject'), onAction: onCreate };
+    if (reason === 'allArchived')
+      return { actionLabel: t('projects.showArchive'), onAction: onToggleArchive };
+    return {};
+  }
 
   return (
     <EmptyState
       icon={isArchiveShown ? 'archive-outline' : 'albums-outline'}
       title={t(`projects.empty.${reason}.title`)}
       message={t(`projects.empty.${reason}.message`)}
-      actionLabel={t('projects.newProject')}
-      onAction={canCreate ? onCreate : undefined}
+      {...getActionProps()}
     />
   );
 }

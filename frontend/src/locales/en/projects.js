@@ -6,6 +6,8 @@ export default {
   planMeeting: 'Plan a meeting',
   allTickets: 'All tickets',
   archiveTitle: 'Archive',
+  showActive: 'Show active projects',
+  showArchive: 'Open the archive',
   archivedBadge: 'Archived',
   archivedBanner: 'Archived and read-only',
   notFound: 'This project is gone',

@@ -6,6 +6,8 @@ export default {
   planMeeting: 'Zaplanuj spotkanie',
   allTickets: 'Wszystkie zgłoszenia',
   archiveTitle: 'Archiwum',
+  showActive: 'Pokaż aktywne',
+  showArchive: 'Otwórz archiwum',
   archivedBadge: 'W archiwum',
   archivedBanner: 'W archiwum, tylko do odczytu',
   notFound: 'Tego projektu już nie ma',

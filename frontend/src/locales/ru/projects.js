@@ -6,6 +6,8 @@ export default {
   planMeeting: 'Назначить встречу',
   allTickets: 'Все заявки',
   archiveTitle: 'Архив',
+  showActive: 'Показать активные',
+  showArchive: 'Открыть архив',
   archivedBadge: 'В архиве',
   archivedBanner: 'В архиве, только чтение',
   notFound: 'Проект недоступен',

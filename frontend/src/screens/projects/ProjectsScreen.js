@@ -42,6 +42,10 @@ export default function ProjectsScreen({ navigation }) {
     return Promise.all([activeQuery.refetch(), archivedQuery.refetch(), refetchWorkspaces()]);
   }
 
+  function toggleArchive() {
+    setIsArchiveShown(!isArchiveShown);
+  }
+
   function openEditor() {
     setIsArchiveShown(false);
     navigation.navigate('ProjectEditor', { workspaceId });
@@ -52,7 +56,7 @@ export default function ProjectsScreen({ navigation }) {
       hasActiveProjects={hasActiveProjects}
       hasArchivedProjects={hasArchivedProjects}
       isArchiveShown={isArchiveShown}
-      onToggleArchive={() => setIsArchiveShown(!isArchiveShown)}
+      onToggleArchive={toggleArchive}
       onCreate={openEditor}
     />
   );
@@ -84,6 +88,7 @@ export default function ProjectsScreen({ navigation }) {
                 isFiltered={projects.length > 0}
                 hasArchivedProjects={hasArchivedProjects}
                 onCreate={openEditor}
+                onToggleArchive={toggleArchive}
               />
             }
           />
