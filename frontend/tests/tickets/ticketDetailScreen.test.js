@@ -122,10 +122,8 @@ test('lists status changes', async () => {
 test('lets a client edit their own ticket but not delete it or plan a meeting', async () => {
   await renderTicketDetail({ role: 'client', ticket: { author: CURRENT_USER } });
 
-  await pressButton('More actions');
-
   expect(screen.getByRole('button', { name: 'Edit ticket' })).toBeVisible();
-  expect(screen.queryByRole('button', { name: /Delete|Plan/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /More actions|Delete|Plan/ })).toBeNull();
 });
 
 describe('Delete ticket', () => {

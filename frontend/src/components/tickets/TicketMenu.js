@@ -1,5 +1,6 @@
 import { canCreateMeetings, canDeleteTickets, canEditTicketContent } from '@kwitek/common';
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useDeleteTicketMutation } from '../../api/ticket.api';
 import { useMembership } from '../../hooks/useMembership';
@@ -17,12 +18,13 @@ export default function TicketMenu({ ticket }) {
   const deleteDialog = useOverlay();
   const { id: ticketId, projectId, number } = ticket;
 
-  const actions = [
-    canEditTicketContent(membership, ticket) && {
-      label: t('tickets.editor.editTitle'),
-      icon: 'create-outline',
-      onPress: () => navigation.navigate('TicketEditor', { projectId, ticketId }),
-    },
+  const editAction = canEditTicketContent(membership, ticket) && {
+    label: t('tickets.editor.editTitle'),
+    icon: 'create-outline',
+    onPress: () => navigation.navigate('TicketEditor', { projectId, ticketId }),
+  };
+  const actions = compact([
+    editAction,
     canCreateMeetings(membership) && {
       label: t('tickets.detail.planMeeting'),
       icon: 'calendar-outline',
@@ -34,14 +36,15 @@ export default function TicketMenu({ ticket }) {
       isDestructive: true,
       onPress: deleteDialog.showOverlay,
     },
-  ];
+  ]);
 
   async function handleDelete() {
     await deleteTicket(ticketId).unwrap();
     navigation.goBack();
   }
 
-  if (!actions.some(Boolean)) return null;
+  if (actions.length === 0) return null;
+  if (editAction && actions.length === 1) return <IconButton {...editAction} />;
 
   return (
     <>
