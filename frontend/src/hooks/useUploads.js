@@ -2,8 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { uploadMedia } from '../api/media.api';
+import { selectIsOffline } from '../store/appStatus.slice';
 import { showErrorToast } from '../utils/toast';
 
 const TRANSLATION_AREAS = { photo: 'photos', file: 'releases' };
@@ -21,6 +22,7 @@ function createUpload(file) {
 export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles = [] } = {}) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const isOffline = useSelector(selectIsOffline);
   const [uploads, setUploads] = useState(() =>
     interruptedFiles.map((file) => ({ ...createUpload(file), hasFailed: true })),
   );
@@ -40,7 +42,7 @@ export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles =
 
   async function sendUpload({ id, file, controller: { signal } }) {
     const onProgress = (progress) => updateUpload(id, { progress });
-    updateUpload(id, { progress: 0, hasFailed: false });
+    updateUpload(id, { progress: 0, hasFailed: false, errorCode: undefined });
     try {
       const media = await enqueueTransfer(() =>
         dispatch(uploadMedia({ file, mediaType, signal, onProgress })),
@@ -48,7 +50,7 @@ export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles =
       removeUpload(id);
       if (!signal.aborted) onUploaded(media);
     } catch (error) {
-      updateUpload(id, { hasFailed: true });
+      updateUpload(id, { hasFailed: true, errorCode: error.code });
       showErrorToast(error);
     }
   }
@@ -69,6 +71,13 @@ export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles =
     const reason = uploads.some(({ hasFailed }) => hasFailed) ? 'uploadFailed' : 'uploadInProgress';
     return t(`${TRANSLATION_AREAS[mediaType]}.${reason}`);
   }
+
+  const retryOfflineUploads = useEffectEvent(() =>
+    uploads.filter(({ errorCode }) => errorCode === 'offline').forEach(sendUpload),
+  );
+  useEffect(() => {
+    if (!isOffline) retryOfflineUploads();
+  }, [isOffline]);
 
   const abortUploads = useEffectEvent(() => uploads.forEach(({ controller }) => controller.abort()));
   useEffect(() => () => abortUploads(), []);

@@ -130,15 +130,27 @@ describe('uploading', () => {
     expect(screen.getAllByText("You're offline")).toHaveLength(2);
   });
 
-  test('keeps a photo picked offline for a retry', async () => {
+  test('uploads a photo picked offline when the network returns', async () => {
     await renderNewTicket();
     await setConnectivity('offline');
     await addGalleryPhoto();
 
     await setConnectivity('online');
-    await pressButton('Retry upload');
 
     expect(await submitTicket()).toMatchObject({ photoUrls: ['/media/1'] });
+  });
+
+  test('does not resend a rejected photo when the network returns', async () => {
+    const { services } = await renderNewTicket();
+    const uploadFile = jest
+      .spyOn(services.fileTransfer, 'uploadFile')
+      .mockResolvedValue({ status: 413, body: '{"code":"file_too_large"}' });
+    await addGalleryPhoto();
+
+    await setConnectivity('offline');
+    await setConnectivity('online');
+
+    expect(uploadFile).toHaveBeenCalledTimes(1);
   });
 
   test('keeps a photo that is not uploaded across a restart', async () => {

@@ -6,9 +6,9 @@ import AuthorizedImage from './AuthorizedImage';
 import { photoStyles } from './photoStyles';
 
 /** A photo in a form or composer, with a remove button. `children` are drawn over the photo. */
-export default function AttachmentTile({ url, removeLabel, onRemove, children }) {
+export default function AttachmentTile({ url, removeLabel, onRemove, style, children }) {
   return (
-    <View style={photoStyles.tile}>
+    <View style={[photoStyles.tile, style]}>
       <AuthorizedImage url={url} variant="thumbnail" style={StyleSheet.absoluteFill} />
       {children}
       <Touchable aria-label={removeLabel} onPress={onRemove} style={styles.removeButton}>

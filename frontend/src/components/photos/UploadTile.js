@@ -14,6 +14,7 @@ export default function UploadTile({ upload, onRetry, onCancel }) {
       url={upload.file.uri}
       removeLabel={t('photos.cancelUpload')}
       onRemove={() => onCancel(upload)}
+      style={upload.hasFailed && styles.failedTile}
     >
       {upload.hasFailed ? (
         <Touchable
@@ -39,8 +40,11 @@ const styles = StyleSheet.create({
     padding: theme.spacing.sm,
     backgroundColor: theme.colors.backdrop,
   },
+  // Wide enough that the cancel button's touch target covers neither the retry icon nor the tile's center.
+  failedTile: { width: 2 * (theme.sizes.touchTarget + theme.spacing.sm) },
   failed: {
-    padding: theme.spacing.xs,
+    justifyContent: 'center',
+    paddingLeft: theme.spacing.lg,
     borderWidth: 1,
     borderColor: theme.colors.danger,
     borderRadius: theme.radii.sm,
