@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { getFieldErrorText } from '../utils/forms';
 import { triggerHaptic } from '../utils/haptics';
-import { getErrorText, showErrorToast } from '../utils/toast';
+import { getErrorText, hideToast, showErrorToast } from '../utils/toast';
 
 /** Returns `[fieldName, message]` pairs for an API error. */
 function listFieldMessages(error, fieldByErrorCode) {
@@ -61,6 +61,7 @@ export function useFormSubmit(form, sendValues, { onSuccess, fieldByErrorCode = 
     if (isSubmitting) return;
     // Validation keeps a server error of an unregistered field, which would block every later submit.
     form.clearErrors();
+    hideToast();
     await form.handleSubmit(sendValidValues)();
   }
 

@@ -22,6 +22,10 @@ export function showFailureToast(text) {
   showTypedToast('error', text);
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 export function showErrorToast(error) {
   if (error.code !== 'cancelled') showFailureToast(getErrorText(error));
 }

@@ -76,6 +76,16 @@ test('toasts a refusal and keeps the typed text', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Launch');
 });
 
+test('hides the toast of a failed attempt on the next submit', async () => {
+  await renderEditedForm({ sendValues: jest.fn().mockRejectedValueOnce({ code: 'timeout' }) });
+  await pressButton('Save');
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+
+  await pressButton('Save');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('submits again after a server error on a field without an input', async () => {
   const error = { code: 'invalid_input', fields: { projectId: { code: 'unavailable' } } };
   const sendValues = jest.fn().mockRejectedValueOnce(error);
