@@ -1,9 +1,9 @@
-import { useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '../../constants/theme';
 import AppText from './AppText';
-import ConfirmDialogActions from './ConfirmDialogActions';
+import ConfirmDialogForm from './ConfirmDialogForm';
 import IconHalo from './IconHalo';
 import Overlay from './Overlay';
 
@@ -15,16 +15,9 @@ export default function ConfirmDialog({
   isDestructive = true,
   onClose,
   children,
-  ...actionProps
+  ...formProps
 }) {
-  const scrollViewRef = useRef(null);
-
-  // The keyboard shrinks the dialog, whose inputs and buttons are at the end of its content.
-  useEffect(() => {
-    if (!isVisible) return undefined;
-    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollViewRef.current?.scrollToEnd());
-    return () => subscription.remove();
-  }, [isVisible]);
+  const insets = useSafeAreaInsets();
 
   if (!isVisible) return null;
 
@@ -35,14 +28,9 @@ export default function ConfirmDialog({
         aria-label={title}
         entering={FadeIn.duration(180)}
         exiting={FadeOut.duration(120)}
-        style={styles.dialog}
+        style={[styles.dialog, { marginBottom: Math.max(insets.bottom, theme.spacing.lg) }]}
       >
-        <ScrollView
-          ref={scrollViewRef}
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <ConfirmDialogForm isDestructive={isDestructive} onClose={onClose} {...formProps}>
           <View style={styles.summary}>
             <IconHalo icon={icon} color={isDestructive ? 'danger' : 'accent'} style={styles.halo} />
             <AppText role="heading" variant="title" style={styles.text}>
@@ -55,8 +43,7 @@ export default function ConfirmDialog({
             )}
           </View>
           {children}
-          <ConfirmDialogActions isDestructive={isDestructive} onClose={onClose} {...actionProps} />
-        </ScrollView>
+        </ConfirmDialogForm>
       </Animated.View>
     </Overlay>
   );
@@ -69,11 +56,10 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 342,
     alignSelf: 'center',
-    marginVertical: theme.spacing.lg,
+    marginTop: theme.spacing.lg,
     borderRadius: theme.radii.lg,
     backgroundColor: theme.colors.surface,
   },
-  content: { gap: theme.spacing.lg, padding: theme.spacing.xl },
   summary: { gap: theme.spacing.sm },
   halo: { alignSelf: 'center', marginBottom: theme.spacing.sm },
   text: { textAlign: 'center' },

@@ -1,0 +1,87 @@
+import { isSameName } from '@kwitek/common';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { theme } from '../../constants/theme';
+import { triggerHaptic } from '../../utils/haptics';
+import { showErrorToast } from '../../utils/toast';
+import Button from './Button';
+import FormInput from './FormInput';
+
+/**
+ * Scrolls `children` and the name input above fixed buttons. Closes the dialog when `onConfirm(typedName)`
+ * resolves. A rejection is toasted and keeps it open.
+ */
+export default function ConfirmDialogForm({
+  confirmLabel,
+  cancelLabel,
+  expectedName,
+  nameLabel,
+  isDestructive,
+  onConfirm,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  const [typedName, setTypedName] = useState('');
+  const [isPending, setIsPending] = useState(false);
+  const scrollViewRef = useRef(null);
+  const isNameRequired = Boolean(expectedName);
+
+  // The keyboard shrinks the dialog, whose input is at the end of its content.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollViewRef.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, []);
+
+  async function handleConfirm() {
+    setIsPending(true);
+    try {
+      await onConfirm(typedName);
+      triggerHaptic();
+      onClose();
+    } catch (error) {
+      showErrorToast(error);
+    }
+    setIsPending(false);
+  }
+
+  return (
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+        {isNameRequired && (
+          <FormInput
+            label={nameLabel}
+            value={typedName}
+            onChangeText={setTypedName}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+        )}
+      </ScrollView>
+      <View style={styles.actions}>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLoading={isPending}
+          isDisabled={isNameRequired && !isSameName(typedName, expectedName)}
+          onPress={handleConfirm}
+        />
+        <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onClose} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: theme.spacing.lg, padding: theme.spacing.xl, paddingBottom: 0 },
+  actions: { gap: theme.spacing.sm, padding: theme.spacing.xl, paddingTop: theme.spacing.lg },
+});
