@@ -1,9 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
 
+// The window width at which four labels fit in one row in every language, at a font scale of 1.
+const MIN_WIDTH_FOR_FOUR_COLUMNS = 310;
+
 export default function SegmentedControl({ label, options, value, onChange, isDisabled = false, style }) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = options.length === 4 && width / fontScale < MIN_WIDTH_FOR_FOUR_COLUMNS;
+
   return (
     <View role="radiogroup" aria-label={label} style={[styles.control, style]}>
       {options.map((option) => {
@@ -15,7 +21,7 @@ export default function SegmentedControl({ label, options, value, onChange, isDi
             aria-checked={isSelected}
             isDisabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, hasTwoColumns && styles.halfWidth]}
           >
             {isSelected && <View style={styles.selection} />}
             <AppText variant="label" color={isSelected ? 'text' : 'textMuted'}>
@@ -45,5 +51,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: 6,
   },
+  // Two grow to fill a row. A basis of 50% could wrap each one through a rounding error.
+  halfWidth: { flexBasis: '40%' },
   selection: { position: 'absolute', inset: 3, borderRadius: 9, backgroundColor: theme.colors.border },
 });
