@@ -105,6 +105,29 @@ test('replaces the invitation to a cancelled series with one notice', async () =
   assert.deepEqual(await listTexts(panel.client), ['Olga cancelled Design review: Monday, 9 January, 09:00']);
 });
 
+test('moves the invitation to the next occurrence when only the first is cancelled', async () => {
+  const panel = await createTestPanel();
+  const [first, second] = await createTestSeries(panel);
+
+  await deleteTestMeeting(panel.admin, first, 'this');
+
+  const invitations = await listMeetingNotifications(panel.client, 'meeting_invited');
+  assert.deepEqual(
+    invitations.map(({ targetId, params }) => [targetId, params.startAt]),
+    [[second.id, second.startAt]],
+  );
+});
+
+test('deletes the invitation of a participant who takes part in no later occurrence', async () => {
+  const panel = await createTestPanel();
+  const [first, second] = await createTestSeries(panel);
+  await updateTestMeeting(panel.admin, second, { participantIds: [] }, 'following');
+
+  await deleteTestMeeting(panel.admin, first, 'this');
+
+  assert.deepEqual(await listMeetingNotifications(panel.client, 'meeting_invited'), []);
+});
+
 test('notifies the organizer alone of a decline, once for a series and a repeated request', async () => {
   const panel = await createTestPanel();
   const [first] = await createTestSeries(panel);

@@ -114,6 +114,26 @@ export async function saveMeetings(transaction, meetings) {
   await transaction('meetings').insert(rows).onConflict('id').merge(updatedColumns);
 }
 
+/** Points each invitation to `meeting` at the next occurrence of its series that the recipient takes part in. */
+export async function moveInvitationsToNextOccurrence(transaction, { id, seriesId, recurrence }) {
+  await transaction.raw(
+    `update notifications
+    set meeting_id = next.id, target_id = next.id, project_id = next.project_id,
+      params = jsonb_build_object(
+        'title', next.title,
+        'startAt', to_char(next.start_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+      )
+    from (
+      select distinct on (user_id) user_id, id, project_id, title, start_at
+      from meetings join meeting_participants on meeting_id = id
+      where series_id = ? and occurrence_number > ?
+      order by user_id, occurrence_number
+    ) as next
+    where meeting_id = ? and template = 'meeting_invited' and notifications.user_id = next.user_id`,
+    [seriesId, recurrence.occurrenceNumber, id],
+  );
+}
+
 export async function deleteMeetings(transaction, meetingIds) {
   await transaction('meetings').whereIn('id', meetingIds).delete();
 }

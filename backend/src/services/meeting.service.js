@@ -174,6 +174,10 @@ export async function deleteMeeting(membership, meetingId, scope) {
     const occurrences = await lockOccurrences(transaction, membership, meeting, scope);
     const meetingIds = occurrences.map((occurrence) => occurrence.id);
     const edits = occurrences.map((previous) => ({ previous }));
+    // A series has one invitation per participant, which would be deleted with the occurrence that it names.
+    if (meeting.seriesId && scope !== 'following') {
+      await meetingModel.moveInvitationsToNextOccurrence(transaction, meeting);
+    }
     await meetingModel.deleteMeetings(transaction, meetingIds);
     await announceMeetingEdits(transaction, membership, edits);
   });
