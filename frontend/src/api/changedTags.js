@@ -1,5 +1,10 @@
 import { TAG_TYPES } from './baseApi';
 
+/** Notifications are deleted with their target, and with the comment or message that they quote. */
+export function getNotificationTag(targetId) {
+  return { type: 'Notification', id: `target:${targetId}` };
+}
+
 /**
  * Lists the tags that are stale after a record was created, edited or deleted. It takes the payload of
  * `resource.changed`, so the user's own mutations and other people's changes refetch the same queries.
@@ -7,17 +12,22 @@ import { TAG_TYPES } from './baseApi';
 export function getChangedTags({ resource, id, projectId, ticketId }) {
   switch (resource) {
     case 'ticket':
-      return [{ type: 'Ticket', id }, 'TicketList', 'Project', 'Calendar', 'Meeting'];
+      return [{ type: 'Ticket', id }, 'TicketList', 'Project', 'Calendar', 'Meeting', getNotificationTag(id)];
     case 'comment':
-      return [{ type: 'Comment', id: ticketId }, { type: 'Ticket', id: ticketId }, 'TicketList'];
+      return [
+        { type: 'Comment', id: ticketId },
+        { type: 'Ticket', id: ticketId },
+        'TicketList',
+        getNotificationTag(ticketId),
+      ];
     case 'message':
-      return [{ type: 'Message', id: projectId }];
+      return [{ type: 'Message', id: projectId }, getNotificationTag(projectId)];
     case 'goal':
-      return ['Goal', 'Calendar'];
+      return ['Goal', 'Calendar', getNotificationTag(id)];
     case 'release':
-      return ['Release', 'Panel'];
+      return ['Release', 'Panel', getNotificationTag(id)];
     case 'meeting':
-      return ['Meeting', 'OwnMeetings', 'Calendar'];
+      return ['Meeting', 'OwnMeetings', 'Calendar', getNotificationTag(id)];
     case 'workspace':
       return ['Workspace'];
     case 'invite':

@@ -1,12 +1,17 @@
 import { api } from './baseApi';
 import { undoOnFailure } from './cacheUpdates';
-import { getChangedTags } from './changedTags';
+import { getChangedTags, getNotificationTag } from './changedTags';
 import { CURSOR_PAGINATION } from './lists';
 
 const CHANGED_TAGS = getChangedTags({ resource: 'notification' });
 
 export function getUnreadCount(data) {
   return data?.pages[0].unreadCount ?? 0;
+}
+
+function listProvidedTags(data) {
+  const notifications = data?.pages.flatMap((page) => page.items) ?? [];
+  return ['Notification', ...notifications.map(({ targetId }) => getNotificationTag(targetId))];
 }
 
 function markMatchesRead({ pages }, isMatch) {
@@ -30,7 +35,7 @@ export const notificationApi = api.injectEndpoints({
     listNotifications: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({ pageParam: cursor }) => ({ url: '/notifications', params: { cursor } }),
-      providesTags: ['Notification'],
+      providesTags: listProvidedTags,
     }),
     markNotificationRead: build.mutation({
       query: (notificationId) => ({
