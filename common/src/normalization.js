@@ -27,10 +27,15 @@ export function normalizeLink(link) {
 }
 
 function normalizeName(name) {
-  return normalizeText(name.normalize('NFKC'), { isSingleLine: true }).toLowerCase();
+  const foldedName = name.normalize('NFKC').toLowerCase();
+  const words = foldedName.match(/[\p{L}\p{N}]+/gu);
+  return words ? words.join(' ') : foldedName.trim();
 }
 
-/** Compares the name typed to confirm a deletion, ignoring case, spacing and Unicode form. */
+/**
+ * Compares the name typed to confirm a deletion by its words, ignoring case and Unicode form. Keyboards
+ * substitute quotes and dashes, so punctuation and emoji count only in a name that has no word.
+ */
 export function isSameName(typedName, expectedName) {
   return normalizeName(typedName) === normalizeName(expectedName);
 }

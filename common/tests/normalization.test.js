@@ -39,3 +39,12 @@ test('isSameName ignores case, spacing and Unicode form', () => {
 test('isSameName rejects a prefix of the name', () => {
   assert.equal(isSameName('Web', 'Website'), false);
 });
+
+test('isSameName ignores punctuation and emoji', () => {
+  assert.equal(isSameName('Anna’s shop - 2027', "Anna's shop — 2027 🌲"), true);
+});
+
+test('isSameName compares a name without words exactly', () => {
+  assert.equal(isSameName('🌲', '🌲'), true);
+  assert.equal(isSameName('', '🌲'), false);
+});
