@@ -38,6 +38,7 @@ export async function up(knex) {
       sync_to_device boolean,
       primary key (meeting_id, user_id)
     );
+    create index on meeting_participants (user_id);
     create index on meeting_participants (user_id) where not sync_to_device;
 
     create table meeting_tickets (

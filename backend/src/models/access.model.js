@@ -40,19 +40,18 @@ export function unassignOpenTicketsOfNonStaff(transaction, panelId, userIds) {
     .returning(['id', 'panelId', 'projectId']);
 }
 
-/** Starts from the panel's future meetings, so that no participant's whole history is read. */
 export async function deleteInaccessibleParticipations(transaction, panelId, userIds) {
   const rows = await transaction.raw(
     `delete from meeting_participants using meetings
-    where meetings.id = meeting_participants.meeting_id and meeting_participants.user_id = any(:userIds)
-      and meetings.id = any(array(select id from meetings where panel_id = :panelId and end_at > now()))
+    where meetings.id = meeting_participants.meeting_id and meetings.end_at > now()
+      and meetings.panel_id = ? and meeting_participants.user_id = any(?)
       and not exists (
         select from memberships
-        where memberships.panel_id = :panelId and memberships.user_id = meeting_participants.user_id
+        where memberships.panel_id = meetings.panel_id and memberships.user_id = meeting_participants.user_id
           and ${buildProjectAccessSql('meetings.project_id')}
       )
     returning meetings.id`,
-    { panelId, userIds },
+    [panelId, userIds],
   );
   return rows.map((row) => row.id);
 }
