@@ -1,5 +1,4 @@
 import { addMonths, getMonth, isSameMonth, startOfMonth } from 'date-fns';
-import { StyleSheet } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { usePeriodPager } from '../../hooks/usePeriodPager';
 import { getDayKey } from '../../utils/calendarDays';
@@ -24,12 +23,8 @@ export default function MonthView({ now, selectedDayKey, projectId, onSelectDay,
       <PageStrip
         pager={pager}
         renderPage={(dayKey) => <MonthPage selectedDayKey={dayKey} {...pageProps} />}
-        style={styles.strip}
+        isFullHeight
       />
     </PeriodPager>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flex: 1 },
-});

@@ -5,13 +5,16 @@ import StripPage from './StripPage';
 /**
  * Shows `renderPage(dayKey)` for the current period of `pager`. The adjacent periods stay mounted beside it,
  * so that a swipe reveals them and a change of period only moves the pages.
+ * With `isFullHeight` the strip fills its parent; otherwise it is as high as the current page.
  */
-export default function PageStrip({ pager, renderPage, style }) {
+export default function PageStrip({ pager, renderPage, isFullHeight = false, style }) {
+  const heightStyle = isFullHeight && styles.fullHeight;
+
   return (
-    <View style={[styles.viewport, style]}>
-      <Animated.View style={[styles.pages, pager.swipeStyle]}>
+    <View style={[styles.viewport, heightStyle, style]}>
+      <Animated.View style={[heightStyle, pager.swipeStyle]}>
         {pager.pages.map(({ key, offset, dayKey }) => (
-          <StripPage key={key} offset={offset}>
+          <StripPage key={key} offset={offset} style={isFullHeight && StyleSheet.absoluteFill}>
             {renderPage(dayKey)}
           </StripPage>
         ))}
@@ -22,5 +25,5 @@ export default function PageStrip({ pager, renderPage, style }) {
 
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden' },
-  pages: { flexGrow: 1, flexShrink: 1 },
+  fullHeight: { flex: 1 },
 });

@@ -2,8 +2,8 @@ import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** `offset` is 0 for the visible page. Those at -1 and 1 render in the background, so they never delay it. */
-export default function StripPage({ offset, children }) {
-  // The deferred value alone would take a page that has just left back to an older period.
+export default function StripPage({ offset, style, children }) {
+  // Rendering the deferred value itself would revert a page to an older period when quick taps hide it.
   const [renderedChildren, setRenderedChildren] = useState(null);
   const isBackgroundRender = useDeferredValue(children, null) === children;
   const isVisible = offset === 0;
@@ -12,15 +12,8 @@ export default function StripPage({ offset, children }) {
   if ((isVisible || isBackgroundRender) && renderedChildren !== children) setRenderedChildren(children);
 
   return (
-    <View
-      aria-hidden={!isVisible}
-      style={[isVisible ? styles.visible : StyleSheet.absoluteFill, { transform }]}
-    >
+    <View aria-hidden={!isVisible} style={[!isVisible && StyleSheet.absoluteFill, style, { transform }]}>
       {renderedChildren}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  visible: { flexGrow: 1, flexShrink: 1 },
-});
