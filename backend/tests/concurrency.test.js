@@ -56,6 +56,17 @@ test('refuses an invite that an admin sent while being removed', async () => {
   assert.deepEqual(statuses, [204, 401]);
 });
 
+test('returns 400 for a ticket that is created while its assignee is being removed', async () => {
+  const { admin, team, project, panelId } = await createTestPanel();
+
+  const statuses = await queueOnRowLock('panels', panelId, [
+    admin.delete(`/members/${team.id}`),
+    postTicket(admin, project, { assigneeId: team.id }),
+  ]);
+
+  assert.deepEqual(statuses, [204, 400]);
+});
+
 test('returns 404 for a ticket that is created while its panel is being deleted', async () => {
   const { admin, client, project, panelId } = await createTestPanel();
 

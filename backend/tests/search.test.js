@@ -57,6 +57,15 @@ test('finds a ticket by its edited title', async () => {
   assert.deepEqual(await searchNumbers(admin, 'newsletter tablets'), [1]);
 });
 
+test('finds an edited ticket by its number', async () => {
+  const { admin, project } = await createTestPanel();
+  const ticket = await createTestTicket(admin, project);
+
+  await updateTestTicket(admin, ticket, { title: 'Newsletter form' });
+
+  assert.deepEqual(await searchNumbers(admin, '#1'), [1]);
+});
+
 test('indexes a description that is one word of 5000 characters', async () => {
   const { admin, project } = await createTestPanel();
 

@@ -21,6 +21,7 @@ const NOTIFICATION_COLUMNS = [
   ].map((column) => `notifications.${column}`),
   selectPerson('notifications.actorId', 'actor'),
   db.raw('(select name from projects where id = notifications.project_id) as project_name'),
+  db.raw('(select number from tickets where id = notifications.ticket_id) as ticket_number'),
   db.raw(`(
     select json_build_object('language', language, 'timeZone', time_zone) from users where id = notifications.user_id
   ) as reader`),

@@ -1,5 +1,4 @@
 import { db } from '../config/database.js';
-import { prepareStatement } from './query.js';
 
 const PANEL_COLUMNS = ['id', 'name', 'ownerId', 'plan'];
 
@@ -31,16 +30,6 @@ export function listUserPanels(connection, userId) {
 /** Serializes writes that span a panel. The lock order is panel, project, record. */
 export function lockPanel(transaction, panelId) {
   return findPanel(transaction, panelId).forNoKeyUpdate();
-}
-
-/** Holds the panel's row lock until commit, so that concurrent inserts get distinct numbers with no gap. */
-export async function allocateTicketNumber(transaction, panelId) {
-  const [panel] = await transaction('panels')
-    .where('id', panelId)
-    .increment('ticketSeq')
-    .returning('ticketSeq')
-    .modify(prepareStatement);
-  return panel?.ticketSeq;
 }
 
 export async function insertPanel(transaction, { ownerId, name }) {

@@ -84,7 +84,7 @@ export function claimTicketReminders(transaction, scan) {
   const deadlines = db('tickets')
     .whereIn('status', OPEN_TICKET_STATUSES)
     .select('panelId', 'projectId', 'id as targetId', 'dueAt as eventAt', 'dueSetAt as setAt')
-    .select(db.raw("jsonb_build_object('number', number) as params"));
+    .select(db.raw('null::jsonb as params'));
   return claimReminders(transaction, selectDeadlineCandidates(deadlines, scan), scan);
 }
 

@@ -1,7 +1,7 @@
 import { isStaff, OPEN_TICKET_STATUSES } from '@kwitek/common';
 import { intersection } from 'es-toolkit';
 import { db } from '../config/database.js';
-import { buildSearchQuery, buildSearchVector } from '../utils/searchText.js';
+import { buildSearchQuery, buildTextVector } from '../utils/searchText.js';
 import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
 import { whereVisibleTo } from './visibility.js';
 
@@ -25,6 +25,11 @@ const TICKET_COLUMNS = [
   selectPerson('tickets.authorId', 'author'),
   selectPerson('tickets.assigneeId', 'assignee'),
 ];
+
+/** `ticket.number` is an integer or an SQL expression. */
+function buildSearchVector(ticket) {
+  return db.raw("concat('#', ?::integer, ' ', ?::text)::tsvector", [ticket.number, buildTextVector(ticket)]);
+}
 
 function queryVisibleTickets(connection, membership) {
   return connection('tickets').modify(whereVisibleTo, membership, 'tickets');
@@ -83,7 +88,7 @@ export function findVisibleTicket(connection, membership, ticketId) {
 export function findVisibleTicketKeys(connection, membership, ticketId) {
   return queryVisibleTickets(connection, membership)
     .where('id', ticketId)
-    .first('id', 'panelId', 'projectId', 'number')
+    .first('id', 'panelId', 'projectId')
     .modify(prepareStatement);
 }
 
@@ -91,11 +96,18 @@ export function lockTicket(transaction, ticketId) {
   return transaction('tickets').where('id', ticketId).first('id').forNoKeyUpdate().modify(prepareStatement);
 }
 
+/** Holds the panel's row lock until commit, so that concurrent inserts get distinct numbers with no gap. */
 export async function insertTicket(transaction, ticket) {
+  const updatedPanel = db('panels').where('id', ticket.panelId).increment('ticketSeq').returning('ticketSeq');
+  // With 0 in place of null, a deleted panel fails on the foreign key, which answers 404.
+  const number = db.raw('coalesce((select ticket_seq from updated_panel), 0)');
+
   await transaction('tickets')
+    .with('updatedPanel', updatedPanel)
     .insert({
       ...ticket,
-      searchVector: buildSearchVector(ticket),
+      number,
+      searchVector: buildSearchVector({ ...ticket, number }),
       dueSetAt: ticket.dueAt ? getDatabaseTime() : null,
       lastClientTextAt: ticket.isFromClient ? getDatabaseTime() : null,
     })

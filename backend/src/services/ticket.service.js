@@ -117,21 +117,16 @@ export async function createTicket(membership, { idempotencyKey, ...fields }) {
   await assertProjectVisible(membership, fields.projectId);
   if (fields.assigneeId || fields.dueAt) assertAllowed(canTriageTickets(membership));
   const { panelId, userId: authorId } = membership;
+  const isFromClient = !isStaff(membership);
 
   const ticketId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
-    await publishResourceChange(transaction, 'ticket', { id, panelId, projectId: fields.projectId });
-    // The panel's other creates wait from here until the commit, so the statements are sent together.
-    const number = requireRecord(await panelModel.allocateTicketNumber(transaction, panelId));
-    const ticket = {
-      ...TICKET_DEFAULTS,
-      ...fields,
-      id,
-      panelId,
-      number,
-      authorId,
-      isFromClient: !isStaff(membership),
-    };
-    if (ticket.assigneeId) await assertAssignable(transaction, ticket);
+    const ticket = { ...TICKET_DEFAULTS, ...fields, id, panelId, authorId, isFromClient };
+    await publishResourceChange(transaction, 'ticket', ticket);
+    if (ticket.assigneeId) {
+      await panelModel.lockPanel(transaction, panelId);
+      await assertAssignable(transaction, ticket);
+    }
+    // The panel's other creates wait from the insert until the commit, so the statements are sent together.
     await awaitStatements([
       ticketModel.insertTicket(transaction, ticket),
       updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status }),

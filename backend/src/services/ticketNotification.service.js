@@ -1,7 +1,7 @@
 import { ROLES } from '@kwitek/common';
 import { createNotifications } from './notification.service.js';
 
-function notifyAboutTicket(transaction, actor, ticket, { params, ...draft }) {
+function notifyAboutTicket(transaction, actor, ticket, draft) {
   return createNotifications(transaction, [
     {
       panelId: ticket.panelId,
@@ -9,7 +9,6 @@ function notifyAboutTicket(transaction, actor, ticket, { params, ...draft }) {
       ticketId: ticket.id,
       targetId: ticket.id,
       actorId: actor.userId,
-      params: { number: ticket.number, ...params },
       ...draft,
     },
   ]);

@@ -29,11 +29,11 @@ function formatRemainingTime(minutes, language) {
   return relativeTimeFormat.format(Math.round(minutes / 60), 'hour');
 }
 
-function getTemplateValues({ params, actor, projectName }, language) {
+function getTemplateValues({ params, actor, projectName, ticketNumber }, language) {
   const values = {
     actor: actor?.name,
     project: projectName,
-    ticket: `#${params.number}`,
+    ticket: `#${ticketNumber}`,
     title: params.title,
   };
   if (actor?.isDeleted) values.actor = translateText(language, 'notifications.deletedUser');
@@ -54,7 +54,7 @@ export function renderNotification(row) {
   const parts = translateToParts(language, `notifications.${row.template}`, getTemplateValues(row, language));
 
   return {
-    ...omit(row, ['reader', 'quote', 'projectName']),
+    ...omit(row, ['reader', 'quote', 'projectName', 'ticketNumber']),
     text: parts.map((part) => part.text).join(''),
     textParts: parts.map(({ text, placeholder }) => ({
       text,
