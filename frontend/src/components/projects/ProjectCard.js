@@ -65,7 +65,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: theme.spacing.sm,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  // With flexGrow too, Yoga would give the row's only flexible child a basis of 0, and never wrap.
+  name: { flexShrink: 1 },
 });
