@@ -51,7 +51,7 @@ export default function Pill({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: theme.sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  touchTarget: { flexShrink: 1, minHeight: theme.sizes.touchTarget, justifyContent: 'center' },
   pill: {
     minHeight: 36,
     minWidth: theme.sizes.touchTarget,
