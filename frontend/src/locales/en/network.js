@@ -10,7 +10,7 @@ export default {
     emptyTitle: 'Nothing left to send',
     emptyMessage: 'Drafts and messages that have not gone out are kept here.',
     types: { comment: 'Comment', commentEdit: 'Edited comment', chat: 'Chat message', ticket: 'New ticket' },
-    otherPanel: 'Switch to {{panel}} to send it',
+    otherPanel: 'Switch to the panel “{{panel}}” to send it',
     formerPanel: "You're no longer a member of its panel",
     open: 'Open',
     deleteTitle: 'Delete without sending?',
