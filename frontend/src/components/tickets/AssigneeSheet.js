@@ -9,6 +9,10 @@ import SheetRow from '../ui/SheetRow';
 
 const AVATAR_SIZE = 32;
 
+function IconHaloRow({ icon, iconColor, ...rowProps }) {
+  return <SheetRow leading={<IconHalo icon={icon} color={iconColor} size={AVATAR_SIZE} />} {...rowProps} />;
+}
+
 /**
  * Lists `extraOptions`, by default "Unassigned" with the value null, and then the staff.
  * `onChange` receives `{assigneeId, assignee}`; `assignee` is null for an extra option.
@@ -43,7 +47,7 @@ export default function AssigneeSheet({ extraOptions, onChange, ...sheetProps })
       onChange={handleChange}
       {...sheetProps}
     >
-      <QueryState query={query} isCompact RowComponent={SheetRow}>
+      <QueryState query={query} isCompact RowComponent={IconHaloRow}>
         {() => null}
       </QueryState>
     </OptionSheet>
