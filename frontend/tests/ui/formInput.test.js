@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import FormInput from '../../src/components/ui/FormInput';
+import '../../src/locales';
 
 const PASTED_TEXT = 'Broken button\r\n\r\non the home page';
 
