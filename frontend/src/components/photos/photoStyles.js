@@ -8,6 +8,7 @@ export const photoStyles = StyleSheet.create({
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,
+    justifyContent: 'center',
     borderRadius: theme.radii.sm,
     backgroundColor: theme.colors.surfaceRaised,
     overflow: 'hidden',

@@ -10,11 +10,13 @@ export default function Spinner({ size = 'large' }) {
       aria-label={t('common.loading')}
       size={size}
       color={theme.colors.accent}
-      style={styles.spinner}
+      style={[styles.spinner, size === 'large' && styles.stretched]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  spinner: { flexGrow: 1, padding: theme.spacing.lg },
+  spinner: { padding: theme.spacing.lg },
+  // Yoga expands a content-sized parent around a flexGrow child, so a small spinner in a card has none.
+  stretched: { flexGrow: 1 },
 });
