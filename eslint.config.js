@@ -89,6 +89,10 @@ export default defineConfig([
     ignores: ['frontend/src/constants/theme.js'],
     rules: {
       'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Metro would bundle every function. Import from "date-fns/<name>".' },
+      ],
       'no-restricted-properties': [
         'error',
         ...NON_HERMES_PROPERTIES.map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),

@@ -1,4 +1,7 @@
-import { addMonths, endOfMonth, max, startOfMonth } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { max } from 'date-fns/max';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { range, takeWhile } from 'es-toolkit';
 import { useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';

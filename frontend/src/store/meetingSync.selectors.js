@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isFuture } from 'date-fns';
+import { isFuture } from 'date-fns/isFuture';
 import { isCalendarSelectable } from '../services/meetingSync/reconcileCalendar';
 import { buildReminderId, getMeetingReminderId } from '../services/meetingSync/reminderId';
 

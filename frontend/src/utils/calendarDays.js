@@ -1,13 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import {
-  addMilliseconds,
-  eachDayOfInterval,
-  endOfMonth,
-  endOfWeek,
-  startOfDay,
-  startOfMonth,
-  startOfWeek,
-} from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfWeek } from 'date-fns/endOfWeek';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
 import { chunk, groupBy } from 'es-toolkit';
 
 /** Identifies a local day by its first timestamp, which unlike a `Date` compares by value. */

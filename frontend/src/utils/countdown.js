@@ -1,4 +1,5 @@
-import { millisecondsToHours, millisecondsToMinutes } from 'date-fns';
+import { millisecondsToHours } from 'date-fns/millisecondsToHours';
+import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 
 /** Subtracts 1 ms, because a countdown stays for the minute after `currentTime` and must round down in it. */
 export function getRemainingMs(deadline, currentTime) {

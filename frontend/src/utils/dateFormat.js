@@ -1,4 +1,8 @@
-import { differenceInCalendarDays, format, isSameDay, isSameMonth, isThisYear } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isThisYear } from 'date-fns/isThisYear';
 import { enGB } from 'date-fns/locale/en-GB';
 import { pl } from 'date-fns/locale/pl';
 import { ru } from 'date-fns/locale/ru';

@@ -4,15 +4,13 @@ import {
   MAX_PARTICIPANT_COUNT,
   validateMeetingInterval,
 } from '@kwitek/common';
-import {
-  addHours,
-  addMilliseconds,
-  differenceInMilliseconds,
-  isSameDay,
-  roundToNearestMinutes,
-  setHours,
-  startOfDay,
-} from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { isSameDay } from 'date-fns/isSameDay';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import { pick } from 'es-toolkit';
 
 const DEFAULT_START_HOUR = 10;

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 export function hasFollowingOccurrences({ recurrence }) {
   return Boolean(recurrence) && recurrence.occurrenceNumber < recurrence.occurrenceCount;

@@ -1,4 +1,5 @@
-import { differenceInMinutes, isSameDay } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameDay } from 'date-fns/isSameDay';
 import { partition, sortBy } from 'es-toolkit';
 
 const MAX_GROUP_GAP_MINUTES = 10;

@@ -1,5 +1,7 @@
 import { OPEN_TICKET_STATUSES } from '@kwitek/common';
-import { isBefore, setHours, startOfTomorrow } from 'date-fns';
+import { isBefore } from 'date-fns/isBefore';
+import { setHours } from 'date-fns/setHours';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 
 const DEFAULT_DUE_HOUR = 17;
 

@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { sortBy, takeWhile } from 'es-toolkit';
 

@@ -1,4 +1,4 @@
-import { setHours } from 'date-fns';
+import { setHours } from 'date-fns/setHours';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { isSameMonth } from 'date-fns';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat';

@@ -1,4 +1,4 @@
-import { getMonth } from 'date-fns';
+import { getMonth } from 'date-fns/getMonth';
 import { memo, useDeferredValue, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';

@@ -1,4 +1,7 @@
-import { addMonths, getMonth, isSameMonth, startOfMonth } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { getMonth } from 'date-fns/getMonth';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { usePeriodPager } from '../../hooks/usePeriodPager';
 import { getDayKey } from '../../utils/calendarDays';

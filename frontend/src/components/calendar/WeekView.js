@@ -1,4 +1,5 @@
-import { addWeeks, differenceInCalendarWeeks } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { differenceInCalendarWeeks } from 'date-fns/differenceInCalendarWeeks';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { addWeeks, setHours, startOfToday } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { setHours } from 'date-fns/setHours';
+import { startOfToday } from 'date-fns/startOfToday';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateGoalMutation, useUpdateGoalMutation } from '../../api/goal.api';

@@ -1,4 +1,4 @@
-import { isFuture } from 'date-fns';
+import { isFuture } from 'date-fns/isFuture';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useListInvitesQuery } from '../../api/invite.api';

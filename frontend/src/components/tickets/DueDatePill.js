@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';

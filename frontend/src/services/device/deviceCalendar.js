@@ -1,5 +1,8 @@
 import { MAX_MEETING_DAYS } from '@kwitek/common';
-import { addDays, addYears, min, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addYears } from 'date-fns/addYears';
+import { min } from 'date-fns/min';
+import { subDays } from 'date-fns/subDays';
 import { uniqBy } from 'es-toolkit';
 // The `*Async` functions of the main entry throw, and its object API is a stub in Expo Go.
 import * as ExpoCalendar from 'expo-calendar/legacy';

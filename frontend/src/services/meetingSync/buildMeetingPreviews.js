@@ -1,4 +1,4 @@
-import { isFuture } from 'date-fns';
+import { isFuture } from 'date-fns/isFuture';
 import { pick } from 'es-toolkit';
 
 // Keeps the stored slice below the 2 MB that Android can read from one AsyncStorage entry.

@@ -1,4 +1,4 @@
-import { getUnixTime } from 'date-fns';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { compact, groupBy, isEqual, sortBy } from 'es-toolkit';
 import { appendMarker } from './eventMarker';
 

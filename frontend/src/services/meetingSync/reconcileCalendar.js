@@ -1,4 +1,5 @@
-import { addYears, max } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
+import { max } from 'date-fns/max';
 import { compact, difference, uniqBy } from 'es-toolkit';
 import { buildEventFields, computeSyncOperations } from './computeSyncOperations';
 import { parseMarker } from './eventMarker';

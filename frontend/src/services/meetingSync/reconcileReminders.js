@@ -1,4 +1,5 @@
-import { isFuture, subMinutes } from 'date-fns';
+import { isFuture } from 'date-fns/isFuture';
+import { subMinutes } from 'date-fns/subMinutes';
 import { compact, difference, intersection, partition, sortBy } from 'es-toolkit';
 import { getMeetingReminderId } from './reminderId';
 

@@ -1,4 +1,4 @@
-import { getUnixTime } from 'date-fns';
+import { getUnixTime } from 'date-fns/getUnixTime';
 
 /** Identifies one reminder, whether it comes as an event's alarm, a local notification or from the server. */
 export function buildReminderId(meetingId, startAt, reminderMinutes) {
