@@ -31,7 +31,6 @@ export async function up(knex) {
       owner_id uuid not null unique references users,
       name text not null,
       plan text not null default 'free' check (plan in ('free', 'pro')),
-      ticket_seq integer not null default 0,
       created_at timestamptz(3) not null default clock_timestamp()
     );
 

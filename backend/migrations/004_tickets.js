@@ -2,6 +2,12 @@ const IS_OPEN = "status not in ('done', 'rejected')";
 
 export async function up(knex) {
   await knex.raw(`
+    -- Not a column of panels, because a create updates it while it holds a project lock.
+    create table ticket_sequences (
+      panel_id uuid primary key references panels on delete cascade,
+      ticket_seq integer not null
+    );
+
     create table tickets (
       id uuid,
       panel_id uuid not null,
@@ -90,5 +96,5 @@ export async function up(knex) {
 }
 
 export async function down(knex) {
-  await knex.raw('drop table comments, status_changes, tickets');
+  await knex.raw('drop table comments, status_changes, tickets, ticket_sequences');
 }

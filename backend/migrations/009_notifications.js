@@ -11,7 +11,7 @@ export async function up(knex) {
       target_id uuid,
       -- A notification is deleted with any record that one of these columns references.
       project_id uuid references projects on delete cascade,
-      -- Deferred, so that a ticket and its notifications can be inserted in either order.
+      -- Deferred, because a new ticket is inserted after its notifications.
       ticket_id uuid references tickets on delete cascade deferrable initially deferred,
       comment_id uuid references comments on delete cascade,
       message_id uuid references messages on delete cascade,

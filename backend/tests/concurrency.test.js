@@ -57,9 +57,9 @@ test('refuses an invite that an admin sent while being removed', async () => {
 });
 
 test('returns 400 for a ticket that is created while its assignee is being removed', async () => {
-  const { admin, team, project, panelId } = await createTestPanel();
+  const { admin, team, project } = await createTestPanel();
 
-  const statuses = await queueOnRowLock('panels', panelId, [
+  const statuses = await queueOnRowLock('projects', project.id, [
     admin.delete(`/members/${team.id}`),
     postTicket(admin, project, { assigneeId: team.id }),
   ]);
@@ -68,9 +68,9 @@ test('returns 400 for a ticket that is created while its assignee is being remov
 });
 
 test('returns 404 for a ticket that is created while its panel is being deleted', async () => {
-  const { admin, client, project, panelId } = await createTestPanel();
+  const { admin, client, project } = await createTestPanel();
 
-  const statuses = await queueOnRowLock('panels', panelId, [
+  const statuses = await queueOnRowLock('projects', project.id, [
     deleteAccount(admin, { confirmName: 'Studio' }),
     postTicket(client, project),
   ]);
@@ -79,9 +79,9 @@ test('returns 404 for a ticket that is created while its panel is being deleted'
 });
 
 test('returns 404 for a ticket that is created while its project is being deleted', async () => {
-  const { admin, client, project, panelId } = await createTestPanel();
+  const { admin, client, project } = await createTestPanel();
 
-  const statuses = await queueOnRowLock('panels', panelId, [
+  const statuses = await queueOnRowLock('projects', project.id, [
     admin.delete(`/projects/${project.id}`).query({ confirmName: project.name }),
     postTicket(client, project),
   ]);
@@ -90,9 +90,9 @@ test('returns 404 for a ticket that is created while its project is being delete
 });
 
 test('returns 409 for a ticket that waited for an archival, and notifies nobody', async () => {
-  const { admin, client, project, panelId } = await createTestPanel();
+  const { admin, client, project } = await createTestPanel();
 
-  const statuses = await queueOnRowLock('panels', panelId, [
+  const statuses = await queueOnRowLock('projects', project.id, [
     admin.patch(`/projects/${project.id}`).send({ archived: true }),
     postTicket(client, project),
   ]);

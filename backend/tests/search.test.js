@@ -40,7 +40,7 @@ for (const search of ['#42', '42', '№ 42', '#42 checkout']) {
   test(`"${search}" finds ticket 42 and not ticket 420`, async () => {
     const { admin, project, panelId } = await createTestPanel();
     for (const ticketSeq of [41, 419]) {
-      await db('panels').where('id', panelId).update({ ticketSeq });
+      await db('ticketSequences').insert({ panelId, ticketSeq }).onConflict('panelId').merge();
       await createTestTicket(admin, project);
     }
 

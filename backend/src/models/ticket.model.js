@@ -96,14 +96,17 @@ export function lockTicket(transaction, ticketId) {
   return transaction('tickets').where('id', ticketId).first('id').forNoKeyUpdate().modify(prepareStatement);
 }
 
-/** Holds the panel's row lock until commit, so that concurrent inserts get distinct numbers with no gap. */
+/** Locks the panel's sequence until commit, so that concurrent inserts get distinct numbers with no gap. */
 export async function insertTicket(transaction, ticket) {
-  const updatedPanel = db('panels').where('id', ticket.panelId).increment('ticketSeq').returning('ticketSeq');
-  // With 0 in place of null, a deleted panel fails on the foreign key, which answers 404.
-  const number = db.raw('coalesce((select ticket_seq from updated_panel), 0)');
+  const sequenceUpsert = db('ticketSequences')
+    .insert({ panelId: ticket.panelId, ticketSeq: 1 })
+    .onConflict('panelId')
+    .merge({ ticketSeq: db.raw('ticket_sequences.ticket_seq + 1') })
+    .returning('ticketSeq');
+  const number = db.raw('(select ticket_seq from sequence)');
 
   await transaction('tickets')
-    .with('updatedPanel', updatedPanel)
+    .with('sequence', sequenceUpsert)
     .insert({
       ...ticket,
       number,

@@ -26,9 +26,14 @@ export async function lockWritableProject(transaction, projectId) {
   assertProjectWritable(await projectModel.lockProject(transaction, projectId));
 }
 
-/** Does the same for a ticket and its comments, but lets writes to different tickets run in parallel. */
+/** Does the same, but lets the holders of this lock run in parallel. */
+export async function lockWritableProjectShared(transaction, projectId) {
+  assertProjectWritable(await projectModel.lockProjectShared(transaction, projectId));
+}
+
+/** Starts a write to an existing ticket or its comments. */
 export async function lockWritableTicket(transaction, ticket) {
-  assertProjectWritable(await projectModel.lockProjectShared(transaction, ticket.projectId));
+  await lockWritableProjectShared(transaction, ticket.projectId);
   requireRecord(await ticketModel.lockTicket(transaction, ticket.id));
 }
 

@@ -12,7 +12,6 @@ import { difference } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import * as accessModel from '../models/access.model.js';
 import * as memberModel from '../models/member.model.js';
-import * as panelModel from '../models/panel.model.js';
 import * as projectModel from '../models/project.model.js';
 import { awaitStatements } from '../models/query.js';
 import * as statusChangeModel from '../models/statusChange.model.js';
@@ -20,7 +19,7 @@ import * as ticketModel from '../models/ticket.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/page.js';
-import { assertProjectVisible, lockWritableProject, lockWritableTicket } from './access.service.js';
+import { assertProjectVisible, lockWritableProjectShared, lockWritableTicket } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { publishRecordEvent, publishResourceChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
@@ -121,17 +120,14 @@ export async function createTicket(membership, { idempotencyKey, ...fields }) {
 
   const ticketId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
     const ticket = { ...TICKET_DEFAULTS, ...fields, id, panelId, authorId, isFromClient };
-    await publishResourceChange(transaction, 'ticket', ticket);
-    if (ticket.assigneeId) {
-      await panelModel.lockPanel(transaction, panelId);
-      await assertAssignable(transaction, ticket);
-    }
-    // The panel's other creates wait from the insert until the commit, so the statements are sent together.
+    await lockWritableProjectShared(transaction, ticket.projectId);
+    if (ticket.assigneeId) await assertAssignable(transaction, ticket);
     await awaitStatements([
+      publishResourceChange(transaction, 'ticket', ticket),
+      notifyTicketCreated(transaction, membership, ticket),
+      // Last, because the panel's other creates wait from here until the commit.
       ticketModel.insertTicket(transaction, ticket),
       updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status }),
-      lockWritableProject(transaction, ticket.projectId),
-      notifyTicketCreated(transaction, membership, ticket),
     ]);
     await replacePhotos(transaction, membership, ticket, []);
     if (ticket.assigneeId) await notifyTicketAssigned(transaction, membership, ticket);
