@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 const ACTIVATION_DISTANCE = 16;
 const SHIFT_DISTANCE = 64;
@@ -18,23 +19,24 @@ export function usePageSwipe(pageWidth, onShift) {
   const translateX = useSharedValue(0);
   const translateStyle = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
 
-  function handleSwipeEnd({ translationX, velocityX }, isCompleted) {
-    const projectedDistance = translationX + velocityX * FLING_SECONDS;
-    const isShift = isCompleted && Math.abs(projectedDistance) >= SHIFT_DISTANCE;
-    const direction = isShift ? -Math.sign(projectedDistance) : 0;
-    const nextSwipedDistance = swipedDistance + direction * pageWidth;
-
-    translateX.set(withTiming(-nextSwipedDistance, SNAP_TIMING));
-    setSwipedDistance(nextSwipedDistance);
-    if (isShift) onShift(direction);
+  function shiftPage(direction) {
+    setSwipedDistance(swipedDistance + direction * pageWidth);
+    onShift(direction);
   }
 
+  // These callbacks are worklets, so a page that renders in the background does not stall the drag.
   const swipeGesture = Gesture.Pan()
-    .runOnJS(true)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => translateX.set(translationX - swipedDistance))
-    .onEnd(handleSwipeEnd);
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
+      const projectedDistance = translationX + velocityX * FLING_SECONDS;
+      const isShift = isCompleted && Math.abs(projectedDistance) >= SHIFT_DISTANCE;
+      const direction = isShift ? -Math.sign(projectedDistance) : 0;
+
+      translateX.set(withTiming(-swipedDistance - direction * pageWidth, SNAP_TIMING));
+      if (isShift) scheduleOnRN(shiftPage, direction);
+    });
 
   return { swipeGesture, swipeStyle: [{ left: swipedDistance }, translateStyle] };
 }

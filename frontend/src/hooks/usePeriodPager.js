@@ -20,6 +20,7 @@ export function usePeriodPager({ periodIndex, horizontalInset = 0, getPageDayKey
   // A period keeps its key across a shift, and the one that enters reuses the page of the one that leaves.
   const pages = PAGE_OFFSETS.map((offset, index) => ({
     key: (periodIndex + index) % PAGE_OFFSETS.length,
+    periodIndex: periodIndex + offset,
     offset,
     dayKey: getPageDayKey(offset),
   }));

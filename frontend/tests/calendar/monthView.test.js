@@ -160,3 +160,22 @@ test('loads the month on Retry after an error', async () => {
 
   expect(screen.getByText('Weekly review')).toBeOnTheScreen();
 });
+
+test('requests a month again if it failed to load while hidden', async () => {
+  await renderCalendarWithServerError();
+  await advanceTime();
+  mockCalendarItems([buildGoalItem('2027-02-01T18:00')]);
+
+  await pressByLabel('Next month');
+
+  expect(screen.getByText('Content freeze')).toBeOnTheScreen();
+});
+
+test('ignores a press on a day of an adjacent page', async () => {
+  await renderCalendar([]);
+  await advanceTime();
+
+  fireEvent.press(screen.getByLabelText('Monday, 15 February', { includeHiddenElements: true }));
+
+  expect(screen.getByText('January 2027')).toBeOnTheScreen();
+});

@@ -1,8 +1,11 @@
 import { addMonths } from 'date-fns/addMonths';
+import { monthsInYear } from 'date-fns/constants';
 import { getMonth } from 'date-fns/getMonth';
+import { getYear } from 'date-fns/getYear';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useMonthRetry } from '../../hooks/useMonthRetry';
 import { usePeriodPager } from '../../hooks/usePeriodPager';
 import { getDayKey } from '../../utils/calendarDays';
 import MonthPage from './MonthPage';
@@ -11,8 +14,10 @@ import PeriodPager from './PeriodPager';
 
 export default function MonthView({ now, selectedDayKey, projectId, onSelectDay, onOpenItem, onPlan }) {
   const { formatMonth } = useDateFormat();
-  const pager = usePeriodPager({ periodIndex: getMonth(selectedDayKey), getPageDayKey, onSelectDay });
+  const periodIndex = getYear(selectedDayKey) * monthsInYear + getMonth(selectedDayKey);
+  const pager = usePeriodPager({ periodIndex, getPageDayKey, onSelectDay });
   const pageProps = { now, projectId, onSelectDay, onOpenItem, onPlan };
+  useMonthRetry(selectedDayKey);
 
   /** Another month opens on the current day if it contains it, and otherwise on its first day. */
   function getPageDayKey(offset) {

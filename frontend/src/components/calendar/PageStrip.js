@@ -13,8 +13,8 @@ export default function PageStrip({ pager, renderPage, isFullHeight = false, sty
   return (
     <View style={[styles.viewport, heightStyle, style]}>
       <Animated.View style={[heightStyle, pager.swipeStyle]}>
-        {pager.pages.map(({ key, offset, dayKey }) => (
-          <StripPage key={key} offset={offset} style={isFullHeight && StyleSheet.absoluteFill}>
+        {pager.pages.map(({ key, dayKey, ...page }) => (
+          <StripPage key={key} {...page} style={isFullHeight && StyleSheet.absoluteFill}>
             {renderPage(dayKey)}
           </StripPage>
         ))}
