@@ -2,10 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { uploadMedia } from '../api/media.api';
-import { selectIsOffline } from '../store/appStatus.slice';
 import { showErrorToast } from '../utils/toast';
+import { useConnectivity } from './useConnectivity';
 
 const TRANSLATION_AREAS = { photo: 'photos', file: 'releases' };
 
@@ -22,7 +22,7 @@ function createUpload(file) {
 export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles = [] } = {}) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const isOffline = useSelector(selectIsOffline);
+  const isOnline = useConnectivity() === 'online';
   const [uploads, setUploads] = useState(() =>
     interruptedFiles.map((file) => ({ ...createUpload(file), hasFailed: true })),
   );
@@ -42,7 +42,7 @@ export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles =
 
   async function sendUpload({ id, file, controller: { signal } }) {
     const onProgress = (progress) => updateUpload(id, { progress });
-    updateUpload(id, { progress: 0, hasFailed: false, errorCode: undefined });
+    updateUpload(id, { progress: 0, hasFailed: false, hasConnectionError: false });
     try {
       const media = await enqueueTransfer(() =>
         dispatch(uploadMedia({ file, mediaType, signal, onProgress })),
@@ -50,7 +50,7 @@ export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles =
       removeUpload(id);
       if (!signal.aborted) onUploaded(media);
     } catch (error) {
-      updateUpload(id, { hasFailed: true, errorCode: error.code });
+      updateUpload(id, { hasFailed: true, hasConnectionError: error.status === null });
       showErrorToast(error);
     }
   }
@@ -72,12 +72,12 @@ export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles =
     return t(`${TRANSLATION_AREAS[mediaType]}.${reason}`);
   }
 
-  const retryOfflineUploads = useEffectEvent(() =>
-    uploads.filter(({ errorCode }) => errorCode === 'offline').forEach(sendUpload),
+  const retryDisconnectedUploads = useEffectEvent(() =>
+    uploads.filter(({ hasConnectionError }) => hasConnectionError).forEach(sendUpload),
   );
   useEffect(() => {
-    if (!isOffline) retryOfflineUploads();
-  }, [isOffline]);
+    if (isOnline) retryDisconnectedUploads();
+  }, [isOnline]);
 
   const abortUploads = useEffectEvent(() => uploads.forEach(({ controller }) => controller.abort()));
   useEffect(() => () => abortUploads(), []);

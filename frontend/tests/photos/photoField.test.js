@@ -140,6 +140,17 @@ describe('uploading', () => {
     expect(await submitTicket()).toMatchObject({ photoUrls: ['/media/1'] });
   });
 
+  test('uploads a photo whose transfer was cut when the server is reachable again', async () => {
+    const { services } = await renderNewTicket();
+    jest.spyOn(services.fileTransfer, 'uploadFile').mockRejectedValueOnce(new Error('Connection reset'));
+    await addGalleryPhoto();
+    await setConnectivity('unreachable');
+
+    await setConnectivity('online');
+
+    expect(await submitTicket()).toMatchObject({ photoUrls: ['/media/1'] });
+  });
+
   test('does not resend a rejected photo when the network returns', async () => {
     const { services } = await renderNewTicket();
     const uploadFile = jest
