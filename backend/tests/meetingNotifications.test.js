@@ -13,7 +13,7 @@ import {
 } from './helpers/meetings.js';
 import { createOtherProject, createTestPanel } from './helpers/members.js';
 import { listNotifications } from './helpers/notifications.js';
-import { readBody } from './helpers/records.js';
+import { readBody, updateTestProject } from './helpers/records.js';
 import { connectTestSocket } from './helpers/sockets.js';
 
 async function listTexts(member) {
@@ -126,6 +126,20 @@ test('deletes the invitation of a participant who takes part in no later occurre
   await deleteTestMeeting(panel.admin, first, 'this');
 
   assert.deepEqual(await listMeetingNotifications(panel.client, 'meeting_invited'), []);
+});
+
+test('does not move an invitation to a past occurrence in a project that the client has left', async () => {
+  const panel = await createTestPanel();
+  const { otherProject } = await createOtherProject(panel.admin);
+  const [first, second, third] = await createTestSeries(panel, { startAt: '2020-01-06T09:00:00.000Z' });
+  await updateTestProject(panel.admin, otherProject, { clientIds: [panel.client.id] });
+  await updateTestMeeting(panel.admin, second, { projectId: otherProject.id }, 'this');
+  await updateTestProject(panel.admin, otherProject, { clientIds: [] });
+
+  await deleteTestMeeting(panel.admin, first, 'this');
+
+  const [invitation] = await listMeetingNotifications(panel.client, 'meeting_invited');
+  assert.equal(invitation.targetId, third.id);
 });
 
 test('notifies the organizer alone of a decline, once for a series and a repeated request', async () => {

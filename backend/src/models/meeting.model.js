@@ -3,7 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { pick } from 'es-toolkit';
 import { db } from '../config/database.js';
 import { prepareStatement } from './query.js';
-import { whereVisibleTo } from './visibility.js';
+import { buildProjectAccessSql, whereVisibleTo } from './visibility.js';
 
 const EDITABLE_COLUMNS = [
   'projectId',
@@ -124,9 +124,11 @@ export async function moveInvitationsToNextOccurrence(transaction, { id, seriesI
         'startAt', to_char(next.start_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
       )
     from (
-      select distinct on (user_id) user_id, id, project_id, title, start_at
-      from meetings join meeting_participants on meeting_id = id
-      where series_id = ? and occurrence_number > ?
+      select distinct on (user_id) user_id, meetings.id, project_id, title, start_at
+      from meetings
+      join meeting_participants on meeting_id = meetings.id
+      join memberships using (panel_id, user_id)
+      where series_id = ? and occurrence_number > ? and ${buildProjectAccessSql('meetings.project_id')}
       order by user_id, occurrence_number
     ) as next
     where meeting_id = ? and template = 'meeting_invited' and notifications.user_id = next.user_id`,
