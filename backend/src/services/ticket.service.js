@@ -125,12 +125,12 @@ export async function createTicket(membership, { idempotencyKey, ...fields }) {
     await awaitStatements([
       publishResourceChange(transaction, 'ticket', ticket),
       notifyTicketCreated(transaction, membership, ticket),
-      // Last, because the panel's other creates wait from here until the commit.
+      ticket.assigneeId && notifyTicketAssigned(transaction, membership, ticket),
+      // As late as possible, because the panel's other creates wait from here until the commit.
       ticketModel.insertTicket(transaction, ticket),
       updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status }),
     ]);
     await replacePhotos(transaction, membership, ticket, []);
-    if (ticket.assigneeId) await notifyTicketAssigned(transaction, membership, ticket);
   });
   return getVisibleTicket(membership, ticketId);
 }
