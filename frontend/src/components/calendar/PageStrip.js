@@ -18,6 +18,9 @@ export default function PageStrip({ pager, renderPage, isFullHeight = false, sty
             {renderPage(dayKey)}
           </StripPage>
         ))}
+        {/* These take the touches on a page that slides out. */}
+        <View collapsable={false} style={[styles.overlay, styles.previousOverlay]} />
+        <View collapsable={false} style={[styles.overlay, styles.nextOverlay]} />
       </Animated.View>
     </View>
   );
@@ -26,4 +29,7 @@ export default function PageStrip({ pager, renderPage, isFullHeight = false, sty
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden' },
   fullHeight: { flex: 1 },
+  overlay: { position: 'absolute', top: 0, bottom: 0, width: '100%' },
+  previousOverlay: { right: '100%' },
+  nextOverlay: { left: '100%' },
 });

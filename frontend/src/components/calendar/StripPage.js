@@ -7,21 +7,17 @@ export default function StripPage({ periodIndex, offset, style, children }) {
   const [renderedPage, setRenderedPage] = useState({ periodIndex, children: null });
   const isBackgroundRender = useDeferredValue(children, null) === children;
   const isVisible = offset === 0;
-  const transform = [{ translateX: `${100 * offset}%` }];
-  // A reused page holds its previous period until the background render, and a quick swipe must not show it.
-  const opacity = renderedPage.periodIndex === periodIndex ? 1 : 0;
+  // A reused page holds its previous period until it renders, so it stays beyond the reach of a swipe.
+  const isOutdated = renderedPage.periodIndex !== periodIndex;
+  const transform = [{ translateX: `${offset * (isOutdated ? 200 : 100)}%` }];
 
   if ((isVisible || isBackgroundRender) && renderedPage.children !== children) {
     setRenderedPage({ periodIndex, children });
   }
 
   return (
-    <View aria-hidden={!isVisible} style={[!isVisible && styles.adjacent, style, { transform, opacity }]}>
+    <View aria-hidden={!isVisible} style={[!isVisible && StyleSheet.absoluteFill, style, { transform }]}>
       {renderedPage.children}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  adjacent: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
-});
