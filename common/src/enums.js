@@ -16,15 +16,3 @@ export const REMINDER_MINUTES = [0, 5, 15, 30, 60, 1440];
 export const RSVP_STATUSES = ['accepted', 'tentative', 'declined'];
 export const RECURRENCE_FREQUENCIES = ['daily', 'weekdays', 'weekly', 'biweekly', 'monthly'];
 export const SERIES_SCOPES = ['this', 'following'];
-
-export const NOTIFICATION_SETTING_BY_TYPE = {
-  ticket_new: 'ticketNew',
-  comment: 'comments',
-  assigned: 'assigned',
-  status: 'statusChanges',
-  chat: 'chat',
-  deadline: 'deadlines',
-  meeting: 'meetings',
-  release: 'releases',
-};
-export const NOTIFICATION_SETTINGS = [...Object.values(NOTIFICATION_SETTING_BY_TYPE), 'emailDigest'];

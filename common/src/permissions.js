@@ -1,6 +1,6 @@
 // The server enforces these predicates and the app hides the controls that they deny.
 // They assume that the record is visible to `membership`; visibility is enforced in SQL.
-import { STAFF_ROLES } from './enums.js';
+import { ROLES, STAFF_ROLES } from './enums.js';
 
 export function isAdmin(membership) {
   return membership.role === 'admin';
@@ -37,8 +37,13 @@ export function canDeleteTickets(membership) {
   return isAdmin(membership);
 }
 
+/** The queries, files, notifications and events of comments all derive their audience from this rule. */
+export function getCommentReaderRoles({ isInternal }) {
+  return isInternal ? STAFF_ROLES : ROLES;
+}
+
 export function canUseInternalNotes(membership) {
-  return isStaff(membership);
+  return getCommentReaderRoles({ isInternal: true }).includes(membership.role);
 }
 
 export function canEditComment(membership, comment) {

@@ -1,0 +1,35 @@
+function defineTemplate(type, setting, mailPolicy, target) {
+  return { type, setting, mailPolicy, target };
+}
+
+/**
+ * - `setting` is the user's switch for every template of that `type`.
+ * - `mailPolicy` is `digest`, `immediate` or `never`. A moved or cancelled meeting is mailed immediately,
+ *   because a closed app may still hold an alarm for the old time.
+ * - `target` is what a tap opens. It is `calendar` where the reader can no longer open the meeting.
+ */
+export const NOTIFICATION_TEMPLATES = {
+  ticket_new: defineTemplate('ticket_new', 'ticketNew', 'digest', 'ticket'),
+  comment: defineTemplate('comment', 'comments', 'digest', 'ticket'),
+  internal_note: defineTemplate('comment', 'comments', 'digest', 'ticket'),
+  assigned: defineTemplate('assigned', 'assigned', 'digest', 'ticket'),
+  status: defineTemplate('status', 'statusChanges', 'digest', 'ticket'),
+  chat: defineTemplate('chat', 'chat', 'digest', 'chat'),
+  ticket_due: defineTemplate('deadline', 'deadlines', 'digest', 'ticket'),
+  goal_due: defineTemplate('deadline', 'deadlines', 'digest', 'goals'),
+  meeting_invited: defineTemplate('meeting', 'meetings', 'digest', 'meeting'),
+  meeting_moved: defineTemplate('meeting', 'meetings', 'immediate', 'meeting'),
+  meeting_removed: defineTemplate('meeting', 'meetings', 'digest', 'calendar'),
+  meeting_cancelled: defineTemplate('meeting', 'meetings', 'immediate', 'calendar'),
+  meeting_declined: defineTemplate('meeting', 'meetings', 'digest', 'meeting'),
+  meeting_reminder: defineTemplate('meeting', 'meetings', 'never', 'meeting'),
+  release: defineTemplate('release', 'releases', 'digest', 'releases'),
+};
+
+export const NOTIFICATION_SETTING_BY_TYPE = Object.fromEntries(
+  Object.values(NOTIFICATION_TEMPLATES).map(({ type, setting }) => [type, setting]),
+);
+export const NOTIFICATION_SETTINGS = [...Object.values(NOTIFICATION_SETTING_BY_TYPE), 'emailDigest'];
+
+/** The fields of a notification that a push carries in its `data`. */
+export const PUSH_DATA_FIELDS = ['id', 'type', 'template', 'panelId', 'projectId', 'targetId', 'params'];
