@@ -2,7 +2,7 @@ import cluster from 'node:cluster';
 import { once } from 'es-toolkit';
 import { assertDatabaseMigrated, assertDatabaseReachable } from './config/database.js';
 import { getEnvironment } from './config/environment.js';
-import { createSmtpTransport } from './config/mail.js';
+import { createSmtpTransport } from './mail/transport.js';
 import { startServer } from './startServer.js';
 import { runCommand } from './utils/command.js';
 import { startWebProcesses } from './webProcesses.js';

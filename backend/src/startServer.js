@@ -1,8 +1,8 @@
 import { closeDatabase } from './config/database.js';
 import { startSchedules } from './jobs/schedules.js';
 import { startJobWorker } from './jobs/worker.js';
+import { createMediaDirectories } from './media/storage.js';
 import { setPushTransport } from './services/push.service.js';
-import { createMediaDirectories } from './utils/mediaStorage.js';
 import { startWebServer } from './webServer.js';
 
 /**

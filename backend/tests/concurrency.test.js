@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { WebSocketServer } from 'ws';
 import { db } from '../src/config/database.js';
-import { toMediaId } from '../src/utils/mediaUrl.js';
+import { toMediaId } from '../src/media/urls.js';
 import { deleteAccount, postInvite } from './helpers/accounts.js';
 import { createPanelWithTicket, createTestMember, createTestPanel } from './helpers/members.js';
 import { listItems, postTicket, uploadTestPhoto } from './helpers/records.js';

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { range } from 'es-toolkit';
 import { migrateDatabase } from '../src/config/database.js';
-import { createSmtpTransport } from '../src/config/mail.js';
+import { createSmtpTransport } from '../src/mail/transport.js';
 import { startServer } from '../src/startServer.js';
 import { createTestEmail } from './helpers/emails.js';
 import { createHttpClient } from './helpers/httpClient.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_OCCURRENCE_COUNT, RECURRENCE_FREQUENCIES } from '@kwitek/common';
 import fc from 'fast-check';
-import { repeatSchedule } from '../src/utils/recurrence.js';
+import { repeatSchedule } from '../src/domain/recurrence.js';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;

@@ -1,5 +1,5 @@
+import { sendStoredFile } from '../media/fileResponse.js';
 import * as mediaService from '../services/media.service.js';
-import { sendStoredFile } from '../utils/fileResponse.js';
 
 export async function createMedia({ membership, input, file }, response) {
   response.status(201).json(await mediaService.createMedia(membership, file, input));

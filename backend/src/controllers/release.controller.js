@@ -1,5 +1,5 @@
+import { sendStoredFile } from '../media/fileResponse.js';
 import * as releaseService from '../services/release.service.js';
-import { sendStoredFile } from '../utils/fileResponse.js';
 
 export async function listReleases({ membership, input }, response) {
   const { projectId, ...page } = input;

@@ -1,9 +1,9 @@
 import { promisify } from 'node:util';
 import { MAX_FILE_BYTES } from '@kwitek/common';
 import multer from 'multer';
+import { deleteFileWithThumbnail, getUploadDirectory } from '../media/storage.js';
 import { assertCanUpload } from '../services/media.service.js';
 import { ApiError, assertValidField } from '../utils/errors.js';
-import { deleteFileWithThumbnail, getUploadDirectory } from '../utils/mediaStorage.js';
 
 const parseMultipartBody = promisify(
   multer({

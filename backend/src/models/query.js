@@ -1,5 +1,5 @@
 import { db } from '../config/database.js';
-import { encodeCursor } from '../utils/cursor.js';
+import { encodeCursor } from '../utils/pagination.js';
 
 const DEFAULT_PAGE_SIZE = 50;
 const IN_FAILED_TRANSACTION = '25P02';

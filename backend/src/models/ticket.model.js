@@ -1,7 +1,7 @@
 import { isStaff, OPEN_TICKET_STATUSES } from '@kwitek/common';
 import { intersection } from 'es-toolkit';
 import { db } from '../config/database.js';
-import { buildSearchQuery, buildTextVector } from '../utils/searchText.js';
+import { buildSearchQuery, buildTextVector } from '../domain/searchText.js';
 import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
 import { whereVisibleTo } from './visibility.js';
 

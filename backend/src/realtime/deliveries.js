@@ -2,12 +2,12 @@
 // event, so an open socket holds no access rights of its own that could go stale.
 import { groupBy, uniq } from 'es-toolkit';
 import { db } from '../config/database.js';
+import { renderNotification } from '../locales/notificationText.js';
 import { findVisibleComment } from '../models/comment.model.js';
 import { findVisibleMessage } from '../models/message.model.js';
 import { listNotificationsByIds } from '../models/notification.model.js';
 import { listAudienceSessionMemberships } from '../models/session.model.js';
 import { findVisibleTicket } from '../models/ticket.model.js';
-import { renderNotification } from '../utils/notificationText.js';
 
 const RECORD_FINDERS = {
   'comment.new': findVisibleComment,

@@ -1,8 +1,8 @@
 import { compact, difference } from 'es-toolkit';
+import { toMediaId } from '../media/urls.js';
 import * as mediaModel from '../models/media.model.js';
 import * as usageModel from '../models/usage.model.js';
 import { assertValidField } from '../utils/errors.js';
-import { toMediaId } from '../utils/mediaUrl.js';
 
 /**
  * Attaches the caller's uploads in `urls` to a record, and deletes those of `previousUrls` that it no longer

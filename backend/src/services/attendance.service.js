@@ -3,7 +3,7 @@ import { db, runTransaction } from '../config/database.js';
 import * as participantModel from '../models/participant.model.js';
 import { hasAnyField } from '../utils/changes.js';
 import { assertAllowed } from '../utils/errors.js';
-import { toSinglePage } from '../utils/page.js';
+import { toSinglePage } from '../utils/pagination.js';
 import { getVisibleMeeting, lockOccurrences } from './meeting.service.js';
 import { notifyMeetingDeclined, publishMeetingChange } from './meetingNotification.service.js';
 

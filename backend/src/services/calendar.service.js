@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { db } from '../config/database.js';
 import * as calendarModel from '../models/calendar.model.js';
 import { assertValidField } from '../utils/errors.js';
-import { toSinglePage } from '../utils/page.js';
+import { toSinglePage } from '../utils/pagination.js';
 import { assertProjectVisible } from './access.service.js';
 
 const MAX_RANGE_HOURS = 400 * 24;

@@ -1,11 +1,11 @@
 import { subHours, subMinutes } from 'date-fns';
 import { orderBy } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
+import { renderNotification } from '../locales/notificationText.js';
+import { composeDigestMail, composeMeetingChangeMail } from '../mail/content.js';
 import * as digestModel from '../models/digest.model.js';
 import { enqueueJobs } from '../models/job.model.js';
 import * as notificationModel from '../models/notification.model.js';
-import { composeDigestMail, composeMeetingChangeMail } from '../utils/mailContent.js';
-import { renderNotification } from '../utils/notificationText.js';
 
 const MIN_UNREAD_MINUTES = 15;
 const DIGEST_INTERVAL_HOURS = 1;

@@ -3,7 +3,7 @@ import { db, runTransaction } from '../config/database.js';
 import * as goalModel from '../models/goal.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, requireRecord } from '../utils/errors.js';
-import { toSinglePage } from '../utils/page.js';
+import { toSinglePage } from '../utils/pagination.js';
 import { assertProjectVisible, lockWritableProject } from './access.service.js';
 import { publishResourceChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';

@@ -1,15 +1,15 @@
 import { canManagePanel, isStaff } from '@kwitek/common';
 import { addHours, isPast } from 'date-fns';
 import { db, runTransaction } from '../config/database.js';
+import { generateInviteCode } from '../domain/codes.js';
+import { composeInviteMail } from '../mail/content.js';
 import * as inviteModel from '../models/invite.model.js';
 import { enqueueJobs } from '../models/job.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
 import * as userModel from '../models/user.model.js';
-import { generateInviteCode } from '../utils/codes.js';
 import { ApiError, assertAllowed, requireRecord } from '../utils/errors.js';
-import { composeInviteMail } from '../utils/mailContent.js';
-import { toSinglePage } from '../utils/page.js';
+import { toSinglePage } from '../utils/pagination.js';
 import { lockMemberPanel } from './access.service.js';
 import { publishResourceChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';

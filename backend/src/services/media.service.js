@@ -2,12 +2,12 @@ import { canManagePanel } from '@kwitek/common';
 import { subDays } from 'date-fns';
 import { v7 as createUuid } from 'uuid';
 import { db, runTransaction } from '../config/database.js';
+import { processPhoto } from '../media/photoProcessing.js';
+import * as mediaStorage from '../media/storage.js';
+import { toMediaUrl } from '../media/urls.js';
 import * as mediaModel from '../models/media.model.js';
 import * as usageModel from '../models/usage.model.js';
 import { assertAllowed, requireRecord } from '../utils/errors.js';
-import * as mediaStorage from '../utils/mediaStorage.js';
-import { toMediaUrl } from '../utils/mediaUrl.js';
-import { processPhoto } from '../utils/photoProcessing.js';
 import { assertWithinPlan } from './plan.service.js';
 
 const UNATTACHED_UPLOAD_LIFETIME_DAYS = 7;

@@ -2,12 +2,12 @@ import { canCreateMeetings, canEditMeeting, validateMeetingInterval } from '@kwi
 import { compact, difference, uniq, uniqBy } from 'es-toolkit';
 import { v7 as createUuid } from 'uuid';
 import { db, runTransaction } from '../config/database.js';
+import { computeMeetingEdits, isTimeChanged } from '../domain/meetingEdits.js';
+import { expandSchedule } from '../domain/recurrence.js';
 import * as meetingModel from '../models/meeting.model.js';
 import * as participantModel from '../models/participant.model.js';
 import { assertAllowed, assertNoFieldError, assertValidField, requireRecord } from '../utils/errors.js';
-import { computeMeetingEdits, isTimeChanged } from '../utils/meetingEdits.js';
-import { toSinglePage } from '../utils/page.js';
-import { expandSchedule } from '../utils/recurrence.js';
+import { toSinglePage } from '../utils/pagination.js';
 import { getUtcOffsetMinutes } from '../utils/timeZones.js';
 import { assertProjectVisible, lockMemberPanel, lockWritableProject } from './access.service.js';
 import { createRecordOnce } from './idempotency.service.js';

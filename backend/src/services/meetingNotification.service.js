@@ -1,7 +1,7 @@
 // An edit is `{previous, updated}`: one occurrence before and after an action. `previous` is absent for a
 // created occurrence and `updated` for a deleted one.
 import { chunk, difference, intersection, uniq, uniqBy } from 'es-toolkit';
-import { isTimeChanged } from '../utils/meetingEdits.js';
+import { isTimeChanged } from '../domain/meetingEdits.js';
 import { describeMeetingChange, publishChanges } from './event.service.js';
 import { createNotifications } from './notification.service.js';
 

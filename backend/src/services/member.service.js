@@ -5,7 +5,7 @@ import * as inviteModel from '../models/invite.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as projectModel from '../models/project.model.js';
 import { ApiError, assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
-import { toSinglePage } from '../utils/page.js';
+import { toSinglePage } from '../utils/pagination.js';
 import {
   applyAccessChange,
   assertProjectVisible,

@@ -1,8 +1,8 @@
 import { db, runTransaction } from '../config/database.js';
+import { renderNotification } from '../locales/notificationText.js';
 import { enqueueJobs } from '../models/job.model.js';
 import * as notificationModel from '../models/notification.model.js';
 import { requireRecord } from '../utils/errors.js';
-import { renderNotification } from '../utils/notificationText.js';
 import { describeUserChange, publishChanges } from './event.service.js';
 import { enqueuePushes } from './push.service.js';
 

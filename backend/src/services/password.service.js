@@ -1,13 +1,13 @@
 import { RESET_CODE_LIFETIME_MINUTES } from '@kwitek/common';
 import { addMinutes, subMinutes } from 'date-fns';
 import { db, runTransaction } from '../config/database.js';
+import { generateResetCode, hashResetCode } from '../domain/codes.js';
+import { composeResetMail } from '../mail/content.js';
 import { enqueueJobs } from '../models/job.model.js';
 import * as resetModel from '../models/passwordReset.model.js';
 import * as sessionModel from '../models/session.model.js';
 import * as userModel from '../models/user.model.js';
-import { generateResetCode, hashResetCode } from '../utils/codes.js';
 import { ApiError } from '../utils/errors.js';
-import { composeResetMail } from '../utils/mailContent.js';
 import { hashPassword } from '../utils/password.js';
 import { runWithConfirmedPassword } from './credentials.service.js';
 

@@ -7,7 +7,7 @@ import * as projectModel from '../models/project.model.js';
 import * as workspaceModel from '../models/workspace.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { ApiError, assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
-import { toSinglePage } from '../utils/page.js';
+import { toSinglePage } from '../utils/pagination.js';
 import { applyAccessChange, lockMemberPanel } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { describeChange, describeMeetingChange, publishChanges } from './event.service.js';

@@ -1,9 +1,9 @@
 import { pick } from 'es-toolkit';
 import { db } from '../config/database.js';
+import { renderNotification } from '../locales/notificationText.js';
 import { enqueueJobs } from '../models/job.model.js';
 import * as notificationModel from '../models/notification.model.js';
 import * as sessionModel from '../models/session.model.js';
-import { renderNotification } from '../utils/notificationText.js';
 
 const PUSH_DATA_FIELDS = ['id', 'type', 'template', 'panelId', 'projectId', 'targetId', 'params'];
 

@@ -1,11 +1,11 @@
 import { canManagePanel, isStaff } from '@kwitek/common';
 import { keyBy, sortBy, unionBy } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
+import { createUniqueFileName, findFileByName } from '../media/fileNames.js';
+import { getMediaPath } from '../media/storage.js';
+import { toMediaId, toMediaUrl } from '../media/urls.js';
 import * as releaseModel from '../models/release.model.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
-import { createUniqueFileName, findFileByName } from '../utils/fileNames.js';
-import { getMediaPath } from '../utils/mediaStorage.js';
-import { toMediaId, toMediaUrl } from '../utils/mediaUrl.js';
 import { assertProjectVisible, lockWritableProject } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { publishResourceChange } from './event.service.js';

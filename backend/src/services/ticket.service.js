@@ -18,7 +18,7 @@ import * as statusChangeModel from '../models/statusChange.model.js';
 import * as ticketModel from '../models/ticket.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
-import { toSinglePage } from '../utils/page.js';
+import { toSinglePage } from '../utils/pagination.js';
 import { assertProjectVisible, lockWritableProjectShared, lockWritableTicket } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { publishRecordEvent, publishResourceChange } from './event.service.js';

@@ -2,7 +2,7 @@ import { canManagePanel, STAFF_ROLES } from '@kwitek/common';
 import { db, runTransaction } from '../config/database.js';
 import * as workspaceModel from '../models/workspace.model.js';
 import { ApiError, assertAllowed, requireRecord } from '../utils/errors.js';
-import { toSinglePage } from '../utils/page.js';
+import { toSinglePage } from '../utils/pagination.js';
 import { lockMemberPanel } from './access.service.js';
 import { describeChange, publishChanges } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';

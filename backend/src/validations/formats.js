@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import { toMediaId, toMediaUrl } from '../utils/mediaUrl.js';
+import { toMediaId, toMediaUrl } from '../media/urls.js';
 
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):\d\d)$/;

@@ -1,5 +1,5 @@
 import { body, param, query } from 'express-validator';
-import { decodeCursor } from '../utils/cursor.js';
+import { decodeCursor } from '../utils/pagination.js';
 import { checkId, checkString, checkPredicate } from './fields.js';
 import { isInstant, isUuid } from './formats.js';
 

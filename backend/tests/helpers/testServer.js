@@ -2,7 +2,7 @@
 import { after } from 'node:test';
 import { db, migrateDatabase } from '../../src/config/database.js';
 import { startServer } from '../../src/startServer.js';
-import { toMediaId } from '../../src/utils/mediaUrl.js';
+import { toMediaId } from '../../src/media/urls.js';
 import { createTestEnvironment } from './testEnvironment.js';
 import { waitUntil } from './waitUntil.js';
 

@@ -1,6 +1,6 @@
 import { RESET_CODE_LIFETIME_MINUTES } from '@kwitek/common';
 import { translateText } from '../locales/index.js';
-import { renderMail } from './mailLayout.js';
+import { renderMail } from './layout.js';
 
 const MAX_DIGEST_ITEM_COUNT = 50;
 

@@ -1,5 +1,5 @@
 import { memoize, omit } from 'es-toolkit';
-import { translateText, translateToParts } from '../locales/index.js';
+import { translateText, translateToParts } from './index.js';
 
 const START_TIME_OPTIONS = { dateStyle: 'full', timeStyle: 'short', hourCycle: 'h23' };
 const HIGHLIGHTED_PLACEHOLDERS = ['actor', 'project', 'ticket', 'title', 'status'];

@@ -1,5 +1,5 @@
 import nodemailer from 'nodemailer';
-import { getEnvironment } from './environment.js';
+import { getEnvironment } from '../config/environment.js';
 
 // With nodemailer's defaults, an unresponsive server would hold a job for up to 10 minutes.
 const CONNECTION_TIMEOUT_MS = 15_000;

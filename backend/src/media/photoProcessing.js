@@ -2,8 +2,8 @@ import { writeFile } from 'node:fs/promises';
 import { MAX_PHOTO_EDGE_PX } from '@kwitek/common';
 import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
-import { ApiError } from './errors.js';
-import { getThumbnailPath } from './mediaStorage.js';
+import { ApiError } from '../utils/errors.js';
+import { getThumbnailPath } from './storage.js';
 
 const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png'];
 const MAX_PHOTO_MEGAPIXELS = 64;

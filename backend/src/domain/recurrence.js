@@ -1,6 +1,6 @@
 // Temporal's plain dates and times have no zone, so no result depends on the zone of the server.
 import { range } from 'es-toolkit';
-import { toZonedDateTime } from './timeZones.js';
+import { toZonedDateTime } from '../utils/timeZones.js';
 
 const WEEKDAYS_PER_WEEK = 5;
 

@@ -7,3 +7,8 @@ export function decodeCursor(cursor) {
   const [instant, id] = Buffer.from(cursor, 'base64url').toString().split(' ');
   return { instant, id };
 }
+
+/** Wraps the rows of a list that is not paged. */
+export function toSinglePage(items) {
+  return { items, nextCursor: null };
+}
