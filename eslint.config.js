@@ -8,6 +8,26 @@ function createLayerZone(root, layer, forbiddenLayers) {
   return { target: `${root}/${layer}`, from: forbiddenLayers.map((name) => `${root}/${name}`) };
 }
 
+/** Builds the zones that let each of `directories` import only from those before it. */
+function createOrderedZones(root, directories) {
+  return directories
+    .slice(0, -1)
+    .map((directory, index) => createLayerZone(root, directory, directories.slice(index + 1)));
+}
+
+const APP_LAYERS = [
+  'constants',
+  'locales',
+  'utils',
+  'store',
+  'api',
+  'services',
+  'hooks',
+  'components',
+  'screens',
+  'navigation',
+];
+
 const IMPORT_ZONES = [
   createLayerZone('.', 'common', ['backend', 'frontend', 'dev', 'e2e']),
   createLayerZone('.', 'backend/src', ['frontend', 'dev', 'e2e']),
@@ -16,11 +36,7 @@ const IMPORT_ZONES = [
   createLayerZone('backend/src', 'controllers', ['routes', 'models']),
   createLayerZone('backend/src', 'services', ['routes', 'controllers']),
   createLayerZone('backend/src', 'models', ['routes', 'controllers', 'services']),
-  createLayerZone('frontend/src', 'components', ['screens']),
-  createLayerZone('frontend/src', 'hooks', ['screens']),
-  createLayerZone('frontend/src', 'api', ['screens', 'components', 'hooks']),
-  createLayerZone('frontend/src', 'store', ['screens', 'components', 'hooks']),
-  createLayerZone('frontend/src', 'services', ['screens', 'components', 'hooks']),
+  ...createOrderedZones('frontend/src', APP_LAYERS),
 ];
 
 const COLOR_LITERAL_RESTRICTION = {

@@ -5,11 +5,11 @@ import { useGetAccountQuery } from './src/api/account.api';
 import AppProviders from './src/components/AppProviders';
 import RenderErrorScreen from './src/components/ui/RenderErrorScreen';
 import ToastHost from './src/components/ui/ToastHost';
+import { useNotificationTaps } from './src/hooks/notifications/useNotificationTaps';
 import { useIsSignedIn } from './src/hooks/useIsSignedIn';
 import { useMembership } from './src/hooks/useMembership';
-import { useNotificationTaps } from './src/hooks/useNotificationTaps';
 import AppNavigator from './src/navigation/AppNavigator';
-import { clearCache } from './src/store/offlineCache';
+import { clearCache } from './src/services/offline/offlineCache';
 
 SplashScreen.preventAutoHideAsync();
 

@@ -2,7 +2,7 @@ import '@expo/metro-runtime';
 import './preview.css';
 
 import App from '@kwitek/frontend/App';
-import { createAppRuntime } from '@kwitek/frontend/src/store/appRuntime';
+import { createAppRuntime } from '@kwitek/frontend/src/services/appRuntime';
 import { registerRootComponent } from 'expo';
 
 import { connectToPushGateway } from '../fakes/pushGatewayClient';

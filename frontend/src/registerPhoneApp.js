@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 
 import App from '../App';
+import { createAppRuntime } from './services/appRuntime';
 import { registerBackgroundTask } from './services/device/backgroundTask';
-import { createAppRuntime } from './store/appRuntime';
-import { syncMeetingsInBackground } from './store/meetingSync.thunks';
+import { syncMeetingsInBackground } from './services/sync/meetingSync.thunks';
 
 /** Must run at module scope: when the system starts the background task, no component is mounted. */
 export function registerPhoneApp({ apiUrl, services }) {

@@ -1,6 +1,6 @@
 import { pick } from 'es-toolkit';
 import { meetingsChanged } from '../store/appEvents';
-import { accountReceived, selectAccount, selectToken, userPatched } from '../store/session.slice';
+import { accountReceived, selectAccount, selectToken, userPatched } from '../store/auth/session.slice';
 import { api } from './baseApi';
 import { announceMeetingChange, patchEndpointData, undoOnFailure } from './cacheUpdates';
 import { getChangedTags } from './changedTags';

@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { connectionFailed, tokenRejected } from '../store/appEvents';
 import { selectIsOffline } from '../store/appStatus.slice';
-import { selectToken } from '../store/session.slice';
+import { selectToken } from '../store/auth/session.slice';
 import { createClientError, getResponseError } from './apiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;

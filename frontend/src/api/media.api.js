@@ -3,7 +3,7 @@ import { MAX_FILE_BYTES } from '@kwitek/common';
 import { attempt, debounce, noop } from 'es-toolkit';
 import { connectionFailed } from '../store/appEvents';
 import { selectIsOffline } from '../store/appStatus.slice';
-import { selectToken } from '../store/session.slice';
+import { selectToken } from '../store/auth/session.slice';
 import { createClientError } from './apiError';
 import { getAuthorizationHeaders, REQUEST_TIMEOUT_MS, unwrapResponse } from './httpClient';
 

@@ -1,4 +1,4 @@
-import { selectUserId } from '../store/session.slice';
+import { selectUserId } from '../store/auth/session.slice';
 import { api } from './baseApi';
 import { announceMeetingChange, undoOnFailure } from './cacheUpdates';
 import { getChangedTags } from './changedTags';

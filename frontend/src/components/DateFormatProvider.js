@@ -1,9 +1,8 @@
 import { useCalendars, Weekday } from 'expo-localization';
-import { createContext, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DateFormatContext } from '../hooks/useDateFormat';
 import { createDateFormat } from '../utils/dateFormat';
-
-export const DateFormatContext = createContext(null);
 
 /** Reads the device's clock and week settings once, because each `useCalendars` makes a native call. */
 export default function DateFormatProvider({ children }) {

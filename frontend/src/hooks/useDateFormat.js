@@ -1,5 +1,6 @@
-import { use } from 'react';
-import { DateFormatContext } from '../components/DateFormatProvider';
+import { createContext, use } from 'react';
+
+export const DateFormatContext = createContext(null);
 
 /** Returns date formatters for the current language and the device's clock and week settings. */
 export function useDateFormat() {

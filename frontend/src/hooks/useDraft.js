@@ -1,8 +1,8 @@
 import { cloneDeep } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
+import { selectMembership } from '../store/auth/session.slice';
 import { draftCleared, draftSaved, selectDraft } from '../store/drafts.slice';
-import { selectMembership } from '../store/session.slice';
 
 /**
  * Keeps a JSON value under `draftKey` across restarts, for the current account and panel.

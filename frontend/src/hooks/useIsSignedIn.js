@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectIsSignedIn } from '../store/session.slice';
+import { selectIsSignedIn } from '../store/auth/session.slice';
 
 export function useIsSignedIn() {
   return useSelector(selectIsSignedIn);

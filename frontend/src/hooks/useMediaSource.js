@@ -1,7 +1,7 @@
 import { useContext, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { getAuthorizationHeaders } from '../api/httpClient';
-import { selectToken } from '../store/session.slice';
+import { selectToken } from '../store/auth/session.slice';
 import { RuntimeContext } from './useServices';
 
 /** Returns an expo-image source for a media path such as `/media/<id>`, a local file URI, or null. */

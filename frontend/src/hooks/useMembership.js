@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectMembership } from '../store/session.slice';
+import { selectMembership } from '../store/auth/session.slice';
 
 /** Returns the `{userId, role, panelId, projectIds}` that the permission predicates take. */
 export function useMembership() {

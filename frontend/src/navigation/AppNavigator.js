@@ -3,30 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import OverlayProvider from '../components/ui/OverlayProvider';
 import { theme } from '../constants/theme';
 import { useIsSignedIn } from '../hooks/useIsSignedIn';
-import { navigationRef } from './navigationRef';
-import authRoutes from './routes/auth.routes';
-import goalRoutes from './routes/goal.routes';
-import meetingRoutes from './routes/meeting.routes';
-import projectRoutes from './routes/project.routes';
-import releaseRoutes from './routes/release.routes';
-import settingsRoutes from './routes/settings.routes';
-import syncRoutes from './routes/sync.routes';
-import ticketRoutes from './routes/ticket.routes';
-import TabNavigator from './TabNavigator';
+import { navigationRef } from '../utils/navigationRef';
+import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes';
 
 const Stack = createNativeStackNavigator();
-
-// The first entry is the initial route.
-const SIGNED_IN_ROUTES = {
-  Tabs: TabNavigator,
-  ...projectRoutes,
-  ...ticketRoutes,
-  ...goalRoutes,
-  ...releaseRoutes,
-  ...meetingRoutes,
-  ...syncRoutes,
-  ...settingsRoutes,
-};
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -41,7 +21,7 @@ const NAVIGATION_THEME = {
 };
 
 export default function AppNavigator({ onReady }) {
-  const routes = useIsSignedIn() ? SIGNED_IN_ROUTES : authRoutes;
+  const routes = useIsSignedIn() ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES;
 
   return (
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} onReady={onReady}>

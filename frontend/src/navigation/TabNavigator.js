@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/ui/Icon';
 import { theme } from '../constants/theme';
-import { useUnreadCount } from '../hooks/useUnreadCount';
+import { useUnreadCount } from '../hooks/notifications/useUnreadCount';
 import CalendarScreen from '../screens/calendar/CalendarScreen';
 import NotificationsScreen from '../screens/notifications/NotificationsScreen';
 import ProjectsScreen from '../screens/projects/ProjectsScreen';

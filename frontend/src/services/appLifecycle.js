@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
 import { appBackgrounded, appForegrounded, appStarted, pushReceived } from '../store/appEvents';
 import { selectIsForeground } from '../store/appStatus.slice';
-import { watchConnectivity } from './connectivity';
-import { connectRealtime } from './realtime';
+import { watchConnectivity } from './offline/connectivity';
+import { connectRealtime } from './offline/realtime';
 
 function watchAppState({ store, flushStorage }) {
   function applyAppState(appState) {

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@kwitek/common';
 import { screen } from '@testing-library/react-native';
 import i18n from '../../src/locales';
-import { selectIsSignedIn } from '../../src/store/session.slice';
+import { selectIsSignedIn } from '../../src/store/auth/session.slice';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { mockAuthentication, renderAuthScreen } from './authFixtures';

@@ -1,10 +1,10 @@
-import authRoutes from '../../src/navigation/routes/auth.routes';
+import { SIGNED_OUT_ROUTES } from '../../src/navigation/routes';
 import { mockApi } from '../helpers/mockApi';
 import { buildAccount } from '../helpers/records';
 import { renderScreen } from '../helpers/renderScreen';
 
 export function renderAuthScreen(routeName, params) {
-  return renderScreen(authRoutes[routeName], { account: null, routes: authRoutes, params });
+  return renderScreen(SIGNED_OUT_ROUTES[routeName], { account: null, routes: SIGNED_OUT_ROUTES, params });
 }
 
 export function mockAuthentication(url) {

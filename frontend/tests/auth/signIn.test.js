@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { selectIsSignedIn } from '../../src/store/session.slice';
+import { selectIsSignedIn } from '../../src/store/auth/session.slice';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { getCurrentRoute } from '../helpers/renderScreen';

@@ -4,7 +4,7 @@ import {
   groupEntriesByDay,
   listMonthWeeks,
   listWeekDayKeys,
-} from '../../src/utils/calendarDays';
+} from '../../src/utils/calendar/calendarDays';
 import { buildMeetingItem, buildTicketItem } from './calendarFixtures';
 
 const SUNDAY = 0;

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { range } from 'es-toolkit';
-import { getItemTitle, summarizeEntries } from '../../src/utils/calendarItems';
+import { getItemTitle, summarizeEntries } from '../../src/utils/calendar/calendarItems';
 import { advanceTime } from '../helpers/deviceEvents';
 import { buildTicketItem, pressByLabel, renderCalendar, selectView } from './calendarFixtures';
 
 // A day cell calls `summarizeEntries` once per render, and a row calls `getItemTitle`.
-jest.mock('../../src/utils/calendarItems', () => {
-  const actualModule = jest.requireActual('../../src/utils/calendarItems');
+jest.mock('../../src/utils/calendar/calendarItems', () => {
+  const actualModule = jest.requireActual('../../src/utils/calendar/calendarItems');
   return {
     ...actualModule,
     getItemTitle: jest.fn(actualModule.getItemTitle),

@@ -1,4 +1,4 @@
-import { splitTitleLines } from '../../src/utils/titleLines';
+import { splitTitleLines } from '../../src/utils/calendar/titleLines';
 
 test.each([
   ['Subscription model', 4, ['Subscription', 'model']],

@@ -1,7 +1,7 @@
 import { addMinutes } from 'date-fns';
 import fc from 'fast-check';
-import { getDayKey, groupEntriesByDay } from '../../src/utils/calendarDays';
-import { computeMeetingBlocks } from '../../src/utils/weekLayout';
+import { getDayKey, groupEntriesByDay } from '../../src/utils/calendar/calendarDays';
+import { computeMeetingBlocks } from '../../src/utils/calendar/weekLayout';
 import { buildMeetingItem } from './calendarFixtures';
 
 function computeDayBlocks(day, items) {

@@ -1,6 +1,6 @@
 import { milliseconds } from 'date-fns';
 import i18n from '../../src/locales';
-import { formatCountdown } from '../../src/utils/countdown';
+import { formatCountdown } from '../../src/utils/goals/countdown';
 
 test.each([
   [{ days: 3, hours: 4, minutes: 59 }, '3 d 4 h'],

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import goalRoutes from '../../src/navigation/routes/goal.routes';
+import { SIGNED_IN_ROUTES } from '../../src/navigation/routes';
 import GoalEditorScreen from '../../src/screens/goals/GoalEditorScreen';
 import { emitSocketEvent, openSocket, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
@@ -139,7 +139,7 @@ test('closes after a deletion whose socket event precedes its response', async (
 });
 
 test('shows no form to a team member', async () => {
-  await renderScreen(goalRoutes.GoalEditor, { params: { projectId: 'project-1' }, role: 'team' });
+  await renderScreen(SIGNED_IN_ROUTES.GoalEditor, { params: { projectId: 'project-1' }, role: 'team' });
 
   expect(screen.queryByLabelText('Title')).toBeNull();
 });

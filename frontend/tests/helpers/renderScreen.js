@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import AppProviders from '../../src/components/AppProviders';
 import OverlayProvider from '../../src/components/ui/OverlayProvider';
 import ToastHost from '../../src/components/ui/ToastHost';
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { navigationRef } from '../../src/utils/navigationRef';
 import { advanceTime } from './deviceEvents';
 import { createTestRuntime } from './testRuntime';
 

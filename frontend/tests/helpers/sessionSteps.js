@@ -1,4 +1,4 @@
-import { signIn, signOut, switchPanel } from '../../src/store/session.thunks';
+import { signIn, signOut, switchPanel } from '../../src/services/auth/session.thunks';
 import { runAndSettle } from './deviceEvents';
 import { mockApi } from './mockApi';
 

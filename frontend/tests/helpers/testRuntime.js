@@ -1,8 +1,8 @@
 import { createFakeServices } from '../../../dev/fakes/fakeServices';
+import { createAppRuntime } from '../../src/services/appRuntime';
+import { writeToken } from '../../src/services/auth/storedTokens';
 import { signedIn } from '../../src/store/appEvents';
-import { createAppRuntime } from '../../src/store/appRuntime';
-import { languageChosen } from '../../src/store/preferences.slice';
-import { writeToken } from '../../src/store/storedTokens';
+import { languageChosen } from '../../src/store/settings/preferences.slice';
 import { mockApi } from './mockApi';
 import { buildAccount } from './records';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import routes from '../../src/navigation/routes/settings.routes';
+import { SIGNED_IN_ROUTES } from '../../src/navigation/routes';
 import { emitSocketEvent } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
@@ -12,7 +12,7 @@ const MEMBER_URL = '/members/user-anna';
 
 function renderEditor(listOptions, userId = 'user-anna') {
   mockPanelLists(listOptions);
-  return renderScreen(routes.MemberEditor, { params: { userId } });
+  return renderScreen(SIGNED_IN_ROUTES.MemberEditor, { params: { userId } });
 }
 
 test.each([
@@ -22,7 +22,7 @@ test.each([
 ])('describes a client as "$expectedText"', async ({ projectIds, expectedText }) => {
   mockPanelLists({ projectIds });
 
-  await renderScreen(routes.Members);
+  await renderScreen(SIGNED_IN_ROUTES.Members);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -30,7 +30,7 @@ test.each([
 test('offers no editor for the owner', async () => {
   mockPanelLists();
 
-  await renderScreen(routes.Members);
+  await renderScreen(SIGNED_IN_ROUTES.Members);
 
   expect(screen.getByText('Olga Petrova')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Olga Petrova/ })).toBeNull();
@@ -38,7 +38,7 @@ test('offers no editor for the owner', async () => {
 
 test('opens the editor of a pressed member', async () => {
   mockPanelLists();
-  await renderScreen(routes.Members, { routes });
+  await renderScreen(SIGNED_IN_ROUTES.Members, { routes: SIGNED_IN_ROUTES });
 
   await pressButton(/Anna Kowalska/);
 
@@ -50,7 +50,7 @@ test.each([
   { projectIds: ['project-1', 'project-2'], expectedIds: [] },
 ])('preselects $expectedIds of $projectIds for a new invite', async ({ projectIds, expectedIds }) => {
   mockProjectLists(projectIds.map((id) => buildProject({ id })));
-  await renderScreen(routes.Members);
+  await renderScreen(SIGNED_IN_ROUTES.Members);
 
   await pressButton('Invite');
 
@@ -60,7 +60,7 @@ test.each([
 test('replaces the member list for a user who is not an admin', async () => {
   mockPanelLists();
 
-  await renderScreen(routes.Members, { role: 'team' });
+  await renderScreen(SIGNED_IN_ROUTES.Members, { role: 'team' });
 
   expect(screen.getByText('No longer available')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { splitTextByLinks } from '../../src/utils/links';
+import { splitTextByLinks } from '../../src/utils/messages/links';
 
 test.each([
   ['See https://example.com/a?b=1, please', ['https://example.com/a?b=1']],

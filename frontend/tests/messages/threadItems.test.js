@@ -1,4 +1,4 @@
-import { buildActivityItems, buildChatItems } from '../../src/utils/threadItems';
+import { buildActivityItems, buildChatItems } from '../../src/utils/messages/threadItems';
 import { buildChatMessage, buildComment, buildPerson } from '../helpers/records';
 
 function getInstant(minute) {

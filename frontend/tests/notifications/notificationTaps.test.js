@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { createFakeServices } from '../../../dev/fakes/fakeServices';
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { navigationRef } from '../../src/utils/navigationRef';
 import { advanceTime, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';

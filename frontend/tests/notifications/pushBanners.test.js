@@ -1,7 +1,7 @@
 import { createFakeServices } from '../../../dev/fakes/fakeServices';
-import { useActiveTarget } from '../../src/hooks/useActiveTarget';
-import { useUnreadCount } from '../../src/hooks/useUnreadCount';
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { useActiveTarget } from '../../src/hooks/notifications/useActiveTarget';
+import { useUnreadCount } from '../../src/hooks/notifications/useUnreadCount';
+import { navigationRef } from '../../src/utils/navigationRef';
 import { advanceTime, emitSocketEvent, runAndSettle, setAppState } from '../helpers/deviceEvents';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildNotification } from '../helpers/records';

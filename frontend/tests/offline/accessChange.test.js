@@ -9,8 +9,8 @@ import { enterText } from '../helpers/interactions';
 import { mockApi } from '../helpers/mockApi';
 import { buildAccount, buildComment, buildPage, buildTicket } from '../helpers/records';
 import { renderComponent, renderScreen } from '../helpers/renderScreen';
-import { COMMENTS_URL } from './fakeCommentServer';
-import { listShownTexts, renderThread } from './threadProbe';
+import { COMMENTS_URL } from '../messages/fakeCommentServer';
+import { listShownTexts, renderThread } from '../messages/threadProbe';
 
 function emitAccessEvent() {
   return emitSocketEvent('resource.changed', { resource: 'access', id: 'user-1' });

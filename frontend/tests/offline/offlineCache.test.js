@@ -2,15 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { range, sumBy } from 'es-toolkit';
 import { api } from '../../src/api/baseApi';
 import { cacheRecord } from '../../src/api/cacheUpdates';
-import { MAX_CACHE_ENTRY_COUNT } from '../../src/store/offlineCache';
+import { MAX_CACHE_ENTRY_COUNT } from '../../src/services/offline/offlineCache';
 import { CACHE_STORAGE_KEY } from '../../src/store/persistence';
 import { advanceTime, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { createDeferredReply, mockApi } from '../helpers/mockApi';
 import { buildAccount, buildComment, buildPage, buildTicket } from '../helpers/records';
 import { signInAs, signOutUser } from '../helpers/sessionSteps';
 import { createTestRuntime } from '../helpers/testRuntime';
-import { COMMENTS_URL } from './fakeCommentServer';
-import { listShownTexts, renderThread, sendTexts } from './threadProbe';
+import { COMMENTS_URL } from '../messages/fakeCommentServer';
+import { listShownTexts, renderThread, sendTexts } from '../messages/threadProbe';
 
 const ANDROID_MAX_ENTRY_BYTES = 2 * 1024 * 1024;
 

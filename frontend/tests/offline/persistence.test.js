@@ -4,7 +4,7 @@ import { persistStore } from 'redux-persist';
 import { CACHE_STORAGE_KEY, persistSlice, STORAGE_VERSION } from '../../src/store/persistence';
 import { setConnectivity } from '../helpers/deviceEvents';
 import { createTestRuntime, TEST_TOKEN } from '../helpers/testRuntime';
-import { listShownTexts, renderThread, sendTexts } from './threadProbe';
+import { listShownTexts, renderThread, sendTexts } from '../messages/threadProbe';
 
 async function readStorageAfterSignIn() {
   const { flushStorage } = await createTestRuntime();

@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { api } from '../../src/api/baseApi';
-import { selectIsSignedIn } from '../../src/store/session.slice';
+import { selectIsSignedIn } from '../../src/store/auth/session.slice';
 import {
   advanceTime,
   closeSocket,
@@ -17,8 +17,8 @@ import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildChatMessage, buildComment, buildTicket } from '../helpers/records';
 import { signOutUser } from '../helpers/sessionSteps';
 import { TEST_TOKEN } from '../helpers/testRuntime';
-import { COMMENTS_URL, installFakeCommentServer } from './fakeCommentServer';
-import { getThread, listShownTexts, renderThread } from './threadProbe';
+import { COMMENTS_URL, installFakeCommentServer } from '../messages/fakeCommentServer';
+import { getThread, listShownTexts, renderThread } from '../messages/threadProbe';
 
 let server;
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { BackHandler, Platform } from 'react-native';
 import ProjectsScreen from '../../src/screens/projects/ProjectsScreen';
-import { formatProjectCounters } from '../../src/utils/projectCounters';
+import { formatProjectCounters } from '../../src/utils/projects/projectCounters';
 import { emitSocketEvent, runAndSettle } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { createDeferredReply, mockApi } from '../helpers/mockApi';
@@ -11,8 +11,10 @@ import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
 import { mockProjectLists, mockWorkspaces, WORKSPACES } from './projectFixtures';
 
 // ProjectCard calls this function once per render.
-jest.mock('../../src/utils/projectCounters', () => ({
-  formatProjectCounters: jest.fn(jest.requireActual('../../src/utils/projectCounters').formatProjectCounters),
+jest.mock('../../src/utils/projects/projectCounters', () => ({
+  formatProjectCounters: jest.fn(
+    jest.requireActual('../../src/utils/projects/projectCounters').formatProjectCounters,
+  ),
 }));
 
 const WEBSITE = buildProject({ openCount: 7, doneCount: 24, coverUrl: '/media/cover' });

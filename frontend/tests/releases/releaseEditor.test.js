@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-import releaseRoutes from '../../src/navigation/routes/release.routes';
+import { SIGNED_IN_ROUTES } from '../../src/navigation/routes';
 import ReleaseEditorScreen from '../../src/screens/releases/ReleaseEditorScreen';
 import { setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
@@ -123,7 +123,7 @@ test('replaces a file of a release', async () => {
 });
 
 test('shows no form to a team member', async () => {
-  await renderScreen(releaseRoutes.ReleaseEditor, { params: { projectId: 'project-1' }, role: 'team' });
+  await renderScreen(SIGNED_IN_ROUTES.ReleaseEditor, { params: { projectId: 'project-1' }, role: 'team' });
 
   expect(screen.queryByLabelText('Title')).toBeNull();
 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { navigationRef } from '../../src/navigation/navigationRef';
 import ChangePasswordScreen from '../../src/screens/settings/ChangePasswordScreen';
 import DeleteAccountScreen from '../../src/screens/settings/DeleteAccountScreen';
 import ProfileScreen from '../../src/screens/settings/ProfileScreen';
-import { selectIsSignedIn } from '../../src/store/session.slice';
+import { selectIsSignedIn } from '../../src/store/auth/session.slice';
+import { navigationRef } from '../../src/utils/navigationRef';
 import { runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import SettingsScreen from '../../src/screens/settings/SettingsScreen';
-import { messageQueued } from '../../src/store/offlineQueue.slice';
-import { selectIsSignedIn } from '../../src/store/session.slice';
+import { selectIsSignedIn } from '../../src/store/auth/session.slice';
+import { messageQueued } from '../../src/store/messages/offlineQueue.slice';
 import { runAndSettle } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';

@@ -1,5 +1,5 @@
-import { selectMeetingSyncStatus } from '../../src/store/meetingSync.selectors';
-import { calendarChosen } from '../../src/store/meetingSync.slice';
+import { selectMeetingSyncStatus } from '../../src/store/sync/meetingSync.selectors';
+import { calendarChosen } from '../../src/store/sync/meetingSync.slice';
 import { dispatchAndSettle } from '../helpers/deviceEvents';
 import { buildMeeting, createSyncedPhone, MOVED_INTERVAL, PLATFORMS, rejectNextCall } from './syncFixtures';
 

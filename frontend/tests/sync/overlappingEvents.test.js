@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { useOverlappingDeviceEvents } from '../../src/hooks/useOverlappingDeviceEvents';
+import { useOverlappingDeviceEvents } from '../../src/hooks/meetings/useOverlappingDeviceEvents';
 import { mockApi } from '../helpers/mockApi';
 import { renderComponent } from '../helpers/renderScreen';
 import { buildDeviceEvent, buildMeeting, createSyncServices } from './syncFixtures';

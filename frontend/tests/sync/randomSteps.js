@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { REMINDER_MINUTES } from '@kwitek/common';
 import { addHours } from 'date-fns';
 import fc from 'fast-check';
-import { calendarChosen } from '../../src/store/meetingSync.slice';
+import { calendarChosen } from '../../src/store/sync/meetingSync.slice';
 import { mockApi } from '../helpers/mockApi';
 import { buildDeviceEvent, buildMeeting, createSyncedPhone, mockMeetings } from './syncFixtures';
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { noop } from 'es-toolkit';
-import { selectHasDeviceEvent } from '../../src/store/meetingSync.selectors';
+import { selectHasDeviceEvent } from '../../src/store/sync/meetingSync.selectors';
 import { runAndSettle } from '../helpers/deviceEvents';
 import { mockApi } from '../helpers/mockApi';
 import {

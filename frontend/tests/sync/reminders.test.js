@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns';
 import { socketEventReceived } from '../../src/store/appEvents';
-import { languageChosen } from '../../src/store/preferences.slice';
+import { languageChosen } from '../../src/store/settings/preferences.slice';
 import { dispatchAndSettle } from '../helpers/deviceEvents';
 import { mockApi } from '../helpers/mockApi';
 import { buildNotification } from '../helpers/records';

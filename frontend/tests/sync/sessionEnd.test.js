@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import SignInScreen from '../../src/screens/auth/SignInScreen';
+import { expireSession, signIn, signOut } from '../../src/services/auth/session.thunks';
 import { appStarted, meetingsChanged, signedIn } from '../../src/store/appEvents';
-import { expireSession, signIn, signOut } from '../../src/store/session.thunks';
 import { dispatchAndSettle, runAndSettle } from '../helpers/deviceEvents';
 import { pressButton } from '../helpers/interactions';
 import { createDeferredReply, mockApi } from '../helpers/mockApi';

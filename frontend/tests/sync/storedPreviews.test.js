@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addDays } from 'date-fns';
+import { expireSession, signOut } from '../../src/services/auth/session.thunks';
 import { meetingsChanged, socketEventReceived } from '../../src/store/appEvents';
-import { selectMeetingPreview } from '../../src/store/meetingSync.selectors';
-import { expireSession, signOut } from '../../src/store/session.thunks';
+import { selectMeetingPreview } from '../../src/store/sync/meetingSync.selectors';
 import { dispatchAndSettle, runAndSettle } from '../helpers/deviceEvents';
 import { createDeferredReply, mockApi } from '../helpers/mockApi';
 import { buildMeeting, buildSeries, createSyncedPhone, mockMeetings } from './syncFixtures';

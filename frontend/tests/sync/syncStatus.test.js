@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import MeetingSyncRow from '../../src/components/sync/MeetingSyncRow';
-import { calendarChosen } from '../../src/store/meetingSync.slice';
+import { calendarChosen } from '../../src/store/sync/meetingSync.slice';
 import { runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { mockApi } from '../helpers/mockApi';

@@ -1,3 +1,4 @@
+import { syncMeetingsInBackground } from '../../src/services/sync/meetingSync.thunks';
 import {
   appForegrounded,
   appStarted,
@@ -5,7 +6,6 @@ import {
   meetingsChanged,
   socketEventReceived,
 } from '../../src/store/appEvents';
-import { syncMeetingsInBackground } from '../../src/store/meetingSync.thunks';
 import { dispatchAndSettle, runAndSettle } from '../helpers/deviceEvents';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
 import { createTestRuntime } from '../helpers/testRuntime';

@@ -1,4 +1,4 @@
-import ProjectTabs from '../../src/components/projects/ProjectTabs';
+import ProjectTabs from '../../src/screens/projects/ProjectTabs';
 import TicketDetailScreen from '../../src/screens/tickets/TicketDetailScreen';
 import TicketEditorScreen from '../../src/screens/tickets/TicketEditorScreen';
 import { advanceTime } from '../helpers/deviceEvents';

@@ -5,7 +5,7 @@ import Button from '../../src/components/ui/Button';
 import ConfirmDialog from '../../src/components/ui/ConfirmDialog';
 import OptionSheet from '../../src/components/ui/OptionSheet';
 import { useOverlay } from '../../src/hooks/useOverlay';
-import { navigationRef } from '../../src/navigation/navigationRef';
+import { navigationRef } from '../../src/utils/navigationRef';
 import { runAndSettle } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { renderComponent } from '../helpers/renderScreen';

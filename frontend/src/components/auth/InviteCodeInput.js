@@ -1,6 +1,6 @@
 import { INVITE_CODE_LENGTH, normalizeCode } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
-import { extractInviteCode } from '../../utils/inviteCode';
+import { extractInviteCode } from '../../utils/auth/inviteCode';
 import ControlledInput from '../ui/ControlledInput';
 
 function validateInviteCode(code) {

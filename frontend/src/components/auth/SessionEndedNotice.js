@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { selectHasRemovableEvents } from '../../store/meetingSync.selectors';
-import { eventRemovalRequested } from '../../store/meetingSync.slice';
-import { selectExpiredEmail } from '../../store/session.slice';
+import { selectExpiredEmail } from '../../store/auth/session.slice';
+import { selectHasRemovableEvents } from '../../store/sync/meetingSync.selectors';
+import { eventRemovalRequested } from '../../store/sync/meetingSync.slice';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 

@@ -1,10 +1,10 @@
 import { SectionList, StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
-import { useAgenda } from '../../hooks/useAgenda';
+import { useAgenda } from '../../hooks/calendar/useAgenda';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { getDayKey } from '../../utils/calendarDays';
-import { getItemState } from '../../utils/calendarItems';
-import { getDefaultStart } from '../../utils/meetingForm';
+import { getDayKey } from '../../utils/calendar/calendarDays';
+import { getItemState } from '../../utils/calendar/calendarItems';
+import { getDefaultStart } from '../../utils/meetings/meetingForm';
 import QueryState from '../ui/QueryState';
 import AgendaEmptyState from './AgendaEmptyState';
 import AgendaFooter from './AgendaFooter';

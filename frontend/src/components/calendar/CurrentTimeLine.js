@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
 import { MINUTE_HEIGHT } from '../../constants/weekGrid';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { getMinuteOfDay } from '../../utils/weekLayout';
+import { getMinuteOfDay } from '../../utils/calendar/weekLayout';
 
 export default function CurrentTimeLine({ now, todayIndex }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
-import { summarizeEntries } from '../../utils/calendarItems';
+import { summarizeEntries } from '../../utils/calendar/calendarItems';
 import AppText from '../ui/AppText';
 import Touchable from '../ui/Touchable';
 import DayMarks from './DayMarks';

@@ -5,8 +5,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
 import { HOUR_HEIGHT, HOURS } from '../../constants/weekGrid';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { isMeetingEntry } from '../../utils/calendarItems';
-import { computeMeetingBlocks } from '../../utils/weekLayout';
+import { isMeetingEntry } from '../../utils/calendar/calendarItems';
+import { computeMeetingBlocks } from '../../utils/calendar/weekLayout';
 import MeetingBlock from './MeetingBlock';
 
 function DayColumn({ dayKey, entries = [], isToday, onOpenItem, onOpenDay, onPlan }) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CALENDAR_APPEARANCE } from '../../constants/calendarAppearance';
 import { getTint, theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { getItemTitle, summarizeEntries } from '../../utils/calendarItems';
+import { getItemTitle, summarizeEntries } from '../../utils/calendar/calendarItems';
 import AppText from '../ui/AppText';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';

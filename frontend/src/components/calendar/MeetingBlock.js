@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { MINUTE_HEIGHT } from '../../constants/weekGrid';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { isItemDeclined } from '../../utils/calendarItems';
+import { isItemDeclined } from '../../utils/calendar/calendarItems';
 import Touchable from '../ui/Touchable';
 import MeetingBlockTitle from './MeetingBlockTitle';
 

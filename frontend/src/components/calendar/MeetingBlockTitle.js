@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { splitTitleLines } from '../../utils/titleLines';
+import { splitTitleLines } from '../../utils/calendar/titleLines';
 import AppText from '../ui/AppText';
 
 const LINE_HEIGHT = 12;

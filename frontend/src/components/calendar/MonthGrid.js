@@ -1,9 +1,9 @@
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDayLabel } from '../../hooks/calendar/useDayLabel';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { useDayLabel } from '../../hooks/useDayLabel';
-import { listMonthWeeks } from '../../utils/calendarDays';
+import { listMonthWeeks } from '../../utils/calendar/calendarDays';
 import DayCell from './DayCell';
 import WeekdayLabels from './WeekdayLabels';
 

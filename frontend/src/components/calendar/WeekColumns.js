@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HOUR_HEIGHT, HOURS } from '../../constants/weekGrid';
-import { useCalendarWeek } from '../../hooks/useCalendarWeek';
-import { getDayKey } from '../../utils/calendarDays';
+import { useCalendarWeek } from '../../hooks/calendar/useCalendarWeek';
+import { getDayKey } from '../../utils/calendar/calendarDays';
 import CurrentTimeLine from './CurrentTimeLine';
 import DayColumn from './DayColumn';
 

@@ -1,10 +1,10 @@
 import { partition } from 'es-toolkit';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCalendarWeek } from '../../hooks/useCalendarWeek';
-import { useDayLabel } from '../../hooks/useDayLabel';
-import { getDayKey } from '../../utils/calendarDays';
-import { isMeetingEntry } from '../../utils/calendarItems';
+import { useCalendarWeek } from '../../hooks/calendar/useCalendarWeek';
+import { useDayLabel } from '../../hooks/calendar/useDayLabel';
+import { getDayKey } from '../../utils/calendar/calendarDays';
+import { isMeetingEntry } from '../../utils/calendar/calendarItems';
 import DayCell from './DayCell';
 import DeadlineCell from './DeadlineCell';
 import WeekdayLabels from './WeekdayLabels';

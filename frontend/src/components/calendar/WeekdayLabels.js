@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { listWeekDayKeys } from '../../utils/calendarDays';
+import { listWeekDayKeys } from '../../utils/calendar/calendarDays';
 import AppText from '../ui/AppText';
 
 /** Hidden from screen readers, because each DayCell names its weekday. */

@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
+import { SCROLL_BUTTON_THRESHOLD } from '../../hooks/messages/useScrollToEnd';
 import { useMembership } from '../../hooks/useMembership';
-import { buildChatItems } from '../../utils/threadItems';
+import { buildChatItems } from '../../utils/messages/threadItems';
 import OlderMessagesButton from '../messages/OlderMessagesButton';
-import ScrollToNewestButton, { SCROLL_BUTTON_THRESHOLD } from '../messages/ScrollToNewestButton';
+import ScrollToNewestButton from '../messages/ScrollToNewestButton';
 import ChatMessageRow from './ChatMessageRow';
 
 // An arriving message moves the list only if the reader is at its newest end.

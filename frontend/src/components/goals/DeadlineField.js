@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { formatCountdown, getRemainingMs } from '../../utils/countdown';
+import { formatCountdown, getRemainingMs } from '../../utils/goals/countdown';
 import DateTimePills from '../ui/DateTimePills';
 import ListGroup from '../ui/ListGroup';
 

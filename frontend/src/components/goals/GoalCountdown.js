@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { formatCountdown, getRemainingMs } from '../../utils/countdown';
+import { formatCountdown, getRemainingMs } from '../../utils/goals/countdown';
 import AppText from '../ui/AppText';
 
 function getCountdownColor(remainingMs) {

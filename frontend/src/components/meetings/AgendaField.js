@@ -3,7 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../../hooks/useOverlay';
 import { createFieldRules } from '../../utils/forms';
-import { validateAgenda } from '../../utils/meetingForm';
+import { validateAgenda } from '../../utils/meetings/meetingForm';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 import AgendaSheet from './AgendaSheet';

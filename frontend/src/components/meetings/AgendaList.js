@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { describeTicketValue } from '../../utils/ticketOptions';
+import { describeTicketValue } from '../../utils/tickets/ticketOptions';
 import AppText from '../ui/AppText';
 import ListGroup from '../ui/ListGroup';
 import StatusRow from './StatusRow';

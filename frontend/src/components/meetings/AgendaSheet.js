@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPageItems } from '../../api/lists';
 import { useListTicketsInfiniteQuery } from '../../api/ticket.api';
-import { describeTicketValue } from '../../utils/ticketOptions';
+import { describeTicketValue } from '../../utils/tickets/ticketOptions';
 import Button from '../ui/Button';
 import OptionSheet from '../ui/OptionSheet';
 import QueryState from '../ui/QueryState';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
-import { useTicket } from '../../hooks/useTicket';
+import { useTicket } from '../../hooks/tickets/useTicket';
 import { getErrorText } from '../../utils/toast';
 import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';

@@ -1,7 +1,6 @@
 import { RSVP_STATUSES } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
 import { useUpdateAttendanceMutation } from '../../api/meeting.api';
-import { useSeriesScope } from '../../hooks/useSeriesScope';
 import { triggerHaptic } from '../../utils/haptics';
 import { showErrorToast } from '../../utils/toast';
 import MeetingSyncRow from '../sync/MeetingSyncRow';
@@ -9,6 +8,7 @@ import FormField from '../ui/FormField';
 import ListGroup from '../ui/ListGroup';
 import SegmentedControl from '../ui/SegmentedControl';
 import ReminderRow from './ReminderRow';
+import { useSeriesScope } from './useSeriesScope';
 
 /** The signed-in participant's own answer, reminder and sync toggle. */
 export default function AttendanceControls({ meeting, isDisabled }) {

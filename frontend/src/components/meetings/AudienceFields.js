@@ -5,7 +5,7 @@ import { useListMembersQuery } from '../../api/member.api';
 import { useAccount } from '../../hooks/useAccount';
 import { useOverlay } from '../../hooks/useOverlay';
 import { createFieldRules } from '../../utils/forms';
-import { validateParticipants } from '../../utils/meetingForm';
+import { validateParticipants } from '../../utils/meetings/meetingForm';
 import AvatarStack from '../ui/AvatarStack';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDeleteMeetingMutation } from '../../api/meeting.api';
-import { hasFollowingOccurrences } from '../../utils/meetings';
+import { hasFollowingOccurrences } from '../../utils/meetings/meetings';
 import { showToast } from '../../utils/toast';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import SheetRow from '../ui/SheetRow';

@@ -4,8 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
+import { useMeetingConflicts } from '../../hooks/meetings/useMeetingConflicts';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { useMeetingConflicts } from '../../hooks/useMeetingConflicts';
 import { useMembership } from '../../hooks/useMembership';
 import IconText from '../ui/IconText';
 

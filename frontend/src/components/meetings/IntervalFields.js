@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import { createFieldRules } from '../../utils/forms';
-import { getShiftedEnd } from '../../utils/meetingForm';
+import { getShiftedEnd } from '../../utils/meetings/meetingForm';
 import DateTimePills from '../ui/DateTimePills';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';

@@ -1,7 +1,6 @@
 import { TEXT_RULES, validateLink } from '@kwitek/common';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useMeetingForm } from '../../hooks/useMeetingForm';
 import { useMembership } from '../../hooks/useMembership';
 import { getNextFieldProps } from '../../utils/forms';
 import SyncToggleRow from '../sync/SyncToggleRow';
@@ -16,6 +15,7 @@ import AudienceFields from './AudienceFields';
 import ConflictWarnings from './ConflictWarnings';
 import IntervalFields from './IntervalFields';
 import ScheduleFields from './ScheduleFields';
+import { useMeetingForm } from './useMeetingForm';
 
 function renderSyncField({ field }) {
   return (

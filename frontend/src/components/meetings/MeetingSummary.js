@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { getPlannedTimeOfDay } from '../../utils/meetings';
+import { getPlannedTimeOfDay } from '../../utils/meetings/meetings';
 import LinkedText from '../messages/LinkedText';
 import AppText from '../ui/AppText';
 import IconText from '../ui/IconText';

@@ -1,9 +1,9 @@
 import { isStaff } from '@kwitek/common';
 import { partition } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { canJoinMeeting } from '../../utils/meetingForm';
-import Avatar from '../ui/Avatar';
+import { canJoinMeeting } from '../../utils/meetings/meetingForm';
 import AppText from '../ui/AppText';
+import Avatar from '../ui/Avatar';
 import OptionSheet from '../ui/OptionSheet';
 import QueryState from '../ui/QueryState';
 import SheetRow from '../ui/SheetRow';

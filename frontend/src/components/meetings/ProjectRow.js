@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useListProjectsQuery } from '../../api/project.api';
-import { useProject } from '../../hooks/useProject';
+import { useProject } from '../../hooks/projects/useProject';
 import { getErrorText } from '../../utils/toast';
 import QueryState from '../ui/QueryState';
 import SheetRow from '../ui/SheetRow';

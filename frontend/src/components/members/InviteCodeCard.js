@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
+import { useInviteStatus } from '../../hooks/members/useInviteStatus';
 import { useAccount } from '../../hooks/useAccount';
-import { useInviteStatus } from '../../hooks/useInviteStatus';
 import { useServices } from '../../hooks/useServices';
 import { copyText } from '../../utils/clipboard';
 import AppText from '../ui/AppText';

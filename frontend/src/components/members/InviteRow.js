@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRevokeInviteMutation } from '../../api/invite.api';
-import { useInviteStatus } from '../../hooks/useInviteStatus';
+import { useInviteStatus } from '../../hooks/members/useInviteStatus';
 import { useOverlay } from '../../hooks/useOverlay';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import IconHalo from '../ui/IconHalo';

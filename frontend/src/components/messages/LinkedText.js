@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
-import { splitTextByLinks } from '../../utils/links';
+import { splitTextByLinks } from '../../utils/messages/links';
 import { showErrorToast } from '../../utils/toast';
 import AppText from '../ui/AppText';
 

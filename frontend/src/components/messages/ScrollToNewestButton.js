@@ -7,9 +7,6 @@ import { useMembership } from '../../hooks/useMembership';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 
-/** The distance from a thread's newest message, in points, from which a list shows this button. */
-export const SCROLL_BUTTON_THRESHOLD = 80;
-
 /** An open thread raises no notification banner, so this announces messages that arrive out of view. */
 export default function ScrollToNewestButton({ query, onPress }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { DELIVERY_APPEARANCE } from '../../constants/deliveryAppearance';
 import { theme } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useOverlay } from '../../hooks/useOverlay';
-import { discardUnsentItem } from '../../store/unsent.thunks';
+import { discardUnsentItem } from '../../services/messages/unsent.thunks';
 import { getErrorText } from '../../utils/toast';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { theme } from '../../constants/theme';
-import { selectUnsentItems } from '../../store/unsent.selectors';
+import { selectUnsentItems } from '../../store/messages/unsent.selectors';
 import UnsentCard from './UnsentCard';
 
 /** Lists the queued messages and drafts of a deleted ticket or project, so that they can be copied. */

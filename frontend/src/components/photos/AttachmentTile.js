@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
+import AuthorizedImage from '../ui/AuthorizedImage';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
-import AuthorizedImage from './AuthorizedImage';
 import { photoStyles } from './photoStyles';
 
 /** A photo in a form or composer, with a remove button. `children` are drawn over the photo. */

@@ -3,12 +3,12 @@ import { without } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
-import { usePhotoField } from '../../hooks/usePhotoField';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { usePhotoField } from '../../hooks/photos/usePhotoField';
 import FormField from '../ui/FormField';
 import IconButton from '../ui/IconButton';
 import AttachmentTiles from './AttachmentTiles';
 import { photoStyles } from './photoStyles';
+import { usePhotoPicker } from './usePhotoPicker';
 
 /** Edits two values of a react-hook-form `form`: `photoUrls`, and `pendingFiles` for photos not yet uploaded. */
 export default function PhotoField({ form, pickerKey }) {

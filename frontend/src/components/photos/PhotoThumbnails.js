@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AuthorizedImage from '../ui/AuthorizedImage';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
-import AuthorizedImage from './AuthorizedImage';
 import { photoStyles } from './photoStyles';
 import PhotoViewer from './PhotoViewer';
 

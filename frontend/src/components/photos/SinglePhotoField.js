@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
-import { usePhotoField } from '../../hooks/usePhotoField';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { usePhotoField } from '../../hooks/photos/usePhotoField';
 import FormField from '../ui/FormField';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 import UploadStatusRow from './UploadStatusRow';
+import { usePhotoPicker } from './usePhotoPicker';
 
 /**
  * Edits two values of a react-hook-form `form`: `name`, the URL of one photo or null, and `pendingFiles`.

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { theme } from '../../constants/theme';
+import AuthorizedImage from '../ui/AuthorizedImage';
 import Spinner from '../ui/Spinner';
-import AuthorizedImage from './AuthorizedImage';
 
 /** The cached thumbnail stays beneath the original, so it shows while that loads and when offline. */
 export default function ViewerPhoto({ url, onError }) {

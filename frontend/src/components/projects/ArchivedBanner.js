@@ -1,7 +1,7 @@
 import { canManagePanel } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
+import { useProjectRestore } from '../../hooks/projects/useProjectRestore';
 import { useMembership } from '../../hooks/useMembership';
-import { useProjectRestore } from '../../hooks/useProjectRestore';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { useUpdateProjectMutation } from '../../api/project.api';
 import { theme } from '../../constants/theme';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useProjectLifecycle } from '../../hooks/useProjectLifecycle';
 import { getChangedFields } from '../../utils/forms';
 import { mergeIds } from '../../utils/mergeIds';
 import DiscardGuard from '../ui/DiscardGuard';
@@ -16,6 +15,7 @@ import ListRow from '../ui/ListRow';
 import ScreenHeader from '../ui/ScreenHeader';
 import ArchivedBanner from './ArchivedBanner';
 import ProjectFields from './ProjectFields';
+import { useProjectLifecycle } from './useProjectLifecycle';
 
 export default function EditProjectForm({ project }) {
   const { id: projectId, name, coverUrl, workspaceId, clientIds } = project;

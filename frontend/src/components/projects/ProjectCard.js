@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
-import { formatProjectCounters } from '../../utils/projectCounters';
+import { formatProjectCounters } from '../../utils/projects/projectCounters';
 import AppText from '../ui/AppText';
 import AvatarStack from '../ui/AvatarStack';
 import Chip from '../ui/Chip';

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { getTint } from '../../constants/theme';
 import { getCoverGradient } from '../../utils/palette';
-import AuthorizedImage from '../photos/AuthorizedImage';
+import AuthorizedImage from '../ui/AuthorizedImage';
 
 const GRADIENT_START = { x: 0, y: 0 };
 const GRADIENT_END = { x: 1, y: 1 };

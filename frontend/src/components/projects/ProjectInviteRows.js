@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useListInvitesQuery } from '../../api/invite.api';
-import { useProjectsText } from '../../hooks/useProjectsText';
+import { useProjectsText } from '../../hooks/projects/useProjectsText';
 import InviteRow from '../members/InviteRow';
 import IconHalo from '../ui/IconHalo';
 import ListRow from '../ui/ListRow';

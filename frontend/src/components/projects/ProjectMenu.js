@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../hooks/useMembership';
 import { useOverlay } from '../../hooks/useOverlay';
-import { useProjectLifecycle } from '../../hooks/useProjectLifecycle';
 import ActionSheet from '../ui/ActionSheet';
 import IconButton from '../ui/IconButton';
+import { useProjectLifecycle } from './useProjectLifecycle';
 
 export default function ProjectMenu({ project }) {
   const { t } = useTranslation();

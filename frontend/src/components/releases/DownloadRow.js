@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices';
-import { downloadCleared, downloadRequested, selectDownload } from '../../store/downloads.slice';
+import { downloadCleared, downloadRequested, selectDownload } from '../../store/releases/downloads.slice';
 import { formatFileSize } from '../../utils/fileSize';
 import IconButton from '../ui/IconButton';
 import FileRow from './FileRow';

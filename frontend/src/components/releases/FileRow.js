@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { getFileIcon } from '../../utils/attachments';
 import { formatFileSize } from '../../utils/fileSize';
+import { getFileIcon } from '../../utils/releases/attachments';
 import AttachmentRow from './AttachmentRow';
 
 /** `progress` is given during a transfer. The document picker may report no `size`. */

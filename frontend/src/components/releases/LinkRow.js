@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
-import { splitLink } from '../../utils/attachments';
 import { copyText } from '../../utils/clipboard';
+import { splitLink } from '../../utils/releases/attachments';
 import { showErrorToast } from '../../utils/toast';
 import AttachmentRow from './AttachmentRow';
 

@@ -2,7 +2,11 @@ import { LANGUAGES } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useOverlay } from '../../hooks/useOverlay';
-import { languageChosen, selectLanguage, selectLanguagePreference } from '../../store/preferences.slice';
+import {
+  languageChosen,
+  selectLanguage,
+  selectLanguagePreference,
+} from '../../store/settings/preferences.slice';
 import ListRow from '../ui/ListRow';
 import OptionSheet from '../ui/OptionSheet';
 

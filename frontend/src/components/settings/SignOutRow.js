@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useSessionActions } from '../../hooks/auth/useSessionActions';
 import { useOverlay } from '../../hooks/useOverlay';
-import { useSessionActions } from '../../hooks/useSessionActions';
-import { selectUnsentCount } from '../../store/unsent.selectors';
+import { selectUnsentCount } from '../../store/messages/unsent.selectors';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import ListRow from '../ui/ListRow';
 

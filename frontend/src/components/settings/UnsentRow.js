@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { selectUnsentCount } from '../../store/unsent.selectors';
+import { selectUnsentCount } from '../../store/messages/unsent.selectors';
 import ListRow from '../ui/ListRow';
 
 export default function UnsentRow() {

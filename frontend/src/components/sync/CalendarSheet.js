@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { theme } from '../../constants/theme';
-import { selectChosenCalendar, selectSelectableCalendars } from '../../store/meetingSync.selectors';
-import { formatAccountLabel } from '../../utils/deviceCalendarLabels';
+import { selectChosenCalendar, selectSelectableCalendars } from '../../store/sync/meetingSync.selectors';
+import { formatAccountLabel } from '../../utils/sync/deviceCalendars';
 import EmptyState from '../ui/EmptyState';
 import OptionSheet from '../ui/OptionSheet';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { selectEventCalendar, selectMeetingSyncStatus } from '../../store/meetingSync.selectors';
-import { formatCalendarLabel } from '../../utils/deviceCalendarLabels';
+import { selectEventCalendar, selectMeetingSyncStatus } from '../../store/sync/meetingSync.selectors';
+import { formatCalendarLabel } from '../../utils/sync/deviceCalendars';
 import SyncToggleRow from './SyncToggleRow';
 
 /**

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { theme } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
-import { syncMeetings } from '../../store/meetingSync.thunks';
+import { syncMeetings } from '../../services/sync/meetingSync.thunks';
 import IconText from '../ui/IconText';
 import Touchable from '../ui/Touchable';
 

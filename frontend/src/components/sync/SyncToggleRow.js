@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useCalendarPicker } from '../../hooks/useCalendarPicker';
-import { selectCalendarAccess, selectChosenCalendar } from '../../store/meetingSync.selectors';
-import { formatCalendarLabel } from '../../utils/deviceCalendarLabels';
+import { selectCalendarAccess, selectChosenCalendar } from '../../store/sync/meetingSync.selectors';
+import { formatCalendarLabel } from '../../utils/sync/deviceCalendars';
 import ListRow from '../ui/ListRow';
 import SwitchRow from '../ui/SwitchRow';
 import SyncStatusLine from './SyncStatusLine';
+import { useCalendarPicker } from './useCalendarPicker';
 
 function getAccessStatus(access, isChecked) {
   return access === 'denied' || (isChecked && access !== 'ready') ? access : 'off';

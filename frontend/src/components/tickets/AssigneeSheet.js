@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useStaff } from '../../hooks/tickets/useStaff';
 import { usePersonName } from '../../hooks/usePersonName';
-import { useStaff } from '../../hooks/useStaff';
 import Avatar from '../ui/Avatar';
 import IconHalo from '../ui/IconHalo';
 import OptionSheet from '../ui/OptionSheet';

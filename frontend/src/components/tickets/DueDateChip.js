@@ -1,6 +1,6 @@
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { isTicketOverdue } from '../../utils/ticketDueDate';
+import { isTicketOverdue } from '../../utils/tickets/ticketDueDate';
 import Chip from '../ui/Chip';
 
 export default function DueDateChip({ ticket }) {

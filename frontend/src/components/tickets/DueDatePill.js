@@ -2,9 +2,9 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { useDueDatePicker } from '../../hooks/useDueDatePicker';
-import { isTicketOverdue } from '../../utils/ticketDueDate';
+import { isTicketOverdue } from '../../utils/tickets/ticketDueDate';
 import TicketFieldPill from './TicketFieldPill';
+import { useDueDatePicker } from './useDueDatePicker';
 
 export default function DueDatePill({ ticket, isEditable, onChange }) {
   const { t } = useTranslation();

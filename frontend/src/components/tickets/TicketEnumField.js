@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { listTicketOptions } from '../../utils/ticketOptions';
+import { listTicketOptions } from '../../utils/tickets/ticketOptions';
 import FormField from '../ui/FormField';
 import SegmentedControl from '../ui/SegmentedControl';
 

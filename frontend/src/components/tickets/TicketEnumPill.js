@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../../hooks/useOverlay';
-import { describeTicketValue, listTicketOptions } from '../../utils/ticketOptions';
+import { describeTicketValue, listTicketOptions } from '../../utils/tickets/ticketOptions';
 import OptionSheet from '../ui/OptionSheet';
 import TicketFieldPill from './TicketFieldPill';
 

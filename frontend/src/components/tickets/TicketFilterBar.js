@@ -7,7 +7,7 @@ import {
   formatFilterSelection,
   hasFieldFilter,
   STATUS_GROUPS,
-} from '../../utils/ticketFilters';
+} from '../../utils/tickets/ticketFilters';
 import IconButton from '../ui/IconButton';
 import Pill from '../ui/Pill';
 import PillRow from '../ui/PillRow';

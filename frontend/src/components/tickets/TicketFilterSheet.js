@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { listAssigneeGroups } from '../../utils/ticketFilters';
-import { listTicketOptions } from '../../utils/ticketOptions';
+import { listAssigneeGroups } from '../../utils/tickets/ticketFilters';
+import { listTicketOptions } from '../../utils/tickets/ticketOptions';
 import Button from '../ui/Button';
 import OptionSheet from '../ui/OptionSheet';
 import AssigneeSheet from './AssigneeSheet';

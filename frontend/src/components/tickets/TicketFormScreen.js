@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
-import { useProject } from '../../hooks/useProject';
+import { useProject } from '../../hooks/projects/useProject';
 import ArchivedBanner from '../projects/ArchivedBanner';
 import Button from '../ui/Button';
 import FormScreen from '../ui/FormScreen';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { describeTicketValue } from '../../utils/ticketOptions';
+import { describeTicketValue } from '../../utils/tickets/ticketOptions';
 import Chip from '../ui/Chip';
 
 export default function TicketStatusChip({ status }) {

@@ -1,12 +1,12 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStaff } from '../../hooks/tickets/useStaff';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { useDueDatePicker } from '../../hooks/useDueDatePicker';
 import { useOverlay } from '../../hooks/useOverlay';
-import { useStaff } from '../../hooks/useStaff';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 import AssigneeSheet from './AssigneeSheet';
+import { useDueDatePicker } from './useDueDatePicker';
 
 export default function TicketTriageFields({ control }) {
   const { t } = useTranslation();

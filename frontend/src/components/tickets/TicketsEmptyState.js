@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DEFAULT_TICKET_FILTERS, hasFieldFilter } from '../../utils/ticketFilters';
+import { DEFAULT_TICKET_FILTERS, hasFieldFilter } from '../../utils/tickets/ticketFilters';
 import EmptyState from '../ui/EmptyState';
 
 export default function TicketsEmptyState({ filters, isProjectEmpty, isArchived, onFiltersChange }) {

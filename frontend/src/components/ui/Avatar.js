@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
 import { getInitials } from '../../utils/initials';
 import { getPersonColor } from '../../utils/palette';
-import AuthorizedImage from '../photos/AuthorizedImage';
 import AppText from './AppText';
+import AuthorizedImage from './AuthorizedImage';
 import Icon from './Icon';
 
 /** Decorative. The initials stay beneath the photo, so they show while it loads or if it fails. */

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { useDateTimePicker } from '../../hooks/useDateTimePicker';
 import Pill from './Pill';
+import { useDateTimePicker } from './useDateTimePicker';
 
 /** Edits the day and the time of the Date `value` separately. `label` names the field for screen readers. */
 export default function DateTimePills({ label, value, minimumDate, onChange }) {

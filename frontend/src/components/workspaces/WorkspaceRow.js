@@ -2,7 +2,7 @@ import { TEXT_RULES } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
 import { useDeleteWorkspaceMutation, useRenameWorkspaceMutation } from '../../api/workspace.api';
 import { useOverlay } from '../../hooks/useOverlay';
-import { useWorkspaceProjectCounts } from '../../hooks/useWorkspaceProjectCounts';
+import { useWorkspaceProjectCounts } from '../../hooks/workspaces/useWorkspaceProjectCounts';
 import ActionSheet from '../ui/ActionSheet';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import ListRow from '../ui/ListRow';

@@ -8,8 +8,8 @@ import NameInput from '../../components/auth/NameInput';
 import NewPasswordInput from '../../components/auth/NewPasswordInput';
 import SubmitButton from '../../components/auth/SubmitButton';
 import Button from '../../components/ui/Button';
+import { useSessionActions } from '../../hooks/auth/useSessionActions';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSessionActions } from '../../hooks/useSessionActions';
 import { getNextFieldProps } from '../../utils/forms';
 
 export default function AcceptInviteScreen({ navigation, route }) {

@@ -11,10 +11,10 @@ import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import FormScreen from '../../components/ui/FormScreen';
 import { theme } from '../../constants/theme';
+import { useSessionActions } from '../../hooks/auth/useSessionActions';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOverlay } from '../../hooks/useOverlay';
-import { useSessionActions } from '../../hooks/useSessionActions';
-import { selectExpiredEmail } from '../../store/session.slice';
+import { selectExpiredEmail } from '../../store/auth/session.slice';
 import { getNextFieldProps } from '../../utils/forms';
 
 export default function SignInScreen({ navigation, route }) {

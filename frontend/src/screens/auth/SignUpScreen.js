@@ -8,8 +8,8 @@ import NewPasswordInput from '../../components/auth/NewPasswordInput';
 import SubmitButton from '../../components/auth/SubmitButton';
 import Button from '../../components/ui/Button';
 import ControlledInput from '../../components/ui/ControlledInput';
+import { useSessionActions } from '../../hooks/auth/useSessionActions';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSessionActions } from '../../hooks/useSessionActions';
 import { getNextFieldProps } from '../../utils/forms';
 
 const PANEL_NAME_RULE = { ...TEXT_RULES.panelName, isRequired: false };

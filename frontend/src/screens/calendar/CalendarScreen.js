@@ -11,9 +11,9 @@ import IconButton from '../../components/ui/IconButton';
 import TabScreen from '../../components/ui/TabScreen';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useMembership } from '../../hooks/useMembership';
-import { getDayKey } from '../../utils/calendarDays';
-import { getItemRoute } from '../../utils/calendarItems';
-import { getDefaultStart } from '../../utils/meetingForm';
+import { getDayKey } from '../../utils/calendar/calendarDays';
+import { getItemRoute } from '../../utils/calendar/calendarItems';
+import { getDefaultStart } from '../../utils/meetings/meetingForm';
 
 const VIEWS = { month: MonthView, week: WeekView, agenda: AgendaView };
 const VIEW_NAMES = Object.keys(VIEWS);

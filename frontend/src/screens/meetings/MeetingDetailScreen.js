@@ -8,9 +8,9 @@ import MeetingPreview from '../../components/meetings/MeetingPreview';
 import QueryState from '../../components/ui/QueryState';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
-import { useActiveTarget } from '../../hooks/useActiveTarget';
-import { useProject } from '../../hooks/useProject';
-import { selectMeetingPreview } from '../../store/meetingSync.selectors';
+import { useActiveTarget } from '../../hooks/notifications/useActiveTarget';
+import { useProject } from '../../hooks/projects/useProject';
+import { selectMeetingPreview } from '../../store/sync/meetingSync.selectors';
 
 function findCalendarItem(state, meetingId) {
   return listCachedData(state, 'listCalendarItems')

@@ -14,7 +14,7 @@ import QueryState from '../../components/ui/QueryState';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { theme } from '../../constants/theme';
-import { useProjectsText } from '../../hooks/useProjectsText';
+import { useProjectsText } from '../../hooks/projects/useProjectsText';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 
 export default function MembersScreen({ navigation }) {

@@ -15,8 +15,8 @@ import PagedList from '../../components/ui/PagedList';
 import TabScreen from '../../components/ui/TabScreen';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { openNotificationTarget } from '../../navigation/notificationTarget';
-import { readNotification } from '../../store/notification.thunks';
+import { readNotification } from '../../services/notifications/notification.thunks';
+import { openNotificationTarget } from '../../services/notifications/notificationTarget';
 import { triggerHaptic } from '../../utils/haptics';
 import { showErrorToast } from '../../utils/toast';
 

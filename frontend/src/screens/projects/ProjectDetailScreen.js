@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import UnsentMessages from '../../components/messages/UnsentMessages';
 import ProjectMenu from '../../components/projects/ProjectMenu';
-import ProjectTabs from '../../components/projects/ProjectTabs';
 import QueryScreen from '../../components/ui/QueryScreen';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
-import { useProject } from '../../hooks/useProject';
-import { formatProjectCounters } from '../../utils/projectCounters';
+import { useProject } from '../../hooks/projects/useProject';
+import { formatProjectCounters } from '../../utils/projects/projectCounters';
+import ProjectTabs from './ProjectTabs';
 
 export default function ProjectDetailScreen({ navigation, route }) {
   const { projectId, tab: selectedTab = 'tickets' } = route.params;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import EditProjectForm from '../../components/projects/EditProjectForm';
 import NewProjectForm from '../../components/projects/NewProjectForm';
 import QueryScreen from '../../components/ui/QueryScreen';
-import { useProject } from '../../hooks/useProject';
+import { useProject } from '../../hooks/projects/useProject';
 
 export default function ProjectEditorScreen({ route }) {
   const { projectId, workspaceId } = route.params ?? {};

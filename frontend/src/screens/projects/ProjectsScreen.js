@@ -12,7 +12,7 @@ import WorkspaceSwitcher from '../../components/projects/WorkspaceSwitcher';
 import QueryState from '../../components/ui/QueryState';
 import TabScreen from '../../components/ui/TabScreen';
 import { theme } from '../../constants/theme';
-import { useArchiveToggle } from '../../hooks/useArchiveToggle';
+import { useArchiveToggle } from '../../hooks/projects/useArchiveToggle';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 
 function renderProject({ item }) {

@@ -11,9 +11,9 @@ import IconHalo from '../../components/ui/IconHalo';
 import ListGroup from '../../components/ui/ListGroup';
 import ListRow from '../../components/ui/ListRow';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useSessionActions } from '../../hooks/auth/useSessionActions';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSessionActions } from '../../hooks/useSessionActions';
 import { getNextFieldProps } from '../../utils/forms';
 
 export default function DeleteAccountScreen() {

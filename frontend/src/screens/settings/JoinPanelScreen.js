@@ -6,9 +6,9 @@ import Button from '../../components/ui/Button';
 import DiscardGuard from '../../components/ui/DiscardGuard';
 import FormScreen from '../../components/ui/FormScreen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useSessionActions } from '../../hooks/auth/useSessionActions';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSessionActions } from '../../hooks/useSessionActions';
 import { getNextFieldProps } from '../../utils/forms';
 
 export default function JoinPanelScreen() {

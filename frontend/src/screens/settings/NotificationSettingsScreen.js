@@ -10,8 +10,8 @@ import ListGroup from '../../components/ui/ListGroup';
 import QueryState from '../../components/ui/QueryState';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import SwitchRow from '../../components/ui/SwitchRow';
+import { useIsNotificationPermissionDenied } from '../../hooks/notifications/useIsNotificationPermissionDenied';
 import { useAccount } from '../../hooks/useAccount';
-import { useIsNotificationPermissionDenied } from '../../hooks/useIsNotificationPermissionDenied';
 import { triggerHaptic } from '../../utils/haptics';
 import { showErrorToast } from '../../utils/toast';
 

@@ -10,8 +10,8 @@ import ListRow from '../../components/ui/ListRow';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import SelectionMark from '../../components/ui/SelectionMark';
 import { theme } from '../../constants/theme';
+import { useSessionActions } from '../../hooks/auth/useSessionActions';
 import { useAccount } from '../../hooks/useAccount';
-import { useSessionActions } from '../../hooks/useSessionActions';
 import { showErrorToast, showToast } from '../../utils/toast';
 
 export default function PanelsScreen({ navigation }) {

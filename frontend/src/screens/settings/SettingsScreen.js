@@ -13,9 +13,9 @@ import ListGroup from '../../components/ui/ListGroup';
 import ListRow from '../../components/ui/ListRow';
 import TabScreen from '../../components/ui/TabScreen';
 import { theme } from '../../constants/theme';
+import { useIsNotificationPermissionDenied } from '../../hooks/notifications/useIsNotificationPermissionDenied';
+import { useDeviceCalendarLabel } from '../../hooks/sync/useDeviceCalendarLabel';
 import { useAccount } from '../../hooks/useAccount';
-import { useDeviceCalendarLabel } from '../../hooks/useDeviceCalendarLabel';
-import { useIsNotificationPermissionDenied } from '../../hooks/useIsNotificationPermissionDenied';
 import { countUnreadInOtherPanels } from '../../utils/panels';
 
 export default function SettingsScreen({ navigation }) {

@@ -5,7 +5,7 @@ import EmptyState from '../../components/ui/EmptyState';
 import FormScreen from '../../components/ui/FormScreen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { useMembership } from '../../hooks/useMembership';
-import { selectUnsentItems } from '../../store/unsent.selectors';
+import { selectUnsentItems } from '../../store/messages/unsent.selectors';
 
 // The draft of a comment's edit does not name its ticket, so it has no route.
 const ROUTE_BUILDERS = {

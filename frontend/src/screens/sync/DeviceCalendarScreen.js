@@ -10,7 +10,7 @@ import ListGroup from '../../components/ui/ListGroup';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { theme } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
-import { selectSyncStatus } from '../../store/meetingSync.selectors';
+import { selectSyncStatus } from '../../store/sync/meetingSync.selectors';
 import { showErrorToast } from '../../utils/toast';
 
 export default function DeviceCalendarScreen() {

@@ -12,7 +12,7 @@ import SearchInput from '../../components/ui/SearchInput';
 import { theme } from '../../constants/theme';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMembership } from '../../hooks/useMembership';
-import { getTicketViews } from '../../utils/ticketFilters';
+import { getTicketViews } from '../../utils/tickets/ticketFilters';
 
 function renderTicket({ item }) {
   return <TicketRow ticket={item} hasProjectName />;

@@ -6,8 +6,8 @@ import TicketThread from '../../components/tickets/TicketThread';
 import QueryState from '../../components/ui/QueryState';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
-import { useProject } from '../../hooks/useProject';
-import { useTicket } from '../../hooks/useTicket';
+import { useProject } from '../../hooks/projects/useProject';
+import { useTicket } from '../../hooks/tickets/useTicket';
 
 export default function TicketDetailScreen({ route }) {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import UnsentMessages from '../../components/messages/UnsentMessages';
 import EditTicketForm from '../../components/tickets/EditTicketForm';
 import NewTicketForm from '../../components/tickets/NewTicketForm';
 import QueryScreen from '../../components/ui/QueryScreen';
-import { useProject } from '../../hooks/useProject';
-import { useTicket } from '../../hooks/useTicket';
+import { useProject } from '../../hooks/projects/useProject';
+import { useTicket } from '../../hooks/tickets/useTicket';
 
 export default function TicketEditorScreen({ route }) {
   const { t } = useTranslation();

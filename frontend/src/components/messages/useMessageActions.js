@@ -1,0 +1,72 @@
+import { canDeleteMessage, canEditComment } from '@kwitek/common';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMembership } from '../../hooks/useMembership';
+import { triggerHaptic } from '../../utils/haptics';
+import { getMessageKey } from '../../utils/messages/threadItems';
+import ConfirmDialog from '../ui/ConfirmDialog';
+import MessageMenu from './MessageMenu';
+
+/**
+ * Returns the `messageActions` that the rows of a `thread` call, and the `overlays` that the caller renders.
+ * `messageActions` keeps its identity as long as `onEdit` does, so that memoized rows do not re-render.
+ */
+export function useMessageActions({ thread, isReadOnly, onEdit, onDelete }) {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const [menu, setMenu] = useState(null);
+  const [messageToDelete, setMessageToDelete] = useState(null);
+  const { threadType, messages, retryMessage, discardMessage } = thread;
+
+  const messageActions = useMemo(() => {
+    function openMenu(message) {
+      const isUnsent = Boolean(message.deliveryStatus);
+      const permissions = {
+        canCopy: Boolean(message.text),
+        canEdit: Boolean(onEdit) && !isUnsent && !isReadOnly && canEditComment(membership, message),
+        canDelete: isUnsent || (!isReadOnly && canDeleteMessage(membership, message)),
+      };
+      if (!Object.values(permissions).includes(true)) return;
+
+      triggerHaptic();
+      setMenu({ message, permissions });
+    }
+
+    return { openMenu, retryMessage, confirmDeletion: setMessageToDelete };
+  }, [isReadOnly, membership, onEdit, retryMessage]);
+
+  function deleteMessage() {
+    // A pending message may have been delivered, under a new id, while the dialog was open.
+    const messageKey = getMessageKey(messageToDelete);
+    const message = messages.find((candidate) => getMessageKey(candidate) === messageKey) ?? messageToDelete;
+    return message.deliveryStatus ? discardMessage(message.id) : onDelete(message.id);
+  }
+
+  const overlays = (
+    <>
+      {menu && (
+        <MessageMenu
+          title={t(`messages.${threadType}.title`)}
+          message={menu.message}
+          permissions={menu.permissions}
+          onEdit={onEdit}
+          onDelete={setMessageToDelete}
+          onClose={() => setMenu(null)}
+        />
+      )}
+      {messageToDelete && (
+        <ConfirmDialog
+          title={t(`messages.${threadType}.deleteTitle`)}
+          message={
+            messageToDelete.deliveryStatus ? t('messages.discardWarning') : t('messages.deleteWarning')
+          }
+          confirmLabel={t('common.delete')}
+          onConfirm={deleteMessage}
+          onClose={() => setMessageToDelete(null)}
+        />
+      )}
+    </>
+  );
+
+  return { messageActions, overlays };
+}

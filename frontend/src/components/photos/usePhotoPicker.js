@@ -1,0 +1,68 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDraft } from '../../hooks/useDraft';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useServices } from '../../hooks/useServices';
+import {
+  isCameraOffered,
+  pickPhotos,
+  recoverPendingPhotos,
+  takePhoto,
+} from '../../services/photos/photoSelection';
+import { showFailureToast } from '../../utils/toast';
+import ActionSheet from '../ui/ActionSheet';
+
+/**
+ * Offers the camera and the gallery, and passes at most `limit` resized files to `onPick`.
+ * `onPreparingChange` reports the interval in which they are picked and resized, which can take seconds.
+ * The caller renders `pickerSheet`, which also has a remove action if `onRemove` is given.
+ *
+ * Android may destroy the app while the system picker is open. `pickerKey` is persisted meanwhile,
+ * so that only the form that opened the picker recovers its result.
+ */
+export function usePhotoPicker({ pickerKey, limit, onPick, onPreparingChange, onRemove }) {
+  const { t } = useTranslation();
+  const { photoPicker } = useServices();
+  const { initialDraft: interruptedPickerKey, saveDraft, clearDraft } = useDraft('photoPicker');
+  const [hasCamera, setHasCamera] = useState(false);
+  const sheet = useOverlay();
+
+  async function runPicker(getFiles) {
+    saveDraft(pickerKey);
+    onPreparingChange(true);
+    try {
+      const files = await getFiles(photoPicker, { limit });
+      onPick(files.slice(0, limit));
+    } catch {
+      showFailureToast(t('photos.pickFailed'));
+    }
+    onPreparingChange(false);
+    clearDraft();
+  }
+
+  async function openCamera() {
+    await runPicker(takePhoto);
+    if (!(await isCameraOffered(photoPicker))) showFailureToast(t('photos.cameraDenied'));
+  }
+
+  async function openPicker() {
+    setHasCamera(await isCameraOffered(photoPicker));
+    sheet.showOverlay();
+  }
+
+  const recoverPhotos = useEffectEvent(() => runPicker(recoverPendingPhotos));
+  useEffect(() => {
+    if (interruptedPickerKey === pickerKey) recoverPhotos();
+  }, [interruptedPickerKey, pickerKey]);
+
+  const actions = [
+    hasCamera && { label: t('photos.takePhoto'), icon: 'camera-outline', onPress: openCamera },
+    { label: t('photos.chooseFromGallery'), icon: 'images-outline', onPress: () => runPicker(pickPhotos) },
+    onRemove && { label: t('photos.remove'), icon: 'trash-outline', isDestructive: true, onPress: onRemove },
+  ];
+
+  return {
+    openPicker,
+    pickerSheet: <ActionSheet title={t('photos.title')} actions={actions} {...sheet.props} />,
+  };
+}

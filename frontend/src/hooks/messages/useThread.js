@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { getPageItems } from '../../api/lists';
+import { THREAD_TYPES } from '../../api/thread.api';
+import { queueMessage } from '../../services/messages/offlineQueue.thunks';
+import {
+  messageDequeued,
+  messageRetried,
+  selectQueuedMessages,
+} from '../../store/messages/offlineQueue.slice';
+
+function mergeMessages(queuedMessages, storedMessages) {
+  // After a lost response, a refetch can list a message that is still queued.
+  const storedKeys = new Set(storedMessages.map(({ idempotencyKey }) => idempotencyKey));
+  const unsentMessages = queuedMessages.filter(({ idempotencyKey }) => !storedKeys.has(idempotencyKey));
+  return [...unsentMessages.reverse(), ...storedMessages];
+}
+
+/**
+ * Returns a thread's `messages`, newest first; those still queued have a `deliveryStatus`.
+ * `threadId` is a ticket id for the `threadType` `comment`, and a project id for `chat`.
+ */
+export function useThread(threadType, threadId) {
+  const dispatch = useDispatch();
+  const { listEndpoint, emptyContent } = THREAD_TYPES[threadType];
+  const query = listEndpoint.useInfiniteQuery(threadId);
+  const storedMessages = getPageItems(query.currentData);
+  const queuedMessages = useSelector(
+    (state) => selectQueuedMessages(state).filter((message) => message.threadId === threadId),
+    shallowEqual,
+  );
+
+  const messages = useMemo(
+    () => mergeMessages(queuedMessages, storedMessages),
+    [queuedMessages, storedMessages],
+  );
+  const actions = useMemo(
+    () => ({
+      sendMessage: (content) =>
+        dispatch(queueMessage({ threadType, threadId, content: { ...emptyContent, ...content } })),
+      retryMessage: (messageId) => dispatch(messageRetried(messageId)),
+      discardMessage: (messageId) => dispatch(messageDequeued(messageId)),
+    }),
+    [dispatch, emptyContent, threadId, threadType],
+  );
+
+  return { threadType, messages, query, ...actions };
+}

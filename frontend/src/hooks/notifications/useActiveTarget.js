@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { notificationApi } from '../../api/notification.api';
+import { readTargetNotifications } from '../../services/notifications/notification.thunks';
+import { selectIsForeground, targetActivated, targetDeactivated } from '../../store/appStatus.slice';
+import { useConnectivity } from '../useConnectivity';
+
+const selectNotificationQuery = notificationApi.endpoints.listNotifications.select();
+
+function selectNewestNotificationTime(state) {
+  return selectNotificationQuery(state).data?.pages[0].items[0]?.createdAt;
+}
+
+/**
+ * Declares that the focused screen shows a ticket, or a project's chat. Its notifications are marked
+ * read, also those that arrive meanwhile, and raise no banner.
+ */
+export function useActiveTarget(targetId) {
+  const dispatch = useDispatch();
+  const isFocused = useIsFocused();
+  const isForeground = useSelector(selectIsForeground);
+  const isOnline = useConnectivity() === 'online';
+  const newestNotificationTime = useSelector(selectNewestNotificationTime);
+  const isActive = isFocused && isForeground;
+
+  useEffect(() => {
+    if (!isActive) return undefined;
+    dispatch(targetActivated(targetId));
+    return () => dispatch(targetDeactivated(targetId));
+  }, [dispatch, isActive, targetId]);
+
+  useEffect(() => {
+    if (isActive && isOnline) dispatch(readTargetNotifications(targetId));
+  }, [dispatch, isActive, isOnline, newestNotificationTime, targetId]);
+}

@@ -1,3 +1,0 @@
-import DeviceCalendarScreen from '../../screens/sync/DeviceCalendarScreen';
-
-export default { DeviceCalendar: DeviceCalendarScreen };

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import ChatTab from '../../components/chat/ChatTab';
+import GoalsTab from '../../components/goals/GoalsTab';
+import ArchivedBanner from '../../components/projects/ArchivedBanner';
+import FirstClientPrompt from '../../components/projects/FirstClientPrompt';
+import ProjectTabBar from '../../components/projects/ProjectTabBar';
+import ReleasesTab from '../../components/releases/ReleasesTab';
+import TicketsTab from '../../components/tickets/TicketsTab';
+import { DEFAULT_TICKET_FILTERS } from '../../utils/tickets/ticketFilters';
+
+const TABS = ['tickets', 'goals', 'releases', 'chat'];
+
+export default function ProjectTabs({ project, selectedTab, onSelect }) {
+  // Held here, because only the selected tab is mounted.
+  const [ticketFilters, setTicketFilters] = useState(DEFAULT_TICKET_FILTERS);
+
+  return (
+    <>
+      <ProjectTabBar tabs={TABS} selectedTab={selectedTab} onSelect={onSelect} />
+      {project.archived && <ArchivedBanner projectId={project.id} />}
+      {selectedTab === 'tickets' && (
+        <>
+          <FirstClientPrompt project={project} />
+          <TicketsTab project={project} filters={ticketFilters} onFiltersChange={setTicketFilters} />
+        </>
+      )}
+      {selectedTab === 'goals' && <GoalsTab project={project} />}
+      {selectedTab === 'releases' && <ReleasesTab project={project} />}
+      {selectedTab === 'chat' && <ChatTab project={project} />}
+    </>
+  );
+}

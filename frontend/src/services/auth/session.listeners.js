@@ -1,0 +1,19 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { appForegrounded, appStarted, connectionRestored, tokenRejected } from '../../store/appEvents';
+import { connectivityChanged } from '../../store/appStatus.slice';
+import { selectIsTokenChanging, selectToken } from '../../store/auth/session.slice';
+import { expireSession, revokeRetiredTokens } from './session.thunks';
+
+async function handleRejectedToken({ payload: { token } }, { condition, dispatch, getState }) {
+  // A panel switch revokes the old token before its response delivers the new one.
+  if (selectIsTokenChanging(getState())) await condition((action, state) => !selectIsTokenChanging(state));
+  if (token === selectToken(getState())) await dispatch(expireSession());
+}
+
+export function registerSessionListeners(startListening) {
+  startListening({ actionCreator: tokenRejected, effect: handleRejectedToken });
+  startListening({
+    matcher: isAnyOf(appStarted, appForegrounded, connectivityChanged, connectionRestored),
+    effect: (action, { dispatch }) => dispatch(revokeRetiredTokens()),
+  });
+}

@@ -1,0 +1,137 @@
+import { normalizeEmail } from '@kwitek/common';
+import { getCalendars } from 'expo-localization';
+import { sendRequest } from '../../api/httpClient';
+import { sessionExpired, signedIn, signedOut } from '../../store/appEvents';
+import {
+  selectExpiredEmail,
+  selectToken,
+  selectUserId,
+  tokenChangeFinished,
+  tokenChangeStarted,
+  tokenRestored,
+} from '../../store/auth/session.slice';
+import { selectLanguage } from '../../store/settings/preferences.slice';
+import { eventRemovalRequested } from '../../store/sync/meetingSync.slice';
+import {
+  deleteRetiredToken,
+  deleteToken,
+  listRetiredTokens,
+  readToken,
+  retireToken,
+  writeToken,
+} from './storedTokens';
+
+/** Returns the values with which the server writes this user's notifications and e-mails. */
+export function getLocaleFields(state) {
+  return { language: selectLanguage(state), timeZone: getCalendars()[0].timeZone };
+}
+
+function authenticateUser(url, data) {
+  return async (dispatch, getState, { secureStorage }) => {
+    dispatch(tokenChangeStarted());
+    try {
+      const { token, ...account } = await dispatch(sendRequest({ method: 'POST', url, data }));
+      await writeToken(secureStorage, token);
+      dispatch(signedIn({ token, account }));
+    } finally {
+      dispatch(tokenChangeFinished());
+    }
+  };
+}
+
+export function signIn(credentials) {
+  return async (dispatch, getState) => {
+    try {
+      await dispatch(authenticateUser('/auth/login', credentials));
+    } catch (error) {
+      const isExpiredAccount = normalizeEmail(credentials.email) === selectExpiredEmail(getState());
+      if (error.code === 'no_panel' && isExpiredAccount) dispatch(eventRemovalRequested());
+      throw error;
+    }
+  };
+}
+
+export function signUp(fields) {
+  return (dispatch, getState) =>
+    dispatch(authenticateUser('/auth/signup', { ...fields, ...getLocaleFields(getState()) }));
+}
+
+export function acceptInvite(fields) {
+  return async (dispatch, getState, { secureStorage }) => {
+    const previousToken = selectToken(getState());
+    await dispatch(authenticateUser('/auth/invite/accept', { ...fields, ...getLocaleFields(getState()) }));
+    // Unlike a panel switch, an accepted invite starts a second sign-in on the server.
+    if (previousToken) {
+      await retireToken(secureStorage, previousToken);
+      dispatch(revokeRetiredTokens());
+    }
+  };
+}
+
+export function switchPanel(panelId) {
+  return authenticateUser('/auth/switch-panel', { panelId });
+}
+
+/** A token that the server could not be told about stays retired until the next call. */
+export function revokeRetiredTokens() {
+  return async (dispatch, getState, { secureStorage }) => {
+    for (const token of await listRetiredTokens(secureStorage)) {
+      const isRevoked = await dispatch(sendRequest({ method: 'POST', url: '/auth/logout', token })).then(
+        () => true,
+        (error) => error.status === 401,
+      );
+      if (isRevoked) await deleteRetiredToken(secureStorage, token);
+    }
+  };
+}
+
+export function signOut() {
+  return async (dispatch, getState, { secureStorage }) => {
+    const token = selectToken(getState());
+    if (!token) return;
+
+    dispatch(signedOut({ userId: selectUserId(getState()) }));
+    await retireToken(secureStorage, token);
+    await deleteToken(secureStorage);
+    dispatch(revokeRetiredTokens());
+  };
+}
+
+export function deleteAccount(confirmation) {
+  return async (dispatch, getState, { secureStorage }) => {
+    const userId = selectUserId(getState());
+    dispatch(tokenChangeStarted());
+    try {
+      await dispatch(sendRequest({ method: 'DELETE', url: '/me', data: confirmation }));
+      dispatch(signedOut({ userId }));
+      await deleteToken(secureStorage);
+    } finally {
+      dispatch(tokenChangeFinished());
+    }
+  };
+}
+
+export function expireSession() {
+  return async (dispatch, getState, { secureStorage }) => {
+    dispatch(sessionExpired());
+    await deleteToken(secureStorage);
+  };
+}
+
+/** A sign-in needs both the rehydrated account and the stored token. */
+export function restoreSession() {
+  return async (dispatch, getState, { secureStorage }) => {
+    const token = await readToken(secureStorage);
+    const hasAccount = selectUserId(getState()) !== null;
+
+    if (token && hasAccount) {
+      dispatch(tokenRestored(token));
+    } else if (token) {
+      // On iOS the secure store survives a reinstall, and AsyncStorage does not.
+      await retireToken(secureStorage, token);
+      await deleteToken(secureStorage);
+    } else if (hasAccount) {
+      await dispatch(expireSession());
+    }
+  };
+}

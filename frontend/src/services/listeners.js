@@ -1,0 +1,21 @@
+import { registerSessionListeners } from './auth/session.listeners';
+import { registerOfflineQueueListeners } from './messages/offlineQueue.listeners';
+import { registerBannerListeners } from './notifications/banner.listeners';
+import { registerPushListeners } from './notifications/push.listeners';
+import { registerOfflineCacheListeners } from './offline/offlineCache.listeners';
+import { registerRealtimeListeners } from './offline/realtime.listeners';
+import { registerDownloadListeners } from './releases/downloads.listeners';
+import { registerLocaleListeners } from './settings/locale.listeners';
+import { registerMeetingSyncListeners } from './sync/meetingSync.listeners';
+
+export function registerListeners(startListening) {
+  registerBannerListeners(startListening);
+  registerDownloadListeners(startListening);
+  registerLocaleListeners(startListening);
+  registerMeetingSyncListeners(startListening);
+  registerOfflineCacheListeners(startListening);
+  registerOfflineQueueListeners(startListening);
+  registerPushListeners(startListening);
+  registerRealtimeListeners(startListening);
+  registerSessionListeners(startListening);
+}

@@ -1,0 +1,70 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { without } from 'es-toolkit';
+import debounce from 'es-toolkit/compat/debounce';
+import { api, TAG_TYPES } from '../../api/baseApi';
+import { getChangedTags } from '../../api/changedTags';
+import { patchCachedTicket } from '../../api/ticket.api';
+import {
+  appForegrounded,
+  connectionRestored,
+  meetingsChanged,
+  socketEventReceived,
+} from '../../store/appEvents';
+import { receiveMessage } from '../messages/offlineQueue.thunks';
+import { expireCache } from './offlineCache';
+
+const REFETCH_DEBOUNCE_MS = 200;
+const MAX_REFETCH_DELAY_MS = 3000;
+
+/** Writes the record that an event carries to the cache, and returns the tags that the event makes stale. */
+function applySocketEvent(dispatch, { event, payload }) {
+  switch (event) {
+    case 'comment.new':
+      dispatch(receiveMessage('comment', payload));
+      return ['TicketList', { type: 'Ticket', id: payload.ticketId }];
+    case 'chat.message':
+      dispatch(receiveMessage('chat', payload));
+      return [];
+    case 'ticket.status':
+      dispatch(patchCachedTicket(payload.id, { status: payload.status }));
+      return getChangedTags({ resource: 'ticket', id: payload.id });
+    case 'notification.new':
+      return getChangedTags({ resource: 'notification' });
+    case 'resource.changed':
+      if (payload.resource !== 'access') return getChangedTags(payload);
+      dispatch(expireCache());
+      return ['OwnMeetings'];
+    default:
+      return [];
+  }
+}
+
+export function registerRealtimeListeners(startListening) {
+  const staleTags = [];
+
+  const invalidateStaleTags = debounce(
+    (dispatch) => {
+      const tags = staleTags.splice(0);
+      dispatch(api.util.invalidateTags(tags));
+      if (tags.includes('OwnMeetings')) dispatch(meetingsChanged());
+    },
+    REFETCH_DEBOUNCE_MS,
+    { maxWait: MAX_REFETCH_DELAY_MS },
+  );
+
+  function scheduleRefetch(dispatch, tags) {
+    if (tags.length === 0) return;
+    staleTags.push(...tags);
+    invalidateStaleTags(dispatch);
+  }
+
+  startListening({
+    actionCreator: socketEventReceived,
+    effect: ({ payload }, { dispatch }) => scheduleRefetch(dispatch, applySocketEvent(dispatch, payload)),
+  });
+  startListening({
+    matcher: isAnyOf(appForegrounded, connectionRestored),
+    // The meeting sync listens to these actions itself.
+    effect: (action, { dispatch }) => scheduleRefetch(dispatch, without(TAG_TYPES, 'OwnMeetings')),
+  });
+}

@@ -1,0 +1,25 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { api } from '../api/baseApi';
+import appStatusReducer from '../store/appStatus.slice';
+import sessionReducer from '../store/auth/session.slice';
+import draftsReducer from '../store/drafts.slice';
+import offlineQueueReducer from '../store/messages/offlineQueue.slice';
+import { persistSlice } from '../store/persistence';
+import downloadsReducer from '../store/releases/downloads.slice';
+import preferencesReducer from '../store/settings/preferences.slice';
+import meetingSyncReducer from '../store/sync/meetingSync.slice';
+
+/** A persisted reducer holds its own write queue, so each store needs a new one. */
+export function createRootReducer() {
+  return combineReducers({
+    [api.reducerPath]: api.reducer,
+    appStatus: appStatusReducer,
+    downloads: downloadsReducer,
+    drafts: persistSlice('drafts', draftsReducer),
+    meetingSync: persistSlice('meetingSync', meetingSyncReducer, { blacklist: ['runStatus'] }),
+    offlineQueue: persistSlice('offlineQueue', offlineQueueReducer),
+    preferences: persistSlice('preferences', preferencesReducer),
+    // The token is stored in `secureStorage` only.
+    session: persistSlice('session', sessionReducer, { whitelist: ['account', 'expiredEmail'] }),
+  });
+}

@@ -1,0 +1,30 @@
+// An unsent item is a queued message or a typed draft: `{id, type, panelId, targetId, text, status, error?}`.
+// `type` is `comment`, `commentEdit`, `chat` or `ticket`, and `status` is `pending`, `failed` or `draft`.
+import { createSelector } from '@reduxjs/toolkit';
+import { compact } from 'es-toolkit';
+import { selectUserId } from '../auth/session.slice';
+
+function buildMessageItem({ id, threadType, panelId, threadId, text, deliveryStatus, error }) {
+  return { id, type: threadType, panelId, targetId: threadId, text, status: deliveryStatus, error };
+}
+
+/** A composer's draft has `content`, and a new ticket's has `title` and `description`. */
+function buildDraftItem([entryKey, { content, title, description }]) {
+  const [panelId, type, targetId] = entryKey.split(':');
+  const text = compact([content?.text, title, description]).join('\n\n').trim();
+  return { id: entryKey, type, panelId, targetId, text, status: 'draft' };
+}
+
+/** Selects the user's unsent items in all panels, including those whose target or panel is gone. */
+export const selectUnsentItems = createSelector(
+  [(state) => state.offlineQueue.messages, (state) => state.drafts.byUserId, selectUserId],
+  (messages, draftsByUserId, userId) => {
+    const ownMessages = messages.filter(({ authorId }) => authorId === userId);
+    const draftItems = Object.entries(draftsByUserId[userId] ?? {}).map(buildDraftItem);
+    return [...ownMessages.map(buildMessageItem), ...draftItems.filter(({ text }) => text !== '')];
+  },
+);
+
+export function selectUnsentCount(state) {
+  return selectUnsentItems(state).length;
+}

@@ -1,0 +1,48 @@
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { getDeviceLanguage } from '../../locales';
+import { signedIn, signedOut } from '../appEvents';
+import { accountReceived } from '../auth/session.slice';
+
+const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState: {
+    /** A copy of the account's `chosenLanguage`. Null follows the device. */
+    language: null,
+    /** True while `language` was chosen on this phone and the server has not stored it. */
+    isLanguageUnsent: false,
+    hasAnsweredPushPrompt: false,
+  },
+  reducers: {
+    languageChosen(state, { payload: language }) {
+      state.language = language;
+      state.isLanguageUnsent = true;
+    },
+    pushPromptAnswered(state) {
+      state.hasAnsweredPushPrompt = true;
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(signedOut, (state) => ({ ...state, isLanguageUnsent: false }))
+      .addMatcher(isAnyOf(signedIn, accountReceived), (state, { payload: { account } }) => {
+        const { chosenLanguage } = account.user;
+        if (chosenLanguage === state.language) state.isLanguageUnsent = false;
+        if (!state.isLanguageUnsent) state.language = chosenLanguage;
+      });
+  },
+  selectors: {
+    selectIsLanguageUnsent: (state) => state.isLanguageUnsent,
+    selectHasAnsweredPushPrompt: (state) => state.hasAnsweredPushPrompt,
+    selectLanguagePreference: (state) => state.language,
+    selectLanguage: (state) => state.language ?? getDeviceLanguage(),
+  },
+});
+
+export const { languageChosen, pushPromptAnswered } = preferencesSlice.actions;
+export const {
+  selectHasAnsweredPushPrompt,
+  selectIsLanguageUnsent,
+  selectLanguagePreference,
+  selectLanguage,
+} = preferencesSlice.selectors;
+export default preferencesSlice.reducer;

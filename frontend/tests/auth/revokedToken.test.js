@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
+import { switchPanel } from '../../src/services/auth/session.thunks';
+import { queueMessage } from '../../src/services/messages/offlineQueue.thunks';
+import { selectPanelId } from '../../src/store/auth/session.slice';
+import { selectUnsentItems } from '../../src/store/messages/unsent.selectors';
+import { closeSocket, runAndSettle } from '../helpers/deviceEvents';
+import { createDeferredReply, mockApi } from '../helpers/mockApi';
+import { buildAccount } from '../helpers/records';
+import { renderApp } from '../helpers/renderApp';
+import { renderComponent } from '../helpers/renderScreen';
+import { signInAs, signOutUser } from '../helpers/sessionSteps';
+
+const NOTICE_TITLE = 'You were signed out';
+
+function requestPanelSwitch(store) {
+  return runAndSettle(() => store.dispatch(switchPanel('panel-2')).catch(noop));
+}
+
+test('explains a revoked token on the sign-in screen and fills in the address, also after a restart', async () => {
+  const { restartApp } = await renderApp();
+  await closeSocket(4401);
+
+  await restartApp();
+
+  expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('olga@example.com')).toBeOnTheScreen();
+});
+
+test('shows no notice after a later sign-in and sign-out', async () => {
+  const { store } = await renderApp();
+  await closeSocket(4401);
+
+  await signInAs(store, buildAccount());
+  await signOutUser(store);
+
+  expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+});
+
+test('explains a panel switch whose response is lost, and keeps the queue', async () => {
+  mockApi.onPost(/\/(messages|switch-panel)$/).networkError();
+  const { store } = await renderApp();
+  const message = { threadType: 'chat', threadId: 'project-1', content: { text: 'Unsent' } };
+  await runAndSettle(() => store.dispatch(queueMessage(message)));
+
+  await requestPanelSwitch(store);
+  await closeSocket(4401);
+  expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+
+  await signInAs(store, buildAccount({ panel: { id: 'panel-2' } }));
+  expect(selectUnsentItems(store.getState())).toMatchObject([{ text: 'Unsent', status: 'pending' }]);
+});
+
+test.each([
+  ['the old socket closes', () => closeSocket(4401)],
+  ['a concurrent switch is refused', requestPanelSwitch],
+])('stays signed in when %s before a panel switch answers', async (description, rejectOldToken) => {
+  const { waitForReply, sendReply } = createDeferredReply();
+  mockApi.onPost('/auth/switch-panel').replyOnce(waitForReply);
+  mockApi.onPost('/auth/switch-panel').replyOnce(401, { code: 'unauthenticated' });
+  const { store } = await renderComponent(null);
+  await requestPanelSwitch(store);
+
+  await rejectOldToken(store);
+  expect(selectPanelId(store.getState())).toBe('panel-1');
+
+  await runAndSettle(() =>
+    sendReply(200, { token: 'second-token', ...buildAccount({ panel: { id: 'panel-2' } }) }),
+  );
+  expect(selectPanelId(store.getState())).toBe('panel-2');
+});

@@ -1,0 +1,91 @@
+import { createFakePhotoPicker } from '../../../dev/fakes/fakePhotoPicker';
+import {
+  isCameraOffered,
+  pickPhotos,
+  recoverPendingPhotos,
+  takePhoto,
+} from '../../src/services/photos/photoSelection';
+
+async function pickOnePhoto(asset) {
+  const photoPicker = createFakePhotoPicker();
+  const convertImage = jest.spyOn(photoPicker, 'convertImage').mockResolvedValue('file:///converted');
+  photoPicker.setNextAssets([{ uri: 'file:///original', ...asset }]);
+
+  const [photo] = await pickPhotos(photoPicker, { limit: 1 });
+
+  const [, conversion] = convertImage.mock.lastCall;
+  return { photo, conversion };
+}
+
+test.each(['image/heic', 'image/webp', 'image/jpeg', undefined])('converts %s to JPEG', async (mimeType) => {
+  const { photo, conversion } = await pickOnePhoto({ mimeType });
+
+  expect(conversion.format).toBe('jpeg');
+  expect(photo).toEqual({ uri: 'file:///converted', name: 'photo.jpg', mimeType: 'image/jpeg' });
+});
+
+test('keeps a PNG as PNG', async () => {
+  const { photo, conversion } = await pickOnePhoto({ mimeType: 'image/png' });
+
+  expect(conversion.format).toBe('png');
+  expect(photo).toEqual({ uri: 'file:///converted', name: 'photo.png', mimeType: 'image/png' });
+});
+
+test.each([
+  [4000, 3000, { width: 2048 }],
+  [3000, 4000, { height: 2048 }],
+  [2049, 2049, { width: 2048 }],
+])('limits the long edge of a %i x %i photo', async (width, height, expectedSize) => {
+  const { conversion } = await pickOnePhoto({ width, height });
+
+  expect(conversion.size).toEqual(expectedSize);
+});
+
+test.each([
+  [2048, 1536],
+  [640, 480],
+])('does not resize a %i x %i photo', async (width, height) => {
+  const { conversion } = await pickOnePhoto({ width, height });
+
+  expect(conversion.size).toBeUndefined();
+});
+
+test('returns photos in the order of selection', async () => {
+  const photoPicker = createFakePhotoPicker();
+  photoPicker.setNextAssets([{ uri: 'file:///first' }, { uri: 'file:///second' }]);
+
+  const photos = await pickPhotos(photoPicker, { limit: 5 });
+
+  expect(photos.map(({ uri }) => uri)).toEqual(['file:///first', 'file:///second']);
+});
+
+test('requests camera permission before it opens the camera', async () => {
+  expect(await takePhoto(createFakePhotoPicker())).toHaveLength(1);
+});
+
+test('returns no photo when camera permission is denied', async () => {
+  const photoPicker = createFakePhotoPicker();
+  photoPicker.setCameraPermission('denied');
+
+  expect(await takePhoto(photoPicker)).toEqual([]);
+});
+
+test.each([
+  ['undetermined', true],
+  ['granted', true],
+  ['denied', false],
+])('with camera permission %s, isCameraOffered returns %s', async (status, expected) => {
+  const photoPicker = createFakePhotoPicker();
+  photoPicker.setCameraPermission(status);
+
+  expect(await isCameraOffered(photoPicker)).toBe(expected);
+});
+
+test('converts a photo that was picked while Android destroyed the activity', async () => {
+  const photoPicker = createFakePhotoPicker();
+  photoPicker.setPendingAssets([{ uri: 'file:///pending', mimeType: 'image/heic' }]);
+
+  const photos = await recoverPendingPhotos(photoPicker);
+
+  expect(photos).toEqual([{ uri: 'file:///pending', name: 'photo.jpg', mimeType: 'image/jpeg' }]);
+});
