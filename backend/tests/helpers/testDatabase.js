@@ -12,11 +12,16 @@ function buildDatabaseUrl(databaseName) {
   return url.href;
 }
 
-/** Runs `sql` in the server's maintenance database. */
-export async function runMaintenanceQuery(sql, values) {
-  const client = new pg.Client(buildDatabaseUrl('postgres'));
+/** Runs `sql` on a connection of its own. */
+export async function runQuery(databaseUrl, sql, values) {
+  const client = new pg.Client(databaseUrl);
   await client.connect();
   return client.query(sql, values).finally(() => client.end());
+}
+
+/** Runs `sql` in the server's maintenance database. */
+export function runMaintenanceQuery(sql, values) {
+  return runQuery(buildDatabaseUrl('postgres'), sql, values);
 }
 
 /** Creates an empty database on the server that `DATABASE_URL` names. */
