@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createApp } from '../src/app.js';
 import { createApiClient } from './helpers/members.js';
+import { readBody } from './helpers/records.js';
 import { callRoute } from './helpers/routeRequests.js';
 import { ROUTE_TABLE } from './helpers/routeTable.js';
 import { createOutsiders, createScenario } from './helpers/scenario.js';
@@ -34,8 +35,9 @@ test('the route table has a row for every route', () => {
 
 for (const [route, { access }] of Object.entries(ROUTE_TABLE)) {
   const isRead = route.startsWith('GET');
+  const authorizedRole = ['admin', 'team', 'client'].find((role) => access[role] === 'ok');
 
-  test(`${route} gives each caller the expected status`, async () => {
+  test(`${route} returns the expected status to each caller`, async () => {
     const statuses = {};
     let scenario = isRead ? readOnlyScenario : null;
 
@@ -66,13 +68,13 @@ for (const [route, { access }] of Object.entries(ROUTE_TABLE)) {
         [],
       );
     });
-  } else {
+  } else if (authorizedRole) {
     test(`${route} sends outsiders no event or push about the project`, async () => {
       const scenario = await createScenarioWithCallers();
-      const { admin, otherAdmin, otherClient, removedMember } = scenario;
+      const { otherAdmin, otherClient, removedMember } = scenario;
       const sockets = await Promise.all([otherAdmin, otherClient].map(connectTestSocket));
 
-      await callRoute(admin, route, scenario);
+      await readBody(callRoute(scenario[authorizedRole], route, scenario));
 
       await waitForJobs();
       const pushTokens = [otherAdmin, otherClient, removedMember].map((member) => member.pushToken);
