@@ -8,7 +8,7 @@ import { createTestComment } from './helpers/records.js';
 import { waitForJobs } from './helpers/testServer.js';
 import { waitUntil } from './helpers/waitUntil.js';
 
-test('runs a job again when its worker has held it for over 10 minutes', async () => {
+test('runs a job again when it has been locked for over 10 minutes', async () => {
   const { admin, ticket } = await createPanelWithTicket();
   await waitForJobs();
   const attempts = [];

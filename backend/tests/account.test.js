@@ -42,7 +42,7 @@ test('stores chosenLanguage and clears it with null', async () => {
   }
 });
 
-test("announces a client's new name to staff and not to another project's client", async () => {
+test("publishes a client's new name to staff and not to another project's client", async () => {
   const { admin, client } = await createTestPanel();
   const { otherClient } = await createOtherProject(admin);
   const [adminSocket, otherClientSocket] = await Promise.all([admin, otherClient].map(connectTestSocket));

@@ -16,12 +16,19 @@ test('keeps the tickets of a deleted account, as "Deleted user"', async () => {
   assert.deepEqual(author, { id: client.id, name: 'Deleted user', avatarUrl: null, isDeleted: true });
 });
 
-test('refuses the token and the password of a deleted account', async () => {
+test('revokes the token of a deleted account', async () => {
   const { client } = await createTestPanel();
 
   await readBody(deleteAccount(client));
 
   assert.equal((await client.get('/me')).status, 401);
+});
+
+test('rejects the password of a deleted account', async () => {
+  const { client } = await createTestPanel();
+
+  await readBody(deleteAccount(client));
+
   assert.deepEqual(getStatusAndCode(await postSignIn(client)), [401, 'invalid_credentials']);
 });
 

@@ -61,7 +61,7 @@ test('gives a client no push and no notification', async () => {
   );
 });
 
-test('tells an admin that the comment is an internal note', async () => {
+test('notifies an admin with the text for an internal note', async () => {
   const { admin, team, ticket } = await createPanelWithTicket();
 
   await createInternalNote(team, ticket);

@@ -81,12 +81,19 @@ test('refuses one of two concurrent accepts by an existing account', async () =>
   assert.deepEqual(responses.map(({ status }) => status).sort(), [201, 403]);
 });
 
-test('adds a second panel to an existing account and keeps its name', async () => {
+test('keeps the name of an existing account', async () => {
   const { user, invite } = await inviteExistingAccount();
 
   const account = await readBody(postInviteAcceptance(invite));
 
   assert.deepEqual(pick(account.user, ['id', 'name']), { id: user.id, name: 'Anna' });
+});
+
+test('adds a second panel to an existing account', async () => {
+  const { user, invite } = await inviteExistingAccount();
+
+  const account = await readBody(postInviteAcceptance(invite));
+
   assert.deepEqual(
     account.panels.map(({ id }) => id),
     [user.panelId, invite.panelId],

@@ -71,7 +71,7 @@ for (const [field, value, defaultValue] of [
   });
 }
 
-test('applies an answer to one occurrence by default', async () => {
+test('applies an RSVP to one occurrence by default', async () => {
   const panel = await createTestPanel();
   const [first] = await createTestSeries(panel);
 
@@ -96,7 +96,7 @@ test("keeps a personal offset when the meeting's reminderMinutes changes", async
   assert.equal((await getTestMeeting(panel.team, meeting)).attendance.reminderMinutes, 60);
 });
 
-test("resets the others' answers when the time changes", async () => {
+test("resets the others' RSVPs when the time changes", async () => {
   const panel = await createTestPanel();
   const meeting = await createProjectMeeting(panel);
   await updateTestAttendance(panel.team, meeting, { rsvpStatus: 'accepted' });
@@ -104,11 +104,11 @@ test("resets the others' answers when the time changes", async () => {
 
   const updated = await updateTestMeeting(panel.admin, meeting, buildInterval(shiftInstant(START_AT, 60)));
 
-  const answers = updated.participants.map((participant) => participant.rsvpStatus);
-  assert.deepEqual(answers, ['accepted', null, null]);
+  const rsvpStatuses = updated.participants.map((participant) => participant.rsvpStatus);
+  assert.deepEqual(rsvpStatuses, ['accepted', null, null]);
 });
 
-test('keeps the answers when an edit repeats the time and the participants', async () => {
+test('keeps the RSVPs when an edit repeats the time and the participants', async () => {
   const panel = await createTestPanel();
   const meeting = await createProjectMeeting(panel);
   await updateTestAttendance(panel.client, meeting, { rsvpStatus: 'accepted' });
@@ -123,7 +123,7 @@ test('keeps the answers when an edit repeats the time and the participants', asy
   assert.equal((await getTestMeeting(panel.client, meeting)).attendance.rsvpStatus, 'accepted');
 });
 
-test('keeps the answer for an occurrence that a series edit does not move', async () => {
+test('keeps the RSVP for an occurrence that a series edit does not move', async () => {
   const panel = await createTestPanel();
   const [first, second] = await createTestSeries(panel);
   await updateTestMeeting(panel.admin, second, buildInterval(shiftInstant(second.startAt, 30)));

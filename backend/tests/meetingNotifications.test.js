@@ -67,7 +67,7 @@ test('sends only an invitation to a participant who is added by a move', async (
   ]);
 });
 
-test('replaces the invitation of a removed participant with one notice that outlives the meeting', async () => {
+test('replaces the invitation of a removed participant with one notification that outlives the meeting', async () => {
   const panel = await createTestPanel();
   const [first] = await createTestSeries(panel);
 
@@ -96,7 +96,7 @@ test('does not reveal the new title or project to a removed participant', async 
   assert.doesNotMatch(JSON.stringify(frames), new RegExp(`Pricing|${otherProject.id}`));
 });
 
-test('replaces the invitation to a cancelled series with one notice', async () => {
+test('replaces the invitation to a cancelled series with one notification', async () => {
   const panel = await createTestPanel();
   const [first] = await createTestSeries(panel);
 
@@ -142,15 +142,24 @@ test('does not move an invitation to a past occurrence in a project that the cli
   assert.equal(invitation.targetId, third.id);
 });
 
-test('notifies the organizer alone of a decline, once for a series and a repeated request', async () => {
+test('notifies only the organizer of a decline', async () => {
+  const panel = await createTestPanel();
+  const [first] = await createTestSeries(panel);
+
+  await updateTestAttendance(panel.client, first, { rsvpStatus: 'declined' }, 'following');
+
+  assert.deepEqual(await listTexts(panel.admin), ['Anna declined Design review: Monday, 9 January, 09:00']);
+  assert.deepEqual(await listMeetingNotifications(panel.team, 'meeting_declined'), []);
+});
+
+test('does not notify again of a repeated decline', async () => {
   const panel = await createTestPanel();
   const [first] = await createTestSeries(panel);
 
   await updateTestAttendance(panel.client, first, { rsvpStatus: 'declined' }, 'following');
   await updateTestAttendance(panel.client, first, { rsvpStatus: 'declined' }, 'following');
 
-  assert.deepEqual(await listTexts(panel.admin), ['Anna declined Design review: Monday, 9 January, 09:00']);
-  assert.deepEqual(await listMeetingNotifications(panel.team, 'meeting_declined'), []);
+  assert.equal((await listMeetingNotifications(panel.admin, 'meeting_declined')).length, 1);
 });
 
 test('does not notify the organizer of an acceptance', async () => {

@@ -32,13 +32,20 @@ async function countReminderPushes(member) {
   return pushes.filter((push) => push.data.template === 'meeting_reminder').length;
 }
 
-test("revokes a removed member's token and closes their socket", async () => {
+test("closes a removed member's socket", async () => {
   const { admin, team } = await createTestPanel();
   const socket = await connectTestSocket(team);
 
   await removeMember(admin, team);
 
   assert.equal(await socket.waitForCloseCode(), 4401);
+});
+
+test("revokes a removed member's token", async () => {
+  const { admin, team } = await createTestPanel();
+
+  await removeMember(admin, team);
+
   assert.equal((await team.get('/projects')).status, 401);
 });
 

@@ -35,7 +35,7 @@ function sendWrongAttempts(user, code, attemptCount) {
   return Promise.all(range(attemptCount).map(() => postConfirmation(user, wrongCode)));
 }
 
-/** Moves the address's reset as if `interval` had passed. */
+/** Subtracts `interval` from the timestamps of the address's `password_resets` row. */
 async function backdateReset({ email }, interval) {
   await db('passwordResets')
     .where({ email })
@@ -67,13 +67,20 @@ test('accepts a code with spaces and a dash', async () => {
   assert.equal(response.status, 204);
 });
 
-test('ends every sign-in and closes its socket', async () => {
+test("closes the account's sockets", async () => {
   const { user, code } = await createUserWithCode();
   const socket = await connectTestSocket(user);
 
   await readBody(postConfirmation(user, code));
 
   assert.equal(await socket.waitForCloseCode(), 4401);
+});
+
+test("revokes the account's tokens", async () => {
+  const { user, code } = await createUserWithCode();
+
+  await readBody(postConfirmation(user, code));
+
   assert.equal((await user.get('/me')).status, 401);
 });
 

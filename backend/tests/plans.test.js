@@ -55,12 +55,25 @@ test('omits limits and usage for a team member', async () => {
   });
 });
 
-test('lets only an admin rename the panel, and nobody set its plan', async () => {
-  const { admin, team } = await createTestPanel();
+test('lets an admin rename the panel', async () => {
+  const { admin } = await createTestPanel();
 
-  const { name, plan } = await readBody(admin.patch('/panel').send({ name: 'Northline', plan: 'pro' }));
+  const { name } = await readBody(admin.patch('/panel').send({ name: 'Northline' }));
 
-  assert.deepEqual({ name, plan }, { name: 'Northline', plan: 'free' });
+  assert.equal(name, 'Northline');
+});
+
+test('ignores plan in an update of the panel', async () => {
+  const { admin } = await createTestPanel();
+
+  const { plan } = await readBody(admin.patch('/panel').send({ name: 'Northline', plan: 'pro' }));
+
+  assert.equal(plan, 'free');
+});
+
+test('returns 403 when a team member renames the panel', async () => {
+  const { team } = await createTestPanel();
+
   assert.equal((await team.patch('/panel').send({ name: 'Mine' })).status, 403);
 });
 

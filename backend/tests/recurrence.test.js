@@ -7,7 +7,7 @@ import { repeatSchedule } from '../src/domain/recurrence.js';
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const PROPERTY_OPTIONS = { seed: 20270328, numRuns: 1000 };
-// Includes clock changes at midnight and of 30 minutes, and offsets of 45 minutes.
+// Includes zones with a DST transition at midnight, a DST shift of 30 minutes, and a UTC offset ending in :45.
 const TIME_ZONES = [
   'UTC',
   'Europe/Warsaw',

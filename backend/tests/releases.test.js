@@ -165,12 +165,20 @@ test('keeps the only attachment when an edit would remove it', async () => {
   assert.equal(await isMediaStored(release.files[0].url), true);
 });
 
-test('deletes the files and notifications of a deleted release', async () => {
-  const { admin, client, project } = await createTestPanel();
+test('deletes the files of a deleted release', async () => {
+  const { admin, project } = await createTestPanel();
   const release = await createTestRelease(admin, project);
 
   await readBody(admin.delete(`/releases/${release.id}`));
 
   assert.equal(await isMediaStored(release.files[0].url), false);
+});
+
+test('deletes the notifications of a deleted release', async () => {
+  const { admin, client, project } = await createTestPanel();
+  const release = await createTestRelease(admin, project);
+
+  await readBody(admin.delete(`/releases/${release.id}`));
+
   assert.deepEqual(await listNotifications(client, 'release'), []);
 });

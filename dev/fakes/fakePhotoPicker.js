@@ -14,7 +14,7 @@ export function createFakePhotoPicker() {
   let nextAssets = [DEFAULT_ASSET];
   let pendingAssets = [];
 
-  // The native picker can report dimensions of 0, so only `getImageSize` tells the real ones.
+  // The native picker can report dimensions of 0, so only `getImageSize` returns the actual size.
   function deliverAssets(assets) {
     assets.forEach((asset) => assetsByUri.set(asset.uri, { ...DEFAULT_ASSET, ...asset }));
     return assets.map((asset) => ({ ...asset, width: 0, height: 0 }));

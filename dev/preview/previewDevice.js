@@ -39,7 +39,7 @@ function simulateAppSwitch() {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
-/** The phone around the app: its services, and the system state that outlives a page reload. */
+/** Creates the simulated device: the app's services, and the system state that persists across page reloads. */
 export function createPreviewDevice(initialSettings) {
   const settings = loadSettings(initialSettings);
   const pushService = createFakePushService({ token: settings.pushToken });

@@ -3,7 +3,7 @@ import { addMinutes } from 'date-fns';
 import { parseRelativeTime } from './timeline.js';
 
 export function createMeetingStep({ members, projectIds, ticketIds }, meeting) {
-  const { at, by, project, start, durationMinutes, answers, agenda = [], ...fields } = meeting;
+  const { at, by, project, start, durationMinutes, rsvpStatuses, agenda = [], ...fields } = meeting;
 
   async function createMeeting() {
     const startAt = parseRelativeTime(start);
@@ -14,10 +14,10 @@ export function createMeetingStep({ members, projectIds, ticketIds }, meeting) {
       endAt: addMinutes(startAt, durationMinutes),
       timeZone: members[by].timeZone,
       projectId: projectIds[project],
-      participantIds: Object.keys(answers).map((memberKey) => members[memberKey].id),
+      participantIds: Object.keys(rsvpStatuses).map((memberKey) => members[memberKey].id),
       ticketIds: agenda.map((title) => ticketIds[title]),
     });
-    for (const [memberKey, rsvpStatus] of Object.entries(answers)) {
+    for (const [memberKey, rsvpStatus] of Object.entries(rsvpStatuses)) {
       if (rsvpStatus)
         await members[memberKey].patch(`/meetings/${id}/attendance?scope=following`, { rsvpStatus });
     }

@@ -4,7 +4,7 @@ export function createApiClient(apiUrl, token) {
     const authorization = token && { Authorization: `Bearer ${token}` };
     const response = await fetch(apiUrl + path, { method, body, headers: { ...authorization, ...headers } });
     if (!response.ok)
-      throw new Error(`${method} ${path} answered ${response.status}: ${await response.text()}`);
+      throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
     const isJson = response.headers.get('Content-Type')?.includes('json');
     return isJson ? response.json() : Buffer.from(await response.arrayBuffer());
   }

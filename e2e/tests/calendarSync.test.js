@@ -108,7 +108,7 @@ test("shows no banner for the server's reminder when the phone has scheduled its
 
   await sendDueReminders(new Date(`${NEXT_YEAR}-03-08T13:45:00Z`));
   await phone.waitForPush('15 minutes');
-  // Banners are presented in order, so this one shows that the reminder has been handled.
+  // Sentinel: banners are presented in order, so a reminder banner would precede this ticket's.
   await createTestTicket(panel.admin, panel.project);
   await phone.waitForBanner('#1');
 

@@ -76,7 +76,7 @@ test('moving this and the following meetings leaves the earlier one and keeps th
   );
 });
 
-test("a client's answer covers the following meetings and reaches the organizer's screen", async () => {
+test("a client's RSVP applies to the following meetings and reaches the organizer's screen", async () => {
   const { admin, client } = await createPanelWithSeries();
   const organizerPage = await openSecondOccurrence(admin);
   const clientPage = await openSecondOccurrence(client);

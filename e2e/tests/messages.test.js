@@ -47,7 +47,7 @@ test('a muted comment produces no push and no list entry', async () => {
   await clickButton(page, 'Back');
 
   await admin.post(`/tickets/${ticket.id}/comments`, { text: 'Muted' });
-  // This later notification is not muted, so its arrival bounds the wait for the comment's.
+  // Sentinel: the status push is queued later, so a comment push would have arrived before it.
   await admin.patch(`/tickets/${ticket.id}`, { status: 'done' });
 
   await phone.waitForPush('Done');

@@ -11,7 +11,7 @@ import { waitUntil } from '../helpers/waitUntil.js';
 
 const MINUTE_TIMEOUT_MS = 90_000;
 
-/** Plans a meeting that reminds at the next start of a minute at least 5 s away, and returns that instant. */
+/** Creates a meeting whose reminder is due at the first full minute at least 5 s ahead. Returns the due time. */
 async function scheduleReminder(admin) {
   const reminderAt = startOfMinute(addSeconds(new Date(), 65));
   await readBody(

@@ -15,7 +15,7 @@ async function getStorageState({ deployment, admin }) {
   return { fileNames: await deployment.listStoredFileNames(), storageBytes: usage.storageBytes };
 }
 
-// A file size limit fails a write midway as a full disk does, and needs no root to set up.
+// `maxFileBlocks` simulates a full disk without root privileges: a write beyond the limit fails partway.
 test('returns 503 and stores nothing when the disk refuses a write', async (context) => {
   const panel = await deployTestPanel(context, { maxFileBlocks: 1024 });
 

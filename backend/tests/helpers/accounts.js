@@ -32,7 +32,7 @@ export function postInviteAcceptance({ code }, fields) {
     .send({ code, name: 'Piotr', password: TEST_PASSWORD, ...fields });
 }
 
-/** Moves the invite's expiry as if `interval` had passed. */
+/** Subtracts `interval` from the invite's `expiresAt`. */
 export async function backdateInvite(invite, interval) {
   await db('invites')
     .where('id', invite.id)

@@ -51,7 +51,7 @@ export async function createScenario(panelOptions) {
   return { ...panel, invite, params };
 }
 
-/** Creates the callers who must learn nothing about the scenario's project. */
+/** Creates the callers who have no access to the scenario's project. */
 export async function createOutsiders({ admin, panelId }) {
   const otherAdmin = await createTestOwner();
   const { otherClient } = await createOtherProject(admin);

@@ -7,7 +7,7 @@ export const meetings = [
     durationMinutes: 60,
     recurrence: { frequency: 'weekly', occurrenceCount: 10 },
     location: 'Studio',
-    answers: { marek: 'accepted' },
+    rsvpStatuses: { marek: 'accepted' },
   },
   {
     at: '-6d 11:00',
@@ -18,7 +18,7 @@ export const meetings = [
     durationMinutes: 90,
     location: 'Ziarno roastery, Kraków',
     agenda: ['Monthly coffee subscription'],
-    answers: { tomasz: 'accepted' },
+    rsvpStatuses: { tomasz: 'accepted' },
   },
   {
     at: '-4d 10:00',
@@ -30,7 +30,7 @@ export const meetings = [
     location: 'Studio',
     notes: 'We walk through the prototype and settle the map icons.',
     agenda: ['Offline maps for every trail'],
-    answers: { anna: 'accepted', tomasz: 'tentative' },
+    rsvpStatuses: { anna: 'accepted', tomasz: 'tentative' },
   },
   {
     at: '-2d 09:30',
@@ -39,7 +39,7 @@ export const meetings = [
     start: '+0d 14:00',
     durationMinutes: 90,
     callUrl: 'https://meet.northline.example/hosting',
-    answers: { olga: 'tentative' },
+    rsvpStatuses: { olga: 'tentative' },
   },
   {
     at: '-1d 17:00',
@@ -52,7 +52,7 @@ export const meetings = [
     callUrl: 'https://meet.northline.example/tatra-lodge',
     notes: 'Open tickets first, then the plan for next week.',
     agenda: ['Checkout button hidden on small phones', 'Replace the price list'],
-    answers: { marek: 'accepted', anna: 'tentative' },
+    rsvpStatuses: { marek: 'accepted', anna: 'tentative' },
   },
   {
     at: '-3d 15:00',
@@ -63,7 +63,7 @@ export const meetings = [
     durationMinutes: 360,
     reminderMinutes: 1440,
     location: 'Tatra Lodge, Zakopane',
-    answers: { anna: 'accepted', marek: 'declined' },
+    rsvpStatuses: { anna: 'accepted', marek: 'declined' },
   },
   {
     at: '-180m',
@@ -74,6 +74,6 @@ export const meetings = [
     durationMinutes: 45,
     callUrl: 'https://meet.northline.example/ziarno',
     agenda: ['New packaging on the product pages'],
-    answers: { olga: null, tomasz: null },
+    rsvpStatuses: { olga: null, tomasz: null },
   },
 ];
