@@ -26,7 +26,7 @@ function listRevokedTokens() {
 }
 
 describe('start', () => {
-  test('restores the sign-in', async () => {
+  test('restores the session', async () => {
     const { restartApp } = await startApp();
 
     const { store } = await restartApp();
@@ -34,7 +34,7 @@ describe('start', () => {
     expect(selectToken(store.getState())).toBe(TEST_TOKEN);
   });
 
-  test('revokes a token that survived a reinstall and stays signed out', async () => {
+  test('revokes a token that remains in the secure store after a reinstall and stays signed out', async () => {
     const { restartApp } = await startApp();
     await AsyncStorage.clear();
 
@@ -77,7 +77,7 @@ describe('sign-out', () => {
     expect(listRevokedTokens()).toEqual([TEST_TOKEN]);
   });
 
-  test("keeps the next sign-in when the server refuses the previous one's token", async () => {
+  test("keeps the next session when the server rejects the previous one's token", async () => {
     const { waitForReply, sendReply } = createDeferredReply();
     mockApi.onPost('/auth/logout').reply(waitForReply);
     const { store } = await startApp();

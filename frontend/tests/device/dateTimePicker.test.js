@@ -9,7 +9,7 @@ const INITIAL_VALUE = new Date(2027, 0, 12, 15, 0);
 const CHOSEN_DAY = new Date(2027, 0, 20, 15, 0);
 const CHOSEN_INSTANT = new Date(2027, 0, 20, 9, 30);
 
-/** Answers the next dialogs in order; `null` dismisses one. */
+/** Resolves each of the next dialogs with one of `results`, in order. A `null` result dismisses its dialog. */
 function setDialogResults(results) {
   DateTimePickerAndroid.open.mockReset().mockImplementation(({ onValueChange, onDismiss }) => {
     const result = results.shift();

@@ -1,7 +1,7 @@
 const ASKABLE_DENIAL = { status: 'denied', granted: false, canAskAgain: true };
 const PERMANENT_DENIAL = { ...ASKABLE_DENIAL, canAskAgain: false };
 
-/** Loads the wrapper as a new app process does, on a system that answers with `permission`. */
+/** Loads the wrapper as a new app process does, on a system that returns `permission`. */
 function loadPhotoPicker(permission) {
   jest.resetModules();
   jest.doMock('expo-image-manipulator', () => ({}));
@@ -18,7 +18,7 @@ test('reports an expired one-time camera grant as undetermined', async () => {
   expect(await photoPicker.getCameraPermission()).toMatchObject({ status: 'undetermined' });
 });
 
-test('reports the camera as denied after a refused request', async () => {
+test('reports the camera as denied after a denied request', async () => {
   const photoPicker = loadPhotoPicker(ASKABLE_DENIAL);
 
   await photoPicker.requestCameraPermission();

@@ -23,7 +23,7 @@ test('shows a foreground banner with sound for a local notification', async () =
   expect(behavior).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
 });
 
-test('leaves the foreground banner of a remote push to the app', async () => {
+test('shows no system banner for a remote push in the foreground', async () => {
   const behavior = await handleNotification(REMOTE_NOTIFICATION);
 
   expect(behavior).toMatchObject({ shouldShowBanner: false, shouldShowList: false });

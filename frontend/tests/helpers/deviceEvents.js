@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { emitNetworkState } from './fakeNetInfo';
 import { getActiveSocket } from './fakeWebSocket';
 
-// Longer than the delay with which the app coalesces refetches.
+// This duration exceeds the delay with which the app coalesces refetches.
 const SETTLE_DURATION_MS = 300;
 
 const appStateListeners = new Set();
@@ -17,7 +17,7 @@ export function installFakeAppState() {
   });
 }
 
-/** Advances the fake clock, and applies the responses and renders that fall due. */
+/** Advances the fake clock by `durationMs`, and applies the responses and renders scheduled within it. */
 export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -45,7 +45,7 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('shows the answers of an ended meeting in the past tense', async () => {
+test('shows the RSVPs of an ended meeting in the past tense', async () => {
   await renderDetail(PAST_INTERVAL);
 
   expect(screen.getByText('Accepted')).toBeOnTheScreen();
@@ -105,7 +105,7 @@ describe('in an archived project', () => {
     await screen.findByText(/^The project is archived/);
   });
 
-  test('disables the answer', () => {
+  test('disables the RSVP', () => {
     expect(screen.getByRole('radio', { name: 'Yes' })).toBeDisabled();
   });
 

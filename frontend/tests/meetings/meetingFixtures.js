@@ -45,7 +45,7 @@ function buildMeeting(fields) {
   };
 }
 
-/** Answers reads and writes of the meeting, without applying the writes. */
+/** Mocks the responses to reads and writes of the meeting. A write does not change later responses. */
 export function mockMeeting(fields) {
   const meeting = buildMeeting(fields);
   mockApi.onGet(MEETING_URL).reply(200, meeting);

@@ -21,7 +21,7 @@ describe('a meeting that only the calendar has listed', () => {
     return pressByLabel(/^Weekly review/);
   }
 
-  test('shows the time from the calendar before the meeting request is answered', async () => {
+  test('shows the time from the calendar while the meeting request is pending', async () => {
     mockApi.onGet(MEETING_URL).reply(createDeferredReply().waitForReply);
 
     await openMeeting();

@@ -13,7 +13,7 @@ export function renderChat({ messages, project, ...options } = {}) {
   return renderComponent(<ChatTab project={buildProject(project)} />, options);
 }
 
-/** Answers each POST to `url` with the record that `buildRecord` makes of its body. */
+/** Responds to each POST to `url` with the record that `buildRecord` builds from the request body. */
 export function mockMessageCreation(url, buildRecord) {
   mockApi.onPost(url).reply(({ data }) => [201, buildRecord({ ...JSON.parse(data), author: CURRENT_USER })]);
 }

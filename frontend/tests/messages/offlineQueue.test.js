@@ -19,7 +19,7 @@ beforeEach(() => {
 });
 
 describe('delivery', () => {
-  test('shows a comment as pending before the server answers', async () => {
+  test('shows a comment as pending before the response', async () => {
     mockApi.onPost(COMMENTS_URL).reply(createDeferredReply().waitForReply);
     await renderThread();
 
@@ -74,7 +74,7 @@ describe('delivery', () => {
     expect(server.comments).toMatchObject([{ text: 'Note', isInternal: true }]);
   });
 
-  test('takes the socket event of a comment as its acknowledgement', async () => {
+  test('treats the socket event of a comment as its acknowledgement', async () => {
     mockApi.onPost(COMMENTS_URL).reply(createDeferredReply().waitForReply);
     const { store } = await renderThread();
     await sendTexts('Hello');
@@ -148,7 +148,7 @@ describe('accounts', () => {
     expect(server.listTexts()).toEqual([]);
   });
 
-  test("holds a panel's queue until the user switches back to it", async () => {
+  test("pauses a panel's queue until the user switches back to it", async () => {
     server.faults.push('lostRequest');
     const { store } = await renderThread();
     await sendTexts('Hello');

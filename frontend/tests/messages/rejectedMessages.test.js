@@ -24,7 +24,7 @@ test('shows a message for an archived project as failed, with its text and the r
   ]);
 });
 
-test('sends later messages past a failed one', async () => {
+test('does not block later messages behind a failed one', async () => {
   await sendTexts('Next');
 
   expect(listShownTexts()).toEqual(['Next', 'Too late (failed)']);

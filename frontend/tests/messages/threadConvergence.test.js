@@ -26,8 +26,8 @@ const ACTIONS = {
     }),
   loseRequest: ({ server }) => server.faults.push('lostRequest'),
   loseResponse: ({ server }) => server.faults.push('lostResponse'),
-  refuseRequest: ({ server }) => server.faults.push('unavailable'),
-  // The app is not told, and misses every event until it opens another socket.
+  rejectRequest: ({ server }) => server.faults.push('unavailable'),
+  // The app receives no close event, and misses every event until it opens another socket.
   stallSocket: (scenario) => Object.assign(scenario, { stalledSocket: getActiveSocket() }),
   closeSocket: () => act(async () => getActiveSocket()?.close(1006)),
   disableNetwork: () => setConnectivity('offline'),

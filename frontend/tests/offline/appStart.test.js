@@ -10,7 +10,7 @@ beforeEach(() => {
   mockApi.onGet('/projects').reply(200, buildPage([buildProject()]));
 });
 
-test('starts offline, signed in, on the cached projects while no request is answered', async () => {
+test('starts offline, signed in, on the cached projects while every request is pending', async () => {
   const { restartApp } = await renderApp();
   await advanceTime(2000);
   await setConnectivity('offline');

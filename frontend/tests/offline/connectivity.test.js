@@ -28,7 +28,7 @@ test('reports Wi-Fi without internet as an unreachable server', async () => {
   expect(screen.getByText("Can't reach Kwitek")).toBeOnTheScreen();
 });
 
-test('takes an opened socket as proof that the server is reachable', async () => {
+test('marks the server as reachable when the socket opens', async () => {
   await setConnectivity('unreachable');
 
   await openSocket();
@@ -36,7 +36,7 @@ test('takes an opened socket as proof that the server is reachable', async () =>
   expect(screen.queryByText("Can't reach Kwitek")).toBeNull();
 });
 
-test('checks reachability again after a request gets no answer', async () => {
+test('checks reachability again after a request gets no response', async () => {
   mockApi.onPost('/tickets').networkError();
   NetInfo.refresh.mockClear();
 
@@ -48,7 +48,7 @@ test('checks reachability again after a request gets no answer', async () => {
   expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
-test('refuses a write while offline without sending it', async () => {
+test('rejects a write while offline without sending it', async () => {
   await setConnectivity('offline');
 
   await expect(store.dispatch(sendRequest(CREATE_REQUEST))).rejects.toEqual({
@@ -70,7 +70,7 @@ test('times a request out after 15 seconds', async () => {
   expect(mockApi.history.post[0].timeout).toBe(15_000);
 });
 
-test("passes on the code, limit and fields of the server's error", async () => {
+test("rejects with the code, limit and fields of the server's error", async () => {
   const details = { code: 'invalid_input', limit: 5, fields: { title: { code: 'required' } } };
   mockApi.onPost('/tickets').reply(400, { error: 'Invalid', ...details });
 

@@ -14,7 +14,7 @@ import { listShownTexts, renderThread, sendTexts } from '../messages/threadProbe
 
 const ANDROID_MAX_ENTRY_BYTES = 2 * 1024 * 1024;
 
-/** Stores a thread in the cache. No later request for it is answered. */
+/** Stores a thread in the cache. Every later request for it stays pending. */
 async function renderCachedThread() {
   mockApi.onGet(COMMENTS_URL).reply(200, buildPage([buildComment({ text: 'Cached' })]));
   const app = await renderThread();
@@ -58,13 +58,13 @@ describe('stored cache', () => {
     ['another version', (snapshot) => JSON.stringify({ ...JSON.parse(snapshot), version: 0 })],
   ])(
     'starts with the queue and without the cache if the cache has %s',
-    async (description, damageSnapshot) => {
+    async (description, corruptSnapshot) => {
       const { restartApp } = await renderCachedThread();
       await setConnectivity('offline');
       await sendTexts('Unsent');
       await AsyncStorage.setItem(
         CACHE_STORAGE_KEY,
-        damageSnapshot(await AsyncStorage.getItem(CACHE_STORAGE_KEY)),
+        corruptSnapshot(await AsyncStorage.getItem(CACHE_STORAGE_KEY)),
       );
 
       await restartApp();

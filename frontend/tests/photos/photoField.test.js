@@ -140,7 +140,7 @@ describe('uploading', () => {
     expect(await submitTicket()).toMatchObject({ photoUrls: ['/media/1'] });
   });
 
-  test('uploads a photo whose transfer was cut when the server is reachable again', async () => {
+  test('uploads a photo whose transfer was interrupted when the server is reachable again', async () => {
     const { services } = await renderNewTicket();
     jest.spyOn(services.fileTransfer, 'uploadFile').mockRejectedValueOnce(new Error('Connection reset'));
     await addGalleryPhoto();

@@ -81,7 +81,7 @@ test('restores an archived project from the banner', async () => {
   expect(screen.queryByText(ARCHIVED_BANNER)).toBeNull();
 });
 
-test('shows the plan limit when a restore is refused', async () => {
+test('shows the plan limit when a restore is rejected', async () => {
   await renderDetail({ project: { archived: true } });
   mockApi.onPatch(PROJECT_URL).reply(403, { code: 'project_limit_reached', limit: 5 });
 

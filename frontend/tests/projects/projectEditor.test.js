@@ -61,7 +61,7 @@ describe('new project', () => {
     expect(screen.getAllByRole('checkbox')).toHaveLength(2);
   });
 
-  test('shows the plan limit of a refusal', async () => {
+  test('shows the plan limit when the server rejects the project', async () => {
     mockApi.onPost('/projects').reply(403, { code: 'project_limit_reached', limit: 5 });
 
     await pressButton('Create project');

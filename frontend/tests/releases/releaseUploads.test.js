@@ -10,7 +10,7 @@ function listUploadedNames(services) {
   return services.fileTransfer.uploads.map((upload) => upload.file.name);
 }
 
-test('refuses a file of one byte over 100 MB before its upload, and uploads the others', async () => {
+test('rejects a file of one byte over 100 MB before its upload, and uploads the others', async () => {
   const services = await renderNewRelease();
 
   await pickDocuments(services, [
@@ -75,7 +75,7 @@ describe('after a failed upload', () => {
     await pressButton('Publish release');
   });
 
-  test('refuses to publish', () => {
+  test('does not publish', () => {
     expect(screen.getByText('A file was not uploaded. Retry or remove it.')).toBeOnTheScreen();
     expect(listBodies('POST', RELEASES_URL)).toEqual([]);
   });

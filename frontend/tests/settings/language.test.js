@@ -38,7 +38,7 @@ test('sends a language chosen offline when the connection returns', async () => 
   expect(listAccountChanges()).toEqual([{ language: 'ru', chosenLanguage: 'ru' }]);
 });
 
-test("takes the account's chosen language at sign-in on a second phone", async () => {
+test("applies the account's chosen language at sign-in on a second phone", async () => {
   const { store } = await renderComponent(null, { account: null });
 
   await signInAs(store, POLISH_ACCOUNT);
@@ -48,7 +48,7 @@ test("takes the account's chosen language at sign-in on a second phone", async (
   expect(listAccountChanges()).toEqual([]);
 });
 
-test('takes a language that was chosen on another phone while signed in', async () => {
+test('applies a language that was chosen on another phone while signed in', async () => {
   const { store } = await renderComponent(null);
   mockApi.onGet('/me').reply(200, POLISH_ACCOUNT);
 

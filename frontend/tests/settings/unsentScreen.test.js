@@ -113,7 +113,7 @@ describe("a composer's draft", () => {
     expect(screen.queryByText(ROW_NAME)).toBeNull();
   });
 
-  test('makes a sign-out ask first', async () => {
+  test('makes a sign-out require confirmation', async () => {
     await openRoute('Tabs', { screen: 'Settings' });
 
     await pressButton('Sign out');

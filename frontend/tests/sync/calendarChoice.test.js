@@ -101,7 +101,7 @@ describe('a hidden calendar on android', () => {
     expect(listEvents()).toHaveLength(1);
   });
 
-  test('causes a local reminder, because its alarms do not ring', async () => {
+  test('causes a local reminder, because its alarms do not fire', async () => {
     const { listScheduledReminders } = await createPhoneWithHiddenCalendar();
 
     expect(listScheduledReminders()).toHaveLength(1);

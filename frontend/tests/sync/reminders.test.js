@@ -116,7 +116,7 @@ describe("the server's reminder", () => {
     return localNotifications.getState().presented.map((notification) => notification.title);
   }
 
-  test("shows no banner when the device event's alarm rings", async () => {
+  test("shows no banner when the device event's alarm fires", async () => {
     const phone = await createSyncedPhone();
     jest.setSystemTime(REMINDER_DATE);
 
@@ -139,7 +139,7 @@ describe("the server's reminder", () => {
     expect(await receiveServerReminder(phone)).toEqual(['Server reminder']);
   });
 
-  test('shows a banner when the phone holds only the previous time of the meeting', async () => {
+  test('shows a banner when the device event still has the previous time of the meeting', async () => {
     const phone = await createSyncedPhone();
 
     expect(await receiveServerReminder(phone, MOVED_INTERVAL.startAt)).toEqual(['Server reminder']);

@@ -67,7 +67,7 @@ describe('the end of a session', () => {
     expect(listEvents()).toEqual([]);
   });
 
-  test('the same user gets the events back in the chosen calendar after signing in again', async () => {
+  test('the next sign-in of the same user recreates the events in the chosen calendar', async () => {
     const { store, listEvents } = await createSyncedPhone({ calendarId: 'personal' });
     await dispatchAndSettle(store, signOut());
 

@@ -53,7 +53,7 @@ export function buildDeviceEvent(fields) {
   return { title: 'Dentist', startDate: startAt, endDate: endAt, ...fields };
 }
 
-/** Answers `GET /me/meetings` as the server does, without meetings that ended over 30 days ago. */
+/** Responds to `GET /me/meetings` as the server does, without meetings that ended over 30 days ago. */
 export function mockMeetings(meetings) {
   mockApi.onGet('/me/meetings').reply(() => {
     const windowStart = subDays(new Date(), 30).toISOString();
@@ -96,7 +96,7 @@ export async function createSyncedPhone({
   };
 }
 
-/** `applyChange` stands for what the user does in another app, such as system settings. */
+/** Calls `applyChange` while the app is in the background, to simulate a change in system settings. */
 export async function changeInBackground(applyChange) {
   await setAppState('background');
   applyChange();

@@ -24,7 +24,7 @@ async function renderRow({ meeting = buildMeeting(), serverMeetings = [meeting] 
   };
 }
 
-test('names the calendar that holds the event', async () => {
+test('names the calendar that contains the event', async () => {
   const { chooseWorkCalendar } = await renderRow();
 
   await chooseWorkCalendar();

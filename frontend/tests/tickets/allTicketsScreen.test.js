@@ -15,7 +15,7 @@ test('names the project of each ticket', async () => {
   expect(screen.getByText('Online shop')).toBeVisible();
 });
 
-test('tells a screen reader which tickets are overdue', async () => {
+test('includes Overdue in the accessible name of an overdue ticket only', async () => {
   const tickets = [
     buildTicket({ id: 'ticket-1', number: 1, dueAt: '2027-01-11T10:00:00.000Z' }),
     buildTicket({ id: 'ticket-2', number: 2, dueAt: '2027-01-13T10:00:00.000Z' }),

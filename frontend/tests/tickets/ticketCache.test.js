@@ -35,7 +35,7 @@ function expectStatusEverywhere(status) {
   expect(screen.getByText(`Detail: ${status}`)).toBeOnTheScreen();
 }
 
-// After the list has loaded, no read is answered.
+// After the list has loaded, every GET request stays pending.
 beforeEach(async () => {
   mockApi.onGet('/tickets').replyOnce(200, buildPage([buildTicket()]));
   mockApi.onGet(/^\/tickets/).reply(createDeferredReply().waitForReply);
@@ -51,7 +51,7 @@ test("opens a ticket with the list's record", () => {
   expectStatusEverywhere('new');
 });
 
-test('shows a status change before the server answers', async () => {
+test('shows a status change before the response', async () => {
   mockApi.onPatch('/tickets/ticket-1').reply(createDeferredReply().waitForReply);
 
   await pressText(/Detail/);
@@ -59,7 +59,7 @@ test('shows a status change before the server answers', async () => {
   expectStatusEverywhere('done');
 });
 
-test('reverts a status change that the server refuses', async () => {
+test('reverts a status change that the server rejects', async () => {
   mockApi.onPatch('/tickets/ticket-1').reply(403, { code: 'not_allowed' });
 
   await pressText(/Detail/);
@@ -67,7 +67,7 @@ test('reverts a status change that the server refuses', async () => {
   expectStatusEverywhere('new');
 });
 
-test("shows another member's status change before the refetch is answered", async () => {
+test("shows another member's status change while the refetch is pending", async () => {
   await emitSocketEvent('ticket.status', buildTicket({ status: 'on_hold' }));
 
   expectStatusEverywhere('on_hold');

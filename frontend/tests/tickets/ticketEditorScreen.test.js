@@ -127,7 +127,7 @@ describe('new ticket', () => {
     expect(screen.getByText('Photos · 1 of 5')).toBeVisible();
   });
 
-  test('repeats the idempotencyKey of an unanswered request after restarts', async () => {
+  test('repeats the idempotencyKey of a timed-out request after restarts', async () => {
     const { restartApp } = await renderNewTicket();
     mockApi.onPost('/tickets').timeout();
     await enterText('Title', 'Sent once');

@@ -58,7 +58,7 @@ test("shows a server's field error under the field", async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('This contains characters that cannot be saved');
 });
 
-test('toasts the error of a field that the form does not have', async () => {
+test('shows a toast for the error of a field that the form does not have', async () => {
   const error = { code: 'invalid_input', fields: { timeZone: { code: 'invalid' } } };
   await renderEditedForm({ sendValues: jest.fn().mockRejectedValue(error) });
 
@@ -67,7 +67,7 @@ test('toasts the error of a field that the form does not have', async () => {
   expect(screen.getByText('Check what you entered and try again')).toBeOnTheScreen();
 });
 
-test('toasts a refusal and keeps the typed text', async () => {
+test('shows an error response in a toast and keeps the typed text', async () => {
   await renderEditedForm({ sendValues: jest.fn().mockRejectedValue({ code: 'not_allowed' }) });
 
   await pressButton('Save');

@@ -79,7 +79,7 @@ test('enables the confirmation when the typed name matches in any case and spaci
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
 });
 
-test('keeps the dialog open and toasts the error when onConfirm rejects', async () => {
+test('keeps the dialog open and shows an error toast when onConfirm rejects', async () => {
   await openDialog({ onConfirm: jest.fn().mockRejectedValue({ code: 'not_allowed' }) });
 
   await pressButton('Confirm');
