@@ -15,6 +15,24 @@ function createOrderedZones(root, directories) {
     .map((directory, index) => createLayerZone(root, directory, directories.slice(index + 1)));
 }
 
+const SERVER_LAYERS = [
+  'utils',
+  'config',
+  'locales',
+  'domain',
+  'media',
+  'mail',
+  'models',
+  'services',
+  'validations',
+  'middleware',
+  'controllers',
+  'routes',
+  'realtime',
+  'jobs',
+  'scripts',
+];
+
 const APP_LAYERS = [
   'constants',
   'locales',
@@ -33,9 +51,8 @@ const IMPORT_ZONES = [
   createLayerZone('.', 'backend/src', ['frontend', 'dev', 'e2e']),
   { target: ['frontend/src', 'frontend/App.js', 'frontend/index.js'], from: ['backend', 'dev', 'e2e'] },
   createLayerZone('backend/src', 'routes', ['services', 'models']),
-  createLayerZone('backend/src', 'controllers', ['routes', 'models']),
-  createLayerZone('backend/src', 'services', ['routes', 'controllers']),
-  createLayerZone('backend/src', 'models', ['routes', 'controllers', 'services']),
+  createLayerZone('backend/src', 'controllers', ['models']),
+  ...createOrderedZones('backend/src', SERVER_LAYERS),
   ...createOrderedZones('frontend/src', APP_LAYERS),
 ];
 

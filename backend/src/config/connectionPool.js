@@ -19,8 +19,7 @@ export function getConnectionOptions() {
 
 class PreparingClient extends pg.Client {
   constructor() {
-    // With `pipeline`, statements that a transaction starts together share one round trip.
-    super({ ...getConnectionOptions(), pipeline: true });
+    super(getConnectionOptions());
     // A lost connection is reported by the statements that fail on it.
     this.on('error', noop);
   }
@@ -35,12 +34,15 @@ class PreparingClient extends pg.Client {
   }
 }
 
-export const connectionPool = new pg.Pool({
-  Client: PreparingClient,
-  max: MAX_CONNECTION_COUNT,
-  connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  idleTimeoutMillis: IDLE_TIMEOUT_MS,
-});
+export function createConnectionPool(maxConnectionCount) {
+  const pool = new pg.Pool({
+    Client: PreparingClient,
+    max: maxConnectionCount,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+  });
+  // The pool discards an idle connection that fails, and opens another on demand.
+  return pool.on('error', noop);
+}
 
-// The pool discards an idle connection that fails, and opens another on demand.
-connectionPool.on('error', noop);
+export const connectionPool = createConnectionPool(MAX_CONNECTION_COUNT);

@@ -48,6 +48,11 @@ export async function migrateDatabase() {
   return migrationNames;
 }
 
+/** Knex requires a `down` function of every migration, but a database is rolled back from its backup. */
+export function rejectRollback() {
+  throw new Error('This migration has no down step; restore a backup instead');
+}
+
 export function closeDatabase() {
   return connectionPool.end();
 }

@@ -1,5 +1,6 @@
-import * as healthService from '../services/health.service.js';
+import { pingDatabase } from '../config/database.js';
 
 export async function getHealth(_request, response) {
-  response.json(await healthService.getHealth());
+  await pingDatabase();
+  response.json({ status: 'ok' });
 }

@@ -12,9 +12,9 @@ function splitWords(text) {
   return Array.from(foldedText.matchAll(WORD_PATTERN), ([, word]) => word);
 }
 
-/** Returns a `tsvector` literal. The stored vector also holds the ticket's number, as in `#42`. */
-export function buildTextVector({ title, description }) {
-  return splitWords(`${title} ${description}`).join(' ');
+/** Returns a `tsvector` literal that holds the ticket's words and its number, as in `#42`. */
+export function buildSearchVector({ number, title, description }) {
+  return [`#${number}`, ...splitWords(`${title} ${description}`)].join(' ');
 }
 
 /** Returns a `tsquery` literal, which is empty when `search` has no word. */

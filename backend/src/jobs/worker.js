@@ -1,7 +1,7 @@
 import { subMinutes } from 'date-fns';
 import { run } from 'graphile-worker';
+import { createConnectionPool } from '../config/connectionPool.js';
 import { db } from '../config/database.js';
-import { getDatabaseUrl } from '../config/environment.js';
 import { unlockJobsLockedBefore } from '../models/job.model.js';
 import { deleteMediaFiles } from '../services/media.service.js';
 import { sendPush } from '../services/push.service.js';
@@ -9,13 +9,13 @@ import { jobLogger } from '../utils/logger.js';
 import { createMailTasks } from './mail.tasks.js';
 
 const MAX_JOB_MINUTES = 10;
+const MAX_CONNECTION_COUNT = 6;
 
-function startRunner(taskList) {
+function startRunner(pgPool, taskList) {
   return run({
     taskList,
-    connectionString: getDatabaseUrl(),
+    pgPool,
     concurrency: 4,
-    maxPoolSize: 3,
     // graphile-worker's own signal handler would end the process with requests in flight.
     noHandleSignals: true,
     logger: jobLogger,
@@ -25,11 +25,16 @@ function startRunner(taskList) {
 
 /** Runs queued jobs with retries. Mail has a runner of its own, so a stalled SMTP server delays nothing else. */
 export async function startJobWorker({ mailTransport }) {
+  const pool = createConnectionPool(MAX_CONNECTION_COUNT);
   const runners = [
-    await startRunner({ deleteMediaFiles, sendPush }),
-    await startRunner(createMailTasks(mailTransport)),
+    await startRunner(pool, { deleteMediaFiles, sendPush }),
+    await startRunner(pool, createMailTasks(mailTransport)),
   ];
-  return () => Promise.all(runners.map((runner) => runner.stop()));
+
+  return async function stopJobWorker() {
+    await Promise.all(runners.map((runner) => runner.stop()));
+    await pool.end();
+  };
 }
 
 /** Frees the jobs of a killed process, which graphile-worker would keep locked for 4 hours. */

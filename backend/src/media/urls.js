@@ -1,4 +1,4 @@
-const MEDIA_URL_PREFIX = '/media/';
+export const MEDIA_URL_PREFIX = '/media/';
 
 export function toMediaUrl(mediaId) {
   return MEDIA_URL_PREFIX + mediaId;

@@ -1,71 +1,32 @@
-// Statements that bring a panel's data in line with the current memberships and grants of `userIds`.
+// Statements that bring a panel's data in line with the current membership and grants of one user.
 import { OPEN_TICKET_STATUSES, STAFF_ROLES } from '@kwitek/common';
 import { db } from '../config/database.js';
 import { getDatabaseTime } from './query.js';
-import { buildProjectAccessSql } from './visibility.js';
+import { buildNotificationAccessSql, buildProjectAccessSql } from './visibility.js';
 
-// The predicate of `notifications_staff_only_idx`.
-const IS_STAFF_ONLY_SQL = "(template = 'internal_note' or project_id is null)";
-
-/** Two statements, so that each finds its rows by index and neither reads a client's whole history. */
-export async function deleteInaccessibleNotifications(transaction, panelId, userIds) {
-  const clients = db('memberships')
-    .where({ 'memberships.panelId': panelId, role: 'client' })
-    .whereIn('userId', userIds)
-    .select('userId');
-  const missingGrants = clients
-    .clone()
-    .join('projects', 'projects.panelId', 'memberships.panelId')
-    .whereRaw(`not ${buildProjectAccessSql('projects.id')}`)
-    .select('projects.id');
-
-  await transaction('notifications').whereIn(['userId', 'projectId'], missingGrants).delete();
-  await transaction('notifications')
-    .where({ panelId })
-    .whereIn('userId', clients)
-    .whereRaw(IS_STAFF_ONLY_SQL)
-    .delete();
+export async function deleteInaccessibleNotifications(transaction, { panelId, userId }) {
+  const readers = db('memberships')
+    .where({ panelId, userId })
+    .whereRaw(buildNotificationAccessSql('notifications'));
+  await transaction('notifications').where({ panelId, userId }).whereNotExists(readers).delete();
 }
 
-export function unassignOpenTicketsOfNonStaff(transaction, panelId, userIds) {
-  return transaction('tickets')
-    .where({ panelId })
+export async function unassignOpenTicketsOfNonStaff(transaction, { panelId, userId }) {
+  await transaction('tickets')
+    .where({ panelId, assigneeId: userId })
     .whereIn('status', OPEN_TICKET_STATUSES)
-    .whereIn('assigneeId', userIds)
-    .whereNotIn(
-      'assigneeId',
-      db('memberships').where({ panelId }).whereIn('role', STAFF_ROLES).select('userId'),
-    )
-    .update({ assigneeId: null, updatedAt: getDatabaseTime() })
-    .returning(['id', 'panelId', 'projectId']);
+    .whereNotExists(db('memberships').where({ panelId, userId }).whereIn('role', STAFF_ROLES))
+    .update({ assigneeId: null, updatedAt: getDatabaseTime() });
 }
 
-export async function deleteInaccessibleParticipations(transaction, panelId, userIds) {
-  const rows = await transaction.raw(
-    `delete from meeting_participants using meetings
-    where meetings.id = meeting_participants.meeting_id and meetings.end_at > now()
-      and meetings.panel_id = ? and meeting_participants.user_id = any(?)
-      and not exists (
-        select from memberships
-        where memberships.panel_id = meetings.panel_id and memberships.user_id = meeting_participants.user_id
-          and ${buildProjectAccessSql('meetings.project_id')}
-      )
-    returning meetings.id`,
-    [panelId, userIds],
-  );
-  return rows.map((row) => row.id);
-}
-
-/** Returns `{id, panelId, projectId, participantIds}` for the future meetings of a project, or with `meetingIds`. */
-export function listFutureMeetingAudiences(connection, { projectId, meetingIds }) {
-  const query = connection('meetings').where('endAt', '>', db.fn.now());
-  if (projectId) query.where({ projectId });
-  if (meetingIds) query.whereRaw('id = any(?)', [meetingIds]);
-  return query
-    .select('id', 'panelId', 'projectId')
-    .select(
-      db.raw(
-        'array(select user_id from meeting_participants where meeting_id = meetings.id) as participant_ids',
-      ),
-    );
+export async function deleteInaccessibleParticipations(transaction, { panelId, userId }) {
+  const readers = db('memberships')
+    .where({ panelId, userId })
+    .whereRaw(buildProjectAccessSql('meetings.project_id'));
+  const meetingIds = db('meetings')
+    .where({ panelId })
+    .where('endAt', '>', db.fn.now())
+    .whereNotExists(readers)
+    .select('id');
+  await transaction('meetingParticipants').where({ userId }).whereIn('meetingId', meetingIds).delete();
 }

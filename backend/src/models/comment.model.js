@@ -1,14 +1,14 @@
-import { canUseInternalNotes } from '@kwitek/common';
 import { db } from '../config/database.js';
+import { selectPhotoUrls } from './media.model.js';
 import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
-import { whereVisibleTo } from './visibility.js';
+import { buildCommentAccessSql, whereVisibleTo } from './visibility.js';
 
 const COMMENT_COLUMNS = [
   'id',
   'ticketId',
   'authorId',
   'text',
-  'photoUrls',
+  selectPhotoUrls('comments'),
   'isInternal',
   'idempotencyKey',
   'createdAt',
@@ -18,8 +18,10 @@ const COMMENT_COLUMNS = [
 
 function selectVisibleComments(connection, membership) {
   const visibleTicketIds = db('tickets').modify(whereVisibleTo, membership, 'tickets').select('id');
-  const query = connection('comments').whereIn('ticketId', visibleTicketIds).select(COMMENT_COLUMNS);
-  return canUseInternalNotes(membership) ? query : query.where('isInternal', false);
+  return connection('comments')
+    .whereIn('ticketId', visibleTicketIds)
+    .whereRaw(buildCommentAccessSql('?'), [membership.role])
+    .select(COMMENT_COLUMNS);
 }
 
 function getCounterColumn(comment) {
@@ -49,8 +51,7 @@ export async function updateComment(transaction, commentId, changes) {
 }
 
 export async function deleteComment(transaction, commentId) {
-  const [deletedComment] = await transaction('comments').where('id', commentId).delete().returning('id');
-  return deletedComment;
+  await transaction('comments').where('id', commentId).delete();
 }
 
 /** Updates the ticket's summary of its thread, and returns the ids of the people involved in the ticket. */

@@ -1,9 +1,14 @@
-// The first two lines of the condition are the predicate of `notifications_digest_idx`. Reminders are never
-// mailed, and moved or cancelled meetings are mailed at once.
+import { NOTIFICATION_TEMPLATES } from '@kwitek/common';
+import { pickBy } from 'es-toolkit';
+
+const DIGEST_TEMPLATES = Object.keys(
+  pickBy(NOTIFICATION_TEMPLATES, ({ mailPolicy }) => mailPolicy === 'digest'),
+);
+
 const FROM_DUE_NOTIFICATIONS_SQL = `
   from notifications join users as readers on readers.id = user_id
   where not read and not is_mailed
-    and template not in ('meeting_reminder', 'meeting_moved', 'meeting_cancelled')
+    and template = any('{${DIGEST_TEMPLATES}}')
     and notifications.created_at between :createdFrom and :createdTo
     and type <> all(readers.muted_notification_types)`;
 

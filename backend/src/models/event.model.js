@@ -1,14 +1,18 @@
-import { prepareStatement } from './query.js';
+import { chunk } from 'es-toolkit';
 
 export const EVENT_CHANNEL = 'kwitek_events';
 
-/** PostgreSQL delivers the events to every server process at commit. Each may take at most 8,000 bytes. */
-export async function publishEvents(transaction, events) {
-  const payloads = events.map((event) => JSON.stringify(event));
-  await prepareStatement(
-    transaction.raw('select pg_notify(?, payload) from unnest(?::text[]) as payload', [
-      EVENT_CHANNEL,
-      payloads,
-    ]),
-  );
+// This many ids keep a message under the 8,000-byte limit of NOTIFY.
+const MAX_USER_IDS_PER_MESSAGE = 150;
+
+/**
+ * Sends an event to every server process when `transaction` commits. It reaches the members signed in to
+ * `panelId` who may read `projectId` and have one of `roles`, and the users in `userIds` in any panel.
+ */
+export async function publishEvent(transaction, event, payload, { panelId, projectId, roles, userIds = [] }) {
+  const userIdBatches = userIds.length > 0 ? chunk(userIds, MAX_USER_IDS_PER_MESSAGE) : [[]];
+  for (const userIdBatch of userIdBatches) {
+    const message = { event, payload, audience: { panelId, projectId, roles, userIds: userIdBatch } };
+    await transaction.raw('select pg_notify(?, ?)', [EVENT_CHANNEL, JSON.stringify(message)]);
+  }
 }

@@ -1,23 +1,18 @@
-import { getDatabaseTime, prepareStatement } from './query.js';
+import { getDatabaseTime } from './query.js';
 import { whereVisibleTo } from './visibility.js';
 
 const GOAL_COLUMNS = ['id', 'projectId', 'title', 'description', 'deadline', 'done'];
 
 /** The caller must have checked that the project is visible. */
 export function listGoals(connection, projectId) {
-  return connection('goals')
-    .where({ projectId })
-    .select(GOAL_COLUMNS)
-    .orderBy(['deadline', 'id'])
-    .modify(prepareStatement);
+  return connection('goals').where({ projectId }).select(GOAL_COLUMNS).orderBy(['deadline', 'id']);
 }
 
 export function findVisibleGoal(connection, membership, goalId) {
   return connection('goals')
     .modify(whereVisibleTo, membership, 'goals')
     .where('id', goalId)
-    .first(GOAL_COLUMNS)
-    .modify(prepareStatement);
+    .first(GOAL_COLUMNS);
 }
 
 export async function insertGoal(transaction, goal) {

@@ -1,5 +1,6 @@
 /** Adds one job per payload. The jobs become visible to workers when `transaction` commits. */
 export async function enqueueJobs(transaction, taskName, payloads) {
+  if (payloads.length === 0) return;
   const jobSpecs = payloads.map((payload) => ({ identifier: taskName, payload }));
   await transaction.raw(
     `select count(*) from graphile_worker.add_jobs(

@@ -1,16 +1,21 @@
 import { isStaff } from '@kwitek/common';
 import { db } from '../config/database.js';
-import { prepareStatement } from './query.js';
-import { whereMemberVisibleTo, whereVisibleTo } from './visibility.js';
+import { MEDIA_URL_PREFIX } from '../media/urls.js';
+import { buildCommentReferenceAccessSql, whereMemberVisibleTo, whereVisibleTo } from './visibility.js';
+
+const URL_SQL = `'${MEDIA_URL_PREFIX}' || media.id`;
 
 function whereOwnUpload(query, membership) {
-  query.where({ panelId: membership.panelId, uploaderId: membership.userId, isAttached: false });
+  query.where({ panelId: membership.panelId, uploaderId: membership.userId, ownerId: null });
 }
 
 function whereVisibleAttachment(query, membership) {
-  query.where('isAttached', true).modify(whereVisibleTo, membership, 'media');
+  query
+    .whereNotNull('ownerId')
+    .modify(whereVisibleTo, membership, 'media')
+    .whereRaw(buildCommentReferenceAccessSql('media', '?'), [membership.role]);
   // A client reads release files through the route that records the download.
-  if (!isStaff(membership)) query.where({ isInternal: false, releaseId: null });
+  if (!isStaff(membership)) query.whereNull('releaseId');
 }
 
 function whereVisibleAvatar(query, membership) {
@@ -23,6 +28,25 @@ function whereVisibleAvatar(query, membership) {
     );
 }
 
+/** Returns a subquery for `valueSql` of each attachment of the `table` row in scope, in their order. */
+function buildAttachmentsSql(table, mediaType, valueSql) {
+  return `select ${valueSql} from media where owner_id = ${table}.id and media_type = '${mediaType}' order by position`;
+}
+
+export function selectPhotoUrls(table) {
+  return db.raw(`array(${buildAttachmentsSql(table, 'photo', URL_SQL)}) as photo_urls`);
+}
+
+/** Selects the URL, or null, for a record that holds at most one photo. */
+export function selectPhotoUrl(table, alias) {
+  return db.raw(`(${buildAttachmentsSql(table, 'photo', URL_SQL)}) as ??`, [alias]);
+}
+
+export function selectFiles(table) {
+  const fileSql = `json_build_object('name', media.name, 'url', ${URL_SQL}, 'size', size)`;
+  return db.raw(`to_json(array(${buildAttachmentsSql(table, 'file', fileSql)})) as files`);
+}
+
 export function findVisibleMedia(connection, membership, mediaId) {
   return connection('media')
     .where('id', mediaId)
@@ -32,8 +56,7 @@ export function findVisibleMedia(connection, membership, mediaId) {
         .orWhere((attachment) => whereVisibleAttachment(attachment, membership))
         .orWhere((avatar) => whereVisibleAvatar(avatar, membership)),
     )
-    .first('id', 'mediaType', 'contentType', 'name')
-    .modify(prepareStatement);
+    .first('id', 'mediaType', 'contentType', 'name');
 }
 
 export async function insertMedia(transaction, media) {
@@ -50,10 +73,20 @@ export function attachUploads(transaction, membership, { mediaIds, mediaType, ow
     .returning(['id', 'name', 'size']);
 }
 
+export async function setPositions(transaction, mediaIds) {
+  await transaction('media')
+    .whereIn('id', mediaIds)
+    .update({ position: db.raw('array_position(?::uuid[], id)', [mediaIds]) });
+}
+
+export async function renameMedia(transaction, mediaId, name) {
+  await transaction('media').where('id', mediaId).update({ name });
+}
+
 export async function deleteMedia(connection, mediaIds) {
   await connection('media').whereIn('id', mediaIds).delete();
 }
 
 export async function deleteUnattachedMedia(connection, createdBefore) {
-  await connection('media').where('isAttached', false).where('createdAt', '<', createdBefore).delete();
+  await connection('media').whereNull('ownerId').where('createdAt', '<', createdBefore).delete();
 }

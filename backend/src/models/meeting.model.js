@@ -2,7 +2,6 @@ import { isStaff, MAX_MEETING_DAYS } from '@kwitek/common';
 import { addHours } from 'date-fns/addHours';
 import { pick } from 'es-toolkit';
 import { db } from '../config/database.js';
-import { prepareStatement } from './query.js';
 import { buildProjectAccessSql, whereVisibleTo } from './visibility.js';
 
 const EDITABLE_COLUMNS = [
@@ -79,8 +78,7 @@ export function findVisibleMeeting(connection, membership, meetingId) {
   const attendance = queryOwnParticipation(membership).select(db.raw(ATTENDANCE_SQL)).as('attendance');
   return queryVisibleMeetings(connection, membership)
     .where('id', meetingId)
-    .first(...MEETING_COLUMNS, attendance)
-    .modify(prepareStatement);
+    .first(...MEETING_COLUMNS, attendance);
 }
 
 /** Returns `meeting` and, for the scope `following`, the later occurrences of its series, in series order. */
@@ -94,6 +92,15 @@ export function listVisibleOccurrences(connection, membership, meeting, scope) {
     .where('seriesId', meeting.seriesId)
     .where('occurrenceNumber', '>=', meeting.recurrence.occurrenceNumber)
     .orderBy('occurrenceNumber');
+}
+
+/** Locks every occurrence of the meeting's series, because a write to one of them can concern the others. */
+export async function lockSeries(transaction, { id, seriesId }) {
+  await transaction('meetings')
+    .where(seriesId ? { seriesId } : { id })
+    .select('id')
+    .orderBy('id')
+    .forNoKeyUpdate();
 }
 
 export function listUpcomingTicketMeetings(connection, membership, ticketId) {

@@ -1,4 +1,5 @@
-import { fetchPage, prepareStatement, selectPerson } from './query.js';
+import { selectPhotoUrl } from './media.model.js';
+import { fetchPage, selectPerson } from './query.js';
 import { whereVisibleTo } from './visibility.js';
 
 const MESSAGE_COLUMNS = [
@@ -6,7 +7,7 @@ const MESSAGE_COLUMNS = [
   'projectId',
   'authorId',
   'text',
-  'photoUrl',
+  selectPhotoUrl('messages', 'photoUrl'),
   'idempotencyKey',
   'createdAt',
   selectPerson('messages.authorId', 'author'),
@@ -15,19 +16,18 @@ const MESSAGE_COLUMNS = [
 /** The caller must have checked that the project is visible. */
 export function listMessages(connection, projectId, page) {
   const query = connection('messages').where({ projectId }).select(MESSAGE_COLUMNS);
-  return fetchPage(query, page, { table: 'messages', isPrepared: true });
+  return fetchPage(query, page, { table: 'messages' });
 }
 
 export function findVisibleMessage(connection, membership, messageId) {
   return connection('messages')
     .modify(whereVisibleTo, membership, 'messages')
     .where('id', messageId)
-    .first(MESSAGE_COLUMNS)
-    .modify(prepareStatement);
+    .first(MESSAGE_COLUMNS);
 }
 
 export async function insertMessage(transaction, message) {
-  await transaction('messages').insert(message).modify(prepareStatement);
+  await transaction('messages').insert(message);
 }
 
 export async function deleteMessage(transaction, messageId) {

@@ -1,24 +1,23 @@
+import { mapKeys, snakeCase } from 'es-toolkit';
 import { db } from '../config/database.js';
 import { fetchPage, prepareStatement, selectPerson } from './query.js';
-import { buildProjectAccessSql } from './visibility.js';
+import { buildNotificationAccessSql } from './visibility.js';
 
 const MAX_QUOTE_LENGTH = 200;
 
 // Names and quotes are read from the current rows, so that a notification never keeps edited text.
 const NOTIFICATION_COLUMNS = [
-  ...[
-    'id',
-    'userId',
-    'type',
-    'template',
-    'params',
-    'panelId',
-    'projectId',
-    'targetId',
-    'actorId',
-    'read',
-    'createdAt',
-  ].map((column) => `notifications.${column}`),
+  'id',
+  'userId',
+  'type',
+  'template',
+  'params',
+  'panelId',
+  'projectId',
+  'targetId',
+  'actorId',
+  'read',
+  'createdAt',
   selectPerson('notifications.actorId', 'actor'),
   db.raw('(select name from projects where id = notifications.project_id) as project_name'),
   db.raw('(select number from tickets where id = notifications.ticket_id) as ticket_number'),
@@ -33,27 +32,24 @@ const NOTIFICATION_COLUMNS = [
   ), ${MAX_QUOTE_LENGTH}) as quote`),
 ];
 
+const REFERENCE_COLUMNS_SQL =
+  'panel_id, actor_id, target_id, project_id, ticket_id, comment_id, message_id, goal_id, meeting_id, release_id';
+
 const INSERT_NOTIFICATIONS_SQL = `
-  insert into notifications (
-    user_id, panel_id, type, template, params, actor_id, target_id,
-    project_id, ticket_id, comment_id, message_id, goal_id, meeting_id, release_id
-  )
-  select
-    recipients.user_id, "panelId", type, template, coalesce(params, '{}'), "actorId", "targetId",
-    "projectId", "ticketId", "commentId", "messageId", "goalId", "meetingId", "releaseId"
+  insert into notifications (user_id, type, template, params, ${REFERENCE_COLUMNS_SQL})
+  select user_id, type, template, coalesce(params, '{}'), ${REFERENCE_COLUMNS_SQL}
   from jsonb_to_recordset(?) as drafts (
-    "panelId" uuid, type text, template text, params jsonb, "actorId" uuid, "targetId" uuid,
-    "projectId" uuid, "ticketId" uuid, "commentId" uuid, "messageId" uuid, "goalId" uuid, "meetingId" uuid,
-    "releaseId" uuid, "recipientRoles" text[], "recipientIds" uuid[]
+    type text, template text, params jsonb, panel_id uuid, actor_id uuid, target_id uuid, project_id uuid,
+    ticket_id uuid, comment_id uuid, message_id uuid, goal_id uuid, meeting_id uuid, release_id uuid,
+    recipient_roles text[], recipient_ids uuid[]
   )
   cross join lateral (
-    select memberships.user_id from memberships
-    where memberships.panel_id = drafts."panelId"
-      and (memberships.role = any(drafts."recipientRoles") or memberships.user_id = any(drafts."recipientIds"))
-      and memberships.user_id is distinct from drafts."actorId"
-      and ${buildProjectAccessSql('drafts."projectId"')}
-      and not (drafts.template = 'internal_note' and memberships.role = 'client')
-      and (select drafts.type <> all(muted_notification_types) from users where users.id = memberships.user_id)
+    select user_id from memberships
+    where memberships.panel_id = drafts.panel_id
+      and (role = any(recipient_roles) or user_id = any(recipient_ids))
+      and user_id is distinct from actor_id
+      and ${buildNotificationAccessSql('drafts')}
+      and (select drafts.type <> all(muted_notification_types) from users where users.id = user_id)
     for key share
   ) as recipients
   returning id, user_id, template`;
@@ -64,12 +60,13 @@ function queryOwnNotifications(connection, membership) {
 
 /** Inserts one row per draft and recipient, except for the actor and members who muted or may not read it. */
 export function insertNotifications(transaction, drafts) {
-  return prepareStatement(transaction.raw(INSERT_NOTIFICATIONS_SQL, [JSON.stringify(drafts)]));
+  const rows = drafts.map((draft) => mapKeys(draft, (_value, key) => snakeCase(key)));
+  return prepareStatement(transaction.raw(INSERT_NOTIFICATIONS_SQL, [JSON.stringify(rows)]));
 }
 
 export function listOwnNotifications(connection, membership, page) {
   const query = queryOwnNotifications(connection, membership).select(NOTIFICATION_COLUMNS);
-  return fetchPage(query, page, { table: 'notifications', isPrepared: true });
+  return fetchPage(query, page, { table: 'notifications' });
 }
 
 export function findOwnNotification(connection, membership, notificationId) {
@@ -79,18 +76,11 @@ export function findOwnNotification(connection, membership, notificationId) {
 }
 
 export function listNotificationsByIds(connection, notificationIds) {
-  return connection('notifications')
-    .whereRaw('id = any(?)', [notificationIds])
-    .select(NOTIFICATION_COLUMNS)
-    .modify(prepareStatement);
+  return connection('notifications').whereRaw('id = any(?)', [notificationIds]).select(NOTIFICATION_COLUMNS);
 }
 
 export async function countUnreadNotifications(connection, membership) {
-  const { count } = await queryOwnNotifications(connection, membership)
-    .whereRaw('not read')
-    .count()
-    .first()
-    .modify(prepareStatement);
+  const { count } = await queryOwnNotifications(connection, membership).whereRaw('not read').count().first();
   return Number(count);
 }
 

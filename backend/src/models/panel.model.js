@@ -27,11 +27,6 @@ export function listUserPanels(connection, userId) {
     );
 }
 
-/** Serializes writes that span a panel. The lock order is panel, project, record. */
-export function lockPanel(transaction, panelId) {
-  return findPanel(transaction, panelId).forNoKeyUpdate();
-}
-
 export async function insertPanel(transaction, { ownerId, name }) {
   const [panel] = await transaction('panels').insert({ ownerId, name }).returning('id');
   return panel;

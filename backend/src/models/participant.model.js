@@ -45,6 +45,14 @@ export function listAttendedMeetings(connection, userId, windowStart) {
     .orderBy(['startAt', 'meetings.id']);
 }
 
+export async function listFutureAttendeeIds(connection, projectId) {
+  const attendees = await queryAttendees(connection)
+    .where({ projectId })
+    .where('endAt', '>', db.fn.now())
+    .distinct('memberships.userId');
+  return attendees.map(({ userId }) => userId);
+}
+
 /** `intervals` are in ascending order. The first one's start bounds the index range of a long series. */
 function whereOverlapsAny(query, intervals) {
   query.where('meetings.endAt', '>', intervals[0].startAt).where((alternatives) => {

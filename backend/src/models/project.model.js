@@ -1,13 +1,14 @@
 import { db } from '../config/database.js';
+import { selectPhotoUrl } from './media.model.js';
 import { getDatabaseTime, prepareStatement } from './query.js';
-import { whereVisibleTo } from './visibility.js';
+import { buildProjectAccessSql, whereVisibleTo } from './visibility.js';
 
 const PROJECT_COLUMNS = [
   'id',
   'panelId',
   'workspaceId',
   'name',
-  'coverUrl',
+  selectPhotoUrl('projects', 'coverUrl'),
   'archived',
   'openCount',
   'doneCount',
@@ -21,11 +22,6 @@ const PROJECT_COLUMNS = [
   )) as clients`),
 ];
 
-// PostgreSQL grants a shared row lock ahead of a waiting exclusive one, so overlapping ticket writes could block
-// a change of access indefinitely. These advisory locks on the panel are granted in order, before the row lock.
-const SHARED_QUEUE_LOCK = db.raw('pg_advisory_xact_lock_shared(hashtext(panel_id::text))');
-const EXCLUSIVE_QUEUE_LOCK = db.raw('pg_advisory_xact_lock(hashtext(panel_id::text))');
-
 function queryVisibleProjects(connection, membership) {
   return connection('projects').modify(whereVisibleTo, membership, 'projects', 'id');
 }
@@ -33,44 +29,21 @@ function queryVisibleProjects(connection, membership) {
 export function listVisibleProjects(connection, membership, { workspaceId, archived }) {
   const query = queryVisibleProjects(connection, membership).where({ archived });
   if (workspaceId) query.where({ workspaceId });
-  return query.select(PROJECT_COLUMNS).orderBy('createdAt', 'desc').modify(prepareStatement);
+  return query.select(PROJECT_COLUMNS).orderBy('createdAt', 'desc');
 }
 
 export function findVisibleProject(connection, membership, projectId) {
-  return queryVisibleProjects(connection, membership)
-    .where('id', projectId)
-    .first(PROJECT_COLUMNS)
+  return queryVisibleProjects(connection, membership).where('id', projectId).first(PROJECT_COLUMNS);
+}
+
+/** Returns the user's stored `role` and the project's `archived` flag, if the user may read the project. */
+export function findProjectAccess(connection, { panelId, userId }, projectId) {
+  return connection('projects')
+    .join('memberships', 'memberships.panelId', 'projects.panelId')
+    .where({ 'projects.id': projectId, 'projects.panelId': panelId, userId })
+    .whereRaw(buildProjectAccessSql('projects.id'))
+    .first('role', 'archived')
     .modify(prepareStatement);
-}
-
-export function findVisibleProjectId(connection, membership, projectId) {
-  return queryVisibleProjects(connection, membership)
-    .where('id', projectId)
-    .first('id')
-    .modify(prepareStatement);
-}
-
-function queryArchivedFlag(transaction, projectId) {
-  return transaction('projects').where('id', projectId).first('archived').modify(prepareStatement);
-}
-
-/** Conflicts only with an exclusive lock. `FOR SHARE` would deadlock two holders that update the counters. */
-export function lockProjectShared(transaction, projectId) {
-  return queryArchivedFlag(transaction, projectId).select(SHARED_QUEUE_LOCK).forKeyShare();
-}
-
-/** Conflicts with itself and with an exclusive lock. */
-export function lockProject(transaction, projectId) {
-  return queryArchivedFlag(transaction, projectId).forNoKeyUpdate();
-}
-
-/** Waits for every write to the projects that match `conditions`, and blocks new ones. */
-export async function lockProjectsExclusively(transaction, conditions) {
-  await transaction('projects')
-    .where(conditions)
-    .select('id', EXCLUSIVE_QUEUE_LOCK)
-    .orderBy('id')
-    .forUpdate();
 }
 
 export async function insertProject(transaction, project) {

@@ -2,25 +2,13 @@ import { db } from '../config/database.js';
 import { encodeCursor } from '../utils/pagination.js';
 
 const DEFAULT_PAGE_SIZE = 50;
-const IN_FAILED_TRANSACTION = '25P02';
 
 /**
- * Makes each connection parse and plan the statement once. Use it only where one plan suits every parameter
- * value, as in a lookup by key.
+ * Makes each connection parse and plan the statement once. Use it only where the benchmark shows a gain and
+ * one plan suits every parameter value, as in a lookup by key.
  */
 export function prepareStatement(query) {
   return query.options({ isPrepared: true });
-}
-
-/**
- * Like `Promise.all`, for statements that one transaction has started together. When one fails, so do those
- * behind it, in no fixed order; this waits for all of them and rejects with the cause.
- */
-export async function awaitStatements(statementPromises) {
-  const results = await Promise.allSettled(statementPromises);
-  const errors = results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason);
-  if (errors.length > 0) throw errors.find(({ code }) => code !== IN_FAILED_TRANSACTION) ?? errors[0];
-  return results.map(({ value }) => value);
 }
 
 /** Selects `{id, name, avatarUrl}`, or null, for the user in `userIdColumn`. */

@@ -1,9 +1,10 @@
 import { canManagePanel } from '@kwitek/common';
 import { db } from '../config/database.js';
-import { fetchPage, prepareStatement, selectPerson } from './query.js';
+import { selectFiles } from './media.model.js';
+import { fetchPage, selectPerson } from './query.js';
 import { whereVisibleTo } from './visibility.js';
 
-const RELEASE_COLUMNS = ['id', 'projectId', 'title', 'note', 'files', 'links', 'createdAt'];
+const RELEASE_COLUMNS = ['id', 'projectId', 'title', 'note', selectFiles('releases'), 'links', 'createdAt'];
 
 const DOWNLOADERS_COLUMN = db.raw(`to_json(array(
   select json_build_object(
@@ -22,25 +23,22 @@ function selectReleasesForRole(connection, membership) {
 /** The caller must have checked that the project is visible to `membership`. */
 export function listReleases(connection, membership, projectId, page) {
   const query = selectReleasesForRole(connection, membership).where({ projectId });
-  return fetchPage(query, page, { table: 'releases', isPrepared: true });
+  return fetchPage(query, page, { table: 'releases' });
 }
 
 export function findVisibleRelease(connection, membership, releaseId) {
   return selectReleasesForRole(connection, membership)
     .modify(whereVisibleTo, membership, 'releases')
     .where('id', releaseId)
-    .first()
-    .modify(prepareStatement);
+    .first();
 }
 
 export async function insertRelease(transaction, release) {
   await transaction('releases').insert(release);
 }
 
-export async function updateRelease(transaction, { id, title, note, files, links }) {
-  await transaction('releases')
-    .where({ id })
-    .update({ title, note, files: JSON.stringify(files), links });
+export async function updateRelease(transaction, { id, title, note, links }) {
+  await transaction('releases').where({ id }).update({ title, note, links });
 }
 
 export async function deleteRelease(transaction, releaseId) {
@@ -52,7 +50,7 @@ export function listDownloads(connection, releaseId, page) {
   const query = connection('downloads')
     .where({ releaseId })
     .select('id', 'releaseId', 'userId', 'fileName', 'at', selectPerson('downloads.userId', 'user'));
-  return fetchPage(query, page, { table: 'downloads', sortField: 'at', isPrepared: true });
+  return fetchPage(query, page, { table: 'downloads', sortField: 'at' });
 }
 
 export async function insertDownload(transaction, download) {

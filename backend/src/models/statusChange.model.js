@@ -5,8 +5,7 @@ export function listStatusChanges(connection, ticketId) {
     .where({ ticketId })
     .select('id', 'ticketId', 'fromStatus as from', 'toStatus as to', 'byId', 'createdAt as at')
     .select(selectPerson('statusChanges.byId', 'by'))
-    .orderBy('createdAt', 'desc')
-    .modify(prepareStatement);
+    .orderBy('createdAt', 'desc');
 }
 
 export async function insertStatusChange(transaction, statusChange) {

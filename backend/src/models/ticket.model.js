@@ -1,7 +1,8 @@
-import { isStaff, OPEN_TICKET_STATUSES } from '@kwitek/common';
+import { canUseInternalNotes, OPEN_TICKET_STATUSES } from '@kwitek/common';
 import { intersection } from 'es-toolkit';
 import { db } from '../config/database.js';
-import { buildSearchQuery, buildTextVector } from '../domain/searchText.js';
+import { buildSearchQuery, buildSearchVector } from '../domain/searchText.js';
+import { selectPhotoUrls } from './media.model.js';
 import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
 import { whereVisibleTo } from './visibility.js';
 
@@ -18,7 +19,7 @@ const TICKET_COLUMNS = [
   'authorId',
   'assigneeId',
   'dueAt',
-  'photoUrls',
+  selectPhotoUrls('tickets'),
   'createdAt',
   'updatedAt',
   db.raw('(select name from projects where projects.id = tickets.project_id) as project_name'),
@@ -26,26 +27,16 @@ const TICKET_COLUMNS = [
   selectPerson('tickets.assigneeId', 'assignee'),
 ];
 
-/** `ticket.number` is an integer or an SQL expression. */
-function buildSearchVector(ticket) {
-  return db.raw("concat('#', ?::integer, ' ', ?::text)::tsvector", [ticket.number, buildTextVector(ticket)]);
-}
-
-function queryVisibleTickets(connection, membership) {
-  return connection('tickets').modify(whereVisibleTo, membership, 'tickets');
-}
-
 function selectVisibleTickets(connection, membership) {
-  const commentCountSql = isStaff(membership)
+  const commentCountSql = canUseInternalNotes(membership)
     ? 'public_comment_count + internal_note_count'
     : 'public_comment_count';
-  return queryVisibleTickets(connection, membership).select(
-    ...TICKET_COLUMNS,
-    db.raw(`${commentCountSql} as comment_count`),
-  );
+  return connection('tickets')
+    .modify(whereVisibleTo, membership, 'tickets')
+    .select(...TICKET_COLUMNS, db.raw(`${commentCountSql} as comment_count`));
 }
 
-/** With `not in`, the planner would assume that half of the tickets are archived. */
+/** Avoids `not in`, for which the planner would assume that half of the tickets are archived. */
 function whereProjectActive(query, panelId) {
   const archivedIds = db('projects').where({ panelId, archived: true }).select('id');
   query.whereRaw('project_id <> all(array ?)', [archivedIds]);
@@ -84,33 +75,22 @@ export function findVisibleTicket(connection, membership, ticketId) {
   return selectVisibleTickets(connection, membership).where('id', ticketId).first().modify(prepareStatement);
 }
 
-/** Returns only the columns that identify the ticket and never change. */
-export function findVisibleTicketKeys(connection, membership, ticketId) {
-  return queryVisibleTickets(connection, membership)
-    .where('id', ticketId)
-    .first('id', 'panelId', 'projectId')
-    .modify(prepareStatement);
-}
-
-export function lockTicket(transaction, ticketId) {
-  return transaction('tickets').where('id', ticketId).first('id').forNoKeyUpdate().modify(prepareStatement);
-}
-
-/** Locks the panel's sequence until commit, so that concurrent inserts get distinct numbers with no gap. */
-export async function insertTicket(transaction, ticket) {
-  const sequenceUpsert = db('ticketSequences')
-    .insert({ panelId: ticket.panelId, ticketSeq: 1 })
+/** Returns the next ticket number. The sequence stays locked until commit, so numbers have no gap. */
+export async function incrementTicketSequence(transaction, panelId) {
+  const [{ ticketSeq }] = await transaction('ticketSequences')
+    .insert({ panelId, ticketSeq: 1 })
     .onConflict('panelId')
     .merge({ ticketSeq: db.raw('ticket_sequences.ticket_seq + 1') })
-    .returning('ticketSeq');
-  const number = db.raw('(select ticket_seq from sequence)');
+    .returning('ticketSeq')
+    .modify(prepareStatement);
+  return ticketSeq;
+}
 
+export async function insertTicket(transaction, ticket) {
   await transaction('tickets')
-    .with('sequence', sequenceUpsert)
     .insert({
       ...ticket,
-      number,
-      searchVector: buildSearchVector({ ...ticket, number }),
+      searchVector: buildSearchVector(ticket),
       dueSetAt: ticket.dueAt ? getDatabaseTime() : null,
       lastClientTextAt: ticket.isFromClient ? getDatabaseTime() : null,
     })
@@ -128,6 +108,5 @@ export async function updateTicket(transaction, ticket, changes) {
 }
 
 export async function deleteTicket(transaction, ticketId) {
-  const [deletedTicket] = await transaction('tickets').where('id', ticketId).delete().returning('status');
-  return deletedTicket;
+  await transaction('tickets').where('id', ticketId).delete();
 }

@@ -1,10 +1,12 @@
+import { hasAnyField } from '../utils/changes.js';
+import { selectPhotoUrl } from './media.model.js';
 import { getDatabaseTime } from './query.js';
 
 const PROFILE_COLUMNS = [
   'id',
   'email',
   'name',
-  'avatarUrl',
+  selectPhotoUrl('users', 'avatarUrl'),
   'language',
   'chosenLanguage',
   'timeZone',
@@ -38,7 +40,7 @@ export async function insertUser(transaction, fields) {
 }
 
 export async function updateUser(transaction, userId, changes) {
-  await transaction('users').where('id', userId).update(changes);
+  if (hasAnyField(changes)) await transaction('users').where('id', userId).update(changes);
 }
 
 /** Erases the personal data. The row stays, because the user's tickets and comments reference it. */
@@ -50,7 +52,6 @@ export async function anonymizeUser(transaction, { id, email }) {
     email: null,
     passwordHash: null,
     name: '',
-    avatarUrl: null,
     deletedAt: getDatabaseTime(),
   });
 }

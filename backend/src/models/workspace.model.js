@@ -36,7 +36,7 @@ export async function renameWorkspace(transaction, workspaceId, name) {
 }
 
 /** Gives the workspace `order`, and numbers the panel's other workspaces from 0 around it. */
-export async function moveWorkspace(transaction, { panelId, workspaceId, order }) {
+export async function moveWorkspace(transaction, { id: workspaceId, panelId }, order) {
   await transaction.raw(
     `update workspaces set "order" = others.index + (others.index >= :order)::integer
     from (
@@ -60,11 +60,12 @@ export async function deleteWorkspace(transaction, workspaceId) {
   await transaction('workspaces').where('id', workspaceId).delete();
 }
 
-export function listWorkspaceClients(connection, workspace) {
-  return connection('projectClients')
+export async function listWorkspaceClientIds(connection, workspace) {
+  const clients = await connection('projectClients')
     .whereIn(
       'projectId',
       db('projects').where({ panelId: workspace.panelId, workspaceId: workspace.id }).select('id'),
     )
     .distinct('userId');
+  return clients.map(({ userId }) => userId);
 }

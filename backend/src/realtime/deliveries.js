@@ -1,5 +1,6 @@
 // Resolves a published event to `{sockets, payload}` pairs. Recipients are read from the database for each
 // event, so an open socket holds no access rights of its own that could go stale.
+import { SOCKET_EVENTS } from '@kwitek/common';
 import { groupBy, uniq } from 'es-toolkit';
 import { db } from '../config/database.js';
 import { renderNotification } from '../locales/notificationText.js';
@@ -10,13 +11,13 @@ import { listAudienceSessionMemberships } from '../models/session.model.js';
 import { findVisibleTicket } from '../models/ticket.model.js';
 
 const RECORD_FINDERS = {
-  'comment.new': findVisibleComment,
-  'chat.message': findVisibleMessage,
-  'ticket.status': findVisibleTicket,
+  [SOCKET_EVENTS.commentCreated]: findVisibleComment,
+  [SOCKET_EVENTS.messageCreated]: findVisibleMessage,
+  [SOCKET_EVENTS.statusChanged]: findVisibleTicket,
 };
 
 async function listConnectedMemberships(registry, audience) {
-  if (!audience || !registry.hasSockets(audience.panelId)) return [];
+  if (!registry.hasSockets(audience.panelId)) return [];
   const memberships = await listAudienceSessionMemberships(db, audience);
   return memberships.filter(({ sessionId }) => registry.hasSockets(sessionId));
 }
@@ -25,17 +26,17 @@ function getSessionSockets(registry, memberships) {
   return memberships.flatMap(({ sessionId }) => registry.getSockets(sessionId));
 }
 
-async function resolveChange(registry, { audience, userIds = [], payload }) {
+async function resolveChange(registry, { audience, payload }) {
   const memberships = await listConnectedMemberships(registry, audience);
   const sockets = uniq([
     ...getSessionSockets(registry, memberships),
-    ...userIds.flatMap(registry.getSockets),
+    ...audience.userIds.flatMap(registry.getSockets),
   ]);
   return [{ sockets, payload }];
 }
 
 /** Loads the record once per role, with the query that serves that role's requests. */
-async function resolveRecord(registry, { event, id, audience }) {
+async function resolveRecord(registry, { event, audience, payload: { id } }) {
   const membershipsByRole = groupBy(await listConnectedMemberships(registry, audience), ({ role }) => role);
   const deliveries = await Promise.all(
     Object.values(membershipsByRole).map(async (memberships) => ({
@@ -46,18 +47,17 @@ async function resolveRecord(registry, { event, id, audience }) {
   return deliveries.filter(({ payload }) => payload);
 }
 
-async function resolveNotifications(registry, { notifications }) {
-  const notificationIds = notifications
-    .filter(({ userId }) => registry.hasSockets(userId))
-    .map(({ id }) => id);
-  if (notificationIds.length === 0) return [];
+async function resolveNotifications(registry, { audience, payload: { ids } }) {
+  if (!audience.userIds.some(registry.hasSockets)) return [];
 
-  const rows = await listNotificationsByIds(db, notificationIds);
-  return rows.map((row) => ({ sockets: registry.getSockets(row.userId), payload: renderNotification(row) }));
+  const rows = await listNotificationsByIds(db, ids);
+  return rows
+    .filter(({ userId }) => registry.hasSockets(userId))
+    .map((row) => ({ sockets: registry.getSockets(row.userId), payload: renderNotification(row) }));
 }
 
 export function resolveDeliveries(registry, message) {
-  if (message.event === 'resource.changed') return resolveChange(registry, message);
-  if (message.event === 'notification.new') return resolveNotifications(registry, message);
+  if (message.event === SOCKET_EVENTS.resourceChanged) return resolveChange(registry, message);
+  if (message.event === SOCKET_EVENTS.notificationCreated) return resolveNotifications(registry, message);
   return resolveRecord(registry, message);
 }

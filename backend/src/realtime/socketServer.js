@@ -1,3 +1,4 @@
+import { SOCKET_CLOSE_CODES } from '@kwitek/common';
 import pLimit from 'p-limit';
 import { WebSocketServer } from 'ws';
 import { getMembershipByToken } from '../services/session.service.js';
@@ -7,8 +8,6 @@ import { startEventListener } from './eventListener.js';
 import { startHeartbeat } from './heartbeat.js';
 import { createSocketRegistry } from './socketRegistry.js';
 
-const CLOSE_SERVICE_RESTART = 1012;
-const CLOSE_SESSION_ENDED = 4401;
 const MAX_CLIENT_FRAME_BYTES = 1024;
 // A suspended phone never completes the closing handshake, and the default would delay a shutdown by 30 s.
 const CLOSE_TIMEOUT_MS = 2000;
@@ -22,7 +21,7 @@ async function reauthenticateSocket(socket, request) {
   try {
     await authenticateRequest(request);
   } catch (error) {
-    socket.close(error.status === 401 ? CLOSE_SESSION_ENDED : CLOSE_SERVICE_RESTART);
+    socket.close(error.status === 401 ? SOCKET_CLOSE_CODES.sessionEnded : SOCKET_CLOSE_CODES.serviceRestart);
   }
 }
 
@@ -51,7 +50,7 @@ export async function startSocketServer(httpServer) {
 
   /** A client refetches when it reconnects, which recovers any event that this process missed. */
   function closeAllSockets() {
-    for (const socket of socketServer.clients) socket.close(CLOSE_SERVICE_RESTART);
+    for (const socket of socketServer.clients) socket.close(SOCKET_CLOSE_CODES.serviceRestart);
   }
 
   async function deliverMessage(message) {
@@ -63,7 +62,7 @@ export async function startSocketServer(httpServer) {
 
   function handleMessage(message) {
     if (message.event === 'session.ended') {
-      for (const socket of registry.getSockets(message.id)) socket.close(CLOSE_SESSION_ENDED);
+      for (const socket of registry.getSockets(message.id)) socket.close(SOCKET_CLOSE_CODES.sessionEnded);
       return;
     }
     enqueueDelivery(deliverMessage, message).catch((error) => {

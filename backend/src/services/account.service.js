@@ -1,5 +1,5 @@
 import { NOTIFICATION_SETTING_BY_TYPE } from '@kwitek/common';
-import { invert, mapValues } from 'es-toolkit';
+import { invert, mapValues, omit } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
@@ -8,18 +8,17 @@ import * as userModel from '../models/user.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { ApiError } from '../utils/errors.js';
 import { replaceAvatar } from './attachment.service.js';
-import { describeUserChange, publishChanges } from './event.service.js';
-import { describeMemberChanges } from './member.service.js';
+import { publishUserChange } from './event.service.js';
+import { publishMemberChange } from './member.service.js';
 
 const TYPE_BY_SETTING = invert(NOTIFICATION_SETTING_BY_TYPE);
 
 async function publishProfileChange(transaction, userId, changes) {
-  const isVisibleToMembers = hasAnyField(changes, ['name', 'avatarUrl']);
-  const memberships = isVisibleToMembers ? await memberModel.listUserMemberships(transaction, userId) : [];
-  await publishChanges(transaction, [
-    describeUserChange('account', userId),
-    ...memberships.flatMap(describeMemberChanges),
-  ]);
+  await publishUserChange(transaction, 'account', userId);
+  if (!hasAnyField(changes, ['name', 'avatarUrl'])) return;
+  for (const member of await memberModel.listUserMemberships(transaction, userId)) {
+    await publishMemberChange(transaction, member);
+  }
 }
 
 export async function getAccount({ panelId, userId }, connection = db) {
@@ -40,7 +39,7 @@ export async function updateAccount(membership, fields) {
     const changes = pickChangedFields(user, fields);
     if (!hasAnyField(changes)) return;
 
-    await userModel.updateUser(transaction, userId, changes);
+    await userModel.updateUser(transaction, userId, omit(changes, ['avatarUrl']));
     if ('avatarUrl' in changes) {
       await replaceAvatar(transaction, membership, {
         avatarUrl: changes.avatarUrl,
@@ -75,7 +74,7 @@ export function updateNotificationSettings(membership, changes) {
       mutedNotificationTypes,
       emailDigest: settings.emailDigest,
     });
-    await publishChanges(transaction, [describeUserChange('account', userId)]);
+    await publishUserChange(transaction, 'account', userId);
     return settings;
   });
 }

@@ -3,10 +3,10 @@ import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
 import * as userModel from '../models/user.model.js';
 import { assertValidField } from '../utils/errors.js';
-import { lockPanelAndProjects } from './access.service.js';
 import { replaceAvatar } from './attachment.service.js';
 import { runWithConfirmedPassword } from './credentials.service.js';
-import { describeUserChange, publishChanges } from './event.service.js';
+import { publishUserChange } from './event.service.js';
+import { lockPanelAndProjects } from './lock.service.js';
 import { removeMembership } from './member.service.js';
 
 async function deletePanel(transaction, panelId) {
@@ -15,10 +15,7 @@ async function deletePanel(transaction, panelId) {
   await panelModel.deletePanel(transaction, panelId);
 
   // A member who is signed in to another panel still lists this one and holds its meetings.
-  await publishChanges(
-    transaction,
-    members.map(({ userId }) => describeUserChange('account', userId)),
-  );
+  for (const { userId } of members) await publishUserChange(transaction, 'account', userId);
 }
 
 /** Also deletes the panel that the user owns, whichever panel they are signed in to. */

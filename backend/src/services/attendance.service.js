@@ -16,23 +16,22 @@ export async function listAttendedMeetings(membership) {
 }
 
 export async function updateAttendance(membership, meetingId, { scope, ...changes }) {
-  const meeting = await getVisibleMeeting(membership, meetingId);
   const { userId } = membership;
 
   await runTransaction(async (transaction) => {
-    const occurrences = await lockOccurrences(transaction, membership, meeting, scope);
+    const occurrences = await lockOccurrences(transaction, membership, meetingId, { scope });
     assertAllowed(occurrences[0].participantIds.includes(userId));
     if (!hasAnyField(changes)) return;
 
     const ownOccurrences = occurrences.filter(({ participantIds }) => participantIds.includes(userId));
     const meetingIds = ownOccurrences.map((occurrence) => occurrence.id);
-    if (changes.rsvpStatus === 'declined') {
-      const declinedIds = await participantModel.listDeclinedMeetingIds(transaction, meetingIds, userId);
-      const newlyDeclined = ownOccurrences.find(({ id }) => !declinedIds.includes(id));
-      if (newlyDeclined) await notifyMeetingDeclined(transaction, membership, newlyDeclined);
-    }
+    const declinedIds = await participantModel.listDeclinedMeetingIds(transaction, meetingIds, userId);
+    const firstUndeclined = ownOccurrences.find(({ id }) => !declinedIds.includes(id));
 
     await participantModel.updateAttendance(transaction, meetingIds, userId, changes);
+    if (changes.rsvpStatus === 'declined' && firstUndeclined) {
+      await notifyMeetingDeclined(transaction, membership, firstUndeclined);
+    }
     await publishMeetingChange(transaction, ownOccurrences);
   });
   return getVisibleMeeting(membership, meetingId);

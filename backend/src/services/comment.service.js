@@ -2,119 +2,103 @@ import {
   canDeleteMessage,
   canEditComment,
   canUseInternalNotes,
+  getCommentReaderRoles,
   isStaff,
-  ROLES,
-  STAFF_ROLES,
+  SOCKET_EVENTS,
 } from '@kwitek/common';
 import { db, runTransaction } from '../config/database.js';
 import * as commentModel from '../models/comment.model.js';
-import { awaitStatements } from '../models/query.js';
+import { publishEvent } from '../models/event.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
-import { lockWritableTicket } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
-import { describeChange, publishChanges, publishRecordEvent } from './event.service.js';
+import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
-import { getVisibleTicketKeys } from './ticket.service.js';
+import { getVisibleTicket, lockWritableTicket } from './ticket.service.js';
 import { notifyCommentCreated } from './ticketNotification.service.js';
 
-const COMMENT_DEFAULTS = { text: '', photoUrls: [], isInternal: false, idempotencyKey: null };
-
-function getReaderRoles(comment) {
-  return comment.isInternal ? STAFF_ROLES : ROLES;
-}
+const COMMENT_DEFAULTS = { text: '', isInternal: false, idempotencyKey: null };
 
 function assertHasContent({ text, photoUrls }) {
   assertValidField(text !== '' || photoUrls.length > 0, 'text', 'required');
 }
 
-async function getVisibleComment(membership, commentId) {
-  return requireRecord(await commentModel.findVisibleComment(db, membership, commentId));
+function getAudience({ panelId, projectId }, comment) {
+  return { panelId, projectId, roles: getCommentReaderRoles(comment) };
 }
 
-function replacePhotos(transaction, membership, { ticket, comment, previousUrls }) {
-  const owner = { projectId: ticket.projectId, commentId: comment.id, isInternal: comment.isInternal };
+async function getVisibleComment(membership, commentId, connection = db) {
+  return requireRecord(await commentModel.findVisibleComment(connection, membership, commentId));
+}
+
+/** A comment is guarded by its ticket's lock, because each write to it also concerns the ticket. */
+async function lockWritableComment(transaction, membership, commentId) {
+  const { ticketId } = await getVisibleComment(membership, commentId, transaction);
+  const ticket = await lockWritableTicket(transaction, membership, ticketId);
+  return { ticket, comment: await getVisibleComment(membership, commentId, transaction) };
+}
+
+function replacePhotos(transaction, membership, { ticket, comment }, urls) {
   return replaceAttachments(transaction, membership, {
     field: 'photoUrls',
-    urls: comment.photoUrls,
-    previousUrls,
-    owner,
+    urls,
+    previousUrls: comment.photoUrls,
+    owner: { projectId: ticket.projectId, commentId: comment.id },
   });
 }
 
 function publishCommentChange(transaction, ticket, comment) {
-  const change = describeChange('comment', { ...ticket, id: comment.id }, getReaderRoles(comment));
-  return publishChanges(transaction, [{ ...change, ticketId: ticket.id }]);
+  const record = { ...comment, projectId: ticket.projectId };
+  return publishChange(transaction, 'comment', record, getAudience(ticket, comment));
 }
 
 export async function listComments(membership, ticketId, pageOptions) {
   const page = await commentModel.listVisibleComments(db, membership, ticketId, pageOptions);
-  // A ticket that is not visible also yields an empty page, but must answer 404.
-  if (page.items.length === 0) await getVisibleTicketKeys(membership, ticketId);
+  // A ticket that is not visible also yields an empty page, but requires a 404.
+  if (page.items.length === 0) await getVisibleTicket(membership, ticketId);
   return page;
 }
 
-export async function createComment(membership, ticketId, fields) {
-  const ticket = await getVisibleTicketKeys(membership, ticketId);
-  const content = { ...COMMENT_DEFAULTS, ...fields };
-  if (content.isInternal) assertAllowed(canUseInternalNotes(membership));
-  assertHasContent(content);
+export async function createComment(membership, ticketId, { photoUrls = [], ...fields }) {
+  const author = { authorId: membership.userId, isFromClient: !isStaff(membership) };
 
-  const commentId = await createRecordOnce(membership, content.idempotencyKey, async (transaction, id) => {
-    await lockWritableTicket(transaction, ticket);
+  const commentId = await createRecordOnce(membership, fields.idempotencyKey, async (transaction, id) => {
+    const comment = { ...COMMENT_DEFAULTS, ...fields, ...author, id, ticketId };
+    const ticket = await lockWritableTicket(transaction, membership, ticketId);
+    if (comment.isInternal) assertAllowed(canUseInternalNotes(membership));
+    assertHasContent({ ...comment, photoUrls });
 
-    const comment = {
-      ...content,
-      id,
-      ticketId,
-      authorId: membership.userId,
-      isFromClient: !isStaff(membership),
-    };
-    const [involvedUserIds] = await awaitStatements([
-      commentModel.addToThreadSummary(transaction, comment),
-      commentModel.insertComment(transaction, comment),
-      publishRecordEvent(transaction, 'comment.new', { ...ticket, id }, getReaderRoles(comment)),
-    ]);
-    await replacePhotos(transaction, membership, { ticket, comment });
+    await commentModel.insertComment(transaction, comment);
+    const involvedUserIds = await commentModel.addToThreadSummary(transaction, comment);
+    await replacePhotos(transaction, membership, { ticket, comment }, photoUrls);
     await notifyCommentCreated(transaction, membership, { ticket, comment, involvedUserIds });
+    await publishEvent(transaction, SOCKET_EVENTS.commentCreated, { id }, getAudience(ticket, comment));
   });
   return getVisibleComment(membership, commentId);
 }
 
 export async function updateComment(membership, commentId, fields) {
-  const visibleComment = await getVisibleComment(membership, commentId);
-  assertAllowed(canEditComment(membership, visibleComment));
-  // `isInternal` is immutable, because the comment's pushes and mails cannot be recalled.
-  if ('isInternal' in fields) assertAllowed(fields.isInternal === visibleComment.isInternal);
-  const ticket = await getVisibleTicketKeys(membership, visibleComment.ticketId);
-
   await runTransaction(async (transaction) => {
-    await lockWritableTicket(transaction, ticket);
-    const comment = requireRecord(await commentModel.findVisibleComment(transaction, membership, commentId));
+    const { ticket, comment } = await lockWritableComment(transaction, membership, commentId);
     const changes = pickChangedFields(comment, fields);
+    // `isInternal` is immutable, because the comment's pushes and mails cannot be recalled.
+    assertAllowed(canEditComment(membership, comment) && !('isInternal' in changes));
+    assertHasContent({ ...comment, ...changes });
     if (!hasAnyField(changes)) return;
 
-    const updatedComment = { ...comment, ...changes };
-    assertHasContent(updatedComment);
-    await commentModel.updateComment(transaction, commentId, changes);
-    await replacePhotos(transaction, membership, {
-      ticket,
-      comment: updatedComment,
-      previousUrls: comment.photoUrls,
-    });
+    await commentModel.updateComment(transaction, commentId, { text: changes.text });
+    await replacePhotos(transaction, membership, { ticket, comment }, changes.photoUrls);
     await publishCommentChange(transaction, ticket, comment);
   });
   return getVisibleComment(membership, commentId);
 }
 
-export async function deleteComment(membership, commentId) {
-  const comment = await getVisibleComment(membership, commentId);
-  assertAllowed(canDeleteMessage(membership, comment));
-  const ticket = await getVisibleTicketKeys(membership, comment.ticketId);
+export function deleteComment(membership, commentId) {
+  return runTransaction(async (transaction) => {
+    const { ticket, comment } = await lockWritableComment(transaction, membership, commentId);
+    assertAllowed(canDeleteMessage(membership, comment));
 
-  await runTransaction(async (transaction) => {
-    await lockWritableTicket(transaction, ticket);
-    requireRecord(await commentModel.deleteComment(transaction, commentId));
+    await commentModel.deleteComment(transaction, commentId);
     await commentModel.removeFromThreadSummary(transaction, comment);
     await publishCommentChange(transaction, ticket, comment);
   });

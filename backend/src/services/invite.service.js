@@ -5,14 +5,14 @@ import { generateInviteCode } from '../domain/codes.js';
 import { composeInviteMail } from '../mail/content.js';
 import * as inviteModel from '../models/invite.model.js';
 import { enqueueJobs } from '../models/job.model.js';
+import * as lockModel from '../models/lock.model.js';
 import * as memberModel from '../models/member.model.js';
-import * as panelModel from '../models/panel.model.js';
 import * as userModel from '../models/user.model.js';
 import { ApiError, assertAllowed, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/pagination.js';
-import { lockMemberPanel } from './access.service.js';
-import { publishResourceChange } from './event.service.js';
+import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
+import { lockPanel } from './lock.service.js';
 import { addMembership, assertProjectsAcceptClients } from './member.service.js';
 import { assertWithinPlan } from './plan.service.js';
 
@@ -24,7 +24,7 @@ function getNewExpiry() {
 }
 
 function publishInviteChange(transaction, invite) {
-  return publishResourceChange(transaction, 'invite', invite, ['admin']);
+  return publishChange(transaction, 'invite', invite, { roles: ['admin'] });
 }
 
 async function dispatchInvite(transaction, invite) {
@@ -40,7 +40,8 @@ async function assertNotMember(transaction, { panelId, email }) {
 
 async function lockUnusedInvite(transaction, membership, inviteId) {
   const { panelId } = membership;
-  await lockMemberPanel(transaction, membership);
+  await lockPanel(transaction, membership);
+  assertAllowed(canManagePanel(membership));
   return requireRecord(await inviteModel.findUnusedInvite(transaction, { id: inviteId, panelId }));
 }
 
@@ -56,13 +57,13 @@ export async function listInvites(membership) {
 
 /** Replaces an unused invite to the same address. */
 export async function createInvite(membership, { idempotencyKey, email, role, ...fields }) {
-  assertAllowed(canManagePanel(membership));
   const { panelId, userId: inviterId } = membership;
   const projectIds = isStaff({ role }) ? [] : (fields.projectIds ?? []);
 
   const inviteId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
     const invite = { id, panelId, inviterId, email, role, projectIds };
-    await lockMemberPanel(transaction, membership);
+    await lockPanel(transaction, membership);
+    assertAllowed(canManagePanel(membership));
     await assertNotMember(transaction, invite);
     await assertProjectsAcceptClients(transaction, membership, projectIds);
 
@@ -80,8 +81,6 @@ export async function createInvite(membership, { idempotencyKey, email, role, ..
 
 /** Restarts the invite's lifetime. An open invite keeps its code, which the admin may have shared. */
 export async function resendInvite(membership, inviteId) {
-  assertAllowed(canManagePanel(membership));
-
   await runTransaction(async (transaction) => {
     const invite = await lockUnusedInvite(transaction, membership, inviteId);
     const isExpired = isPast(invite.expiresAt);
@@ -97,8 +96,6 @@ export async function resendInvite(membership, inviteId) {
 }
 
 export async function revokeInvite(membership, inviteId) {
-  assertAllowed(canManagePanel(membership));
-
   await runTransaction(async (transaction) => {
     const invite = await lockUnusedInvite(transaction, membership, inviteId);
     await inviteModel.deleteUnusedInvite(transaction, invite);
@@ -116,7 +113,7 @@ export async function getOpenInvite(connection, code) {
 /** Adds the user to the invite's panel and returns that panel's id. */
 export async function redeemInvite(transaction, code, userId) {
   const { panelId } = await getOpenInvite(transaction, code);
-  await panelModel.lockPanel(transaction, panelId);
+  await lockModel.lockRow(transaction, 'panels', panelId);
   // The previous holder of the lock may have used or revoked the invite.
   const invite = await getOpenInvite(transaction, code);
 

@@ -1,5 +1,5 @@
 import { canCreateMeetings, canEditMeeting, validateMeetingInterval } from '@kwitek/common';
-import { compact, difference, uniq, uniqBy } from 'es-toolkit';
+import { difference, uniq, uniqBy } from 'es-toolkit';
 import { v7 as createUuid } from 'uuid';
 import { db, runTransaction } from '../config/database.js';
 import { computeMeetingEdits, isTimeChanged } from '../domain/meetingEdits.js';
@@ -9,13 +9,17 @@ import * as participantModel from '../models/participant.model.js';
 import { assertAllowed, assertNoFieldError, assertValidField, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/pagination.js';
 import { getUtcOffsetMinutes } from '../utils/timeZones.js';
-import { assertProjectVisible, lockMemberPanel, lockWritableProject } from './access.service.js';
 import { createRecordOnce } from './idempotency.service.js';
-import { announceMeetingEdits } from './meetingNotification.service.js';
-import { getVisibleTicketKeys } from './ticket.service.js';
+import { lockWritableProjects } from './lock.service.js';
+import { notifyMeetingEdits, publishMeetingChange } from './meetingNotification.service.js';
+import { getVisibleTicket } from './ticket.service.js';
 
 function assertValidInterval({ startAt, endAt }) {
   assertNoFieldError('endAt', validateMeetingInterval(startAt, endAt));
+}
+
+function getProjectIds(meetings) {
+  return uniq(meetings.map((meeting) => meeting.projectId));
 }
 
 function includeOrganizer(participantIds, organizerId) {
@@ -41,14 +45,14 @@ async function assertParticipantsHaveAccess(transaction, edits) {
 }
 
 async function assertTicketsInProjects(transaction, ticketIds, meetings) {
-  for (const projectId of uniq(meetings.map((meeting) => meeting.projectId))) {
+  for (const projectId of getProjectIds(meetings)) {
     const areInProject = await meetingModel.areTicketsInProject(transaction, ticketIds, projectId);
     assertValidField(areInProject, 'ticketIds', 'ticket_outside_project');
   }
 }
 
 /** `participantIds` and `ticketIds`, where given, replace those of every edited occurrence. */
-async function saveEdits(transaction, membership, edits, { participantIds, ticketIds }) {
+async function saveEdits(transaction, edits, { participantIds, ticketIds }) {
   const meetings = edits.map((edit) => edit.updated);
   const meetingIds = meetings.map((meeting) => meeting.id);
   assertValidInterval(meetings[0]);
@@ -58,7 +62,6 @@ async function saveEdits(transaction, membership, edits, { participantIds, ticke
   await meetingModel.saveMeetings(transaction, meetings);
   if (participantIds) await participantModel.replaceParticipants(transaction, meetingIds, participantIds);
   if (ticketIds) await meetingModel.replaceAgendas(transaction, meetingIds, ticketIds);
-  await announceMeetingEdits(transaction, membership, edits);
 }
 
 function expandSeries(meeting, { frequency, occurrenceCount }) {
@@ -77,17 +80,20 @@ function getMeetingIds(edits) {
 }
 
 /**
- * Returns the current state of the occurrences that `scope` covers, starting with `meeting`. The panel lock
- * serializes all meeting writes, because a series can span several projects or have none.
+ * Starts a write to a meeting, which may move it to `projectId`. Returns the occurrences that `scope` covers,
+ * starting with that meeting, as they are under the lock.
  */
-export async function lockOccurrences(transaction, membership, meeting, scope) {
-  await lockMemberPanel(transaction, membership);
-  const occurrences = await meetingModel.listVisibleOccurrences(transaction, membership, meeting, scope);
-  requireRecord(occurrences.find(({ id }) => id === meeting.id));
+export async function lockOccurrences(transaction, membership, meetingId, { scope, projectId }) {
+  const meeting = requireRecord(await meetingModel.findVisibleMeeting(transaction, membership, meetingId));
+  const listOccurrences = () => meetingModel.listVisibleOccurrences(transaction, membership, meeting, scope);
+  const projectIds = [projectId, ...getProjectIds(await listOccurrences())];
+  await lockWritableProjects(transaction, membership, projectIds);
+  await meetingModel.lockSeries(transaction, meeting);
 
-  for (const projectId of uniq(compact(occurrences.map((occurrence) => occurrence.projectId)))) {
-    await lockWritableProject(transaction, projectId);
-  }
+  // The previous holder of the lock may have deleted the meeting, or moved it to another project.
+  const occurrences = await listOccurrences();
+  requireRecord(occurrences.find(({ id }) => id === meetingId));
+  await lockWritableProjects(transaction, membership, difference(getProjectIds(occurrences), projectIds));
   return occurrences;
 }
 
@@ -97,7 +103,7 @@ export async function getVisibleMeeting(membership, meetingId) {
 }
 
 export async function listTicketMeetings(membership, ticketId) {
-  await getVisibleTicketKeys(membership, ticketId);
+  await getVisibleTicket(membership, ticketId);
   return toSinglePage(await meetingModel.listUpcomingTicketMeetings(db, membership, ticketId));
 }
 
@@ -117,61 +123,60 @@ export async function listConflicts(
 
 export async function createMeeting(membership, { idempotencyKey, recurrence, syncToDevice, ...fields }) {
   const { projectId = null, ticketIds } = fields;
-  if (projectId) await assertProjectVisible(membership, projectId);
-  assertAllowed(canCreateMeetings(membership));
   const { panelId, userId: organizerId } = membership;
   const participantIds = includeOrganizer(fields.participantIds, organizerId);
 
   const meetingId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
+    await lockWritableProjects(transaction, membership, [projectId]);
+    assertAllowed(canCreateMeetings(membership));
+
     const meeting = { ...fields, id, panelId, projectId, organizerId, participantIds };
     const occurrences = recurrence ? expandSeries(meeting, recurrence) : [meeting];
     const edits = occurrences.map((updated) => ({ updated }));
-
-    await lockMemberPanel(transaction, membership);
-    if (projectId) await lockWritableProject(transaction, projectId);
-    await saveEdits(transaction, membership, edits, { participantIds, ticketIds });
+    await saveEdits(transaction, edits, { participantIds, ticketIds });
     await participantModel.updateAttendance(transaction, getMeetingIds(edits), organizerId, {
       rsvpStatus: 'accepted',
       syncToDevice,
     });
+    await notifyMeetingEdits(transaction, membership, edits);
+    await publishMeetingChange(transaction, occurrences);
   });
   return getVisibleMeeting(membership, meetingId);
 }
 
 export async function updateMeeting(membership, meetingId, { scope, syncToDevice, ...fields }) {
-  const meeting = await getVisibleMeeting(membership, meetingId);
-  assertAllowed(canEditMeeting(membership, meeting));
-  if (fields.projectId) await assertProjectVisible(membership, fields.projectId);
+  const { projectId } = fields;
 
   await runTransaction(async (transaction) => {
-    const occurrences = await lockOccurrences(transaction, membership, meeting, scope);
-    if (fields.projectId) await lockWritableProject(transaction, fields.projectId);
+    const occurrences = await lockOccurrences(transaction, membership, meetingId, { scope, projectId });
+    const [meeting] = occurrences;
+    assertAllowed(canEditMeeting(membership, meeting));
     // An organizer who was removed from the panel is no longer a participant, and must not be added again.
-    if (fields.participantIds && occurrences[0].participantIds.includes(meeting.organizerId)) {
+    if (fields.participantIds && meeting.participantIds.includes(meeting.organizerId)) {
       fields.participantIds = includeOrganizer(fields.participantIds, meeting.organizerId);
     }
 
     const edits = computeMeetingEdits(occurrences, fields, scope);
-    await saveEdits(transaction, membership, edits, fields);
-
     const meetingIds = getMeetingIds(edits);
     const movedIds = getMeetingIds(edits.filter(isTimeChanged));
+    await saveEdits(transaction, edits, fields);
     await participantModel.resetOtherRsvps(transaction, movedIds, membership.userId);
-    if ('projectId' in fields)
-      await meetingModel.applyProjectChange(transaction, meetingIds, fields.projectId);
+    if (projectId !== undefined) await meetingModel.applyProjectChange(transaction, meetingIds, projectId);
     if (syncToDevice !== undefined) {
       await participantModel.updateAttendance(transaction, meetingIds, membership.userId, { syncToDevice });
     }
+    await notifyMeetingEdits(transaction, membership, edits);
+    await publishMeetingChange(transaction, [...edits.map((edit) => edit.updated), ...occurrences]);
   });
   return getVisibleMeeting(membership, meetingId);
 }
 
-export async function deleteMeeting(membership, meetingId, scope) {
-  const meeting = await getVisibleMeeting(membership, meetingId);
-  assertAllowed(canEditMeeting(membership, meeting));
+export function deleteMeeting(membership, meetingId, scope) {
+  return runTransaction(async (transaction) => {
+    const occurrences = await lockOccurrences(transaction, membership, meetingId, { scope });
+    const [meeting] = occurrences;
+    assertAllowed(canEditMeeting(membership, meeting));
 
-  await runTransaction(async (transaction) => {
-    const occurrences = await lockOccurrences(transaction, membership, meeting, scope);
     const meetingIds = occurrences.map((occurrence) => occurrence.id);
     const edits = occurrences.map((previous) => ({ previous }));
     // A series has one invitation per participant, which would be deleted with the occurrence that it names.
@@ -179,6 +184,7 @@ export async function deleteMeeting(membership, meetingId, scope) {
       await meetingModel.moveInvitationsToNextOccurrence(transaction, meeting);
     }
     await meetingModel.deleteMeetings(transaction, meetingIds);
-    await announceMeetingEdits(transaction, membership, edits);
+    await notifyMeetingEdits(transaction, membership, edits);
+    await publishMeetingChange(transaction, occurrences);
   });
 }

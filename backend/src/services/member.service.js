@@ -1,51 +1,50 @@
-import { canManagePanel, isStaff, STAFF_ROLES } from '@kwitek/common';
+import { canManagePanel, isStaff, ROLES, STAFF_ROLES } from '@kwitek/common';
 import { difference, xor } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import * as inviteModel from '../models/invite.model.js';
 import * as memberModel from '../models/member.model.js';
+import * as panelModel from '../models/panel.model.js';
 import * as projectModel from '../models/project.model.js';
 import { ApiError, assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/pagination.js';
-import {
-  applyAccessChange,
-  assertProjectVisible,
-  lockMemberPanel,
-  lockPanelAndProjects,
-} from './access.service.js';
-import { describeChange, describeUserChange, publishChanges } from './event.service.js';
+import { applyAccessChange, assertProjectVisible } from './access.service.js';
+import { publishChange, publishUserChange } from './event.service.js';
+import { lockPanel, lockPanelAndProjects } from './lock.service.js';
 import { assertWithinPlan } from './plan.service.js';
 
-async function getVisibleMember(membership, userId) {
-  return requireRecord(await memberModel.findVisibleMember(db, membership, userId));
+async function getVisibleMember(membership, userId, connection = db) {
+  return requireRecord(await memberModel.findVisibleMember(connection, membership, userId));
 }
 
 /** Returns the membership, with `isOwner`, as it is once the panel's writes in flight have finished. */
 async function lockMember(transaction, { panelId, userId }) {
-  const panel = await lockPanelAndProjects(transaction, panelId);
+  await lockPanelAndProjects(transaction, panelId);
   const member = requireRecord(await memberModel.findMembership(transaction, { panelId, userId }));
+  const panel = await panelModel.findPanel(transaction, panelId);
   return { ...member, isOwner: panel.ownerId === userId };
 }
 
+async function assertCanManageMember(transaction, membership, userId) {
+  await getVisibleMember(membership, userId, transaction);
+  assertAllowed(canManagePanel(membership));
+}
+
 async function revokePreviousAccess(transaction, member) {
-  await applyAccessChange(transaction, member.panelId, [member.userId]);
+  await applyAccessChange(transaction, member);
   if (!canManagePanel(member)) return;
 
   // An admin can read the code of every open invite, and could otherwise rejoin with one.
   const invites = await inviteModel.expireOpenInvites(transaction, member.panelId, new Date());
-  await publishChanges(
-    transaction,
-    invites.map((invite) => describeChange('invite', invite, ['admin'])),
-  );
+  for (const invite of invites) await publishChange(transaction, 'invite', invite, { roles: ['admin'] });
 }
 
-/** Describes a change for everyone whose member list includes `member`. */
-export function describeMemberChanges(member) {
+/** Publishes a change to everyone whose member list includes `member`. */
+export async function publishMemberChange(transaction, member) {
   const record = { id: member.userId, panelId: member.panelId };
-  if (isStaff(member)) return [describeChange('member', record)];
-  return [
-    describeChange('member', record, STAFF_ROLES),
-    ...member.projectIds.map((projectId) => describeChange('member', { ...record, projectId }, ['client'])),
-  ];
+  await publishChange(transaction, 'member', record, { roles: isStaff(member) ? ROLES : STAFF_ROLES });
+  for (const projectId of member.projectIds) {
+    await publishChange(transaction, 'member', { ...record, projectId }, { roles: ['client'] });
+  }
 }
 
 /** Call it while holding the panel's lock, which keeps the projects from being archived or deleted. */
@@ -60,10 +59,8 @@ export async function assertProjectsAcceptClients(transaction, membership, proje
 export async function addMembership(transaction, member) {
   await memberModel.insertMembership(transaction, member);
   await memberModel.replaceMemberProjects(transaction, member, member.projectIds);
-  await publishChanges(transaction, [
-    ...describeMemberChanges(member),
-    describeUserChange('account', member.userId),
-  ]);
+  await publishMemberChange(transaction, member);
+  await publishUserChange(transaction, 'account', member.userId);
 }
 
 /** Foreign keys delete the member's sessions, project grants and notifications in this panel. */
@@ -73,10 +70,8 @@ export async function removeMembership(transaction, { panelId, userId }) {
 
   await memberModel.deleteMembership(transaction, member);
   await revokePreviousAccess(transaction, member);
-  await publishChanges(transaction, [
-    ...describeMemberChanges(member),
-    describeUserChange('account', userId),
-  ]);
+  await publishMemberChange(transaction, member);
+  await publishUserChange(transaction, 'account', userId);
 }
 
 export async function listMembers(membership, { projectId }) {
@@ -85,12 +80,11 @@ export async function listMembers(membership, { projectId }) {
 }
 
 export async function updateMember(membership, userId, fields) {
-  await getVisibleMember(membership, userId);
-  assertAllowed(canManagePanel(membership));
   const { panelId } = membership;
 
   await runTransaction(async (transaction) => {
-    await lockMemberPanel(transaction, membership);
+    await lockPanel(transaction, membership);
+    await assertCanManageMember(transaction, membership, userId);
     const member = await lockMember(transaction, { panelId, userId });
     const role = fields.role ?? member.role;
     const projectIds = isStaff({ role }) ? [] : (fields.projectIds ?? member.projectIds);
@@ -103,19 +97,16 @@ export async function updateMember(membership, userId, fields) {
     if (isStaff({ role }) && !isStaff(member)) await assertWithinPlan(transaction, panelId, 'staff');
 
     await revokePreviousAccess(transaction, member);
-    await publishChanges(
-      transaction,
-      [member, { ...member, role, projectIds }].flatMap(describeMemberChanges),
-    );
+    await publishMemberChange(transaction, member);
+    await publishMemberChange(transaction, { ...member, role, projectIds });
   });
   return getVisibleMember(membership, userId);
 }
 
 export async function removeMember(membership, userId) {
-  await getVisibleMember(membership, userId);
-  assertAllowed(canManagePanel(membership));
   await runTransaction(async (transaction) => {
-    await lockMemberPanel(transaction, membership);
+    await lockPanel(transaction, membership);
+    await assertCanManageMember(transaction, membership, userId);
     await removeMembership(transaction, { panelId: membership.panelId, userId });
   });
 }

@@ -1,17 +1,32 @@
-import { canDeleteMessage, ROLES } from '@kwitek/common';
+import { canDeleteMessage, ROLES, SOCKET_EVENTS } from '@kwitek/common';
 import { compact } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
+import { publishEvent } from '../models/event.model.js';
+import * as lockModel from '../models/lock.model.js';
 import * as messageModel from '../models/message.model.js';
 import * as notificationModel from '../models/notification.model.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
-import { assertProjectVisible, lockWritableProject } from './access.service.js';
+import { assertProjectVisible } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
-import { publishRecordEvent, publishResourceChange } from './event.service.js';
+import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
+import { lockWritableProject, lockWritableRow } from './lock.service.js';
 import { createNotifications } from './notification.service.js';
 
-async function getVisibleMessage(membership, messageId) {
-  return requireRecord(await messageModel.findVisibleMessage(db, membership, messageId));
+async function getVisibleMessage(membership, messageId, connection = db) {
+  return requireRecord(await messageModel.findVisibleMessage(connection, membership, messageId));
+}
+
+async function lockWritableMessage(transaction, membership, messageId) {
+  await lockWritableRow(transaction, membership, 'messages', messageId);
+  const message = await getVisibleMessage(membership, messageId, transaction);
+  return { ...message, panelId: membership.panelId };
+}
+
+/** A chat's messages are written one at a time, because each replaces the previous one's unread notification. */
+async function lockWritableChat(transaction, membership, projectId) {
+  await lockWritableProject(transaction, membership, projectId);
+  await lockModel.lockRow(transaction, 'projects', projectId);
 }
 
 async function notifyMessageCreated(transaction, message) {
@@ -28,39 +43,32 @@ export async function listMessages(membership, projectId, page) {
   return messageModel.listMessages(db, projectId, page);
 }
 
-export async function createMessage(
-  membership,
-  projectId,
-  { text = null, photoUrl = null, idempotencyKey = null },
-) {
-  await assertProjectVisible(membership, projectId);
-  assertValidField(text || photoUrl, 'text', 'required');
+export async function createMessage(membership, projectId, { text, photoUrl, idempotencyKey }) {
   const { panelId, userId: authorId } = membership;
 
   const messageId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
-    await lockWritableProject(transaction, projectId);
+    await lockWritableChat(transaction, membership, projectId);
+    assertValidField(text || photoUrl, 'text', 'required');
 
-    const message = { id, panelId, projectId, authorId, text, photoUrl, idempotencyKey };
+    const message = { id, panelId, projectId, authorId, text, idempotencyKey };
     await messageModel.insertMessage(transaction, message);
     await replaceAttachments(transaction, membership, {
       field: 'photoUrl',
       urls: compact([photoUrl]),
       owner: { projectId, messageId: id },
     });
-
-    await publishRecordEvent(transaction, 'chat.message', message);
     await notifyMessageCreated(transaction, message);
+    await publishEvent(transaction, SOCKET_EVENTS.messageCreated, { id }, message);
   });
   return getVisibleMessage(membership, messageId);
 }
 
-export async function deleteMessage(membership, messageId) {
-  const message = await getVisibleMessage(membership, messageId);
-  assertAllowed(canDeleteMessage(membership, message));
+export function deleteMessage(membership, messageId) {
+  return runTransaction(async (transaction) => {
+    const message = await lockWritableMessage(transaction, membership, messageId);
+    assertAllowed(canDeleteMessage(membership, message));
 
-  await runTransaction(async (transaction) => {
-    await lockWritableProject(transaction, message.projectId);
     await messageModel.deleteMessage(transaction, messageId);
-    await publishResourceChange(transaction, 'message', { ...message, panelId: membership.panelId });
+    await publishChange(transaction, 'message', message);
   });
 }

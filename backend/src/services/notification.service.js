@@ -1,44 +1,36 @@
+import { NOTIFICATION_TEMPLATES, SOCKET_EVENTS } from '@kwitek/common';
+import { chunk } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import { renderNotification } from '../locales/notificationText.js';
+import { publishEvent } from '../models/event.model.js';
 import { enqueueJobs } from '../models/job.model.js';
 import * as notificationModel from '../models/notification.model.js';
 import { requireRecord } from '../utils/errors.js';
-import { describeUserChange, publishChanges } from './event.service.js';
+import { publishUserChange } from './event.service.js';
 import { enqueuePushes } from './push.service.js';
 
-const TYPE_BY_TEMPLATE = {
-  ticket_new: 'ticket_new',
-  comment: 'comment',
-  internal_note: 'comment',
-  assigned: 'assigned',
-  status: 'status',
-  chat: 'chat',
-  release: 'release',
-  ticket_due: 'deadline',
-  goal_due: 'deadline',
-  meeting_invited: 'meeting',
-  meeting_moved: 'meeting',
-  meeting_removed: 'meeting',
-  meeting_cancelled: 'meeting',
-  meeting_declined: 'meeting',
-  meeting_reminder: 'meeting',
-};
-
-// Mailed without the digest's delay, because a closed app may still hold an alarm for the old time.
-const IMMEDIATE_MAIL_TEMPLATES = ['meeting_moved', 'meeting_cancelled'];
+// This many pairs of ids keep an event under the 8,000-byte limit of NOTIFY.
+const MAX_NOTIFICATIONS_PER_EVENT = 75;
 
 async function enqueueImmediateMail(transaction, notifications) {
   const payloads = notifications
-    .filter(({ template }) => IMMEDIATE_MAIL_TEMPLATES.includes(template))
+    .filter(({ template }) => NOTIFICATION_TEMPLATES[template].mailPolicy === 'immediate')
     .map(({ id }) => ({ notificationId: id }));
-  if (payloads.length > 0) await enqueueJobs(transaction, 'sendMeetingChangeMail', payloads);
+  await enqueueJobs(transaction, 'sendMeetingChangeMail', payloads);
+}
+
+async function publishNotifications(transaction, notifications) {
+  for (const batch of chunk(notifications, MAX_NOTIFICATIONS_PER_EVENT)) {
+    const ids = batch.map(({ id }) => id);
+    const userIds = batch.map(({ userId }) => userId);
+    await publishEvent(transaction, SOCKET_EVENTS.notificationCreated, { ids }, { userIds });
+  }
 }
 
 function setReadFlags(membership, conditions, read) {
   return runTransaction(async (transaction) => {
     const rowCount = await notificationModel.setNotificationsRead(transaction, membership, conditions, read);
-    if (rowCount > 0)
-      await publishChanges(transaction, [describeUserChange('notification', membership.userId)]);
+    if (rowCount > 0) await publishUserChange(transaction, 'notification', membership.userId);
   });
 }
 
@@ -46,16 +38,18 @@ function setReadFlags(membership, conditions, read) {
  * Stores, publishes and pushes each draft for its recipients, and returns `{id, userId}` of the stored rows.
  *
  * A draft has `template`, `panelId`, and optionally `projectId`, `targetId`, `actorId` and `params`. Its
- * recipients are the members with one of `recipientRoles` or `recipientIds`. It is deleted together with the
- * record in its `ticketId`, `commentId`, `messageId`, `goalId`, `meetingId` or `releaseId`.
+ * `ticketId`, `commentId`, `messageId`, `goalId`, `meetingId` or `releaseId` names the record that it quotes
+ * and is deleted with. It goes to those members in `recipientRoles` or `recipientIds` who may read that record.
  */
 export async function createNotifications(transaction, drafts) {
-  const typedDrafts = drafts.map((draft) => ({ ...draft, type: TYPE_BY_TEMPLATE[draft.template] }));
+  const typedDrafts = drafts.map((draft) => ({
+    ...draft,
+    type: NOTIFICATION_TEMPLATES[draft.template].type,
+  }));
   const notifications = await notificationModel.insertNotifications(transaction, typedDrafts);
-  if (notifications.length === 0) return notifications;
-
   await enqueuePushes(transaction, notifications);
   await enqueueImmediateMail(transaction, notifications);
+  await publishNotifications(transaction, notifications);
   return notifications;
 }
 

@@ -8,15 +8,14 @@ import * as userModel from '../models/user.model.js';
 import * as workspaceModel from '../models/workspace.model.js';
 import { hasAnyField } from '../utils/changes.js';
 import { assertAllowed, requireRecord } from '../utils/errors.js';
-import { publishResourceChange } from './event.service.js';
+import { publishChange } from './event.service.js';
+import { lockPanel } from './lock.service.js';
 
 const FIRST_WORKSPACE_NAMES = { en: 'General', pl: 'Ogólne', ru: 'Основное' };
 
-function savePanelChanges(panelId, changes) {
-  return runTransaction(async (transaction) => {
-    await panelModel.updatePanel(transaction, panelId, changes);
-    await publishResourceChange(transaction, 'panel', { id: panelId, panelId });
-  });
+async function savePanelChanges(transaction, panelId, changes) {
+  await panelModel.updatePanel(transaction, panelId, changes);
+  await publishChange(transaction, 'panel', { id: panelId, panelId });
 }
 
 /** Creates a panel with one workspace and returns its id. `panelName` defaults to the owner's name. */
@@ -35,8 +34,11 @@ export async function getPanel(membership) {
 }
 
 export async function updatePanel(membership, changes) {
-  assertAllowed(canManagePanel(membership));
-  if (hasAnyField(changes)) await savePanelChanges(membership.panelId, changes);
+  await runTransaction(async (transaction) => {
+    await lockPanel(transaction, membership);
+    assertAllowed(canManagePanel(membership));
+    if (hasAnyField(changes)) await savePanelChanges(transaction, membership.panelId, changes);
+  });
   return getPanel(membership);
 }
 
@@ -46,6 +48,6 @@ export async function setOwnerPlan(ownerEmail, plan) {
   const panel = owner && (await panelModel.findPanelByOwner(db, owner.id));
   if (!panel) throw new Error(`No panel is owned by "${ownerEmail}"`);
 
-  await savePanelChanges(panel.id, { plan });
+  await runTransaction((transaction) => savePanelChanges(transaction, panel.id, { plan }));
   return panel.name;
 }

@@ -1,17 +1,19 @@
 import { canManagePanel, isSameName } from '@kwitek/common';
 import { compact, difference, xor } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
-import * as accessModel from '../models/access.model.js';
+import * as lockModel from '../models/lock.model.js';
 import * as memberModel from '../models/member.model.js';
+import * as participantModel from '../models/participant.model.js';
 import * as projectModel from '../models/project.model.js';
 import * as workspaceModel from '../models/workspace.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { ApiError, assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/pagination.js';
-import { applyAccessChange, lockMemberPanel } from './access.service.js';
+import { applyAccessChange } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
-import { describeChange, describeMeetingChange, publishChanges } from './event.service.js';
+import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
+import { lockPanel } from './lock.service.js';
 import { assertWithinPlan } from './plan.service.js';
 
 /** Defaults to the panel's first workspace. */
@@ -41,22 +43,23 @@ async function replaceClients(transaction, project, clientIds) {
   assertValidField(areClients, 'clientIds', 'unavailable');
 
   await projectModel.replaceProjectClients(transaction, project, clientIds);
-  await applyAccessChange(transaction, panelId, xor(project.clientIds, clientIds));
+  for (const userId of xor(project.clientIds, clientIds)) {
+    await applyAccessChange(transaction, { panelId, userId });
+  }
 }
 
-/** Includes the project's meetings, because their device events contain its name and are deleted on archival. */
-async function publishProjectChange(transaction, { id, panelId }) {
-  const meetings = await accessModel.listFutureMeetingAudiences(transaction, { projectId: id });
-  await publishChanges(transaction, [
-    describeChange('project', { id, panelId, projectId: id }),
-    ...meetings.map(describeMeetingChange),
-  ]);
+/** Also reaches attendees who are signed in to another panel, because their device events name the project. */
+async function publishProjectChange(transaction, { id, panelId }, attendeeIds) {
+  await publishChange(transaction, 'project', { id, panelId, projectId: id }, { userIds: attendeeIds });
 }
 
-async function lockVisibleProject(transaction, membership, projectId) {
-  await lockMemberPanel(transaction, membership);
-  await projectModel.lockProjectsExclusively(transaction, { id: projectId });
-  return requireRecord(await projectModel.findVisibleProject(transaction, membership, projectId));
+/** Waits for the writes to the project's content, and blocks new ones. Only an admin may do that. */
+async function lockManagedProject(transaction, membership, projectId) {
+  await lockPanel(transaction, membership);
+  const project = await getVisibleProject(membership, projectId, transaction);
+  assertAllowed(canManagePanel(membership));
+  await lockModel.lockProjectsExclusively(transaction, { id: projectId });
+  return project;
 }
 
 /** An archived project accepts only a restore or the removal of clients. */
@@ -70,56 +73,54 @@ export async function listProjects(membership, { workspaceId, archived = false }
   return toSinglePage(await projectModel.listVisibleProjects(db, membership, { workspaceId, archived }));
 }
 
-export async function getVisibleProject(membership, projectId) {
-  return requireRecord(await projectModel.findVisibleProject(db, membership, projectId));
+export async function getVisibleProject(membership, projectId, connection = db) {
+  return requireRecord(await projectModel.findVisibleProject(connection, membership, projectId));
 }
 
 export async function createProject(membership, { idempotencyKey, name, coverUrl, clientIds, ...fields }) {
-  assertAllowed(canManagePanel(membership));
   const { panelId } = membership;
 
   const projectId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
-    await lockMemberPanel(transaction, membership);
+    await lockPanel(transaction, membership);
+    assertAllowed(canManagePanel(membership));
     const workspaceId = await resolveWorkspaceId(transaction, membership, fields.workspaceId);
-    await projectModel.insertProject(transaction, { id, panelId, workspaceId, name, coverUrl });
-    await assertWithinPlan(transaction, panelId, 'activeProjects');
 
-    const emptyProject = { id, panelId, coverUrl: null, clientIds: [] };
-    await replaceCover(transaction, membership, emptyProject, coverUrl);
-    if (clientIds) await replaceClients(transaction, emptyProject, clientIds);
-    await publishProjectChange(transaction, emptyProject);
+    const project = { id, panelId, workspaceId, name };
+    await projectModel.insertProject(transaction, project);
+    await assertWithinPlan(transaction, panelId, 'activeProjects');
+    if (clientIds) await replaceClients(transaction, { ...project, clientIds: [] }, clientIds);
+    await replaceCover(transaction, membership, project, coverUrl);
+    await publishProjectChange(transaction, project);
   });
   return getVisibleProject(membership, projectId);
 }
 
 export async function updateProject(membership, projectId, fields) {
-  await getVisibleProject(membership, projectId);
-  assertAllowed(canManagePanel(membership));
-
   await runTransaction(async (transaction) => {
-    const project = await lockVisibleProject(transaction, membership, projectId);
-    const { clientIds, ...changes } = pickChangedFields(project, fields);
-    assertProjectAcceptsChanges(project, { clientIds, ...changes });
-
+    const project = await lockManagedProject(transaction, membership, projectId);
+    const changes = pickChangedFields(project, fields);
+    assertProjectAcceptsChanges(project, changes);
     if (changes.workspaceId) await resolveWorkspaceId(transaction, membership, changes.workspaceId);
-    if (hasAnyField(changes)) await projectModel.updateProject(transaction, projectId, changes);
+    const attendeeIds = await participantModel.listFutureAttendeeIds(transaction, projectId);
+
+    const { clientIds, coverUrl, ...rowChanges } = changes;
+    if (hasAnyField(rowChanges)) await projectModel.updateProject(transaction, projectId, rowChanges);
     if (changes.archived === false) await assertWithinPlan(transaction, project.panelId, 'activeProjects');
-    if ('coverUrl' in changes) await replaceCover(transaction, membership, project, changes.coverUrl);
     if (clientIds) await replaceClients(transaction, project, clientIds);
-    await publishProjectChange(transaction, project);
+    if ('coverUrl' in changes) await replaceCover(transaction, membership, project, coverUrl);
+    await publishProjectChange(transaction, project, attendeeIds);
   });
   return getVisibleProject(membership, projectId);
 }
 
-export async function deleteProject(membership, projectId, confirmName = '') {
-  const { name } = await getVisibleProject(membership, projectId);
-  assertAllowed(canManagePanel(membership));
-  assertValidField(isSameName(confirmName, name), 'confirmName', 'name_mismatch');
+export function deleteProject(membership, projectId, confirmName = '') {
+  return runTransaction(async (transaction) => {
+    const project = await lockManagedProject(transaction, membership, projectId);
+    assertValidField(isSameName(confirmName, project.name), 'confirmName', 'name_mismatch');
+    const attendeeIds = await participantModel.listFutureAttendeeIds(transaction, projectId);
 
-  await runTransaction(async (transaction) => {
-    const project = await lockVisibleProject(transaction, membership, projectId);
-    await publishProjectChange(transaction, project);
+    await replaceClients(transaction, project, []);
     await projectModel.deleteProject(transaction, projectId);
-    await applyAccessChange(transaction, project.panelId, project.clientIds);
+    await publishProjectChange(transaction, project, attendeeIds);
   });
 }

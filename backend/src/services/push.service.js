@@ -1,11 +1,10 @@
+import { PUSH_DATA_FIELDS } from '@kwitek/common';
 import { pick } from 'es-toolkit';
 import { db } from '../config/database.js';
 import { renderNotification } from '../locales/notificationText.js';
 import { enqueueJobs } from '../models/job.model.js';
 import * as notificationModel from '../models/notification.model.js';
 import * as sessionModel from '../models/session.model.js';
-
-const PUSH_DATA_FIELDS = ['id', 'type', 'template', 'panelId', 'projectId', 'targetId', 'params'];
 
 let pushTransport;
 

@@ -1,61 +1,46 @@
 import { canManagePanel, isStaff } from '@kwitek/common';
-import { keyBy, sortBy, unionBy } from 'es-toolkit';
+import { unionBy } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
-import { createUniqueFileName, findFileByName } from '../media/fileNames.js';
+import { findFileByName } from '../media/fileNames.js';
 import { getMediaPath } from '../media/storage.js';
-import { toMediaId, toMediaUrl } from '../media/urls.js';
+import { toMediaId } from '../media/urls.js';
 import * as releaseModel from '../models/release.model.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
-import { assertProjectVisible, lockWritableProject } from './access.service.js';
-import { replaceAttachments } from './attachment.service.js';
-import { publishResourceChange } from './event.service.js';
+import { assertProjectVisible } from './access.service.js';
+import { replaceFiles } from './attachment.service.js';
+import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
+import { lockWritableProject, lockWritableRow } from './lock.service.js';
 import { createNotifications } from './notification.service.js';
 import { getVisibleProject } from './project.service.js';
 
-function publishReleaseChange(transaction, { panelId }, release, roles) {
-  return publishResourceChange(transaction, 'release', { ...release, panelId }, roles);
+function assertHasContent({ files = [], links = [] }) {
+  assertValidField(files.length + links.length > 0, 'files', 'attachment_required');
 }
 
-/** Returns `{name, url, size}` for each of `urls`. A file that the release already has keeps its name. */
-async function replaceFiles(transaction, membership, release, urls) {
-  const uploads = await replaceAttachments(transaction, membership, {
-    field: 'files',
-    urls,
-    previousUrls: release.files.map((file) => file.url),
-    owner: { projectId: release.projectId, releaseId: release.id },
-    mediaType: 'file',
-  });
-  const uploadsByUrl = keyBy(uploads, (upload) => toMediaUrl(upload.id));
-
-  const files = release.files.filter((file) => urls.includes(file.url));
-  for (const url of urls) {
-    const upload = uploadsByUrl[url];
-    if (upload) files.push({ name: createUniqueFileName(upload.name, files), url, size: upload.size });
-  }
-  return sortBy(files, [(file) => urls.indexOf(file.url)]);
+function replaceReleaseFiles(transaction, membership, release, urls) {
+  const owner = { projectId: release.projectId, releaseId: release.id };
+  return replaceFiles(transaction, membership, { urls, previousFiles: release.files, owner });
 }
 
-/** `fields.files` is an array of media URLs. */
-async function saveRelease(transaction, membership, release, fields) {
-  const files = fields.files
-    ? await replaceFiles(transaction, membership, release, fields.files)
-    : release.files;
-  const updatedRelease = { ...release, ...fields, files };
-  assertValidField(files.length + updatedRelease.links.length > 0, 'files', 'attachment_required');
-
-  await releaseModel.updateRelease(transaction, updatedRelease);
-  await publishReleaseChange(transaction, membership, release);
+function notifyReleaseCreated(transaction, { userId: actorId }, { id, panelId, projectId }) {
+  return createNotifications(transaction, [
+    {
+      template: 'release',
+      panelId,
+      projectId,
+      actorId,
+      releaseId: id,
+      targetId: id,
+      recipientRoles: ['client'],
+    },
+  ]);
 }
 
-function recordDownload(membership, release, fileName) {
+function recordDownload({ panelId, userId }, release, fileName) {
   return runTransaction(async (transaction) => {
-    await releaseModel.insertDownload(transaction, {
-      releaseId: release.id,
-      userId: membership.userId,
-      fileName,
-    });
-    await publishReleaseChange(transaction, membership, release, ['admin']);
+    await releaseModel.insertDownload(transaction, { releaseId: release.id, userId, fileName });
+    await publishChange(transaction, 'release', { ...release, panelId }, { roles: ['admin'] });
   });
 }
 
@@ -65,8 +50,14 @@ function addPendingDownloaders(release, project) {
   return { ...release, downloaders: unionBy(release.downloaders, clientEntries, ({ user }) => user.id) };
 }
 
-async function getVisibleRelease(membership, releaseId) {
-  return requireRecord(await releaseModel.findVisibleRelease(db, membership, releaseId));
+async function getVisibleRelease(membership, releaseId, connection = db) {
+  return requireRecord(await releaseModel.findVisibleRelease(connection, membership, releaseId));
+}
+
+async function lockWritableRelease(transaction, membership, releaseId) {
+  await lockWritableRow(transaction, membership, 'releases', releaseId);
+  const release = await getVisibleRelease(membership, releaseId, transaction);
+  return { ...release, panelId: membership.panelId };
 }
 
 export async function listReleases(membership, projectId, page) {
@@ -85,51 +76,42 @@ export async function getRelease(membership, releaseId) {
   return addPendingDownloaders(release, await getVisibleProject(membership, release.projectId));
 }
 
-export async function createRelease(membership, projectId, { idempotencyKey, ...fields }) {
-  await assertProjectVisible(membership, projectId);
-  assertAllowed(canManagePanel(membership));
-  const { panelId, userId: actorId } = membership;
-
+export async function createRelease(membership, projectId, { idempotencyKey, files, ...fields }) {
   const releaseId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
-    await lockWritableProject(transaction, projectId);
-    // The row must exist before uploads can reference it.
-    await releaseModel.insertRelease(transaction, { id, panelId, projectId, title: fields.title });
-    await saveRelease(transaction, membership, { id, projectId, files: [], links: [] }, fields);
-    await createNotifications(transaction, [
-      {
-        template: 'release',
-        panelId,
-        projectId,
-        actorId,
-        releaseId: id,
-        targetId: id,
-        recipientRoles: ['client'],
-      },
-    ]);
+    await lockWritableProject(transaction, membership, projectId);
+    assertAllowed(canManagePanel(membership));
+    assertHasContent({ ...fields, files });
+
+    const release = { ...fields, id, panelId: membership.panelId, projectId };
+    await releaseModel.insertRelease(transaction, release);
+    if (files) await replaceReleaseFiles(transaction, membership, release, files);
+    await notifyReleaseCreated(transaction, membership, release);
+    await publishChange(transaction, 'release', release);
   });
   return getRelease(membership, releaseId);
 }
 
 export async function updateRelease(membership, releaseId, fields) {
-  const { projectId } = await getVisibleRelease(membership, releaseId);
-  assertAllowed(canManagePanel(membership));
-
   await runTransaction(async (transaction) => {
-    await lockWritableProject(transaction, projectId);
-    const release = requireRecord(await releaseModel.findVisibleRelease(transaction, membership, releaseId));
-    await saveRelease(transaction, membership, release, fields);
+    const release = await lockWritableRelease(transaction, membership, releaseId);
+    assertAllowed(canManagePanel(membership));
+    const updatedRelease = { ...release, ...fields };
+    assertHasContent(updatedRelease);
+
+    await releaseModel.updateRelease(transaction, updatedRelease);
+    if (fields.files) await replaceReleaseFiles(transaction, membership, release, fields.files);
+    await publishChange(transaction, 'release', release);
   });
   return getRelease(membership, releaseId);
 }
 
-export async function deleteRelease(membership, releaseId) {
-  const release = await getVisibleRelease(membership, releaseId);
-  assertAllowed(canManagePanel(membership));
+export function deleteRelease(membership, releaseId) {
+  return runTransaction(async (transaction) => {
+    const release = await lockWritableRelease(transaction, membership, releaseId);
+    assertAllowed(canManagePanel(membership));
 
-  await runTransaction(async (transaction) => {
-    await lockWritableProject(transaction, release.projectId);
     await releaseModel.deleteRelease(transaction, releaseId);
-    await publishReleaseChange(transaction, membership, release);
+    await publishChange(transaction, 'release', release);
   });
 }
 

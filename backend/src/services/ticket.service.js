@@ -6,23 +6,25 @@ import {
   CLOSED_TICKET_STATUSES,
   isStaff,
   OPEN_TICKET_STATUSES,
+  SOCKET_EVENTS,
   STAFF_ROLES,
 } from '@kwitek/common';
-import { difference } from 'es-toolkit';
+import { difference, omit } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import * as accessModel from '../models/access.model.js';
+import { publishEvent } from '../models/event.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as projectModel from '../models/project.model.js';
-import { awaitStatements } from '../models/query.js';
 import * as statusChangeModel from '../models/statusChange.model.js';
 import * as ticketModel from '../models/ticket.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/pagination.js';
-import { assertProjectVisible, lockWritableProjectShared, lockWritableTicket } from './access.service.js';
+import { assertProjectVisible } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
-import { publishRecordEvent, publishResourceChange } from './event.service.js';
+import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
+import { lockWritableProject, lockWritableRow } from './lock.service.js';
 import {
   notifyStatusChanged,
   notifyTicketAssigned,
@@ -31,14 +33,7 @@ import {
 
 const CONTENT_FIELDS = ['title', 'description', 'photoUrls'];
 const TRIAGE_FIELDS = ['priority', 'category', 'assigneeId', 'dueAt'];
-const TICKET_DEFAULTS = {
-  description: '',
-  status: 'new',
-  priority: 'normal',
-  photoUrls: [],
-  assigneeId: null,
-  dueAt: null,
-};
+const TICKET_DEFAULTS = { description: '', status: 'new', priority: 'normal', assigneeId: null, dueAt: null };
 
 function assertCanUpdate(membership, ticket, fields) {
   if (hasAnyField(fields, CONTENT_FIELDS)) assertAllowed(canEditTicketContent(membership, ticket));
@@ -63,30 +58,34 @@ async function updateCounters(transaction, projectId, { from, to }) {
   await projectModel.incrementTicketCounters(transaction, projectId, { openCount, doneCount });
 }
 
-function replacePhotos(transaction, membership, ticket, previousUrls) {
-  const owner = { projectId: ticket.projectId, ticketId: ticket.id };
+function replacePhotos(transaction, membership, ticket, urls) {
   return replaceAttachments(transaction, membership, {
     field: 'photoUrls',
-    urls: ticket.photoUrls,
-    previousUrls,
-    owner,
+    urls,
+    previousUrls: ticket.photoUrls,
+    owner: { projectId: ticket.projectId, ticketId: ticket.id },
   });
 }
 
 async function recordStatusChange(transaction, membership, ticket, fromStatus) {
-  const { id: ticketId, projectId, status: toStatus } = ticket;
+  const { id: ticketId, panelId, projectId, assigneeId, status: toStatus } = ticket;
   const statusChange = { ticketId, fromStatus, toStatus, byId: membership.userId };
+  await statusChangeModel.insertStatusChange(transaction, statusChange);
   // A closed ticket keeps an assignee who is no longer staff; a reopened one must not.
-  if (ticket.assigneeId && CLOSED_TICKET_STATUSES.includes(fromStatus)) {
-    await accessModel.unassignOpenTicketsOfNonStaff(transaction, ticket.panelId, [ticket.assigneeId]);
+  if (assigneeId && CLOSED_TICKET_STATUSES.includes(fromStatus)) {
+    await accessModel.unassignOpenTicketsOfNonStaff(transaction, { panelId, userId: assigneeId });
   }
-  await awaitStatements([
-    notifyStatusChanged(transaction, membership, ticket),
-    statusChangeModel.insertStatusChange(transaction, statusChange),
-    publishRecordEvent(transaction, 'ticket.status', ticket),
-  ]);
-  // Last, because the project's other status changes wait from here until the commit.
   await updateCounters(transaction, projectId, { from: fromStatus, to: toStatus });
+}
+
+export async function getVisibleTicket(membership, ticketId, connection = db) {
+  return requireRecord(await ticketModel.findVisibleTicket(connection, membership, ticketId));
+}
+
+/** Starts a write to a ticket or its comments, and returns the ticket as it is under the lock. */
+export async function lockWritableTicket(transaction, membership, ticketId) {
+  await lockWritableRow(transaction, membership, 'tickets', ticketId);
+  return getVisibleTicket(membership, ticketId, transaction);
 }
 
 export async function listTickets(membership, filters) {
@@ -99,75 +98,61 @@ export async function listTickets(membership, filters) {
   return page;
 }
 
-export async function getVisibleTicket(membership, ticketId) {
-  return requireRecord(await ticketModel.findVisibleTicket(db, membership, ticketId));
-}
-
-export async function getVisibleTicketKeys(membership, ticketId) {
-  return requireRecord(await ticketModel.findVisibleTicketKeys(db, membership, ticketId));
-}
-
 export async function listStatusChanges(membership, ticketId) {
-  await getVisibleTicketKeys(membership, ticketId);
+  await getVisibleTicket(membership, ticketId);
   return toSinglePage(await statusChangeModel.listStatusChanges(db, ticketId));
 }
 
-export async function createTicket(membership, { idempotencyKey, ...fields }) {
-  await assertProjectVisible(membership, fields.projectId);
-  if (fields.assigneeId || fields.dueAt) assertAllowed(canTriageTickets(membership));
+export async function createTicket(membership, { idempotencyKey, photoUrls, ...fields }) {
   const { panelId, userId: authorId } = membership;
   const isFromClient = !isStaff(membership);
 
   const ticketId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
     const ticket = { ...TICKET_DEFAULTS, ...fields, id, panelId, authorId, isFromClient };
-    await lockWritableProjectShared(transaction, ticket.projectId);
+    await lockWritableProject(transaction, membership, ticket.projectId);
+    if (ticket.assigneeId || ticket.dueAt) assertAllowed(canTriageTickets(membership));
     if (ticket.assigneeId) await assertAssignable(transaction, ticket);
-    await awaitStatements([
-      publishResourceChange(transaction, 'ticket', ticket),
-      notifyTicketCreated(transaction, membership, ticket),
-      ticket.assigneeId && notifyTicketAssigned(transaction, membership, ticket),
-      // As late as possible, because the panel's other creates wait from here until the commit.
-      ticketModel.insertTicket(transaction, ticket),
-      updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status }),
-    ]);
-    await replacePhotos(transaction, membership, ticket, []);
+
+    const number = await ticketModel.incrementTicketSequence(transaction, panelId);
+    await ticketModel.insertTicket(transaction, { ...ticket, number });
+    await updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status });
+    await replacePhotos(transaction, membership, ticket, photoUrls);
+    await notifyTicketCreated(transaction, membership, ticket);
+    if (ticket.assigneeId) await notifyTicketAssigned(transaction, membership, ticket);
+    await publishChange(transaction, 'ticket', ticket);
   });
   return getVisibleTicket(membership, ticketId);
 }
 
 export async function updateTicket(membership, ticketId, fields) {
-  const visibleTicket = await getVisibleTicket(membership, ticketId);
-  assertCanUpdate(membership, visibleTicket, fields);
-
   await runTransaction(async (transaction) => {
-    await lockWritableTicket(transaction, visibleTicket);
-    // Read again under the lock: history and counters depend on the status that is being replaced.
-    const ticket = requireRecord(await ticketModel.findVisibleTicket(transaction, membership, ticketId));
+    const ticket = await lockWritableTicket(transaction, membership, ticketId);
+    assertCanUpdate(membership, ticket, fields);
     const changes = pickChangedFields(ticket, fields);
-    if (!hasAnyField(changes)) return;
-
     const updatedTicket = { ...ticket, ...changes };
+    if (!hasAnyField(changes)) return;
     if (changes.assigneeId) await assertAssignable(transaction, updatedTicket);
-    await ticketModel.updateTicket(transaction, ticket, changes);
-    await replacePhotos(transaction, membership, updatedTicket, ticket.photoUrls);
+
+    await ticketModel.updateTicket(transaction, ticket, omit(changes, ['photoUrls']));
+    if (changes.status) await recordStatusChange(transaction, membership, updatedTicket, ticket.status);
+    await replacePhotos(transaction, membership, ticket, changes.photoUrls);
 
     if (changes.assigneeId) await notifyTicketAssigned(transaction, membership, updatedTicket);
-    if (hasAnyField(changes, [...CONTENT_FIELDS, ...TRIAGE_FIELDS])) {
-      await publishResourceChange(transaction, 'ticket', ticket);
-    }
-    if (changes.status) await recordStatusChange(transaction, membership, updatedTicket, ticket.status);
+    if (changes.status) await notifyStatusChanged(transaction, membership, updatedTicket);
+    if (hasAnyField(omit(changes, ['status']))) await publishChange(transaction, 'ticket', ticket);
+    if (changes.status)
+      await publishEvent(transaction, SOCKET_EVENTS.statusChanged, { id: ticketId }, ticket);
   });
   return getVisibleTicket(membership, ticketId);
 }
 
-export async function deleteTicket(membership, ticketId) {
-  const ticket = await getVisibleTicketKeys(membership, ticketId);
-  assertAllowed(canDeleteTickets(membership));
+export function deleteTicket(membership, ticketId) {
+  return runTransaction(async (transaction) => {
+    const ticket = await lockWritableTicket(transaction, membership, ticketId);
+    assertAllowed(canDeleteTickets(membership));
 
-  await runTransaction(async (transaction) => {
-    await lockWritableTicket(transaction, ticket);
-    const { status } = requireRecord(await ticketModel.deleteTicket(transaction, ticketId));
-    await updateCounters(transaction, ticket.projectId, { from: status, to: null });
-    await publishResourceChange(transaction, 'ticket', ticket);
+    await ticketModel.deleteTicket(transaction, ticketId);
+    await updateCounters(transaction, ticket.projectId, { from: ticket.status, to: null });
+    await publishChange(transaction, 'ticket', ticket);
   });
 }

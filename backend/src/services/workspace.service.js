@@ -3,20 +3,22 @@ import { db, runTransaction } from '../config/database.js';
 import * as workspaceModel from '../models/workspace.model.js';
 import { ApiError, assertAllowed, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/pagination.js';
-import { lockMemberPanel } from './access.service.js';
-import { describeChange, publishChanges } from './event.service.js';
+import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
+import { lockPanel } from './lock.service.js';
 
-async function getVisibleWorkspace(membership, workspaceId) {
-  return requireRecord(await workspaceModel.findVisibleWorkspace(db, membership, workspaceId));
+async function getVisibleWorkspace(membership, workspaceId, connection = db) {
+  return requireRecord(await workspaceModel.findVisibleWorkspace(connection, membership, workspaceId));
+}
+
+async function lockWorkspace(transaction, membership, workspaceId) {
+  await lockPanel(transaction, membership);
+  return getVisibleWorkspace(membership, workspaceId, transaction);
 }
 
 async function publishWorkspaceChange(transaction, workspace) {
-  const clients = await workspaceModel.listWorkspaceClients(transaction, workspace);
-  await publishChanges(transaction, [
-    describeChange('workspace', workspace, STAFF_ROLES),
-    ...clients.map(({ userId }) => ({ resource: 'workspace', id: workspace.id, userIds: [userId] })),
-  ]);
+  const userIds = await workspaceModel.listWorkspaceClientIds(transaction, workspace);
+  await publishChange(transaction, 'workspace', workspace, { roles: STAFF_ROLES, userIds });
 }
 
 export async function listWorkspaces(membership) {
@@ -24,39 +26,34 @@ export async function listWorkspaces(membership) {
 }
 
 export async function createWorkspace(membership, { idempotencyKey, name, order }) {
-  assertAllowed(canManagePanel(membership));
-  const { panelId } = membership;
-
   const workspaceId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
-    await lockMemberPanel(transaction, membership);
-    await workspaceModel.insertWorkspace(transaction, { id, panelId, name });
-    if (order !== undefined)
-      await workspaceModel.moveWorkspace(transaction, { panelId, workspaceId: id, order });
-    await publishWorkspaceChange(transaction, { id, panelId });
-  });
-  return getVisibleWorkspace(membership, workspaceId);
-}
+    await lockPanel(transaction, membership);
+    assertAllowed(canManagePanel(membership));
 
-export async function updateWorkspace(membership, workspaceId, { name, order }) {
-  const workspace = await getVisibleWorkspace(membership, workspaceId);
-  assertAllowed(canManagePanel(membership));
-  const { panelId } = membership;
-
-  await runTransaction(async (transaction) => {
-    await lockMemberPanel(transaction, membership);
-    if (name !== undefined) await workspaceModel.renameWorkspace(transaction, workspaceId, name);
-    if (order !== undefined) await workspaceModel.moveWorkspace(transaction, { panelId, workspaceId, order });
+    const workspace = { id, panelId: membership.panelId, name };
+    await workspaceModel.insertWorkspace(transaction, workspace);
+    if (order !== undefined) await workspaceModel.moveWorkspace(transaction, workspace, order);
     await publishWorkspaceChange(transaction, workspace);
   });
   return getVisibleWorkspace(membership, workspaceId);
 }
 
-export async function deleteWorkspace(membership, workspaceId) {
-  const workspace = await getVisibleWorkspace(membership, workspaceId);
-  assertAllowed(canManagePanel(membership));
-
+export async function updateWorkspace(membership, workspaceId, { name, order }) {
   await runTransaction(async (transaction) => {
-    await lockMemberPanel(transaction, membership);
+    const workspace = await lockWorkspace(transaction, membership, workspaceId);
+    assertAllowed(canManagePanel(membership));
+
+    if (name !== undefined) await workspaceModel.renameWorkspace(transaction, workspaceId, name);
+    if (order !== undefined) await workspaceModel.moveWorkspace(transaction, workspace, order);
+    await publishWorkspaceChange(transaction, workspace);
+  });
+  return getVisibleWorkspace(membership, workspaceId);
+}
+
+export function deleteWorkspace(membership, workspaceId) {
+  return runTransaction(async (transaction) => {
+    const workspace = await lockWorkspace(transaction, membership, workspaceId);
+    assertAllowed(canManagePanel(membership));
     const workspaces = await workspaceModel.listVisibleWorkspaces(transaction, membership);
     if (workspaces.length === 1) throw new ApiError('last_workspace');
     if (await workspaceModel.hasProjects(transaction, workspace)) throw new ApiError('workspace_not_empty');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { db } from '../../src/config/database.js';
-import { publishChanges } from '../../src/services/event.service.js';
+import { publishChange } from '../../src/services/event.service.js';
 import { openSocket } from './socketClient.js';
 import { serverUrl } from './testServer.js';
 import { waitUntil } from './waitUntil.js';
@@ -15,7 +15,7 @@ export async function connectTestSocket(member) {
    */
   async function readFrames() {
     const sentinelId = randomUUID();
-    await publishChanges(db, [{ resource: 'sentinel', id: sentinelId, userIds: [member.id] }]);
+    await publishChange(db, 'sentinel', { id: sentinelId }, { userIds: [member.id] });
     await waitUntil(() => socket.closeCode || socket.frames.some((frame) => frame.payload.id === sentinelId));
     return socket.frames.splice(0).filter((frame) => frame.payload.resource !== 'sentinel');
   }

@@ -1,0 +1,46 @@
+// Every write starts with its locks, in this order: user, panel, projects, record. A request reads its
+// membership before it waits for a lock, so these functions check it again afterwards.
+import { compact, uniq } from 'es-toolkit';
+import * as lockModel from '../models/lock.model.js';
+import * as memberModel from '../models/member.model.js';
+import * as projectModel from '../models/project.model.js';
+import { ApiError, assertAllowed, requireRecord } from '../utils/errors.js';
+
+/** Starts a write to the panel's members, invites, workspaces or projects. These run one at a time. */
+export async function lockPanel(transaction, membership) {
+  await lockModel.lockRow(transaction, 'panels', membership.panelId);
+
+  const currentMembership = await memberModel.findMembership(transaction, membership);
+  if (!currentMembership) throw new ApiError('unauthenticated');
+  assertAllowed(currentMembership.role === membership.role);
+}
+
+/** Starts a write to a project's content. These run in parallel, but never during a change of access. */
+export async function lockWritableProject(transaction, membership, projectId) {
+  await lockModel.lockProjectShared(transaction, membership, projectId);
+
+  const access = requireRecord(await projectModel.findProjectAccess(transaction, membership, projectId));
+  assertAllowed(access.role === membership.role);
+  if (access.archived) throw new ApiError('project_archived');
+}
+
+/** A null in `projectIds` stands for content without a project, which the panel's lock guards. */
+export async function lockWritableProjects(transaction, membership, projectIds) {
+  if (projectIds.includes(null)) await lockPanel(transaction, membership);
+  for (const projectId of uniq(compact(projectIds)).sort()) {
+    await lockWritableProject(transaction, membership, projectId);
+  }
+}
+
+/** Starts a write to the row `id` of `table`, which belongs to a project. */
+export async function lockWritableRow(transaction, membership, table, id) {
+  const { projectId } = requireRecord(await lockModel.findRowProject(transaction, membership, table, id));
+  await lockWritableProject(transaction, membership, projectId);
+  await lockModel.lockRow(transaction, table, id);
+}
+
+/** Starts a change to a member's access, which concerns every project that accepts writes. */
+export async function lockPanelAndProjects(transaction, panelId) {
+  await lockModel.lockRow(transaction, 'panels', panelId);
+  await lockModel.lockProjectsExclusively(transaction, { panelId, archived: false });
+}
