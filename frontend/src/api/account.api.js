@@ -2,8 +2,12 @@ import { pick } from 'es-toolkit';
 import { meetingsChanged } from '../store/appEvents';
 import { accountReceived, selectAccount, selectToken, userPatched } from '../store/auth/session.slice';
 import { api } from './baseApi';
-import { announceMeetingChange, patchEndpointData, undoOnFailure } from './cacheUpdates';
+import { dispatchMeetingsChanged, patchCache, patchOptimistically } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
+
+const patchSettings = patchOptimistically((changes) =>
+  patchCache('getNotificationSettings', (settings) => Object.assign(settings, changes)),
+);
 
 // The session slice holds the account, so that a lost cache does not sign the user out.
 export const accountApi = api.injectEndpoints({
@@ -43,12 +47,9 @@ export const accountApi = api.injectEndpoints({
       query: (changes) => ({ method: 'PATCH', url: '/me/notification-settings', data: changes }),
       invalidatesTags: ['NotificationSettings'],
       onQueryStarted(changes, lifecycleApi) {
-        const patches = lifecycleApi.dispatch(
-          patchEndpointData('getNotificationSettings', (settings) => Object.assign(settings, changes)),
-        );
-        undoOnFailure(lifecycleApi.queryFulfilled, patches);
+        patchSettings(changes, lifecycleApi);
         // Muted meetings have no local reminders.
-        announceMeetingChange(changes, lifecycleApi);
+        dispatchMeetingsChanged(changes, lifecycleApi);
       },
     }),
   }),

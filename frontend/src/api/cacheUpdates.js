@@ -1,4 +1,3 @@
-import { createNextState, original } from '@reduxjs/toolkit';
 import { meetingsChanged } from '../store/appEvents';
 import { api } from './baseApi';
 
@@ -10,27 +9,31 @@ export function listCachedData(state, endpointName) {
     .filter((data) => data !== undefined);
 }
 
-/** Applies `recipe(draft)` to every cached entry of an endpoint, and returns the patches. */
-export function patchEndpointData(endpointName, recipe) {
-  return (dispatch, getState) =>
-    api.util
-      .selectCachedArgsForQuery(getState(), endpointName)
-      .map((queryArgument) => dispatch(api.util.updateQueryData(endpointName, queryArgument, recipe)));
+/**
+ * Applies `recipe(draft)` to the cached entry of `queryArgument` or, if that is omitted, to every cached
+ * entry of the endpoint. Dispatching it returns the patches, each of which has an `undo` method.
+ */
+export function patchCache(endpointName, recipe, queryArgument) {
+  return (dispatch, getState) => {
+    const queryArguments =
+      queryArgument === undefined
+        ? api.util.selectCachedArgsForQuery(getState(), endpointName)
+        : [queryArgument];
+    return queryArguments.map((argument) =>
+      dispatch(api.util.updateQueryData(endpointName, argument, recipe)),
+    );
+  };
 }
 
 /**
- * Applies a `recipe` that inserts or removes list items. A plain `updateQueryData` clones every item
- * whose index shifts, which would render all their rows again.
+ * Builds an `onQueryStarted` that dispatches `createPatch(argument, state)`, which returns a `patchCache`
+ * action, before the request. It undoes the patches if the request fails.
  */
-export function spliceListData(endpointName, queryArgument, recipe) {
-  return api.util.updateQueryData(endpointName, queryArgument, (draft) =>
-    createNextState(original(draft), recipe),
-  );
-}
-
-/** Reverts the optimistic `patches` if the mutation fails. */
-export function undoOnFailure(queryFulfilled, patches) {
-  queryFulfilled.catch(() => patches.forEach((patch) => patch.undo()));
+export function patchOptimistically(createPatch) {
+  return (argument, { dispatch, getState, queryFulfilled }) => {
+    const patches = dispatch(createPatch(argument, getState()));
+    queryFulfilled.catch(() => patches.forEach((patch) => patch.undo()));
+  };
 }
 
 /** Builds an `onQueryStarted` that dispatches `createAction(result, argument)` after a success. */
@@ -42,7 +45,7 @@ export function dispatchOnSuccess(createAction) {
 }
 
 /** `onQueryStarted` of a mutation that affects the device calendar or the local reminders. */
-export const announceMeetingChange = dispatchOnSuccess(() => meetingsChanged());
+export const dispatchMeetingsChanged = dispatchOnSuccess(() => meetingsChanged());
 
 /** Caches `record` as the result of an endpoint that takes the record's id. */
 export function cacheRecord(endpointName, record) {

@@ -1,7 +1,7 @@
 import { api } from './baseApi';
-import { dispatchOnSuccess, spliceListData } from './cacheUpdates';
+import { dispatchOnSuccess, patchCache } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
-import { CURSOR_PAGINATION, findPageItem, removePageItem } from './lists';
+import { CURSOR_PAGINATION, removePageItem, updatePageItem } from './lists';
 
 function getInvalidatedTags(result, error, { ticketId }) {
   return getChangedTags({ resource: 'comment', ticketId });
@@ -25,17 +25,14 @@ export const commentApi = api.injectEndpoints({
       }),
       invalidatesTags: getInvalidatedTags,
       onQueryStarted: dispatchOnSuccess((comment, { commentId, ticketId }) =>
-        api.util.updateQueryData('listComments', ticketId, (draft) => {
-          const cachedComment = findPageItem(draft, commentId);
-          if (cachedComment) Object.assign(cachedComment, comment);
-        }),
+        patchCache('listComments', (draft) => updatePageItem(draft, commentId, comment), ticketId),
       ),
     }),
     deleteComment: build.mutation({
       query: ({ commentId }) => ({ method: 'DELETE', url: `/comments/${commentId}` }),
       invalidatesTags: getInvalidatedTags,
       onQueryStarted: dispatchOnSuccess((result, { commentId, ticketId }) =>
-        spliceListData('listComments', ticketId, (draft) => removePageItem(draft, commentId)),
+        patchCache('listComments', (draft) => removePageItem(draft, commentId), ticketId),
       ),
     }),
   }),

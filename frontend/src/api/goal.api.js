@@ -1,5 +1,5 @@
 import { api } from './baseApi';
-import { patchEndpointData, undoOnFailure } from './cacheUpdates';
+import { patchCache, patchOptimistically } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
 import { getResponseItems } from './lists';
 
@@ -19,15 +19,12 @@ const goalApi = api.injectEndpoints({
     updateGoal: build.mutation({
       query: ({ goalId, ...changes }) => ({ method: 'PATCH', url: `/goals/${goalId}`, data: changes }),
       invalidatesTags: CHANGED_TAGS,
-      onQueryStarted({ goalId, ...changes }, { dispatch, queryFulfilled }) {
-        const patches = dispatch(
-          patchEndpointData('listGoals', (goals) => {
-            const goal = goals.find(({ id }) => id === goalId);
-            if (goal) Object.assign(goal, changes);
-          }),
-        );
-        undoOnFailure(queryFulfilled, patches);
-      },
+      onQueryStarted: patchOptimistically(({ goalId, ...changes }) =>
+        patchCache('listGoals', (goals) => {
+          const goal = goals.find(({ id }) => id === goalId);
+          if (goal) Object.assign(goal, changes);
+        }),
+      ),
     }),
     deleteGoal: build.mutation({
       query: (goalId) => ({ method: 'DELETE', url: `/goals/${goalId}` }),

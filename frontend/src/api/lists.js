@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-/** `infiniteQueryOptions` of a list that takes `cursor` and answers `nextCursor`. */
+/** `infiniteQueryOptions` of a list that takes `cursor` and returns `nextCursor`. */
 export const CURSOR_PAGINATION = {
   initialPageParam: null,
   getNextPageParam: (lastPage) => lastPage.nextCursor,
@@ -16,6 +16,11 @@ export const getPageItems = weakMapMemoize((data) => data?.pages.flatMap((page) 
 
 export function findPageItem(data, itemId) {
   return data.pages.flatMap((page) => page.items).find(({ id }) => id === itemId);
+}
+
+export function updatePageItem(draft, itemId, changes) {
+  const item = findPageItem(draft, itemId);
+  if (item) Object.assign(item, changes);
 }
 
 export function removePageItem(draft, itemId) {

@@ -1,18 +1,20 @@
 import { selectUserId } from '../store/auth/session.slice';
 import { api } from './baseApi';
-import { announceMeetingChange, undoOnFailure } from './cacheUpdates';
+import { dispatchMeetingsChanged, patchCache, patchOptimistically } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
 import { getResponseItems } from './lists';
 
 const CHANGED_TAGS = getChangedTags({ resource: 'meeting' });
 
-function patchCachedAttendance({ meetingId, userId, changes }) {
-  return api.util.updateQueryData('getMeeting', meetingId, (meeting) => {
-    Object.assign(meeting.attendance, changes);
-    const participant = meeting.participants.find(({ user }) => user.id === userId);
-    if (participant) participant.rsvpStatus = meeting.attendance.rsvpStatus;
-  });
+function applyAttendance(meeting, userId, changes) {
+  Object.assign(meeting.attendance, changes);
+  const participant = meeting.participants.find(({ user }) => user.id === userId);
+  if (participant) participant.rsvpStatus = meeting.attendance.rsvpStatus;
 }
+
+const patchAttendance = patchOptimistically(({ meetingId, scope, ...changes }, state) =>
+  patchCache('getMeeting', (meeting) => applyAttendance(meeting, selectUserId(state), changes), meetingId),
+);
 
 const meetingApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -35,7 +37,7 @@ const meetingApi = api.injectEndpoints({
     createMeeting: build.mutation({
       query: (data) => ({ method: 'POST', url: '/meetings', data }),
       invalidatesTags: CHANGED_TAGS,
-      onQueryStarted: announceMeetingChange,
+      onQueryStarted: dispatchMeetingsChanged,
     }),
     updateMeeting: build.mutation({
       query: ({ meetingId, scope, ...changes }) => ({
@@ -45,7 +47,7 @@ const meetingApi = api.injectEndpoints({
         data: changes,
       }),
       invalidatesTags: CHANGED_TAGS,
-      onQueryStarted: announceMeetingChange,
+      onQueryStarted: dispatchMeetingsChanged,
     }),
     deleteMeeting: build.mutation({
       query: ({ meetingId, scope }) => ({
@@ -54,7 +56,7 @@ const meetingApi = api.injectEndpoints({
         params: { scope },
       }),
       invalidatesTags: CHANGED_TAGS,
-      onQueryStarted: announceMeetingChange,
+      onQueryStarted: dispatchMeetingsChanged,
     }),
     updateAttendance: build.mutation({
       query: ({ meetingId, scope, ...changes }) => ({
@@ -64,11 +66,9 @@ const meetingApi = api.injectEndpoints({
         data: changes,
       }),
       invalidatesTags: CHANGED_TAGS,
-      onQueryStarted({ meetingId, scope, ...changes }, lifecycleApi) {
-        const { dispatch, getState, queryFulfilled } = lifecycleApi;
-        const userId = selectUserId(getState());
-        undoOnFailure(queryFulfilled, [dispatch(patchCachedAttendance({ meetingId, userId, changes }))]);
-        announceMeetingChange(changes, lifecycleApi);
+      onQueryStarted(argument, lifecycleApi) {
+        patchAttendance(argument, lifecycleApi);
+        dispatchMeetingsChanged(argument, lifecycleApi);
       },
     }),
   }),

@@ -1,5 +1,5 @@
 import { api } from './baseApi';
-import { dispatchOnSuccess, spliceListData } from './cacheUpdates';
+import { dispatchOnSuccess, patchCache } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
 import { CURSOR_PAGINATION, removePageItem } from './lists';
 
@@ -17,7 +17,7 @@ export const messageApi = api.injectEndpoints({
       query: ({ messageId }) => ({ method: 'DELETE', url: `/messages/${messageId}` }),
       invalidatesTags: (result, error, { projectId }) => getChangedTags({ resource: 'message', projectId }),
       onQueryStarted: dispatchOnSuccess((result, { messageId, projectId }) =>
-        spliceListData('listMessages', projectId, (draft) => removePageItem(draft, messageId)),
+        patchCache('listMessages', (draft) => removePageItem(draft, messageId), projectId),
       ),
     }),
   }),

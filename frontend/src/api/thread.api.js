@@ -1,7 +1,8 @@
 // A thread is a ticket's comments or a project's chat. The offline queue creates the records of both.
+import { createNextState, original } from '@reduxjs/toolkit';
 import { pick } from 'es-toolkit';
 import { api } from './baseApi';
-import { spliceListData } from './cacheUpdates';
+import { patchCache } from './cacheUpdates';
 import { commentApi } from './comment.api';
 import { sendRequest } from './httpClient';
 import { findPageItem } from './lists';
@@ -28,7 +29,10 @@ export function createThreadMessage({ threadType, threadId, ...message }) {
   return sendRequest({ method: 'POST', url: getUrl(threadId), data });
 }
 
-/** Keeps the pages newest first. A record older than every loaded page arrives with its own page. */
+/**
+ * Inserts `record` so that the pages stay ordered newest first. A record that is older than every loaded
+ * page is skipped, because it is fetched with a later page.
+ */
 function insertRecord(draft, record) {
   if (findPageItem(draft, record.id)) return;
 
@@ -44,7 +48,9 @@ export function insertThreadMessage(threadType, record) {
   return async (dispatch, getState) => {
     const { listEndpoint, threadIdField } = THREAD_TYPES[threadType];
     const threadId = record[threadIdField];
-    const insertion = spliceListData(listEndpoint.name, threadId, (draft) => insertRecord(draft, record));
+    // Patching the draft itself would clone every record whose index shifts; this keeps their identity.
+    const recipe = (draft) => createNextState(original(draft), (data) => insertRecord(data, record));
+    const insertion = patchCache(listEndpoint.name, recipe, threadId);
     dispatch(insertion);
 
     // A response in flight may predate `record`, and replaces the cached pages when it arrives.

@@ -4,11 +4,11 @@ import {
   cacheRecord,
   dispatchOnSuccess,
   listCachedData,
-  patchEndpointData,
-  undoOnFailure,
+  patchCache,
+  patchOptimistically,
 } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
-import { CURSOR_PAGINATION, findPageItem, getPageItems, getResponseItems, removePageItem } from './lists';
+import { CURSOR_PAGINATION, getPageItems, getResponseItems, removePageItem, updatePageItem } from './lists';
 
 /** Joins array values with commas, and omits filters that are empty or false. */
 function serializeFilters(filters = {}) {
@@ -29,13 +29,8 @@ export function findListedTicket(state, ticketId) {
 /** Assigns `changes` to every cached copy of a ticket, and returns the patches. */
 export function patchCachedTicket(ticketId, changes) {
   return (dispatch) => [
-    dispatch(api.util.updateQueryData('getTicket', ticketId, (ticket) => Object.assign(ticket, changes))),
-    ...dispatch(
-      patchEndpointData('listTickets', (draft) => {
-        const ticket = findPageItem(draft, ticketId);
-        if (ticket) Object.assign(ticket, changes);
-      }),
-    ),
+    ...dispatch(patchCache('getTicket', (ticket) => Object.assign(ticket, changes), ticketId)),
+    ...dispatch(patchCache('listTickets', (draft) => updatePageItem(draft, ticketId, changes))),
   ];
 }
 
@@ -71,15 +66,13 @@ const ticketApi = api.injectEndpoints({
         data: changes,
       }),
       invalidatesTags: (ticket, error, { ticketId }) => getChangedTags({ resource: 'ticket', id: ticketId }),
-      onQueryStarted({ ticketId, ...changes }, { dispatch, queryFulfilled }) {
-        undoOnFailure(queryFulfilled, dispatch(patchCachedTicket(ticketId, changes)));
-      },
+      onQueryStarted: patchOptimistically(({ ticketId, ...changes }) => patchCachedTicket(ticketId, changes)),
     }),
     deleteTicket: build.mutation({
       query: (ticketId) => ({ method: 'DELETE', url: `/tickets/${ticketId}` }),
       invalidatesTags: (result, error, ticketId) => getChangedTags({ resource: 'ticket', id: ticketId }),
       onQueryStarted: dispatchOnSuccess((result, ticketId) =>
-        patchEndpointData('listTickets', (draft) => removePageItem(draft, ticketId)),
+        patchCache('listTickets', (draft) => removePageItem(draft, ticketId)),
       ),
     }),
   }),

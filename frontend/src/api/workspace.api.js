@@ -1,6 +1,6 @@
 import { remove } from 'es-toolkit';
 import { api } from './baseApi';
-import { patchEndpointData, undoOnFailure } from './cacheUpdates';
+import { patchCache, patchOptimistically } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
 import { getResponseItems } from './lists';
 
@@ -32,15 +32,12 @@ const workspaceApi = api.injectEndpoints({
         data: { order },
       }),
       invalidatesTags: CHANGED_TAGS,
-      onQueryStarted({ workspaceId, order }, { dispatch, queryFulfilled }) {
-        const patches = dispatch(
-          patchEndpointData('listWorkspaces', (workspaces) => {
-            const movedWorkspaces = remove(workspaces, ({ id }) => id === workspaceId);
-            workspaces.splice(order, 0, ...movedWorkspaces);
-          }),
-        );
-        undoOnFailure(queryFulfilled, patches);
-      },
+      onQueryStarted: patchOptimistically(({ workspaceId, order }) =>
+        patchCache('listWorkspaces', (workspaces) => {
+          const movedWorkspaces = remove(workspaces, ({ id }) => id === workspaceId);
+          workspaces.splice(order, 0, ...movedWorkspaces);
+        }),
+      ),
     }),
     deleteWorkspace: build.mutation({
       query: (workspaceId) => ({ method: 'DELETE', url: `/workspaces/${workspaceId}` }),

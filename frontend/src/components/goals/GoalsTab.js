@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useListGoalsQuery, useUpdateGoalMutation } from '../../api/goal.api';
 import { useMembership } from '../../hooks/useMembership';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { triggerHaptic } from '../../utils/haptics';
-import { showErrorToast } from '../../utils/toast';
+import { runAction } from '../../utils/runAction';
 import LinkedText from '../messages/LinkedText';
 import BottomSheet from '../ui/BottomSheet';
 import EmptyState from '../ui/EmptyState';
@@ -34,8 +33,7 @@ export default function GoalsTab({ project }) {
 
   const toggleGoal = useCallback(
     (goal) => {
-      triggerHaptic();
-      updateGoal({ goalId: goal.id, done: !goal.done }).unwrap().catch(showErrorToast);
+      runAction(() => updateGoal({ goalId: goal.id, done: !goal.done }).unwrap(), { isOptimistic: true });
     },
     [updateGoal],
   );

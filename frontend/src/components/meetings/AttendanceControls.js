@@ -1,8 +1,7 @@
 import { RSVP_STATUSES } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
 import { useUpdateAttendanceMutation } from '../../api/meeting.api';
-import { triggerHaptic } from '../../utils/haptics';
-import { showErrorToast } from '../../utils/toast';
+import { runAction } from '../../utils/runAction';
 import MeetingSyncRow from '../sync/MeetingSyncRow';
 import FormField from '../ui/FormField';
 import ListGroup from '../ui/ListGroup';
@@ -10,7 +9,7 @@ import SegmentedControl from '../ui/SegmentedControl';
 import ReminderRow from './ReminderRow';
 import { useSeriesScope } from './useSeriesScope';
 
-/** The signed-in participant's own answer, reminder and sync toggle. */
+/** The signed-in participant's own RSVP, reminder and sync toggle. */
 export default function AttendanceControls({ meeting, isDisabled }) {
   const { t } = useTranslation();
   const [updateAttendance] = useUpdateAttendanceMutation();
@@ -19,13 +18,11 @@ export default function AttendanceControls({ meeting, isDisabled }) {
   const hasDeclined = attendance.rsvpStatus === 'declined';
 
   async function changeAttendance(changes) {
-    try {
-      const scope = await requestScope(meeting);
-      triggerHaptic();
-      await updateAttendance({ meetingId: meeting.id, scope, ...changes }).unwrap();
-    } catch (error) {
-      showErrorToast(error);
-    }
+    const scope = await requestScope(meeting).catch(() => null);
+    if (!scope) return;
+    runAction(() => updateAttendance({ meetingId: meeting.id, scope, ...changes }).unwrap(), {
+      isOptimistic: true,
+    });
   }
 
   return (

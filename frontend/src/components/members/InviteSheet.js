@@ -2,7 +2,7 @@ import { isStaff } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useResendInviteMutation } from '../../api/invite.api';
-import { showErrorToast, showToast } from '../../utils/toast';
+import { runAction } from '../../utils/runAction';
 import AppText from '../ui/AppText';
 import BottomSheet from '../ui/BottomSheet';
 import Chip from '../ui/Chip';
@@ -15,9 +15,7 @@ export default function InviteSheet({ invite, isExpired, projectsText, isVisible
   const roleText = t(`members.roles.${invite.role}`);
 
   function handleResend() {
-    resendInvite(invite.id)
-      .unwrap()
-      .then(() => showToast(t('members.invite.sentTitle')), showErrorToast);
+    runAction(() => resendInvite(invite.id).unwrap(), { successText: t('members.invite.sentTitle') });
   }
 
   function handleRevoke() {

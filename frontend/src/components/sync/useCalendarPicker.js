@@ -4,7 +4,7 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { useServices } from '../../hooks/useServices';
 import { refreshCalendarAccess } from '../../services/sync/meetingSync.thunks';
 import { calendarChosen } from '../../store/sync/meetingSync.slice';
-import { triggerHaptic } from '../../utils/haptics';
+import { runAction } from '../../utils/runAction';
 import { showErrorToast } from '../../utils/toast';
 import CalendarSheet from './CalendarSheet';
 
@@ -29,27 +29,22 @@ export function useCalendarPicker() {
   }
 
   function chooseCalendar(calendarId) {
-    triggerHaptic();
     dispatch(calendarChosen(calendarId));
     onChosen?.();
   }
 
   async function createCalendar(fields) {
-    try {
-      const calendarId = await deviceCalendar.createLocalCalendar(fields);
-      await dispatch(refreshCalendarAccess());
-      chooseCalendar(calendarId);
-    } catch (error) {
-      showErrorToast(error);
-    }
+    const calendarId = await deviceCalendar.createLocalCalendar(fields);
+    await dispatch(refreshCalendarAccess());
+    chooseCalendar(calendarId);
   }
 
   const pickerSheet = (
     <CalendarSheet
       {...sheet.props}
       canCreateCalendar={canCreateCalendar}
-      onChoose={chooseCalendar}
-      onCreate={createCalendar}
+      onChoose={(calendarId) => runAction(() => chooseCalendar(calendarId))}
+      onCreate={(fields) => runAction(() => createCalendar(fields))}
     />
   );
 

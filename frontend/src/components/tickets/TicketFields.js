@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useUpdateTicketMutation } from '../../api/ticket.api';
 import { theme } from '../../constants/theme';
 import { useMembership } from '../../hooks/useMembership';
-import { triggerHaptic } from '../../utils/haptics';
-import { showErrorToast } from '../../utils/toast';
+import { runAction } from '../../utils/runAction';
 import AssigneePill from './AssigneePill';
 import DueDatePill from './DueDatePill';
 import TicketEnumPill from './TicketEnumPill';
@@ -17,9 +16,7 @@ export default function TicketFields({ ticket, isReadOnly }) {
   const canTriage = !isReadOnly && canTriageTickets(membership);
 
   function saveChanges(changes) {
-    updateTicket({ ticketId: ticket.id, ...changes })
-      .unwrap()
-      .then(triggerHaptic, showErrorToast);
+    runAction(() => updateTicket({ ticketId: ticket.id, ...changes }).unwrap());
   }
 
   return (

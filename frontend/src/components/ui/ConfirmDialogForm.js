@@ -3,14 +3,13 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
-import { triggerHaptic } from '../../utils/haptics';
-import { showErrorToast } from '../../utils/toast';
+import { runAction } from '../../utils/runAction';
 import Button from './Button';
 import FormInput from './FormInput';
 
 /**
  * Scrolls `children` and the name input above fixed buttons. Closes the dialog when `onConfirm(typedName)`
- * resolves. A rejection is toasted and keeps it open.
+ * resolves. If it rejects, the dialog stays open and a toast shows the error.
  */
 export default function ConfirmDialogForm({
   confirmLabel,
@@ -36,13 +35,7 @@ export default function ConfirmDialogForm({
 
   async function handleConfirm() {
     setIsPending(true);
-    try {
-      await onConfirm(typedName);
-      triggerHaptic();
-      onClose();
-    } catch (error) {
-      showErrorToast(error);
-    }
+    if (await runAction(() => onConfirm(typedName))) onClose();
     setIsPending(false);
   }
 

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useMoveWorkspaceMutation } from '../../api/workspace.api';
 import { theme } from '../../constants/theme';
-import { triggerHaptic } from '../../utils/haptics';
-import { showErrorToast } from '../../utils/toast';
+import { runAction } from '../../utils/runAction';
 import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';
 
@@ -13,8 +12,7 @@ export default function WorkspaceOrderRow({ workspace, index, workspaceCount }) 
   const { id, name } = workspace;
 
   function moveToIndex(order) {
-    triggerHaptic();
-    moveWorkspace({ workspaceId: id, order }).unwrap().catch(showErrorToast);
+    runAction(() => moveWorkspace({ workspaceId: id, order }).unwrap(), { isOptimistic: true });
   }
 
   const buttons = (

@@ -2,8 +2,7 @@ import { getTextLength, TEXT_RULES } from '@kwitek/common';
 import { without } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { triggerHaptic } from '../../utils/haptics';
-import { showErrorToast } from '../../utils/toast';
+import { runAction } from '../../utils/runAction';
 import { useDraft } from '../useDraft';
 import { useUploads } from '../useUploads';
 
@@ -43,15 +42,11 @@ export function useComposer({ draftKey, initialContent = EMPTY_CONTENT, onSend }
 
   async function sendContent() {
     setIsSending(true);
-    try {
-      await onSend({ ...content, text });
-      triggerHaptic();
+    if (await runAction(() => onSend({ ...content, text }))) {
       // `onSend` may have unmounted the composer, in which case the effect no longer runs.
       clearDraft();
       // `isInternal` stays, so that the follow-up to a note does not reach a client.
       updateContent({ text: '', photoUrls: [] });
-    } catch (error) {
-      showErrorToast(error);
     }
     setIsSending(false);
   }

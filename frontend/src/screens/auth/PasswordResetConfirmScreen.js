@@ -8,7 +8,8 @@ import ResetCodeInput from '../../components/auth/ResetCodeInput';
 import SubmitButton from '../../components/auth/SubmitButton';
 import Button from '../../components/ui/Button';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { showErrorToast, showToast } from '../../utils/toast';
+import { runAction } from '../../utils/runAction';
+import { showToast } from '../../utils/toast';
 
 export default function PasswordResetConfirmScreen({ navigation, route }) {
   const { email } = route.params;
@@ -31,13 +32,10 @@ export default function PasswordResetConfirmScreen({ navigation, route }) {
   }
 
   async function resendCode() {
-    try {
-      await requestPasswordReset({ email }).unwrap();
-      form.resetField('code');
-      showToast(t('auth.reset.codeResent'));
-    } catch (error) {
-      showErrorToast(error);
-    }
+    const isSent = await runAction(() => requestPasswordReset({ email }).unwrap(), {
+      successText: t('auth.reset.codeResent'),
+    });
+    if (isSent) form.resetField('code');
   }
 
   return (

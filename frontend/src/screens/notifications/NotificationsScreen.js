@@ -17,8 +17,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { readNotification } from '../../services/notifications/notification.thunks';
 import { openNotificationTarget } from '../../services/notifications/notificationTarget';
-import { triggerHaptic } from '../../utils/haptics';
-import { showErrorToast } from '../../utils/toast';
+import { runAction } from '../../utils/runAction';
 
 export default function NotificationsScreen() {
   const { t } = useTranslation();
@@ -38,8 +37,7 @@ export default function NotificationsScreen() {
   );
 
   function handleMarkAllRead() {
-    triggerHaptic();
-    markAllRead().unwrap().catch(showErrorToast);
+    runAction(() => markAllRead().unwrap(), { isOptimistic: true });
   }
 
   function renderItem({ item, index }) {

@@ -12,8 +12,7 @@ import ScreenHeader from '../../components/ui/ScreenHeader';
 import SwitchRow from '../../components/ui/SwitchRow';
 import { useIsNotificationPermissionDenied } from '../../hooks/notifications/useIsNotificationPermissionDenied';
 import { useAccount } from '../../hooks/useAccount';
-import { triggerHaptic } from '../../utils/haptics';
-import { showErrorToast } from '../../utils/toast';
+import { runAction } from '../../utils/runAction';
 
 export default function NotificationSettingsScreen() {
   const { t } = useTranslation();
@@ -26,10 +25,7 @@ export default function NotificationSettingsScreen() {
   const receivesReleases = !panels.every(isStaff);
 
   function saveSetting(name, isEnabled) {
-    triggerHaptic();
-    updateSettings({ [name]: isEnabled })
-      .unwrap()
-      .catch(showErrorToast);
+    runAction(() => updateSettings({ [name]: isEnabled }).unwrap(), { isOptimistic: true });
   }
 
   function renderSwitch(name, icon) {

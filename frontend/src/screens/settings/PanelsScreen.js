@@ -12,7 +12,7 @@ import SelectionMark from '../../components/ui/SelectionMark';
 import { theme } from '../../constants/theme';
 import { useSessionActions } from '../../hooks/auth/useSessionActions';
 import { useAccount } from '../../hooks/useAccount';
-import { showErrorToast, showToast } from '../../utils/toast';
+import { runAction } from '../../utils/runAction';
 
 export default function PanelsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -26,13 +26,10 @@ export default function PanelsScreen({ navigation }) {
     if (panel.id === currentPanel.id) return;
 
     setPendingPanelId(panel.id);
-    try {
-      await switchPanel(panel.id);
-      showToast(t('settings.panels.switched', { panel: panel.name }));
-    } catch (error) {
-      showErrorToast(error);
-      setPendingPanelId(null);
-    }
+    const isSwitched = await runAction(() => switchPanel(panel.id), {
+      successText: t('settings.panels.switched', { panel: panel.name }),
+    });
+    if (!isSwitched) setPendingPanelId(null);
   }
 
   function renderStatus({ id, unreadCount }) {

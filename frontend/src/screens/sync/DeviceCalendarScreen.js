@@ -11,13 +11,17 @@ import ScreenHeader from '../../components/ui/ScreenHeader';
 import { theme } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { selectSyncStatus } from '../../store/sync/meetingSync.selectors';
-import { showErrorToast } from '../../utils/toast';
+import { runAction } from '../../utils/runAction';
 
 export default function DeviceCalendarScreen() {
   const { t } = useTranslation();
   const { user } = useAccount();
   const status = useSelector(selectSyncStatus);
   const [updateAccount] = useUpdateAccountMutation();
+
+  function saveSyncAll(syncAllMeetings) {
+    runAction(() => updateAccount({ syncAllMeetings }).unwrap(), { isOptimistic: true });
+  }
 
   return (
     <FormScreen header={<ScreenHeader title={t('sync.title')} />}>
@@ -33,7 +37,7 @@ export default function DeviceCalendarScreen() {
           isChecked={user.syncAllMeetings}
           hasCalendarRow
           status={status === 'setupRequired' && !user.syncAllMeetings ? 'off' : status}
-          onChange={(syncAllMeetings) => updateAccount({ syncAllMeetings }).unwrap().catch(showErrorToast)}
+          onChange={saveSyncAll}
         />
       </ListGroup>
       <AppText variant="secondary" color="textMuted">

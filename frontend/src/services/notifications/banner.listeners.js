@@ -1,10 +1,9 @@
+import { PUSH_DATA_FIELDS, SOCKET_EVENTS } from '@kwitek/common';
 import { pick } from 'es-toolkit';
 import { pushReceived, socketEventReceived } from '../../store/appEvents';
 import { selectActiveTargetId } from '../../store/appStatus.slice';
 import { selectIsSignedIn } from '../../store/auth/session.slice';
 import { selectHasLocalReminder } from '../../store/sync/meetingSync.selectors';
-
-const PUSH_DATA_FIELDS = ['id', 'type', 'template', 'panelId', 'projectId', 'targetId', 'params'];
 
 function shouldShowBanner(state, { template, targetId, params }) {
   if (targetId && targetId === selectActiveTargetId(state)) return false;
@@ -31,7 +30,8 @@ export function registerBannerListeners(startListening) {
     effect: ({ payload: push }, listenerApi) => showBanner(push, listenerApi),
   });
   startListening({
-    predicate: (action) => socketEventReceived.match(action) && action.payload.event === 'notification.new',
+    predicate: (action) =>
+      socketEventReceived.match(action) && action.payload.event === SOCKET_EVENTS.notificationCreated,
     effect(action, listenerApi) {
       const notification = action.payload.payload;
       const data = pick(notification, PUSH_DATA_FIELDS);

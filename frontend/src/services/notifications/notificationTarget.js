@@ -1,26 +1,24 @@
+import { NOTIFICATION_TEMPLATES } from '@kwitek/common';
 import { StackActions } from '@react-navigation/native';
-import { isEqual, omit } from 'es-toolkit';
+import { isEqual, omit, pick } from 'es-toolkit';
 import { navigationRef } from '../../utils/navigationRef';
 
-function getNotificationRoute({ type, template, projectId, targetId, params }) {
-  switch (template) {
-    case 'comment':
-    case 'internal_note':
-      return { name: 'TicketDetail', params: { ticketId: targetId, commentId: params.commentId } };
+function getNotificationRoute({ template, projectId, targetId, params }) {
+  // A newer server can send a template that this version of the app does not know.
+  const target = NOTIFICATION_TEMPLATES[template]?.target;
+  switch (target) {
+    case 'ticket':
+      return { name: 'TicketDetail', params: { ticketId: targetId, ...pick(params, ['commentId']) } };
     case 'chat':
-      return { name: 'ProjectDetail', params: { projectId, tab: 'chat' } };
-    case 'release':
-      return { name: 'ProjectDetail', params: { projectId, tab: 'releases' } };
-    case 'goal_due':
-      return { name: 'ProjectDetail', params: { projectId, tab: 'goals' } };
-    // The reader can no longer open these meetings.
-    case 'meeting_cancelled':
-    case 'meeting_removed':
+    case 'goals':
+    case 'releases':
+      return { name: 'ProjectDetail', params: { projectId, tab: target } };
+    case 'meeting':
+      return { name: 'MeetingDetail', params: { meetingId: targetId } };
+    case 'calendar':
       return { name: 'Tabs', params: { screen: 'Calendar' } };
     default:
-      return type === 'meeting'
-        ? { name: 'MeetingDetail', params: { meetingId: targetId } }
-        : { name: 'TicketDetail', params: { ticketId: targetId } };
+      return { name: 'Tabs', params: { screen: 'Notifications' } };
   }
 }
 

@@ -1,3 +1,4 @@
+import { SOCKET_CLOSE_CODES } from '@kwitek/common';
 import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import { noop, random } from 'es-toolkit';
 import ReconnectingWebSocket from 'reconnecting-websocket';
@@ -15,10 +16,8 @@ import {
 import { connectivityChanged, selectIsOffline } from '../../store/appStatus.slice';
 import { selectToken } from '../../store/auth/session.slice';
 
-const SESSION_ENDED_CLOSE_CODE = 4401;
-
-// React Native's WebSocket has no heartbeat, so a socket can die unnoticed in the background or on a
-// change of network. These actions replace it.
+// React Native's WebSocket has no heartbeat, so a connection that is lost in the background or on a change
+// of network may emit no close event. The socket is therefore replaced after each of these actions.
 const isReconnectTrigger = isAnyOf(
   appStarted,
   appForegrounded,
@@ -42,7 +41,7 @@ function openSocket({ apiUrl, token, dispatch }) {
   socket.onopen = () => dispatch(connectionRestored());
   socket.onmessage = ({ data }) => dispatch(socketEventReceived(JSON.parse(data)));
   socket.onclose = ({ code }) =>
-    dispatch(code === SESSION_ENDED_CLOSE_CODE ? tokenRejected({ token }) : connectionFailed());
+    dispatch(code === SOCKET_CLOSE_CODES.sessionEnded ? tokenRejected({ token }) : connectionFailed());
 
   return () => {
     Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
@@ -50,7 +49,7 @@ function openSocket({ apiUrl, token, dispatch }) {
   };
 }
 
-/** Keeps one socket open while a user is signed in, and returns a function that stops. */
+/** Keeps one socket open while a user is signed in, and returns a function that disconnects. */
 export function connectRealtime({ apiUrl, store }) {
   let closeSocket = noop;
 

@@ -1,3 +1,4 @@
+import { SOCKET_EVENTS } from '@kwitek/common';
 import { isAnyOf } from '@reduxjs/toolkit';
 import { without } from 'es-toolkit';
 import debounce from 'es-toolkit/compat/debounce';
@@ -19,18 +20,18 @@ const MAX_REFETCH_DELAY_MS = 3000;
 /** Writes the record that an event carries to the cache, and returns the tags that the event makes stale. */
 function applySocketEvent(dispatch, { event, payload }) {
   switch (event) {
-    case 'comment.new':
+    case SOCKET_EVENTS.commentCreated:
       dispatch(receiveMessage('comment', payload));
       return ['TicketList', { type: 'Ticket', id: payload.ticketId }];
-    case 'chat.message':
+    case SOCKET_EVENTS.messageCreated:
       dispatch(receiveMessage('chat', payload));
       return [];
-    case 'ticket.status':
+    case SOCKET_EVENTS.statusChanged:
       dispatch(patchCachedTicket(payload.id, { status: payload.status }));
       return getChangedTags({ resource: 'ticket', id: payload.id });
-    case 'notification.new':
+    case SOCKET_EVENTS.notificationCreated:
       return getChangedTags({ resource: 'notification' });
-    case 'resource.changed':
+    case SOCKET_EVENTS.resourceChanged:
       if (payload.resource !== 'access') return getChangedTags(payload);
       dispatch(expireCache());
       return ['OwnMeetings'];
