@@ -52,14 +52,21 @@ test('does not count a dash towards the length of the code', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Use at least 8 characters');
 });
 
-test('shows an unknown code as a field error until the code is edited', async () => {
-  mockApi.onPost(ACCEPT_URL).reply(403, { code: 'invite_invalid' });
-  await submitInvite();
-  expect(screen.getByText('This invite code is not valid')).toBeOnTheScreen();
+describe('the error of an unknown code', () => {
+  beforeEach(async () => {
+    mockApi.onPost(ACCEPT_URL).reply(403, { code: 'invite_invalid' });
+    await submitInvite();
+  });
 
-  await enterText('Invite code', 'k7mq-4xr');
+  test('is shown under the field', () => {
+    expect(screen.getByText('This invite code is not valid')).toBeOnTheScreen();
+  });
 
-  expect(screen.queryByText('This invite code is not valid')).toBeNull();
+  test('is cleared when the code is edited', async () => {
+    await enterText('Invite code', 'k7mq-4xr');
+
+    expect(screen.queryByText('This invite code is not valid')).toBeNull();
+  });
 });
 
 test('shows the error for an expired invite', async () => {

@@ -73,11 +73,17 @@ test('returns to Sign in with the address filled in', async () => {
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(EMAIL);
 });
 
-test('clears the invalidated code when a new one is requested', async () => {
-  await renderWithCode('481902');
+describe('Send a new code', () => {
+  beforeEach(async () => {
+    await renderWithCode('481902');
+    await pressButton('Send a new code');
+  });
 
-  await pressButton('Send a new code');
+  test('requests a code for the same address', () => {
+    expect(listRequests('POST', '/auth/reset/request')[0].body).toEqual({ email: EMAIL });
+  });
 
-  expect(listRequests('POST', '/auth/reset/request')[0].body).toEqual({ email: EMAIL });
-  expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('');
+  test('clears the invalidated code', () => {
+    expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('');
+  });
 });

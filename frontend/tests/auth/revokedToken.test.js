@@ -11,7 +11,7 @@ import { renderApp } from '../helpers/renderApp';
 import { renderComponent } from '../helpers/renderScreen';
 import { signInAs, signOutUser } from '../helpers/sessionSteps';
 
-const NOTICE_TITLE = 'You were signed out';
+const EXPLANATION_TITLE = 'You were signed out';
 
 function requestPanelSwitch(store) {
   return runAndSettle(() => store.dispatch(switchPanel('panel-2')).catch(noop));
@@ -23,38 +23,46 @@ test('explains a revoked token on the sign-in screen and fills in the address, a
 
   await restartApp();
 
-  expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+  expect(screen.getByText(EXPLANATION_TITLE)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('olga@example.com')).toBeOnTheScreen();
 });
 
-test('shows no notice after a later sign-in and sign-out', async () => {
+test('shows no explanation after a later sign-in and sign-out', async () => {
   const { store } = await renderApp();
   await closeSocket(4401);
 
   await signInAs(store, buildAccount());
   await signOutUser(store);
 
-  expect(screen.queryByText(NOTICE_TITLE)).toBeNull();
+  expect(screen.queryByText(EXPLANATION_TITLE)).toBeNull();
 });
 
-test('explains a panel switch whose response is lost, and keeps the queue', async () => {
-  mockApi.onPost(/\/(messages|switch-panel)$/).networkError();
-  const { store } = await renderApp();
-  const message = { threadType: 'chat', threadId: 'project-1', content: { text: 'Unsent' } };
-  await runAndSettle(() => store.dispatch(queueMessage(message)));
+describe('after a panel switch whose response is lost', () => {
+  let store;
 
-  await requestPanelSwitch(store);
-  await closeSocket(4401);
-  expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+  beforeEach(async () => {
+    mockApi.onPost(/\/(messages|switch-panel)$/).networkError();
+    ({ store } = await renderApp());
+    const message = { threadType: 'chat', threadId: 'project-1', content: { text: 'Unsent' } };
+    await runAndSettle(() => store.dispatch(queueMessage(message)));
+    await requestPanelSwitch(store);
+    await closeSocket(4401);
+  });
 
-  await signInAs(store, buildAccount({ panel: { id: 'panel-2' } }));
-  expect(selectUnsentItems(store.getState())).toMatchObject([{ text: 'Unsent', status: 'pending' }]);
+  test('explains the sign-out', () => {
+    expect(screen.getByText(EXPLANATION_TITLE)).toBeOnTheScreen();
+  });
+
+  test('keeps the queue for the next sign-in', async () => {
+    await signInAs(store, buildAccount({ panel: { id: 'panel-2' } }));
+    expect(selectUnsentItems(store.getState())).toMatchObject([{ text: 'Unsent', status: 'pending' }]);
+  });
 });
 
 test.each([
   ['the old socket closes', () => closeSocket(4401)],
-  ['a concurrent switch is refused', requestPanelSwitch],
-])('stays signed in when %s before a panel switch answers', async (description, rejectOldToken) => {
+  ['a concurrent switch is rejected', requestPanelSwitch],
+])('stays signed in when %s before the response to a panel switch', async (description, rejectOldToken) => {
   const { waitForReply, sendReply } = createDeferredReply();
   mockApi.onPost('/auth/switch-panel').replyOnce(waitForReply);
   mockApi.onPost('/auth/switch-panel').replyOnce(401, { code: 'unauthenticated' });

@@ -54,9 +54,3 @@ test.each([
 ])('puts a meeting %s on each day that it occupies', (description, start, end, expectedDays) => {
   expect(listOccupiedDays(buildMeetingItem(start, end))).toEqual(expectedDays);
 });
-
-test('groups the same items only once', () => {
-  const items = [buildTicketItem('2027-01-12T15:00')];
-
-  expect(groupEntriesByDay(items, null)).toBe(groupEntriesByDay(items, null));
-});

@@ -12,7 +12,7 @@ function renderEditor(goalId) {
   return renderScreen(GoalEditorScreen, { params: { projectId: 'project-1', goalId } });
 }
 
-test('creates a goal with the picked deadline and closes', async () => {
+test('creates a goal with the picked deadline', async () => {
   const deadline = '2027-01-19T09:30:00.000Z';
   mockApi.onPost(GOALS_URL).reply(201, buildGoal());
   const { services } = await renderEditor();
@@ -25,6 +25,15 @@ test('creates a goal with the picked deadline and closes', async () => {
   expect(listRequests('POST', GOALS_URL)).toMatchObject([
     { body: { title: 'Launch', deadline, idempotencyKey: expect.any(String) } },
   ]);
+});
+
+test('closes after a goal is created', async () => {
+  mockApi.onPost(GOALS_URL).reply(201, buildGoal());
+  await renderEditor();
+  await enterText('Title', 'Launch');
+
+  await pressButton('Create goal');
+
   expect(getCurrentRoute().name).toBe('Tabs');
 });
 
@@ -72,7 +81,7 @@ test('sends only the changed fields of an edit', async () => {
   expect(listRequests('PATCH', GOAL_URL)[0].body).toEqual({ title: 'Design freeze' });
 });
 
-test('does not send back a field that someone else changed during the edit', async () => {
+test('does not send back a field that another user changed during the edit', async () => {
   mockApi.onPatch(GOAL_URL).reply(200, buildGoal());
   await renderEditor('goal-1');
   await enterText('Title', 'Design freeze');
@@ -142,6 +151,7 @@ test('shows no form to a team member', async () => {
   await renderScreen(SIGNED_IN_ROUTES.GoalEditor, { params: { projectId: 'project-1' }, role: 'team' });
 
   expect(screen.queryByLabelText('Title')).toBeNull();
+  expect(screen.getByText('No longer available')).toBeOnTheScreen();
 });
 
 test('shows the not-found state for a deleted goal', async () => {

@@ -69,9 +69,11 @@ describe('marking a goal done', () => {
     expect(listRequests('PATCH', GOAL_URL)).toMatchObject([{ body: { done: true } }]);
   });
 
-  test('is undone with the reason when the server refuses', async () => {
+  test('is reverted with the reason when the server rejects it', async () => {
     mockApi.onPatch(GOAL_URL).reply(409, { code: 'project_archived' });
     await renderTab();
+    // A completed refetch would restore the checkbox without the rollback.
+    mockApi.onGet(GOALS_URL).reply(createDeferredReply().waitForReply);
 
     await pressControl('checkbox');
 

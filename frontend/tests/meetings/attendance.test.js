@@ -12,7 +12,7 @@ import {
 
 const ATTENDANCE_URL = `${MEETING_URL}/attendance`;
 
-test('shows an answer before the server confirms it', async () => {
+test('shows an RSVP before the response', async () => {
   await renderDetail({}, { role: 'client' });
   mockApi.onPatch(ATTENDANCE_URL).reply(createDeferredReply().waitForReply);
 
@@ -22,8 +22,10 @@ test('shows an answer before the server confirms it', async () => {
   expect(screen.getByText('Not going')).toBeOnTheScreen();
 });
 
-test('reverts an answer that the server refuses', async () => {
+test('reverts an RSVP that the server rejects', async () => {
   await renderDetail();
+  // A completed refetch would restore the RSVP without the rollback.
+  mockApi.onGet(MEETING_URL).reply(createDeferredReply().waitForReply);
   mockApi.onPatch(ATTENDANCE_URL).reply(403, { code: 'not_allowed' });
 
   await pressControl('radio', 'Yes');
@@ -47,7 +49,7 @@ test.each([
   ]);
 });
 
-test('asks no scope for the last meeting of a series', async () => {
+test('shows no scope dialog for the last meeting of a series', async () => {
   await renderDetail({ ...SERIES_FIELDS, recurrence: { ...SERIES_FIELDS.recurrence, occurrenceNumber: 12 } });
 
   await pressControl('radio', 'Yes');
@@ -58,7 +60,7 @@ test('asks no scope for the last meeting of a series', async () => {
 test.each([
   ['the user does not attend', { attendance: null }],
   ['the meeting has ended', PAST_INTERVAL],
-])('asks for no answer when %s', async (description, fields) => {
+])('offers no RSVP when %s', async (description, fields) => {
   await renderDetail(fields);
 
   expect(screen.getByText('Weekly review')).toBeOnTheScreen();

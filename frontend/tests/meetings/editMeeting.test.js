@@ -19,13 +19,19 @@ async function saveNewTitle() {
   await pressButton('Save');
 }
 
-test('sends only the changed fields', async () => {
-  await renderMeetingEditor();
+describe('saving an edit', () => {
+  beforeEach(async () => {
+    await renderMeetingEditor();
+    await saveNewTitle();
+  });
 
-  await saveNewTitle();
+  test('sends only the changed fields', () => {
+    expect(listUpdates()).toEqual([{ scope: 'this', title: 'Retro' }]);
+  });
 
-  expect(listUpdates()).toEqual([{ scope: 'this', title: 'Retro' }]);
-  expect(getCurrentRoute().name).toBe('Tabs');
+  test('closes the editor', () => {
+    expect(getCurrentRoute().name).toBe('Tabs');
+  });
 });
 
 test("does not revert another user's concurrent edit", async () => {
@@ -71,7 +77,7 @@ test.each([
   expect(listUpdates()).toEqual([{ scope: expectedScope, title: 'Retro' }]);
 });
 
-test('keeps the form when the scope question is dismissed', async () => {
+test('keeps the form when the scope dialog is dismissed', async () => {
   await renderMeetingEditor(SERIES_FIELDS);
   await saveNewTitle();
 

@@ -18,7 +18,7 @@ async function saveMeeting() {
   return listRequests('POST', '/meetings').at(-1)?.body;
 }
 
-test("creates a one-hour meeting in the device's zone and opens it", async () => {
+test("creates a one-hour meeting in the device's time zone", async () => {
   await renderTitledEditor();
 
   expect(await saveMeeting()).toEqual({
@@ -36,6 +36,13 @@ test("creates a one-hour meeting in the device's zone and opens it", async () =>
     notes: '',
     idempotencyKey: expect.any(String),
   });
+});
+
+test('opens the created meeting', async () => {
+  await renderTitledEditor();
+
+  await saveMeeting();
+
   expect(getCurrentRoute()).toMatchObject({ name: 'MeetingDetail', params: { meetingId: 'meeting-1' } });
 });
 

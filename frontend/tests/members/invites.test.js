@@ -129,13 +129,19 @@ test('shows the new code after an expired invite is resent', async () => {
   expect(screen.getByText('ABCD-2345')).toBeOnTheScreen();
 });
 
-test('revokes an invite only after confirmation', async () => {
-  mockApi.onDelete('/invites/invite-1').reply(204);
-  await openInviteSheet();
+describe('Revoke invite', () => {
+  beforeEach(async () => {
+    mockApi.onDelete('/invites/invite-1').reply(204);
+    await openInviteSheet();
+    await pressButton(/Revoke invite/);
+  });
 
-  await pressButton(/Revoke invite/);
-  expect(listRequests('DELETE', '/invites/invite-1')).toHaveLength(0);
+  test('sends no request before the confirmation', () => {
+    expect(listRequests('DELETE', '/invites/invite-1')).toHaveLength(0);
+  });
 
-  await pressButton('Revoke invite');
-  expect(listRequests('DELETE', '/invites/invite-1')).toHaveLength(1);
+  test('revokes the invite once confirmed', async () => {
+    await pressButton('Revoke invite');
+    expect(listRequests('DELETE', '/invites/invite-1')).toHaveLength(1);
+  });
 });

@@ -133,14 +133,20 @@ test('has no internal note switch for a client', async () => {
   expect(screen.queryByRole('switch')).toBeNull();
 });
 
-test('sends an internal note and marks it in the thread', async () => {
-  await renderTicketDetail({ role: 'team' });
-  await enterInternalNote('Same cause as before');
+describe('an added internal note', () => {
+  beforeEach(async () => {
+    await renderTicketDetail({ role: 'team' });
+    await enterInternalNote('Same cause as before');
+    await pressButton('Add internal note');
+  });
 
-  await pressButton('Add internal note');
+  test('is sent with isInternal', () => {
+    expect(listRequests('POST', COMMENTS_URL)[0].body.isInternal).toBe(true);
+  });
 
-  expect(listRequests('POST', COMMENTS_URL)[0].body.isInternal).toBe(true);
-  expect(screen.getByText('Internal note')).toBeVisible();
+  test('is labelled in the thread', () => {
+    expect(screen.getByText('Internal note')).toBeVisible();
+  });
 });
 
 test('stays internal after a note is sent', async () => {

@@ -15,13 +15,19 @@ async function tapPush(services, fields) {
   await advanceTime();
 }
 
-test('opens the ticket of a tapped push and marks the notification read', async () => {
-  const { services } = await renderApp();
+describe('a tapped push', () => {
+  beforeEach(async () => {
+    const { services } = await renderApp();
+    await tapPush(services, { id: 'notification-1' });
+  });
 
-  await tapPush(services, { id: 'notification-1' });
+  test('opens its ticket', () => {
+    expect(getCurrentRoute()).toMatchObject({ name: 'TicketDetail', params: { ticketId: 'ticket-1' } });
+  });
 
-  expect(getCurrentRoute()).toMatchObject({ name: 'TicketDetail', params: { ticketId: 'ticket-1' } });
-  expect(listRequests('PATCH', '/notifications/notification-1')).toHaveLength(1);
+  test('marks its notification read', () => {
+    expect(listRequests('PATCH', '/notifications/notification-1')).toHaveLength(1);
+  });
 });
 
 test('opens the ticket of the push that started the app', async () => {

@@ -57,13 +57,20 @@ describe.each([
     expectedResult: { uri: FILE.uri },
   },
 ])('$methodName', ({ methodName, createThunk, nativeResult, expectedResult }) => {
-  test('completes 10 MB at 100 kB/s and reports its progress', async () => {
+  test('completes 10 MB at 100 kB/s', async () => {
+    fileTransfer[methodName] = createSlowTransfer(nativeResult);
+
+    const transfer = store.dispatch(createThunk());
+
+    expect(await getOutcomeAfter(transfer, 100_000)).toEqual(expectedResult);
+  });
+
+  test('reports its progress as a fraction', async () => {
     fileTransfer[methodName] = createSlowTransfer(nativeResult);
     const onProgress = jest.fn();
 
-    const transfer = store.dispatch(createThunk({ onProgress }));
+    await getOutcomeAfter(store.dispatch(createThunk({ onProgress })), 100_000);
 
-    expect(await getOutcomeAfter(transfer, 100_000)).toEqual(expectedResult);
     expect(onProgress).toHaveBeenNthCalledWith(50, 0.5);
   });
 
@@ -86,21 +93,21 @@ describe.each([
     await expect(transfer).rejects.toMatchObject({ code: 'cancelled' });
   });
 
-  test('is refused while offline', async () => {
+  test('is rejected while offline', async () => {
     store.dispatch(connectivityChanged('offline'));
 
     await expect(store.dispatch(createThunk())).rejects.toMatchObject({ code: 'offline' });
   });
 });
 
-test('refuses a file over the size limit before it uploads', async () => {
+test('rejects a file over the size limit before it uploads', async () => {
   const upload = store.dispatch(uploadMedia({ file: { ...FILE, size: MAX_FILE_BYTES + 1 } }));
 
   await expect(upload).rejects.toMatchObject({ code: 'file_too_large', limit: 100 });
   expect(fileTransfer.uploads).toEqual([]);
 });
 
-test("rejects with the server's refusal of an upload", async () => {
+test("rejects with the server's error response to an upload", async () => {
   fileTransfer.uploadFile = async () => ({ status: 403, body: '{"code":"storage_limit_reached","limit":1}' });
 
   const upload = store.dispatch(uploadMedia({ file: FILE }));

@@ -28,13 +28,18 @@ beforeEach(() => {
 });
 
 describe('socket', () => {
+  function expectSocketReplaced(previousSocket) {
+    expect(getActiveSocket()).toBeDefined();
+    expect(getActiveSocket()).not.toBe(previousSocket);
+  }
+
   test('connects with the token', async () => {
     await renderThread();
 
     expect(getActiveSocket().url).toBe(`wss://kwitek.test/ws?token=${TEST_TOKEN}`);
   });
 
-  test('reconnects after a delay and refetches what it missed', async () => {
+  test('reconnects after a delay and refetches missed comments', async () => {
     await renderThread();
     await closeSocket();
     expect(getActiveSocket()).toBeUndefined();
@@ -46,15 +51,23 @@ describe('socket', () => {
     expect(listShownTexts()).toEqual(['First', 'Missed']);
   });
 
-  test('is replaced, with a refetch, when the app returns to the foreground', async () => {
+  test('is replaced when the app returns to the foreground', async () => {
     await renderThread();
     const previousSocket = getActiveSocket();
+    await setAppState('background');
+
+    await setAppState('active');
+
+    expectSocketReplaced(previousSocket);
+  });
+
+  test('refetches missed comments when the app returns to the foreground', async () => {
+    await renderThread();
     await setAppState('background');
     server.storeComment({ text: 'Missed' });
 
     await setAppState('active');
 
-    expect(getActiveSocket()).not.toBe(previousSocket);
     expect(listShownTexts()).toEqual(['First', 'Missed']);
   });
 
@@ -65,7 +78,7 @@ describe('socket', () => {
 
     await setAppState('active');
 
-    expect(getActiveSocket()).not.toBe(previousSocket);
+    expectSocketReplaced(previousSocket);
   });
 
   test('is replaced when the phone moves from Wi-Fi to cellular without going offline', async () => {
@@ -74,8 +87,7 @@ describe('socket', () => {
 
     await setConnectivity('cellular');
 
-    expect(getActiveSocket()).toBeDefined();
-    expect(getActiveSocket()).not.toBe(previousSocket);
+    expectSocketReplaced(previousSocket);
   });
 
   test('is kept while a system prompt makes the app inactive', async () => {
@@ -106,7 +118,7 @@ describe('socket', () => {
     expect(getActiveSocket()).toBeUndefined();
   });
 
-  test('ends the sign-in on close code 4401', async () => {
+  test('ends the session on close code 4401', async () => {
     const { store } = await renderThread();
 
     await closeSocket(4401);

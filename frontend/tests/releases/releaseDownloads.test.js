@@ -11,18 +11,25 @@ import { buildRelease, createPendingTransfer, mockReleases, renderReleasesTab } 
 
 const DOWNLOAD_BUTTON = 'Download Handbook.pdf, 48 MB';
 
-test('downloads through the release route and opens the share sheet', async () => {
+describe('a download', () => {
   const name = 'Zażółć Отчёт #1.pdf';
-  const releases = [buildRelease({ files: [{ name, url: '/media/report', size: 10 }] })];
-  const { services } = await renderReleasesTab({ releases, role: 'client' });
+  let services;
 
-  await pressButton(/^Download/);
+  beforeEach(async () => {
+    const releases = [buildRelease({ files: [{ name, url: '/media/report', size: 10 }] })];
+    ({ services } = await renderReleasesTab({ releases, role: 'client' }));
+    await pressButton(/^Download/);
+  });
 
-  const { downloads, sharedFiles } = services.fileTransfer;
-  expect(downloads).toMatchObject([
-    { url: `${API_URL}/releases/release-1/files/${encodeURIComponent(name)}` },
-  ]);
-  expect(sharedFiles).toMatchObject([{ name }]);
+  test('requests the file through the release route', () => {
+    expect(services.fileTransfer.downloads).toMatchObject([
+      { url: `${API_URL}/releases/release-1/files/${encodeURIComponent(name)}` },
+    ]);
+  });
+
+  test('opens the share sheet with the original file name', () => {
+    expect(services.fileTransfer.sharedFiles).toMatchObject([{ name }]);
+  });
 });
 
 test('shows the progress of a download', async () => {

@@ -25,23 +25,29 @@ async function addLinks(links) {
   }
 }
 
-test('publishes uploaded files and non-blank links, then closes', async () => {
-  const services = await renderNewRelease();
-  await pickDocuments(services, [buildDocument('Build.zip'), buildDocument('Fonts.zip')]);
-  await addLinks([' example.com ', ' ']);
+describe('Publish release', () => {
+  beforeEach(async () => {
+    const services = await renderNewRelease();
+    await pickDocuments(services, [buildDocument('Build.zip'), buildDocument('Fonts.zip')]);
+    await addLinks([' example.com ', ' ']);
+    await pressButton('Publish release');
+  });
 
-  await pressButton('Publish release');
+  test('sends the uploaded files and the non-blank links', () => {
+    expect(listBodies('POST', RELEASES_URL)).toEqual([
+      {
+        title: 'Version 2',
+        note: '',
+        files: [{ url: '/media/1' }, { url: '/media/2' }],
+        links: ['example.com'],
+        idempotencyKey: expect.any(String),
+      },
+    ]);
+  });
 
-  expect(listBodies('POST', RELEASES_URL)).toEqual([
-    {
-      title: 'Version 2',
-      note: '',
-      files: [{ url: '/media/1' }, { url: '/media/2' }],
-      links: ['example.com'],
-      idempotencyKey: expect.any(String),
-    },
-  ]);
-  expect(getCurrentRoute().name).toBe('Tabs');
+  test('closes the editor', () => {
+    expect(getCurrentRoute().name).toBe('Tabs');
+  });
 });
 
 test('keeps the form when publishing offline', async () => {
@@ -55,7 +61,7 @@ test('keeps the form when publishing offline', async () => {
   expect(screen.getByLabelText('Link 1')).toHaveDisplayValue('example.com');
 });
 
-test('refuses a javascript: link under its field', async () => {
+test('rejects a javascript: link under its field', async () => {
   await renderNewRelease();
   await addLinks(['javascript:alert(1)']);
 
@@ -126,6 +132,7 @@ test('shows no form to a team member', async () => {
   await renderScreen(SIGNED_IN_ROUTES.ReleaseEditor, { params: { projectId: 'project-1' }, role: 'team' });
 
   expect(screen.queryByLabelText('Title')).toBeNull();
+  expect(screen.getByText('No longer available')).toBeOnTheScreen();
 });
 
 test('shows the not-found state for a deleted release', async () => {

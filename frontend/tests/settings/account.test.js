@@ -17,15 +17,21 @@ async function submitPasswordChange() {
   await pressButton('Set new password');
 }
 
-test('sends only the changed name and closes the profile', async () => {
-  mockApi.onPatch('/me').reply(200, buildAccount());
-  await renderScreen(ProfileScreen);
+describe('saving a changed name', () => {
+  beforeEach(async () => {
+    mockApi.onPatch('/me').reply(200, buildAccount());
+    await renderScreen(ProfileScreen);
+    await enterText('Name', 'Olga Lis');
+    await pressButton('Save');
+  });
 
-  await enterText('Name', 'Olga Lis');
-  await pressButton('Save');
+  test('sends only the name', () => {
+    expect(listRequests('PATCH', '/me')[0].body).toEqual({ name: 'Olga Lis' });
+  });
 
-  expect(listRequests('PATCH', '/me')[0].body).toEqual({ name: 'Olga Lis' });
-  expect(getCurrentRoute().name).toBe('Tabs');
+  test('closes the profile', () => {
+    expect(getCurrentRoute().name).toBe('Tabs');
+  });
 });
 
 test('saves an uploaded avatar', async () => {
@@ -47,6 +53,7 @@ test('keeps the typed name when the phone is offline', async () => {
   await pressButton('Save');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Olga Lis');
+  expect(screen.getByRole('alert', { name: "You're offline" })).toBeOnTheScreen();
 });
 
 test('changes the password', async () => {

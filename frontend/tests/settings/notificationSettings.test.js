@@ -15,23 +15,32 @@ function renderWithDeniedPermission() {
   return renderScreen(NotificationSettingsScreen, { services });
 }
 
-test('switches a type off before the response and sends only that setting', async () => {
-  mockApi.onPatch(SETTINGS_URL).reply(createDeferredReply().waitForReply);
-  await renderScreen(NotificationSettingsScreen);
+describe('switching a type off', () => {
+  beforeEach(async () => {
+    mockApi.onPatch(SETTINGS_URL).reply(createDeferredReply().waitForReply);
+    await renderScreen(NotificationSettingsScreen);
+    await pressControl('switch', 'Comments');
+  });
 
-  await pressControl('switch', 'Comments');
+  test('is shown before the response', () => {
+    expect(screen.getByRole('switch', { name: 'Comments' })).not.toBeChecked();
+  });
 
-  expect(screen.getByRole('switch', { name: 'Comments' })).not.toBeChecked();
-  expect(listRequests('PATCH', SETTINGS_URL)[0].body).toEqual({ comments: false });
+  test('sends only that setting', () => {
+    expect(listRequests('PATCH', SETTINGS_URL)[0].body).toEqual({ comments: false });
+  });
 });
 
-test('restores the switch when the phone is offline', async () => {
+test('reverts the switch when the phone is offline', async () => {
   await renderScreen(NotificationSettingsScreen);
+  // A completed refetch would restore the switch without the rollback.
+  mockApi.onGet(SETTINGS_URL).reply(createDeferredReply().waitForReply);
   await setConnectivity('offline');
 
   await pressControl('switch', 'Comments');
 
   expect(screen.getByRole('switch', { name: 'Comments' })).toBeChecked();
+  expect(screen.getByRole('alert', { name: "You're offline" })).toBeOnTheScreen();
 });
 
 test.each([
@@ -52,7 +61,7 @@ test('opens system settings when the permission is denied', async () => {
   expect(services.systemActions.openedSettingsCount).toBe(1);
 });
 
-test('hides the notice once the permission is granted in system settings', async () => {
+test('hides the warning once the permission is granted in system settings', async () => {
   const { services } = await renderWithDeniedPermission();
   expect(screen.getByText(DENIED_TEXT)).toBeOnTheScreen();
 

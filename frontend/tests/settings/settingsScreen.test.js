@@ -86,17 +86,24 @@ test('signs out without confirmation when no message is unsent', async () => {
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
-test('requires confirmation before a sign-out discards an unsent message', async () => {
-  const { store } = await openSettingsTab();
-  const message = buildComment({ authorId: 'user-1', panelId: 'panel-1', deliveryStatus: 'failed' });
-  await runAndSettle(() => store.dispatch(messageQueued(message)));
+describe('a sign-out with an unsent message', () => {
+  let store;
 
-  await pressButton(/Sign out/);
+  beforeEach(async () => {
+    ({ store } = await openSettingsTab());
+    const message = buildComment({ authorId: 'user-1', panelId: 'panel-1', deliveryStatus: 'failed' });
+    await runAndSettle(() => store.dispatch(messageQueued(message)));
+    await pressButton(/Sign out/);
+  });
 
-  expect(screen.getByText(/drafts and unsent messages \(1\)/)).toBeOnTheScreen();
-  expect(selectIsSignedIn(store.getState())).toBe(true);
+  test('requires confirmation', () => {
+    expect(screen.getByText(/drafts and unsent messages \(1\)/)).toBeOnTheScreen();
+    expect(selectIsSignedIn(store.getState())).toBe(true);
+  });
 
-  await pressButton('Sign out');
+  test('ends the session once confirmed', async () => {
+    await pressButton('Sign out');
 
-  expect(selectIsSignedIn(store.getState())).toBe(false);
+    expect(selectIsSignedIn(store.getState())).toBe(false);
+  });
 });

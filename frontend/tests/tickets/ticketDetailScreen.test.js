@@ -40,7 +40,11 @@ describe('status change', () => {
     await pressControl('radio', 'Done');
   }
 
-  beforeEach(() => renderTicketDetail());
+  beforeEach(async () => {
+    await renderTicketDetail();
+    // A completed refetch would restore the status without the rollback.
+    mockApi.onGet(TICKET_URL).reply(createDeferredReply().waitForReply);
+  });
 
   test('is shown before the response', async () => {
     mockApi.onPatch(TICKET_URL).reply(createDeferredReply().waitForReply);
@@ -52,8 +56,6 @@ describe('status change', () => {
 
   test('is reverted with the reason when the server rejects it', async () => {
     mockApi.onPatch(TICKET_URL).reply(403, { code: 'not_allowed' });
-    // A completed refetch would restore the status without the rollback.
-    mockApi.onGet(TICKET_URL).reply(createDeferredReply().waitForReply);
 
     await selectDoneStatus();
 
@@ -67,6 +69,7 @@ describe('status change', () => {
     await selectDoneStatus();
 
     expect(screen.getByLabelText('Status: New')).toBeVisible();
+    expect(screen.getByRole('alert', { name: "You're offline" })).toBeOnTheScreen();
   });
 });
 
@@ -147,7 +150,7 @@ describe('Delete ticket', () => {
   });
 });
 
-test('shows the deleted state when someone else deletes the ticket', async () => {
+test('shows the deleted state when another user deletes the ticket', async () => {
   await renderTicketDetail();
   mockApi.onGet(TICKET_URL).reply(404, { code: 'not_found' });
 

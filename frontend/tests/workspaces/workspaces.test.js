@@ -34,19 +34,25 @@ test('shows no project count when the projects fail to load', async () => {
   expect(screen.queryAllByText('0 projects')).toEqual([]);
 });
 
-test('creates a workspace', async () => {
-  mockApi.onPost('/workspaces').reply(201, buildWorkspace());
-  await renderWorkspaces();
-
-  await pressButton('New workspace');
-  await enterText('Name', 'Retainers');
-  await pressButton('Save');
-
-  expect(listRequests('POST', '/workspaces')[0].body).toEqual({
-    name: 'Retainers',
-    idempotencyKey: expect.any(String),
+describe('saving a new workspace', () => {
+  beforeEach(async () => {
+    mockApi.onPost('/workspaces').reply(201, buildWorkspace());
+    await renderWorkspaces();
+    await pressButton('New workspace');
+    await enterText('Name', 'Retainers');
+    await pressButton('Save');
   });
-  expect(screen.queryByLabelText('Name')).toBeNull();
+
+  test('sends its name', () => {
+    expect(listRequests('POST', '/workspaces')[0].body).toEqual({
+      name: 'Retainers',
+      idempotencyKey: expect.any(String),
+    });
+  });
+
+  test('closes the form', () => {
+    expect(screen.queryByLabelText('Name')).toBeNull();
+  });
 });
 
 test('renames a workspace', async () => {
@@ -103,7 +109,7 @@ test('deletes an empty workspace after confirmation', async () => {
   expect(listRequests('DELETE', INTERNAL_URL)).toHaveLength(1);
 });
 
-test('disables deletion of a workspace that holds an archived project', async () => {
+test('disables deletion of a workspace that contains an archived project', async () => {
   mockProjectLists([buildProject({ archived: true })]);
   await renderWorkspaces();
 
