@@ -123,3 +123,14 @@ test('a swipe to the right shows the previous week', async () => {
 
   await waitForDayInViewport(page, 'Monday, 22 February');
 });
+
+test('a second swipe continues from the month of the first', async () => {
+  const { admin } = await createTestPanel();
+  const { page } = await openCalendar(admin, { now: NOW, viewName: 'Month' });
+  await swipeHorizontally(page, 330, 60);
+  await waitForDayInViewport(page, 'Thursday, 15 April');
+
+  await swipeHorizontally(page, 330, 60);
+
+  await waitForDayInViewport(page, 'Saturday, 15 May');
+});

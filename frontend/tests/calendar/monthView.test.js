@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { advanceTime, emitSocketEvent } from '../helpers/deviceEvents';
-import { createDeferredReply, mockApi } from '../helpers/mockApi';
+import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
 import { buildPage, buildProject } from '../helpers/records';
 import { getCurrentRoute } from '../helpers/renderScreen';
 import {
@@ -61,13 +61,34 @@ test.each([
   expect(screen.getByLabelText(new RegExp(`Website, ${expectedMark}$`))).toBeOnTheScreen();
 });
 
-test('shows the next month without waiting for a request', async () => {
-  await renderCalendar([buildGoalItem('2027-02-01T18:00')]);
+test.each([
+  ['Previous month', '2026-12-01T18:00'],
+  ['Next month', '2027-02-01T18:00'],
+])('shows prefetched items on "%s" without waiting for a response', async (buttonLabel, deadline) => {
+  await renderCalendar([buildGoalItem(deadline)]);
   mockApi.onGet('/calendar').reply(createDeferredReply().waitForReply);
+
+  await pressByLabel(buttonLabel);
+
+  expect(screen.getByText('Content freeze')).toBeOnTheScreen();
+});
+
+test('shows an item that was created after its month was prefetched', async () => {
+  await renderCalendar([]);
+  mockCalendarItems([buildGoalItem('2027-02-01T18:00')]);
 
   await pressByLabel('Next month');
 
   expect(screen.getByText('Content freeze')).toBeOnTheScreen();
+});
+
+test('refetches only the visible month after a socket event', async () => {
+  await renderCalendar([]);
+  mockApi.resetHistory();
+
+  await emitSocketEvent('resource.changed', { resource: 'meeting', id: MEETING.id });
+
+  expect(listRequests('GET', '/calendar')).toMatchObject([{ params: { from: '2026-12-27T23:00:00.000Z' } }]);
 });
 
 test('lists more rows than fit below the grid after the selection moves', async () => {
@@ -78,10 +99,10 @@ test('lists more rows than fit below the grid after the selection moves', async 
   expect(screen.getAllByText('#42 Checkout button')).toHaveLength(6);
 });
 
-test('hides the adjacent months from screen readers', async () => {
+test('mounts no adjacent month', async () => {
   await renderCalendar([]);
 
-  expect(screen.getByLabelText('Monday, 15 February', { includeHiddenElements: true })).not.toBeVisible();
+  expect(screen.queryByLabelText('Monday, 15 February', { includeHiddenElements: true })).toBeNull();
 });
 
 test('changes the month when a day of the previous one is selected', async () => {
@@ -161,7 +182,7 @@ test('loads the month on Retry after an error', async () => {
   expect(screen.getByText('Weekly review')).toBeOnTheScreen();
 });
 
-test('requests a month again if it failed to load while hidden', async () => {
+test('requests a month again if its prefetch failed', async () => {
   await renderCalendarWithServerError();
   await advanceTime();
   mockCalendarItems([buildGoalItem('2027-02-01T18:00')]);

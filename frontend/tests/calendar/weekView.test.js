@@ -1,4 +1,5 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { getCurrentRoute } from '../helpers/renderScreen';
 import {
   buildGoalItem,
@@ -119,6 +120,18 @@ test("shows the next week's meetings", async () => {
   await pressByLabel('Next week');
 
   expect(screen.getByLabelText(/^Weekly review, Wednesday, 20 January/)).toBeOnTheScreen();
+});
+
+test('keeps the scroll offset of the hours in the next week', async () => {
+  await renderWeek([]);
+  fireEvent.scroll(screen.getByLabelText(/13 January, 14:00/), {
+    nativeEvent: { contentOffset: { y: 700 } },
+  });
+
+  await pressByLabel('Next week');
+  fireEvent(screen.getByLabelText(/20 January, 14:00/), 'contentSizeChange');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 700, animated: false });
 });
 
 describe('after a server error', () => {

@@ -12,15 +12,14 @@ function MonthGrid({ selectedDayKey, todayKey, entriesByDay, onSelectDay }) {
   const formatLabel = useDayLabel();
   const weeks = listMonthWeeks(selectedDayKey, weekStartsOn);
 
-  // With positions as keys, a month change updates the cells instead of remounting them.
   return (
     <View>
       <WeekdayLabels />
-      {weeks.map((dayKeys, weekIndex) => (
-        <View key={weekIndex} style={styles.week}>
-          {dayKeys.map((dayKey, dayIndex) => (
+      {weeks.map((dayKeys) => (
+        <View key={dayKeys[0]} style={styles.week}>
+          {dayKeys.map((dayKey) => (
             <DayCell
-              key={dayIndex}
+              key={dayKey}
               dayKey={dayKey}
               entries={entriesByDay[dayKey]}
               isToday={dayKey === todayKey}

@@ -1,19 +1,51 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { FadeInLeft, FadeInRight } from 'react-native-reanimated';
+import { useMonthPrefetch } from '../../hooks/calendar/useMonthPrefetch';
 import PeriodHeader from './PeriodHeader';
+import SwipeablePage from './SwipeablePage';
 
-/** Shifts `pager`, the result of `usePeriodPager`, by the header's arrows or by a swipe over `children`. */
-export default function PeriodPager({ pager, period, title, children }) {
+const SLIDE_DURATION_MS = 180;
+
+/**
+ * Shows `children` as the month or week that starts on `firstDayKey`, and slides them in when it changes.
+ * `getAdjacentDayKey(direction)` returns the day to select in the previous (-1) or the next (1) period.
+ */
+export default function PeriodPager({
+  period,
+  title,
+  firstDayKey,
+  getAdjacentDayKey,
+  onSelectDay,
+  children,
+}) {
+  const [page, setPage] = useState({ firstDayKey, animation: null });
+  useMonthPrefetch(getAdjacentDayKey(-1));
+  useMonthPrefetch(getAdjacentDayKey(1));
+
+  if (firstDayKey !== page.firstDayKey) {
+    setPage({ firstDayKey, animation: firstDayKey > page.firstDayKey ? FadeInRight : FadeInLeft });
+  }
+
+  function shiftPeriod(direction) {
+    onSelectDay(getAdjacentDayKey(direction));
+  }
+
   return (
-    <>
-      <PeriodHeader period={period} title={title} onShift={pager.shiftPeriod} />
-      <GestureDetector gesture={pager.swipeGesture} touchAction="pan-y">
-        <View style={styles.content}>{children}</View>
-      </GestureDetector>
-    </>
+    <View style={styles.pager}>
+      <PeriodHeader period={period} title={title} onShift={shiftPeriod} />
+      <Animated.View
+        key={firstDayKey}
+        entering={page.animation?.duration(SLIDE_DURATION_MS)}
+        style={styles.page}
+      >
+        <SwipeablePage onSwipe={shiftPeriod}>{children}</SwipeablePage>
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
+  pager: { flex: 1, overflow: 'hidden' },
+  page: { flex: 1 },
 });

@@ -1,22 +1,25 @@
 import { useRef } from 'react';
 import { ScrollView } from 'react-native';
-import { HOUR_HEIGHT } from '../../constants/weekGrid';
 import HourLines from './HourLines';
 
-// The grid opens on working hours, with the 9:00 label in view.
-const INITIAL_SCROLL_OFFSET = 8.5 * HOUR_HEIGHT;
-
-/** Scrolls `children` over the hour lines of a day. */
-export default function TimeGrid({ refreshControl, children }) {
+/** Scrolls `children` over the hour lines of a day. `scrollOffsetRef` keeps the offset across a remount. */
+export default function TimeGrid({ scrollOffsetRef, refreshControl, children }) {
   const scrollViewRef = useRef(null);
+
+  function saveScrollOffset({ nativeEvent }) {
+    scrollOffsetRef.current = nativeEvent.contentOffset.y;
+  }
+
+  function restoreScrollOffset() {
+    scrollViewRef.current.scrollTo({ y: scrollOffsetRef.current, animated: false });
+  }
 
   return (
     <ScrollView
       ref={scrollViewRef}
       refreshControl={refreshControl}
-      onContentSizeChange={() =>
-        scrollViewRef.current.scrollTo({ y: INITIAL_SCROLL_OFFSET, animated: false })
-      }
+      onScroll={saveScrollOffset}
+      onContentSizeChange={restoreScrollOffset}
     >
       <HourLines />
       {children}

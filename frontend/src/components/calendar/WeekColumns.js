@@ -1,21 +1,18 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HOUR_HEIGHT, HOURS } from '../../constants/weekGrid';
-import { useCalendarWeek } from '../../hooks/calendar/useCalendarWeek';
+import { HOUR_HEIGHT, HOURS, TIME_AXIS_WIDTH } from '../../constants/weekGrid';
 import { getDayKey } from '../../utils/calendar/calendarDays';
 import CurrentTimeLine from './CurrentTimeLine';
 import DayColumn from './DayColumn';
 
-/** The seven columns of the week of `selectedDayKey`. */
-function WeekColumns({ now, selectedDayKey, projectId, onOpenItem, onOpenDay, onPlan }) {
-  const { dayKeys, entriesByDay } = useCalendarWeek(selectedDayKey, projectId);
+/** One column of meetings for each of `dayKeys`. */
+export default function WeekColumns({ now, dayKeys, entriesByDay, onOpenItem, onOpenDay, onPlan }) {
   const todayIndex = dayKeys.indexOf(getDayKey(now));
 
   return (
     <View style={styles.columns}>
       {dayKeys.map((dayKey, dayIndex) => (
         <DayColumn
-          key={dayIndex}
+          key={dayKey}
           dayKey={dayKey}
           entries={entriesByDay[dayKey]}
           isToday={dayIndex === todayIndex}
@@ -29,8 +26,6 @@ function WeekColumns({ now, selectedDayKey, projectId, onOpenItem, onOpenDay, on
   );
 }
 
-export default memo(WeekColumns);
-
 const styles = StyleSheet.create({
-  columns: { height: HOURS.length * HOUR_HEIGHT, flexDirection: 'row' },
+  columns: { height: HOURS.length * HOUR_HEIGHT, flexDirection: 'row', marginLeft: TIME_AXIS_WIDTH },
 });

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCalendarWeek } from '../../hooks/calendar/useCalendarWeek';
+import { theme } from '../../constants/theme';
+import { TIME_AXIS_WIDTH } from '../../constants/weekGrid';
 import { useDayLabel } from '../../hooks/calendar/useDayLabel';
 import { getDayKey } from '../../utils/calendar/calendarDays';
 import { isMeetingEntry } from '../../utils/calendar/calendarItems';
@@ -9,9 +9,8 @@ import DayCell from './DayCell';
 import DeadlineCell from './DeadlineCell';
 import WeekdayLabels from './WeekdayLabels';
 
-/** The day numbers and deadlines of the week of `selectedDayKey`. */
-function WeekHeader({ now, selectedDayKey, projectId, onOpenItem, onOpenDay }) {
-  const { dayKeys, entriesByDay } = useCalendarWeek(selectedDayKey, projectId);
+/** The day numbers and deadlines of `dayKeys`. */
+export default function WeekHeader({ now, dayKeys, entriesByDay, onOpenItem, onOpenDay }) {
   const formatLabel = useDayLabel();
   const days = dayKeys.map((dayKey) => {
     const [meetingEntries, deadlineEntries] = partition(entriesByDay[dayKey] ?? [], isMeetingEntry);
@@ -19,12 +18,12 @@ function WeekHeader({ now, selectedDayKey, projectId, onOpenItem, onOpenDay }) {
   });
 
   return (
-    <View>
+    <View style={styles.header}>
       <WeekdayLabels />
       <View style={styles.row}>
-        {days.map(({ dayKey, meetingEntries }, dayIndex) => (
+        {days.map(({ dayKey, meetingEntries }) => (
           <DayCell
-            key={dayIndex}
+            key={dayKey}
             dayKey={dayKey}
             entries={meetingEntries}
             isToday={dayKey === getDayKey(now)}
@@ -34,9 +33,9 @@ function WeekHeader({ now, selectedDayKey, projectId, onOpenItem, onOpenDay }) {
         ))}
       </View>
       <View style={styles.row}>
-        {days.map(({ dayKey, deadlineEntries }, dayIndex) => (
+        {days.map(({ dayKey, deadlineEntries }) => (
           <DeadlineCell
-            key={dayIndex}
+            key={dayKey}
             dayKey={dayKey}
             entries={deadlineEntries}
             onOpenItem={onOpenItem}
@@ -48,8 +47,7 @@ function WeekHeader({ now, selectedDayKey, projectId, onOpenItem, onOpenDay }) {
   );
 }
 
-export default memo(WeekHeader);
-
 const styles = StyleSheet.create({
+  header: { paddingLeft: TIME_AXIS_WIDTH, borderBottomWidth: 1, borderBottomColor: theme.colors.border },
   row: { flexDirection: 'row' },
 });

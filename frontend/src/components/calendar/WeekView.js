@@ -1,54 +1,45 @@
 import { addWeeks } from 'date-fns/addWeeks';
-import { differenceInCalendarWeeks } from 'date-fns/differenceInCalendarWeeks';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
-import { TIME_AXIS_WIDTH } from '../../constants/weekGrid';
-import { useCalendarWeek } from '../../hooks/calendar/useCalendarWeek';
-import { usePeriodPager } from '../../hooks/calendar/usePeriodPager';
+import { HOUR_HEIGHT } from '../../constants/weekGrid';
+import { useCalendarMonth } from '../../hooks/calendar/useCalendarMonth';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { getDayKey } from '../../utils/calendar/calendarDays';
+import { getDayKey, listWeekDayKeys } from '../../utils/calendar/calendarDays';
 import DaySheet from './DaySheet';
-import PageStrip from './PageStrip';
 import PendingMonthCard from './PendingMonthCard';
 import PeriodPager from './PeriodPager';
 import TimeGrid from './TimeGrid';
 import WeekColumns from './WeekColumns';
 import WeekHeader from './WeekHeader';
 
-const UNIX_EPOCH = new Date(0);
+// The grid opens on working hours, with the 9:00 label in view.
+const INITIAL_SCROLL_OFFSET = 8.5 * HOUR_HEIGHT;
 
 export default function WeekView({ now, selectedDayKey, projectId, onSelectDay, onOpenItem, onPlan }) {
   const { formatDayRange, weekStartsOn } = useDateFormat();
-  const { query, isLoaded, dayKeys, entriesByDay } = useCalendarWeek(selectedDayKey, projectId);
+  // A month grid consists of whole weeks, so it contains the week of `selectedDayKey`.
+  const { query, isLoaded, entriesByDay } = useCalendarMonth(selectedDayKey, projectId);
   const refreshControl = useRefreshControl(query.refetch);
   const [openDayKey, setOpenDayKey] = useState(null);
-  const pager = usePeriodPager({
-    periodIndex: differenceInCalendarWeeks(selectedDayKey, UNIX_EPOCH, { weekStartsOn }),
-    horizontalInset: TIME_AXIS_WIDTH,
-    getPageDayKey: (offset) => getDayKey(addWeeks(selectedDayKey, offset)),
-    onSelectDay,
-  });
-  const pageProps = { now, projectId, onOpenItem, onOpenDay: setOpenDayKey };
+  const scrollOffsetRef = useRef(INITIAL_SCROLL_OFFSET);
+  const dayKeys = listWeekDayKeys(selectedDayKey, weekStartsOn);
+  const weekProps = { now, dayKeys, entriesByDay, onOpenItem, onOpenDay: setOpenDayKey };
 
   return (
     <>
-      <PeriodPager pager={pager} period="week" title={formatDayRange(dayKeys[0], dayKeys.at(-1))}>
-        <View style={styles.header}>
-          <PageStrip
-            pager={pager}
-            renderPage={(dayKey) => <WeekHeader selectedDayKey={dayKey} {...pageProps} />}
-            style={styles.strip}
-          />
-        </View>
+      <PeriodPager
+        period="week"
+        title={formatDayRange(dayKeys[0], dayKeys.at(-1))}
+        firstDayKey={dayKeys[0]}
+        getAdjacentDayKey={(direction) => getDayKey(addWeeks(selectedDayKey, direction))}
+        onSelectDay={onSelectDay}
+      >
+        <WeekHeader {...weekProps} />
         {!isLoaded && <PendingMonthCard query={query} style={styles.pendingCard} />}
-        <TimeGrid refreshControl={refreshControl}>
-          <PageStrip
-            pager={pager}
-            renderPage={(dayKey) => <WeekColumns selectedDayKey={dayKey} onPlan={onPlan} {...pageProps} />}
-            style={styles.strip}
-          />
+        <TimeGrid scrollOffsetRef={scrollOffsetRef} refreshControl={refreshControl}>
+          <WeekColumns onPlan={onPlan} {...weekProps} />
         </TimeGrid>
       </PeriodPager>
       {openDayKey !== null && (
@@ -67,7 +58,5 @@ export default function WeekView({ now, selectedDayKey, projectId, onSelectDay, 
 }
 
 const styles = StyleSheet.create({
-  header: { borderBottomWidth: 1, borderBottomColor: theme.colors.border },
-  strip: { marginLeft: TIME_AXIS_WIDTH },
   pendingCard: { paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.sm },
 });

@@ -3,12 +3,13 @@ import { api } from '../../api/baseApi';
 import { getMonthQueryRange } from '../../utils/calendar/calendarDays';
 import { useDateFormat } from '../useDateFormat';
 
-/** Requests the month of `date` again if it failed to load while its page was hidden. */
-export function useMonthRetry(date) {
+const MAX_AGE_SECONDS = 60;
+
+/** Caches the month grid around `date` without subscribing to it, so socket events do not refetch it. */
+export function useMonthPrefetch(date) {
   const { weekStartsOn } = useDateFormat();
   const { from, to } = getMonthQueryRange(date, weekStartsOn);
-  // A prefetch skips a range that is loaded or loading.
-  const prefetchItems = api.usePrefetch('listCalendarItems');
+  const prefetchItems = api.usePrefetch('listCalendarItems', { ifOlderThan: MAX_AGE_SECONDS });
 
   useEffect(() => {
     prefetchItems({ from, to });
