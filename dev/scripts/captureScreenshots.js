@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { createPhone } from '../../e2e/helpers/phone.js';
-import { startStack } from '../../e2e/helpers/stack.js';
+import { createPhone } from '../automation/phone.js';
+import { startStack } from '../automation/stack.js';
 import { seedDatabase } from '../seed/seedDatabase.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins.js';
 

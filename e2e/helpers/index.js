@@ -4,10 +4,9 @@ import { randomUUID } from 'node:crypto';
 import { after, afterEach } from 'node:test';
 
 import { waitUntil } from '@kwitek/backend/tests/helpers/waitUntil.js';
+import { createPhone } from '@kwitek/dev/automation/phone.js';
+import { startStack } from '@kwitek/dev/automation/stack.js';
 import { inviteMember, signUpAdmin } from '@kwitek/dev/server/apiClient.js';
-
-import { createPhone } from './phone.js';
-import { startStack } from './stack.js';
 
 export { renderImage } from '@kwitek/dev/seed/images/index.js';
 export { waitUntil };

@@ -45,7 +45,7 @@ export async function createPhone({ browser, previewUrl, apiUrl, pushGatewayUrl 
     pushGatewayUrl: links[1].url,
     deviceSettings,
   });
-  // Metro's sockets stay unanswered, so that saving a file does not reload a running test.
+  // Intercepts Metro's sockets, so that saving a file does not reload the page during a test.
   await context.routeWebSocket(
     (url) => url.host === new URL(previewUrl).host,
     () => {},

@@ -4,13 +4,13 @@ import path from 'node:path';
 
 import { migrateDatabase } from '@kwitek/backend/src/config/database.js';
 import { createTestEnvironment } from '@kwitek/backend/tests/helpers/testEnvironment.js';
-import { startDevServer } from '@kwitek/dev/server/devServer.js';
-import { EPHEMERAL_ADDRESS } from '@kwitek/dev/server/environment.js';
 import express from 'express';
 
+import { startDevServer } from '../server/devServer.js';
+import { EPHEMERAL_ADDRESS } from '../server/environment.js';
 import { launchBrowser } from './browser.js';
 
-const EXPORT_DIRECTORY = path.resolve(import.meta.dirname, '../../dev/dist');
+const EXPORT_DIRECTORY = path.resolve(import.meta.dirname, '../dist');
 
 async function serveExportedPreview() {
   if (!existsSync(EXPORT_DIRECTORY)) {
