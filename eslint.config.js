@@ -46,6 +46,28 @@ const APP_LAYERS = [
   'navigation',
 ];
 
+// The subdirectories of each app layer, in the same kind of order.
+const APP_FEATURES = [
+  'ui',
+  'device',
+  'auth',
+  'sync',
+  'photos',
+  'messages',
+  'offline',
+  'notifications',
+  'members',
+  'settings',
+  'workspaces',
+  'projects',
+  'tickets',
+  'goals',
+  'releases',
+  'chat',
+  'meetings',
+  'calendar',
+];
+
 const IMPORT_ZONES = [
   createLayerZone('.', 'common', ['backend', 'frontend', 'dev', 'e2e']),
   createLayerZone('.', 'backend/src', ['frontend', 'dev', 'e2e']),
@@ -54,6 +76,7 @@ const IMPORT_ZONES = [
   createLayerZone('backend/src', 'controllers', ['models']),
   ...createOrderedZones('backend/src', SERVER_LAYERS),
   ...createOrderedZones('frontend/src', APP_LAYERS),
+  ...APP_LAYERS.flatMap((layer) => createOrderedZones(`frontend/src/${layer}`, APP_FEATURES)),
 ];
 
 const COLOR_LITERAL_RESTRICTION = {

@@ -1,20 +1,21 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useSelector } from 'react-redux';
 import { useGetAccountQuery } from './src/api/account.api';
 import AppProviders from './src/components/AppProviders';
 import RenderErrorScreen from './src/components/ui/RenderErrorScreen';
 import ToastHost from './src/components/ui/ToastHost';
 import { useNotificationTaps } from './src/hooks/notifications/useNotificationTaps';
-import { useIsSignedIn } from './src/hooks/useIsSignedIn';
 import { useMembership } from './src/hooks/useMembership';
 import AppNavigator from './src/navigation/AppNavigator';
 import { clearCache } from './src/services/offline/offlineCache';
+import { selectIsSignedIn } from './src/store/auth/session.slice';
 
 SplashScreen.preventAutoHideAsync();
 
 function SessionNavigator() {
-  const isSignedIn = useIsSignedIn();
+  const isSignedIn = useSelector(selectIsSignedIn);
   const membership = useMembership();
   const { handleNavigationReady } = useNotificationTaps();
   useGetAccountQuery(undefined, { skip: !isSignedIn });

@@ -1,5 +1,5 @@
 // Every failed request is a plain `{status, code, limit?, fields?}`, so that Redux can store it.
-// `status` is null when the API did not answer.
+// `status` is null when no response came from the API.
 import { pick } from 'es-toolkit';
 
 /** `code` is a key of the `network.errors` texts, or `cancelled`. */
@@ -15,7 +15,7 @@ export function getResponseError(status, body) {
   return status === 413 ? { status, code: 'request_too_large' } : createClientError('unreachable');
 }
 
-/** Tells whether the same request can succeed later without a change. */
+/** Returns whether the same request can succeed later without a change. */
 export function isTemporaryError({ status }) {
   return status === null || status === 401 || status === 429 || status >= 500;
 }

@@ -1,4 +1,4 @@
-// The routes that issue or revoke a token are called from store/session.thunks.js.
+// The routes that issue or revoke a token are called from services/auth/session.thunks.js.
 import { api } from './baseApi';
 
 const authApi = api.injectEndpoints({

@@ -64,7 +64,7 @@ export function downloadReleaseFile({ releaseId, fileName, onProgress, signal })
   return (dispatch, getState, { apiUrl, fileTransfer }) => {
     const url = `${apiUrl}/releases/${releaseId}/files/${encodeURIComponent(fileName)}`;
     const startDownload = (options) => fileTransfer.downloadFile({ url, fileName, ...options });
-    // The native download reports no HTTP status, so a refusal and a network failure share one code.
+    // The native download reports no HTTP status, so an HTTP error and a network failure share one code.
     return dispatch(runTransfer(startDownload, { onProgress, signal, failureCode: 'download_failed' }));
   };
 }

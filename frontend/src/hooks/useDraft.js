@@ -16,7 +16,7 @@ export function useDraft(draftKey) {
     const membership = selectMembership(store.getState());
     return {
       initialDraft: selectDraft(store.getState(), membership, draftKey),
-      // The store freezes what it holds, and a form library mutates its values.
+      // `draft` is cloned because Redux freezes its state, while react-hook-form mutates its values.
       saveDraft(draft) {
         store.dispatch(draftSaved({ membership, draftKey, draft: cloneDeep(draft) }));
       },

@@ -27,7 +27,7 @@ function showSubmitError(form, error, fieldByErrorCode) {
 /**
  * Validates a react-hook-form `form` and passes its values to `sendValues(values, {idempotencyKey})`.
  * A retry with unchanged values reuses the key, so it creates one record. Changed values get a new key,
- * because the server would answer the old one with the stored record and ignore the changes.
+ * because the server would return the stored record for the old key and ignore the changes.
  * `restoredAttempt` is the `{values, idempotencyKey}` of an unconfirmed request before a restart.
  */
 export function useFormSubmit(form, sendValues, { onSuccess, fieldByErrorCode = {}, restoredAttempt } = {}) {

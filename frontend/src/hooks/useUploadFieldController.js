@@ -5,6 +5,6 @@ export function useUploadFieldController({ control, name, blockingReason }) {
   const { field, fieldState } = useController({ control, name, rules: { validate: () => !blockingReason } });
   const { error } = fieldState;
 
-  // `blockingReason` follows the uploads, whereas the form's error stays until the next validation.
+  // `blockingReason` is shown instead of the form's error, which is updated only by the next validation.
   return { value: field.value, errorText: error?.type === 'validate' ? blockingReason : error?.message };
 }

@@ -7,7 +7,7 @@ import { uploadMedia } from '../api/media.api';
 import { showErrorToast } from '../utils/toast';
 import { useConnectivity } from './useConnectivity';
 
-const TRANSLATION_AREAS = { photo: 'photos', file: 'releases' };
+const TRANSLATION_PREFIXES = { photo: 'photos', file: 'releases' };
 
 function createUpload(file) {
   return { id: randomUUID(), file, controller: new AbortController() };
@@ -15,7 +15,7 @@ function createUpload(file) {
 
 /**
  * Uploads files and passes each `{url, name, size}` to `onUploaded`, which must not read render-time state.
- * `uploads` lists the running and failed ones. While it has any, or `isPreparing` announces more files,
+ * `uploads` lists the running and failed ones. While it has any, or `isPreparing` is true,
  * `blockingReason` says why not to submit.
  * A draft stores `pendingFiles`; as `interruptedFiles` they are offered for a retry.
  */
@@ -69,7 +69,7 @@ export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles =
   function getBlockingReason() {
     if (uploads.length === 0 && !isPreparing) return null;
     const reason = uploads.some(({ hasFailed }) => hasFailed) ? 'uploadFailed' : 'uploadInProgress';
-    return t(`${TRANSLATION_AREAS[mediaType]}.${reason}`);
+    return t(`${TRANSLATION_PREFIXES[mediaType]}.${reason}`);
   }
 
   const retryDisconnectedUploads = useEffectEvent(() =>

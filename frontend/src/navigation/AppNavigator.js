@@ -1,8 +1,9 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
 import OverlayProvider from '../components/ui/OverlayProvider';
 import { theme } from '../constants/theme';
-import { useIsSignedIn } from '../hooks/useIsSignedIn';
+import { selectIsSignedIn } from '../store/auth/session.slice';
 import { navigationRef } from '../utils/navigationRef';
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes';
 
@@ -21,7 +22,7 @@ const NAVIGATION_THEME = {
 };
 
 export default function AppNavigator({ onReady }) {
-  const routes = useIsSignedIn() ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES;
+  const routes = useSelector(selectIsSignedIn) ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES;
 
   return (
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} onReady={onReady}>

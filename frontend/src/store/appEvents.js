@@ -1,8 +1,7 @@
-// Actions that several slices and listeners react to. This module imports nothing from the app,
-// so any layer can use it without an import cycle.
+// Actions that several slices and listeners react to.
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 
-/** The interface started on a rehydrated store. A background task never dispatches it. */
+/** The UI mounted on a rehydrated store. A background task never dispatches it. */
 export const appStarted = createAction('app/started');
 export const appForegrounded = createAction('app/foregrounded');
 export const appBackgrounded = createAction('app/backgrounded');
@@ -11,7 +10,7 @@ export const appBackgrounded = createAction('app/backgrounded');
 export const signedIn = createAction('session/signedIn');
 /** Payload `{userId}`. The user signed out or deleted the account. */
 export const signedOut = createAction('session/signedOut');
-/** Payload `{token}`. The server refused this token, which may already have been replaced. */
+/** Payload `{token}`. The server rejected this token, which may already have been replaced. */
 export const tokenRejected = createAction('session/tokenRejected');
 /** The current token is expired or revoked. */
 export const sessionExpired = createAction('session/expired');
@@ -19,7 +18,7 @@ export const isSessionEnd = isAnyOf(signedOut, sessionExpired);
 
 /** The phone moved to another type of network, such as from Wi-Fi to cellular. */
 export const networkTypeChanged = createAction('connection/networkTypeChanged');
-/** A request got no answer from the API, or the socket closed. */
+/** A request got no response from the API, or the socket closed. */
 export const connectionFailed = createAction('connection/failed');
 /** The socket opened. Events before this moment were missed. */
 export const connectionRestored = createAction('connection/restored');

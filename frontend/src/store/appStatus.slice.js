@@ -4,7 +4,7 @@ import { appBackgrounded, appForegrounded, connectionRestored } from './appEvent
 const appStatusSlice = createSlice({
   name: 'appStatus',
   initialState: {
-    /** `online`, `offline` (no network) or `unreachable` (a network, but no answer from the server). */
+    /** `online`, `offline` (no network) or `unreachable` (a network, but no response from the server). */
     connectivity: 'online',
     isForeground: true,
     /** The ticket, or the project of the chat, that the user is reading. */

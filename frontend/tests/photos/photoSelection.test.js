@@ -1,6 +1,6 @@
 import { createFakePhotoPicker } from '../../../dev/fakes/fakePhotoPicker';
 import {
-  isCameraOffered,
+  canRequestCamera,
   pickPhotos,
   recoverPendingPhotos,
   takePhoto,
@@ -74,11 +74,11 @@ test.each([
   ['undetermined', true],
   ['granted', true],
   ['denied', false],
-])('with camera permission %s, isCameraOffered returns %s', async (status, expected) => {
+])('with camera permission %s, canRequestCamera returns %s', async (status, expected) => {
   const photoPicker = createFakePhotoPicker();
   photoPicker.setCameraPermission(status);
 
-  expect(await isCameraOffered(photoPicker)).toBe(expected);
+  expect(await canRequestCamera(photoPicker)).toBe(expected);
 });
 
 test('converts a photo that was picked while Android destroyed the activity', async () => {

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import SearchInput from '../ui/SearchInput';
 
-/** Holds the text inside the sheet's portal, where a value from outside would lag behind the keyboard. */
+/**
+ * Keeps `searchText` in its own state, because a prop passes through the sheet's portal one render late,
+ * which makes a controlled input lag behind the keyboard.
+ */
 export default function AgendaSearchInput({ onSearch }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');

@@ -30,7 +30,7 @@ export default function AudienceFields({ form, meeting }) {
   });
   // The initial participants are shown even if the member list has not loaded.
   const initialParticipants = meeting?.participants ?? [{ user: currentUser }];
-  const people = unionBy(members, initialParticipants, ({ user }) => user.id)
+  const participants = unionBy(members, initialParticipants, ({ user }) => user.id)
     .map(({ user }) => user)
     .filter(({ id }) => participantsField.value.includes(id));
 
@@ -46,8 +46,8 @@ export default function AudienceFields({ form, meeting }) {
       <ListRow
         icon="people-outline"
         label={t('meetings.fields.participants')}
-        aria-label={[t('meetings.fields.participants'), ...people.map(({ name }) => name)].join(', ')}
-        value={<AvatarStack people={people} />}
+        aria-label={[t('meetings.fields.participants'), ...participants.map(({ name }) => name)].join(', ')}
+        value={<AvatarStack people={participants} />}
         onPress={participantSheet.showOverlay}
       />
       <ParticipantSheet

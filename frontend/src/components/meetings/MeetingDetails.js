@@ -8,7 +8,7 @@ import ListGroup from '../ui/ListGroup';
 import AgendaList from './AgendaList';
 import AttendanceControls from './AttendanceControls';
 import JoinCallButton from './JoinCallButton';
-import MeetingNotice from './MeetingNotice';
+import MeetingBanner from './MeetingBanner';
 import MeetingSummary from './MeetingSummary';
 import ParticipantList from './ParticipantList';
 
@@ -20,8 +20,8 @@ export default function MeetingDetails({ meeting, isArchived, onRefresh }) {
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
       <MeetingSummary meeting={meeting} />
-      {isArchived && <MeetingNotice icon="archive-outline" color="warning" text={t('meetings.archived')} />}
-      {hasEnded && <MeetingNotice icon="time-outline" text={t('meetings.ended')} />}
+      {isArchived && <MeetingBanner icon="archive-outline" color="warning" text={t('meetings.archived')} />}
+      {hasEnded && <MeetingBanner icon="time-outline" text={t('meetings.ended')} />}
       {/* A call can run past the meeting's end, so the button stays. */}
       <JoinCallButton callUrl={meeting.callUrl} variant={hasEnded ? 'secondary' : 'primary'} />
       {meeting.attendance && !hasEnded && <AttendanceControls meeting={meeting} isDisabled={isArchived} />}

@@ -5,7 +5,7 @@ import { useConnectivity } from '../../hooks/useConnectivity';
 import ListGroup from '../ui/ListGroup';
 import QueryState from '../ui/QueryState';
 import JoinCallButton from './JoinCallButton';
-import MeetingNotice from './MeetingNotice';
+import MeetingBanner from './MeetingBanner';
 import MeetingSummary from './MeetingSummary';
 
 /** Shows `preview`, the stored part of a meeting, while the meeting's own `query` has no data. */
@@ -18,7 +18,7 @@ export default function MeetingPreview({ preview, query }) {
       <MeetingSummary meeting={preview} />
       <JoinCallButton callUrl={preview.callUrl} />
       {isOffline ? (
-        <MeetingNotice icon="cloud-offline-outline" text={t('meetings.detailsOffline')} />
+        <MeetingBanner icon="cloud-offline-outline" text={t('meetings.detailsOffline')} />
       ) : (
         <ListGroup>
           <QueryState query={query} isCompact />

@@ -1,7 +1,32 @@
+import { SERIES_SCOPES } from '@kwitek/common';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { createClientError } from '../../api/apiError';
 import { hasFollowingOccurrences } from '../../utils/meetings/meetings';
-import SeriesScopeSheet from './SeriesScopeSheet';
+import BottomSheet from '../ui/BottomSheet';
+import SheetRow from '../ui/SheetRow';
+
+const SCOPE_ICONS = { this: 'today-outline', following: 'repeat' };
+
+function SeriesScopeSheet({ onSelect, onClose }) {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheet title={t('meetings.scope.title')} onClose={onClose}>
+      <View>
+        {SERIES_SCOPES.map((scope) => (
+          <SheetRow
+            key={scope}
+            icon={SCOPE_ICONS[scope]}
+            label={t(`meetings.scope.${scope}`)}
+            onPress={() => onSelect(scope)}
+          />
+        ))}
+      </View>
+    </BottomSheet>
+  );
+}
 
 /**
  * `requestScope(meeting)` resolves with `this` or `following`, and asks only if the two differ. Closing the

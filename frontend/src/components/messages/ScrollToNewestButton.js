@@ -7,7 +7,7 @@ import { useMembership } from '../../hooks/useMembership';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 
-/** An open thread raises no notification banner, so this announces messages that arrive out of view. */
+/** An open thread shows no notification banner, so this button indicates new messages out of view. */
 export default function ScrollToNewestButton({ query, onPress }) {
   const { t } = useTranslation();
   const { userId } = useMembership();

@@ -4,7 +4,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useServices } from '../../hooks/useServices';
 import {
-  isCameraOffered,
+  canRequestCamera,
   pickPhotos,
   recoverPendingPhotos,
   takePhoto,
@@ -42,11 +42,11 @@ export function usePhotoPicker({ pickerKey, limit, onPick, onPreparingChange, on
 
   async function openCamera() {
     await runPicker(takePhoto);
-    if (!(await isCameraOffered(photoPicker))) showFailureToast(t('photos.cameraDenied'));
+    if (!(await canRequestCamera(photoPicker))) showFailureToast(t('photos.cameraDenied'));
   }
 
   async function openPicker() {
-    setHasCamera(await isCameraOffered(photoPicker));
+    setHasCamera(await canRequestCamera(photoPicker));
     sheet.showOverlay();
   }
 

@@ -5,7 +5,10 @@ import { useMembership } from '../../hooks/useMembership';
 import ListGroup from '../ui/ListGroup';
 import ProjectInviteRows from './ProjectInviteRows';
 
-/** The first ticket hides the prompt too, because an internal project never gets a client. */
+/**
+ * Prompts an admin to invite a client to an empty project. The prompt also disappears with the first ticket,
+ * because an internal project never gets a client.
+ */
 export default function FirstClientPrompt({ project }) {
   const membership = useMembership();
   const isEmpty = project.clientIds.length === 0 && project.openCount + project.doneCount === 0;

@@ -15,12 +15,12 @@ export default function CalendarSheet({ canCreateCalendar = false, onChoose, onC
   const calendars = useSelector(selectSelectableCalendars);
   const chosenCalendar = useSelector(selectChosenCalendar);
 
-  const hasOwnCalendar = calendars.some(({ isLocal, title }) => isLocal && title === NEW_CALENDAR.title);
-  const offeredCalendars = [
+  const hasAppCalendar = calendars.some(({ isLocal, title }) => isLocal && title === NEW_CALENDAR.title);
+  const listedCalendars = [
     ...orderBy(calendars, ['isDefault'], ['desc']),
-    ...(canCreateCalendar && !hasOwnCalendar ? [NEW_CALENDAR] : []),
+    ...(canCreateCalendar && !hasAppCalendar ? [NEW_CALENDAR] : []),
   ];
-  const calendarsByAccount = groupBy(offeredCalendars, (calendar) => formatAccountLabel(calendar, t));
+  const calendarsByAccount = groupBy(listedCalendars, (calendar) => formatAccountLabel(calendar, t));
 
   function getDescription(calendar) {
     if (calendar === NEW_CALENDAR) return t('sync.newCalendar');

@@ -35,7 +35,7 @@ export default function SyncStatusLine({ status, text, onChooseCalendar }) {
     <Container
       onPress={handlePress}
       aria-live="polite"
-      style={[styles.line, !handlePress && styles.passiveLine]}
+      style={[styles.line, !handlePress && styles.staticLine]}
     >
       <IconText icon={icon} color={color}>
         {text ?? t(`sync.status.${status}`)}
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     paddingTop: theme.spacing.sm,
     paddingBottom: theme.spacing.md,
   },
-  passiveLine: { pointerEvents: 'none' },
+  staticLine: { pointerEvents: 'none' },
 });

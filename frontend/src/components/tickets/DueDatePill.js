@@ -19,7 +19,7 @@ export default function DueDatePill({ ticket, isEditable, onChange }) {
     if (!dueAt) return { label: t('tickets.dueDate.none'), icon: 'calendar-outline', color: 'textMuted' };
     if (!isTicketOverdue(ticket, now)) return { label: formatDateTime(dueAt, now), icon: 'calendar-outline' };
 
-    // With the prefix, a day and a time exceed the width of a small phone.
+    // Only the day or the time is shown, because both with the overdue label exceed a small phone's width.
     const dateText = isSameDay(dueAt, now) ? formatTime(dueAt) : formatDate(dueAt);
     return { label: `${t('tickets.overdue')} · ${dateText}`, icon: 'alert-circle', color: 'danger' };
   }

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { usePersonName } from '../../hooks/usePersonName';
 import { memoizeRow } from '../../utils/memoizeRow';
+import { describeTicketValue } from '../../utils/tickets/ticketOptions';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
+import Chip from '../ui/Chip';
 import Icon from '../ui/Icon';
-import TicketStatusChip from './TicketStatusChip';
 
 function StatusChangeRow({ statusChange: { by, from, to }, time }) {
   const { t } = useTranslation();
@@ -31,9 +32,9 @@ function StatusChangeRow({ statusChange: { by, from, to }, time }) {
           </AppText>
         </View>
         <View style={styles.line}>
-          <TicketStatusChip status={from} />
+          <Chip {...describeTicketValue(t, 'status', from)} />
           <Icon name="arrow-forward" size={14} />
-          <TicketStatusChip status={to} />
+          <Chip {...describeTicketValue(t, 'status', to)} />
         </View>
       </View>
     </View>

@@ -18,7 +18,7 @@ function TicketsTab({ project, filters, onFiltersChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { query, isProjectEmpty } = useProjectTickets(project, filters);
-  // A filter that outlives the project's last ticket has to stay visible, or it would hide the next one.
+  // An active filter stays visible in an empty project, because it could hide the next ticket created.
   const hasFilterBar = !isProjectEmpty || !isEqual(filters, DEFAULT_TICKET_FILTERS);
 
   const emptyState = (

@@ -5,8 +5,8 @@ import { theme } from '../../constants/theme';
 import OfflineBanner from './OfflineBanner';
 
 /**
- * With `isKeyboardAvoiding`, `children` end above the keyboard. KeyboardAvoidingView takes its position
- * in its parent for that in the window, so it is correct here and not inside `children`.
+ * With `isKeyboardAvoiding`, `children` end above the keyboard. KeyboardAvoidingView treats its offset in its
+ * parent as its offset in the window, so it must be a direct child of the full-screen view.
  */
 export default function Screen({ header, hasBottomInset = true, isKeyboardAvoiding = false, children }) {
   const insets = useSafeAreaInsets();

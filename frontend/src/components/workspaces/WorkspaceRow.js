@@ -8,7 +8,7 @@ import ConfirmDialog from '../ui/ConfirmDialog';
 import ListRow from '../ui/ListRow';
 import NameSheet from '../ui/NameSheet';
 
-/** Returns the code with which the server would refuse the deletion, or null. */
+/** Returns the code with which the server would reject the deletion, or null. */
 function getDeletionErrorCode({ isOnlyWorkspace, projectCount }) {
   if (isOnlyWorkspace) return 'last_workspace';
   return projectCount > 0 ? 'workspace_not_empty' : null;

@@ -20,7 +20,7 @@ function filterOverlappingEvents(events, intervals) {
 export function useOverlappingDeviceEvents(intervals, excludedMeetingIds) {
   const { deviceCalendar } = useServices();
   const userId = useSelector(selectUserId);
-  // Read-only calendars hold holidays and other people's events.
+  // Read-only calendars are excluded, because they contain holidays and other people's events.
   const calendars = useSelector(selectSelectableCalendars);
   const [events, setEvents] = useState([]);
   const { startAt } = intervals.at(0);

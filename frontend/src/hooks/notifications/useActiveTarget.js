@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { notificationApi } from '../../api/notification.api';
-import { readTargetNotifications } from '../../services/notifications/notification.thunks';
+import { markTargetAsRead } from '../../services/notifications/notification.thunks';
 import { selectIsForeground, targetActivated, targetDeactivated } from '../../store/appStatus.slice';
 import { useConnectivity } from '../useConnectivity';
 
@@ -13,8 +13,8 @@ function selectNewestNotificationTime(state) {
 }
 
 /**
- * Declares that the focused screen shows a ticket, or a project's chat. Its notifications are marked
- * read, also those that arrive meanwhile, and raise no banner.
+ * Registers `targetId` as the ticket, meeting or project chat that the focused screen shows. Its
+ * notifications, including those that arrive while it is shown, are marked as read and show no banner.
  */
 export function useActiveTarget(targetId) {
   const dispatch = useDispatch();
@@ -31,6 +31,6 @@ export function useActiveTarget(targetId) {
   }, [dispatch, isActive, targetId]);
 
   useEffect(() => {
-    if (isActive && isOnline) dispatch(readTargetNotifications(targetId));
+    if (isActive && isOnline) dispatch(markTargetAsRead(targetId));
   }, [dispatch, isActive, isOnline, newestNotificationTime, targetId]);
 }

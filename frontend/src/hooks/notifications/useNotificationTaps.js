@@ -1,10 +1,10 @@
 import pLimit from 'p-limit';
 import { useCallback, useEffect, useRef } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { closeStackScreens } from '../../services/notifications/closeStackScreens';
-import { acceptNotificationTap } from '../../services/notifications/notification.thunks';
+import { handleNotificationTap } from '../../services/notifications/notification.thunks';
 import { openNotificationTarget } from '../../services/notifications/notificationTarget';
 import { selectIsSignedIn, selectPanelId } from '../../store/auth/session.slice';
+import { closeStackScreens } from '../../utils/navigationRef';
 import { showErrorToast } from '../../utils/toast';
 import { useServices } from '../useServices';
 
@@ -30,14 +30,14 @@ export function useNotificationTaps() {
   useEffect(() => {
     async function handleTap({ data: notification }) {
       try {
-        await store.dispatch(acceptNotificationTap(notification));
+        await store.dispatch(handleNotificationTap(notification));
         pendingNotificationRef.current = notification;
         openPendingTarget();
       } catch (error) {
         showErrorToast(error);
       }
     }
-    // A token allows one panel switch, so a second tap waits for the first.
+    // A panel switch revokes the current token, so taps are handled one at a time.
     const limitConcurrency = pLimit(1);
 
     return pushService.onOpen((push) => {

@@ -7,7 +7,7 @@ const CLOSED_TICKET_FILTERS = { ...DEFAULT_TICKET_FILTERS, statusGroup: 'closed'
 /** Returns the `query` of the tickets that match `filters`, and whether `project` has no ticket at all. */
 export function useProjectTickets({ id: projectId, openCount, doneCount }, filters) {
   const hasCountedTickets = openCount + doneCount > 0;
-  // Neither counter includes rejected tickets.
+  // `openCount` and `doneCount` omit rejected tickets, so a project with both at 0 can still have some.
   const closedQuery = useListTicketsInfiniteQuery(
     { projectId, ...getFilterParameters(CLOSED_TICKET_FILTERS) },
     { skip: hasCountedTickets },

@@ -6,7 +6,7 @@ import Brand from '../../components/auth/Brand';
 import CurrentPasswordInput from '../../components/auth/CurrentPasswordInput';
 import EmailInput from '../../components/auth/EmailInput';
 import NoPanelSheet from '../../components/auth/NoPanelSheet';
-import SessionEndedNotice from '../../components/auth/SessionEndedNotice';
+import SessionEndedAlert from '../../components/auth/SessionEndedAlert';
 import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import FormScreen from '../../components/ui/FormScreen';
@@ -43,7 +43,7 @@ export default function SignInScreen({ navigation, route }) {
   return (
     <FormScreen contentStyle={styles.content}>
       <Brand />
-      <SessionEndedNotice />
+      <SessionEndedAlert />
       <EmailInput control={form.control} {...getNextFieldProps(form, 'password')} />
       <CurrentPasswordInput control={form.control} onSubmitEditing={signInRequest.submitForm} />
       <Button

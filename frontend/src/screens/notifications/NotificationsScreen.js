@@ -15,7 +15,7 @@ import PagedList from '../../components/ui/PagedList';
 import TabScreen from '../../components/ui/TabScreen';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { readNotification } from '../../services/notifications/notification.thunks';
+import { markNotificationAsRead } from '../../services/notifications/notification.thunks';
 import { openNotificationTarget } from '../../services/notifications/notificationTarget';
 import { runAction } from '../../utils/runAction';
 
@@ -30,7 +30,7 @@ export default function NotificationsScreen() {
 
   const handleRowPress = useCallback(
     (notification) => {
-      dispatch(readNotification(notification));
+      dispatch(markNotificationAsRead(notification));
       openNotificationTarget(notification);
     },
     [dispatch],

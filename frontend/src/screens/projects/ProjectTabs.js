@@ -11,7 +11,7 @@ import { DEFAULT_TICKET_FILTERS } from '../../utils/tickets/ticketFilters';
 const TABS = ['tickets', 'goals', 'releases', 'chat'];
 
 export default function ProjectTabs({ project, selectedTab, onSelect }) {
-  // Held here, because only the selected tab is mounted.
+  // The filters are state of this component, because TicketsTab unmounts while another tab is selected.
   const [ticketFilters, setTicketFilters] = useState(DEFAULT_TICKET_FILTERS);
 
   return (

@@ -4,7 +4,7 @@ import {
   useGetNotificationSettingsQuery,
   useUpdateNotificationSettingsMutation,
 } from '../../api/account.api';
-import NotificationPermissionNotice from '../../components/settings/NotificationPermissionNotice';
+import NotificationPermissionWarning from '../../components/settings/NotificationPermissionWarning';
 import FormScreen from '../../components/ui/FormScreen';
 import ListGroup from '../../components/ui/ListGroup';
 import QueryState from '../../components/ui/QueryState';
@@ -69,7 +69,7 @@ export default function NotificationSettingsScreen() {
 
   return (
     <FormScreen header={<ScreenHeader title={t('common.tabs.notifications')} />}>
-      {isPermissionDenied && <NotificationPermissionNotice />}
+      {isPermissionDenied && <NotificationPermissionWarning />}
       <QueryState query={query}>{renderSettings}</QueryState>
     </FormScreen>
   );

@@ -19,7 +19,7 @@ export default function PanelsScreen({ navigation }) {
   const { panel: currentPanel, panels } = useAccount();
   const { switchPanel } = useSessionActions();
   const [pendingPanelId, setPendingPanelId] = useState(null);
-  // No socket event announces another panel's new name, so the list is refetched on mount.
+  // The socket sends no event when another panel is renamed, so the list is refetched on mount.
   useGetAccountQuery();
 
   async function openPanel(panel) {

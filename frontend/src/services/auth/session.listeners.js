@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { appForegrounded, appStarted, connectionRestored, tokenRejected } from '../../store/appEvents';
 import { connectivityChanged } from '../../store/appStatus.slice';
 import { selectIsTokenChanging, selectToken } from '../../store/auth/session.slice';
-import { expireSession, revokeRetiredTokens } from './session.thunks';
+import { expireSession, revokeQueuedTokens } from './session.thunks';
 
 async function handleRejectedToken({ payload: { token } }, { condition, dispatch, getState }) {
   // A panel switch revokes the old token before its response delivers the new one.
@@ -14,6 +14,6 @@ export function registerSessionListeners(startListening) {
   startListening({ actionCreator: tokenRejected, effect: handleRejectedToken });
   startListening({
     matcher: isAnyOf(appStarted, appForegrounded, connectivityChanged, connectionRestored),
-    effect: (action, { dispatch }) => dispatch(revokeRetiredTokens()),
+    effect: (action, { dispatch }) => dispatch(revokeQueuedTokens()),
   });
 }

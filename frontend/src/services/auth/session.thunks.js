@@ -13,11 +13,11 @@ import {
 import { selectLanguage } from '../../store/settings/preferences.slice';
 import { eventRemovalRequested } from '../../store/sync/meetingSync.slice';
 import {
-  deleteRetiredToken,
+  dequeueTokenRevocation,
   deleteToken,
-  listRetiredTokens,
+  listTokensToRevoke,
   readToken,
-  retireToken,
+  queueTokenRevocation,
   writeToken,
 } from './storedTokens';
 
@@ -62,8 +62,8 @@ export function acceptInvite(fields) {
     await dispatch(authenticateUser('/auth/invite/accept', { ...fields, ...getLocaleFields(getState()) }));
     // Unlike a panel switch, an accepted invite starts a second sign-in on the server.
     if (previousToken) {
-      await retireToken(secureStorage, previousToken);
-      dispatch(revokeRetiredTokens());
+      await queueTokenRevocation(secureStorage, previousToken);
+      dispatch(revokeQueuedTokens());
     }
   };
 }
@@ -72,15 +72,15 @@ export function switchPanel(panelId) {
   return authenticateUser('/auth/switch-panel', { panelId });
 }
 
-/** A token that the server could not be told about stays retired until the next call. */
-export function revokeRetiredTokens() {
+/** A token whose logout request fails stays in the revocation queue until the next call. */
+export function revokeQueuedTokens() {
   return async (dispatch, getState, { secureStorage }) => {
-    for (const token of await listRetiredTokens(secureStorage)) {
+    for (const token of await listTokensToRevoke(secureStorage)) {
       const isRevoked = await dispatch(sendRequest({ method: 'POST', url: '/auth/logout', token })).then(
         () => true,
         (error) => error.status === 401,
       );
-      if (isRevoked) await deleteRetiredToken(secureStorage, token);
+      if (isRevoked) await dequeueTokenRevocation(secureStorage, token);
     }
   };
 }
@@ -91,9 +91,9 @@ export function signOut() {
     if (!token) return;
 
     dispatch(signedOut({ userId: selectUserId(getState()) }));
-    await retireToken(secureStorage, token);
+    await queueTokenRevocation(secureStorage, token);
     await deleteToken(secureStorage);
-    dispatch(revokeRetiredTokens());
+    dispatch(revokeQueuedTokens());
   };
 }
 
@@ -128,7 +128,7 @@ export function restoreSession() {
       dispatch(tokenRestored(token));
     } else if (token) {
       // On iOS the secure store survives a reinstall, and AsyncStorage does not.
-      await retireToken(secureStorage, token);
+      await queueTokenRevocation(secureStorage, token);
       await deleteToken(secureStorage);
     } else if (hasAccount) {
       await dispatch(expireSession());

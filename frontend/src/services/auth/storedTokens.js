@@ -1,5 +1,5 @@
 const TOKEN_KEY = 'kwitek.token';
-const RETIRED_TOKENS_KEY = 'kwitek.retiredTokens';
+const REVOCATION_QUEUE_KEY = 'kwitek.retiredTokens';
 
 export function readToken(secureStorage) {
   return secureStorage.getItem(TOKEN_KEY);
@@ -14,17 +14,17 @@ export function deleteToken(secureStorage) {
 }
 
 /** Lists the tokens that the app no longer uses and the server has not revoked yet. */
-export async function listRetiredTokens(secureStorage) {
-  return JSON.parse((await secureStorage.getItem(RETIRED_TOKENS_KEY)) ?? '[]');
+export async function listTokensToRevoke(secureStorage) {
+  return JSON.parse((await secureStorage.getItem(REVOCATION_QUEUE_KEY)) ?? '[]');
 }
 
-export async function retireToken(secureStorage, token) {
-  const retiredTokens = await listRetiredTokens(secureStorage);
-  await secureStorage.setItem(RETIRED_TOKENS_KEY, JSON.stringify([...retiredTokens, token]));
+export async function queueTokenRevocation(secureStorage, token) {
+  const queuedTokens = await listTokensToRevoke(secureStorage);
+  await secureStorage.setItem(REVOCATION_QUEUE_KEY, JSON.stringify([...queuedTokens, token]));
 }
 
-export async function deleteRetiredToken(secureStorage, token) {
-  const retiredTokens = await listRetiredTokens(secureStorage);
-  const remainingTokens = retiredTokens.filter((retiredToken) => retiredToken !== token);
-  await secureStorage.setItem(RETIRED_TOKENS_KEY, JSON.stringify(remainingTokens));
+export async function dequeueTokenRevocation(secureStorage, token) {
+  const queuedTokens = await listTokensToRevoke(secureStorage);
+  const remainingTokens = queuedTokens.filter((queuedToken) => queuedToken !== token);
+  await secureStorage.setItem(REVOCATION_QUEUE_KEY, JSON.stringify(remainingTokens));
 }

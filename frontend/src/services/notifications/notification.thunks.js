@@ -5,14 +5,14 @@ import { switchPanel } from '../auth/session.thunks';
 
 const { listNotifications, markNotificationRead, markTargetRead } = notificationApi.endpoints;
 
-export function readNotification({ id, read }) {
+export function markNotificationAsRead({ id, read }) {
   return (dispatch) => {
     // A locally scheduled reminder has no record on the server, and so no `id`.
     if (id && !read) dispatch(markNotificationRead.initiate(id, { track: false }));
   };
 }
 
-export function readTargetNotifications(targetId) {
+export function markTargetAsRead(targetId) {
   return (dispatch, getState) => {
     const { data } = listNotifications.select()(getState());
     const otherUnreadItems = getPageItems(data).filter((item) => !item.read && item.targetId !== targetId);
@@ -22,9 +22,9 @@ export function readTargetNotifications(targetId) {
 }
 
 /** Switches to the panel of a tapped system notification if it is another one, and marks it read. */
-export function acceptNotificationTap(notification) {
+export function handleNotificationTap(notification) {
   return async (dispatch, getState) => {
     if (notification.panelId !== selectPanelId(getState())) await dispatch(switchPanel(notification.panelId));
-    dispatch(readNotification(notification));
+    dispatch(markNotificationAsRead(notification));
   };
 }

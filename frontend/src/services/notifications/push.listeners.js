@@ -12,7 +12,7 @@ async function requestPushPermission(action, { dispatch, extra: { pushService },
 
   const { granted } = await pushService.requestPermission();
   dispatch(pushPromptAnswered());
-  // The first meeting sync ran before the answer, when iOS can refuse to schedule its reminders.
+  // The sync runs again, because iOS can reject reminders that are scheduled before permission is granted.
   if (granted) dispatch(meetingsChanged());
 }
 
@@ -20,7 +20,7 @@ function registerPushTokenListener(startListening) {
   let registeredSessionToken = null;
 
   startListening({
-    // The socket opens after every start and sign-in, and again after a failed attempt's network returns.
+    // `connectionRestored` follows every start, sign-in and reconnect, so a failed registration is retried.
     actionCreator: connectionRestored,
     async effect(action, { dispatch, extra: { pushService }, getState }) {
       const token = selectToken(getState());

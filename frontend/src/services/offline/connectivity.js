@@ -12,15 +12,18 @@ function getConnectivity({ isConnected, isInternetReachable }, previousConnectiv
   return isReachable ? 'online' : 'unreachable';
 }
 
-/** iOS reports no network change to an app in the background, and a failure can precede the next poll. */
-function isConnectivityInDoubt(action, state) {
+/**
+ * NetInfo's state can be stale in two cases: iOS reports no network change to an app in the background, and a
+ * request can fail before NetInfo's next health check.
+ */
+function shouldRefreshConnectivity(action, state) {
   return (
     appForegrounded.match(action) ||
     (connectionFailed.match(action) && selectConnectivity(state) === 'online')
   );
 }
 
-/** Keeps the store's `connectivity` current, and returns a function that stops. */
+/** Keeps the store's `connectivity` current, and returns a function that unsubscribes. */
 export function watchConnectivity({ apiUrl, store }) {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
@@ -41,7 +44,7 @@ export function watchConnectivity({ apiUrl, store }) {
     previousNetworkType = networkState.type;
   });
   const removeStoreListener = store.dispatch(
-    addListener({ predicate: isConnectivityInDoubt, effect: () => NetInfo.refresh() }),
+    addListener({ predicate: shouldRefreshConnectivity, effect: () => NetInfo.refresh() }),
   );
 
   return () => {

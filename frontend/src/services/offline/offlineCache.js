@@ -10,10 +10,10 @@ export const MAX_CACHE_ENTRY_COUNT = 150;
 // Android reads at most about 2 MB per AsyncStorage entry, and a UTF-16 code unit takes up to 3 bytes.
 const MAX_STORED_CACHE_LENGTH = 600_000;
 
-function isUsefulOffline({ data, endpointName, error, originalArgs }) {
+function shouldRetainEntry({ data, endpointName, error, originalArgs }) {
   const isInaccessible = error?.status === 403 || error?.status === 404;
   const isSearch = isPlainObject(originalArgs) && Boolean(originalArgs.search);
-  // Each change of a meeting's time or participants adds an entry, which would evict that of a screen.
+  // Each edit of a meeting's time or participants adds a conflict entry, and these would evict other entries.
   const isConflictCheck = endpointName === 'listMeetingConflicts';
   return data !== undefined && !isInaccessible && !isSearch && !isConflictCheck;
 }
@@ -22,7 +22,7 @@ function listRetainedEntries(state) {
   const accessChangeTime = selectAccessChangeTime(state);
   const entries = Object.values(state[api.reducerPath].queries).filter(
     (entry) =>
-      isUsefulOffline(entry) &&
+      shouldRetainEntry(entry) &&
       Math.min(entry.startedTimeStamp, entry.fulfilledTimeStamp) >= accessChangeTime,
   );
   return orderBy(entries, ['startedTimeStamp'], ['desc']).slice(0, MAX_CACHE_ENTRY_COUNT);
@@ -36,7 +36,8 @@ function dropLaterPages(data) {
  * RTK Query removes an entry without subscribers when it expires or its tag is invalidated, and has no
  * option to keep it as stale. This middleware keeps the first page of recently used entries instead, so
  * that their screens open at once and offline. `refetchOnMountOrArgChange` then revalidates them.
- * No public action announces a removal, hence `internalActions`; the cache tests fail if an upgrade changes it.
+ * It matches `internalActions` because RTK Query has no public action for a removal. The cache tests fail
+ * if an upgrade changes that action.
  */
 export function retainCacheEntries({ dispatch, getState }) {
   return (next) => (action) => {
@@ -97,7 +98,7 @@ export function restoreCache() {
 
 /**
  * Drops the entries that predate a change of access, and refetches the mounted ones.
- * `clearCache` would unmount every open editor, with its text.
+ * `clearCache` is not used, because it would unmount every open editor and discard its unsaved text.
  */
 export function expireCache() {
   return async (dispatch) => {

@@ -26,7 +26,7 @@ async function convertAssets(photoPicker, assets) {
   return photos;
 }
 
-export async function isCameraOffered(photoPicker) {
+export async function canRequestCamera(photoPicker) {
   const { status } = await photoPicker.getCameraPermission();
   return status !== 'denied';
 }

@@ -45,14 +45,14 @@ function updateDeviceEvents(meetings, windowStart) {
 
 function updateLocalReminders(meetings, { isMuted }) {
   return async (dispatch, getState, { localNotifications }) => {
-    const heldReminderIds = await reconcileReminders(localNotifications, {
+    const localReminderIds = await reconcileReminders(localNotifications, {
       meetings,
       isMuted,
       alarmReminderIds: selectAlarmReminderIds(getState()),
-      heldReminderIds: selectMeetingSync(getState()).heldReminderIds,
+      localReminderIds: selectMeetingSync(getState()).heldReminderIds,
       t: i18n.getFixedT(selectLanguage(getState())),
     });
-    dispatch(remindersReconciled(heldReminderIds));
+    dispatch(remindersReconciled(localReminderIds));
   };
 }
 

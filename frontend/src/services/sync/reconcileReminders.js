@@ -33,33 +33,35 @@ function getIds(notifications) {
 
 /**
  * Schedules a local notification for the nearest reminders that are not in `alarmReminderIds`, and cancels
- * all others. Resolves to the new `heldReminderIds`: the reminders that this phone will ring or has rung for.
+ * all others. Resolves to the new `localReminderIds`: the reminders that this phone delivers itself, as a
+ * calendar alarm or a local notification.
  */
 export async function reconcileReminders(
   localNotifications,
-  { meetings, alarmReminderIds, heldReminderIds, isMuted, t },
+  { meetings, alarmReminderIds, localReminderIds, isMuted, t },
 ) {
   const notifications = meetings
     .filter((meeting) => isFuture(meeting.endAt))
     .map((meeting) => buildNotification(meeting, t));
   const [futureNotifications, dueNotifications] = partition(notifications, ({ date }) => isFuture(date));
-  const [coveredNotifications, uncoveredNotifications] = partition(futureNotifications, ({ id }) =>
+  const [notificationsWithAlarm, notificationsWithoutAlarm] = partition(futureNotifications, ({ id }) =>
     alarmReminderIds.includes(id),
   );
   const nearestNotifications = isMuted
     ? []
-    : sortBy(uncoveredNotifications, ['date']).slice(0, MAX_SCHEDULED_COUNT);
+    : sortBy(notificationsWithoutAlarm, ['date']).slice(0, MAX_SCHEDULED_COUNT);
 
-  // A due reminder stays held, because the server's copy arrives later.
-  // It also stays scheduled, because Android can deliver it late.
-  const dueHeldIds = intersection(getIds(dueNotifications), heldReminderIds);
+  // A reminder that is already due stays in the result, so that the server's later notification shows no
+  // second banner. Its local notification is not cancelled either, because Android can deliver it late.
+  const dueLocalIds = intersection(getIds(dueNotifications), localReminderIds);
   const obsoleteIds = difference(await localNotifications.listScheduledIds(), [
     ...getIds(nearestNotifications),
-    ...dueHeldIds,
+    ...dueLocalIds,
   ]);
   await Promise.all(obsoleteIds.map((id) => localNotifications.cancel(id)));
 
-  // Listed notifications are scheduled again: a force stop on Android drops their alarms but not the list.
+  // Notifications that are already scheduled are scheduled again, because a force stop on Android cancels
+  // their alarms while `listScheduledIds` still returns them.
   const results = await Promise.allSettled(
     nearestNotifications.map((notification) => localNotifications.schedule(notification)),
   );
@@ -67,5 +69,5 @@ export async function reconcileReminders(
     (id, index) => results[index].status === 'fulfilled',
   );
 
-  return [...dueHeldIds, ...getIds(coveredNotifications), ...scheduledIds];
+  return [...dueLocalIds, ...getIds(notificationsWithAlarm), ...scheduledIds];
 }

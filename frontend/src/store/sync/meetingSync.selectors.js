@@ -1,13 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isFuture } from 'date-fns/isFuture';
-import { isCalendarSelectable } from '../../utils/sync/deviceCalendars';
 import { buildReminderId, getMeetingReminderId } from '../../utils/sync/reminderId';
 
 export const selectMeetingSync = (state) => state.meetingSync;
 
 export const selectSelectableCalendars = createSelector(
   [(state) => state.meetingSync.calendars],
-  (calendars) => calendars.filter(isCalendarSelectable),
+  (calendars) => calendars.filter(({ isReadOnly, isHidden }) => !isReadOnly && !isHidden),
 );
 
 function selectCalendar(state, calendarId) {
@@ -73,17 +72,17 @@ export function selectMeetingSyncStatus(state, meeting) {
   return isEventCurrent ? 'synced' : 'waiting';
 }
 
-/** Includes events that are unreadable after a revoked permission, because their alarms still ring. */
+/** Includes events that are unreadable after a revoked permission, because their alarms still fire. */
 export function selectAlarmReminderIds(state) {
   const { calendars, storedEvents } = state.meetingSync;
-  // Android rings no alarm of a hidden calendar.
+  // Android does not fire the alarms of a hidden calendar.
   const hiddenCalendarIds = calendars.filter((calendar) => calendar.isHidden).map((calendar) => calendar.id);
   return storedEvents
     .filter((event) => !hiddenCalendarIds.includes(event.calendarId))
     .flatMap((event) => event.reminderIds);
 }
 
-/** Whether this phone rings for the reminder itself, through an event's alarm or a local notification. */
+/** Returns whether this phone delivers the reminder itself, as an alarm or a local notification. */
 export function selectHasLocalReminder(state, { meetingId, startAt, reminderMinutes }) {
   return state.meetingSync.heldReminderIds.includes(buildReminderId(meetingId, startAt, reminderMinutes));
 }

@@ -10,11 +10,11 @@ const INITIAL_USER_STATE = {
   // The user's device events as of the last run: `{id, calendarId, meetingId, endAt, reminderIds}`.
   storedEvents: [],
   failedMeetingIds: [],
-  // The reminders that this phone will ring or has rung for.
+  // The ids of the reminders that this phone delivers itself, as a calendar alarm or a local notification.
   heldReminderIds: [],
   // The upcoming meetings as of the last run, for a meeting screen without cached data.
   meetingPreviews: [],
-  // What an ended session has left to remove from the phone: `reminders`, `all` or null.
+  // The data of an ended session that must still be removed from the phone: `reminders`, `all` or null.
   pendingCleanup: null,
 };
 
@@ -56,7 +56,8 @@ const meetingSyncSlice = createSlice({
       if (calendarId === state.calendarId && failedMeetingIds.length === 0) state.isMovePending = false;
     },
 
-    remindersReconciled: (state, { payload: heldReminderIds }) => assignChanges(state, { heldReminderIds }),
+    remindersReconciled: (state, { payload: localReminderIds }) =>
+      assignChanges(state, { heldReminderIds: localReminderIds }),
 
     syncFinished(state, { payload: runStatus }) {
       state.runStatus = runStatus;

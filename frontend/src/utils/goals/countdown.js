@@ -1,7 +1,10 @@
 import { millisecondsToHours } from 'date-fns/millisecondsToHours';
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 
-/** Subtracts 1 ms, because a countdown stays for the minute after `currentTime` and must round down in it. */
+/**
+ * `currentTime` is updated at the start of each minute, and the result is displayed until the next update.
+ * Subtracting 1 ms makes a whole number of minutes round down to the value that holds during that minute.
+ */
 export function getRemainingMs(deadline, currentTime) {
   return new Date(deadline) - currentTime - 1;
 }

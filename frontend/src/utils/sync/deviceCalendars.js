@@ -13,7 +13,3 @@ export function formatCalendarLabel(calendar, t) {
 export function formatAccountLabel(calendar, t) {
   return compact([getProviderName(calendar, t), calendar.accountName]).join(' · ');
 }
-
-export function isCalendarSelectable(calendar) {
-  return !calendar.isReadOnly && !calendar.isHidden;
-}

@@ -3,7 +3,7 @@ import { useServices } from '../../hooks/useServices';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 
-export default function NotificationPermissionNotice() {
+export default function NotificationPermissionWarning() {
   const { t } = useTranslation();
   const { systemActions } = useServices();
 

@@ -8,7 +8,7 @@ import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 
 /** Explains a revoked token. A toast would be missed when a background task finds the revocation. */
-export default function SessionEndedNotice() {
+export default function SessionEndedAlert() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const expiredEmail = useSelector(selectExpiredEmail);
