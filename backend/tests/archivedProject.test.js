@@ -26,6 +26,15 @@ for (const route of ROUTES.filter((name) => ROUTE_TABLE[name].isProjectWrite)) {
   });
 }
 
+test('an archived project can leave its workspace, which can then be deleted', async () => {
+  const { admin, project, params } = await createArchivedScenario();
+
+  const { archived } = await updateTestProject(admin, project, { workspaceId: params.workspaceId });
+
+  const response = await admin.delete(`/workspaces/${project.workspaceId}`);
+  assert.deepEqual([archived, response.status], [true, 204]);
+});
+
 test('every read succeeds on an archived project', async () => {
   const scenario = await createArchivedScenario();
   const failedRoutes = [];

@@ -36,6 +36,14 @@ test('shows limits and usage to an admin', async () => {
   assert.deepEqual(usage, { activeProjects: 1, staff: 3, storageBytes: size });
 });
 
+test("shows the pro plan's limits to an admin of a free panel", async () => {
+  const { admin } = await createTestPanel();
+
+  const { proLimits } = await readBody(admin.get('/panel'));
+
+  assert.deepEqual(proLimits, { activeProjects: null, staff: null, storageBytes: 100 * 1024 ** 3 });
+});
+
 test('limits only storage on the pro plan', async () => {
   const { admin } = await createTestPanel({ plan: 'pro' });
 

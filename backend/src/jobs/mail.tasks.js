@@ -1,20 +1,36 @@
 import { mapValues } from 'es-toolkit';
 import { getEnvironment } from '../config/environment.js';
+import { isPermanentSmtpError } from '../mail/transport.js';
 import { prepareDigestMail, prepareMeetingChangeMail } from '../services/digest.service.js';
-import { prepareInviteMail } from '../services/invite.service.js';
+import { prepareInviteMail, recordInviteDelivery } from '../services/invite.service.js';
 import { prepareResetMail } from '../services/password.service.js';
 
-// Each function takes a job's payload and returns the mail, or null if it is no longer needed.
-const MAIL_PREPARERS = {
-  sendInviteMail: prepareInviteMail,
-  sendResetMail: prepareResetMail,
-  sendDigestMail: prepareDigestMail,
-  sendMeetingChangeMail: prepareMeetingChangeMail,
+// `prepareMail(payload)` returns the mail, or null if it is no longer needed. `recordDelivery(payload, status)`
+// receives the final status: `sent` or `failed`.
+const MAIL_TASKS = {
+  sendInviteMail: { prepareMail: prepareInviteMail, recordDelivery: recordInviteDelivery },
+  sendResetMail: { prepareMail: prepareResetMail },
+  sendDigestMail: { prepareMail: prepareDigestMail },
+  sendMeetingChangeMail: { prepareMail: prepareMeetingChangeMail },
 };
 
+/** Returns the final status, or throws so that the job is retried. */
+async function deliverMail(mailTransport, mail, { job, logger }) {
+  try {
+    await mailTransport.sendMail({ from: getEnvironment().MAIL_FROM, ...mail });
+    return 'sent';
+  } catch (error) {
+    if (!isPermanentSmtpError(error) && job.attempts < job.max_attempts) throw error;
+    logger.error(`${job.task_identifier} failed and will not be retried: ${error.message}`);
+    return 'failed';
+  }
+}
+
 export function createMailTasks(mailTransport) {
-  return mapValues(MAIL_PREPARERS, (prepareMail) => async (payload) => {
+  return mapValues(MAIL_TASKS, ({ prepareMail, recordDelivery }) => async (payload, helpers) => {
     const mail = await prepareMail(payload);
-    if (mail) await mailTransport.sendMail({ from: getEnvironment().MAIL_FROM, ...mail });
+    if (!mail) return;
+    const status = await deliverMail(mailTransport, mail, helpers);
+    await recordDelivery?.(payload, status);
   });
 }

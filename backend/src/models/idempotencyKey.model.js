@@ -10,3 +10,7 @@ export async function claimIdempotencyKey(transaction, { userId, idempotencyKey,
     .modify(prepareStatement);
   return claim.resourceId;
 }
+
+export async function replaceResourceId(transaction, { userId, idempotencyKey }, resourceId) {
+  await transaction('idempotencyKeys').where({ userId, idempotencyKey }).update({ resourceId });
+}

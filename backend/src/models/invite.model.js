@@ -9,9 +9,13 @@ const INVITE_COLUMNS = [
   'code',
   'expiresAt',
   'usedAt',
-  db.raw(
-    'array(select project_id from invite_projects where invite_id = invites.id order by position) as project_ids',
-  ),
+  'mailStatus',
+  db.raw('expires_at <= clock_timestamp() as is_expired'),
+  // An archived project accepts no client. Its grant applies again if it is restored before the invite is used.
+  db.raw(`array(
+    select project_id from invite_projects join projects on projects.id = project_id
+    where invite_id = invites.id and not archived order by position
+  ) as project_ids`),
 ];
 
 function queryUnusedInvites(connection) {
@@ -25,13 +29,13 @@ export function listUnusedInvites(connection, panelId) {
     .select(INVITE_COLUMNS);
 }
 
-/** `conditions` is `{code}` or `{id, panelId}`. */
+/** `conditions` is `{code}`, `{id, panelId}` or `{email, panelId}`. */
 export function findUnusedInvite(connection, conditions) {
   return queryUnusedInvites(connection).where(conditions).first(INVITE_COLUMNS);
 }
 
-export function findInvite(connection, { id, panelId }) {
-  return connection('invites').where({ id, panelId }).first(INVITE_COLUMNS);
+export function findInvite(connection, conditions) {
+  return connection('invites').where(conditions).first(INVITE_COLUMNS);
 }
 
 /** `language` is that of the invited address's account or, without one, the inviter's. */
@@ -53,16 +57,31 @@ export function findInviteMailFields(connection, inviteId) {
     );
 }
 
+export async function addInviteProjects(transaction, inviteId, projectIds) {
+  if (projectIds.length === 0) return;
+  await transaction('inviteProjects')
+    .insert(projectIds.map((projectId) => ({ inviteId, projectId })))
+    .onConflict()
+    .ignore();
+}
+
 export async function insertInvite(transaction, { projectIds, ...invite }) {
   await transaction('invites').insert(invite);
-  if (projectIds.length === 0) return;
-  await transaction('inviteProjects').insert(
-    projectIds.map((projectId) => ({ inviteId: invite.id, projectId })),
-  );
+  await addInviteProjects(transaction, invite.id, projectIds);
 }
 
 export async function updateInvite(transaction, inviteId, changes) {
   await transaction('invites').where('id', inviteId).update(changes);
+}
+
+/** Keeps `rate_limited`, which describes a later mail than the one that has just been attempted. */
+export async function setDeliveryStatus(transaction, inviteId, mailStatus) {
+  const [invite] = await transaction('invites')
+    .where('id', inviteId)
+    .whereNot('mailStatus', 'rate_limited')
+    .update({ mailStatus })
+    .returning(['id', 'panelId']);
+  return invite;
 }
 
 export function markInviteUsed(transaction, inviteId) {
@@ -77,7 +96,14 @@ export function expireOpenInvites(transaction, panelId, now) {
     .returning(['id', 'panelId']);
 }
 
-/** A panel has at most one unused invite per address. */
-export async function deleteUnusedInvite(transaction, { panelId, email }) {
-  await queryUnusedInvites(transaction).where({ panelId, email }).delete();
+export async function deleteInvite(transaction, inviteId) {
+  await transaction('invites').where('id', inviteId).delete();
+}
+
+export async function insertRevokedCode(transaction, code) {
+  await transaction('revokedInviteCodes').insert({ code }).onConflict().ignore();
+}
+
+export async function isCodeRevoked(connection, code) {
+  return Boolean(await connection('revokedInviteCodes').where({ code }).first('code'));
 }

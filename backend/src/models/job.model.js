@@ -1,7 +1,14 @@
+// A lower number runs first, and the default is 0. A user is waiting for each of these tasks.
+const TASK_PRIORITIES = { sendResetMail: -1 };
+
 /** Adds one job per payload. The jobs become visible to workers when `transaction` commits. */
 export async function enqueueJobs(transaction, taskName, payloads) {
   if (payloads.length === 0) return;
-  const jobSpecs = payloads.map((payload) => ({ identifier: taskName, payload }));
+  const jobSpecs = payloads.map((payload) => ({
+    identifier: taskName,
+    payload,
+    priority: TASK_PRIORITIES[taskName],
+  }));
   await transaction.raw(
     `select count(*) from graphile_worker.add_jobs(
       array(select json_populate_recordset(null::graphile_worker.job_spec, ?))

@@ -46,7 +46,9 @@ export async function signIn({ email, password }) {
  */
 export async function acceptInvite({ code, email: expectedEmail, ...fields }) {
   const { email } = await getOpenInvite(db, code);
-  if (expectedEmail && expectedEmail !== email) throw new ApiError('invite_invalid');
+  if (expectedEmail && expectedEmail !== email) {
+    throw new ApiError('invite_invalid', { reason: 'other_address' });
+  }
 
   async function joinPanel(transaction, userId) {
     const panelId = await redeemInvite(transaction, code, userId);

@@ -1,10 +1,11 @@
 import { v7 as createUuid } from 'uuid';
 import { runTransaction } from '../config/database.js';
-import { claimIdempotencyKey } from '../models/idempotencyKey.model.js';
+import { claimIdempotencyKey, replaceResourceId } from '../models/idempotencyKey.model.js';
 
 /**
  * Calls `insertRecord(transaction, id)` with a new id and returns that id. If the user has used
- * `idempotencyKey` before, it writes nothing and returns the first id.
+ * `idempotencyKey` before, it writes nothing and returns the first id. A callback that extends an existing
+ * record instead of inserting one returns `{existingId}`, which then replaces the new id.
  */
 export function createRecordOnce({ userId }, idempotencyKey, insertRecord) {
   return runTransaction(async (transaction) => {
@@ -12,7 +13,11 @@ export function createRecordOnce({ userId }, idempotencyKey, insertRecord) {
     const claimedId = idempotencyKey
       ? await claimIdempotencyKey(transaction, { userId, idempotencyKey, resourceId })
       : resourceId;
-    if (claimedId === resourceId) await insertRecord(transaction, resourceId);
-    return claimedId;
+    if (claimedId !== resourceId) return claimedId;
+
+    const existingId = (await insertRecord(transaction, resourceId))?.existingId;
+    if (existingId && idempotencyKey)
+      await replaceResourceId(transaction, { userId, idempotencyKey }, existingId);
+    return existingId ?? resourceId;
   });
 }

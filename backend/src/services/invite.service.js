@@ -1,5 +1,5 @@
 import { canManagePanel, isStaff } from '@kwitek/common';
-import { addHours, isPast } from 'date-fns';
+import { addHours } from 'date-fns';
 import { db, runTransaction } from '../config/database.js';
 import { generateInviteCode } from '../domain/codes.js';
 import { composeInviteMail } from '../mail/content.js';
@@ -13,6 +13,7 @@ import { toSinglePage } from '../utils/pagination.js';
 import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { lockPanel } from './lock.service.js';
+import { reserveMailQuota } from './mailQuota.service.js';
 import { addMembership, assertProjectsAcceptClients } from './member.service.js';
 import { assertWithinPlan } from './plan.service.js';
 
@@ -27,9 +28,36 @@ function publishInviteChange(transaction, invite) {
   return publishChange(transaction, 'invite', invite, { roles: ['admin'] });
 }
 
+/** Beyond the mail quota the invite stays valid, so that the admin can share its code. */
 async function dispatchInvite(transaction, invite) {
-  await enqueueJobs(transaction, 'sendInviteMail', [{ inviteId: invite.id }]);
+  const isReserved = await reserveMailQuota(transaction, invite);
+  await inviteModel.updateInvite(transaction, invite.id, {
+    mailStatus: isReserved ? 'pending' : 'rate_limited',
+  });
+  if (isReserved) await enqueueJobs(transaction, 'sendInviteMail', [{ inviteId: invite.id }]);
   await publishInviteChange(transaction, invite);
+}
+
+/** Restarts the invite's lifetime. An open invite keeps its code, which the admin may have shared. */
+async function renewInvite(transaction, membership, invite) {
+  await inviteModel.updateInvite(transaction, invite.id, {
+    inviterId: membership.userId,
+    code: invite.isExpired ? generateInviteCode() : invite.code,
+    expiresAt: getNewExpiry(),
+  });
+  if (invite.isExpired) await inviteModel.insertRevokedCode(transaction, invite.code);
+  if (invite.isExpired && isStaff(invite)) await assertWithinPlan(transaction, invite.panelId, 'staff');
+  await dispatchInvite(transaction, invite);
+}
+
+async function deleteInvite(transaction, invite) {
+  await inviteModel.deleteInvite(transaction, invite.id);
+  await inviteModel.insertRevokedCode(transaction, invite.code);
+}
+
+/** A staff invite is never merged, because a code that was shared for one role must not grant another. */
+function canMergeInvites(previousInvite, invite) {
+  return !previousInvite.isExpired && !isStaff(previousInvite) && !isStaff(invite);
 }
 
 async function assertNotMember(transaction, { panelId, email }) {
@@ -55,7 +83,7 @@ export async function listInvites(membership) {
   return toSinglePage(await inviteModel.listUnusedInvites(db, membership.panelId));
 }
 
-/** Replaces an unused invite to the same address. */
+/** A panel has at most one unused invite per address, so an earlier one is extended or replaced. */
 export async function createInvite(membership, { idempotencyKey, email, role, ...fields }) {
   const { panelId, userId: inviterId } = membership;
   const projectIds = isStaff({ role }) ? [] : (fields.projectIds ?? []);
@@ -67,7 +95,14 @@ export async function createInvite(membership, { idempotencyKey, email, role, ..
     await assertNotMember(transaction, invite);
     await assertProjectsAcceptClients(transaction, membership, projectIds);
 
-    await inviteModel.deleteUnusedInvite(transaction, invite);
+    const previousInvite = await inviteModel.findUnusedInvite(transaction, { panelId, email });
+    if (previousInvite && canMergeInvites(previousInvite, invite)) {
+      await inviteModel.addInviteProjects(transaction, previousInvite.id, projectIds);
+      await renewInvite(transaction, membership, previousInvite);
+      return { existingId: previousInvite.id };
+    }
+
+    if (previousInvite) await deleteInvite(transaction, previousInvite);
     await inviteModel.insertInvite(transaction, {
       ...invite,
       code: generateInviteCode(),
@@ -79,18 +114,10 @@ export async function createInvite(membership, { idempotencyKey, email, role, ..
   return getInvite(membership, inviteId);
 }
 
-/** Restarts the invite's lifetime. An open invite keeps its code, which the admin may have shared. */
 export async function resendInvite(membership, inviteId) {
   await runTransaction(async (transaction) => {
     const invite = await lockUnusedInvite(transaction, membership, inviteId);
-    const isExpired = isPast(invite.expiresAt);
-    await inviteModel.updateInvite(transaction, inviteId, {
-      inviterId: membership.userId,
-      code: isExpired ? generateInviteCode() : invite.code,
-      expiresAt: getNewExpiry(),
-    });
-    if (isExpired && isStaff(invite)) await assertWithinPlan(transaction, invite.panelId, 'staff');
-    await dispatchInvite(transaction, invite);
+    await renewInvite(transaction, membership, invite);
   });
   return getInvite(membership, inviteId);
 }
@@ -98,15 +125,19 @@ export async function resendInvite(membership, inviteId) {
 export async function revokeInvite(membership, inviteId) {
   await runTransaction(async (transaction) => {
     const invite = await lockUnusedInvite(transaction, membership, inviteId);
-    await inviteModel.deleteUnusedInvite(transaction, invite);
+    await deleteInvite(transaction, invite);
     await publishInviteChange(transaction, invite);
   });
 }
 
 export async function getOpenInvite(connection, code) {
-  const invite = await inviteModel.findUnusedInvite(connection, { code });
-  if (!invite) throw new ApiError('invite_invalid');
-  if (isPast(invite.expiresAt)) throw new ApiError('invite_expired');
+  const invite = await inviteModel.findInvite(connection, { code });
+  if (!invite) {
+    const isRevoked = await inviteModel.isCodeRevoked(connection, code);
+    throw new ApiError('invite_invalid', { reason: isRevoked ? 'revoked' : 'unknown' });
+  }
+  if (invite.usedAt) throw new ApiError('invite_invalid', { reason: 'used' });
+  if (invite.isExpired) throw new ApiError('invite_expired');
   return invite;
 }
 
@@ -127,4 +158,11 @@ export async function redeemInvite(transaction, code, userId) {
 export async function prepareInviteMail({ inviteId }) {
   const invite = await inviteModel.findInviteMailFields(db, inviteId);
   return invite ? composeInviteMail({ ...invite, lifetimeDays: INVITE_LIFETIME_DAYS }) : null;
+}
+
+export function recordInviteDelivery({ inviteId }, mailStatus) {
+  return runTransaction(async (transaction) => {
+    const invite = await inviteModel.setDeliveryStatus(transaction, inviteId, mailStatus);
+    if (invite) await publishInviteChange(transaction, invite);
+  });
 }

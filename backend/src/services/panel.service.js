@@ -30,7 +30,12 @@ export async function createPanel(transaction, ownerId, panelName) {
 export async function getPanel(membership) {
   const panel = requireRecord(await panelModel.findPanel(db, membership.panelId));
   if (!canManagePanel(membership)) return panel;
-  return { ...panel, limits: PLAN_LIMITS[panel.plan], usage: await usageModel.getPanelUsage(db, panel.id) };
+  return {
+    ...panel,
+    limits: PLAN_LIMITS[panel.plan],
+    proLimits: PLAN_LIMITS.pro,
+    usage: await usageModel.getPanelUsage(db, panel.id),
+  };
 }
 
 export async function updatePanel(membership, changes) {

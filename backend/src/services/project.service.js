@@ -1,5 +1,5 @@
 import { canManagePanel, isSameName } from '@kwitek/common';
-import { compact, difference, xor } from 'es-toolkit';
+import { compact, difference, omit, xor } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import * as lockModel from '../models/lock.model.js';
 import * as memberModel from '../models/member.model.js';
@@ -62,11 +62,12 @@ async function lockManagedProject(transaction, membership, projectId) {
   return project;
 }
 
-/** An archived project accepts only a restore or the removal of clients. */
+/** An archived project accepts only a restore, a move to another workspace or the removal of clients. */
 function assertProjectAcceptsChanges(project, { clientIds = [], ...changes }) {
   if (!project.archived || changes.archived === false) return;
   const addedClientIds = difference(clientIds, project.clientIds);
-  if (hasAnyField(changes) || addedClientIds.length > 0) throw new ApiError('project_archived');
+  if (hasAnyField(omit(changes, ['workspaceId'])) || addedClientIds.length > 0)
+    throw new ApiError('project_archived');
 }
 
 export async function listProjects(membership, { workspaceId, archived = false }) {

@@ -29,10 +29,16 @@ const STATUS_BY_CODE = {
   service_unavailable: 503,
 };
 
-/** An error that is sent to the client. `details` is `{limit}` or `{fields}`. */
+/** The text of an error with a `reason` has the key `<code>_<reason>`, as an i18next context does. */
+function getErrorText(code, details) {
+  const key = details.reason ? `${code}_${details.reason}` : code;
+  return SHARED_TRANSLATIONS.en.errors[key].replace(/{{(\w+)}}/g, (_placeholder, name) => details[name]);
+}
+
+/** An error that is sent to the client. `details` is added to the response, and fills in the text. */
 export class ApiError extends Error {
   constructor(code, details = {}) {
-    super(SHARED_TRANSLATIONS.en.errors[code].replace('{{limit}}', details.limit));
+    super(getErrorText(code, details));
     this.status = STATUS_BY_CODE[code];
     this.code = code;
     this.details = details;

@@ -17,11 +17,19 @@ export default {
     not_allowed: 'Not allowed',
     no_panel: 'This account is no longer in any panel. Use an invite code, or create your own panel.',
     invite_invalid: 'This invite code is not valid',
+    invite_invalid_unknown: 'No invite has this code. Check it for typos, or paste it from the e-mail.',
+    invite_invalid_used:
+      'This code has already been used. If that was you, sign in. If not, ask for a new invite.',
+    invite_invalid_revoked:
+      'This invite was cancelled or replaced. Look for a newer e-mail, or ask for a new invite.',
+    invite_invalid_other_address:
+      'This code was sent to another e-mail address. Sign out to use it, or ask for an invite to your address.',
     invite_expired: 'Invite expired, ask for a new one',
     reset_code_invalid: 'This code is wrong or has expired',
-    project_limit_reached: 'Your plan allows {{limit}} active projects. Archive or delete one to make room.',
+    project_limit_reached:
+      'Your plan allows {{limit}} active projects. Archive or delete one to make room. The Pro plan has no such limit.',
     staff_limit_reached:
-      'Your plan allows {{limit}} team members, open invites included. Remove a member or revoke an invite to make room.',
+      'Your plan allows {{limit}} team members, open invites included. Remove a member or revoke an invite to make room. The Pro plan has no such limit.',
     storage_limit_reached:
       'This panel has used its {{limit}} GB for files. Deleting old releases or projects makes room.',
     not_found: 'This no longer exists, or you have no access to it',

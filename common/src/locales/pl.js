@@ -17,12 +17,20 @@ export default {
     not_allowed: 'Brak uprawnień',
     no_panel: 'To konto nie należy już do żadnego panelu. Użyj kodu zaproszenia albo utwórz własny panel.',
     invite_invalid: 'Ten kod zaproszenia jest nieprawidłowy',
+    invite_invalid_unknown:
+      'Nie ma zaproszenia z takim kodem. Sprawdź, czy nie ma literówki, albo wklej kod z e-maila.',
+    invite_invalid_used:
+      'Ten kod został już użyty. Jeśli przez Ciebie, zaloguj się. Jeśli nie, poproś o nowe zaproszenie.',
+    invite_invalid_revoked:
+      'To zaproszenie cofnięto lub zastąpiono nowym. Poszukaj nowszego e-maila albo poproś o kolejne.',
+    invite_invalid_other_address:
+      'Ten kod wysłano na inny adres e-mail. Wyloguj się, aby go użyć, albo poproś o zaproszenie na swój adres.',
     invite_expired: 'Zaproszenie wygasło, poproś o nowe',
     reset_code_invalid: 'Kod jest nieprawidłowy lub wygasł',
     project_limit_reached:
-      'Limit aktywnych projektów w Twoim planie to {{limit}}. Zarchiwizuj lub usuń projekt, aby zwolnić miejsce.',
+      'Limit aktywnych projektów w Twoim planie to {{limit}}. Zarchiwizuj lub usuń projekt, aby zwolnić miejsce. Plan Pro nie ma tego limitu.',
     staff_limit_reached:
-      'Limit osób w zespole w Twoim planie to {{limit}}, wliczając zaproszone. Usuń kogoś lub cofnij zaproszenie, aby zwolnić miejsce.',
+      'Limit osób w zespole w Twoim planie to {{limit}}, wliczając zaproszone. Usuń kogoś lub cofnij zaproszenie, aby zwolnić miejsce. Plan Pro nie ma tego limitu.',
     storage_limit_reached:
       'W tym panelu skończyło się miejsce na pliki ({{limit}} GB). Aby je zwolnić, trzeba usunąć stare wydania lub projekty.',
     not_found: 'Ten element już nie istnieje albo nie masz do niego dostępu',
