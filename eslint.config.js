@@ -71,6 +71,7 @@ const APP_FEATURES = [
 const IMPORT_ZONES = [
   createLayerZone('.', 'common', ['backend', 'frontend', 'dev', 'e2e']),
   createLayerZone('.', 'backend/src', ['frontend', 'dev', 'e2e']),
+  createLayerZone('.', 'dev', ['e2e']),
   { target: ['frontend/src', 'frontend/App.js', 'frontend/index.js'], from: ['backend', 'dev', 'e2e'] },
   createLayerZone('backend/src', 'routes', ['services', 'models']),
   createLayerZone('backend/src', 'controllers', ['models']),
