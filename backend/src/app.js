@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import { getEnvironment } from './config/environment.js';
 import { getHealth } from './controllers/health.controller.js';
 import { requireSession } from './middleware/auth.middleware.js';
+import { applyAddressQuota, applyPanelQuota } from './middleware/connectionQuota.middleware.js';
 import { rejectUnknownRoute, sendErrorResponse } from './middleware/error.middleware.js';
 import { createRequestLogger } from './middleware/log.middleware.js';
 import { createAddressRateLimit, createUserRateLimit } from './middleware/rateLimit.middleware.js';
@@ -29,8 +30,9 @@ export function createApp({ corsOrigin, requestLogStream }) {
 
   app.use('/auth', createAddressRateLimit());
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
+  app.use('/auth', applyAddressQuota);
   app.use(publicRouters);
-  app.use(requireSession, createUserRateLimit(), authenticatedRouters);
+  app.use(requireSession, createUserRateLimit(), applyPanelQuota, authenticatedRouters);
 
   app.use(rejectUnknownRoute, sendErrorResponse);
   return app;

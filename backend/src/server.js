@@ -7,6 +7,15 @@ import { startServer } from './startServer.js';
 import { runCommand } from './utils/command.js';
 import { startWebProcesses } from './webProcesses.js';
 
+// Process managers commonly send SIGKILL 30 s after SIGTERM.
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+/** PostgreSQL rolls an unfinished transaction back, and an unfinished job runs again. */
+function abortShutdown() {
+  console.error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms; exiting with a job or statement unfinished`);
+  process.exit(1);
+}
+
 /** In a cluster, the workers serve requests and the primary process does the background work. */
 function selectComponents(processCount) {
   if (processCount === 1) return ['web', 'jobs', 'schedules'];
@@ -24,6 +33,7 @@ await runCommand(async () => {
   const stopWebProcesses = components.includes('web') ? null : startWebProcesses(WEB_CONCURRENCY);
 
   const handleSignal = once(async () => {
+    setTimeout(abortShutdown, SHUTDOWN_TIMEOUT_MS);
     await stopWebProcesses?.();
     await stopServer();
     process.exit(0);

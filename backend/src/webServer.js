@@ -7,6 +7,7 @@ import { startSocketServer } from './realtime/socketServer.js';
 // Longer than the 60 s after which proxies commonly drop an idle upstream connection.
 const IDLE_TIMEOUT_MS = 65_000;
 const DRAIN_INTERVAL_MS = 50;
+const DRAIN_TIMEOUT_MS = 20_000;
 
 function createHttpServer(app) {
   // A large upload on a slow network may take any time, so only inactivity times a request out.
@@ -19,9 +20,11 @@ function createHttpServer(app) {
 
 async function drainHttpServer(httpServer) {
   // `close` leaves a keep-alive connection open if a request was in flight on it.
-  const timer = setInterval(() => httpServer.closeIdleConnections(), DRAIN_INTERVAL_MS);
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), DRAIN_INTERVAL_MS);
+  const abortTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
   await once(httpServer.close(), 'close');
-  clearInterval(timer);
+  clearInterval(idleTimer);
+  clearTimeout(abortTimer);
 }
 
 /** Serves HTTP and sockets. `appOptions` go to `createApp`. */

@@ -4,6 +4,7 @@ export const SOCKET_EVENTS = {
   statusChanged: 'ticket.status',
   notificationCreated: 'notification.new',
   resourceChanged: 'resource.changed',
+  pong: 'pong',
 };
 
 export const SOCKET_CLOSE_CODES = {

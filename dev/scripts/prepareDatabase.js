@@ -1,8 +1,7 @@
-import { getConnectionOptions } from '@kwitek/backend/src/config/connectionPool.js';
 import { closeDatabase, db, migrateDatabase } from '@kwitek/backend/src/config/database.js';
+import { DatabaseClient } from '@kwitek/backend/src/config/databaseClient.js';
 import { runCommand } from '@kwitek/backend/src/utils/command.js';
 import { runMaintenanceQuery } from '@kwitek/backend/tests/helpers/testDatabase.js';
-import pg from 'pg';
 
 import { seedDatabase } from '../seed/seedDatabase.js';
 import { startDevServer } from '../server/devServer.js';
@@ -11,7 +10,7 @@ import { EPHEMERAL_ADDRESS, loadDevEnvironment } from '../server/environment.js'
 const UNKNOWN_DATABASE_CODE = '3D000';
 
 async function createDatabaseIfMissing() {
-  const client = new pg.Client(getConnectionOptions());
+  const client = new DatabaseClient();
   try {
     await client.connect();
   } catch (error) {

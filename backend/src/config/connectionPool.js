@@ -1,42 +1,52 @@
-import { hash } from 'node:crypto';
-import { memoize, noop } from 'es-toolkit';
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { noop } from 'es-toolkit';
 import pg from 'pg';
-import { getDatabaseUrl } from './environment.js';
+import { createKeyedSemaphore } from '../utils/keyedSemaphore.js';
+import { CONNECTION_TIMEOUT_MS, DatabaseClient } from './databaseClient.js';
 
-const CONNECTION_TIMEOUT_MS = 10_000;
-const IDLE_TIMEOUT_MS = 300_000;
+// A connection that freezes while idle is discarded within this time, unless a statement times out on it.
+const IDLE_TIMEOUT_MS = 30_000;
 const MAX_CONNECTION_COUNT = 10;
+const CONNECTION_QUOTA = { capacity: 4, timeoutMs: 60_000 };
 
-const getStatementName = memoize((sql) => hash('sha1', sql));
+const quotaKeyStorage = new AsyncLocalStorage();
 
-export function getConnectionOptions() {
-  return {
-    connectionString: getDatabaseUrl(),
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-  };
+/** The statements that `callback` starts, also asynchronously, share the connection quota of `quotaKey`. */
+export function runWithConnectionQuota(quotaKey, callback) {
+  return quotaKeyStorage.run(quotaKey, callback);
 }
 
-class PreparingClient extends pg.Client {
-  constructor() {
-    super(getConnectionOptions());
-    // A lost connection is reported by the statements that fail on it.
-    this.on('error', noop);
+/** Makes a caller whose quota is used up wait outside the pool's queue, where it delays nobody else. */
+class QuotaPool extends pg.Pool {
+  #acquirePermit = createKeyedSemaphore(CONNECTION_QUOTA);
+
+  connect(callback) {
+    const quotaKey = quotaKeyStorage.getStore();
+    // Only `pool.query` passes a callback, and requests do not use it.
+    return quotaKey && !callback ? this.#connectWithinQuota(quotaKey) : super.connect(callback);
   }
 
-  /** Names a statement that `prepareStatement` has marked, which makes pg prepare it on first use. */
-  query(statement, ...otherArguments) {
-    const { text, values, isPrepared } = statement;
-    return super.query(
-      isPrepared ? { text, values, name: getStatementName(text) } : statement,
-      ...otherArguments,
-    );
+  async #connectWithinQuota(quotaKey) {
+    const releasePermit = await this.#acquirePermit(quotaKey);
+    try {
+      const client = await super.connect();
+      const releaseClient = client.release;
+      client.release = (error) => {
+        releaseClient(error);
+        releasePermit();
+      };
+      return client;
+    } catch (error) {
+      releasePermit();
+      throw error;
+    }
   }
 }
 
 export function createConnectionPool(maxConnectionCount) {
-  const pool = new pg.Pool({
-    Client: PreparingClient,
+  const pool = new QuotaPool({
+    Client: DatabaseClient,
+    onConnect: (client) => client.setServerTimeouts(),
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,

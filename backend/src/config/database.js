@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { camelCase, mapKeys, memoize, retry, snakeCase } from 'es-toolkit';
 import { runMigrations } from 'graphile-worker';
 import knex from 'knex';
+import pg from 'pg';
 import { jobLogger } from '../utils/logger.js';
 import { connectionPool } from './connectionPool.js';
 import { getDatabaseUrl } from './environment.js';
@@ -16,19 +17,23 @@ function toRecord(row) {
   return typeof row === 'object' && row !== null ? mapKeys(row, (_value, key) => toPropertyName(key)) : row;
 }
 
+function createKnex(pool) {
+  return knex({
+    client: 'pg',
+    connectionPool: pool,
+    // Keeps bound values, such as codes and password hashes, out of logged error messages.
+    compileSqlOnError: false,
+    migrations: { directory: fileURLToPath(new URL('../../migrations', import.meta.url)) },
+    wrapIdentifier: (identifier, quoteIdentifier) => quoteIdentifier(toColumnName(identifier)),
+    postProcessResponse: (result) => {
+      const rows = result?.rows ?? result;
+      return Array.isArray(rows) ? rows.map(toRecord) : toRecord(rows);
+    },
+  });
+}
+
 /** Identifiers are camelCase in the query builder and in results, and snake_case in raw SQL. */
-export const db = knex({
-  client: 'pg',
-  connectionPool,
-  // Keeps bound values, such as codes and password hashes, out of logged error messages.
-  compileSqlOnError: false,
-  migrations: { directory: fileURLToPath(new URL('../../migrations', import.meta.url)) },
-  wrapIdentifier: (identifier, quoteIdentifier) => quoteIdentifier(toColumnName(identifier)),
-  postProcessResponse: (result) => {
-    const rows = result?.rows ?? result;
-    return Array.isArray(rows) ? rows.map(toRecord) : toRecord(rows);
-  },
-});
+export const db = createKnex(connectionPool);
 
 /**
  * Calls `runStatements(transaction)`, and again if PostgreSQL aborts it to resolve a deadlock: cascades and
@@ -41,10 +46,13 @@ export function runTransaction(runStatements) {
   });
 }
 
-/** Returns the names of the applied migrations. */
+/** Returns the names of the applied migrations. They may take any time, so their pool has no timeouts. */
 export async function migrateDatabase() {
   await runMigrations({ connectionString: getDatabaseUrl(), logger: jobLogger });
-  const [, migrationNames] = await db.migrate.latest();
+  const pool = new pg.Pool({ connectionString: getDatabaseUrl() });
+  const [, migrationNames] = await createKnex(pool)
+    .migrate.latest()
+    .finally(() => pool.end());
   return migrationNames;
 }
 

@@ -3,8 +3,8 @@ import { logError } from '../utils/logger.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 // SQLSTATE classes: connection exception, invalid transaction state, transaction rollback, insufficient
-// resources, operator intervention.
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|25|40|53|57)/;
+// resources, operator intervention. 55P03 is a lock timeout.
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|25|40|53|57|55P03)/;
 const TRANSIENT_SYSTEM_CODES = [
   'ECONNREFUSED',
   'ECONNRESET',

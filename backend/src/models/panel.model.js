@@ -1,4 +1,5 @@
 import { db } from '../config/database.js';
+import { runLongStatement } from './query.js';
 
 const PANEL_COLUMNS = ['id', 'name', 'ownerId', 'plan'];
 
@@ -37,5 +38,5 @@ export async function updatePanel(transaction, panelId, changes) {
 }
 
 export async function deletePanel(transaction, panelId) {
-  await transaction('panels').where('id', panelId).delete();
+  await runLongStatement(transaction, transaction('panels').where('id', panelId).delete());
 }

@@ -1,6 +1,6 @@
 import { db } from '../config/database.js';
 import { selectPhotoUrl } from './media.model.js';
-import { getDatabaseTime, prepareStatement } from './query.js';
+import { getDatabaseTime, prepareStatement, runLongStatement } from './query.js';
 import { buildProjectAccessSql, whereVisibleTo } from './visibility.js';
 
 const PROJECT_COLUMNS = [
@@ -72,5 +72,5 @@ export async function replaceProjectClients(transaction, project, clientIds) {
 }
 
 export async function deleteProject(transaction, projectId) {
-  await transaction('projects').where('id', projectId).delete();
+  await runLongStatement(transaction, transaction('projects').where('id', projectId).delete());
 }

@@ -2,6 +2,7 @@ import { db } from '../config/database.js';
 import { encodeCursor } from '../utils/pagination.js';
 
 const DEFAULT_PAGE_SIZE = 50;
+const LONG_STATEMENT_TIMEOUT_MS = 600_000;
 
 /**
  * Makes each connection parse and plan the statement once. Use it only where the benchmark shows a gain and
@@ -9,6 +10,12 @@ const DEFAULT_PAGE_SIZE = 50;
  */
 export function prepareStatement(query) {
   return query.options({ isPrepared: true });
+}
+
+/** Runs `query`, a statement of `transaction` whose duration grows with a panel's whole history. */
+export async function runLongStatement(transaction, query) {
+  await transaction.raw(`set local statement_timeout = ${LONG_STATEMENT_TIMEOUT_MS}`);
+  return query.options({ responseTimeoutMs: LONG_STATEMENT_TIMEOUT_MS });
 }
 
 /** Selects `{id, name, avatarUrl}`, or null, for the user in `userIdColumn`. */

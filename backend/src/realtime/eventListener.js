@@ -1,11 +1,16 @@
-import pg from 'pg';
-import { getConnectionOptions } from '../config/connectionPool.js';
+import { DatabaseClient } from '../config/databaseClient.js';
 import { EVENT_CHANNEL } from '../models/event.model.js';
 import { logError } from '../utils/logger.js';
 
 const RECONNECT_DELAY_MS = 1000;
+const HEARTBEAT_INTERVAL_MS = 15_000;
+const HEARTBEAT_TIMEOUT_MS = 10_000;
 
-/** Listens for published events on a connection of its own, and reconnects when that connection ends. */
+function logListenerError(error) {
+  logError('Event listener', error);
+}
+
+/** Listens for published events on a connection of its own, and replaces it when it ends or freezes. */
 export async function startEventListener({ onMessage, onDisconnect }) {
   let client;
   let reconnectTimer;
@@ -18,9 +23,9 @@ export async function startEventListener({ onMessage, onDisconnect }) {
   }
 
   async function connectClient() {
-    client = new pg.Client(getConnectionOptions());
+    client = new DatabaseClient();
     client.on('notification', ({ payload }) => onMessage(JSON.parse(payload)));
-    client.on('error', (error) => logError('Event listener', error));
+    client.on('error', logListenerError);
     client.once('end', handleEnd);
 
     try {
@@ -28,16 +33,24 @@ export async function startEventListener({ onMessage, onDisconnect }) {
       await client.query(`listen ${EVENT_CHANNEL}`);
       isListening = true;
     } catch (error) {
-      logError('Event listener', error);
+      logListenerError(error);
       await client.end();
     }
   }
 
+  /** The client ends its connection if the statement gets no response. */
+  function sendHeartbeat() {
+    if (!isListening) return;
+    client.query({ text: 'select 1', responseTimeoutMs: HEARTBEAT_TIMEOUT_MS }).catch(logListenerError);
+  }
+
   await connectClient();
+  const heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
 
   return {
     isListening: () => isListening,
     async stopListener() {
+      clearInterval(heartbeatTimer);
       clearTimeout(reconnectTimer);
       client.off('end', handleEnd);
       isListening = false;

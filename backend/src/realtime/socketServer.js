@@ -1,13 +1,13 @@
 import { SOCKET_CLOSE_CODES } from '@kwitek/common';
-import pLimit from 'p-limit';
 import { WebSocketServer } from 'ws';
 import { getMembershipByToken } from '../services/session.service.js';
-import { logError } from '../utils/logger.js';
-import { resolveDeliveries } from './deliveries.js';
+import { ApiError } from '../utils/errors.js';
+import { createDeliveryQueue } from './deliveryQueue.js';
 import { startEventListener } from './eventListener.js';
-import { startHeartbeat } from './heartbeat.js';
+import { answerClientPings, startHeartbeat } from './heartbeat.js';
 import { createSocketRegistry } from './socketRegistry.js';
 
+const MAX_SOCKETS_PER_USER = 20;
 const MAX_CLIENT_FRAME_BYTES = 1024;
 // A suspended phone never completes the closing handshake, and the default would delay a shutdown by 30 s.
 const CLOSE_TIMEOUT_MS = 2000;
@@ -27,8 +27,7 @@ async function reauthenticateSocket(socket, request) {
 
 export async function startSocketServer(httpServer) {
   const registry = createSocketRegistry();
-  // Events are delivered one at a time, so that each socket receives them in commit order.
-  const enqueueDelivery = pLimit(1);
+  const deliveryQueue = createDeliveryQueue(registry);
   const socketServer = new WebSocketServer({
     noServer: true,
     path: '/ws',
@@ -42,6 +41,8 @@ export async function startSocketServer(httpServer) {
   async function verifyClient({ req: request }, callback) {
     try {
       request.membership = await authenticateRequest(request);
+      const socketCount = registry.getSockets(request.membership.userId).length;
+      if (socketCount >= MAX_SOCKETS_PER_USER) throw new ApiError('rate_limited');
       callback(listener.isListening(), 503);
     } catch (error) {
       callback(false, error.status ?? 503);
@@ -53,28 +54,19 @@ export async function startSocketServer(httpServer) {
     for (const socket of socketServer.clients) socket.close(SOCKET_CLOSE_CODES.serviceRestart);
   }
 
-  async function deliverMessage(message) {
-    for (const { sockets, payload } of await resolveDeliveries(registry, message)) {
-      const frame = JSON.stringify({ event: message.event, payload });
-      for (const socket of sockets) socket.send(frame);
-    }
-  }
-
   function handleMessage(message) {
     if (message.event === 'session.ended') {
       for (const socket of registry.getSockets(message.id)) socket.close(SOCKET_CLOSE_CODES.sessionEnded);
       return;
     }
-    enqueueDelivery(deliverMessage, message).catch((error) => {
-      logError(`Delivery of ${message.event}`, error);
-      closeAllSockets();
-    });
+    deliveryQueue.enqueueMessage(message);
   }
 
   httpServer.on('upgrade', (request, connection, head) => {
     socketServer.handleUpgrade(request, connection, head, (socket) => {
       socket.on('error', () => socket.terminate());
       registry.addSocket(socket, request.membership);
+      answerClientPings(socket);
       reauthenticateSocket(socket, request);
     });
   });
@@ -82,6 +74,7 @@ export async function startSocketServer(httpServer) {
   return async function stopSocketServer() {
     stopHeartbeat();
     await listener.stopListener();
-    await enqueueDelivery(closeAllSockets);
+    await deliveryQueue.waitForDeliveries();
+    closeAllSockets();
   };
 }

@@ -3,17 +3,22 @@ import { createDeployment } from './deployment.js';
 import { createHttpClient } from './httpClient.js';
 import { createTestProject, createTestTicket, readBody } from './records.js';
 
-/** Starts a production server for one test and signs up an admin with a project and a ticket. */
-export async function deployTestPanel(testContext, { settings, maxFileBlocks } = {}) {
-  const deployment = await createDeployment();
-  testContext.after(deployment.destroyDeployment);
-  const server = await deployment.startServer(settings, { maxFileBlocks });
-
+/** Signs up an admin with a project and a ticket. */
+export async function createDeployedPanel(server) {
   const credentials = { email: 'olga@example.com', password: randomUUID() };
   const { token } = await readBody(createHttpClient(server.url).post('/auth/signup').send(credentials));
   const admin = { ...credentials, token, ...createHttpClient(server.url, token) };
   const project = await createTestProject(admin);
   const ticket = await createTestTicket(admin, project);
 
-  return { deployment, server, admin, project, ticket };
+  return { admin, project, ticket };
+}
+
+/** Starts a production server for one test, with one panel. */
+export async function deployTestPanel(testContext, { settings, maxFileBlocks } = {}) {
+  const deployment = await createDeployment();
+  testContext.after(deployment.destroyDeployment);
+  const server = await deployment.startServer(settings, { maxFileBlocks });
+
+  return { deployment, server, ...(await createDeployedPanel(server)) };
 }

@@ -1,7 +1,7 @@
 import { db } from '../../src/config/database.js';
 import { waitUntil } from './waitUntil.js';
 
-async function countBlockedConnections() {
+export async function countBlockedConnections() {
   const connections = await db.raw(
     "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
   );
