@@ -1,4 +1,3 @@
-import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { getEnvironment } from './config/environment.js';
@@ -18,13 +17,13 @@ function disableCaching(_request, response, next) {
   next();
 }
 
-export function createApp({ corsOrigin, requestLogStream }) {
+export function createApp({ middleware, requestLogStream }) {
   const app = express();
   app.set('trust proxy', getEnvironment().TRUST_PROXY ?? false);
   app.set('etag', false);
 
   if (requestLogStream) app.use(createRequestLogger(requestLogStream));
-  if (corsOrigin) app.use(cors({ origin: corsOrigin }));
+  if (middleware) app.use(middleware);
   app.use(helmet(), disableCaching);
   app.get('/health', getHealth);
 

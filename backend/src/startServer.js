@@ -10,7 +10,7 @@ import { startWebServer } from './webServer.js';
  *
  * @param dependencies.mailTransport A nodemailer transport, or an object with its `sendMail`.
  * @param dependencies.pushTransport Optional; see `setPushTransport`.
- * @param dependencies.corsOrigin Optional; the `origin` option of the cors middleware.
+ * @param dependencies.middleware Optional; an Express middleware that runs before every route.
  * @param dependencies.requestLogStream Optional; receives one line per request.
  * @param components Which of `web` (HTTP and sockets), `jobs` and `schedules` to run.
  */

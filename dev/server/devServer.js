@@ -1,9 +1,10 @@
 import { startServer } from '@kwitek/backend/src/startServer.js';
+import cors from 'cors';
 
 import { startPushGateway } from './pushGateway.js';
 
 /** Starts the real server with the push gateway, and with a mail sink that records to `sentMails`. */
-export async function startDevServer({ onMail, components, ...serverOptions } = {}) {
+export async function startDevServer({ corsOrigin, onMail, components } = {}) {
   const sentMails = [];
   const gateway = await startPushGateway({
     port: Number(process.env.PUSH_GATEWAY_PORT),
@@ -17,7 +18,7 @@ export async function startDevServer({ onMail, components, ...serverOptions } = 
 
   const server = await startServer(
     {
-      ...serverOptions,
+      middleware: corsOrigin && cors({ origin: corsOrigin }),
       mailTransport: { sendMail },
       pushTransport: { sendPush: gateway.sendPush },
     },
