@@ -23,7 +23,7 @@ function renderBadge({ type, items, isDimmed }) {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={[styles.label, isDimmed && styles.struck]}
+        style={[styles.label, isDimmed && styles.strikethrough]}
       >
         {hasNumber ? `#${items[0].number}` : items.length}
       </AppText>
@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: theme.radii.pill,
   },
   label: { flexShrink: 1 },
-  struck: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
 });

@@ -59,7 +59,12 @@ function EntryRow({ entry, itemState, onOpen, style }) {
       </View>
       <View style={[styles.bar, { backgroundColor: theme.colors[color] }, isDimmed && styles.dimmed]} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={textColor} numberOfLines={2} style={isDimmed && styles.struck}>
+        <AppText
+          variant="bodyStrong"
+          color={textColor}
+          numberOfLines={2}
+          style={isDimmed && styles.strikethrough}
+        >
           {title}
         </AppText>
         <View style={styles.details}>
@@ -95,5 +100,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs },
   dimmed: { opacity: theme.opacities.disabled },
-  struck: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
 });

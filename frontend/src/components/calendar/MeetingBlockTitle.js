@@ -8,7 +8,7 @@ const INSET = 3;
 /** Fits `title` into a block of `height`. With `isVertical` it runs down the block, as one rotated line. */
 export default function MeetingBlockTitle({ title, height, isVertical, isDeclined }) {
   const availableLength = height - 2 * INSET;
-  const textStyle = [styles.title, isDeclined && styles.struck];
+  const textStyle = [styles.title, isDeclined && styles.strikethrough];
   const textProps = {
     variant: 'captionStrong',
     color: isDeclined ? 'textMuted' : 'text',
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
   lines: { paddingVertical: INSET, paddingLeft: 2 },
   rotationFrame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   vertical: { transform: [{ rotate: '90deg' }] },
-  struck: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
 });

@@ -3,7 +3,7 @@ import { useRevokeInviteMutation } from '../../api/invite.api';
 import { useInviteStatus } from '../../hooks/members/useInviteStatus';
 import { useOverlay } from '../../hooks/useOverlay';
 import ConfirmDialog from '../ui/ConfirmDialog';
-import IconHalo from '../ui/IconHalo';
+import IconCircle from '../ui/IconCircle';
 import ListRow from '../ui/ListRow';
 import InviteSheet from './InviteSheet';
 
@@ -18,7 +18,7 @@ export default function InviteRow({ invite, projectsText }) {
     <>
       <ListRow
         leading={
-          <IconHalo
+          <IconCircle
             icon={isExpired ? 'time-outline' : 'mail-outline'}
             color={isExpired ? 'warning' : 'textMuted'}
             size={40}

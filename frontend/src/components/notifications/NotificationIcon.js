@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import Avatar from '../ui/Avatar';
 import Icon from '../ui/Icon';
-import IconHalo from '../ui/IconHalo';
+import IconCircle from '../ui/IconCircle';
 
 const ICON_SIZE = 40;
 const BADGE_SIZE = 22;
@@ -28,8 +28,8 @@ const BADGE_ICONS_BY_TYPE = {
 export default function NotificationIcon({ notification: { actor, type, template } }) {
   const reminderIcon = REMINDER_ICONS_BY_TEMPLATE[template];
 
-  if (reminderIcon) return <IconHalo {...reminderIcon} size={ICON_SIZE} />;
-  if (!actor) return <IconHalo icon="notifications" size={ICON_SIZE} />;
+  if (reminderIcon) return <IconCircle {...reminderIcon} size={ICON_SIZE} />;
+  if (!actor) return <IconCircle icon="notifications" size={ICON_SIZE} />;
 
   return (
     <View style={styles.container}>

@@ -7,7 +7,7 @@ import { theme } from '../../constants/theme';
 import { useOverlay } from '../../hooks/useOverlay';
 import Avatar from '../ui/Avatar';
 import IconButton from '../ui/IconButton';
-import IconHalo from '../ui/IconHalo';
+import IconCircle from '../ui/IconCircle';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 import OptionSheet from '../ui/OptionSheet';
@@ -62,7 +62,7 @@ export default function ClientsField({ control, project }) {
       {canInvite && <ProjectInviteRows projectId={project.id} />}
       {canChoose && (
         <ListRow
-          leading={<IconHalo icon="people-outline" color="accent" size={40} />}
+          leading={<IconCircle icon="people-outline" color="accent" size={40} />}
           label={t('projects.clients.choose')}
           description={t('projects.clients.chooseHint')}
           onPress={sheet.showOverlay}

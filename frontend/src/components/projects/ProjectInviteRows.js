@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useListInvitesQuery } from '../../api/invite.api';
 import { useProjectsText } from '../../hooks/projects/useProjectsText';
 import InviteRow from '../members/InviteRow';
-import IconHalo from '../ui/IconHalo';
+import IconCircle from '../ui/IconCircle';
 import ListRow from '../ui/ListRow';
 
 /** Lists the unused invites to `projectId`, then a row that opens a new one. Requires the admin role. */
@@ -21,7 +21,7 @@ export default function ProjectInviteRows({ projectId }) {
           <InviteRow key={invite.id} invite={invite} projectsText={getProjectsText(invite.projectIds)} />
         ))}
       <ListRow
-        leading={<IconHalo icon="person-add-outline" color="accent" size={40} />}
+        leading={<IconCircle icon="person-add-outline" color="accent" size={40} />}
         label={t('projects.clients.invite')}
         description={t('projects.clients.inviteHint')}
         onPress={() => navigation.navigate('InviteEditor', { projectIds: [projectId] })}

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../hooks/tickets/useStaff';
 import { usePersonName } from '../../hooks/usePersonName';
 import Avatar from '../ui/Avatar';
-import IconHalo from '../ui/IconHalo';
+import IconCircle from '../ui/IconCircle';
 import OptionSheet from '../ui/OptionSheet';
 import QueryState from '../ui/QueryState';
 import SheetRow from '../ui/SheetRow';
 
 const AVATAR_SIZE = 32;
 
-function IconHaloRow({ icon, iconColor, ...rowProps }) {
-  return <SheetRow leading={<IconHalo icon={icon} color={iconColor} size={AVATAR_SIZE} />} {...rowProps} />;
+function IconCircleRow({ icon, iconColor, ...rowProps }) {
+  return <SheetRow leading={<IconCircle icon={icon} color={iconColor} size={AVATAR_SIZE} />} {...rowProps} />;
 }
 
 /**
@@ -26,7 +26,7 @@ export default function AssigneeSheet({ extraOptions, onChange, ...sheetProps })
   const options = [
     ...(extraOptions ?? [unassignedOption]).map(({ icon, ...option }) => ({
       ...option,
-      leading: <IconHalo icon={icon} color="textMuted" size={AVATAR_SIZE} />,
+      leading: <IconCircle icon={icon} color="textMuted" size={AVATAR_SIZE} />,
     })),
     ...staff.map((person) => ({
       value: person.id,
@@ -47,7 +47,7 @@ export default function AssigneeSheet({ extraOptions, onChange, ...sheetProps })
       onChange={handleChange}
       {...sheetProps}
     >
-      <QueryState query={query} isCompact RowComponent={IconHaloRow}>
+      <QueryState query={query} isCompact RowComponent={IconCircleRow}>
         {() => null}
       </QueryState>
     </OptionSheet>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '../../constants/theme';
 import AppText from './AppText';
 import ConfirmDialogForm from './ConfirmDialogForm';
-import IconHalo from './IconHalo';
+import IconCircle from './IconCircle';
 import Overlay from './Overlay';
 
 export default function ConfirmDialog({
@@ -32,7 +32,7 @@ export default function ConfirmDialog({
       >
         <ConfirmDialogForm isDestructive={isDestructive} onClose={onClose} {...formProps}>
           <View style={styles.summary}>
-            <IconHalo icon={icon} color={isDestructive ? 'danger' : 'accent'} style={styles.halo} />
+            <IconCircle icon={icon} color={isDestructive ? 'danger' : 'accent'} style={styles.iconCircle} />
             <AppText role="heading" variant="title" style={styles.text}>
               {title}
             </AppText>
@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
     backgroundColor: theme.colors.surface,
   },
   summary: { gap: theme.spacing.sm },
-  halo: { alignSelf: 'center', marginBottom: theme.spacing.sm },
+  iconCircle: { alignSelf: 'center', marginBottom: theme.spacing.sm },
   text: { textAlign: 'center' },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import AppText from './AppText';
 import Button from './Button';
-import IconHalo from './IconHalo';
+import IconCircle from './IconCircle';
 
 export default function EmptyState({
   icon,
@@ -15,7 +15,7 @@ export default function EmptyState({
 }) {
   return (
     <View style={styles.container}>
-      <IconHalo icon={icon} color={color} size={88} style={styles.halo} />
+      <IconCircle icon={icon} color={color} size={88} style={styles.iconCircle} />
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
       </AppText>
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     gap: theme.spacing.sm,
     padding: theme.spacing.xl,
   },
-  halo: { marginBottom: theme.spacing.sm },
+  iconCircle: { marginBottom: theme.spacing.sm },
   text: { width: '100%', maxWidth: 300, textAlign: 'center' },
   action: { minWidth: 148, marginTop: theme.spacing.lg },
 });

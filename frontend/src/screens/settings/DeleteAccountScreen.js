@@ -7,7 +7,7 @@ import AppText from '../../components/ui/AppText';
 import Button from '../../components/ui/Button';
 import ControlledInput from '../../components/ui/ControlledInput';
 import FormScreen from '../../components/ui/FormScreen';
-import IconHalo from '../../components/ui/IconHalo';
+import IconCircle from '../../components/ui/IconCircle';
 import ListGroup from '../../components/ui/ListGroup';
 import ListRow from '../../components/ui/ListRow';
 import ScreenHeader from '../../components/ui/ScreenHeader';
@@ -38,7 +38,7 @@ export default function DeleteAccountScreen() {
         />
       }
     >
-      <IconHalo icon="warning-outline" color="danger" style={styles.halo} />
+      <IconCircle icon="warning-outline" color="danger" style={styles.iconCircle} />
       <AppText variant="title" style={styles.heading}>
         {t('settings.deletion.heading')}
       </AppText>
@@ -70,6 +70,6 @@ export default function DeleteAccountScreen() {
 }
 
 const styles = StyleSheet.create({
-  halo: { alignSelf: 'center' },
+  iconCircle: { alignSelf: 'center' },
   heading: { textAlign: 'center' },
 });

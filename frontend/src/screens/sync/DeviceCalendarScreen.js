@@ -5,7 +5,7 @@ import { useUpdateAccountMutation } from '../../api/account.api';
 import SyncToggleRow from '../../components/sync/SyncToggleRow';
 import AppText from '../../components/ui/AppText';
 import FormScreen from '../../components/ui/FormScreen';
-import IconHalo from '../../components/ui/IconHalo';
+import IconCircle from '../../components/ui/IconCircle';
 import ListGroup from '../../components/ui/ListGroup';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 import { theme } from '../../constants/theme';
@@ -26,7 +26,7 @@ export default function DeviceCalendarScreen() {
   return (
     <FormScreen header={<ScreenHeader title={t('sync.title')} />}>
       <View style={styles.intro}>
-        <IconHalo icon="calendar-outline" color="accent" />
+        <IconCircle icon="calendar-outline" color="accent" />
         <AppText color="textMuted" style={styles.introText}>
           {t('sync.intro')}
         </AppText>
