@@ -7,6 +7,7 @@ import {
   SOCKET_EVENTS,
 } from '@kwitek/common';
 import { db, runTransaction } from '../config/database.js';
+import { assertNoEditConflict } from '../domain/editConflicts.js';
 import * as commentModel from '../models/comment.model.js';
 import { publishEvent } from '../models/event.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
@@ -77,12 +78,13 @@ export async function createComment(membership, ticketId, { photoUrls = [], ...f
   return getVisibleComment(membership, commentId);
 }
 
-export async function updateComment(membership, commentId, fields) {
+export async function updateComment(membership, commentId, { expectedValues, ...fields }) {
   await runTransaction(async (transaction) => {
     const { ticket, comment } = await lockWritableComment(transaction, membership, commentId);
     const changes = pickChangedFields(comment, fields);
     // `isInternal` is immutable, because the comment's pushes and mails cannot be recalled.
     assertAllowed(canEditComment(membership, comment) && !('isInternal' in changes));
+    assertNoEditConflict(comment, fields, expectedValues);
     assertHasContent({ ...comment, ...changes });
     if (!hasAnyField(changes)) return;
 

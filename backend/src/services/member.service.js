@@ -1,6 +1,7 @@
 import { canManagePanel, isStaff, ROLES, STAFF_ROLES } from '@kwitek/common';
 import { difference, xor } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
+import { assertNoEditConflict } from '../domain/editConflicts.js';
 import * as inviteModel from '../models/invite.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
@@ -79,13 +80,14 @@ export async function listMembers(membership, { projectId }) {
   return toSinglePage(await memberModel.listVisibleMembers(db, membership, { projectId }));
 }
 
-export async function updateMember(membership, userId, fields) {
+export async function updateMember(membership, userId, { expectedValues, ...fields }) {
   const { panelId } = membership;
 
   await runTransaction(async (transaction) => {
     await lockPanel(transaction, membership);
     await assertCanManageMember(transaction, membership, userId);
     const member = await lockMember(transaction, { panelId, userId });
+    assertNoEditConflict(member, fields, expectedValues);
     const role = fields.role ?? member.role;
     const projectIds = isStaff({ role }) ? [] : (fields.projectIds ?? member.projectIds);
     if (role === member.role && xor(projectIds, member.projectIds).length === 0) return;

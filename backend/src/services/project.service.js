@@ -1,6 +1,7 @@
 import { canManagePanel, isSameName } from '@kwitek/common';
 import { compact, difference, omit, xor } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
+import { assertNoEditConflict } from '../domain/editConflicts.js';
 import * as lockModel from '../models/lock.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as participantModel from '../models/participant.model.js';
@@ -96,11 +97,12 @@ export async function createProject(membership, { idempotencyKey, name, coverUrl
   return getVisibleProject(membership, projectId);
 }
 
-export async function updateProject(membership, projectId, fields) {
+export async function updateProject(membership, projectId, { expectedValues, ...fields }) {
   await runTransaction(async (transaction) => {
     const project = await lockManagedProject(transaction, membership, projectId);
     const changes = pickChangedFields(project, fields);
     assertProjectAcceptsChanges(project, changes);
+    assertNoEditConflict(project, fields, expectedValues);
     if (changes.workspaceId) await resolveWorkspaceId(transaction, membership, changes.workspaceId);
     const attendeeIds = await participantModel.listFutureAttendeeIds(transaction, projectId);
 

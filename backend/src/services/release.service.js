@@ -1,6 +1,7 @@
 import { canManagePanel, isStaff } from '@kwitek/common';
 import { unionBy } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
+import { assertNoEditConflict } from '../domain/editConflicts.js';
 import { findFileByName } from '../media/fileNames.js';
 import { getMediaPath } from '../media/storage.js';
 import { toMediaId } from '../media/urls.js';
@@ -91,10 +92,11 @@ export async function createRelease(membership, projectId, { idempotencyKey, fil
   return getRelease(membership, releaseId);
 }
 
-export async function updateRelease(membership, releaseId, fields) {
+export async function updateRelease(membership, releaseId, { expectedValues, ...fields }) {
   await runTransaction(async (transaction) => {
     const release = await lockWritableRelease(transaction, membership, releaseId);
     assertAllowed(canManagePanel(membership));
+    assertNoEditConflict(release, fields, expectedValues);
     const updatedRelease = { ...release, ...fields };
     assertHasContent(updatedRelease);
 

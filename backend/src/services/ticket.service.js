@@ -11,6 +11,7 @@ import {
 } from '@kwitek/common';
 import { difference, omit } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
+import { assertNoEditConflict } from '../domain/editConflicts.js';
 import * as accessModel from '../models/access.model.js';
 import { publishEvent } from '../models/event.model.js';
 import * as memberModel from '../models/member.model.js';
@@ -124,10 +125,11 @@ export async function createTicket(membership, { idempotencyKey, photoUrls, ...f
   return getVisibleTicket(membership, ticketId);
 }
 
-export async function updateTicket(membership, ticketId, fields) {
+export async function updateTicket(membership, ticketId, { expectedValues, ...fields }) {
   await runTransaction(async (transaction) => {
     const ticket = await lockWritableTicket(transaction, membership, ticketId);
     assertCanUpdate(membership, ticket, fields);
+    assertNoEditConflict(ticket, fields, expectedValues);
     const changes = pickChangedFields(ticket, fields);
     const updatedTicket = { ...ticket, ...changes };
     if (!hasAnyField(changes)) return;

@@ -16,6 +16,7 @@ const STATUS_BY_CODE = {
   storage_limit_reached: 403,
   not_found: 404,
   project_archived: 409,
+  edit_conflict: 409,
   email_taken: 409,
   already_member: 409,
   workspace_not_empty: 409,

@@ -1,7 +1,7 @@
 import { TEXT_RULES } from '@kwitek/common';
 import { body, param } from 'express-validator';
 import { checkBoolean, checkId, checkOptionalText, checkPhotoUrls } from './fields.js';
-import { idempotencyKeyRule, pageRules, ticketIdRules } from './shared.validation.js';
+import { addExpectedValuesRule, idempotencyKeyRule, pageRules, ticketIdRules } from './shared.validation.js';
 
 const contentRules = [
   checkOptionalText(body('text'), TEXT_RULES.message),
@@ -15,4 +15,4 @@ export const listCommentsRules = [...ticketIdRules, ...pageRules];
 
 export const createCommentRules = [...ticketIdRules, ...contentRules, idempotencyKeyRule];
 
-export const updateCommentRules = [...commentIdRules, ...contentRules];
+export const updateCommentRules = [...commentIdRules, ...addExpectedValuesRule([...contentRules])];

@@ -1,7 +1,7 @@
 import { TEXT_RULES } from '@kwitek/common';
 import { body, param } from 'express-validator';
 import { checkBoolean, checkId, checkInstant, checkNullableText, checkText } from './fields.js';
-import { idempotencyKeyRule, projectIdRules } from './shared.validation.js';
+import { addExpectedValuesRule, idempotencyKeyRule, projectIdRules } from './shared.validation.js';
 
 const optionalFieldRules = [
   checkNullableText(body('description'), TEXT_RULES.description),
@@ -20,7 +20,9 @@ export const createGoalRules = [
 
 export const updateGoalRules = [
   ...goalIdRules,
-  checkText(body('title').optional(), TEXT_RULES.title),
-  checkInstant(body('deadline').optional()),
-  ...optionalFieldRules,
+  ...addExpectedValuesRule([
+    checkText(body('title').optional(), TEXT_RULES.title),
+    checkInstant(body('deadline').optional()),
+    ...optionalFieldRules,
+  ]),
 ];

@@ -25,7 +25,7 @@ import {
   checkTimeZone,
   splitCommaList,
 } from './fields.js';
-import { idempotencyKeyRule } from './shared.validation.js';
+import { addExpectedValuesRule, idempotencyKeyRule } from './shared.validation.js';
 
 function isRecurrence({ frequency, occurrenceCount }) {
   return RECURRENCE_FREQUENCIES.includes(frequency) && isValidOccurrenceCount(occurrenceCount);
@@ -68,8 +68,7 @@ export const createMeetingRules = [
 
 export const updateMeetingRules = [
   ...scopedMeetingRules,
-  ...createCoreFieldRules((name) => body(name).optional()),
-  ...optionalFieldRules,
+  ...addExpectedValuesRule([...createCoreFieldRules((name) => body(name).optional()), ...optionalFieldRules]),
 ];
 
 export const updateAttendanceRules = [

@@ -10,7 +10,7 @@ import {
   checkString,
   checkText,
 } from './fields.js';
-import { idempotencyKeyRule, projectIdRules } from './shared.validation.js';
+import { addExpectedValuesRule, idempotencyKeyRule, projectIdRules } from './shared.validation.js';
 
 const MAX_CLIENT_COUNT = 1000;
 
@@ -33,9 +33,11 @@ export const createProjectRules = [
 
 export const updateProjectRules = [
   ...projectIdRules,
-  checkText(body('name').optional(), TEXT_RULES.projectName),
-  checkBoolean(body('archived').optional()),
-  ...optionalFieldRules,
+  ...addExpectedValuesRule([
+    checkText(body('name').optional(), TEXT_RULES.projectName),
+    checkBoolean(body('archived').optional()),
+    ...optionalFieldRules,
+  ]),
 ];
 
 export const deleteProjectRules = [...projectIdRules, checkString(query('confirmName').optional())];

@@ -1,6 +1,7 @@
-import { body, param, query } from 'express-validator';
+import { isPlainObject, isUndefined, omitBy } from 'es-toolkit';
+import { body, matchedData, param, query, validationResult } from 'express-validator';
 import { decodeCursor } from '../utils/pagination.js';
-import { checkId, checkString, checkPredicate } from './fields.js';
+import { allowNull, checkId, checkString, checkPredicate } from './fields.js';
 import { isInstant, isUuid } from './formats.js';
 
 const MAX_PAGE_SIZE = 100;
@@ -12,6 +13,26 @@ function isPageSize(value) {
 function isCursor(value) {
   const { instant, id } = decodeCursor(value);
   return isInstant(instant) && isUuid(id);
+}
+
+/** Returns `values` as `fieldRules` sanitize them, or false if one of them is malformed. */
+async function parseExpectedValues(values, fieldRules) {
+  const request = { body: { ...values } };
+  for (const rule of fieldRules) await rule.run(request);
+
+  // A stored text can consist of invisible characters, and must remain editable.
+  const isMalformed = validationResult(request)
+    .array()
+    .some(({ msg }) => msg.code !== 'required');
+  if (isMalformed) return false;
+  return omitBy(matchedData(request, { includeOptionals: true, onlyValidData: false }), isUndefined);
+}
+
+/** Returns an update's `fieldRules`, and the rule of `expectedValues`, which holds the same fields. */
+export function addExpectedValuesRule(fieldRules) {
+  const chain = checkPredicate(allowNull(body('expectedValues')), isPlainObject);
+  chain.customSanitizer((values) => parseExpectedValues(values, fieldRules));
+  return [...fieldRules, checkPredicate(chain, isPlainObject)];
 }
 
 export const pageRules = [

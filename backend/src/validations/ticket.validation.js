@@ -14,7 +14,7 @@ import {
   splitCommaList,
 } from './fields.js';
 import { isUuid } from './formats.js';
-import { idempotencyKeyRule, pageRules, ticketIdRules } from './shared.validation.js';
+import { addExpectedValuesRule, idempotencyKeyRule, pageRules, ticketIdRules } from './shared.validation.js';
 
 const UNASSIGNED = 'none';
 const MAX_FILTER_PROJECT_COUNT = 50;
@@ -62,8 +62,10 @@ export const createTicketRules = [
 
 export const updateTicketRules = [
   ...ticketIdRules,
-  checkText(body('title').optional(), TEXT_RULES.title),
-  checkEnum(body('category').optional(), TICKET_CATEGORIES),
-  checkEnum(body('status').optional(), TICKET_STATUSES),
-  ...optionalFieldRules,
+  ...addExpectedValuesRule([
+    checkText(body('title').optional(), TEXT_RULES.title),
+    checkEnum(body('category').optional(), TICKET_CATEGORIES),
+    checkEnum(body('status').optional(), TICKET_STATUSES),
+    ...optionalFieldRules,
+  ]),
 ];

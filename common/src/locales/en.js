@@ -33,6 +33,7 @@ export default {
     storage_limit_reached:
       'This panel has used its {{limit}} GB for files. Deleting old releases or projects makes room.',
     not_found: 'This no longer exists, or you have no access to it',
+    edit_conflict: 'This was changed while you were editing it',
     project_archived: 'This project is archived and read-only',
     email_taken: 'An account with this e-mail already exists',
     already_member: 'This person is already in the panel',
@@ -58,6 +59,7 @@ export default {
     invalid_date: 'Enter a valid date and time',
     invalid_time_zone: 'This time zone is not known',
     unavailable: 'This is no longer available. Choose again.',
+    edit_conflict: 'This was changed in the meantime',
     name_mismatch: 'The name does not match',
     assignee_not_staff: 'Choose someone from the team',
     attachment_required: 'Add a file or a link',

@@ -34,6 +34,7 @@ export default {
     storage_limit_reached:
       'W tym panelu skończyło się miejsce na pliki ({{limit}} GB). Aby je zwolnić, trzeba usunąć stare wydania lub projekty.',
     not_found: 'Ten element już nie istnieje albo nie masz do niego dostępu',
+    edit_conflict: 'Te dane zmieniły się w trakcie edycji',
     project_archived: 'Ten projekt jest w archiwum i można go tylko przeglądać',
     email_taken: 'Konto z tym adresem e-mail już istnieje',
     already_member: 'Ta osoba jest już w panelu',
@@ -59,6 +60,7 @@ export default {
     invalid_date: 'Podaj prawidłową datę i godzinę',
     invalid_time_zone: 'Nieznana strefa czasowa',
     unavailable: 'Ta opcja nie jest już dostępna. Wybierz inną.',
+    edit_conflict: 'Ta wartość zmieniła się w międzyczasie',
     name_mismatch: 'Nazwa się nie zgadza',
     assignee_not_staff: 'Wybierz osobę z zespołu',
     attachment_required: 'Dodaj plik lub link',
