@@ -16,7 +16,7 @@ const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 
 export default {
   preset: 'jest-expo',
-  resolver: 'react-native-worklets/jest/resolver',
+  resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', './tests/helpers/nativeMocks.js'],
   setupFilesAfterEnv: ['./tests/helpers/testLifecycle.js'],
   transformIgnorePatterns: [`${packagePattern}(?!${ES_MODULE_PACKAGES.join('|')})`, ...otherPatterns],

@@ -8,7 +8,7 @@ function createCodedError(code, message) {
 }
 
 const IOS_BEHAVIOUR = {
-  permissionErrorCode: 'ERR_MISSION_PERMISSIONS',
+  permissionErrorCode: 'ERR_MISSING_PERMISSIONS',
   // A call without a code resolves although the event is missing.
   missingEventErrorCodes: { get: 'ERR_EVENT_NOT_FOUND', update: 'ERR_EVENT_NOT_FOUND' },
   getPermissionAfterDenial: () => 'blocked',

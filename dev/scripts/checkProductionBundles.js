@@ -24,7 +24,8 @@ const { fileMetadata } = JSON.parse(await readExportedFile('metadata.json'));
 for (const platform of ['ios', 'android']) {
   const bundlePath = fileMetadata[platform].bundle;
   const bundle = await readExportedFile(bundlePath);
-  const { sources } = JSON.parse(await readExportedFile(`${bundlePath}.map`));
+  const { sections } = JSON.parse(await readExportedFile(`${bundlePath}.map`));
+  const sources = sections.flatMap(({ map }) => map.sources);
   assert.ok(sources.includes('/frontend/index.js'), 'Source map paths must start at the repository root');
 
   const violations = [
