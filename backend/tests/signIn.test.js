@@ -138,3 +138,17 @@ test('returns 409 when an account without a panel signs up with another password
 
   assert.deepEqual(getStatusAndCode(response), [409, 'email_taken']);
 });
+
+test('stores the clean address of a pasted one', async () => {
+  const email = createTestEmail();
+
+  await readBody(postSignUp({ email: `Anna <\u200B${email}>` }));
+
+  assert.equal((await postSignIn({ email })).status, 200);
+});
+
+test('defaults an invisible name to the local part of the address', async () => {
+  const { user } = await readBody(postSignUp({ email: 'anna.nowak@example.com', name: '\u200B' }));
+
+  assert.equal(user.name, 'anna.nowak');
+});

@@ -45,10 +45,11 @@ export function validatePasswordPresence(password) {
 }
 
 export function validateEmail(email) {
-  const textError = validateText(email, { isRequired: true, maxLength: MAX_EMAIL_LENGTH });
+  const address = normalizeEmail(email);
+  const textError = validateText(address, { isRequired: true, maxLength: MAX_EMAIL_LENGTH });
   if (textError) return textError;
-  // A quoted local part may contain line breaks and commas, which are syntax in mail headers.
-  const isValid = !email.includes('"') && isEmail(normalizeEmail(email));
+  // `isEmail` accepts Unicode spaces, and a quoted local part, which may hold the syntax of mail headers.
+  const isValid = !/["\s]/.test(address) && isEmail(address);
   return isValid ? null : { code: 'invalid_email' };
 }
 

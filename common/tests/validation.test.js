@@ -20,6 +20,16 @@ test('validateText treats whitespace as empty', () => {
   assert.deepEqual(validateText(' \n', { isRequired: true, maxLength: 3 }), { code: 'required' });
 });
 
+for (const text of ['\u200B', '\u2060 \u200D', '\u3164', '\u2800', '\uFE0F']) {
+  test(`validateText treats the invisible text ${encodeURI(text)} as empty`, () => {
+    assert.deepEqual(validateText(text, { isRequired: true, maxLength: 3 }), { code: 'required' });
+  });
+}
+
+test('validateEmail accepts an address after a quoted name', () => {
+  assert.equal(validateEmail('"Nowak, Anna" <one@example.com>'), null);
+});
+
 test('validatePassword counts surrounding spaces', () => {
   assert.equal(validatePassword(' secret '), null);
 });
@@ -28,7 +38,14 @@ test('validateEmail accepts surrounding spaces and any case', () => {
   assert.equal(validateEmail(' User@Example.com '), null);
 });
 
-for (const email of ['user', 'a@example.com, b@example.com', '"a\r\nBcc: b"@example.com']) {
+for (const email of [
+  'user',
+  'A <a@example.com>, B <b@example.com>',
+  'a@example.com, B <b@example.com>',
+  'a\u2003b@example.com',
+  'a@example.com, b@example.com',
+  '"a\r\nBcc: b"@example.com',
+]) {
   test(`validateEmail rejects ${JSON.stringify(email)}`, () => {
     assert.deepEqual(validateEmail(email), { code: 'invalid_email' });
   });
@@ -40,7 +57,13 @@ for (const link of ['example.com', 'http://intranet:8080/a?b=c', 'пример.�
   });
 }
 
-for (const link of ['javascript:alert(1)', ' JavaScript:alert(1)', 'file:///etc/hosts', 'two words']) {
+for (const link of [
+  'javascript:alert(1)',
+  ' JavaScript:alert(1)',
+  'file:///etc/hosts',
+  'two words',
+  'Use https://example.com/1 or https://example.com/2',
+]) {
   test(`validateLink rejects "${link}"`, () => {
     assert.deepEqual(validateLink(link), { code: 'invalid_link' });
   });
