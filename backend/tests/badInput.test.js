@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { createTestPanel } from './helpers/members.js';
-import { buildRouteInput, sendRouteInput } from './helpers/routeRequests.js';
+import { listRouteFields, sendRouteField } from './helpers/routeRequests.js';
 import { ROUTE_TABLE } from './helpers/routeTable.js';
 import { createScenario } from './helpers/scenario.js';
 
@@ -33,30 +33,16 @@ const ARBITRARIES = {
   body: fc.oneof(strings, fc.jsonValue({ maxDepth: 2 }), fc.array(strings, { maxLength: 3 })),
 };
 
-function listFields(input) {
-  return Object.entries(input).flatMap(([location, values = {}]) =>
-    Object.keys(values).map((name) => ({ location, name })),
-  );
-}
-
-function sendWithField(scenario, route, { location, name }, value) {
-  const input = buildRouteInput(route, scenario);
-  return sendRouteInput(scenario.admin, route, {
-    ...input,
-    [location]: { ...input[location], [name]: value },
-  });
-}
-
 const sharedScenario = await createScenario();
 
 for (const route of Object.keys(ROUTE_TABLE)) {
-  const fields = listFields(buildRouteInput(route, sharedScenario));
+  const fields = listRouteFields(route, sharedScenario);
   if (fields.length === 0) continue;
 
   test(`${route} names each field that has an invalid value`, async () => {
     for (const field of fields) {
       for (const value of INVALID_VALUES[field.location]) {
-        const { status, body } = await sendWithField(sharedScenario, route, field, value);
+        const { status, body } = await sendRouteField(sharedScenario, route, field, value);
 
         assert.deepEqual(
           { value, status, names: Object.keys(body.fields ?? {}) },
@@ -73,7 +59,7 @@ for (const route of Object.keys(ROUTE_TABLE)) {
     );
 
     const property = fc.asyncProperty(fieldValues, async ([field, value]) => {
-      const { status } = await sendWithField(scenario, route, field, value);
+      const { status } = await sendRouteField(scenario, route, field, value);
       assert.ok(status < 500, `received status ${status}`);
     });
 

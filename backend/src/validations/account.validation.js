@@ -6,6 +6,7 @@ import {
   checkBoolean,
   checkEnum,
   checkMediaUrl,
+  checkPassword,
   checkString,
   checkText,
   checkTimeZone,
@@ -21,10 +22,10 @@ export const updateAccountRules = [
 ];
 
 export const deleteAccountRules = [
-  checkString(body('password')),
+  checkPassword(body('password')),
   checkString(allowNull(body('confirmName'))),
 ];
-export const changePasswordRules = [checkString(body('currentPassword')), newPasswordRule];
+export const changePasswordRules = [checkPassword(body('currentPassword')), newPasswordRule];
 export const notificationSettingsRules = NOTIFICATION_SETTINGS.map((name) =>
   checkBoolean(body(name).optional()),
 );

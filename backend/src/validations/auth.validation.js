@@ -4,6 +4,7 @@ import {
   checkEmail,
   checkEnum,
   checkNullableText,
+  checkPassword,
   checkString,
   checkTimeZone,
   checkWithValidator,
@@ -11,9 +12,9 @@ import {
 
 const emailRule = checkEmail(body('email'));
 const codeRule = checkString(body('code')).customSanitizer(normalizeCode);
-const passwordRule = checkString(body('password'));
+const passwordRule = checkPassword(body('password'));
 
-export const newPasswordRule = checkWithValidator(checkString(body('password')), validatePassword);
+export const newPasswordRule = checkWithValidator(checkPassword(body('password')), validatePassword);
 
 const profileRules = [
   checkNullableText(body('name'), { ...TEXT_RULES.userName, isRequired: false }),

@@ -1,6 +1,9 @@
 // Each function extends a `body`, `query` or `param` chain. All use custom validators on the whole value,
 // because express-validator's standard ones coerce it to a string and accept an array of valid elements.
 import {
+  MAX_EMAIL_LENGTH,
+  MAX_LINK_LENGTH,
+  MAX_PASSWORD_LENGTH,
   MAX_PHOTO_COUNT,
   normalizeEmail,
   normalizeLink,
@@ -11,7 +14,10 @@ import {
 } from '@kwitek/common';
 import { uniq } from 'es-toolkit';
 import { normalizeTimeZone } from '../utils/timeZones.js';
-import { isInstant, isMediaUrl, isStorableText, isUuid } from './formats.js';
+import { isInstant, isMediaUrl, isUuid, validateRawString } from './formats.js';
+
+const DEFAULT_MAX_STRING_LENGTH = 200;
+const MAX_COMMA_LIST_LENGTH = 4000;
 
 /** `getFieldError` returns null or `{code, limit?}`. */
 export function checkWithValidator(chain, getFieldError) {
@@ -33,15 +39,19 @@ export function allowNull(chain) {
   return chain.optional({ values: 'null' });
 }
 
-export function checkString(chain) {
+/** Starts the rule of every free-form string, so that no other work sees an oversized one. */
+export function checkString(chain, maxLength = DEFAULT_MAX_STRING_LENGTH) {
   checkPredicate(chain, (value) => typeof value === 'string');
-  return checkPredicate(chain, isStorableText, 'invalid_characters');
+  return checkWithValidator(chain, (text) => validateRawString(text, maxLength));
+}
+
+export function checkPassword(chain) {
+  return checkString(chain, MAX_PASSWORD_LENGTH);
 }
 
 export function checkText(chain, rule) {
-  return checkWithValidator(checkString(chain), (text) => validateText(text, rule)).customSanitizer((text) =>
-    normalizeText(text, rule),
-  );
+  checkWithValidator(checkString(chain, rule.maxLength), (text) => validateText(text, rule));
+  return chain.customSanitizer((text) => normalizeText(text, rule));
 }
 
 /** The field may be absent; null becomes the empty string. */
@@ -58,13 +68,13 @@ export function checkNullableText(chain, rule) {
 }
 
 export function checkEmail(chain) {
-  return checkWithValidator(checkString(chain), validateEmail).customSanitizer(normalizeEmail);
+  checkWithValidator(checkString(chain, MAX_EMAIL_LENGTH), validateEmail);
+  return chain.customSanitizer(normalizeEmail);
 }
 
 export function checkLink(chain, rule) {
-  return checkWithValidator(checkString(chain), (link) => validateLink(link, rule)).customSanitizer(
-    normalizeLink,
-  );
+  checkWithValidator(checkString(chain, MAX_LINK_LENGTH), (link) => validateLink(link, rule));
+  return chain.customSanitizer(normalizeLink);
 }
 
 export function checkId(chain) {
@@ -121,5 +131,6 @@ export function checkPhotoUrls(chain) {
 
 /** Turns a comma-separated query value into an array. */
 export function splitCommaList(chain) {
-  return checkString(chain).customSanitizer((text) => text.split(',').map((item) => item.trim()));
+  checkString(chain, MAX_COMMA_LIST_LENGTH);
+  return chain.customSanitizer((text) => text.split(',').map((item) => item.trim()));
 }

@@ -5,10 +5,17 @@ const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):\d\d)$/;
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2999;
+// Room for what normalization removes, such as whitespace or the sentence around a link.
+const MAX_PADDING_LENGTH = 1000;
 
-/** PostgreSQL cannot store NUL, and would store a lone surrogate as another character. */
-export function isStorableText(text) {
-  return text.isWellFormed() && !text.includes('\0');
+/**
+ * Checks a string as it was received. Its length is checked first, because Unicode normalization takes
+ * quadratic time. `maxLength` counts code points after normalization, each of up to two UTF-16 units.
+ */
+export function validateRawString(text, maxLength) {
+  if (text.length > 2 * maxLength + MAX_PADDING_LENGTH) return { code: 'too_long', limit: maxLength };
+  // PostgreSQL cannot store NUL, and would store a lone surrogate as another character.
+  return text.isWellFormed() && !text.includes('\0') ? null : { code: 'invalid_characters' };
 }
 
 export function isUuid(value) {
@@ -24,6 +31,6 @@ export function isInstant(value) {
 
 export function isMediaUrl(value) {
   if (typeof value !== 'string') return false;
-  const mediaId = toMediaId(value).toLowerCase();
-  return isUuid(mediaId) && value === toMediaUrl(mediaId);
+  const mediaId = toMediaId(value);
+  return isUuid(mediaId) && value === toMediaUrl(mediaId.toLowerCase());
 }

@@ -1,4 +1,5 @@
 import {
+  MAX_LINK_LENGTH,
   MAX_RELEASE_FILE_COUNT,
   MAX_RELEASE_LINK_COUNT,
   normalizeLink,
@@ -16,12 +17,12 @@ import {
   checkPredicate,
   checkWithValidator,
 } from './fields.js';
-import { isMediaUrl, isStorableText } from './formats.js';
+import { isMediaUrl, validateRawString } from './formats.js';
 import { idempotencyKeyRule, pageRules, projectIdRules } from './shared.validation.js';
 
 function getLinkError(link) {
-  const isStorable = typeof link === 'string' && isStorableText(link);
-  return isStorable ? validateLink(link, { isRequired: true }) : { code: 'invalid_link' };
+  if (typeof link !== 'string') return { code: 'invalid_link' };
+  return validateRawString(link, MAX_LINK_LENGTH) ?? validateLink(link, { isRequired: true });
 }
 
 function checkLinks(chain) {

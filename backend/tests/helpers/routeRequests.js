@@ -27,3 +27,19 @@ export function sendRouteInput(caller, route, { params, query, body }) {
 export function callRoute(caller, route, scenario) {
   return sendRouteInput(caller, route, buildRouteInput(route, scenario));
 }
+
+/** Returns the `{location, name}` of each field that `route` accepts. */
+export function listRouteFields(route, scenario) {
+  return Object.entries(buildRouteInput(route, scenario)).flatMap(([location, values = {}]) =>
+    Object.keys(values).map((name) => ({ location, name })),
+  );
+}
+
+/** Sends the valid input of `route` as the admin, with `value` in one field. */
+export function sendRouteField(scenario, route, { location, name }, value) {
+  const input = buildRouteInput(route, scenario);
+  return sendRouteInput(scenario.admin, route, {
+    ...input,
+    [location]: { ...input[location], [name]: value },
+  });
+}
