@@ -49,7 +49,7 @@ const SERVER_SETTINGS = {
   HOST: host({ desc: 'a host name or an IP address', default: undefined }),
   WEB_CONCURRENCY: validatePositiveInteger({ desc: 'a positive integer', default: 1 }),
   TRUST_PROXY: validateTrustProxy({ desc: 'a proxy count or a list of proxy addresses', default: undefined }),
-  AUTH_RATE_LIMIT: validatePositiveInteger({ desc: 'a positive integer', default: 30 }),
+  AUTH_RATE_LIMIT: validatePositiveInteger({ desc: 'a positive integer', default: 150 }),
   API_RATE_LIMIT: validatePositiveInteger({ desc: 'a positive integer', default: 1200 }),
 };
 

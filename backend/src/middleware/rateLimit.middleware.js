@@ -7,8 +7,15 @@ const SHARED_OPTIONS = {
   handler: (_request, _response, next) => next(new ApiError('rate_limited')),
 };
 
+// These routes under `/auth` take a token, so the user's limit applies to them.
+const SESSION_PATHS = ['/switch-panel', '/logout'];
+
 export function createAddressRateLimit() {
-  return rateLimit({ ...SHARED_OPTIONS, limit: getEnvironment().AUTH_RATE_LIMIT });
+  return rateLimit({
+    ...SHARED_OPTIONS,
+    limit: getEnvironment().AUTH_RATE_LIMIT,
+    skip: (request) => SESSION_PATHS.includes(request.path),
+  });
 }
 
 export function createUserRateLimit() {

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { range, uniq } from 'es-toolkit';
 import { deployTestPanel } from '../helpers/deployedPanel.js';
 import { spawnServer } from '../helpers/deployment.js';
 import { getResetCode } from '../helpers/emails.js';
+import { createHttpClient } from '../helpers/httpClient.js';
 import { readBody } from '../helpers/records.js';
 import { openSocket } from '../helpers/socketClient.js';
 import { createTestEnvironment } from '../helpers/testEnvironment.js';
@@ -33,6 +35,30 @@ test('returns 429 once an address exceeds AUTH_RATE_LIMIT', async (context) => {
   const response = await admin.post('/auth/login').send({ email: admin.email, password: admin.password });
 
   assert.deepEqual([response.status, response.body.code], [429, 'rate_limited']);
+});
+
+test('admits 30 colleagues from one address by default, each after a mistyped code', async (context) => {
+  const { server, admin } = await deployTestPanel(context, { settings: { AUTH_RATE_LIMIT: undefined } });
+  const statuses = [];
+
+  for (const index of range(30)) {
+    const email = `colleague${index}@example.com`;
+    const invite = await readBody(admin.post('/invites').send({ email, role: 'client' }));
+    for (const code of ['MISTYPED', invite.code]) {
+      const request = createHttpClient(server.url).post('/auth/invite/accept');
+      statuses.push((await request.send({ code, name: 'Anna', password: admin.password })).status);
+    }
+  }
+
+  assert.deepEqual(uniq(statuses), [403, 201]);
+});
+
+test('counts neither a panel switch nor a sign-out against AUTH_RATE_LIMIT', async (context) => {
+  const { admin } = await deployTestPanel(context, { settings: { AUTH_RATE_LIMIT: '1' } });
+  const { id: panelId } = await readBody(admin.get('/panel'));
+
+  assert.equal((await admin.post('/auth/switch-panel').send({ panelId })).status, 200);
+  assert.equal((await admin.post('/auth/logout')).status, 204);
 });
 
 test('returns 429 once a user exceeds API_RATE_LIMIT', async (context) => {
