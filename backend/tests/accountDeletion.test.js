@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { db } from '../src/config/database.js';
 import { deleteAccount, getStatusAndCode, postSignIn, postSignUp } from './helpers/accounts.js';
+import { queueOnRowLock } from './helpers/locks.js';
 import { createProjectMeeting } from './helpers/meetings.js';
 import { addTestMembership, createTestPanel } from './helpers/members.js';
 import { createTestComment, createTestTicket, readBody, uploadTestPhoto } from './helpers/records.js';
@@ -82,4 +84,29 @@ test("deletes an owner's avatar and their panel's files from disk", async () => 
 
   await waitForJobs();
   assert.deepEqual(await listStoredFileNames(), fileNamesBefore);
+});
+
+test('returns 401 and stores nothing for a profile edit that waited for the deletion', async () => {
+  const { client } = await createTestPanel();
+  const { url: avatarUrl } = await uploadTestPhoto(client);
+
+  const statuses = await queueOnRowLock('users', client.id, [
+    deleteAccount(client),
+    client.patch('/me').send({ name: 'Anna Nowak', avatarUrl }),
+  ]);
+
+  assert.deepEqual(statuses, [204, 401]);
+  assert.deepEqual(await db('users').where('id', client.id).first('name'), { name: '' });
+  assert.deepEqual(await db('media').where('ownerId', client.id), []);
+});
+
+test('returns 401 for a settings edit that waited for the deletion', async () => {
+  const { client } = await createTestPanel();
+
+  const statuses = await queueOnRowLock('users', client.id, [
+    deleteAccount(client),
+    client.patch('/me/notification-settings').send({ chat: false }),
+  ]);
+
+  assert.deepEqual(statuses, [204, 401]);
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { up as runMigration } from '../migrations/013_invisible_characters.js';
+import { up as runMigration } from '../migrations/014_invisible_characters.js';
 import { db } from '../src/config/database.js';
 import { createTestInvite, postInviteAcceptance, postSignIn } from './helpers/accounts.js';
 import { createTestOwner, createTestPanel } from './helpers/members.js';

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { db } from '../src/config/database.js';
+import { deleteExpiredSessions } from '../src/services/session.service.js';
 import { getStatusAndCode, postSignIn } from './helpers/accounts.js';
 import { addTestMembership, createApiClient, createTestPanel, signInTestMember } from './helpers/members.js';
 import { listPushes } from './helpers/notifications.js';
@@ -15,6 +17,22 @@ async function createTwoPanels() {
 
 function postPanelSwitch(member, panelId) {
   return member.post('/auth/switch-panel').send({ panelId });
+}
+
+/** Returns an API client with the new token, which has not been used yet. */
+async function switchPanel(member, panelId) {
+  const { token } = await readBody(postPanelSwitch(member, panelId));
+  return createApiClient(token);
+}
+
+async function backdateLastUse(member, interval) {
+  await db('sessions')
+    .where('userId', member.id)
+    .update({ lastUsedAt: db.raw('last_used_at - ?::interval', [interval]) });
+}
+
+function listSessionRowVersions(member) {
+  return db('sessions').where('userId', member.id).select('xmin');
 }
 
 test('revokes only the token that signs out', async () => {
@@ -73,7 +91,8 @@ test('replaces the token on a panel switch', async () => {
 test('keeps the push token on a panel switch', async () => {
   const { admin, client, project, otherPanelId } = await createTwoPanels();
 
-  await readBody(postPanelSwitch(client, otherPanelId));
+  const replacement = await switchPanel(client, otherPanelId);
+  await readBody(replacement.get('/me'));
   await createTestTicket(admin, project);
 
   assert.equal((await listPushes(client, 'ticket_new')).length, 1);
@@ -97,4 +116,80 @@ test('signs in to the panel that was used last', async () => {
   const { panel } = await readBody(postSignIn(client));
 
   assert.equal(panel.id, panelId);
+});
+
+test('accepts a repeated switch while the new token is unused', async () => {
+  const { client, otherPanelId } = await createTwoPanels();
+  await switchPanel(client, otherPanelId);
+
+  const replacement = await switchPanel(client, otherPanelId);
+
+  assert.equal((await readBody(replacement.get('/panel'))).id, otherPanelId);
+});
+
+test("revokes the token of a lost switch response when the retry's token is used", async () => {
+  const { client, otherPanelId } = await createTwoPanels();
+  const lostReplacement = await switchPanel(client, otherPanelId);
+  const replacement = await switchPanel(client, otherPanelId);
+
+  await Promise.all([readBody(replacement.get('/me')), readBody(replacement.get('/me'))]);
+
+  assert.equal((await lostReplacement.get('/me')).status, 401);
+});
+
+test('revokes the token of a lost switch response at sign-out', async () => {
+  const { client, otherPanelId } = await createTwoPanels();
+  const lostReplacement = await switchPanel(client, otherPanelId);
+
+  await readBody(client.post('/auth/logout'));
+
+  assert.equal((await lostReplacement.get('/me')).status, 401);
+});
+
+test('keeps an unused new token when the member is removed from the previous panel', async () => {
+  const { admin, client, otherPanelId } = await createTwoPanels();
+  const replacement = await switchPanel(client, otherPanelId);
+
+  await readBody(admin.delete(`/members/${client.id}`));
+
+  assert.equal((await replacement.get('/me')).status, 200);
+});
+
+test('rejects a token after 180 days without use', async () => {
+  const { client } = await createTestPanel();
+
+  await backdateLastUse(client, '180 days 2 hours');
+
+  assert.deepEqual(getStatusAndCode(await client.get('/me')), [401, 'unauthenticated']);
+});
+
+test('counts the 180 days from the last use', async () => {
+  const { client } = await createTestPanel();
+  await backdateLastUse(client, '179 days');
+  await readBody(client.get('/me'));
+
+  await backdateLastUse(client, '179 days');
+
+  assert.equal((await client.get('/me')).status, 200);
+});
+
+test('does not write to a session that was used within the hour', async () => {
+  const { client } = await createTestPanel();
+  await backdateLastUse(client, '50 minutes');
+  const expectedRowVersions = await listSessionRowVersions(client);
+
+  await readBody(client.get('/me'));
+
+  assert.deepEqual(await listSessionRowVersions(client), expectedRowVersions);
+});
+
+test('deletes only the expired sessions', async () => {
+  const { admin, client } = await createTestPanel();
+  await backdateLastUse(admin, '179 days');
+  await backdateLastUse(client, '181 days');
+
+  await deleteExpiredSessions(new Date());
+
+  const sessions = await db('sessions').whereIn('userId', [admin.id, client.id]).select('userId');
+  assert.deepEqual(sessions, [{ userId: admin.id }]);
 });

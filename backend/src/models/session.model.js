@@ -1,3 +1,4 @@
+import { db } from '../config/database.js';
 import { selectProjectIds } from './member.model.js';
 import { prepareStatement } from './query.js';
 import { buildProjectAccessSql } from './visibility.js';
@@ -20,6 +21,7 @@ function selectSessionMemberships(connection) {
 
 export function findSessionMembership(connection, sessionId) {
   return selectSessionMemberships(connection)
+    .select('sessions.lastUsedAt', 'sessions.replacedSessionId')
     .where('sessions.id', sessionId)
     .first()
     .modify(prepareStatement);
@@ -32,9 +34,19 @@ export function listAudienceSessionMemberships(connection, { panelId, projectId,
   return prepareStatement(query);
 }
 
-export async function insertSession(connection, { panelId, userId, pushToken }) {
-  const [session] = await connection('sessions').insert({ panelId, userId, pushToken }).returning('id');
+export async function insertSession(connection, { panelId, userId, replacedSessionId }) {
+  const [session] = await connection('sessions')
+    .insert({ panelId, userId, replacedSessionId })
+    .returning('id');
   return session;
+}
+
+export async function markSessionUsed(connection, sessionId) {
+  await connection('sessions').where('id', sessionId).update({ lastUsedAt: db.fn.now() });
+}
+
+export async function clearReplacedSession(transaction, sessionId) {
+  await transaction('sessions').where('id', sessionId).update({ replacedSessionId: null });
 }
 
 export function listPushTokens(connection, userId) {
@@ -48,9 +60,18 @@ export async function assignPushToken(transaction, sessionId, pushToken) {
   await transaction('sessions').where('id', sessionId).update({ pushToken });
 }
 
+/** Also deletes the session's unused replacements. Returns its push token, if it had one. */
 export async function deleteSession(connection, sessionId) {
-  const [session] = await connection('sessions').where('id', sessionId).delete().returning('pushToken');
-  return session;
+  const sessions = await connection('sessions')
+    .where('id', sessionId)
+    .orWhere('replacedSessionId', sessionId)
+    .delete()
+    .returning(['id', 'pushToken']);
+  return sessions.find(({ id }) => id === sessionId)?.pushToken;
+}
+
+export async function deleteSessionsUsedBefore(connection, cutoff) {
+  await connection('sessions').where('lastUsedAt', '<', cutoff).delete();
 }
 
 export async function deleteUserSessions(transaction, userId, { exceptSessionId = null } = {}) {

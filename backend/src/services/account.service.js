@@ -9,6 +9,7 @@ import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { ApiError } from '../utils/errors.js';
 import { replaceAvatar } from './attachment.service.js';
 import { publishUserChange } from './event.service.js';
+import { lockAccount } from './lock.service.js';
 import { publishMemberChange } from './member.service.js';
 
 const TYPE_BY_SETTING = invert(NOTIFICATION_SETTING_BY_TYPE);
@@ -34,7 +35,7 @@ export async function updateAccount(membership, fields) {
   const { userId } = membership;
 
   await runTransaction(async (transaction) => {
-    await userModel.lockUser(transaction, userId);
+    await lockAccount(transaction, membership);
     const user = await userModel.findUser(transaction, userId);
     const changes = pickChangedFields(user, fields);
     if (!hasAnyField(changes)) return;
@@ -64,7 +65,7 @@ export function updateNotificationSettings(membership, changes) {
   const { userId } = membership;
 
   return runTransaction(async (transaction) => {
-    await userModel.lockUser(transaction, userId);
+    await lockAccount(transaction, membership);
     const settings = { ...(await getNotificationSettings(membership, transaction)), ...changes };
     const mutedNotificationTypes = Object.values(TYPE_BY_SETTING).filter(
       (type) => !settings[NOTIFICATION_SETTING_BY_TYPE[type]],

@@ -4,7 +4,17 @@ import { compact, uniq } from 'es-toolkit';
 import * as lockModel from '../models/lock.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as projectModel from '../models/project.model.js';
+import * as sessionModel from '../models/session.model.js';
+import * as userModel from '../models/user.model.js';
 import { ApiError, assertAllowed, requireRecord } from '../utils/errors.js';
+
+/** Starts a write to the caller's account. The lock's previous holder may have ended the caller's session. */
+export async function lockAccount(transaction, { userId, sessionId }) {
+  await userModel.lockUser(transaction, userId);
+
+  const session = await sessionModel.findSessionMembership(transaction, sessionId);
+  if (!session) throw new ApiError('unauthenticated');
+}
 
 /** Starts a write to the panel's members, invites, workspaces or projects. These run one at a time. */
 export async function lockPanel(transaction, membership) {
