@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { db } from '../src/config/database.js';
+import { buildSearchQuery } from '../src/domain/searchText.js';
 import { createTestPanel } from './helpers/members.js';
 import { createTestComment, createTestTicket, listItems, updateTestTicket } from './helpers/records.js';
 
@@ -47,6 +49,21 @@ for (const search of ['#42', '42', '№ 42', '#42 checkout']) {
     assert.deepEqual(await searchNumbers(admin, search), [42]);
   });
 }
+
+test('searches for a repeated word once', () => {
+  const panelId = randomUUID();
+
+  assert.equal(buildSearchQuery(panelId, 'a Á '.repeat(49)), buildSearchQuery(panelId, 'a'));
+});
+
+test('searches for the 8 longest words', async () => {
+  const { admin, project } = await createTestPanel();
+  const title = 'one two three four five six seven eight';
+  await createTestTicket(admin, project, { title });
+  await createTestTicket(admin, project, { title: title.replace('six', '') });
+
+  assert.deepEqual(await searchNumbers(admin, `x ${title}`), [1]);
+});
 
 test('finds a ticket by its edited title', async () => {
   const { admin, project } = await createTestPanel();

@@ -36,10 +36,13 @@ function selectVisibleTickets(connection, membership) {
     .select(...TICKET_COLUMNS, db.raw(`${commentCountSql} as comment_count`));
 }
 
-/** Avoids `not in`, for which the planner would assume that half of the tickets are archived. */
+/**
+ * The planner expects `is not null` to hold for nearly every row, as it does here. With `not in` or `<> all`, it
+ * would expect few matches, and sort the panel's whole history.
+ */
 function whereProjectActive(query, panelId) {
-  const archivedIds = db('projects').where({ panelId, archived: true }).select('id');
-  query.whereRaw('project_id <> all(array ?)', [archivedIds]);
+  const activeIds = db('projects').where({ panelId, archived: false }).select('id');
+  query.whereRaw('array_position(array ?, project_id) is not null', [activeIds]);
 }
 
 function applyFilters(query, { panelId }, filters) {
@@ -53,7 +56,8 @@ function applyFilters(query, { panelId }, filters) {
   if (filters.authorId) query.where('authorId', filters.authorId);
   if (filters.awaitingReply) query.where('isAwaitingReply', true);
   if (filters.overdue) query.where('dueAt', '<', db.fn.now()).whereIn('status', OPEN_TICKET_STATUSES);
-  if (filters.search) query.whereRaw('search_vector @@ ?::tsquery', [buildSearchQuery(filters.search)]);
+  if (filters.search)
+    query.whereRaw('search_vector @@ ?::tsquery', [buildSearchQuery(panelId, filters.search)]);
 }
 
 export function listVisibleTickets(connection, membership, { sort, limit, cursor, ...filters }) {

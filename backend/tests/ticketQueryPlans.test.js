@@ -1,0 +1,70 @@
+// PostgreSQL plans with statistics of the whole table, so other panels' tickets can mislead it.
+import assert from 'node:assert/strict';
+import { before, test } from 'node:test';
+import { range, sumBy } from 'es-toolkit';
+import { db } from '../src/config/database.js';
+import { buildSearchVector } from '../src/domain/searchText.js';
+import { createTestPanel } from './helpers/members.js';
+import { listItems } from './helpers/records.js';
+import { runQuery } from './helpers/testDatabase.js';
+
+const TICKETS_PER_PANEL = 5000;
+const MAX_READ_ROW_COUNT = 100;
+// PostgreSQL estimates the matches of a prefix only from statistics of at least 100 words.
+const DESCRIPTION = range(60).join(' ');
+
+let admin;
+
+async function createPanelWithHistory(title) {
+  const panel = await createTestPanel();
+  const { panelId, project } = panel;
+  const searchVector = buildSearchVector({ panelId, number: 0, title, description: DESCRIPTION });
+  await db.raw(
+    `insert into tickets (
+      id, panel_id, project_id, number, title, description, priority, category, author_id, is_from_client,
+      search_vector
+    )
+    select gen_random_uuid(), ?, ?, number, ?, '', 'low', 'bug', ?, false, ? from generate_series(1, ?) as number`,
+    [panelId, project.id, title, panel.admin.id, searchVector, TICKETS_PER_PANEL],
+  );
+  return panel;
+}
+
+function countReadRows(plan) {
+  if (plan['Relation Name'] !== 'tickets') return sumBy(plan.Plans ?? [], countReadRows);
+  return (plan['Actual Rows'] + (plan['Rows Removed by Filter'] ?? 0)) * plan['Actual Loops'];
+}
+
+/** Returns the number of ticket rows that the statement behind `GET /tickets` reads. */
+async function explainTicketList(filters) {
+  const statements = [];
+  const recordStatement = (statement) => statements.push(statement);
+  db.on('query', recordStatement);
+  await listItems(admin, '/tickets', filters).finally(() => db.off('query', recordStatement));
+
+  const { sql, bindings } = statements.find((statement) => statement.sql.includes('from "tickets"'));
+  const { rows } = await runQuery(
+    process.env.DATABASE_URL,
+    `explain (analyze, format json) ${sql}`,
+    bindings,
+  );
+  return countReadRows(rows[0]['QUERY PLAN'][0].Plan);
+}
+
+before(async () => {
+  ({ admin } = await createPanelWithHistory('Checkout fails'));
+  await createPanelWithHistory('Invoice missing');
+  await db.raw('vacuum analyze tickets');
+});
+
+for (const [description, filters] of [
+  ['an unfiltered list, when two projects hold all tickets,', {}],
+  ['a search for a word that is common only in another panel', { search: 'invoice' }],
+  ["a search for a word in all of the panel's tickets", { search: 'checkout' }],
+]) {
+  test(`${description} does not read the panel's history`, async () => {
+    const rowCount = await explainTicketList(filters);
+
+    assert.ok(rowCount <= MAX_READ_ROW_COUNT, `Read ${rowCount} of ${TICKETS_PER_PANEL} rows`);
+  });
+}
