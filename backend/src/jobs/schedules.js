@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { enqueueDueDigests } from '../services/digest.service.js';
 import { deleteExpiredUploads } from '../services/media.service.js';
 import { sendDueReminders } from '../services/reminder.service.js';
+import { pruneOldRecords } from '../services/retention.service.js';
 import { logError } from '../utils/logger.js';
 import { releaseAbandonedJobs } from './worker.js';
 
@@ -15,6 +16,7 @@ const SCHEDULES = [
   { pattern: '* * * * *', runTask: enqueueDueDigests },
   { pattern: '* * * * *', runTask: releaseAbandonedJobs },
   { pattern: '0 * * * *', runTask: deleteExpiredUploads },
+  { pattern: '30 * * * *', runTask: pruneOldRecords },
 ];
 
 function startSchedule({ pattern, runTask }) {
