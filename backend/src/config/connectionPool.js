@@ -52,7 +52,9 @@ export function createConnectionPool(maxConnectionCount) {
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
   });
   // The pool discards an idle connection that fails, and opens another on demand.
-  return pool.on('error', noop);
+  pool.on('error', noop);
+  // Without a `connect` listener, graphile-worker warns that the clients may have no error handler.
+  return pool.on('connect', noop);
 }
 
 export const connectionPool = createConnectionPool(MAX_CONNECTION_COUNT);
