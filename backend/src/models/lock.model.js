@@ -21,6 +21,11 @@ export async function lockProjectsExclusively(transaction, conditions) {
   await projects.clone().select('id').forUpdate();
 }
 
+/** Makes concurrent writes count their participants' meetings one at a time. */
+export async function lockMeetingCounts(transaction, panelId) {
+  await transaction.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [`meetings ${panelId}`]);
+}
+
 export function findRowProject(connection, membership, table, id) {
   return connection(table)
     .modify(whereVisibleTo, membership, table)

@@ -3,6 +3,17 @@ import { ATTENDANCE_SQL, whereOverlaps } from './meeting.model.js';
 import { selectPerson } from './query.js';
 import { buildProjectAccessSql, whereVisibleTo } from './visibility.js';
 
+const WHOLE_NOTES_COUNT = 200;
+const SHORTENED_NOTES_LENGTH = 300;
+
+// Each occurrence of a series repeats its notes, so only the meetings nearest to now carry long ones whole.
+const BOUNDED_NOTES_SQL = `case
+  when row_number() over (order by abs(extract(epoch from start_at - now())), meetings.id) > ${WHOLE_NOTES_COUNT}
+    and length(left(notes, ${SHORTENED_NOTES_LENGTH + 1})) > ${SHORTENED_NOTES_LENGTH}
+  then left(notes, ${SHORTENED_NOTES_LENGTH}) || '…'
+  else notes
+end`;
+
 const ATTENDED_MEETING_COLUMNS = [
   ...[
     'id',
@@ -14,11 +25,11 @@ const ATTENDED_MEETING_COLUMNS = [
     'timeZone',
     'location',
     'callUrl',
-    'notes',
     'seriesId',
     'reminderMinutes',
   ].map((column) => `meetings.${column}`),
   'projects.name as projectName',
+  db.raw(`${BOUNDED_NOTES_SQL} as notes`),
   db.raw(`${ATTENDANCE_SQL} as attendance`),
 ];
 
@@ -43,6 +54,17 @@ export function listAttendedMeetings(connection, userId, windowStart) {
     .whereRaw('(projects.archived is not true or end_at <= projects.archived_at)')
     .select(ATTENDED_MEETING_COLUMNS)
     .orderBy(['startAt', 'meetings.id']);
+}
+
+/** Returns `{userId, meetingCount}` for the panel's meetings that end after `windowStart`, declined or not. */
+export function countMeetingsByUser(connection, { panelId, userIds, windowStart }) {
+  return connection('meetings')
+    .join('meetingParticipants', 'meetingId', 'meetings.id')
+    .where({ panelId })
+    .where('endAt', '>', windowStart)
+    .whereIn('userId', userIds)
+    .groupBy('userId')
+    .select('userId', db.raw('count(*)::integer as meeting_count'));
 }
 
 export async function listFutureAttendeeIds(connection, projectId) {

@@ -1,16 +1,14 @@
-import { subHours } from 'date-fns/subHours';
 import { db, runTransaction } from '../config/database.js';
 import * as participantModel from '../models/participant.model.js';
 import { hasAnyField } from '../utils/changes.js';
 import { assertAllowed } from '../utils/errors.js';
 import { toSinglePage } from '../utils/pagination.js';
 import { getVisibleMeeting, lockOccurrences } from './meeting.service.js';
+import { getSyncWindowStart } from './meetingLimit.service.js';
 import { notifyMeetingDeclined, publishMeetingChange } from './meetingNotification.service.js';
 
-const SYNC_WINDOW_HOURS = 30 * 24;
-
 export async function listAttendedMeetings(membership) {
-  const windowStart = subHours(new Date(), SYNC_WINDOW_HOURS);
+  const windowStart = getSyncWindowStart();
   const meetings = await participantModel.listAttendedMeetings(db, membership.userId, windowStart);
   return { ...toSinglePage(meetings), windowStart };
 }

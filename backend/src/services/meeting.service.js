@@ -11,6 +11,7 @@ import { toSinglePage } from '../utils/pagination.js';
 import { getUtcOffsetMinutes } from '../utils/timeZones.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { lockWritableProjects } from './lock.service.js';
+import { assertWithinMeetingLimit } from './meetingLimit.service.js';
 import { notifyMeetingEdits, publishMeetingChange } from './meetingNotification.service.js';
 import { getVisibleTicket } from './ticket.service.js';
 
@@ -62,6 +63,7 @@ async function saveEdits(transaction, edits, { participantIds, ticketIds }) {
   await meetingModel.saveMeetings(transaction, meetings);
   if (participantIds) await participantModel.replaceParticipants(transaction, meetingIds, participantIds);
   if (ticketIds) await meetingModel.replaceAgendas(transaction, meetingIds, ticketIds);
+  await assertWithinMeetingLimit(transaction, edits);
 }
 
 function expandSeries(meeting, { frequency, occurrenceCount }) {

@@ -32,6 +32,8 @@ export default {
       'Your plan allows {{limit}} team members, open invites included. Remove a member or revoke an invite to make room. The Pro plan has no such limit.',
     storage_limit_reached:
       'This panel has used its {{limit}} GB for files. Deleting old releases or projects makes room.',
+    meeting_limit_reached:
+      'One person can have at most {{limit}} meetings, counting upcoming ones and the last 30 days. Cancel some, or choose fewer repeats.',
     not_found: 'This no longer exists, or you have no access to it',
     edit_conflict: 'This was changed while you were editing it',
     project_archived: 'This project is archived and read-only',

@@ -33,6 +33,8 @@ export default {
       'Limit osób w zespole w Twoim planie to {{limit}}, wliczając zaproszone. Usuń kogoś lub cofnij zaproszenie, aby zwolnić miejsce. Plan Pro nie ma tego limitu.',
     storage_limit_reached:
       'W tym panelu skończyło się miejsce na pliki ({{limit}} GB). Aby je zwolnić, trzeba usunąć stare wydania lub projekty.',
+    meeting_limit_reached:
+      'Limit spotkań jednej osoby to {{limit}}, wliczając nadchodzące i te z ostatnich 30 dni. Odwołaj część z nich lub zmniejsz liczbę powtórzeń.',
     not_found: 'Ten element już nie istnieje albo nie masz do niego dostępu',
     edit_conflict: 'Te dane zmieniły się w trakcie edycji',
     project_archived: 'Ten projekt jest w archiwum i można go tylko przeglądać',
