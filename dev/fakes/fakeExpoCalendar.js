@@ -9,7 +9,7 @@ function createCodedError(code, message) {
 
 const IOS_BEHAVIOUR = {
   permissionErrorCode: 'ERR_MISSING_PERMISSIONS',
-  // A call without a code resolves although the event is missing.
+  // A call that has no entry here resolves even if the event does not exist.
   missingEventErrorCodes: { get: 'ERR_EVENT_NOT_FOUND', update: 'ERR_EVENT_NOT_FOUND' },
   getPermissionAfterDenial: () => 'blocked',
   serializeDate: (date) => startOfSecond(date).toISOString(),

@@ -9,7 +9,7 @@ import { loadDevEnvironment } from '../server/environment.js';
 
 const ACCOUNT_CHECK_TIMEOUT_MS = 10_000;
 
-/** Returns false without internet access too. */
+/** Also returns false if `expo whoami` fails for lack of internet access. */
 function isSignedInToExpo() {
   const options = {
     shell: true,
