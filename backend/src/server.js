@@ -2,6 +2,7 @@ import cluster from 'node:cluster';
 import { once } from 'es-toolkit';
 import { assertDatabaseMigrated, assertDatabaseReachable } from './config/database.js';
 import { getEnvironment } from './config/environment.js';
+import { findMailSettingsError } from './mail/settingsCheck.js';
 import { createSmtpTransport } from './mail/transport.js';
 import { startServer } from './startServer.js';
 import { runCommand } from './utils/command.js';
@@ -40,4 +41,8 @@ await runCommand(async () => {
   });
   process.on('SIGTERM', handleSignal).on('SIGINT', handleSignal);
   if (port) console.log(`Kwitek is listening on port ${port} (pid ${process.pid})`);
+
+  // Runs last and only logs, because the server is usable without mail.
+  const mailSettingsError = cluster.isPrimary && (await findMailSettingsError(getEnvironment()));
+  if (mailSettingsError) console.error(mailSettingsError);
 });
