@@ -1,6 +1,6 @@
-// Every failed request is a plain `{status, code, limit?, fields?}`, so that Redux can store it.
+// Every failed request is a plain `{status, code}` with the error's details, so that Redux can store it.
 // `status` is null when no response came from the API.
-import { pick } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 
 /** `code` is a key of the `network.errors` texts, or `cancelled`. */
 export function createClientError(code) {
@@ -10,7 +10,7 @@ export function createClientError(code) {
 /** Returns null for a successful response. `body` is the parsed JSON, or the raw text if it is not JSON. */
 export function getResponseError(status, body) {
   if (status === 204 || (status < 300 && typeof body === 'object')) return null;
-  if (body?.code) return { status, ...pick(body, ['code', 'limit', 'fields']) };
+  if (body?.code) return { status, ...omit(body, ['error']) };
   // The response comes from a proxy or a captive portal.
   return status === 413 ? { status, code: 'request_too_large' } : createClientError('unreachable');
 }

@@ -4,9 +4,12 @@ import i18n from '../locales';
 const MIN_DURATION_MS = 4000;
 const DURATION_PER_CHARACTER_MS = 70;
 
-/** Translates an API error by its `code`. Any other error gets the general text. */
-export function getErrorText({ code, limit }) {
-  return i18n.t([`network.errors.${code}`, `errors.${code}`, 'errors.internal_error'], { limit });
+/** Translates an API error by its `code` and `reason`. Any other error gets the general text. */
+export function getErrorText({ code, reason, ...details }) {
+  return i18n.t([`network.errors.${code}`, `errors.${code}`, 'errors.internal_error'], {
+    context: reason,
+    replace: details,
+  });
 }
 
 function showTypedToast(type, text) {

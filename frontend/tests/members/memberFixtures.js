@@ -13,6 +13,8 @@ export function buildInvite(fields) {
     code: 'K7MQ4XRD',
     expiresAt: addDays(new Date(), 6).toISOString(),
     usedAt: null,
+    isExpired: false,
+    mailStatus: 'sent',
     ...fields,
   };
 }

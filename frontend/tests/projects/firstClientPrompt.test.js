@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import FirstClientPrompt from '../../src/components/projects/FirstClientPrompt';
+import ProjectCard from '../../src/components/projects/ProjectCard';
 import { pressButton } from '../helpers/interactions';
 import { listRequests } from '../helpers/mockApi';
 import { buildProject } from '../helpers/records';
@@ -27,15 +28,29 @@ test("lists only this project's invites", async () => {
   expect(screen.getByText(/@example.com/)).toHaveTextContent('piotr@example.com');
 });
 
-test.each([
-  { role: 'team' },
-  { clientIds: ['user-anna'] },
-  { openCount: 1 },
-  { doneCount: 1 },
-  { archived: true },
-])('is hidden and requests no invites for %j', async (options) => {
+test.each([FirstClientPrompt, ProjectCard])(
+  'says that the invited client of a project with tickets has not joined (%#)',
+  async (Component) => {
+    mockPanelLists({ invites: [buildInvite()] });
+
+    await renderComponent(<Component project={buildProject({ openCount: 1 })} />);
+
+    expect(screen.getByText(/Client hasn’t joined yet/)).toBeOnTheScreen();
+  },
+);
+
+test.each([{ openCount: 1 }, { doneCount: 1 }])('is hidden without an invite for %j', async (options) => {
   await renderPrompt(options);
 
-  expect(screen.queryByText('Invite a client')).toBeNull();
-  expect(listRequests('GET', '/invites')).toEqual([]);
+  expect(screen.queryByText(/client/i)).toBeNull();
 });
+
+test.each([{ role: 'team' }, { clientIds: ['user-anna'] }, { archived: true }])(
+  'is hidden and requests no invites for %j',
+  async (options) => {
+    await renderPrompt(options);
+
+    expect(screen.queryByText('Invite a client')).toBeNull();
+    expect(listRequests('GET', '/invites')).toEqual([]);
+  },
+);

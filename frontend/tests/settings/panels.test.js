@@ -70,3 +70,17 @@ test('shows an expired invite under the code field', async () => {
 
   expect(screen.getByRole('alert', { name: 'Invite expired, ask for a new one' })).toBeOnTheScreen();
 });
+
+test.each([
+  ['unknown', /Check it for typos/],
+  ['used', /already been used/],
+  ['revoked', /cancelled or replaced/],
+  ['other_address', /sent to another e-mail address/],
+  ['reason_of_a_newer_server', /This invite code is not valid/],
+])('explains an invalid code with the reason %s', async (reason, expectedPattern) => {
+  mockApi.onPost('/auth/invite/accept').reply(403, { code: 'invite_invalid', reason });
+
+  await submitInviteCode();
+
+  expect(screen.getByRole('alert', { name: expectedPattern })).toBeOnTheScreen();
+});

@@ -10,6 +10,7 @@ function renderPlan(fields) {
   mockApi.onGet('/panel').reply(200, {
     ...buildAccount().panel,
     limits: { activeProjects: 5, staff: 10, storageBytes: GIGABYTE },
+    proLimits: { activeProjects: null, staff: null, storageBytes: 100 * GIGABYTE },
     usage: { activeProjects: 5, staff: 2, storageBytes: GIGABYTE / 4 },
     ...fields,
   });
@@ -27,6 +28,14 @@ test('shows the remedy text only for a reached limit', async () => {
   await renderPlan();
 
   expect(screen.getByText(/to make room/)).toHaveTextContent('Archive or delete a project to make room.');
+});
+
+test('says what Pro allows', async () => {
+  await renderPlan();
+
+  expect(screen.getByText('With the Pro plan')).toBeOnTheScreen();
+  expect(screen.getAllByText('No limit')).toHaveLength(2);
+  expect(screen.getByText('100 GB')).toBeOnTheScreen();
 });
 
 test('shows no progress bar for a null limit', async () => {

@@ -10,7 +10,7 @@ export default function InviteExpiryWarning() {
   const { t } = useTranslation();
   const { data: invites = [] } = useListInvitesQuery();
 
-  if (!invites.some(({ expiresAt }) => isFuture(expiresAt))) return null;
+  if (!invites.some(({ isExpired, expiresAt }) => !isExpired && isFuture(expiresAt))) return null;
 
   return <Banner icon="time-outline" text={t('members.inviteExpiryWarning')} style={styles.banner} />;
 }

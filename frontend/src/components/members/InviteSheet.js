@@ -2,20 +2,26 @@ import { isStaff } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useResendInviteMutation } from '../../api/invite.api';
+import { useInviteStatus } from '../../hooks/members/useInviteStatus';
 import { runAction } from '../../utils/runAction';
+import { showFailureToast, showToast } from '../../utils/toast';
 import AppText from '../ui/AppText';
 import BottomSheet from '../ui/BottomSheet';
 import Chip from '../ui/Chip';
+import IconText from '../ui/IconText';
 import SheetRow from '../ui/SheetRow';
 import InviteCodeCard from './InviteCodeCard';
 
-export default function InviteSheet({ invite, isExpired, projectsText, isVisible, onRevoke, onClose }) {
+export default function InviteSheet({ invite, projectsText, isVisible, onRevoke, onClose }) {
   const { t } = useTranslation();
   const [resendInvite, { isLoading: isResending }] = useResendInviteMutation();
+  const { isExpired, isUnsent, mailMessage } = useInviteStatus(invite);
   const roleText = t(`members.roles.${invite.role}`);
 
-  function handleResend() {
-    runAction(() => resendInvite(invite.id).unwrap(), { successText: t('members.invite.sentTitle') });
+  async function resendMail() {
+    const { mailStatus } = await resendInvite(invite.id).unwrap();
+    if (['pending', 'sent'].includes(mailStatus)) showToast(t('members.invite.resent'));
+    else showFailureToast(t(`members.invite.mail.${mailStatus}.title`));
   }
 
   function handleRevoke() {
@@ -28,6 +34,11 @@ export default function InviteSheet({ invite, isExpired, projectsText, isVisible
       <AppText variant="secondary" color="textMuted">
         {isStaff(invite) ? roleText : `${roleText} · ${projectsText}`}
       </AppText>
+      {isUnsent && !isExpired && (
+        <IconText icon="alert-circle-outline" color="warning">
+          {mailMessage}
+        </IconText>
+      )}
       {isExpired ? (
         <Chip icon="time-outline" color="warning" label={t('members.invite.expired')} style={styles.chip} />
       ) : (
@@ -38,7 +49,7 @@ export default function InviteSheet({ invite, isExpired, projectsText, isVisible
           icon="paper-plane-outline"
           label={isExpired ? t('members.invite.renew') : t('members.invite.resend')}
           isDisabled={isResending}
-          onPress={handleResend}
+          onPress={() => runAction(resendMail)}
         />
         <SheetRow
           icon="close-circle-outline"

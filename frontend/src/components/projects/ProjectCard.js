@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
+import { useIsClientPending } from '../../hooks/projects/useIsClientPending';
 import { formatProjectCounters } from '../../utils/projects/projectCounters';
 import AppText from '../ui/AppText';
 import AvatarStack from '../ui/AvatarStack';
@@ -14,6 +15,7 @@ import ProjectCover from './ProjectCover';
 function ProjectCard({ project }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isClientPending = useIsClientPending(project);
 
   return (
     <Touchable
@@ -38,7 +40,11 @@ function ProjectCard({ project }) {
           <AppText variant="heading" style={styles.name}>
             {project.name}
           </AppText>
-          <AvatarStack people={project.clients} />
+          {isClientPending ? (
+            <Chip icon="mail-outline" label={t('projects.clients.notJoined')} />
+          ) : (
+            <AvatarStack people={project.clients} />
+          )}
         </View>
         <ProjectCounters openCount={project.openCount} doneCount={project.doneCount} />
       </View>

@@ -5,7 +5,7 @@ import ClientsField from './ClientsField';
 import CoverField from './CoverField';
 import WorkspaceField from './WorkspaceField';
 
-/** `project` is absent for a new project. An archived one accepts only the removal of clients. */
+/** `project` is absent for a new project. An archived one can only be moved, or lose clients. */
 export default function ProjectFields({ form, project }) {
   const { t } = useTranslation();
   const isArchived = project?.archived ?? false;
@@ -23,7 +23,7 @@ export default function ProjectFields({ form, project }) {
         autoFocus={!project}
         returnKeyType="done"
       />
-      <WorkspaceField control={form.control} isReadOnly={isArchived} />
+      <WorkspaceField control={form.control} />
       <ClientsField control={form.control} project={project} />
     </>
   );

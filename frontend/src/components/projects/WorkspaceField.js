@@ -6,7 +6,7 @@ import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 import OptionSheet from '../ui/OptionSheet';
 
-export default function WorkspaceField({ control, isReadOnly }) {
+export default function WorkspaceField({ control }) {
   const { t } = useTranslation();
   const { data: workspaces = [] } = useListWorkspacesQuery();
   const { field, fieldState } = useController({ control, name: 'workspaceId' });
@@ -24,7 +24,7 @@ export default function WorkspaceField({ control, isReadOnly }) {
         icon="folder-outline"
         label={selectedName}
         aria-label={`${t('projects.workspace')}: ${selectedName}`}
-        onPress={isReadOnly ? undefined : sheet.showOverlay}
+        onPress={sheet.showOverlay}
       />
       <OptionSheet
         title={t('projects.workspace')}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '../../constants/theme';
@@ -6,6 +6,9 @@ import AppText from './AppText';
 import ConfirmDialogForm from './ConfirmDialogForm';
 import IconCircle from './IconCircle';
 import Overlay from './Overlay';
+
+// A shorter window needs the icon's space for the texts and the name input.
+const MIN_WINDOW_HEIGHT_FOR_ICON = 660;
 
 export default function ConfirmDialog({
   isVisible = true,
@@ -18,6 +21,7 @@ export default function ConfirmDialog({
   ...formProps
 }) {
   const insets = useSafeAreaInsets();
+  const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
 
   if (!isVisible) return null;
 
@@ -32,7 +36,9 @@ export default function ConfirmDialog({
       >
         <ConfirmDialogForm isDestructive={isDestructive} onClose={onClose} {...formProps}>
           <View style={styles.summary}>
-            <IconCircle icon={icon} color={isDestructive ? 'danger' : 'accent'} style={styles.iconCircle} />
+            {hasIcon && (
+              <IconCircle icon={icon} color={isDestructive ? 'danger' : 'accent'} style={styles.iconCircle} />
+            )}
             <AppText role="heading" variant="title" style={styles.text}>
               {title}
             </AppText>

@@ -33,6 +33,10 @@ export default function ConfirmDialogForm({
     return () => subscription.remove();
   }, []);
 
+  function revealNameInput() {
+    if (isNameRequired) scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
+
   async function handleConfirm() {
     setIsPending(true);
     if (await runAction(() => onConfirm(typedName))) onClose();
@@ -46,6 +50,7 @@ export default function ConfirmDialogForm({
         alwaysBounceVertical={false}
         persistentScrollbar
         keyboardShouldPersistTaps="handled"
+        onContentSizeChange={revealNameInput}
         contentContainerStyle={styles.content}
       >
         {children}

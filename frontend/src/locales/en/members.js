@@ -34,8 +34,27 @@ export default {
     action: 'Invite',
     title: 'New invite',
     submit: 'Send invite',
-    sentTitle: 'Invite sent',
-    sentMessage: 'This code is on its way to {{email}}. You can also pass it on yourself.',
+    mail: {
+      pending: {
+        title: 'Sending the invite…',
+        message: 'This code is on its way to {{email}}. You can also pass it on yourself.',
+      },
+      sent: {
+        title: 'Invite sent',
+        message: 'This code is on its way to {{email}}. You can also pass it on yourself.',
+      },
+      failed: {
+        title: 'E-mail not delivered',
+        message:
+          'The e-mail to {{email}} could not be sent. Check the address, or pass the code on yourself.',
+      },
+      rate_limited: {
+        title: 'E-mail not sent: daily limit',
+        message:
+          'You’ve reached the daily limit for invite e-mails. Pass the code on yourself, or send it again in 24 hours.',
+      },
+    },
+    resent: 'The e-mail is on its way',
     expiresIn_one: 'expires in {{count}}\u00A0day',
     expiresIn_other: 'expires in {{count}}\u00A0days',
     expiresSoon: 'expires soon',

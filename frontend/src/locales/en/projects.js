@@ -32,8 +32,10 @@ export default {
     chooseHint: 'Already in your panel',
     remove: 'Remove {{name}}',
     invite: 'Invite a client',
+    notJoined: 'Client hasn’t joined yet',
     inviteHint: 'They get a code by e-mail',
   },
+  limit: { title: 'No room for another project', openPlan: 'See plans and usage' },
   archive: {
     action: 'Archive project',
     title: 'Archive this project?',

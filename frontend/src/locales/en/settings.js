@@ -62,6 +62,7 @@ export default {
       staff: 'Remove a member or revoke an invite to make room.',
       storageBytes: 'Delete old releases or projects to make room.',
     },
+    pro: { title: 'With the Pro plan', noLimit: 'No limit' },
     limitHint: 'A limit only stops you from adding more. Everything you already have keeps working.',
   },
   panels: {

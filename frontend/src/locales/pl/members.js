@@ -34,8 +34,27 @@ export default {
     action: 'Zaproś',
     title: 'Nowe zaproszenie',
     submit: 'Wyślij zaproszenie',
-    sentTitle: 'Zaproszenie wysłane',
-    sentMessage: 'Ten kod wysyłamy na adres {{email}}. Możesz też przekazać go samodzielnie.',
+    mail: {
+      pending: {
+        title: 'Wysyłamy zaproszenie…',
+        message: 'Ten kod wysyłamy na adres {{email}}. Możesz też przekazać go samodzielnie.',
+      },
+      sent: {
+        title: 'Zaproszenie wysłane',
+        message: 'Ten kod wysyłamy na adres {{email}}. Możesz też przekazać go samodzielnie.',
+      },
+      failed: {
+        title: 'E-mail nie dotarł',
+        message:
+          'Nie udało się wysłać e-maila na adres {{email}}. Sprawdź adres albo przekaż kod samodzielnie.',
+      },
+      rate_limited: {
+        title: 'Nie wysłano: dzienny limit',
+        message:
+          'Dzienny limit e-maili z zaproszeniami się wyczerpał. Przekaż kod samodzielnie albo wyślij go ponownie za dobę.',
+      },
+    },
+    resent: 'E-mail jest w drodze',
     expiresIn_one: 'wygasa za {{count}}\u00A0dzień',
     expiresIn_few: 'wygasa za {{count}}\u00A0dni',
     expiresIn_many: 'wygasa za {{count}}\u00A0dni',

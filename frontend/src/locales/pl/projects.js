@@ -38,8 +38,10 @@ export default {
     chooseHint: 'Spośród osób w panelu',
     remove: 'Usuń z projektu: {{name}}',
     invite: 'Zaproś klienta',
+    notJoined: 'Czekamy na klienta',
     inviteHint: 'Dostanie kod e-mailem',
   },
+  limit: { title: 'Brak miejsca na kolejny projekt', openPlan: 'Zobacz plany i limity' },
   archive: {
     action: 'Zarchiwizuj projekt',
     title: 'Zarchiwizować projekt?',

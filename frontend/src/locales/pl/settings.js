@@ -66,6 +66,7 @@ export default {
       staff: 'Usuń kogoś z zespołu lub cofnij zaproszenie, aby zwolnić miejsce.',
       storageBytes: 'Usuń stare wydania lub projekty, aby zwolnić miejsce.',
     },
+    pro: { title: 'W planie Pro', noLimit: 'Bez limitu' },
     limitHint: 'Limit blokuje tylko dodawanie. Wszystko, co już masz, działa dalej.',
   },
   panels: {

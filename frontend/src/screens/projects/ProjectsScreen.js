@@ -6,6 +6,7 @@ import { useListProjectsQuery } from '../../api/project.api';
 import { useListWorkspacesQuery } from '../../api/workspace.api';
 import PanelLink from '../../components/projects/PanelLink';
 import ProjectCard from '../../components/projects/ProjectCard';
+import ProjectLimitSheet from '../../components/projects/ProjectLimitSheet';
 import ProjectsEmptyState from '../../components/projects/ProjectsEmptyState';
 import ProjectsHeaderActions from '../../components/projects/ProjectsHeaderActions';
 import WorkspaceSwitcher from '../../components/projects/WorkspaceSwitcher';
@@ -13,6 +14,8 @@ import QueryState from '../../components/ui/QueryState';
 import TabScreen from '../../components/ui/TabScreen';
 import { theme } from '../../constants/theme';
 import { useArchiveToggle } from '../../hooks/projects/useArchiveToggle';
+import { useProjectLimit } from '../../hooks/projects/useProjectLimit';
+import { useOverlay } from '../../hooks/useOverlay';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 
 function renderProject({ item }) {
@@ -23,6 +26,8 @@ export default function ProjectsScreen({ navigation }) {
   const { t } = useTranslation();
   const [isArchiveShown, setIsArchiveShown] = useArchiveToggle();
   const [selectedWorkspaceId, setSelectedWorkspaceId] = useState(null);
+  const projectLimit = useProjectLimit();
+  const limitSheet = useOverlay();
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -48,7 +53,8 @@ export default function ProjectsScreen({ navigation }) {
 
   function openEditor() {
     setIsArchiveShown(false);
-    navigation.navigate('ProjectEditor', { workspaceId });
+    if (activeQuery.data?.length >= projectLimit) limitSheet.showOverlay();
+    else navigation.navigate('ProjectEditor', { workspaceId });
   }
 
   const actions = (
@@ -94,6 +100,7 @@ export default function ProjectsScreen({ navigation }) {
           />
         )}
       </QueryState>
+      <ProjectLimitSheet limit={projectLimit} {...limitSheet.props} />
     </TabScreen>
   );
 }

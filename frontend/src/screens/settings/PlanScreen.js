@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGetPanelQuery } from '../../api/panel.api';
+import ProPlanSummary from '../../components/settings/ProPlanSummary';
 import UsageRow from '../../components/settings/UsageRow';
 import AppText from '../../components/ui/AppText';
 import FormScreen from '../../components/ui/FormScreen';
@@ -34,6 +35,7 @@ export default function PlanScreen() {
             <UsageRow panel={panel} name="storageBytes" icon="cloud-outline" formatValue={formatFileSize} />
           </ListGroup>
         )}
+        {panel.plan === 'free' && panel.proLimits && <ProPlanSummary limits={panel.proLimits} />}
       </>
     );
   }
