@@ -90,12 +90,11 @@ test("an internal note never reaches the client's phone", async () => {
   const { team, client, ticket } = await createPanelWithTicket();
   const clientPhone = await openTicket(client, ticket);
   const { page: teamPage } = await openTicket(team, ticket);
-  const internalSwitch = teamPage.getByRole('switch', { name: 'Internal note' });
 
-  await internalSwitch.click();
+  await teamPage.getByRole('radio', { name: 'Internal note' }).click();
   await fillFields(teamPage, { 'Write a note': 'Our own mistake' });
   await clickButton(teamPage, 'Add internal note');
-  await internalSwitch.click();
+  await teamPage.getByRole('radio', { name: 'Reply' }).click();
   await sendComment(teamPage, 'We are on it');
 
   await clientPhone.page.getByText('We are on it').waitFor();

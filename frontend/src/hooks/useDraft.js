@@ -14,8 +14,10 @@ export function useDraft(draftKey) {
 
   return useMemo(() => {
     const membership = selectMembership(store.getState());
+    const selectCurrentDraft = (state) => selectDraft(state, membership, draftKey);
     return {
-      initialDraft: selectDraft(store.getState(), membership, draftKey),
+      initialDraft: selectCurrentDraft(store.getState()),
+      selectCurrentDraft,
       // `draft` is cloned because Redux freezes its state, while react-hook-form mutates its values.
       saveDraft(draft) {
         store.dispatch(draftSaved({ membership, draftKey, draft: cloneDeep(draft) }));

@@ -5,27 +5,32 @@ import { getTint, theme } from '../../constants/theme';
 import { useComposer } from '../../hooks/messages/useComposer';
 import AttachmentTiles from '../photos/AttachmentTiles';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
-import Banner from '../ui/Banner';
 import ErrorText from '../ui/ErrorText';
 import IconButton from '../ui/IconButton';
+import ComposerAudience from './ComposerAudience';
 import ComposerInput from './ComposerInput';
+import ComposerModes from './ComposerModes';
 
-/** Writes or edits a comment, an internal note or a chat message. See `useComposer` for `onSend`. */
+/**
+ * Writes or edits a comment, an internal note or a chat message. See `useComposer` for `onSend`.
+ * With `modeOptions`, `{clients, targetNoteId, latestNoteKey}`, it offers the comment modes.
+ */
 export default function Composer({
   draftKey,
+  targetName,
   initialContent,
   placeholder,
   maxPhotoCount = MAX_PHOTO_COUNT,
-  hasInternalSwitch = false,
+  modeOptions,
   onSend,
 }) {
   const { t } = useTranslation();
-  const composer = useComposer({ draftKey, initialContent, onSend });
+  const composer = useComposer({ draftKey, targetName, initialContent, onSend });
   const { content, photoUploads, errorText, updateContent } = composer;
   const { isInternal, photoUrls } = content;
   const isEditing = initialContent !== undefined;
   // A draft can be internal although its author has since become a client.
-  const isSwitchVisible = hasInternalSwitch || (isInternal && !isEditing);
+  const hasModes = modeOptions !== undefined || (isInternal && !isEditing);
   const photoCount = photoUrls.length + photoUploads.uploads.length;
   const { openPicker, pickerSheet } = usePhotoPicker({
     pickerKey: draftKey,
@@ -42,7 +47,10 @@ export default function Composer({
 
   return (
     <View style={[styles.composer, isInternal && styles.internalComposer]}>
-      {isInternal && <Banner icon="lock-closed" text={t('messages.internalNote.hint')} />}
+      {hasModes && <ComposerModes composer={composer} {...modeOptions} />}
+      {(modeOptions || isInternal) && (
+        <ComposerAudience isInternal={isInternal} clients={modeOptions?.clients} />
+      )}
       {(photoCount > 0 || photoUploads.isPreparing) && (
         <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.row}>
           <AttachmentTiles
@@ -66,9 +74,7 @@ export default function Composer({
           placeholder={isInternal ? t('messages.internalNote.placeholder') : placeholder}
           autoFocus={isEditing}
           isInternal={isInternal}
-          hasInternalSwitch={isSwitchVisible}
           onChangeText={(text) => updateContent({ text })}
-          onToggleInternal={() => updateContent({ isInternal: !isInternal })}
         />
         <IconButton
           {...getSendButtonProps()}
@@ -84,7 +90,12 @@ export default function Composer({
 }
 
 const styles = StyleSheet.create({
-  composer: { paddingBottom: theme.spacing.sm, borderTopWidth: 1, borderTopColor: theme.colors.border },
+  composer: {
+    paddingTop: theme.spacing.xs,
+    paddingBottom: theme.spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.border,
+  },
   internalComposer: { borderTopColor: getTint('warning', 0.5), backgroundColor: getTint('warning', 0.06) },
   row: {
     flexDirection: 'row',

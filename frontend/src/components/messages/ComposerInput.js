@@ -1,22 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
 import AppText from '../ui/AppText';
-import IconButton from '../ui/IconButton';
 
 const BORDER_WIDTH = 1;
 const HORIZONTAL_PADDING = 14;
 const VERTICAL_PADDING = 10;
 
-export default function ComposerInput({
-  value,
-  placeholder,
-  isInternal,
-  hasInternalSwitch,
-  onToggleInternal,
-  ...inputProps
-}) {
-  const { t } = useTranslation();
+export default function ComposerInput({ value, placeholder, isInternal, ...inputProps }) {
   const { fontScale } = useWindowDimensions();
   const isEmpty = value === '';
   const minHeight = theme.textStyles.body.lineHeight * Math.max(fontScale, 1) + 2 * VERTICAL_PADDING;
@@ -25,38 +15,24 @@ export default function ComposerInput({
 
   return (
     <View style={[styles.frame, isInternal && styles.internalFrame]}>
-      <View style={styles.field}>
-        {/* The native placeholder of a multiline input wraps, and `height` would clip its second line. */}
-        {isEmpty && (
-          <View aria-hidden style={styles.placeholder}>
-            <AppText color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
-              {placeholder}
-            </AppText>
-          </View>
-        )}
-        <TextInput
-          multiline
-          aria-label={placeholder}
-          value={value}
-          keyboardAppearance="dark"
-          cursorColor={theme.colors.accent}
-          selectionColor={getTint('accent', 0.6)}
-          style={[styles.input, { minHeight, height }]}
-          {...inputProps}
-        />
-      </View>
-      {hasInternalSwitch && (
-        <IconButton
-          role="switch"
-          aria-checked={isInternal}
-          label={t('messages.internalNote.title')}
-          icon={isInternal ? 'lock-closed' : 'lock-open-outline'}
-          iconSize={20}
-          color={isInternal ? 'warning' : 'textMuted'}
-          onPress={onToggleInternal}
-          style={styles.internalSwitch}
-        />
+      {/* The native placeholder of a multiline input wraps, and `height` would clip its second line. */}
+      {isEmpty && (
+        <View aria-hidden style={styles.placeholder}>
+          <AppText color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+            {placeholder}
+          </AppText>
+        </View>
       )}
+      <TextInput
+        multiline
+        aria-label={placeholder}
+        value={value}
+        keyboardAppearance="dark"
+        cursorColor={theme.colors.accent}
+        selectionColor={getTint('accent', 0.6)}
+        style={[styles.input, { minHeight, height }]}
+        {...inputProps}
+      />
     </View>
   );
 }
@@ -64,15 +40,12 @@ export default function ComposerInput({
 const styles = StyleSheet.create({
   frame: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
     borderWidth: BORDER_WIDTH,
     borderColor: theme.colors.border,
     borderRadius: theme.sizes.touchTarget / 2,
     backgroundColor: theme.colors.surface,
   },
   internalFrame: { borderColor: theme.colors.warning },
-  field: { flex: 1 },
   placeholder: {
     position: 'absolute',
     inset: 0,
@@ -86,6 +59,4 @@ const styles = StyleSheet.create({
     fontSize: theme.textStyles.body.fontSize,
     color: theme.colors.text,
   },
-  // The touch target overlaps the input's right padding.
-  internalSwitch: { margin: -BORDER_WIDTH, marginLeft: -20 },
 });

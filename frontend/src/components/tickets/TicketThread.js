@@ -7,6 +7,8 @@ import { useScrollToEnd } from '../../hooks/messages/useScrollToEnd';
 import { useThread } from '../../hooks/messages/useThread';
 import { useActiveTarget } from '../../hooks/notifications/useActiveTarget';
 import { useMembership } from '../../hooks/useMembership';
+import { getMessageKey } from '../../utils/messages/threadItems';
+import { formatTicketName } from '../../utils/ticketName';
 import Composer from '../messages/Composer';
 import ScrollToNewestButton from '../messages/ScrollToNewestButton';
 import ThreadLayout from '../messages/ThreadLayout';
@@ -15,10 +17,19 @@ import ActivityList from './ActivityList';
 import CommentEditor from './CommentEditor';
 import TicketSummary from './TicketSummary';
 
-export default function TicketThread({ ticket, targetCommentId, isReadOnly, onRefresh }) {
+/** `isTargetInternal` says that `targetCommentId` is a note, before that comment has loaded. */
+export default function TicketThread({
+  ticket,
+  clients,
+  targetCommentId,
+  isTargetInternal,
+  isReadOnly,
+  onRefresh,
+}) {
   const { t } = useTranslation();
   const membership = useMembership();
-  const thread = useThread('comment', ticket.id);
+  const thread = useThread('comment', ticket.id, { targetMessageId: targetCommentId });
+  const targetName = formatTicketName(ticket);
   const [deleteComment] = useDeleteCommentMutation();
   const [editedComment, setEditedComment] = useState(null);
   const { listRef, listProps, isFarFromEnd, scrollToEnd } = useScrollToEnd();
@@ -30,8 +41,18 @@ export default function TicketThread({ ticket, targetCommentId, isReadOnly, onRe
   });
   useActiveTarget(ticket.id);
 
+  function getModeOptions() {
+    const [latestComment] = thread.messages;
+    const targetComment = thread.messages.find(({ id }) => id === targetCommentId);
+    return {
+      clients,
+      targetNoteId: (targetComment?.isInternal ?? isTargetInternal) ? targetCommentId : null,
+      latestNoteKey: latestComment?.isInternal ? getMessageKey(latestComment) : null,
+    };
+  }
+
   function sendComment(content) {
-    thread.sendMessage(content);
+    thread.sendMessage({ ...content, targetName });
     scrollToEnd();
   }
 
@@ -44,12 +65,13 @@ export default function TicketThread({ ticket, targetCommentId, isReadOnly, onRe
           onClose={() => setEditedComment(null)}
         />
       )}
-      {/* Hidden and not unmounted during an edit, so that it keeps its uploads and its internal mode. */}
+      {/* Hidden and not unmounted during an edit, so that it keeps its uploads and its mode. */}
       <View style={editedComment && styles.hidden}>
         <Composer
           draftKey={`comment:${ticket.id}`}
+          targetName={targetName}
           placeholder={t('messages.comment.placeholder')}
-          hasInternalSwitch={canUseInternalNotes(membership)}
+          modeOptions={canUseInternalNotes(membership) ? getModeOptions() : undefined}
           onSend={sendComment}
         />
       </View>

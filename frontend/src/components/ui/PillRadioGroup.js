@@ -27,6 +27,7 @@ export default function PillRadioGroup({ options, value, onChange, children }) {
           role="radio"
           aria-checked={option.value === value}
           label={option.label}
+          icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
           onLayout={({ nativeEvent }) => saveOffset(option.value, nativeEvent.layout.x)}

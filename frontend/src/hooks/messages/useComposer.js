@@ -1,27 +1,66 @@
 import { getTextLength, TEXT_RULES } from '@kwitek/common';
-import { without } from 'es-toolkit';
+import { isEqual, without } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector, useStore } from 'react-redux';
+import { getCommentMode, getModeFlags } from '../../utils/messages/commentModes';
 import { runAction } from '../../utils/runAction';
 import { useDraft } from '../useDraft';
 import { useUploads } from '../useUploads';
 
-const EMPTY_CONTENT = { text: '', photoUrls: [], isInternal: false };
+const EMPTY_CONTENT = { text: '', photoUrls: [] };
+
+function hasInput({ content, pendingFiles = [] }, { text, photoUrls }) {
+  return pendingFiles.length > 0 || content.text !== text || !isEqual(content.photoUrls, photoUrls);
+}
 
 /**
- * Holds a composer's `{text, photoUrls, isInternal}` and persists it under `draftKey`.
+ * Edits a composer's `{text, photoUrls}` and the flags of its mode. The draft under `draftKey` is the only
+ * copy, so all composers of a thread agree. `targetName` names the draft's ticket or project in Unsent.
  * `onSend(content)` may return a promise; if that rejects, the content is kept.
  */
-export function useComposer({ draftKey, initialContent = EMPTY_CONTENT, onSend }) {
+export function useComposer({ draftKey, targetName, initialContent = EMPTY_CONTENT, onSend }) {
   const { t } = useTranslation();
-  const { initialDraft, saveDraft, clearDraft } = useDraft(draftKey);
-  const [content, setContent] = useState(initialDraft?.content ?? initialContent);
+  const store = useStore();
+  const { initialDraft, selectCurrentDraft, saveDraft, clearDraft } = useDraft(draftKey);
+  const draft = useSelector(selectCurrentDraft);
   const [isSending, setIsSending] = useState(false);
+
+  // The mode outlasts the draft, so that the follow-up to a note does not reach a client.
+  const [lastMode, setLastMode] = useState(getCommentMode(initialContent));
+  const mode = draft ? getCommentMode(draft.content) : lastMode;
+  if (mode !== lastMode) setLastMode(mode);
+  const defaultContent = { ...initialContent, ...getModeFlags(mode) };
+  const content = draft?.content ?? defaultContent;
+
+  function readDraft() {
+    return selectCurrentDraft(store.getState()) ?? { content: defaultContent };
+  }
+
+  function updateDraft(changes) {
+    const nextDraft = { ...readDraft(), targetName, ...changes };
+    if (hasInput(nextDraft, initialContent)) saveDraft(nextDraft);
+    else clearDraft();
+  }
+
+  function updateContent(changes) {
+    updateDraft({ content: { ...readDraft().content, ...changes } });
+  }
+
+  function selectMode(nextMode) {
+    setLastMode(nextMode);
+    updateContent(getModeFlags(nextMode));
+  }
+
   const photoUploads = useUploads(
-    ({ url }) => setContent((current) => ({ ...current, photoUrls: [...current.photoUrls, url] })),
+    ({ url }) => updateContent({ photoUrls: [...readDraft().content.photoUrls, url] }),
     { interruptedFiles: initialDraft?.pendingFiles },
   );
   const { pendingFiles } = photoUploads;
+  const savePendingFiles = useEffectEvent(() => updateDraft({ pendingFiles }));
+  useEffect(() => {
+    savePendingFiles();
+  }, [pendingFiles.length]);
 
   const text = content.text.trim();
   const limit = TEXT_RULES.message.maxLength;
@@ -29,33 +68,21 @@ export function useComposer({ draftKey, initialContent = EMPTY_CONTENT, onSend }
   const lengthError = excessLength > 0 ? t('messages.tooLong', { count: excessLength, limit }) : null;
   const isEmpty = text === '' && content.photoUrls.length === 0;
   const hasFailedUpload = photoUploads.uploads.some(({ hasFailed }) => hasFailed);
-  const hasDraft = pendingFiles.length > 0 || (!isEmpty && content !== initialContent);
-
-  const persistDraft = useEffectEvent(() => (hasDraft ? saveDraft({ content, pendingFiles }) : clearDraft()));
-  useEffect(() => {
-    persistDraft();
-  }, [content, pendingFiles.length]);
-
-  function updateContent(changes) {
-    setContent((current) => ({ ...current, ...changes }));
-  }
 
   async function sendContent() {
     setIsSending(true);
-    if (await runAction(() => onSend({ ...content, text }))) {
-      // `onSend` may have unmounted the composer, in which case the effect no longer runs.
-      clearDraft();
-      // `isInternal` stays, so that the follow-up to a note does not reach a client.
-      updateContent({ text: '', photoUrls: [] });
-    }
+    if (await runAction(() => onSend({ ...content, text }))) clearDraft();
     setIsSending(false);
   }
 
   return {
     content,
+    mode,
+    hasDraft: draft !== undefined,
     photoUploads,
     errorText: hasFailedUpload ? photoUploads.blockingReason : lengthError,
     canSend: !isEmpty && !lengthError && !photoUploads.blockingReason && !isSending,
+    selectMode,
     updateContent,
     removePhoto: (url) => updateContent({ photoUrls: without(content.photoUrls, url) }),
     sendContent,

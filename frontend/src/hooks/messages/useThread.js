@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { getPageItems } from '../../api/lists';
 import { THREAD_TYPES } from '../../api/thread.api';
@@ -19,8 +19,9 @@ function mergeMessages(queuedMessages, storedMessages) {
 /**
  * Returns a thread's `messages`, newest first; those still queued have a `deliveryStatus`.
  * `threadId` is a ticket id for the `threadType` `comment`, and a project id for `chat`.
+ * Earlier pages are loaded until one of them has `targetMessageId`.
  */
-export function useThread(threadType, threadId) {
+export function useThread(threadType, threadId, { targetMessageId } = {}) {
   const dispatch = useDispatch();
   const { listEndpoint, emptyContent } = THREAD_TYPES[threadType];
   const query = listEndpoint.useInfiniteQuery(threadId);
@@ -29,6 +30,14 @@ export function useThread(threadType, threadId) {
     (state) => selectQueuedMessages(state).filter((message) => message.threadId === threadId),
     shallowEqual,
   );
+
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const isTargetMissing =
+    Boolean(targetMessageId) && !storedMessages.some(({ id }) => id === targetMessageId);
+  const shouldFetchNextPage = isTargetMissing && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (shouldFetchNextPage) fetchNextPage();
+  }, [fetchNextPage, shouldFetchNextPage, storedMessages]);
 
   const messages = useMemo(
     () => mergeMessages(queuedMessages, storedMessages),

@@ -17,10 +17,16 @@ export default {
     deleteTitle: 'Delete this comment?',
     empty: 'No comments yet',
   },
+  modes: { reply: 'Reply', note: 'Internal note' },
+  audience: {
+    client: 'The client will see this',
+    clients: 'Clients will see this',
+    futureClients: 'Clients added later will see this',
+    staff: 'Only your team will see this',
+  },
   internalNote: {
     title: 'Internal note',
     placeholder: 'Write a note',
-    hint: 'Internal note · clients will not see it',
     send: 'Add internal note',
   },
   chat: {

@@ -19,10 +19,16 @@ export default {
     deleteTitle: 'Usunąć ten komentarz?',
     empty: 'Nie ma jeszcze komentarzy',
   },
+  modes: { reply: 'Odpowiedź', note: 'Notatka wewnętrzna' },
+  audience: {
+    client: 'Zobaczy to klient',
+    clients: 'Zobaczą to klienci',
+    futureClients: 'Zobaczą to też przyszli klienci',
+    staff: 'Zobaczy to tylko Twój zespół',
+  },
   internalNote: {
     title: 'Notatka wewnętrzna',
     placeholder: 'Notatka',
-    hint: 'Klienci nie zobaczą tej notatki',
     send: 'Dodaj notatkę wewnętrzną',
   },
   chat: {

@@ -11,7 +11,7 @@ import { useTicket } from '../../hooks/tickets/useTicket';
 
 export default function TicketDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { ticketId, commentId } = route.params;
+  const { ticketId, commentId, isInternal } = route.params;
   const query = useTicket(ticketId);
   const isDeleted = query.error?.status === 404;
   const ticket = isDeleted ? undefined : query.data;
@@ -33,7 +33,9 @@ export default function TicketDetailScreen({ route }) {
           <TicketThread
             key={ticket.id}
             ticket={ticket}
+            clients={project?.clients}
             targetCommentId={commentId}
+            isTargetInternal={isInternal}
             isReadOnly={isReadOnly}
             onRefresh={query.refetch}
           />

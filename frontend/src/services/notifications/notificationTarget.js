@@ -1,14 +1,24 @@
 import { NOTIFICATION_TEMPLATES } from '@kwitek/common';
 import { StackActions } from '@react-navigation/native';
-import { isEqual, omit, pick } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import { navigationRef } from '../../utils/navigationRef';
+
+// These parameters select a comment within the ticket's screen.
+const COMMENT_PARAM_NAMES = ['commentId', 'isInternal'];
+
+function getCommentParams(template, commentId) {
+  return commentId && { commentId, isInternal: template === 'internal_note' };
+}
 
 function getNotificationRoute({ template, projectId, targetId, params }) {
   // A newer server can send a template that this version of the app does not know.
   const target = NOTIFICATION_TEMPLATES[template]?.target;
   switch (target) {
     case 'ticket':
-      return { name: 'TicketDetail', params: { ticketId: targetId, ...pick(params, ['commentId']) } };
+      return {
+        name: 'TicketDetail',
+        params: { ticketId: targetId, ...getCommentParams(template, params?.commentId) },
+      };
     case 'chat':
     case 'goals':
     case 'releases':
@@ -22,10 +32,11 @@ function getNotificationRoute({ template, projectId, targetId, params }) {
   }
 }
 
-/** Ignores `commentId`, which only selects a scroll position within the screen. */
 function isCurrentRoute(name, params) {
   const route = navigationRef.getCurrentRoute();
-  return route.name === name && isEqual(omit(route.params, ['commentId']), omit(params, ['commentId']));
+  return (
+    route.name === name && isEqual(omit(route.params, COMMENT_PARAM_NAMES), omit(params, COMMENT_PARAM_NAMES))
+  );
 }
 
 /** Opens the screen that a notification, or a push's `data`, leads to. */

@@ -1,0 +1,16 @@
+/**
+ * The modes in which staff write a comment. `flag` is the boolean field of the comment that a mode sets.
+ * The first mode sets none, and is the default.
+ */
+export const COMMENT_MODES = [{ value: 'reply' }, { value: 'note', flag: 'isInternal', icon: 'lock-closed' }];
+
+const FLAGGED_MODES = COMMENT_MODES.filter(({ flag }) => flag);
+
+export function getCommentMode(content) {
+  return (FLAGGED_MODES.find(({ flag }) => content[flag]) ?? COMMENT_MODES[0]).value;
+}
+
+/** Returns the value of every flag for `mode`. */
+export function getModeFlags(mode) {
+  return Object.fromEntries(FLAGGED_MODES.map(({ flag, value }) => [flag, value === mode]));
+}

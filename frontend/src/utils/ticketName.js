@@ -1,0 +1,3 @@
+export function formatTicketName({ number, title }) {
+  return `#${number} ${title}`;
+}
