@@ -6,13 +6,18 @@ import { startSocketServer } from './realtime/socketServer.js';
 
 // Longer than the 60 s after which proxies commonly drop an idle upstream connection.
 const IDLE_TIMEOUT_MS = 65_000;
+// Lets 100 MB arrive at 10 kB/s, and ends an upload that sends a byte only to stay open.
+const REQUEST_TIMEOUT_MS = 3 * 60 * 60_000;
 const DRAIN_INTERVAL_MS = 50;
 const DRAIN_TIMEOUT_MS = 20_000;
 
 function createHttpServer(app) {
-  // A large upload on a slow network may take any time, so only inactivity times a request out.
   const httpServer = createServer(
-    { requestTimeout: 0, headersTimeout: IDLE_TIMEOUT_MS, keepAliveTimeout: IDLE_TIMEOUT_MS },
+    {
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      headersTimeout: IDLE_TIMEOUT_MS,
+      keepAliveTimeout: IDLE_TIMEOUT_MS,
+    },
     app,
   );
   return httpServer.setTimeout(IDLE_TIMEOUT_MS);

@@ -92,6 +92,7 @@ test("deletes only the photo that an admin removes from a client's ticket", asyn
 test("subtracts a deleted photo from the panel's usage", async () => {
   const { admin, project } = await createTestPanel();
   const keptPhoto = await uploadTestPhoto(admin);
+  await createTestMessage(admin, project, { photoUrl: keptPhoto.url });
   const ticket = await createTestTicket(admin, project, { photoUrls: [(await uploadTestPhoto(admin)).url] });
 
   await readBody(admin.delete(`/tickets/${ticket.id}`));

@@ -12,7 +12,8 @@ import {
   postInviteAcceptance,
 } from './helpers/accounts.js';
 import { createTestMember, createTestPanel } from './helpers/members.js';
-import { readBody, uploadTestFile } from './helpers/records.js';
+import { readBody } from './helpers/records.js';
+import { createTestRelease } from './helpers/releases.js';
 
 const SET_PLAN_PATH = fileURLToPath(new URL('../src/scripts/setPlan.js', import.meta.url));
 const STAFF_LIMIT_FAILURE = [403, 'staff_limit_reached'];
@@ -26,14 +27,14 @@ function addTeamMembers(panelId, memberCount) {
 }
 
 test('shows limits and usage to an admin', async () => {
-  const { admin } = await createTestPanel();
+  const { admin, project } = await createTestPanel();
   await createTestInvite(admin);
-  const { size } = await uploadTestFile(admin);
+  const { files } = await createTestRelease(admin, project);
 
   const { limits, usage } = await readBody(admin.get('/panel'));
 
   assert.deepEqual(limits, { activeProjects: 5, staff: 10, storageBytes: 1024 ** 3 });
-  assert.deepEqual(usage, { activeProjects: 1, staff: 3, storageBytes: size });
+  assert.deepEqual(usage, { activeProjects: 1, staff: 3, storageBytes: files[0].size });
 });
 
 test("shows the pro plan's limits to an admin of a free panel", async () => {

@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import { createTestMember, createTestPanel } from './helpers/members.js';
+import { listNotifications } from './helpers/notifications.js';
 import { listItems, readBody, updateTestProject, uploadTestFile } from './helpers/records.js';
-import { createTestRelease, getReleaseFilePath } from './helpers/releases.js';
+import { createTestRelease, getReleaseFilePath, updateTestRelease } from './helpers/releases.js';
 import { connectTestSocket } from './helpers/sockets.js';
-import { listStoredFileNames } from './helpers/testServer.js';
+import { listStoredFileNames, serverUrl } from './helpers/testServer.js';
+import { cancelDownloadAfter } from './helpers/transfers.js';
 
 const FILE_LIMIT_BYTES = 100 * 1024 * 1024;
 
@@ -79,6 +81,59 @@ test('records every download of a client', async () => {
   assert.deepEqual(
     downloads.map(({ user, fileName }) => `${user.name}: ${fileName}`),
     ['Anna: Handbook.pdf', 'Anna: Handbook.pdf'],
+  );
+});
+
+test('does not record a download that is cancelled at 1 MB of 57', async () => {
+  const content = Buffer.alloc(57 * 1024 ** 2);
+  const { admin, client, release, filePath } = await createPanelWithRelease({ content });
+
+  await cancelDownloadAfter(serverUrl + filePath, client, 1024 ** 2);
+
+  // A whole download takes longer than the server would need to finish the cancelled one.
+  await readBody(admin.get(filePath));
+  assert.deepEqual(await listDownloads(admin, release), []);
+});
+
+for (const headers of [{ Range: 'bytes=1-' }, { 'If-None-Match': '*' }]) {
+  test(`sends the whole file despite ${Object.keys(headers)}`, async () => {
+    const { client, filePath } = await createPanelWithRelease();
+
+    const { status, body } = await client.get(filePath).set(headers);
+
+    assert.deepEqual([status, body.toString()], [200, 'handbook']);
+  });
+}
+
+test('records the download of an empty file', async () => {
+  const { admin, client, release, filePath } = await createPanelWithRelease({ content: Buffer.alloc(0) });
+
+  await readBody(client.get(filePath));
+
+  assert.equal((await listDownloads(admin, release)).length, 1);
+});
+
+test('does not count the download of a file that was replaced under the same name', async () => {
+  const { admin, client, release, filePath } = await createPanelWithRelease();
+  await readBody(client.get(filePath));
+
+  const { downloaders, hasDownloads } = await updateTestRelease(admin, release, {
+    files: [await uploadTestFile(admin)],
+  });
+
+  const [{ fileNames, lastDownloadedAt }] = downloaders;
+  assert.deepEqual([fileNames, lastDownloadedAt, hasDownloads], [[], null, true]);
+});
+
+test('notifies clients of a replaced file, and not of a new title', async () => {
+  const { admin, client, release } = await createPanelWithRelease();
+
+  await updateTestRelease(admin, release, { title: 'Version 1.1', files: release.files });
+  await updateTestRelease(admin, release, { files: [await uploadTestFile(admin)] });
+
+  assert.deepEqual(
+    (await listNotifications(client, 'release')).map(({ text }) => text),
+    ['Olga updated the files of a release in Website', 'Olga published a release in Website'],
   );
 });
 

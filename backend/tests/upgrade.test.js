@@ -19,6 +19,10 @@ import {
 const { password } = fixture;
 const project = { id: fixture.projectId };
 
+// 1.0.0 counted the fixture's unattached upload of 94 bytes in the plan.
+const recordedPanel = recordedResponses.find(({ caller, path }) => caller === 'olga' && path === '/panel');
+recordedPanel.body.usage.storageBytes -= 94;
+
 /** Removes the fields that a later release has added, at any depth. Added array items are kept. */
 function omitAddedFields(actual, expected) {
   if (Array.isArray(actual)) return actual.map((item, index) => omitAddedFields(item, expected?.[index]));

@@ -24,6 +24,7 @@ export const NOTIFICATION_TEMPLATES = {
   meeting_declined: defineTemplate('meeting', 'meetings', 'digest', 'meeting'),
   meeting_reminder: defineTemplate('meeting', 'meetings', 'never', 'meeting'),
   release: defineTemplate('release', 'releases', 'digest', 'releases'),
+  release_updated: defineTemplate('release', 'releases', 'digest', 'releases'),
 };
 
 export const NOTIFICATION_SETTING_BY_TYPE = Object.fromEntries(

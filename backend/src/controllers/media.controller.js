@@ -8,3 +8,8 @@ export async function createMedia({ membership, input, file }, response) {
 export async function getMedia({ membership, input }, response) {
   sendStoredFile(response, await mediaService.getVisibleMediaFile(membership, input.mediaId, input.variant));
 }
+
+export async function deleteUpload({ membership, input }, response) {
+  await mediaService.deleteUpload(membership, input.uploadId);
+  response.status(204).end();
+}

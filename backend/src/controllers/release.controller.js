@@ -1,4 +1,4 @@
-import { sendStoredFile } from '../media/fileResponse.js';
+import { sendRecordedDownload } from '../media/fileResponse.js';
 import * as releaseService from '../services/release.service.js';
 
 export async function listReleases({ membership, input }, response) {
@@ -30,7 +30,6 @@ export async function listDownloads({ membership, input }, response) {
   response.json(await releaseService.listDownloads(membership, releaseId, page));
 }
 
-export async function downloadFile({ membership, input, method }, response) {
-  const includesContent = method !== 'HEAD';
-  sendStoredFile(response, await releaseService.startFileDownload(membership, { ...input, includesContent }));
+export async function downloadFile({ membership, input }, response) {
+  await sendRecordedDownload(response, await releaseService.getFileDownload(membership, input));
 }

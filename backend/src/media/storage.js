@@ -1,4 +1,5 @@
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { copyFile, mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { getEnvironment } from '../config/environment.js';
 
@@ -26,6 +27,15 @@ export async function moveFile(sourcePath, targetPath) {
   const file = await open(sourcePath, 'r+');
   await file.sync().finally(() => file.close());
   await rename(sourcePath, targetPath);
+}
+
+/** Returns the file's new size. */
+export async function replaceFileWithThumbnail(filePath) {
+  const temporaryPath = path.join(getUploadDirectory(), randomUUID());
+  await copyFile(getThumbnailPath(filePath), temporaryPath);
+  const { size } = await stat(temporaryPath);
+  await moveFile(temporaryPath, filePath);
+  return size;
 }
 
 export async function deleteFileWithThumbnail(filePath) {

@@ -2,8 +2,13 @@ import { promisify } from 'node:util';
 import { MAX_FILE_BYTES } from '@kwitek/common';
 import multer from 'multer';
 import { deleteFileWithThumbnail, getUploadDirectory } from '../media/storage.js';
-import { assertCanUpload } from '../services/media.service.js';
+import { assertCanUpload, assertUploadFits } from '../services/media.service.js';
 import { ApiError, assertValidField } from '../utils/errors.js';
+import { createKeyedSemaphore } from '../utils/keyedSemaphore.js';
+
+const MAX_MULTIPART_OVERHEAD_BYTES = 32 * 1024;
+
+const acquireUploadPermit = createKeyedSemaphore({ capacity: 10, maxCallerCount: 50, timeoutMs: 60_000 });
 
 const parseMultipartBody = promisify(
   multer({
@@ -15,18 +20,35 @@ const parseMultipartBody = promisify(
   }).single('file'),
 );
 
+function throwFileTooLarge() {
+  throw new ApiError('file_too_large', { limit: MAX_FILE_BYTES / 1024 ** 2 });
+}
+
 function throwUploadError(error) {
-  if (error.code === 'LIMIT_FILE_SIZE')
-    throw new ApiError('file_too_large', { limit: MAX_FILE_BYTES / 1024 ** 2 });
+  if (error.code === 'LIMIT_FILE_SIZE') throwFileTooLarge();
   // Only a file system error has `syscall`; every other one describes a malformed or aborted body.
   if (error.syscall) throw error;
   throw new ApiError('invalid_input', { fields: { file: { code: 'invalid' } } });
 }
 
+/** Checks the smallest file that `Content-Length` can stand for. The exact size is checked once it is known. */
+async function assertDeclaredSizeFits({ headers, membership }) {
+  const minSize = Math.max(Number(headers['content-length'] ?? 0) - MAX_MULTIPART_OVERHEAD_BYTES, 1);
+  if (minSize > MAX_FILE_BYTES) throwFileTooLarge();
+  await assertUploadFits(membership, minSize);
+}
+
+async function storeBody(request, response) {
+  await assertDeclaredSizeFits(request);
+  // multer would wait forever for a request that is already aborted.
+  if (!request.socket.destroyed) await parseMultipartBody(request, response).catch(throwUploadError);
+}
+
 /** Streams the `file` part to the upload directory, once the caller is known to be allowed to upload it. */
 export async function receiveUpload(request, response, next) {
   assertCanUpload(request.membership, request.input.mediaType);
-  await parseMultipartBody(request, response).catch(throwUploadError);
+  const releasePermit = await acquireUploadPermit(request.membership.userId);
+  await storeBody(request, response).finally(releasePermit);
   assertValidField(request.file, 'file', 'required');
   next();
 }

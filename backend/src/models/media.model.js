@@ -59,6 +59,10 @@ export function findVisibleMedia(connection, membership, mediaId) {
     .first('id', 'mediaType', 'contentType', 'name');
 }
 
+export function findOwnUpload(connection, membership, mediaId) {
+  return connection('media').where('id', mediaId).modify(whereOwnUpload, membership).first('mediaType');
+}
+
 export async function insertMedia(transaction, media) {
   await transaction('media').insert(media);
 }
@@ -79,12 +83,17 @@ export async function setPositions(transaction, mediaIds) {
     .update({ position: db.raw('array_position(?::uuid[], id)', [mediaIds]) });
 }
 
-export async function renameMedia(transaction, mediaId, name) {
-  await transaction('media').where('id', mediaId).update({ name });
+export async function updateMedia(connection, mediaId, changes) {
+  await connection('media').where('id', mediaId).update(changes);
 }
 
 export async function deleteMedia(connection, mediaIds) {
   await connection('media').whereIn('id', mediaIds).delete();
+}
+
+/** Returns the number of deleted rows. */
+export function deleteOwnUpload(connection, membership, mediaId) {
+  return connection('media').where('id', mediaId).modify(whereOwnUpload, membership).delete();
 }
 
 export async function deleteUnattachedMedia(connection, createdBefore) {

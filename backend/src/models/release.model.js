@@ -6,18 +6,25 @@ import { whereVisibleTo } from './visibility.js';
 
 const RELEASE_COLUMNS = ['id', 'projectId', 'title', 'note', selectFiles('releases'), 'links', 'createdAt'];
 
+// Covers only the files that the release has now. The history also has the removed and replaced ones.
 const DOWNLOADERS_COLUMN = db.raw(`to_json(array(
   select json_build_object(
     'user', (select person from people where people.id = user_id),
     'fileNames', array_agg(distinct file_name),
     'lastDownloadedAt', to_char(max(at) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
   )
-  from downloads where release_id = releases.id group by user_id order by max(at) desc, user_id
+  from downloads
+  where release_id = releases.id and media_id = any(array(select id from media where owner_id = releases.id))
+  group by user_id order by max(at) desc, user_id
 )) as downloaders`);
+
+const HAS_DOWNLOADS_COLUMN = db.raw(
+  'exists (select from downloads where release_id = releases.id) as has_downloads',
+);
 
 function selectReleasesForRole(connection, membership) {
   const query = connection('releases').select(RELEASE_COLUMNS);
-  return canManagePanel(membership) ? query.select(DOWNLOADERS_COLUMN) : query;
+  return canManagePanel(membership) ? query.select(DOWNLOADERS_COLUMN, HAS_DOWNLOADS_COLUMN) : query;
 }
 
 /** The caller must have checked that the project is visible to `membership`. */

@@ -23,7 +23,13 @@ export async function getPanelPlan(connection, panelId) {
   return panel.plan;
 }
 
-/** Holds the panel's storage row lock until commit. A trigger on `media` subtracts deleted files. */
+/** Covers the user's uploads in every panel. */
+export async function getUnattachedBytes(connection, uploaderId) {
+  const { sum } = await connection('media').where({ uploaderId, ownerId: null }).sum('size').first();
+  return Number(sum);
+}
+
+/** Holds the panel's storage row lock until commit. A trigger on `media` subtracts deleted attachments. */
 export async function addStorageUsage(transaction, panelId, byteCount) {
   await transaction('panelStorage')
     .insert({ panelId, usedBytes: byteCount })

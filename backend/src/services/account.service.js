@@ -10,6 +10,7 @@ import { ApiError } from '../utils/errors.js';
 import { replaceAvatar } from './attachment.service.js';
 import { publishUserChange } from './event.service.js';
 import { lockAccount } from './lock.service.js';
+import { shrinkAvatarUpload } from './media.service.js';
 import { publishMemberChange } from './member.service.js';
 
 const TYPE_BY_SETTING = invert(NOTIFICATION_SETTING_BY_TYPE);
@@ -33,6 +34,7 @@ export async function getAccount({ panelId, userId }, connection = db) {
 
 export async function updateAccount(membership, fields) {
   const { userId } = membership;
+  if (fields.avatarUrl) await shrinkAvatarUpload(membership, fields.avatarUrl);
 
   await runTransaction(async (transaction) => {
     await lockAccount(transaction, membership);

@@ -1,16 +1,12 @@
-import { compact, difference, isEqual, sortBy } from 'es-toolkit';
+import { compact, difference, isEqual, sortBy, sumBy } from 'es-toolkit';
 import { createUniqueFileName } from '../media/fileNames.js';
 import { toMediaId } from '../media/urls.js';
 import * as mediaModel from '../models/media.model.js';
 import * as usageModel from '../models/usage.model.js';
 import { assertValidField } from '../utils/errors.js';
+import { assertStorageWithinPlan } from './plan.service.js';
 
-/**
- * Makes `urls` the attachments of a record that has `previousUrls`: it attaches the caller's uploads, deletes
- * the attachments that are left out, and stores the order. `owner` is `{projectId}` with the record's
- * `ticketId`, `commentId`, `messageId` or `releaseId`. Returns `{id, name, size}` for each attached upload.
- */
-export async function replaceAttachments(transaction, membership, options) {
+async function setAttachments(transaction, membership, options) {
   const { field, previousUrls = [], urls = previousUrls, owner, mediaType = 'photo' } = options;
   if (isEqual(urls, previousUrls)) return [];
 
@@ -23,8 +19,26 @@ export async function replaceAttachments(transaction, membership, options) {
   return sortBy(uploads, [({ id }) => mediaIds.indexOf(id)]);
 }
 
+/**
+ * Makes `urls` the attachments of a record that has `previousUrls`: it attaches the caller's uploads, deletes
+ * the attachments that are left out, stores the order, and counts the uploads in the plan. `owner` is
+ * `{projectId}` with the record's `ticketId`, `commentId`, `messageId` or `releaseId`.
+ * Returns `{id, name, size}` for each attached upload.
+ */
+export async function replaceAttachments(transaction, membership, options) {
+  const uploads = await setAttachments(transaction, membership, options);
+  if (uploads.length > 0) {
+    const byteCount = sumBy(uploads, ({ size }) => size);
+    await usageModel.addStorageUsage(transaction, membership.panelId, byteCount);
+    await assertStorageWithinPlan(transaction, membership);
+  }
+  return uploads;
+}
+
 /** Does the same for files. An added file gets a name that no other file of the record has. */
 export async function replaceFiles(transaction, membership, { urls, previousFiles = [], owner }) {
+  if (!urls) return [];
+
   const uploads = await replaceAttachments(transaction, membership, {
     field: 'files',
     urls,
@@ -36,18 +50,18 @@ export async function replaceFiles(transaction, membership, { urls, previousFile
   const files = previousFiles.filter(({ url }) => urls.includes(url));
   for (const upload of uploads) {
     const name = createUniqueFileName(upload.name, files);
-    await mediaModel.renameMedia(transaction, upload.id, name);
+    await mediaModel.updateMedia(transaction, upload.id, { name });
     files.push({ name });
   }
+  return uploads;
 }
 
-/** An avatar belongs to the account, so its `panelId` is cleared and its size is subtracted from that panel. */
+/** An avatar belongs to the account, so its `panelId` is cleared and no plan counts it. */
 export async function replaceAvatar(transaction, membership, { avatarUrl, previousAvatarUrl }) {
-  const [avatar] = await replaceAttachments(transaction, membership, {
+  await setAttachments(transaction, membership, {
     field: 'avatarUrl',
     urls: compact([avatarUrl]),
     previousUrls: compact([previousAvatarUrl]),
     owner: { panelId: null },
   });
-  if (avatar) await usageModel.addStorageUsage(transaction, membership.panelId, -avatar.size);
 }

@@ -1,16 +1,40 @@
 import { canManagePanel } from '@kwitek/common';
-import { subDays } from 'date-fns';
+import { subDays, subHours } from 'date-fns';
 import { v7 as createUuid } from 'uuid';
 import { db, runTransaction } from '../config/database.js';
+import { GIGABYTE, PLAN_LIMITS } from '../config/plans.js';
 import { processPhoto } from '../media/photoProcessing.js';
 import * as mediaStorage from '../media/storage.js';
-import { toMediaUrl } from '../media/urls.js';
+import { toMediaId, toMediaUrl } from '../media/urls.js';
 import * as mediaModel from '../models/media.model.js';
 import * as usageModel from '../models/usage.model.js';
-import { assertAllowed, requireRecord } from '../utils/errors.js';
-import { assertWithinPlan } from './plan.service.js';
+import * as userModel from '../models/user.model.js';
+import { ApiError, assertAllowed, requireRecord } from '../utils/errors.js';
+import { createKeyedSemaphore } from '../utils/keyedSemaphore.js';
+import { assertStorageWithinPlan } from './plan.service.js';
 
 const UNATTACHED_UPLOAD_LIFETIME_DAYS = 7;
+const PARTIAL_UPLOAD_LIFETIME_HOURS = 1;
+// Holds the largest release, of 20 files of 100 MB.
+const MAX_UNATTACHED_BYTES = 2 * GIGABYTE;
+
+// One photo per user at a time, so that users take turns in the shared queues of `processPhoto`.
+const acquirePhotoPermit = createKeyedSemaphore({ capacity: 1, maxCallerCount: 50, timeoutMs: 60_000 });
+
+async function processUserPhoto(userId, filePath) {
+  const releasePermit = await acquirePhotoPermit(userId);
+  return processPhoto(filePath).finally(releasePermit);
+}
+
+/** Refuses an upload that could not be attached within the plan, or that exceeds its user's own allowance. */
+export async function assertUploadFits(membership, size, connection = db) {
+  await assertStorageWithinPlan(connection, membership, size);
+
+  const { storageBytes } = PLAN_LIMITS[await usageModel.getPanelPlan(connection, membership.panelId)];
+  const limit = Math.min(storageBytes, MAX_UNATTACHED_BYTES);
+  const unattachedBytes = await usageModel.getUnattachedBytes(connection, membership.userId);
+  if (unattachedBytes + size > limit) throw new ApiError('upload_limit_reached', { limit: limit / GIGABYTE });
+}
 
 async function moveUpload(media, uploadPath) {
   const mediaPath = mediaStorage.getMediaPath(media.id);
@@ -27,11 +51,11 @@ async function moveUpload(media, uploadPath) {
  * Commits the row before it moves the file. A crash at any step then leaves an unattached row or a file in the
  * upload directory, and `deleteExpiredUploads` deletes both.
  */
-async function storeMedia(media, uploadPath) {
+async function storeMedia(membership, media, uploadPath) {
   await runTransaction(async (transaction) => {
+    await userModel.lockUser(transaction, membership.userId);
+    await assertUploadFits(membership, media.size, transaction);
     await mediaModel.insertMedia(transaction, media);
-    await usageModel.addStorageUsage(transaction, media.panelId, media.size);
-    await assertWithinPlan(transaction, media.panelId, 'storageBytes');
   });
 
   try {
@@ -50,13 +74,23 @@ export function assertCanUpload(membership, mediaType) {
 export async function createMedia(membership, upload, { name, mediaType }) {
   const { contentType, size } =
     mediaType === 'photo'
-      ? await processPhoto(upload.path)
+      ? await processUserPhoto(membership.userId, upload.path)
       : { contentType: 'application/octet-stream', size: upload.size };
 
   const id = createUuid();
   const { panelId, userId: uploaderId } = membership;
-  await storeMedia({ id, panelId, uploaderId, mediaType, contentType, name, size }, upload.path);
+  await storeMedia(membership, { id, panelId, uploaderId, mediaType, contentType, name, size }, upload.path);
   return { url: toMediaUrl(id), name, size };
+}
+
+/** Reduces the caller's unattached photo to its thumbnail, because no plan bounds an avatar. Ignores any other `url`. */
+export async function shrinkAvatarUpload(membership, url) {
+  const mediaId = toMediaId(url);
+  const upload = await mediaModel.findOwnUpload(db, membership, mediaId);
+  if (upload?.mediaType !== 'photo') return;
+
+  const size = await mediaStorage.replaceFileWithThumbnail(mediaStorage.getMediaPath(mediaId));
+  await mediaModel.updateMedia(db, mediaId, { size });
 }
 
 /** Returns `{path, name, contentType, isAttachment}` for `sendStoredFile`. */
@@ -74,10 +108,13 @@ export async function getVisibleMediaFile(membership, mediaId, variant) {
   };
 }
 
+export async function deleteUpload(membership, mediaId) {
+  requireRecord(await mediaModel.deleteOwnUpload(db, membership, mediaId));
+}
+
 export async function deleteExpiredUploads(now) {
-  const cutoff = subDays(now, UNATTACHED_UPLOAD_LIFETIME_DAYS);
-  await mediaModel.deleteUnattachedMedia(db, cutoff);
-  await mediaStorage.deleteUploadsModifiedBefore(cutoff);
+  await mediaModel.deleteUnattachedMedia(db, subDays(now, UNATTACHED_UPLOAD_LIFETIME_DAYS));
+  await mediaStorage.deleteUploadsModifiedBefore(subHours(now, PARTIAL_UPLOAD_LIFETIME_HOURS));
 }
 
 export async function deleteMediaFiles({ mediaIds }) {

@@ -24,10 +24,10 @@ function replaceReleaseFiles(transaction, membership, release, urls) {
   return replaceFiles(transaction, membership, { urls, previousFiles: release.files, owner });
 }
 
-function notifyReleaseCreated(transaction, { userId: actorId }, { id, panelId, projectId }) {
+function notifyClients(transaction, { userId: actorId }, { id, panelId, projectId }, template) {
   return createNotifications(transaction, [
     {
-      template: 'release',
+      template,
       panelId,
       projectId,
       actorId,
@@ -38,9 +38,13 @@ function notifyReleaseCreated(transaction, { userId: actorId }, { id, panelId, p
   ]);
 }
 
-function recordDownload({ panelId, userId }, release, fileName) {
-  return runTransaction(async (transaction) => {
-    await releaseModel.insertDownload(transaction, { releaseId: release.id, userId, fileName });
+async function recordClientDownload(membership, release, file) {
+  if (isStaff(membership)) return;
+
+  const { panelId, userId } = membership;
+  const download = { releaseId: release.id, userId, mediaId: toMediaId(file.url), fileName: file.name };
+  await runTransaction(async (transaction) => {
+    await releaseModel.insertDownload(transaction, download);
     await publishChange(transaction, 'release', { ...release, panelId }, { roles: ['admin'] });
   });
 }
@@ -85,8 +89,8 @@ export async function createRelease(membership, projectId, { idempotencyKey, fil
 
     const release = { ...fields, id, panelId: membership.panelId, projectId };
     await releaseModel.insertRelease(transaction, release);
-    if (files) await replaceReleaseFiles(transaction, membership, release, files);
-    await notifyReleaseCreated(transaction, membership, release);
+    await replaceReleaseFiles(transaction, membership, release, files);
+    await notifyClients(transaction, membership, release, 'release');
     await publishChange(transaction, 'release', release);
   });
   return getRelease(membership, releaseId);
@@ -101,7 +105,8 @@ export async function updateRelease(membership, releaseId, { expectedValues, ...
     assertHasContent(updatedRelease);
 
     await releaseModel.updateRelease(transaction, updatedRelease);
-    if (fields.files) await replaceReleaseFiles(transaction, membership, release, fields.files);
+    const addedFiles = await replaceReleaseFiles(transaction, membership, release, fields.files);
+    if (addedFiles.length > 0) await notifyClients(transaction, membership, release, 'release_updated');
     await publishChange(transaction, 'release', release);
   });
   return getRelease(membership, releaseId);
@@ -123,16 +128,15 @@ export async function listDownloads(membership, releaseId, page) {
   return releaseModel.listDownloads(db, releaseId, page);
 }
 
-/** Returns the argument of `sendStoredFile`. A client's download is recorded before any content is sent. */
-export async function startFileDownload(membership, { releaseId, fileName, includesContent }) {
+/** Returns the argument of `sendRecordedDownload`. */
+export async function getFileDownload(membership, { releaseId, fileName }) {
   const release = await getVisibleRelease(membership, releaseId);
-  const { name, url } = requireRecord(findFileByName(release.files, fileName));
-  if (includesContent && !isStaff(membership)) await recordDownload(membership, release, name);
+  const file = requireRecord(findFileByName(release.files, fileName));
 
   return {
-    path: getMediaPath(toMediaId(url)),
-    name,
-    contentType: 'application/octet-stream',
-    isAttachment: true,
+    path: getMediaPath(toMediaId(file.url)),
+    name: file.name,
+    size: file.size,
+    recordDownload: () => recordClientDownload(membership, release, file),
   };
 }

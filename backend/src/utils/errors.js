@@ -14,6 +14,7 @@ const STATUS_BY_CODE = {
   project_limit_reached: 403,
   staff_limit_reached: 403,
   storage_limit_reached: 403,
+  upload_limit_reached: 403,
   meeting_limit_reached: 403,
   not_found: 404,
   project_archived: 409,

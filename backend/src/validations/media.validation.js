@@ -11,6 +11,8 @@ export const uploadNameRules = [
   ),
 ];
 
+export const uploadIdRules = [checkId(param('uploadId'))];
+
 export const getMediaRules = [
   checkId(param('mediaId')),
   checkEnum(query('variant').optional(), ['thumbnail']),

@@ -165,4 +165,5 @@ export const ROUTE_TABLE = {
   },
   'POST /media': { access: ADMINS, query: () => ({ mediaType: 'file' }), file: PHOTO },
   'GET /media/:mediaId': { access: PROJECT_MEMBERS, query: () => ({ variant: 'thumbnail' }) },
+  'DELETE /media/:uploadId': { access: { ...PROJECT_MEMBERS, client: 404, team: 404 } },
 };

@@ -9,6 +9,7 @@ import {
   createTestWorkspace,
   listItems,
   readBody,
+  uploadTestFile,
   uploadTestPhoto,
 } from './records.js';
 import { createTestRelease } from './releases.js';
@@ -21,7 +22,7 @@ export async function createScenario(panelOptions) {
   const ticket = await createTestTicket(admin, project, { photoUrls: [photo.url] });
   const inviteFields = { email: createTestEmail(), role: 'client', projectIds: [project.id] };
 
-  const [comment, message, goal, meeting, release, workspace, invite] = await Promise.all([
+  const [comment, message, goal, meeting, release, workspace, invite, upload] = await Promise.all([
     createTestComment(admin, ticket),
     createTestMessage(admin, project),
     createTestGoal(admin, project),
@@ -29,6 +30,7 @@ export async function createScenario(panelOptions) {
     createTestRelease(admin, project),
     createTestWorkspace(admin, 'Internal'),
     readBody(admin.post('/invites').send(inviteFields)),
+    uploadTestFile(admin),
     createTestComment(client, ticket),
   ]);
   const [notification] = await listItems(admin, '/notifications');
@@ -43,6 +45,7 @@ export async function createScenario(panelOptions) {
     releaseId: release.id,
     fileName: release.files[0].name,
     mediaId: photo.url.split('/').at(-1),
+    uploadId: upload.url.split('/').at(-1),
     workspaceId: workspace.id,
     inviteId: invite.id,
     notificationId: notification.id,

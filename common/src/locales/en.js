@@ -34,6 +34,10 @@ export default {
       'This panel has used its {{limit}} GB for files. Deleting old releases or projects makes room.',
     meeting_limit_reached:
       'One person can have at most {{limit}} meetings, counting upcoming ones and the last 30 days. Cancel some, or choose fewer repeats.',
+    storage_limit_reached_non_admin:
+      "There is no room for this in the panel's {{limit}} GB for files. Ask an admin to make room.",
+    upload_limit_reached:
+      'Your unsent files can take up {{limit}} GB at most. Send or remove some. Abandoned ones are cleared after 7 days.',
     not_found: 'This no longer exists, or you have no access to it',
     edit_conflict: 'This was changed while you were editing it',
     project_archived: 'This project is archived and read-only',

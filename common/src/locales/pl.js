@@ -35,6 +35,10 @@ export default {
       'W tym panelu skończyło się miejsce na pliki ({{limit}} GB). Aby je zwolnić, trzeba usunąć stare wydania lub projekty.',
     meeting_limit_reached:
       'Limit spotkań jednej osoby to {{limit}}, wliczając nadchodzące i te z ostatnich 30 dni. Odwołaj część z nich lub zmniejsz liczbę powtórzeń.',
+    storage_limit_reached_non_admin:
+      'W tym panelu brakuje miejsca na pliki ({{limit}} GB). Poproś administratora o zwolnienie miejsca.',
+    upload_limit_reached:
+      'Niewysłane pliki mogą zajmować najwyżej {{limit}} GB. Wyślij lub usuń część z nich. Porzucone znikają po 7 dniach.',
     not_found: 'Ten element już nie istnieje albo nie masz do niego dostępu',
     edit_conflict: 'Te dane zmieniły się w trakcie edycji',
     project_archived: 'Ten projekt jest w archiwum i można go tylko przeglądać',

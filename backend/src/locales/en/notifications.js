@@ -6,6 +6,7 @@ export default {
   status: '{{actor}} set {{ticket}} in {{project}} to {{status}}',
   chat: '{{actor}} wrote in the {{project}} chat',
   release: '{{actor}} published a release in {{project}}',
+  release_updated: '{{actor}} updated the files of a release in {{project}}',
   ticket_due: '{{ticket}} in {{project}} is due {{remainingTime}}',
   goal_due: '{{title}} in {{project}} is due {{remainingTime}}',
   meeting_invited: '{{actor}} invited you to {{title}}',

@@ -7,6 +7,7 @@ export default {
   status: '{{actor}} zmienia status zgłoszenia {{ticket}} w projekcie „{{project}}” na „{{status}}”',
   chat: '{{actor}} pisze na czacie projektu „{{project}}”',
   release: '{{actor}} publikuje wydanie w projekcie „{{project}}”',
+  release_updated: '{{actor}} aktualizuje pliki wydania w projekcie „{{project}}”',
   ticket_due: 'Termin zgłoszenia {{ticket}} w projekcie „{{project}}” mija {{remainingTime}}',
   goal_due: 'Termin celu „{{title}}” w projekcie „{{project}}” mija {{remainingTime}}',
   meeting_invited: '{{actor}} zaprasza Cię na spotkanie „{{title}}”',

@@ -7,6 +7,7 @@ export default {
   status: '{{actor}} переводит заявку {{ticket}} проекта «{{project}}» в статус «{{status}}»',
   chat: '{{actor}} пишет в чате проекта «{{project}}»',
   release: '{{actor}} публикует релиз в проекте «{{project}}»',
+  release_updated: '{{actor}} обновляет файлы релиза в проекте «{{project}}»',
   ticket_due: 'Срок заявки {{ticket}} в проекте «{{project}}» истекает {{remainingTime}}',
   goal_due: 'Срок цели «{{title}}» в проекте «{{project}}» истекает {{remainingTime}}',
   meeting_invited: '{{actor}} приглашает вас на встречу «{{title}}»',
