@@ -2,6 +2,7 @@ import { canCreateMeetings, canEditMeeting, validateMeetingInterval } from '@kwi
 import { difference, uniq, uniqBy } from 'es-toolkit';
 import { v7 as createUuid } from 'uuid';
 import { db, runTransaction } from '../config/database.js';
+import { assertNoEditConflict } from '../domain/editConflicts.js';
 import { computeMeetingEdits, isTimeChanged } from '../domain/meetingEdits.js';
 import { expandSchedule } from '../domain/recurrence.js';
 import * as meetingModel from '../models/meeting.model.js';
@@ -146,7 +147,11 @@ export async function createMeeting(membership, { idempotencyKey, recurrence, sy
   return getVisibleMeeting(membership, meetingId);
 }
 
-export async function updateMeeting(membership, meetingId, { scope, syncToDevice, ...fields }) {
+export async function updateMeeting(
+  membership,
+  meetingId,
+  { scope, syncToDevice, expectedValues, ...fields },
+) {
   const { projectId } = fields;
 
   await runTransaction(async (transaction) => {
@@ -157,6 +162,7 @@ export async function updateMeeting(membership, meetingId, { scope, syncToDevice
     if (fields.participantIds && meeting.participantIds.includes(meeting.organizerId)) {
       fields.participantIds = includeOrganizer(fields.participantIds, meeting.organizerId);
     }
+    assertNoEditConflict(meeting, fields, expectedValues);
 
     const edits = computeMeetingEdits(occurrences, fields, scope);
     const meetingIds = getMeetingIds(edits);

@@ -18,7 +18,7 @@ import {
   checkWithValidator,
 } from './fields.js';
 import { isMediaUrl, validateRawString } from './formats.js';
-import { idempotencyKeyRule, pageRules, projectIdRules } from './shared.validation.js';
+import { addExpectedValuesRule, idempotencyKeyRule, pageRules, projectIdRules } from './shared.validation.js';
 
 function getLinkError(link) {
   if (typeof link !== 'string') return { code: 'invalid_link' };
@@ -60,8 +60,7 @@ export const createReleaseRules = [
 
 export const updateReleaseRules = [
   ...releaseIdRules,
-  checkText(body('title').optional(), TEXT_RULES.title),
-  ...optionalFieldRules,
+  ...addExpectedValuesRule([checkText(body('title').optional(), TEXT_RULES.title), ...optionalFieldRules]),
 ];
 
 export const downloadFileRules = [...releaseIdRules, checkString(param('fileName'))];
