@@ -6,6 +6,8 @@ export class FakeWebSocket {
 
   readyState = 0;
   listenersByType = {};
+  /** Set it to simulate a connection that was lost without a close event. */
+  isDropped = false;
 
   constructor(url) {
     this.url = url;
@@ -27,6 +29,10 @@ export class FakeWebSocket {
 
   emitFrame(frame) {
     this.listenersByType.message?.({ data: JSON.stringify(frame) });
+  }
+
+  send() {
+    if (!this.isDropped) this.emitFrame({ event: 'pong', payload: {} });
   }
 
   close(code) {

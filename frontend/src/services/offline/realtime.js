@@ -1,4 +1,4 @@
-import { SOCKET_CLOSE_CODES } from '@kwitek/common';
+import { SOCKET_CLOSE_CODES, SOCKET_EVENTS } from '@kwitek/common';
 import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import { noop, random } from 'es-toolkit';
 import ReconnectingWebSocket from 'reconnecting-websocket';
@@ -15,9 +15,10 @@ import {
 } from '../../store/appEvents';
 import { connectivityChanged, selectIsOffline } from '../../store/appStatus.slice';
 import { selectToken } from '../../store/auth/session.slice';
+import { startHeartbeat } from './socketHeartbeat';
 
-// React Native's WebSocket has no heartbeat, so a connection that is lost in the background or on a change
-// of network may emit no close event. The socket is therefore replaced after each of these actions.
+// A connection that is lost in the background or on a change of network may emit no close event. The socket is
+// replaced after each of these actions, because the heartbeat would take most of a minute to notice.
 const isReconnectTrigger = isAnyOf(
   appStarted,
   appForegrounded,
@@ -39,11 +40,16 @@ function openSocket({ apiUrl, token, dispatch }) {
   });
 
   socket.onopen = () => dispatch(connectionRestored());
-  socket.onmessage = ({ data }) => dispatch(socketEventReceived(JSON.parse(data)));
+  socket.onmessage = ({ data }) => {
+    const frame = JSON.parse(data);
+    if (frame.event !== SOCKET_EVENTS.pong) dispatch(socketEventReceived(frame));
+  };
   socket.onclose = ({ code }) =>
     dispatch(code === SOCKET_CLOSE_CODES.sessionEnded ? tokenRejected({ token }) : connectionFailed());
+  const stopHeartbeat = startHeartbeat(socket);
 
   return () => {
+    stopHeartbeat();
     Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
     socket.close();
   };
