@@ -4,8 +4,8 @@ import { createHttpClient } from './httpClient.js';
 import { createTestProject, createTestTicket, readBody } from './records.js';
 
 /** Signs up an admin with a project and a ticket. */
-export async function createDeployedPanel(server) {
-  const credentials = { email: 'olga@example.com', password: randomUUID() };
+export async function createDeployedPanel(server, email = 'olga@example.com') {
+  const credentials = { email, password: randomUUID() };
   const { token } = await readBody(createHttpClient(server.url).post('/auth/signup').send(credentials));
   const admin = { ...credentials, token, ...createHttpClient(server.url, token) };
   const project = await createTestProject(admin);
