@@ -6,13 +6,15 @@ function defineTemplate(type, setting, mailPolicy, target) {
  * - `setting` is the user's switch for every template of that `type`.
  * - `mailPolicy` is `digest`, `immediate` or `never`. A moved or cancelled meeting is mailed immediately,
  *   because a closed app may still hold an alarm for the old time.
- * - `target` is what a tap opens. It is `calendar` where the reader can no longer open the meeting.
+ * - `target` is what a tap opens. It is `calendar` where the reader can no longer open the meeting, or
+ *   where several records are concerned.
  */
 export const NOTIFICATION_TEMPLATES = {
   ticket_new: defineTemplate('ticket_new', 'ticketNew', 'digest', 'ticket'),
   comment: defineTemplate('comment', 'comments', 'digest', 'ticket'),
   internal_note: defineTemplate('comment', 'comments', 'digest', 'ticket'),
   assigned: defineTemplate('assigned', 'assigned', 'digest', 'ticket'),
+  handover: defineTemplate('assigned', 'assigned', 'digest', 'calendar'),
   status: defineTemplate('status', 'statusChanges', 'digest', 'ticket'),
   chat: defineTemplate('chat', 'chat', 'digest', 'chat'),
   ticket_due: defineTemplate('deadline', 'deadlines', 'digest', 'ticket'),

@@ -1,3 +1,4 @@
+import * as accountDeletionService from '../services/accountDeletion.service.js';
 import * as authService from '../services/auth.service.js';
 import * as passwordService from '../services/password.service.js';
 
@@ -20,5 +21,10 @@ export async function requestPasswordReset({ input }, response) {
 
 export async function confirmPasswordReset({ input }, response) {
   await passwordService.confirmPasswordReset(input);
+  response.status(204).end();
+}
+
+export async function deleteAccountWithoutPanel({ input }, response) {
+  await accountDeletionService.deleteAccountWithoutPanel(input);
   response.status(204).end();
 }

@@ -1,4 +1,5 @@
 import * as memberService from '../services/member.service.js';
+import * as ownMembershipService from '../services/ownMembership.service.js';
 
 export async function listMembers({ membership, input }, response) {
   response.json(await memberService.listMembers(membership, input));
@@ -10,6 +11,11 @@ export async function updateMember({ membership, input }, response) {
 }
 
 export async function removeMember({ membership, input }, response) {
-  await memberService.removeMember(membership, input.userId);
+  await memberService.removeMember(membership, input.userId, input);
+  response.status(204).end();
+}
+
+export async function leavePanel({ membership, input }, response) {
+  await ownMembershipService.leavePanel(membership, input);
   response.status(204).end();
 }

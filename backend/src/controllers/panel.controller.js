@@ -1,3 +1,4 @@
+import * as ownMembershipService from '../services/ownMembership.service.js';
 import * as panelService from '../services/panel.service.js';
 
 export async function getPanel({ membership }, response) {
@@ -6,4 +7,8 @@ export async function getPanel({ membership }, response) {
 
 export async function updatePanel({ membership, input }, response) {
   response.json(await panelService.updatePanel(membership, input));
+}
+
+export async function createPanel({ membership, input }, response) {
+  response.status(201).json(await ownMembershipService.createOwnPanel(membership, input));
 }

@@ -2,6 +2,7 @@ import { Cron } from 'croner';
 import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { enqueueDueDigests } from '../services/digest.service.js';
+import { deleteExpiredMailReservations } from '../services/mailQuota.service.js';
 import { deleteExpiredUploads } from '../services/media.service.js';
 import { sendDueReminders } from '../services/reminder.service.js';
 import { pruneOldRecords } from '../services/retention.service.js';
@@ -17,6 +18,7 @@ const SCHEDULES = [
   { pattern: '* * * * *', runTask: releaseAbandonedJobs },
   { pattern: '0 * * * *', runTask: deleteExpiredUploads },
   { pattern: '30 * * * *', runTask: pruneOldRecords },
+  { pattern: '30 * * * *', runTask: deleteExpiredMailReservations },
 ];
 
 function startSchedule({ pattern, runTask }) {

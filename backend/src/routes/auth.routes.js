@@ -16,5 +16,6 @@ router.post('/auth/login', parseInput(signInRules), controller.signIn);
 router.post('/auth/invite/accept', parseInput(acceptInviteRules), controller.acceptInvite);
 router.post('/auth/reset/request', parseInput(requestResetRules), controller.requestPasswordReset);
 router.post('/auth/reset/confirm', parseInput(confirmResetRules), controller.confirmPasswordReset);
+router.post('/auth/account/delete', parseInput(signInRules), controller.deleteAccountWithoutPanel);
 
 export default router;

@@ -1,10 +1,13 @@
 import { isSameName } from '@kwitek/common';
+import { db } from '../config/database.js';
+import { toMediaId } from '../media/urls.js';
+import * as mediaModel from '../models/media.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
+import * as removalModel from '../models/removal.model.js';
 import * as userModel from '../models/user.model.js';
-import { assertValidField } from '../utils/errors.js';
-import { replaceAvatar } from './attachment.service.js';
-import { runWithConfirmedPassword } from './credentials.service.js';
+import { ApiError, assertValidField } from '../utils/errors.js';
+import { runWithConfirmedPassword, runWithVerifiedUser } from './credentials.service.js';
 import { publishUserChange } from './event.service.js';
 import { lockPanelAndProjects } from './lock.service.js';
 import { removeMembership } from './member.service.js';
@@ -16,6 +19,13 @@ async function deletePanel(transaction, panelId) {
 
   // A member who is signed in to another panel still lists this one and holds its meetings.
   for (const { userId } of members) await publishUserChange(transaction, 'account', userId);
+}
+
+async function erasePersonalData(transaction, userId) {
+  const user = await userModel.findUser(transaction, userId);
+  if (user.avatarUrl) await mediaModel.deleteMedia(transaction, [toMediaId(user.avatarUrl)]);
+  await removalModel.deleteRemoval(transaction, userId);
+  await userModel.anonymizeUser(transaction, user);
 }
 
 /** Also deletes the panel that the user owns, whichever panel they are signed in to. */
@@ -33,8 +43,20 @@ export function deleteAccount(membership, { password, confirmName }) {
       else await removeMembership(transaction, { panelId, userId });
     }
 
-    const user = await userModel.findUser(transaction, userId);
-    await replaceAvatar(transaction, membership, { avatarUrl: null, previousAvatarUrl: user.avatarUrl });
-    await userModel.anonymizeUser(transaction, user);
+    await erasePersonalData(transaction, userId);
   });
+}
+
+/** Such an account cannot sign in, so it has no token for `deleteAccount`. */
+export async function deleteAccountWithoutPanel({ email, password }) {
+  const credentials = await userModel.findCredentials(db, { email });
+
+  await runWithVerifiedUser(
+    { credentials, password, errorCode: 'invalid_credentials' },
+    async (transaction, userId) => {
+      if (await memberModel.findLastUsedMembership(transaction, userId))
+        throw new ApiError('account_has_panel');
+      await erasePersonalData(transaction, userId);
+    },
+  );
 }

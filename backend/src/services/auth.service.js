@@ -1,6 +1,7 @@
 import { validatePassword } from '@kwitek/common';
 import { db } from '../config/database.js';
 import * as memberModel from '../models/member.model.js';
+import * as removalModel from '../models/removal.model.js';
 import * as userModel from '../models/user.model.js';
 import { ApiError, assertNoFieldError, assertValidField } from '../utils/errors.js';
 import { runWithNewUser, runWithVerifiedUser } from './credentials.service.js';
@@ -34,7 +35,9 @@ export async function signIn({ email, password }) {
     { credentials, password, errorCode: 'invalid_credentials' },
     async (transaction, userId) => {
       const membership = await memberModel.findLastUsedMembership(transaction, userId);
-      if (!membership) throw new ApiError('no_panel');
+      if (!membership) {
+        throw new ApiError('no_panel', await removalModel.findRemovalOfUser(transaction, userId));
+      }
       return startSession(transaction, membership);
     },
   );

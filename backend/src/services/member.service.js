@@ -6,10 +6,12 @@ import * as inviteModel from '../models/invite.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
 import * as projectModel from '../models/project.model.js';
+import * as removalModel from '../models/removal.model.js';
 import { ApiError, assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/pagination.js';
 import { applyAccessChange, assertProjectVisible } from './access.service.js';
 import { publishChange, publishUserChange } from './event.service.js';
+import { transferWork } from './handover.service.js';
 import { lockPanel, lockPanelAndProjects } from './lock.service.js';
 import { assertWithinPlan } from './plan.service.js';
 
@@ -58,6 +60,7 @@ export async function assertProjectsAcceptClients(transaction, membership, proje
 }
 
 export async function addMembership(transaction, member) {
+  await removalModel.deleteRemoval(transaction, member.userId);
   await memberModel.insertMembership(transaction, member);
   await memberModel.replaceMemberProjects(transaction, member, member.projectIds);
   await publishMemberChange(transaction, member);
@@ -65,14 +68,18 @@ export async function addMembership(transaction, member) {
 }
 
 /** Foreign keys delete the member's sessions, project grants and notifications in this panel. */
-export async function removeMembership(transaction, { panelId, userId }) {
-  const member = await lockMember(transaction, { panelId, userId });
+async function deleteLockedMember(transaction, member) {
   assertAllowed(!member.isOwner);
 
   await memberModel.deleteMembership(transaction, member);
   await revokePreviousAccess(transaction, member);
   await publishMemberChange(transaction, member);
-  await publishUserChange(transaction, 'account', userId);
+  await publishUserChange(transaction, 'account', member.userId);
+}
+
+/** Ends a membership at its user's own request. */
+export async function removeMembership(transaction, { panelId, userId }) {
+  await deleteLockedMember(transaction, await lockMember(transaction, { panelId, userId }));
 }
 
 export async function listMembers(membership, { projectId }) {
@@ -105,10 +112,14 @@ export async function updateMember(membership, userId, { expectedValues, ...fiel
   return getVisibleMember(membership, userId);
 }
 
-export async function removeMember(membership, userId) {
+export async function removeMember(membership, userId, { successorId }) {
   await runTransaction(async (transaction) => {
     await lockPanel(transaction, membership);
     await assertCanManageMember(transaction, membership, userId);
-    await removeMembership(transaction, { panelId: membership.panelId, userId });
+    const member = await lockMember(transaction, { panelId: membership.panelId, userId });
+
+    if (successorId) await transferWork(transaction, membership, member, successorId);
+    await removalModel.saveRemoval(transaction, member);
+    await deleteLockedMember(transaction, member);
   });
 }

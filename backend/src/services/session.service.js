@@ -5,6 +5,7 @@ import jwt from 'jsonwebtoken';
 import { db, runTransaction } from '../config/database.js';
 import { getEnvironment } from '../config/environment.js';
 import * as memberModel from '../models/member.model.js';
+import * as removalModel from '../models/removal.model.js';
 import * as sessionModel from '../models/session.model.js';
 import * as userModel from '../models/user.model.js';
 import { ApiError, requireRecord } from '../utils/errors.js';
@@ -41,9 +42,13 @@ export async function createSession(transaction, { panelId, userId, replacedSess
 /** Returns `{id, panelId, userId, role, projectIds, sessionId}`. */
 export async function getMembershipByToken(token) {
   const [, claims] = attempt(() => jwt.verify(token, getSigningKey(), { algorithms: ['HS256'] }));
-  const session = claims && (await sessionModel.findSessionMembership(db, claims.sessionId));
+  if (!claims) throw new ApiError('unauthenticated');
+
+  const session = await sessionModel.findSessionMembership(db, claims.sessionId);
   const now = new Date();
-  if (!session || session.lastUsedAt < getExpiryCutoff(now)) throw new ApiError('unauthenticated');
+  if (!session || session.lastUsedAt < getExpiryCutoff(now)) {
+    throw new ApiError('unauthenticated', await removalModel.findRemovalOfSession(db, claims.sessionId));
+  }
 
   const { lastUsedAt, replacedSessionId, ...membership } = session;
   if (replacedSessionId) await completePanelSwitch(membership, replacedSessionId);

@@ -21,6 +21,8 @@ const STATUS_BY_CODE = {
   edit_conflict: 409,
   email_taken: 409,
   already_member: 409,
+  already_owner: 409,
+  account_has_panel: 409,
   workspace_not_empty: 409,
   last_workspace: 409,
   file_too_large: 413,

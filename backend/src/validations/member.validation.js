@@ -7,9 +7,12 @@ const MAX_PROJECT_COUNT = 1000;
 
 export const projectIdsRule = checkIds(allowNull(body('projectIds')), MAX_PROJECT_COUNT);
 
-export const userIdRules = [checkId(param('userId'))];
+const userIdRules = [checkId(param('userId'))];
+
 export const listMembersRules = [checkId(query('projectId').optional())];
 export const updateMemberRules = [
   ...userIdRules,
   ...addExpectedValuesRule([checkEnum(body('role').optional(), ROLES), projectIdsRule]),
 ];
+export const removeMemberRules = [...userIdRules, checkId(query('successorId').optional())];
+export const leavePanelRules = [checkId(query('panelId').optional())];

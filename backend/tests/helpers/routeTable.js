@@ -58,6 +58,10 @@ export const ROUTE_TABLE = {
     access: mapValues(PUBLIC, () => 403),
     body: ({ team }) => ({ email: team.email, code: '123456', password }),
   },
+  'POST /auth/account/delete': {
+    access: mapValues(PUBLIC, () => 409),
+    body: ({ team }) => ({ email: team.email, password }),
+  },
   'POST /auth/switch-panel': {
     access: { ...MEMBERS, otherAdmin: 404 },
     body: ({ panelId }) => ({ panelId }),
@@ -76,6 +80,11 @@ export const ROUTE_TABLE = {
   'PATCH /me/notification-settings': { access: MEMBERS, body: () => ({ chat: false, emailDigest: false }) },
   'GET /me/meetings': { access: MEMBERS },
 
+  'POST /panels': { access: { ...MEMBERS, admin: 409, otherAdmin: 409 }, body: () => ({ name: 'Agency' }) },
+  'DELETE /me/membership': {
+    access: { ...MEMBERS, admin: 403, otherAdmin: 403 },
+    query: () => ({ panelId: undefined }),
+  },
   'GET /panel': { access: MEMBERS },
   'PATCH /panel': { access: ADMINS, body: () => ({ name: 'Agency' }) },
   'GET /members': { access: MEMBERS, query: () => ({ projectId: undefined }) },

@@ -14,8 +14,11 @@ export default {
     wrong_password: 'Wrong password',
     account_password_required: 'The invited address already has an account. Enter its current password.',
     unauthenticated: 'Sign in again to continue',
+    unauthenticated_removed: 'You were removed from “{{panelName}}”',
     not_allowed: 'Not allowed',
     no_panel: 'This account is no longer in any panel. Use an invite code, or create your own panel.',
+    no_panel_removed:
+      'You were removed from “{{panelName}}” and have no other panel. Use an invite code, or create your own.',
     invite_invalid: 'This invite code is not valid',
     invite_invalid_unknown: 'No invite has this code. Check it for typos, or paste it from the e-mail.',
     invite_invalid_used:
@@ -43,6 +46,8 @@ export default {
     project_archived: 'This project is archived and read-only',
     email_taken: 'An account with this e-mail already exists',
     already_member: 'This person is already in the panel',
+    already_owner: 'You already have a panel of your own',
+    account_has_panel: 'This account is in a panel. Sign in, and delete it in Settings.',
     workspace_not_empty: 'Move or delete the projects in this workspace first',
     last_workspace: 'You need at least one workspace',
     file_too_large: 'Files can be at most {{limit}} MB',

@@ -14,8 +14,11 @@ export default {
     wrong_password: 'Nieprawidłowe hasło',
     account_password_required: 'Konto z adresem z zaproszenia już istnieje. Wpisz swoje obecne hasło.',
     unauthenticated: 'Zaloguj się ponownie, aby kontynuować',
+    unauthenticated_removed: 'Usunięto Cię z panelu „{{panelName}}”',
     not_allowed: 'Brak uprawnień',
     no_panel: 'To konto nie należy już do żadnego panelu. Użyj kodu zaproszenia albo utwórz własny panel.',
+    no_panel_removed:
+      'Usunięto Cię z panelu „{{panelName}}” i nie masz żadnego innego. Użyj kodu zaproszenia albo utwórz własny.',
     invite_invalid: 'Ten kod zaproszenia jest nieprawidłowy',
     invite_invalid_unknown:
       'Nie ma zaproszenia z takim kodem. Sprawdź, czy nie ma literówki, albo wklej kod z e-maila.',
@@ -44,6 +47,8 @@ export default {
     project_archived: 'Ten projekt jest w archiwum i można go tylko przeglądać',
     email_taken: 'Konto z tym adresem e-mail już istnieje',
     already_member: 'Ta osoba jest już w panelu',
+    already_owner: 'Masz już własny panel',
+    account_has_panel: 'To konto należy do panelu. Zaloguj się i usuń je w ustawieniach.',
     workspace_not_empty: 'Najpierw przenieś lub usuń projekty z tego obszaru',
     last_workspace: 'Potrzebny jest co najmniej jeden obszar roboczy',
     file_too_large: 'Plik może mieć najwyżej {{limit}} MB',

@@ -3,6 +3,7 @@ export default {
   comment: '{{actor}} commented on {{ticket}} in {{project}}',
   internal_note: '{{actor}} left an internal note on {{ticket}} in {{project}}',
   assigned: '{{actor}} assigned {{ticket}} in {{project}} to you',
+  handover: '{{actor}} handed you a former colleague’s open tickets and upcoming meetings',
   status: '{{actor}} set {{ticket}} in {{project}} to {{status}}',
   chat: '{{actor}} wrote in the {{project}} chat',
   release: '{{actor}} published a release in {{project}}',

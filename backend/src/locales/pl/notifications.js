@@ -4,6 +4,7 @@ export default {
   comment: '{{actor}} komentuje zgłoszenie {{ticket}} w projekcie „{{project}}”',
   internal_note: '{{actor}} dodaje notatkę wewnętrzną do zgłoszenia {{ticket}} w projekcie „{{project}}”',
   assigned: '{{actor}} przypisuje Ci zgłoszenie {{ticket}} w projekcie „{{project}}”',
+  handover: '{{actor}} przekazuje Ci otwarte zgłoszenia i nadchodzące spotkania osoby usuniętej z zespołu',
   status: '{{actor}} zmienia status zgłoszenia {{ticket}} w projekcie „{{project}}” na „{{status}}”',
   chat: '{{actor}} pisze na czacie projektu „{{project}}”',
   release: '{{actor}} publikuje wydanie w projekcie „{{project}}”',

@@ -4,6 +4,7 @@ export default {
   comment: '{{actor}} комментирует заявку {{ticket}} в проекте «{{project}}»',
   internal_note: '{{actor}} оставляет внутреннюю заметку к заявке {{ticket}} в проекте «{{project}}»',
   assigned: '{{actor}} назначает вам заявку {{ticket}} в проекте «{{project}}»',
+  handover: '{{actor}} передаёт вам открытые заявки и предстоящие встречи бывшего участника команды',
   status: '{{actor}} переводит заявку {{ticket}} проекта «{{project}}» в статус «{{status}}»',
   chat: '{{actor}} пишет в чате проекта «{{project}}»',
   release: '{{actor}} публикует релиз в проекте «{{project}}»',
