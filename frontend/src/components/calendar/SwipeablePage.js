@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -16,18 +16,19 @@ export default function SwipeablePage({ onSwipe, children }) {
   const translateX = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
 
-  const panGesture = Gesture.Pan()
-    .activeOffsetX(ACTIVATION_RANGE)
-    .failOffsetY(ACTIVATION_RANGE)
-    .onUpdate(({ translationX }) => translateX.set(translationX))
-    .onEnd(({ translationX, velocityX }, isCompleted) => {
+  const panGesture = usePanGesture({
+    activeOffsetX: ACTIVATION_RANGE,
+    failOffsetY: ACTIVATION_RANGE,
+    onUpdate: ({ translationX }) => translateX.set(translationX),
+    onDeactivate: ({ translationX, velocityX, canceled }) => {
       const projectedDistance = translationX + velocityX * FLING_SECONDS;
-      const isSwipe = isCompleted && Math.abs(projectedDistance) >= SWIPE_DISTANCE;
+      const isSwipe = !canceled && Math.abs(projectedDistance) >= SWIPE_DISTANCE;
       const direction = isSwipe ? -Math.sign(projectedDistance) : 0;
 
       translateX.set(withTiming(-direction * width));
       if (isSwipe) scheduleOnRN(onSwipe, direction);
-    });
+    },
+  });
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">

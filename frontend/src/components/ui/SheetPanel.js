@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   Easing,
   FadeIn,
@@ -10,13 +10,14 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { getTint, theme } from '../../constants/theme';
 import AppText from './AppText';
 
 const INITIAL_OFFSET = 240;
 const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 const DISMISS_DISTANCE = 80;
-const DISMISS_VELOCITY = 800;
+const FLING_SECONDS = 0.1;
 
 /** The visible part of a BottomSheet. Dragging its handle or title downwards closes it. */
 export default function SheetPanel({ title, header, footer, contentStyle, onClose, children }) {
@@ -29,13 +30,15 @@ export default function SheetPanel({ title, header, footer, contentStyle, onClos
     verticalOffset.set(withTiming(0, SLIDE_TIMING));
   }, [verticalOffset]);
 
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .onUpdate(({ translationY }) => verticalOffset.set(Math.max(translationY, 0)))
-    .onEnd(({ translationY, velocityY }) => {
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) onClose();
+  const dragGesture = usePanGesture({
+    testID: 'sheet-drag',
+    onUpdate: ({ translationY }) => verticalOffset.set(Math.max(translationY, 0)),
+    onDeactivate: ({ translationY, velocityY, canceled }) => {
+      const projectedDistance = translationY + velocityY * FLING_SECONDS;
+      if (!canceled && projectedDistance > DISMISS_DISTANCE) scheduleOnRN(onClose);
       else verticalOffset.set(withTiming(0, SLIDE_TIMING));
-    });
+    },
+  });
 
   return (
     <Animated.View
