@@ -1,7 +1,8 @@
 import { isSameName } from '@kwitek/common';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { theme } from '../../constants/theme';
 import { runAction } from '../../utils/runAction';
 import Button from './Button';
@@ -27,9 +28,12 @@ export default function ConfirmDialogForm({
   const scrollViewRef = useRef(null);
   const isNameRequired = Boolean(expectedName);
 
-  // The keyboard shrinks the dialog, whose input is at the end of its content.
+  // The keyboard shrinks the dialog, whose input is at the end of its content. On Android, React Native's
+  // own `keyboardDidShow` does not wait for the end of the animation.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollViewRef.current?.scrollToEnd());
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scrollViewRef.current?.scrollToEnd(),
+    );
     return () => subscription.remove();
   }, []);
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,23 +7,27 @@ import Screen from './Screen';
 
 // Distance from the caret to the keyboard: the input's lower padding and one line of error text.
 const CARET_OFFSET = 56;
-const FOOTER_HEIGHT = theme.sizes.control + 2 * theme.spacing.md;
 
 /** Scrolls the focused field above the keyboard, and keeps `footer` directly on top of the keyboard. */
 export default function FormScreen({ header, footer, contentStyle, children }) {
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
-        bottomOffset={CARET_OFFSET + (footer ? FOOTER_HEIGHT : 0)}
+        bottomOffset={CARET_OFFSET + (footer ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentStyle]}
       >
         {children}
       </KeyboardAwareScrollView>
       {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={styles.footer}
+        >
           {footer}
         </KeyboardStickyView>
       )}
