@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDateFormat } from '../../hooks/useDateFormat';
 import { useServices } from '../../hooks/useServices';
 import BottomSheet from './BottomSheet';
 import Button from './Button';
@@ -7,6 +8,7 @@ import Button from './Button';
 export default function DateTimeSheet({ title, initialValue, mode, minimumDate, onChange, onClose }) {
   const { t, i18n } = useTranslation();
   const { dateTimePicker } = useServices();
+  const { uses24HourClock } = useDateFormat();
   const [value, setValue] = useState(initialValue);
 
   function confirmValue() {
@@ -24,7 +26,8 @@ export default function DateTimeSheet({ title, initialValue, mode, minimumDate, 
         value={value}
         mode={mode}
         minimumDate={minimumDate}
-        locale={i18n.language}
+        language={i18n.language}
+        uses24HourClock={uses24HourClock}
         onChange={setValue}
       />
     </BottomSheet>

@@ -22,13 +22,14 @@ async function openDialog({ value, mode = 'datetime', minimumDate }) {
   return date && openAndroidDialog({ value: date, mode: 'time' });
 }
 
-function InlinePicker({ value, mode = 'datetime', minimumDate, locale, onChange }) {
+function InlinePicker({ value, mode = 'datetime', minimumDate, language, uses24HourClock, onChange }) {
   return (
     <DateTimePicker
       value={value}
       mode={mode}
       minimumDate={minimumDate}
-      locale={locale}
+      // `is24Hour` is for Android only. iOS reads the hour cycle from a keyword of the locale identifier.
+      locale={`${language}@hours=${uses24HourClock ? 'h23' : 'h12'}`}
       display={mode === 'time' ? 'spinner' : 'inline'}
       themeVariant="dark"
       accentColor={theme.colors.accent}
