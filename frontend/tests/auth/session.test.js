@@ -44,6 +44,25 @@ describe('start', () => {
     expect(listRevokedTokens()).toEqual([TEST_TOKEN]);
   });
 
+  test('clears the image cache that an earlier session left', async () => {
+    const { store, restartApp } = await startApp();
+    await signOutUser(store);
+    const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockClear();
+
+    await restartApp();
+
+    expect(clearDiskCache).toHaveBeenCalledTimes(1);
+  });
+
+  test("keeps a signed-in user's image cache", async () => {
+    const { restartApp } = await startApp();
+    const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockClear();
+
+    await restartApp();
+
+    expect(clearDiskCache).not.toHaveBeenCalled();
+  });
+
   test('is signed out if the secure store is unreadable', async () => {
     const services = createFakeServices();
     const { restartApp } = await startApp({ services });
@@ -56,6 +75,15 @@ describe('start', () => {
 });
 
 describe('sign-out', () => {
+  test('revokes a token that the keychain refuses to delete', async () => {
+    const { store, services } = await startApp();
+    jest.spyOn(services.secureStorage, 'removeItem').mockRejectedValueOnce(new Error('Keychain is locked'));
+
+    await signOutUser(store);
+
+    expect(listRevokedTokens()).toEqual([TEST_TOKEN]);
+  });
+
   test('deletes and revokes the token', async () => {
     const { store, services } = await startApp();
 

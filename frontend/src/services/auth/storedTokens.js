@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 const TOKEN_KEY = 'kwitek.token';
 const REVOCATION_QUEUE_KEY = 'kwitek.retiredTokens';
 
@@ -9,8 +11,9 @@ export function writeToken(secureStorage, token) {
   return secureStorage.setItem(TOKEN_KEY, token);
 }
 
+/** If the iOS keychain refuses, `restoreSession` deletes the token at the next start. */
 export function deleteToken(secureStorage) {
-  return secureStorage.removeItem(TOKEN_KEY);
+  return secureStorage.removeItem(TOKEN_KEY).catch(noop);
 }
 
 /** Lists the tokens that the app no longer uses and the server has not revoked yet. */

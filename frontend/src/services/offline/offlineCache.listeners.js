@@ -2,8 +2,8 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { isSubset } from 'es-toolkit';
 import { Image } from 'expo-image';
 import { api } from '../../api/baseApi';
-import { isSessionEnd, signedIn } from '../../store/appEvents';
-import { accountReceived, selectMembership } from '../../store/auth/session.slice';
+import { appStarted, isSessionEnd, signedIn } from '../../store/appEvents';
+import { accountReceived, selectMembership, selectUserId } from '../../store/auth/session.slice';
 import { clearCache, expireCache, storeCache } from './offlineCache';
 
 const CACHE_WRITE_DELAY_MS = 1000;
@@ -19,6 +19,11 @@ function isAccessReduced(action, state, previousState) {
 
 function isCacheChanged(action, state, previousState) {
   return state[api.reducerPath].queries !== previousState[api.reducerPath].queries;
+}
+
+/** expo-image clears nothing on Android without an activity, as when a session ends in the background task. */
+function isStartWithoutAccount(action, state) {
+  return appStarted.match(action) && selectUserId(state) === null;
 }
 
 function clearImageCaches() {
@@ -38,6 +43,7 @@ export function registerOfflineCacheListeners(startListening) {
     effect: (action, { dispatch }) => dispatch(clearCache()),
   });
   startListening({ matcher: isSessionEnd, effect: clearImageCaches });
+  startListening({ predicate: isStartWithoutAccount, effect: clearImageCaches });
   startListening({ predicate: isAccessReduced, effect: (action, { dispatch }) => dispatch(expireCache()) });
   startListening({ predicate: isCacheChanged, effect: scheduleCacheWrite });
 }
