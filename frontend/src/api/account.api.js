@@ -36,9 +36,6 @@ export const accountApi = api.injectEndpoints({
         }
       },
     }),
-    changePassword: build.mutation({
-      query: (data) => ({ method: 'PUT', url: '/me/password', data }),
-    }),
     getNotificationSettings: build.query({
       query: () => ({ url: '/me/notification-settings' }),
       providesTags: ['NotificationSettings'],
@@ -58,7 +55,6 @@ export const accountApi = api.injectEndpoints({
 export const {
   useGetAccountQuery,
   useUpdateAccountMutation,
-  useChangePasswordMutation,
   useGetNotificationSettingsQuery,
   useUpdateNotificationSettingsMutation,
 } = accountApi;

@@ -19,3 +19,8 @@ export function getResponseError(status, body) {
 export function isTemporaryError({ status }) {
   return status === null || status === 401 || status === 429 || status >= 500;
 }
+
+/** Returns whether the server may have applied the failed request. */
+export function isUnconfirmedError({ status, isUnsent = false }) {
+  return !isUnsent && (status === null || status >= 500);
+}

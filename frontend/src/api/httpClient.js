@@ -32,7 +32,9 @@ export function unwrapResponse({ status, body, token }) {
 export function sendRequest({ method = 'GET', token: requestToken, ...config }) {
   return async (dispatch, getState, { apiUrl }) => {
     // Reads are always attempted, because `connectivity` is not kept current during a background task.
-    if (method !== 'GET' && selectIsOffline(getState())) throw createClientError('offline');
+    if (method !== 'GET' && selectIsOffline(getState())) {
+      throw { ...createClientError('offline'), isUnsent: true };
+    }
 
     const token = requestToken ?? selectToken(getState());
     const { status, data } = await httpClient

@@ -20,6 +20,8 @@ export function createRootReducer() {
     offlineQueue: persistSlice('offlineQueue', offlineQueueReducer),
     preferences: persistSlice('preferences', preferencesReducer),
     // The token is stored in `secureStorage` only.
-    session: persistSlice('session', sessionReducer, { whitelist: ['account', 'expiredEmail'] }),
+    session: persistSlice('session', sessionReducer, {
+      whitelist: ['account', 'expiredEmail', 'isDeletionUnconfirmed'],
+    }),
   });
 }

@@ -32,6 +32,32 @@ test('requests a code for the address typed on Sign in', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'PasswordResetConfirm', params: { email: EMAIL } });
 });
 
+test('opens the code screen without replacing a code that the user already has', async () => {
+  await renderAuthScreen('PasswordResetRequest', { email: ' Olga@Example.com ' });
+
+  await pressButton('I already have a code');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'PasswordResetConfirm', params: { email: EMAIL } });
+  expect(listRequests('POST', '/auth/reset/request')).toEqual([]);
+});
+
+test('says how long the pause after too many codes lasts', async () => {
+  mockApi.onPost('/auth/reset/request').reply(429, { code: 'rate_limited', reason: 'codes', retryAfterMinutes: 40 });
+  await renderAuthScreen('PasswordResetRequest', { email: EMAIL });
+
+  await pressButton('Send code');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/a new one in 40 min/);
+});
+
+test('names the limit of wrong attempts', async () => {
+  mockApi.onPost('/auth/reset/confirm').reply(403, { code: 'reset_code_invalid', reason: 'attempts', limit: 5 });
+
+  await submitNewPassword();
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^After 5 wrong attempts/);
+});
+
 test.each(['481 902', ' 481-902\n', 'Code: 481902', '４８１９０２', '4819027'])(
   'extracts six digits from %j',
   async (text) => {

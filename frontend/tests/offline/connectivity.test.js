@@ -54,6 +54,7 @@ test('rejects a write while offline without sending it', async () => {
   await expect(store.dispatch(sendRequest(CREATE_REQUEST))).rejects.toEqual({
     status: null,
     code: 'offline',
+    isUnsent: true,
   });
 
   expect(listRequests('POST', '/tickets')).toEqual([]);

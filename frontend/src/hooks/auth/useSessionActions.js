@@ -2,6 +2,12 @@ import { bindActionCreators } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import {
+  changePassword,
+  resumePasswordChange,
+  resumePasswordReset,
+  resumeSignUp,
+} from '../../services/auth/password.thunks';
+import {
   acceptInvite,
   deleteAccount,
   signIn,
@@ -10,7 +16,18 @@ import {
   switchPanel,
 } from '../../services/auth/session.thunks';
 
-const SESSION_THUNKS = { acceptInvite, deleteAccount, signIn, signOut, signUp, switchPanel };
+const SESSION_THUNKS = {
+  changePassword,
+  resumePasswordChange,
+  resumePasswordReset,
+  resumeSignUp,
+  acceptInvite,
+  deleteAccount,
+  signIn,
+  signOut,
+  signUp,
+  switchPanel,
+};
 
 /** Each action returns a promise that rejects with an API error. */
 export function useSessionActions() {

@@ -1,62 +1,48 @@
-import { RESET_CODE_LIFETIME_MINUTES } from '@kwitek/common';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useConfirmPasswordResetMutation, useRequestPasswordResetMutation } from '../../api/auth.api';
-import AuthScreen from '../../components/auth/AuthScreen';
+import EmailCodeScreen from '../../components/auth/EmailCodeScreen';
 import NewPasswordInput from '../../components/auth/NewPasswordInput';
-import ResetCodeInput from '../../components/auth/ResetCodeInput';
 import SubmitButton from '../../components/auth/SubmitButton';
-import Button from '../../components/ui/Button';
+import { useResumableRequest } from '../../hooks/auth/useResumableRequest';
+import { useSessionActions } from '../../hooks/auth/useSessionActions';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { runAction } from '../../utils/runAction';
 import { showToast } from '../../utils/toast';
 
 export default function PasswordResetConfirmScreen({ navigation, route }) {
   const { email } = route.params;
   const { t } = useTranslation();
-  const [requestPasswordReset, { isLoading: isResending }] = useRequestPasswordResetMutation();
+  const [requestPasswordReset] = useRequestPasswordResetMutation();
   const [confirmPasswordReset] = useConfirmPasswordResetMutation();
+  const { resumePasswordReset } = useSessionActions();
   const form = useForm({ defaultValues: { code: '', password: '' } });
-  const { submitForm, isSubmitting } = useFormSubmit(
-    form,
-    (values) => confirmPasswordReset({ email, ...values }).unwrap(),
-    {
-      onSuccess: returnToSignIn,
-      fieldByErrorCode: { reset_code_invalid: 'code' },
-    },
+  const sendReset = useResumableRequest(
+    (fields) => confirmPasswordReset(fields).unwrap(),
+    resumePasswordReset,
   );
+  const { submitForm, isSubmitting } = useFormSubmit(form, (values) => sendReset({ email, ...values }), {
+    onSuccess: returnToSignIn,
+    fieldByErrorCode: { reset_code_invalid: 'code' },
+  });
 
   function returnToSignIn() {
     showToast(t('auth.reset.succeeded'));
     navigation.reset({ routes: [{ name: 'SignIn', params: { email } }] });
   }
 
-  async function resendCode() {
-    const isSent = await runAction(() => requestPasswordReset({ email }).unwrap(), {
-      successText: t('auth.reset.codeResent'),
-    });
-    if (isSent) form.resetField('code');
-  }
-
   return (
-    <AuthScreen
-      title={t('auth.reset.confirmTitle')}
-      description={t('auth.reset.confirmDescription', { email, minutes: RESET_CODE_LIFETIME_MINUTES })}
+    <EmailCodeScreen
+      form={form}
+      email={email}
+      requestCode={() => requestPasswordReset({ email }).unwrap()}
+      onCodeComplete={() => form.setFocus('password')}
     >
-      <ResetCodeInput control={form.control} onComplete={() => form.setFocus('password')} />
       <NewPasswordInput
         control={form.control}
         label={t('auth.reset.newPassword')}
         onSubmitEditing={submitForm}
       />
       <SubmitButton label={t('auth.reset.submit')} isLoading={isSubmitting} onPress={submitForm} />
-      <Button
-        label={t('auth.reset.resendCode')}
-        variant="link"
-        isCompact
-        isLoading={isResending}
-        onPress={resendCode}
-      />
-    </AuthScreen>
+    </EmailCodeScreen>
   );
 }

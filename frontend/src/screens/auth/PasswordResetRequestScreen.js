@@ -5,6 +5,7 @@ import { useRequestPasswordResetMutation } from '../../api/auth.api';
 import AuthScreen from '../../components/auth/AuthScreen';
 import EmailInput from '../../components/auth/EmailInput';
 import SubmitButton from '../../components/auth/SubmitButton';
+import Button from '../../components/ui/Button';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 
 export default function PasswordResetRequestScreen({ navigation, route }) {
@@ -15,15 +16,25 @@ export default function PasswordResetRequestScreen({ navigation, route }) {
     form,
     (values) => requestPasswordReset(values).unwrap(),
     {
-      onSuccess: (_result, { email }) =>
-        navigation.navigate('PasswordResetConfirm', { email: normalizeEmail(email) }),
+      onSuccess: (_result, values) => openCodeScreen(values),
+      fieldByErrorCode: { rate_limited: 'email' },
     },
   );
+
+  function openCodeScreen({ email }) {
+    navigation.navigate('PasswordResetConfirm', { email: normalizeEmail(email) });
+  }
 
   return (
     <AuthScreen title={t('auth.reset.requestTitle')} description={t('auth.reset.requestDescription')}>
       <EmailInput control={form.control} autoFocus returnKeyType="send" onSubmitEditing={submitForm} />
       <SubmitButton label={t('auth.reset.sendCode')} isLoading={isSubmitting} onPress={submitForm} />
+      <Button
+        label={t('auth.reset.enterCode')}
+        variant="link"
+        isCompact
+        onPress={form.handleSubmit(openCodeScreen)}
+      />
     </AuthScreen>
   );
 }

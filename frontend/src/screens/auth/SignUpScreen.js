@@ -8,6 +8,7 @@ import NewPasswordInput from '../../components/auth/NewPasswordInput';
 import SubmitButton from '../../components/auth/SubmitButton';
 import Button from '../../components/ui/Button';
 import ControlledInput from '../../components/ui/ControlledInput';
+import { useResumableRequest } from '../../hooks/auth/useResumableRequest';
 import { useSessionActions } from '../../hooks/auth/useSessionActions';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { getNextFieldProps } from '../../utils/forms';
@@ -16,7 +17,8 @@ const PANEL_NAME_RULE = { ...TEXT_RULES.panelName, isRequired: false };
 
 export default function SignUpScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { signUp } = useSessionActions();
+  const { signUp, resumeSignUp } = useSessionActions();
+  const sendSignUp = useResumableRequest(signUp, resumeSignUp);
   const form = useForm({
     defaultValues: { name: '', panelName: '', email: route.params?.email ?? '', password: '' },
   });
@@ -25,7 +27,7 @@ export default function SignUpScreen({ navigation, route }) {
   });
 
   function sendValues({ name, panelName, ...credentials }) {
-    return signUp({
+    return sendSignUp({
       ...credentials,
       name: name.trim() || undefined,
       panelName: panelName.trim() || undefined,

@@ -1,28 +1,26 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useChangePasswordMutation } from '../../api/account.api';
 import CurrentPasswordInput from '../../components/auth/CurrentPasswordInput';
 import NewPasswordInput from '../../components/auth/NewPasswordInput';
 import Button from '../../components/ui/Button';
 import DiscardGuard from '../../components/ui/DiscardGuard';
 import FormScreen from '../../components/ui/FormScreen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useResumableRequest } from '../../hooks/auth/useResumableRequest';
+import { useSessionActions } from '../../hooks/auth/useSessionActions';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { getNextFieldProps } from '../../utils/forms';
 import { showToast } from '../../utils/toast';
 
 export default function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation();
-  const [changePassword] = useChangePasswordMutation();
+  const { changePassword, resumePasswordChange } = useSessionActions();
+  const sendValues = useResumableRequest(changePassword, resumePasswordChange);
   const form = useForm({ defaultValues: { currentPassword: '', password: '' } });
-  const { submitForm, isSubmitting, isSaved } = useFormSubmit(
-    form,
-    (values) => changePassword(values).unwrap(),
-    {
-      onSuccess: handleSuccess,
-      fieldByErrorCode: { wrong_password: 'currentPassword' },
-    },
-  );
+  const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, sendValues, {
+    onSuccess: handleSuccess,
+    fieldByErrorCode: { wrong_password: 'currentPassword' },
+  });
 
   function handleSuccess() {
     showToast(t('settings.password.changed'));

@@ -5,7 +5,7 @@ import { selectIsTokenChanging, selectToken } from '../../store/auth/session.sli
 import { expireSession, revokeQueuedTokens } from './session.thunks';
 
 async function handleRejectedToken({ payload: { token } }, { condition, dispatch, getState }) {
-  // A panel switch revokes the old token before its response delivers the new one.
+  // A request in flight may be about to deliver a new token, or may itself have revoked this one.
   if (selectIsTokenChanging(getState())) await condition((action, state) => !selectIsTokenChanging(state));
   if (token === selectToken(getState())) await dispatch(expireSession());
 }

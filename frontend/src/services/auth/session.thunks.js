@@ -1,9 +1,14 @@
 import { normalizeEmail } from '@kwitek/common';
 import { getCalendars } from 'expo-localization';
+import { createClientError, isUnconfirmedError } from '../../api/apiError';
 import { sendRequest } from '../../api/httpClient';
 import { sessionExpired, signedIn, signedOut } from '../../store/appEvents';
 import {
+  deletionRefused,
+  deletionUnconfirmed,
   selectExpiredEmail,
+  selectIsDeletionUnconfirmed,
+  selectIsTokenChanging,
   selectToken,
   selectUserId,
   tokenChangeFinished,
@@ -26,13 +31,20 @@ export function getLocaleFields(state) {
   return { language: selectLanguage(state), timeZone: getCalendars()[0].timeZone };
 }
 
-function authenticateUser(url, data) {
+/** Takes the response of a route that issues a token. */
+export function startSession({ token, ...account }) {
   return async (dispatch, getState, { secureStorage }) => {
+    await writeToken(secureStorage, token);
+    dispatch(signedIn({ token, account }));
+  };
+}
+
+function authenticateUser(url, data) {
+  return async (dispatch) => {
     dispatch(tokenChangeStarted());
     try {
-      const { token, ...account } = await dispatch(sendRequest({ method: 'POST', url, data }));
-      await writeToken(secureStorage, token);
-      dispatch(signedIn({ token, account }));
+      const session = await dispatch(sendRequest({ method: 'POST', url, data }));
+      await dispatch(startSession(session));
     } finally {
       dispatch(tokenChangeFinished());
     }
@@ -57,19 +69,28 @@ export function signUp(fields) {
 }
 
 export function acceptInvite(fields) {
-  return async (dispatch, getState, { secureStorage }) => {
+  return async (dispatch, getState) => {
     const previousToken = selectToken(getState());
     await dispatch(authenticateUser('/auth/invite/accept', { ...fields, ...getLocaleFields(getState()) }));
     // Unlike a panel switch, an accepted invite starts a second sign-in on the server.
-    if (previousToken) {
-      await queueTokenRevocation(secureStorage, previousToken);
-      dispatch(revokeQueuedTokens());
-    }
+    if (previousToken) await dispatch(revokeToken(previousToken));
   };
 }
 
 export function switchPanel(panelId) {
-  return authenticateUser('/auth/switch-panel', { panelId });
+  return async (dispatch, getState) => {
+    // Concurrent switches would each get a token, and the first use of one revokes the others.
+    if (selectIsTokenChanging(getState())) throw createClientError('cancelled');
+    await dispatch(authenticateUser('/auth/switch-panel', { panelId }));
+  };
+}
+
+/** Resolves once the revocation is queued. */
+export function revokeToken(token) {
+  return async (dispatch, getState, { secureStorage }) => {
+    await queueTokenRevocation(secureStorage, token);
+    dispatch(revokeQueuedTokens());
+  };
 }
 
 /** A token whose logout request fails stays in the revocation queue until the next call. */
@@ -97,12 +118,25 @@ export function signOut() {
   };
 }
 
+function requestDeletion(confirmation) {
+  return async (dispatch, getState) => {
+    try {
+      await dispatch(sendRequest({ method: 'DELETE', url: '/me', data: confirmation }));
+    } catch (error) {
+      if (error.code === 'unauthenticated' && selectIsDeletionUnconfirmed(getState())) return;
+      if (isUnconfirmedError(error)) dispatch(deletionUnconfirmed());
+      else if (error.status !== null) dispatch(deletionRefused());
+      throw error;
+    }
+  };
+}
+
 export function deleteAccount(confirmation) {
   return async (dispatch, getState, { secureStorage }) => {
     const userId = selectUserId(getState());
     dispatch(tokenChangeStarted());
     try {
-      await dispatch(sendRequest({ method: 'DELETE', url: '/me', data: confirmation }));
+      await dispatch(requestDeletion(confirmation));
       dispatch(signedOut({ userId }));
       await deleteToken(secureStorage);
     } finally {
@@ -113,7 +147,9 @@ export function deleteAccount(confirmation) {
 
 export function expireSession() {
   return async (dispatch, getState, { secureStorage }) => {
-    dispatch(sessionExpired());
+    // After a deletion whose response was lost, the revoked token is its confirmation.
+    const isDeleted = selectIsDeletionUnconfirmed(getState());
+    dispatch(isDeleted ? signedOut({ userId: selectUserId(getState()) }) : sessionExpired());
     await deleteToken(secureStorage);
   };
 }

@@ -11,6 +11,8 @@ const sessionSlice = createSlice({
     expiredEmail: null,
     /** Requests in flight that replace or revoke the token. */
     tokenChangeCount: 0,
+    /** A request to delete the account got no response, and no later one has shown that the account exists. */
+    isDeletionUnconfirmed: false,
   },
   reducers: {
     tokenRestored(state, { payload: token }) {
@@ -22,8 +24,15 @@ const sessionSlice = createSlice({
     tokenChangeFinished(state) {
       state.tokenChangeCount -= 1;
     },
+    deletionUnconfirmed(state) {
+      state.isDeletionUnconfirmed = true;
+    },
+    deletionRefused(state) {
+      state.isDeletionUnconfirmed = false;
+    },
     accountReceived(state, { payload: { token, account } }) {
       if (token !== state.token) return;
+      state.isDeletionUnconfirmed = false;
       // An unchanged membership keeps its identity, so a refetch renders none of the rows that use it.
       state.account = copyWithStructuralSharing(original(state.account), account);
     },
@@ -35,12 +44,18 @@ const sessionSlice = createSlice({
     builder
       .addCase(signedIn, (state, { payload }) => ({ ...state, ...payload, expiredEmail: null }))
       .addCase(sessionExpired, (state) => ({ ...state, expiredEmail: state.account.user.email }))
-      .addMatcher(isSessionEnd, (state) => ({ ...state, token: null, account: null }));
+      .addMatcher(isSessionEnd, (state) => ({
+        ...state,
+        token: null,
+        account: null,
+        isDeletionUnconfirmed: false,
+      }));
   },
   selectors: {
     selectToken: (state) => state.token,
     selectIsSignedIn: (state) => state.token !== null,
     selectIsTokenChanging: (state) => state.tokenChangeCount > 0,
+    selectIsDeletionUnconfirmed: (state) => state.isDeletionUnconfirmed,
     selectExpiredEmail: (state) => state.expiredEmail,
     selectAccount: (state) => state.account,
     selectUserId: (state) => state.account?.user.id ?? null,
@@ -49,12 +64,20 @@ const sessionSlice = createSlice({
   },
 });
 
-export const { tokenRestored, tokenChangeStarted, tokenChangeFinished, accountReceived, userPatched } =
-  sessionSlice.actions;
+export const {
+  tokenRestored,
+  tokenChangeStarted,
+  tokenChangeFinished,
+  deletionUnconfirmed,
+  deletionRefused,
+  accountReceived,
+  userPatched,
+} = sessionSlice.actions;
 export const {
   selectToken,
   selectIsSignedIn,
   selectIsTokenChanging,
+  selectIsDeletionUnconfirmed,
   selectExpiredEmail,
   selectAccount,
   selectUserId,

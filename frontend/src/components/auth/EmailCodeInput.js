@@ -16,7 +16,7 @@ function parseCode(text, previousCode) {
 }
 
 /** One input covers all boxes, so that paste, autofill and backspace work on the whole code. */
-export default function ResetCodeInput({ control, onComplete }) {
+export default function EmailCodeInput({ control, onComplete }) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const {
@@ -25,7 +25,7 @@ export default function ResetCodeInput({ control, onComplete }) {
   } = useController({
     control,
     name: 'code',
-    rules: { validate: (code) => code.length === RESET_CODE_LENGTH || t('auth.reset.incompleteCode') },
+    rules: { validate: (code) => code.length === RESET_CODE_LENGTH || t('auth.emailCode.incomplete') },
   });
   const activeIndex = isFocused ? Math.min(value.length, RESET_CODE_LENGTH - 1) : null;
 
@@ -51,7 +51,7 @@ export default function ResetCodeInput({ control, onComplete }) {
         ))}
         <TextInput
           ref={ref}
-          aria-label={t('auth.reset.code')}
+          aria-label={t('auth.emailCode.label')}
           value={value}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
