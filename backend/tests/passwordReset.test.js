@@ -4,7 +4,7 @@ import { countBy, range } from 'es-toolkit';
 import { db } from '../src/config/database.js';
 import { getStatusAndCode, listMails, postSignIn } from './helpers/accounts.js';
 import { createTestEmail, getResetCode, getWrongResetCode } from './helpers/emails.js';
-import { createApiClient, createTestMember, createTestPanel } from './helpers/members.js';
+import { createApiClient, createTestMember, createTestPanel, TEST_PASSWORD } from './helpers/members.js';
 import { readBody } from './helpers/records.js';
 import { connectTestSocket } from './helpers/sockets.js';
 
@@ -35,9 +35,9 @@ function sendWrongAttempts(user, code, attemptCount) {
   return Promise.all(range(attemptCount).map(() => postConfirmation(user, wrongCode)));
 }
 
-/** Subtracts `interval` from the timestamps of the address's `password_resets` row. */
+/** Subtracts `interval` from the timestamps of the address's `email_codes` row. */
 async function backdateReset({ email }, interval) {
-  await db('passwordResets')
+  await db('emailCodes')
     .where({ email })
     .update({
       requestedAt: db.raw('requested_at - ?::interval', [interval]),
@@ -150,7 +150,7 @@ test("refuses a code for another account's address", async () => {
 test('stores a SHA-256 digest in place of the code', async () => {
   const { user, code } = await createUserWithCode();
 
-  const row = await db('passwordResets').where('email', user.email).first();
+  const row = await db('emailCodes').where('email', user.email).first();
 
   assert.match(row.codeHash, /^[\da-f]{64}$/);
   assert.ok(!Object.values(row).includes(code));
@@ -189,4 +189,45 @@ test("writes the mail in the recipient's language", async () => {
 
   const [mail] = await listMails(user);
   assert.equal(mail.subject, 'Сброс пароля в Kwitek');
+});
+
+test('names the remaining minutes of the pause after 5 codes', async () => {
+  const { client } = await createTestPanel();
+  await countRequestStatuses(client, 5);
+  await backdateReset(client, '20 minutes 1 second');
+
+  const { body } = await postRequest(client);
+
+  assert.deepEqual(body, {
+    error: 'Too many codes were requested. You can ask for a new one in 40 min.',
+    code: 'rate_limited',
+    reason: 'codes',
+    retryAfterMinutes: 40,
+  });
+});
+
+test('names the limit from the fifth wrong attempt, for a known and for an unknown address', async () => {
+  const { user, code } = await createUserWithCode();
+  const unknownUser = { email: createTestEmail() };
+  await readBody(postRequest(unknownUser));
+
+  for (const target of [user, unknownUser]) {
+    const responses = await sendWrongAttempts(target, code, 6);
+
+    assert.deepEqual(
+      countBy(responses, ({ body }) => body.error),
+      {
+        'This code is wrong or has expired': 4,
+        'After 5 wrong attempts this code no longer works. Ask for a new one.': 2,
+      },
+    );
+  }
+});
+
+test('invalidates a code when the password is changed', async () => {
+  const { user, code } = await createUserWithCode();
+
+  await readBody(user.put('/me/password').send({ currentPassword: TEST_PASSWORD, password: NEW_PASSWORD }));
+
+  assert.deepEqual(getStatusAndCode(await postConfirmation(user, code)), INVALID_CODE_FAILURE);
 });

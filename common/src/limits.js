@@ -17,8 +17,8 @@ export const MAX_PASSWORD_LENGTH = 128;
 export const MAX_EMAIL_LENGTH = 254;
 export const MAX_LINK_LENGTH = 2000;
 export const INVITE_CODE_LENGTH = 8;
-export const RESET_CODE_LENGTH = 6;
-export const RESET_CODE_LIFETIME_MINUTES = 15;
+export const EMAIL_CODE_LENGTH = 6;
+export const EMAIL_CODE_LIFETIME_MINUTES = 15;
 
 export const MAX_PHOTO_COUNT = 5;
 export const MAX_PHOTO_EDGE_PX = 2048;

@@ -1,4 +1,4 @@
-import { RESET_CODE_LIFETIME_MINUTES } from '@kwitek/common';
+import { EMAIL_CODE_LIFETIME_MINUTES } from '@kwitek/common';
 import { translateText } from '../locales/index.js';
 import { renderMail } from './layout.js';
 
@@ -31,7 +31,7 @@ export function composeResetMail(recipient, code) {
     blocks: [
       { text: translateKey('reset.steps') },
       { text: code, isCode: true },
-      { text: translateKey('reset.lifetime', { minutes: RESET_CODE_LIFETIME_MINUTES }) },
+      { text: translateKey('reset.lifetime', { minutes: EMAIL_CODE_LIFETIME_MINUTES }) },
     ],
     footer: translateKey('reset.footer'),
   });

@@ -38,6 +38,18 @@ export function findInvite(connection, conditions) {
   return connection('invites').where(conditions).first(INVITE_COLUMNS);
 }
 
+/** Returns `{panelId, email}` of the user who has used `code`, while they are a member of its panel. */
+export function findMemberByUsedCode(connection, code) {
+  return connection('invites')
+    .join('memberships', {
+      'memberships.panelId': 'invites.panelId',
+      'memberships.userId': 'invites.usedById',
+    })
+    .join('users', 'users.id', 'invites.usedById')
+    .where({ code })
+    .first('invites.panelId', 'users.email');
+}
+
 /** `language` is that of the invited address's account or, without one, the inviter's. */
 export function findInviteMailFields(connection, inviteId) {
   return queryUnusedInvites(connection)
@@ -84,8 +96,8 @@ export async function setDeliveryStatus(transaction, inviteId, mailStatus) {
   return invite;
 }
 
-export function markInviteUsed(transaction, inviteId) {
-  return updateInvite(transaction, inviteId, { usedAt: getDatabaseTime() });
+export function markInviteUsed(transaction, inviteId, usedById) {
+  return updateInvite(transaction, inviteId, { usedAt: getDatabaseTime(), usedById });
 }
 
 export function expireOpenInvites(transaction, panelId, now) {

@@ -13,7 +13,7 @@ const PROFILE_COLUMNS = [
   'syncAllMeetings',
   'createdAt',
 ];
-const CREDENTIAL_COLUMNS = ['id', 'passwordHash'];
+const CREDENTIAL_COLUMNS = ['id', 'email', 'passwordHash', 'resetIpHash'];
 
 export function findUser(connection, userId) {
   return connection('users').where('id', userId).first(PROFILE_COLUMNS);
@@ -45,12 +45,13 @@ export async function updateUser(transaction, userId, changes) {
 
 /** Erases the personal data. The row stays, because the user's tickets and comments reference it. */
 export async function anonymizeUser(transaction, { id, email }) {
-  await transaction('passwordResets').where({ email }).delete();
+  await transaction('emailCodes').where({ email }).delete();
   await transaction('invites').where({ email }).whereNotNull('usedAt').delete();
   await transaction('idempotencyKeys').where('userId', id).delete();
   await updateUser(transaction, id, {
     email: null,
     passwordHash: null,
+    resetIpHash: null,
     name: '',
     deletedAt: getDatabaseTime(),
   });

@@ -1,5 +1,4 @@
 import { isSameName } from '@kwitek/common';
-import { db } from '../config/database.js';
 import { toMediaId } from '../media/urls.js';
 import * as mediaModel from '../models/media.model.js';
 import * as memberModel from '../models/member.model.js';
@@ -7,7 +6,7 @@ import * as panelModel from '../models/panel.model.js';
 import * as removalModel from '../models/removal.model.js';
 import * as userModel from '../models/user.model.js';
 import { ApiError, assertValidField } from '../utils/errors.js';
-import { runWithConfirmedPassword, runWithVerifiedUser } from './credentials.service.js';
+import { runWithConfirmedPassword, runWithVerifiedUser, verifyCredentials } from './credentials.service.js';
 import { publishUserChange } from './event.service.js';
 import { lockPanelAndProjects } from './lock.service.js';
 import { removeMembership } from './member.service.js';
@@ -48,15 +47,12 @@ export function deleteAccount(membership, { password, confirmName }) {
 }
 
 /** Such an account cannot sign in, so it has no token for `deleteAccount`. */
-export async function deleteAccountWithoutPanel({ email, password }) {
-  const credentials = await userModel.findCredentials(db, { email });
+export async function deleteAccountWithoutPanel({ email, password }, requester) {
+  const credentials = await verifyCredentials({ email }, password, requester);
 
-  await runWithVerifiedUser(
-    { credentials, password, errorCode: 'invalid_credentials' },
-    async (transaction, userId) => {
-      if (await memberModel.findLastUsedMembership(transaction, userId))
-        throw new ApiError('account_has_panel');
-      await erasePersonalData(transaction, userId);
-    },
-  );
+  await runWithVerifiedUser(credentials, new ApiError('invalid_credentials'), async (transaction, userId) => {
+    if (await memberModel.findLastUsedMembership(transaction, userId))
+      throw new ApiError('account_has_panel');
+    await erasePersonalData(transaction, userId);
+  });
 }

@@ -148,7 +148,7 @@ export async function redeemInvite(transaction, code, userId) {
   // The previous holder of the lock may have used or revoked the invite.
   const invite = await getOpenInvite(transaction, code);
 
-  await inviteModel.markInviteUsed(transaction, invite.id);
+  await inviteModel.markInviteUsed(transaction, invite.id, userId);
   await addMembership(transaction, { panelId, userId, role: invite.role, projectIds: invite.projectIds });
   await publishInviteChange(transaction, invite);
   return panelId;

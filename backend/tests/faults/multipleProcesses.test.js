@@ -66,6 +66,19 @@ test('counts reset attempts across processes', async (context) => {
   assert.equal(response.status, 403);
 });
 
+test('counts wrong passwords across processes', async (context) => {
+  const { deployment, server, admin } = await deployTestPanel(context);
+  const clients = [server, await deployment.startServer()].map(({ url }) => createHttpClient(url));
+  const { email, password } = admin;
+  await Promise.all(
+    range(10).map((index) => clients[index % 2].post('/auth/login').send({ email, password: 'wrong' })),
+  );
+
+  const response = await clients[1].post('/auth/login').send({ email, password });
+
+  assert.equal(response.status, 429);
+});
+
 test('sends one reminder from two processes', async (context) => {
   const { deployment, server, admin } = await deployTestPanel(context);
   const secondServer = await deployment.startServer();

@@ -21,6 +21,7 @@ export async function createTestEnvironment() {
       MAIL_FROM: 'Kwitek <kwitek@example.com>',
       MEDIA_DIRECTORY: mediaDirectory,
       HOST: '127.0.0.1',
+      TRUST_PROXY: 'loopback',
       PORT: '0',
       AUTH_RATE_LIMIT: '10000000',
       API_RATE_LIMIT: '10000000',

@@ -29,6 +29,8 @@ export default {
       'This code was sent to another e-mail address. Sign out to use it, or ask for an invite to your address.',
     invite_expired: 'Invite expired, ask for a new one',
     reset_code_invalid: 'This code is wrong or has expired',
+    reset_code_invalid_attempts:
+      'After {{limit}} wrong attempts this code no longer works. Ask for a new one.',
     project_limit_reached:
       'Your plan allows {{limit}} active projects. Archive or delete one to make room. The Pro plan has no such limit.',
     staff_limit_reached:
@@ -55,6 +57,11 @@ export default {
     request_too_large: 'This is too large to send',
     unsupported_image: 'Choose a JPEG or PNG photo',
     rate_limited: 'Too many attempts. Try again in a moment.',
+    rate_limited_codes:
+      'Too many codes were requested. You can ask for a new one in {{retryAfterMinutes}} min.',
+    rate_limited_password: 'Too many wrong passwords. Try again in {{retryAfterMinutes}} min.',
+    rate_limited_sign_in:
+      'Too many wrong passwords. Try again in {{retryAfterMinutes}} min, or reset your password.',
     internal_error: 'Something went wrong. Try again.',
     service_unavailable: 'Kwitek is unavailable right now. Try again in a moment.',
   },

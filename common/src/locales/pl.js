@@ -30,6 +30,7 @@ export default {
       'Ten kod wysłano na inny adres e-mail. Wyloguj się, aby go użyć, albo poproś o zaproszenie na swój adres.',
     invite_expired: 'Zaproszenie wygasło, poproś o nowe',
     reset_code_invalid: 'Kod jest nieprawidłowy lub wygasł',
+    reset_code_invalid_attempts: 'Po {{limit}} błędnych próbach ten kod już nie działa. Poproś o nowy.',
     project_limit_reached:
       'Limit aktywnych projektów w Twoim planie to {{limit}}. Zarchiwizuj lub usuń projekt, aby zwolnić miejsce. Plan Pro nie ma tego limitu.',
     staff_limit_reached:
@@ -56,6 +57,10 @@ export default {
     request_too_large: 'Za dużo danych do wysłania',
     unsupported_image: 'Wybierz zdjęcie JPEG lub PNG',
     rate_limited: 'Zbyt wiele prób. Spróbuj za chwilę.',
+    rate_limited_codes: 'Zbyt wiele próśb o kod. O nowy możesz poprosić za {{retryAfterMinutes}} min.',
+    rate_limited_password: 'Zbyt wiele prób z błędnym hasłem. Spróbuj ponownie za {{retryAfterMinutes}} min.',
+    rate_limited_sign_in:
+      'Zbyt wiele prób z błędnym hasłem. Spróbuj ponownie za {{retryAfterMinutes}} min albo zresetuj hasło.',
     internal_error: 'Coś poszło nie tak. Spróbuj ponownie.',
     service_unavailable: 'Kwitek jest teraz niedostępny. Spróbuj za chwilę.',
   },

@@ -1,4 +1,4 @@
-import { normalizeCode, RESET_CODE_LENGTH } from '@kwitek/common';
+import { normalizeCode, EMAIL_CODE_LENGTH } from '@kwitek/common';
 import { range } from 'es-toolkit';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -12,7 +12,7 @@ import FormField from '../ui/FormField';
 function parseCode(text, previousCode) {
   const digits = normalizeCode(text).replace(/\D/g, '');
   const appendedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : '';
-  return (appendedDigits.length >= RESET_CODE_LENGTH ? appendedDigits : digits).slice(0, RESET_CODE_LENGTH);
+  return (appendedDigits.length >= EMAIL_CODE_LENGTH ? appendedDigits : digits).slice(0, EMAIL_CODE_LENGTH);
 }
 
 /** One input covers all boxes, so that paste, autofill and backspace work on the whole code. */
@@ -25,20 +25,20 @@ export default function EmailCodeInput({ control, onComplete }) {
   } = useController({
     control,
     name: 'code',
-    rules: { validate: (code) => code.length === RESET_CODE_LENGTH || t('auth.emailCode.incomplete') },
+    rules: { validate: (code) => code.length === EMAIL_CODE_LENGTH || t('auth.emailCode.incomplete') },
   });
-  const activeIndex = isFocused ? Math.min(value.length, RESET_CODE_LENGTH - 1) : null;
+  const activeIndex = isFocused ? Math.min(value.length, EMAIL_CODE_LENGTH - 1) : null;
 
   function handleChangeText(text) {
     const code = parseCode(text, value);
     onChange(code);
-    if (code !== value && code.length === RESET_CODE_LENGTH) onComplete();
+    if (code !== value && code.length === EMAIL_CODE_LENGTH) onComplete();
   }
 
   return (
     <FormField error={error?.message}>
       <View style={styles.boxes}>
-        {range(RESET_CODE_LENGTH).map((index) => (
+        {range(EMAIL_CODE_LENGTH).map((index) => (
           <View
             key={index}
             aria-hidden

@@ -1,4 +1,4 @@
-import { RESET_CODE_LIFETIME_MINUTES } from '@kwitek/common';
+import { EMAIL_CODE_LIFETIME_MINUTES } from '@kwitek/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { runAction } from '../../utils/runAction';
@@ -24,7 +24,7 @@ export default function EmailCodeScreen({ form, email, requestCode, onCodeComple
   return (
     <AuthScreen
       title={t('auth.emailCode.title')}
-      description={t('auth.emailCode.description', { email, minutes: RESET_CODE_LIFETIME_MINUTES })}
+      description={t('auth.emailCode.description', { email, minutes: EMAIL_CODE_LIFETIME_MINUTES })}
     >
       <EmailCodeInput control={form.control} onComplete={onCodeComplete} />
       {children}

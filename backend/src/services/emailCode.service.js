@@ -1,0 +1,77 @@
+// Six-digit codes that prove access to a mailbox. An address has at most one per `purpose`, which neither
+// serves as nor invalidates another purpose's. Nothing here reads `users`, so neither a response nor its
+// duration shows whether an address has an account.
+import { EMAIL_CODE_LIFETIME_MINUTES } from '@kwitek/common';
+import { addMinutes, differenceInMinutes, subMinutes } from 'date-fns';
+import { db, runTransaction } from '../config/database.js';
+import { generateEmailCode, hashWithSecret } from '../domain/codes.js';
+import * as emailCodeModel from '../models/emailCode.model.js';
+import { enqueueJobs } from '../models/job.model.js';
+import { ApiError } from '../utils/errors.js';
+
+const MAX_ATTEMPTS_PER_CODE = 5;
+const MAX_REQUESTS_PER_ADDRESS = 5;
+// An address's request count is forgotten this long after its last accepted request.
+const REQUEST_COUNT_LIFETIME_MINUTES = 60;
+
+function hashCode(purpose, code) {
+  return hashWithSecret(`${purpose}-code:${code}`);
+}
+
+/** Queues the job `mailTaskName` with `{requestId}`, for which that job calls `issueCode`. */
+export async function requestCode({ purpose, email }, mailTaskName) {
+  const cutoff = subMinutes(new Date(), REQUEST_COUNT_LIFETIME_MINUTES);
+  await emailCodeModel.deleteCodesRequestedBefore(db, cutoff);
+
+  await runTransaction(async (transaction) => {
+    const request = await emailCodeModel.recordRequest(
+      transaction,
+      { purpose, email },
+      MAX_REQUESTS_PER_ADDRESS,
+    );
+    if (!request) {
+      const { requestedAt } = await emailCodeModel.findLastRequest(transaction, { purpose, email });
+      const retryAfterMinutes = differenceInMinutes(requestedAt, cutoff, { roundingMethod: 'ceil' });
+      throw new ApiError('rate_limited', { reason: 'codes', retryAfterMinutes });
+    }
+    await enqueueJobs(transaction, mailTaskName, [request]);
+  });
+}
+
+/**
+ * Generates the code at send time, so that it is never stored in a job payload. Returns `{email, code}`, or
+ * undefined if the request was superseded.
+ */
+export async function issueCode({ purpose, requestId }) {
+  const code = generateEmailCode();
+  const expiresAt = addMinutes(new Date(), EMAIL_CODE_LIFETIME_MINUTES);
+  const request = await emailCodeModel.storeCode(db, {
+    requestId,
+    codeHash: hashCode(purpose, code),
+    expiresAt,
+  });
+  return request && { email: request.email, code };
+}
+
+/** Throws unless `code` is valid. It takes no transaction, because a rollback would undo the attempt's count. */
+export async function verifyCode({ purpose, email, code }) {
+  const attempt = await emailCodeModel.recordAttempt(db, {
+    purpose,
+    email,
+    codeHash: hashCode(purpose, code),
+  });
+  if (attempt?.isValid && attempt.attemptCount <= MAX_ATTEMPTS_PER_CODE) return;
+
+  const isExhausted = attempt?.attemptCount >= MAX_ATTEMPTS_PER_CODE;
+  throw new ApiError(
+    'reset_code_invalid',
+    isExhausted ? { reason: 'attempts', limit: MAX_ATTEMPTS_PER_CODE } : {},
+  );
+}
+
+/** Uses up a verified code. Throws if a concurrent request has used or replaced it. */
+export async function consumeCode(transaction, { purpose, email, code }) {
+  const codeHash = hashCode(purpose, code);
+  const isConsumed = await emailCodeModel.invalidateCode(transaction, { purpose, email, codeHash });
+  if (!isConsumed) throw new ApiError('reset_code_invalid');
+}
