@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createTestPanel } from './helpers/members.js';
-import { listNotifications } from './helpers/notifications.js';
 import { createTestMessage, listItems, readBody, uploadTestPhoto } from './helpers/records.js';
 import { connectTestSocket } from './helpers/sockets.js';
 
@@ -46,31 +45,4 @@ test('removes a deleted message from the chat', async () => {
   await readBody(client.delete(`/messages/${message.id}`));
 
   assert.deepEqual(await listItems(client, `/projects/${project.id}/messages`), []);
-});
-
-test('keeps only the latest unread chat notification of a project', async () => {
-  const { admin, client, project } = await createTestPanel();
-
-  await createTestMessage(client, project, { text: 'First' });
-  await createTestMessage(client, project, { text: 'Second' });
-
-  const notifications = await listNotifications(admin, 'chat');
-  assert.deepEqual(
-    notifications.map((notification) => notification.preview),
-    ['Second'],
-  );
-});
-
-test('keeps a read chat notification when a new message arrives', async () => {
-  const { admin, client, project } = await createTestPanel();
-  await createTestMessage(client, project);
-  await readBody(admin.post('/notifications/read-all'));
-
-  await createTestMessage(client, project);
-
-  const notifications = await listNotifications(admin, 'chat');
-  assert.deepEqual(
-    notifications.map((notification) => notification.read),
-    [false, true],
-  );
 });

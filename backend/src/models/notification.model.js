@@ -84,17 +84,9 @@ export async function countUnreadNotifications(connection, membership) {
   return Number(count);
 }
 
-/** `conditions` narrows the update by `id` or `targetId`. Returns the number of changed rows. */
+/** `conditions` narrows the update by column values. Returns the number of changed rows. */
 export function setNotificationsRead(transaction, membership, conditions, read) {
   return queryOwnNotifications(transaction, membership)
     .where({ ...conditions, read: !read })
     .update({ read });
-}
-
-export async function deleteEarlierUnreadChatNotifications(transaction, message, userIds) {
-  await transaction('notifications')
-    .whereRaw('user_id = any(?) and not read', [userIds])
-    .where({ panelId: message.panelId, targetId: message.projectId })
-    .whereNot('messageId', message.id)
-    .delete();
 }

@@ -3,6 +3,7 @@ import authRouter from './auth.routes.js';
 import calendarRouter from './calendar.routes.js';
 import commentRouter from './comment.routes.js';
 import goalRouter from './goal.routes.js';
+import idempotencyRouter from './idempotency.routes.js';
 import inviteRouter from './invite.routes.js';
 import mediaRouter from './media.routes.js';
 import meetingRouter from './meeting.routes.js';
@@ -36,4 +37,5 @@ export const authenticatedRouters = [
   panelRouter,
   memberRouter,
   inviteRouter,
+  idempotencyRouter,
 ];

@@ -1,4 +1,4 @@
-import { v7 as createUuid } from 'uuid';
+import { NIL as NIL_UUID, v7 as createUuid } from 'uuid';
 import { runTransaction } from '../config/database.js';
 import { claimIdempotencyKey, replaceResourceId } from '../models/idempotencyKey.model.js';
 
@@ -19,5 +19,20 @@ export function createRecordOnce({ userId }, idempotencyKey, insertRecord) {
     if (existingId && idempotencyKey)
       await replaceResourceId(transaction, { userId, idempotencyKey }, existingId);
     return existingId ?? resourceId;
+  });
+}
+
+/**
+ * Returns the id of the record that `idempotencyKey` created, or null. An unused key is claimed for an id that
+ * no record has, so a create that is still in transit writes nothing.
+ */
+export function revokeIdempotencyKey({ userId }, idempotencyKey) {
+  return runTransaction(async (transaction) => {
+    const claimedId = await claimIdempotencyKey(transaction, {
+      userId,
+      idempotencyKey,
+      resourceId: NIL_UUID,
+    });
+    return { recordId: claimedId === NIL_UUID ? null : claimedId };
   });
 }

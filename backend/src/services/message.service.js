@@ -1,32 +1,33 @@
 import { canDeleteMessage, ROLES, SOCKET_EVENTS } from '@kwitek/common';
 import { compact } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
+import * as chatNotificationModel from '../models/chatNotification.model.js';
 import { publishEvent } from '../models/event.model.js';
 import * as lockModel from '../models/lock.model.js';
 import * as messageModel from '../models/message.model.js';
-import * as notificationModel from '../models/notification.model.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { assertProjectVisible } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
-import { lockWritableProject, lockWritableRow } from './lock.service.js';
+import { lockWritableProject } from './lock.service.js';
 import { createNotifications } from './notification.service.js';
 
 async function getVisibleMessage(membership, messageId, connection = db) {
   return requireRecord(await messageModel.findVisibleMessage(connection, membership, messageId));
 }
 
-async function lockWritableMessage(transaction, membership, messageId) {
-  await lockWritableRow(transaction, membership, 'messages', messageId);
-  const message = await getVisibleMessage(membership, messageId, transaction);
-  return { ...message, panelId: membership.panelId };
-}
-
-/** A chat's messages are written one at a time, because each replaces the previous one's unread notification. */
+/** A chat's messages are created and deleted one at a time, because they share each reader's unread notification. */
 async function lockWritableChat(transaction, membership, projectId) {
   await lockWritableProject(transaction, membership, projectId);
   await lockModel.lockRow(transaction, 'projects', projectId);
+}
+
+async function lockWritableMessage(transaction, membership, messageId) {
+  const { projectId } = await getVisibleMessage(membership, messageId, transaction);
+  await lockWritableChat(transaction, membership, projectId);
+  const message = await getVisibleMessage(membership, messageId, transaction);
+  return { ...message, panelId: membership.panelId };
 }
 
 async function notifyMessageCreated(transaction, message) {
@@ -35,7 +36,7 @@ async function notifyMessageCreated(transaction, message) {
     { template: 'chat', panelId, projectId, messageId, actorId, targetId: projectId, recipientRoles: ROLES },
   ]);
   const recipientIds = notifications.map((notification) => notification.userId);
-  await notificationModel.deleteEarlierUnreadChatNotifications(transaction, message, recipientIds);
+  await chatNotificationModel.mergeUnreadNotifications(transaction, message, recipientIds);
 }
 
 export async function listMessages(membership, projectId, page) {
@@ -68,6 +69,7 @@ export function deleteMessage(membership, messageId) {
     const message = await lockWritableMessage(transaction, membership, messageId);
     assertAllowed(canDeleteMessage(membership, message));
 
+    await chatNotificationModel.moveUnreadNotifications(transaction, message);
     await messageModel.deleteMessage(transaction, messageId);
     await publishChange(transaction, 'message', message);
   });

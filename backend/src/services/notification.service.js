@@ -68,6 +68,6 @@ export async function updateNotification(membership, notificationId, { read }) {
   );
 }
 
-export function markNotificationsRead(membership, { targetId }) {
-  return setReadFlags(membership, targetId ? { targetId } : {}, true);
+export function markNotificationsRead(membership, conditions) {
+  return setReadFlags(membership, conditions, true);
 }
