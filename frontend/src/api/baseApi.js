@@ -1,4 +1,5 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
+import { isTemporaryError } from './apiError';
 import { sendRequest } from './httpClient';
 
 export const TAG_TYPES = [
@@ -22,11 +23,13 @@ export const TAG_TYPES = [
   'Workspace',
 ];
 
-async function runBaseQuery(request, { dispatch, signal }) {
+async function runBaseQuery(request, { dispatch, getState, queryCacheKey, signal }) {
   try {
     return { data: await dispatch(sendRequest({ ...request, signal })) };
   } catch (error) {
-    return { error };
+    // A 404 stands until the server answers otherwise, because any other error would show the cached data again.
+    const previousError = getState()[api.reducerPath].queries[queryCacheKey]?.error;
+    return { error: previousError?.status === 404 && isTemporaryError(error) ? previousError : error };
   }
 }
 

@@ -1,6 +1,7 @@
 // A thread is a ticket's comments or a project's chat. The offline queue creates the records of both.
 import { createNextState, original } from '@reduxjs/toolkit';
 import { pick } from 'es-toolkit';
+import { selectConnectionTime } from '../store/appStatus.slice';
 import { api } from './baseApi';
 import { patchCache } from './cacheUpdates';
 import { commentApi } from './comment.api';
@@ -14,12 +15,16 @@ export const THREAD_TYPES = {
     threadIdField: 'ticketId',
     emptyContent: { text: '', photoUrls: [], isInternal: false },
     getUrl: (ticketId) => `/tickets/${ticketId}/comments`,
+    deleteRecord: (commentId, ticketId) =>
+      commentApi.endpoints.deleteComment.initiate({ commentId, ticketId }, { track: false }),
   },
   chat: {
     listEndpoint: messageApi.endpoints.listMessages,
     threadIdField: 'projectId',
     emptyContent: { text: null, photoUrl: null },
     getUrl: (projectId) => `/projects/${projectId}/messages`,
+    deleteRecord: (messageId, projectId) =>
+      messageApi.endpoints.deleteMessage.initiate({ messageId, projectId }, { track: false }),
   },
 };
 
@@ -27,6 +32,16 @@ export function createThreadMessage({ threadType, threadId, ...message }) {
   const { emptyContent, getUrl } = THREAD_TYPES[threadType];
   const data = pick(message, [...Object.keys(emptyContent), 'idempotencyKey']);
   return sendRequest({ method: 'POST', url: getUrl(threadId), data });
+}
+
+/** Deletes the record of a queued message if the server has stored it, and prevents its creation otherwise. */
+export function revokeThreadMessage({ threadType, threadId, idempotencyKey }) {
+  return async (dispatch) => {
+    const { recordId } = await dispatch(
+      sendRequest({ method: 'POST', url: '/idempotency-keys/revoke', data: { idempotencyKey } }),
+    );
+    if (recordId) await dispatch(THREAD_TYPES[threadType].deleteRecord(recordId, threadId)).unwrap();
+  };
 }
 
 /**
@@ -44,24 +59,37 @@ function insertRecord(draft, record) {
   page.items.splice(olderIndex === -1 ? page.items.length : olderIndex, 0, record);
 }
 
-export function insertThreadMessage(threadType, record) {
+/** A cached thread has missed no event if it was fetched since the socket opened. */
+function selectIsThreadComplete(state, listEndpoint, threadId) {
+  const { startedTimeStamp, fulfilledTimeStamp } = listEndpoint.select(threadId)(state);
+  return Math.min(startedTimeStamp, fulfilledTimeStamp) >= selectConnectionTime(state);
+}
+
+/**
+ * Adds `record` to its cached thread. An incomplete thread is refetched instead, because `record` would hide
+ * the gap before it. A record that `isQueued` is already shown, so it is inserted in both cases.
+ */
+export function insertThreadMessage(threadType, record, { isQueued }) {
   return async (dispatch, getState) => {
     const { listEndpoint, threadIdField } = THREAD_TYPES[threadType];
     const threadId = record[threadIdField];
+    if (listEndpoint.select(threadId)(getState()).isUninitialized) return;
+
+    const isComplete = () => selectIsThreadComplete(getState(), listEndpoint, threadId);
     // Patching the draft itself would clone every record whose index shifts; this keeps their identity.
     const recipe = (draft) => createNextState(original(draft), (data) => insertRecord(data, record));
-    const insertion = patchCache(listEndpoint.name, recipe, threadId);
-    dispatch(insertion);
+    function patchThread() {
+      if (isQueued || isComplete()) dispatch(patchCache(listEndpoint.name, recipe, threadId));
+    }
+    patchThread();
 
     // A response in flight may predate `record`, and replaces the cached pages when it arrives.
     const runningQuery = dispatch(api.util.getRunningQueryThunk(listEndpoint.name, threadId));
     if (runningQuery) {
       await runningQuery;
-      dispatch(insertion);
+      patchThread();
     }
 
-    // A thread whose first load failed has no page to insert into.
-    const { data, isError } = listEndpoint.select(threadId)(getState());
-    if (isError && !data) dispatch(listEndpoint.initiate(threadId, { subscribe: false, forceRefetch: true }));
+    if (!isComplete()) dispatch(listEndpoint.initiate(threadId, { subscribe: false, forceRefetch: true }));
   };
 }

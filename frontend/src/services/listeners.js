@@ -2,6 +2,7 @@ import { registerSessionListeners } from './auth/session.listeners';
 import { registerOfflineQueueListeners } from './messages/offlineQueue.listeners';
 import { registerBannerListeners } from './notifications/banner.listeners';
 import { registerPushListeners } from './notifications/push.listeners';
+import { registerNotFoundListeners } from './offline/notFound.listeners';
 import { registerOfflineCacheListeners } from './offline/offlineCache.listeners';
 import { registerRealtimeListeners } from './offline/realtime.listeners';
 import { registerDownloadListeners } from './releases/downloads.listeners';
@@ -13,6 +14,7 @@ export function registerListeners(startListening) {
   registerDownloadListeners(startListening);
   registerLocaleListeners(startListening);
   registerMeetingSyncListeners(startListening);
+  registerNotFoundListeners(startListening);
   registerOfflineCacheListeners(startListening);
   registerOfflineQueueListeners(startListening);
   registerPushListeners(startListening);

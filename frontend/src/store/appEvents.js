@@ -20,8 +20,8 @@ export const isSessionEnd = isAnyOf(signedOut, sessionExpired);
 export const networkTypeChanged = createAction('connection/networkTypeChanged');
 /** A request got no response from the API, or the socket closed. */
 export const connectionFailed = createAction('connection/failed');
-/** The socket opened. Events before this moment were missed. */
-export const connectionRestored = createAction('connection/restored');
+/** The socket opened. The payload is that time in milliseconds; earlier events were missed. */
+export const connectionRestored = createAction('connection/restored', () => ({ payload: Date.now() }));
 /** Payload `{event, payload}`: one frame of the socket. */
 export const socketEventReceived = createAction('connection/socketEventReceived');
 

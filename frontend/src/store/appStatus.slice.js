@@ -11,6 +11,8 @@ const appStatusSlice = createSlice({
     activeTargetId: null,
     /** The time, in milliseconds, of the last change of the user's role or projects. */
     accessChangeTime: 0,
+    /** The time, in milliseconds, at which the socket last opened. */
+    connectionTime: 0,
   },
   reducers: {
     connectivityChanged(state, { payload: connectivity }) {
@@ -28,7 +30,11 @@ const appStatusSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(connectionRestored, (state) => ({ ...state, connectivity: 'online' }))
+      .addCase(connectionRestored, (state, { payload: connectionTime }) => ({
+        ...state,
+        connectivity: 'online',
+        connectionTime,
+      }))
       .addCase(appForegrounded, (state) => ({ ...state, isForeground: true }))
       .addCase(appBackgrounded, (state) => ({ ...state, isForeground: false }));
   },
@@ -37,6 +43,7 @@ const appStatusSlice = createSlice({
     selectIsOffline: (state) => state.connectivity === 'offline',
     selectIsForeground: (state) => state.isForeground,
     selectAccessChangeTime: (state) => state.accessChangeTime,
+    selectConnectionTime: (state) => state.connectionTime,
     selectActiveTargetId: (state) => state.activeTargetId,
   },
 });
@@ -48,6 +55,7 @@ export const {
   selectIsOffline,
   selectIsForeground,
   selectAccessChangeTime,
+  selectConnectionTime,
   selectActiveTargetId,
 } = appStatusSlice.selectors;
 export default appStatusSlice.reducer;

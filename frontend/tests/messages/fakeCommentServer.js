@@ -1,7 +1,9 @@
+import { remove } from 'es-toolkit';
 import { mockApi } from '../helpers/mockApi';
 import { buildComment, buildPage } from '../helpers/records';
 
 export const COMMENTS_URL = '/tickets/ticket-1/comments';
+export const COMMENT_URL_PATTERN = /^\/comments\//;
 
 function delayReply(reply, latencyMs) {
   return new Promise((resolve) => setTimeout(resolve, latencyMs, reply));
@@ -23,6 +25,10 @@ export function installFakeCommentServer() {
   };
   let lastCreatedAtMs = 0;
 
+  function findComment({ idempotencyKey }) {
+    return server.comments.find((comment) => comment.idempotencyKey === idempotencyKey);
+  }
+
   function storeComment(fields) {
     lastCreatedAtMs = Math.max(lastCreatedAtMs + 1, Date.now());
     const comment = buildComment({ ...fields, createdAt: new Date(lastCreatedAtMs).toISOString() });
@@ -40,11 +46,16 @@ export function installFakeCommentServer() {
     if (fault === 'lostRequest') throw new Error('Network Error');
 
     const fields = JSON.parse(data);
-    const comment =
-      server.comments.find(({ idempotencyKey }) => idempotencyKey === fields.idempotencyKey) ??
-      storeComment(fields);
+    const comment = findComment(fields) ?? storeComment(fields);
     if (fault === 'lostResponse') throw new Error('Network Error');
     return delayReply([201, comment], server.writeLatencyMs);
+  });
+  mockApi
+    .onPost('/idempotency-keys/revoke')
+    .reply(({ data }) => [200, { recordId: findComment(JSON.parse(data))?.id ?? null }]);
+  mockApi.onDelete(COMMENT_URL_PATTERN).reply(({ url }) => {
+    const deletedComments = remove(server.comments, ({ id }) => url.endsWith(id));
+    return deletedComments.length > 0 ? [204] : [404, { code: 'not_found' }];
   });
 
   return server;

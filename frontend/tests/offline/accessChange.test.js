@@ -11,9 +11,18 @@ import { buildAccount, buildComment, buildPage, buildTicket } from '../helpers/r
 import { renderComponent, renderScreen } from '../helpers/renderScreen';
 import { COMMENTS_URL } from '../messages/fakeCommentServer';
 import { listShownTexts, renderThread } from '../messages/threadProbe';
+import { CURRENT_USER } from '../tickets/ticketFixtures';
 
-function emitAccessEvent() {
-  return emitSocketEvent('resource.changed', { resource: 'access', id: 'user-1' });
+const ACCESS_CHANGE = { resource: 'access', id: 'user-1' };
+
+function emitAccessEvent(projectIds = []) {
+  mockApi.onGet('/me').reply(200, buildAccount({ role: 'client', projectIds }));
+  return emitSocketEvent('resource.changed', ACCESS_CHANGE);
+}
+
+function emitAccessEventWithFailingAccount() {
+  mockApi.onGet('/me').networkError();
+  return emitSocketEvent('resource.changed', ACCESS_CHANGE);
 }
 
 function refetchAccountWithoutProjects(store) {
@@ -28,7 +37,8 @@ async function renderThreadWithInternalNote() {
 }
 
 test.each([
-  ['the socket reports a change of access', emitAccessEvent],
+  ['the socket reports a lost project', () => emitAccessEvent()],
+  ['the socket reports a change that cannot be fetched', emitAccessEventWithFailingAccount],
   ['a refetch of the account shows a lost project', refetchAccountWithoutProjects],
 ])('drops a record without a mounted screen when %s', async (description, changeAccess) => {
   const { store } = await renderComponent(null, { role: 'client' });
@@ -39,6 +49,16 @@ test.each([
 
   expect(api.util.selectCachedArgsForQuery(store.getState(), 'getTicket')).toEqual([]);
   expect(await AsyncStorage.getItem(CACHE_STORAGE_KEY)).not.toContain('ticket-1');
+});
+
+test('keeps the cached records when a project is gained', async () => {
+  const { store } = await renderComponent(null, { role: 'client' });
+  store.dispatch(cacheRecord('getTicket', buildTicket()));
+  await advanceTime(2000);
+
+  await emitAccessEvent(['project-1', 'project-2']);
+
+  expect(api.util.selectCachedArgsForQuery(store.getState(), 'getTicket')).toEqual(['ticket-1']);
 });
 
 test('refetches a mounted list', async () => {
@@ -61,11 +81,11 @@ test('no longer stores a mounted list whose refetch fails', async () => {
 });
 
 test('keeps the text of an open editor', async () => {
-  mockApi.onGet('/tickets/ticket-1').reply(200, buildTicket());
+  mockApi.onGet('/tickets/ticket-1').reply(200, buildTicket({ author: CURRENT_USER }));
   await renderScreen(TicketEditorScreen, { params: { ticketId: 'ticket-1' } });
   await enterText('Title', 'A new title');
 
-  await emitAccessEvent();
+  await emitAccessEvent(['project-1']);
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('A new title');
 });

@@ -68,7 +68,9 @@ export default function UnsentCard({ item, onOpen }) {
       </UnsentActions>
       <ConfirmDialog
         title={t('network.unsent.deleteTitle')}
-        message={t('network.unsent.deleteWarning')}
+        message={t(
+          item.status === 'pending' ? 'messages.deleteWarning.pending' : 'network.unsent.deleteWarning',
+        )}
         confirmLabel={t('common.delete')}
         onConfirm={() => dispatch(discardUnsentItem(item))}
         {...deleteDialog.props}

@@ -57,9 +57,7 @@ export function useMessageActions({ thread, isReadOnly, onEdit, onDelete }) {
       {messageToDelete && (
         <ConfirmDialog
           title={t(`messages.${threadType}.deleteTitle`)}
-          message={
-            messageToDelete.deliveryStatus ? t('messages.discardWarning') : t('messages.deleteWarning')
-          }
+          message={t(`messages.deleteWarning.${messageToDelete.deliveryStatus ?? 'stored'}`)}
           confirmLabel={t('common.delete')}
           onConfirm={deleteMessage}
           onClose={() => setMessageToDelete(null)}

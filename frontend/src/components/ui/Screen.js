@@ -3,6 +3,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '../../constants/theme';
 import OfflineBanner from './OfflineBanner';
+import RefetchErrorBanner from './RefetchErrorBanner';
 
 /**
  * With `isKeyboardAvoiding`, `children` end above the keyboard. KeyboardAvoidingView treats its offset in its
@@ -20,6 +21,7 @@ export default function Screen({ header, hasBottomInset = true, isKeyboardAvoidi
   return (
     <View style={[styles.screen, safeAreaPadding]}>
       <OfflineBanner />
+      <RefetchErrorBanner />
       {header}
       {isKeyboardAvoiding ? (
         <KeyboardAvoidingView behavior="padding" style={styles.content}>

@@ -4,16 +4,24 @@ import { getPageItems } from '../../api/lists';
 import { THREAD_TYPES } from '../../api/thread.api';
 import { queueMessage } from '../../services/messages/offlineQueue.thunks';
 import {
-  messageDequeued,
+  isDiscarded,
+  messageDiscarded,
   messageRetried,
   selectQueuedMessages,
 } from '../../store/messages/offlineQueue.slice';
 
+function collectKeys(messages) {
+  return new Set(messages.map(({ idempotencyKey }) => idempotencyKey));
+}
+
 function mergeMessages(queuedMessages, storedMessages) {
   // After a lost response, a refetch can list a message that is still queued.
-  const storedKeys = new Set(storedMessages.map(({ idempotencyKey }) => idempotencyKey));
+  const storedKeys = collectKeys(storedMessages);
   const unsentMessages = queuedMessages.filter(({ idempotencyKey }) => !storedKeys.has(idempotencyKey));
-  return [...unsentMessages.reverse(), ...storedMessages];
+  const discardedKeys = collectKeys(queuedMessages.filter(isDiscarded));
+  return [...unsentMessages.reverse(), ...storedMessages].filter(
+    ({ idempotencyKey }) => !discardedKeys.has(idempotencyKey),
+  );
 }
 
 /**
@@ -48,7 +56,7 @@ export function useThread(threadType, threadId, { targetMessageId } = {}) {
       sendMessage: (content) =>
         dispatch(queueMessage({ threadType, threadId, content: { ...emptyContent, ...content } })),
       retryMessage: (messageId) => dispatch(messageRetried(messageId)),
-      discardMessage: (messageId) => dispatch(messageDequeued(messageId)),
+      discardMessage: (messageId) => dispatch(messageDiscarded(messageId)),
     }),
     [dispatch, emptyContent, threadId, threadType],
   );

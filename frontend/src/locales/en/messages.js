@@ -8,8 +8,11 @@ export default {
   newMessages: 'New messages',
   tooLong_one: 'Too long by {{count}} character. The limit is {{limit}}.',
   tooLong_other: 'Too long by {{count}} characters. The limit is {{limit}}.',
-  deleteWarning: 'It will be deleted for everyone. This cannot be undone.',
-  discardWarning: 'It has not been sent and will be lost.',
+  deleteWarning: {
+    stored: 'It will be deleted for everyone. This cannot be undone.',
+    pending: 'It will not be sent. If it has already arrived, it will be deleted for everyone.',
+    failed: 'It has not been sent and will be lost.',
+  },
   comment: {
     title: 'Comment',
     placeholder: 'Write a comment',

@@ -1,5 +1,7 @@
 export default {
   messageRejected: "Your message wasn't sent and is kept in Settings.\n{{reason}}",
+  deletionRejected: "Your message was already delivered and couldn't be deleted.\n{{reason}}",
+  refetch: { failed: "Couldn't load the latest changes", retry: 'Refresh' },
   sessionEnded: {
     title: 'You were signed out',
     message: 'Sign in again to continue. Your drafts and unsent messages are kept.',
@@ -13,7 +15,7 @@ export default {
     otherPanel: 'Switch to the panel “{{panel}}” to send it',
     formerPanel: "You're no longer a member of its panel",
     open: 'Open',
-    deleteTitle: 'Delete without sending?',
+    deleteTitle: 'Delete this text?',
     deleteWarning: 'This phone has the only copy.',
   },
   errors: {

@@ -10,8 +10,11 @@ export default {
   tooLong_few: 'O {{count}} znaki za dużo. Limit to {{limit}}.',
   tooLong_many: 'O {{count}} znaków za dużo. Limit to {{limit}}.',
   tooLong_other: 'O {{count}} znaku za dużo. Limit to {{limit}}.',
-  deleteWarning: 'Treść zniknie u wszystkich. Tego nie można cofnąć.',
-  discardWarning: 'Ta treść nie została wysłana i przepadnie.',
+  deleteWarning: {
+    stored: 'Treść zniknie u wszystkich. Tego nie można cofnąć.',
+    pending: 'Ta treść nie zostanie wysłana. Jeśli już dotarła, zniknie u wszystkich.',
+    failed: 'Ta treść nie została wysłana i przepadnie.',
+  },
   comment: {
     title: 'Komentarz',
     placeholder: 'Komentarz',

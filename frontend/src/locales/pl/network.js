@@ -1,5 +1,7 @@
 export default {
   messageRejected: 'Nie udało się wysłać wiadomości. Znajdziesz ją w Ustawieniach.\n{{reason}}',
+  deletionRejected: 'Wiadomość została już dostarczona i nie udało się jej usunąć.\n{{reason}}',
+  refetch: { failed: 'Nie udało się pobrać zmian', retry: 'Odśwież' },
   sessionEnded: {
     title: 'Wylogowano Cię',
     message: 'Zaloguj się ponownie. Szkice i niewysłane wiadomości zostały zachowane.',
@@ -18,7 +20,7 @@ export default {
     otherPanel: 'Aby wysłać, przełącz się na panel „{{panel}}”',
     formerPanel: 'Nie należysz już do tego panelu',
     open: 'Otwórz',
-    deleteTitle: 'Usunąć bez wysyłania?',
+    deleteTitle: 'Usunąć tę treść?',
     deleteWarning: 'Jedyna kopia jest na tym telefonie.',
   },
   errors: {

@@ -3,14 +3,16 @@ import i18n from '../../locales';
 import { appForegrounded, appStarted, connectionRestored, signedIn } from '../../store/appEvents';
 import { connectivityChanged, selectActiveTargetId } from '../../store/appStatus.slice';
 import {
+  isDiscarded,
+  messageDiscarded,
   messageQueued,
   messageRejected,
   messageRetried,
   selectNextPendingMessage,
-  selectQueuedMessages,
+  selectQueuedMessage,
 } from '../../store/messages/offlineQueue.slice';
 import { getErrorText, showFailureToast } from '../../utils/toast';
-import { deliverMessage } from './offlineQueue.thunks';
+import { deleteDiscardedMessage, deliverMessage } from './offlineQueue.thunks';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -18,6 +20,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 const isFlushTrigger = isAnyOf(
   messageQueued,
   messageRetried,
+  messageDiscarded,
   appStarted,
   appForegrounded,
   signedIn,
@@ -32,7 +35,8 @@ async function flushOfflineQueue(action, { dispatch, getState, subscribe, take, 
   let message = selectNextPendingMessage(getState());
 
   while (message) {
-    const isSettled = await dispatch(deliverMessage(message));
+    const processMessage = isDiscarded(message) ? deleteDiscardedMessage : deliverMessage;
+    const isSettled = await dispatch(processMessage(message));
     if (isSettled) {
       retryDelayMs = MIN_RETRY_DELAY_MS;
     } else {
@@ -45,7 +49,7 @@ async function flushOfflineQueue(action, { dispatch, getState, subscribe, take, 
 }
 
 function reportRejection({ payload: { messageId, error } }, { getState }) {
-  const message = selectQueuedMessages(getState()).find(({ id }) => id === messageId);
+  const message = selectQueuedMessage(getState(), messageId);
   // An open thread shows the failure on the message itself.
   if (!message || message.threadId === selectActiveTargetId(getState())) return;
   showFailureToast(i18n.t('network.messageRejected', { reason: getErrorText(error) }));

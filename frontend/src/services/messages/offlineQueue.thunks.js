@@ -1,14 +1,17 @@
 import { pick } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { isTemporaryError } from '../../api/apiError';
-import { createThreadMessage, insertThreadMessage } from '../../api/thread.api';
+import { createThreadMessage, insertThreadMessage, revokeThreadMessage } from '../../api/thread.api';
+import i18n from '../../locales';
 import { selectAccount } from '../../store/auth/session.slice';
 import {
+  isDiscarded,
   messageDequeued,
   messageQueued,
   messageRejected,
-  selectQueuedMessages,
+  selectQueuedMessage,
 } from '../../store/messages/offlineQueue.slice';
+import { getErrorText, showFailureToast } from '../../utils/toast';
 
 /** Queues `content` in the shape of the record that it becomes, so that one row component shows both. */
 export function queueMessage({ threadType, threadId, content }) {
@@ -36,8 +39,11 @@ export function queueMessage({ threadType, threadId, content }) {
 
 /** Adds a stored `record` to its thread, in place of the queued message with the same `idempotencyKey`. */
 export function receiveMessage(threadType, record) {
-  return (dispatch) => {
-    dispatch(insertThreadMessage(threadType, record));
+  return (dispatch, getState) => {
+    const queuedMessage = selectQueuedMessage(getState(), record.idempotencyKey);
+    if (queuedMessage && isDiscarded(queuedMessage)) return;
+
+    dispatch(insertThreadMessage(threadType, record, { isQueued: queuedMessage !== undefined }));
     dispatch(messageDequeued(record.idempotencyKey));
   };
 }
@@ -48,12 +54,28 @@ export function deliverMessage(message) {
     try {
       const record = await dispatch(createThreadMessage(message));
       // The socket may have acknowledged the message first, and it may have been deleted since.
-      const isQueued = selectQueuedMessages(getState()).some(({ id }) => id === message.id);
+      const isQueued = selectQueuedMessage(getState(), message.id) !== undefined;
       if (isQueued) dispatch(receiveMessage(message.threadType, { ...record, idempotencyKey: message.id }));
     } catch (error) {
       if (isTemporaryError(error)) return false;
       dispatch(messageRejected({ messageId: message.id, error }));
     }
+    return true;
+  };
+}
+
+/** Resolves to false if the deletion of the discarded `message` needs another attempt. */
+export function deleteDiscardedMessage(message) {
+  return async (dispatch, getState) => {
+    try {
+      await dispatch(revokeThreadMessage(message));
+    } catch (error) {
+      // After a panel switch, the record responds with 404 although it exists.
+      if (isTemporaryError(error) || !selectQueuedMessage(getState(), message.id)) return false;
+      if (error.status !== 404)
+        showFailureToast(i18n.t('network.deletionRejected', { reason: getErrorText(error) }));
+    }
+    dispatch(messageDequeued(message.id));
     return true;
   };
 }

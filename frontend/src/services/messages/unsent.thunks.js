@@ -1,6 +1,6 @@
 import { selectUserId } from '../../store/auth/session.slice';
 import { draftCleared } from '../../store/drafts.slice';
-import { messageDequeued } from '../../store/messages/offlineQueue.slice';
+import { messageDiscarded } from '../../store/messages/offlineQueue.slice';
 
 /** Takes an item of `selectUnsentItems`. */
 export function discardUnsentItem({ id, type, panelId, targetId, status }) {
@@ -9,7 +9,7 @@ export function discardUnsentItem({ id, type, panelId, targetId, status }) {
     dispatch(
       status === 'draft'
         ? draftCleared({ membership, draftKey: `${type}:${targetId}` })
-        : messageDequeued(id),
+        : messageDiscarded(id),
     );
   };
 }

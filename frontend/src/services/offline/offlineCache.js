@@ -108,6 +108,18 @@ export function expireCache() {
   };
 }
 
+/**
+ * Fetches the account after a change of access; a listener expires the cache if its access is reduced.
+ * Without a response, that is assumed.
+ */
+export function revalidateAccess() {
+  return async (dispatch) => {
+    const request = api.endpoints.getAccount.initiate(undefined, { subscribe: false, forceRefetch: true });
+    const { isError } = await dispatch(request);
+    if (isError) await dispatch(expireCache());
+  };
+}
+
 /** Mounted queries fetch again by themselves. */
 export function clearCache() {
   return async (dispatch) => {

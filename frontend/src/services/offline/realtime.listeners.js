@@ -12,7 +12,7 @@ import {
   socketEventReceived,
 } from '../../store/appEvents';
 import { receiveMessage } from '../messages/offlineQueue.thunks';
-import { expireCache } from './offlineCache';
+import { revalidateAccess } from './offlineCache';
 
 const REFETCH_DEBOUNCE_MS = 200;
 const MAX_REFETCH_DELAY_MS = 3000;
@@ -32,9 +32,8 @@ function applySocketEvent(dispatch, { event, payload }) {
     case SOCKET_EVENTS.notificationCreated:
       return getChangedTags({ resource: 'notification' });
     case SOCKET_EVENTS.resourceChanged:
-      if (payload.resource !== 'access') return getChangedTags(payload);
-      dispatch(expireCache());
-      return ['OwnMeetings'];
+      if (payload.resource === 'access') dispatch(revalidateAccess());
+      return getChangedTags(payload);
     default:
       return [];
   }

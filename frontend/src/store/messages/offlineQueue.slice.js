@@ -1,13 +1,24 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { pick } from 'es-toolkit';
 import { signedOut } from '../appEvents';
 import { selectIsSignedIn, selectPanelId, selectUserId } from '../auth/session.slice';
 
-function updateMessage(state, messageId, changes) {
-  const message = state.messages.find(({ id }) => id === messageId);
-  if (message) Object.assign(message, changes);
+const DISCARDED_MESSAGE_FIELDS = ['id', 'idempotencyKey', 'threadType', 'threadId', 'panelId', 'authorId'];
+
+export function isDiscarded({ deliveryStatus }) {
+  return deliveryStatus === 'discarded';
 }
 
-/** Holds the unsent comments and chat messages of every account on the phone, oldest first. */
+function updateMessage(state, messageId, changes) {
+  const message = state.messages.find(({ id }) => id === messageId);
+  if (message && !isDiscarded(message)) Object.assign(message, changes);
+}
+
+/**
+ * Holds the unsent comments and chat messages of every account on the phone, oldest first. `deliveryStatus` is
+ * `pending`, `failed` or `discarded`. The server may have stored a discarded message, so its ids stay, also
+ * after a sign-out, until its deletion is confirmed.
+ */
 const offlineQueueSlice = createSlice({
   name: 'offlineQueue',
   initialState: { messages: [] },
@@ -21,6 +32,13 @@ const offlineQueueSlice = createSlice({
     messageRetried(state, { payload: messageId }) {
       updateMessage(state, messageId, { deliveryStatus: 'pending', error: null });
     },
+    messageDiscarded(state, { payload: messageId }) {
+      state.messages = state.messages.map((message) =>
+        message.id === messageId
+          ? { ...pick(message, DISCARDED_MESSAGE_FIELDS), deliveryStatus: 'discarded' }
+          : message,
+      );
+    },
     messageDequeued(state, { payload: messageId }) {
       const messageIndex = state.messages.findIndex(({ id }) => id === messageId);
       if (messageIndex !== -1) state.messages.splice(messageIndex, 1);
@@ -28,7 +46,9 @@ const offlineQueueSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(signedOut, (state, { payload: { userId } }) => {
-      state.messages = state.messages.filter(({ authorId }) => authorId !== userId);
+      state.messages = state.messages.filter(
+        (message) => message.authorId !== userId || isDiscarded(message),
+      );
     });
   },
 });
@@ -40,10 +60,16 @@ export const selectQueuedMessages = createSelector(
     messages.filter((message) => message.authorId === userId && message.panelId === panelId),
 );
 
-export function selectNextPendingMessage(state) {
-  if (!selectIsSignedIn(state)) return undefined;
-  return selectQueuedMessages(state).find(({ deliveryStatus }) => deliveryStatus === 'pending');
+export function selectQueuedMessage(state, messageId) {
+  return selectQueuedMessages(state).find(({ id }) => id === messageId);
 }
 
-export const { messageQueued, messageRejected, messageRetried, messageDequeued } = offlineQueueSlice.actions;
+/** Selects the oldest message that awaits its delivery or its deletion. */
+export function selectNextPendingMessage(state) {
+  if (!selectIsSignedIn(state)) return undefined;
+  return selectQueuedMessages(state).find(({ deliveryStatus }) => deliveryStatus !== 'failed');
+}
+
+export const { messageQueued, messageRejected, messageRetried, messageDiscarded, messageDequeued } =
+  offlineQueueSlice.actions;
 export default offlineQueueSlice.reducer;

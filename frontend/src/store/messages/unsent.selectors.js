@@ -3,6 +3,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { compact } from 'es-toolkit';
 import { selectUserId } from '../auth/session.slice';
+import { isDiscarded } from './offlineQueue.slice';
 
 function buildMessageItem({ id, threadType, panelId, threadId, text, deliveryStatus, error }) {
   return { id, type: threadType, panelId, targetId: threadId, text, status: deliveryStatus, error };
@@ -19,7 +20,7 @@ function buildDraftItem([entryKey, { content, title, description }]) {
 export const selectUnsentItems = createSelector(
   [(state) => state.offlineQueue.messages, (state) => state.drafts.byUserId, selectUserId],
   (messages, draftsByUserId, userId) => {
-    const ownMessages = messages.filter(({ authorId }) => authorId === userId);
+    const ownMessages = messages.filter((message) => message.authorId === userId && !isDiscarded(message));
     const draftItems = Object.entries(draftsByUserId[userId] ?? {}).map(buildDraftItem);
     return [...ownMessages.map(buildMessageItem), ...draftItems.filter(({ text }) => text !== '')];
   },
