@@ -132,6 +132,7 @@ export const ROUTE_TABLE = {
     addIdempotencyKey({ text: 'Hi', photoUrl: null }),
   ),
   'DELETE /messages/:messageId': describeProjectWrite(PROJECT_ADMIN),
+  'POST /idempotency-keys/revoke': { access: MEMBERS, body: () => addIdempotencyKey({}) },
 
   'GET /projects/:projectId/goals': { access: PROJECT_MEMBERS },
   'POST /projects/:projectId/goals': describeProjectWrite(PROJECT_ADMIN, () => addIdempotencyKey(GOAL)),
@@ -167,7 +168,10 @@ export const ROUTE_TABLE = {
   ),
 
   'GET /notifications': { access: MEMBERS, query: () => PAGE },
-  'POST /notifications/read-all': { access: MEMBERS, body: () => ({ targetId: null }) },
+  'POST /notifications/read-all': {
+    access: MEMBERS,
+    body: () => ({ targetId: null, projectId: null, template: null }),
+  },
   'PATCH /notifications/:notificationId': {
     access: { ...PROJECT_MEMBERS, client: 404, team: 404 },
     body: () => ({ read: true }),
