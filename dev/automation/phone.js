@@ -91,6 +91,16 @@ export async function createPhone({ browser, previewUrl, apiUrl, pushGatewayUrl 
       links.forEach((link) => link.setConnected(isReachable));
     },
 
+    /** Awaits `triggerRequest()`, whose request to `path` the server handles. The app gets no response. */
+    async loseResponse(path, triggerRequest) {
+      const dropResponse = (route) => route.fetch().then(() => route.abort());
+      await page.route(`**${path}`, dropResponse, { times: 1 });
+      await Promise.all([
+        page.waitForEvent('requestfailed', (request) => request.url().endsWith(path)),
+        triggerRequest(),
+      ]);
+    },
+
     /** Clicks `locator`, which opens a photo or document picker, and picks `files`. */
     async pickFiles(locator, files) {
       const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), locator.click()]);

@@ -6,6 +6,7 @@ import { deleteExpiredMailReservations } from '../services/mailQuota.service.js'
 import { deleteExpiredUploads } from '../services/media.service.js';
 import { sendDueReminders } from '../services/reminder.service.js';
 import { pruneOldRecords } from '../services/retention.service.js';
+import { deleteExpiredSessions } from '../services/session.service.js';
 import { logError } from '../utils/logger.js';
 import { releaseAbandonedJobs } from './worker.js';
 
@@ -19,6 +20,7 @@ const SCHEDULES = [
   { pattern: '0 * * * *', runTask: deleteExpiredUploads },
   { pattern: '30 * * * *', runTask: pruneOldRecords },
   { pattern: '30 * * * *', runTask: deleteExpiredMailReservations },
+  { pattern: '30 * * * *', runTask: deleteExpiredSessions },
 ];
 
 function startSchedule({ pattern, runTask }) {

@@ -37,7 +37,7 @@ test('shows no explanation after a later sign-in and sign-out', async () => {
   expect(screen.queryByText(EXPLANATION_TITLE)).toBeNull();
 });
 
-describe('after a panel switch whose response is lost', () => {
+describe('when the token is revoked after a failed panel switch', () => {
   let store;
 
   beforeEach(async () => {
