@@ -1,11 +1,19 @@
+import { subHours } from 'date-fns';
 import { partition } from 'es-toolkit';
 import { createObservableState } from './observableState';
 
 const MAX_PENDING_COUNT = 64;
 
-/** Has no timers: `presentDue` delivers the scheduled notifications whose date has come. */
+/**
+ * Has no timers: `presentDue` delivers the scheduled notifications whose date has come. Without the exact
+ * alarm permission they come an hour late, which is Android's worst case.
+ */
 export function createFakeLocalNotifications({ onPresent } = {}) {
-  const { getState, setState, subscribe } = createObservableState({ scheduled: [], presented: [] });
+  const { getState, setState, subscribe } = createObservableState({
+    scheduled: [],
+    presented: [],
+    canScheduleExactly: true,
+  });
 
   function presentNotification({ id, title, body, data }) {
     const notification = { id, title, body, data };
@@ -15,6 +23,11 @@ export function createFakeLocalNotifications({ onPresent } = {}) {
 
   function listScheduledExcept(id) {
     return getState().scheduled.filter((notification) => notification.id !== id);
+  }
+
+  async function getExactAlarmPermission() {
+    const granted = getState().canScheduleExactly;
+    return { status: granted ? 'granted' : 'denied', granted, canAskAgain: true };
   }
 
   return {
@@ -33,11 +46,19 @@ export function createFakeLocalNotifications({ onPresent } = {}) {
     listScheduledIds: async () => getState().scheduled.map((notification) => notification.id),
     dismissAll: async () => setState({ presented: [] }),
 
+    getExactAlarmPermission,
+    requestExactAlarmPermission() {
+      setState({ canScheduleExactly: true });
+      return getExactAlarmPermission();
+    },
+
     getState,
     subscribe,
+    denyExactAlarms: () => setState({ canScheduleExactly: false }),
 
     presentDue(now = new Date()) {
-      const [dueNotifications, scheduled] = partition(getState().scheduled, ({ date }) => date <= now);
+      const dueDate = getState().canScheduleExactly ? now : subHours(now, 1);
+      const [dueNotifications, scheduled] = partition(getState().scheduled, ({ date }) => date <= dueDate);
       if (dueNotifications.length === 0) return;
       setState({ scheduled });
       dueNotifications.forEach(presentNotification);

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ExactAlarmPrompt from '../components/notifications/ExactAlarmPrompt';
 import Icon from '../components/ui/Icon';
 import { theme } from '../constants/theme';
 import { useUnreadCount } from '../hooks/notifications/useUnreadCount';
@@ -25,6 +26,15 @@ function createTabOptions(title, icon) {
   };
 }
 
+function renderLayout({ children }) {
+  return (
+    <>
+      {children}
+      <ExactAlarmPrompt />
+    </>
+  );
+}
+
 export default function TabNavigator() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -36,6 +46,7 @@ export default function TabNavigator() {
 
   return (
     <Tab.Navigator
+      layout={renderLayout}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: theme.colors.textMuted,

@@ -1,10 +1,14 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { pushService } from '../../src/services/device/pushService';
 
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
+  AndroidImportance: { HIGH: 6 },
+  setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -36,6 +40,16 @@ test.each([
   Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false, canAskAgain });
 
   expect(await pushService.getPermission()).toMatchObject({ status: expectedStatus });
+});
+
+test('requests the permission on Android although the channel cannot be created', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  Notifications.setNotificationChannelAsync.mockRejectedValue(new Error('No channel provider'));
+  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
+
+  const permission = await pushService.requestPermission().finally(platform.restore);
+
+  expect(permission).toEqual({ granted: true });
 });
 
 test('register returns null when the device has no push token', async () => {

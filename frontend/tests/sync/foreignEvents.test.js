@@ -21,7 +21,7 @@ describe.each(PLATFORMS)("events without the user's marker on %s", (platform) =>
   test('does not delete an event whose id was reused after the listing', async () => {
     const { deviceCalendar, listEvents, runSync } = await createSyncedPhone({ platform });
     const [{ id }] = listEvents();
-    jest.spyOn(deviceCalendar, 'listEvents').mockResolvedValueOnce([await deviceCalendar.getEvent(id)]);
+    jest.spyOn(deviceCalendar, 'listEventsWithin').mockResolvedValueOnce([await deviceCalendar.getEvent(id)]);
     deviceCalendar.editEvent(id, buildDeviceEvent({ notes: null }));
 
     await runSync([]);

@@ -11,7 +11,7 @@ import { buildDeviceEvent, buildMeeting, createSyncedPhone, mockMeetings } from 
 export const OWN_MARKER_PREFIX = '[kwitek:user-1:';
 const CALENDAR_METHOD_NAMES = [
   'listCalendars',
-  'listEvents',
+  'listEventsWithin',
   'getEvent',
   'createEvent',
   'updateEvent',

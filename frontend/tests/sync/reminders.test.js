@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays, subMinutes } from 'date-fns';
 import { socketEventReceived } from '../../src/store/appEvents';
 import { languageChosen } from '../../src/store/settings/preferences.slice';
 import { dispatchAndSettle } from '../helpers/deviceEvents';
@@ -71,7 +71,7 @@ describe('local reminders', () => {
     expect(listScheduledReminders()).toMatchObject([{ body: 'Zaczyna się za 15 minut · Website' }]);
   });
 
-  test.each(['listEvents', 'updateEvent'])(
+  test.each(['listEventsWithin', 'updateEvent'])(
     'schedules a notification for a moved meeting when %s fails',
     async (methodName) => {
       const { deviceCalendar, listScheduledReminders, runSync } = await createSyncedPhone();
@@ -130,6 +130,26 @@ describe("the server's reminder", () => {
     await phone.runSync();
 
     expect(await receiveServerReminder(phone)).toEqual(['Weekly review']);
+  });
+
+  test('replaces a local notification that Android delays', async () => {
+    const phone = await createSyncedPhone({ meetings: [UNSYNCED_MEETING] });
+    phone.localNotifications.denyExactAlarms();
+    jest.setSystemTime(AFTER_REMINDER_DATE);
+    phone.localNotifications.presentDue();
+
+    expect(await receiveServerReminder(phone)).toEqual(['Server reminder']);
+    expect(phone.listScheduledReminders()).toEqual([]);
+  });
+
+  test('is not scheduled again on a phone whose clock is behind', async () => {
+    const phone = await createSyncedPhone({ meetings: [UNSYNCED_MEETING] });
+    jest.setSystemTime(subMinutes(REMINDER_DATE, 1));
+    await receiveServerReminder(phone);
+
+    await phone.runSync();
+
+    expect(phone.listScheduledReminders()).toEqual([]);
   });
 
   test("shows a banner when the event was created after its alarm's time", async () => {

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cacheRecord } from '../../src/api/cacheUpdates';
 import { syncMeetingsInBackground } from '../../src/services/sync/meetingSync.thunks';
 import {
   appForegrounded,
@@ -6,8 +8,9 @@ import {
   meetingsChanged,
   socketEventReceived,
 } from '../../src/store/appEvents';
-import { dispatchAndSettle, runAndSettle } from '../helpers/deviceEvents';
+import { advanceTime, dispatchAndSettle, runAndSettle } from '../helpers/deviceEvents';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
+import { buildAccount, buildTicket } from '../helpers/records';
 import { createTestRuntime } from '../helpers/testRuntime';
 import { buildMeeting, createSyncedPhone, mockMeetings, MOVED_INTERVAL } from './syncFixtures';
 
@@ -51,4 +54,20 @@ describe('sync triggers', () => {
 
     expect(listEvents()).toMatchObject([{ calendarId: 'work', title: 'Weekly review' }]);
   });
+});
+
+test('a background run keeps nothing of a project that the user has lost', async () => {
+  const { store, services, flushStorage, listEvents } = await createSyncedPhone();
+  store.dispatch(cacheRecord('getTicket', buildTicket({ title: 'Confidential offer' })));
+  await flushStorage();
+  mockMeetings([]);
+  mockApi.onGet('/me').reply(200, buildAccount({ role: 'client', projectIds: [] }));
+  const backgroundRuntime = await createTestRuntime({ services, account: null });
+  await advanceTime(1);
+
+  await syncMeetingsInBackground(backgroundRuntime);
+
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(storedEntries)).not.toMatch(/Confidential offer|Weekly review/);
+  expect(listEvents()).toEqual([]);
 });

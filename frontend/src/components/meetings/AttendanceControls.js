@@ -7,6 +7,7 @@ import FormField from '../ui/FormField';
 import ListGroup from '../ui/ListGroup';
 import SegmentedControl from '../ui/SegmentedControl';
 import ReminderRow from './ReminderRow';
+import ReminderWarningRow from './ReminderWarningRow';
 import { useSeriesScope } from './useSeriesScope';
 
 /** The signed-in participant's own RSVP, reminder and sync toggle. */
@@ -43,6 +44,7 @@ export default function AttendanceControls({ meeting, isDisabled }) {
           isDisabled={isDisabled || hasDeclined}
           onChange={(reminderMinutes) => changeAttendance({ reminderMinutes })}
         />
+        {!isDisabled && !hasDeclined && <ReminderWarningRow meeting={meeting} />}
         <MeetingSyncRow
           meeting={meeting}
           isDisabled={isDisabled || hasDeclined}

@@ -25,6 +25,17 @@ export default {
     setupRequired: 'Choose a calendar on this phone',
     calendarMissing: 'Calendar unavailable. Choose another',
   },
+  exactAlarms: {
+    title: 'Get reminders on time',
+    message:
+      'Android can delay a meeting reminder by up to an hour. To prevent that, allow “Alarms & reminders” for Kwitek.',
+    later: 'Not now',
+  },
+  reminderProblems: {
+    denied: { title: "This reminder won't ring", fix: 'Allow notifications in settings' },
+    muted: { title: "This reminder won't ring", fix: 'Turn on meeting notifications' },
+    inexact: { title: 'This reminder may be late', fix: 'Allow “Alarms & reminders”' },
+  },
   startsIn: {
     0: 'Starts now',
     5: 'Starts in 5 minutes',

@@ -25,6 +25,17 @@ export default {
     setupRequired: 'Wybierz kalendarz w tym telefonie',
     calendarMissing: 'Kalendarz jest niedostępny. Wybierz inny',
   },
+  exactAlarms: {
+    title: 'Przypomnienia na czas',
+    message:
+      'Android może opóźnić przypomnienie o spotkaniu nawet o godzinę. Aby tego uniknąć, przyznaj aplikacji Kwitek uprawnienie „Alarmy i przypomnienia”.',
+    later: 'Nie teraz',
+  },
+  reminderProblems: {
+    denied: { title: 'To przypomnienie nie zadziała', fix: 'Zezwól na powiadomienia w ustawieniach' },
+    muted: { title: 'To przypomnienie nie zadziała', fix: 'Włącz powiadomienia o spotkaniach' },
+    inexact: { title: 'Przypomnienie może się spóźnić', fix: 'Zezwól na „Alarmy i przypomnienia”' },
+  },
   startsIn: {
     0: 'Zaczyna się teraz',
     5: 'Zaczyna się za 5 minut',

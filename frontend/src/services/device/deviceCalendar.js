@@ -1,6 +1,5 @@
 import { MAX_MEETING_DAYS } from '@kwitek/common';
 import { addDays } from 'date-fns/addDays';
-import { addYears } from 'date-fns/addYears';
 import { min } from 'date-fns/min';
 import { subDays } from 'date-fns/subDays';
 import { uniqBy } from 'es-toolkit';
@@ -9,8 +8,8 @@ import * as ExpoCalendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 const EVENT_NOT_FOUND_CODES = ['ERR_EVENT_NOT_FOUND', 'E_EVENT_NOT_FOUND'];
-// iOS truncates a query to four years.
-const QUERY_RANGE_YEARS = 3;
+// Android opens a cursor for each listed occurrence and leaves it to the garbage collector.
+export const MAX_QUERY_DAYS = 31;
 // Android returns only events that lie wholly inside the queried range.
 const QUERY_PADDING_DAYS = MAX_MEETING_DAYS + 1;
 
@@ -83,6 +82,15 @@ export function createDeviceCalendar(calendarModule, platform) {
     return calendars.map((calendar) => calendar.source).find(isLocalSource);
   }
 
+  /** Lists the events that lie wholly inside the range; iOS adds those that only overlap it. */
+  async function listEventsWithin(calendarIds, startDate, endDate) {
+    if (calendarIds.length === 0) return [];
+
+    const events = await calendarModule.getEventsAsync(calendarIds, startDate, endDate);
+    // iOS searches every calendar when none of `calendarIds` exists.
+    return events.filter((event) => calendarIds.includes(event.calendarId)).map(normalizeEvent);
+  }
+
   return {
     /** Resolves to `granted`, `denied` or `undetermined`. */
     getPermission: async () => (await calendarModule.getCalendarPermissionsAsync()).status,
@@ -117,26 +125,22 @@ export function createDeviceCalendar(calendarModule, platform) {
       });
     },
 
-    /** Lists the events that overlap the range. The occurrences of a recurring event share one id. */
-    async listEvents(calendarIds, startDate, endDate) {
-      if (calendarIds.length === 0) return [];
+    listEventsWithin,
 
-      const pages = [];
-      for (
-        let pageStart = startDate;
-        pageStart < endDate;
-        pageStart = addYears(pageStart, QUERY_RANGE_YEARS)
-      ) {
-        const pageEnd = min([addYears(pageStart, QUERY_RANGE_YEARS), endDate]);
-        const paddedRange = [subDays(pageStart, QUERY_PADDING_DAYS), addDays(pageEnd, QUERY_PADDING_DAYS)];
-        pages.push(await calendarModule.getEventsAsync(calendarIds, ...paddedRange));
+    /** Lists the events that overlap a range of any length. The occurrences of a recurring event share one id. */
+    async listEvents(calendarIds, startDate, endDate) {
+      const events = [];
+      let pageStart = subDays(startDate, QUERY_PADDING_DAYS);
+      while (pageStart < endDate) {
+        const pageEnd = min([addDays(pageStart, MAX_QUERY_DAYS - QUERY_PADDING_DAYS), endDate]);
+        events.push(
+          ...(await listEventsWithin(calendarIds, pageStart, addDays(pageEnd, QUERY_PADDING_DAYS))),
+        );
+        pageStart = pageEnd;
       }
 
-      const events = uniqBy(pages.flat(), (event) => `${event.id} ${event.startDate}`).map(normalizeEvent);
-      // iOS searches every calendar when none of `calendarIds` exists.
-      return events.filter(
-        (event) =>
-          calendarIds.includes(event.calendarId) && event.startDate < endDate && event.endDate > startDate,
+      return uniqBy(events, (event) => `${event.id} ${event.startDate.getTime()}`).filter(
+        (event) => event.startDate < endDate && event.endDate > startDate,
       );
     },
 

@@ -28,4 +28,10 @@ export const localNotifications = {
   },
 
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
+  /** Without it, Android can deliver a scheduled notification an hour late. iOS always grants it. */
+  getExactAlarmPermission: () => Notifications.getExactAlarmPermissionsAsync(),
+
+  /** Opens a page of system settings, and resolves when the user returns. Rejects unless `canAskAgain`. */
+  requestExactAlarmPermission: () => Notifications.requestExactAlarmPermissionsAsync(),
 };

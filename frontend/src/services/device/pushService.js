@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -29,10 +30,11 @@ Notifications.setNotificationHandler({
 
 async function ensureAndroidChannel() {
   if (Platform.OS === 'android') {
+    // Expo Go can reject this call. Notifications then use the module's own channel of high importance.
     await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
       name: 'Kwitek',
       importance: Notifications.AndroidImportance.HIGH,
-    });
+    }).catch(noop);
   }
 }
 

@@ -3,24 +3,25 @@ import { pick } from 'es-toolkit';
 import { pushReceived, socketEventReceived } from '../../store/appEvents';
 import { selectActiveTargetId } from '../../store/appStatus.slice';
 import { selectIsSignedIn } from '../../store/auth/session.slice';
-import { selectHasLocalReminder } from '../../store/sync/meetingSync.selectors';
+import { buildReminderId } from '../../utils/sync/reminderId';
+import { claimServerReminder } from '../sync/meetingSync.thunks';
 
-function shouldShowBanner(state, { template, targetId, params }) {
-  if (targetId && targetId === selectActiveTargetId(state)) return false;
-  return (
-    template !== 'meeting_reminder' || !selectHasLocalReminder(state, { ...params, meetingId: targetId })
-  );
+/** Resolves to whether the notification gets a banner. */
+async function claimBanner({ template, targetId, params }, { dispatch, getState }) {
+  if (targetId && targetId === selectActiveTargetId(getState())) return false;
+  if (template !== 'meeting_reminder') return true;
+  return dispatch(claimServerReminder(buildReminderId(targetId, params.startAt, params.reminderMinutes)));
 }
 
 export function registerBannerListeners(startListening) {
   // A notification can arrive both as a push and on the socket.
   const receivedIds = new Set();
 
-  async function showBanner({ title, body, data }, { extra: { localNotifications }, getState }) {
+  async function showBanner({ title, body, data }, { dispatch, extra: { localNotifications }, getState }) {
     if (!selectIsSignedIn(getState()) || receivedIds.has(data.id)) return;
 
     receivedIds.add(data.id);
-    if (shouldShowBanner(getState(), data)) {
+    if (await claimBanner(data, { dispatch, getState })) {
       await localNotifications.present({ id: data.id, title, body, data });
     }
   }

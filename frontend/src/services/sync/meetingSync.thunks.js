@@ -1,4 +1,5 @@
 import { memoize, noop } from 'es-toolkit';
+import { accountApi } from '../../api/account.api';
 import { sendRequest } from '../../api/httpClient';
 import i18n from '../../locales';
 import { selectUserId } from '../../store/auth/session.slice';
@@ -6,6 +7,7 @@ import { selectLanguage } from '../../store/settings/preferences.slice';
 import {
   selectAlarmReminderIds,
   selectChosenCalendar,
+  selectHasLocalReminder,
   selectMeetingSync,
 } from '../../store/sync/meetingSync.selectors';
 import {
@@ -13,10 +15,12 @@ import {
   calendarReconciled,
   cleanupFinished,
   previewsReceived,
+  reminderDelivered,
   remindersReconciled,
   syncFinished,
   syncStarted,
 } from '../../store/sync/meetingSync.slice';
+import { getMeetingReminderId } from '../../utils/sync/reminderId';
 import { buildMeetingPreviews } from './buildMeetingPreviews';
 import { createSerialRunner } from './createSerialRunner';
 import { reconcileCalendar } from './reconcileCalendar';
@@ -45,20 +49,37 @@ function updateDeviceEvents(meetings, windowStart) {
 
 function updateLocalReminders(meetings, { isMuted }) {
   return async (dispatch, getState, { localNotifications }) => {
+    const { heldReminderIds, deliveredReminderIds } = selectMeetingSync(getState());
     const localReminderIds = await reconcileReminders(localNotifications, {
-      meetings,
+      // A delivered reminder is still in the future on a phone whose clock is behind the server's.
+      meetings: meetings.filter((meeting) => !deliveredReminderIds.includes(getMeetingReminderId(meeting))),
       isMuted,
       alarmReminderIds: selectAlarmReminderIds(getState()),
-      localReminderIds: selectMeetingSync(getState()).heldReminderIds,
+      localReminderIds: heldReminderIds,
       t: i18n.getFixedT(selectLanguage(getState())),
     });
-    dispatch(remindersReconciled(localReminderIds));
+    dispatch(remindersReconciled({ localReminderIds, isMuted }));
+  };
+}
+
+/**
+ * Resolves to whether the server's reminder is the first to arrive, and so must be shown. It then replaces
+ * a local notification that is still pending.
+ */
+export function claimServerReminder(reminderId) {
+  return async (dispatch, getState, { localNotifications }) => {
+    const scheduledIds = await localNotifications.listScheduledIds();
+    if (!scheduledIds.includes(reminderId)) return !selectHasLocalReminder(getState(), reminderId);
+
+    dispatch(reminderDelivered(reminderId));
+    await localNotifications.cancel(reminderId);
+    return true;
   };
 }
 
 function cleanUpEndedSession({ shouldKeepEvents }) {
   return async (dispatch, getState, { localNotifications }) => {
-    await dispatch(updateLocalReminders([], { isMuted: true }));
+    await dispatch(updateLocalReminders([], { isMuted: false }));
     await localNotifications.dismissAll();
     if (!shouldKeepEvents) await dispatch(updateDeviceEvents([], new Date()));
     if (selectMeetingSync(getState()).failedMeetingIds.length === 0) dispatch(cleanupFinished());
@@ -114,6 +135,13 @@ export function syncMeetings() {
 
 export async function syncMeetingsInBackground({ store, ready, flushStorage }) {
   await ready;
-  await store.dispatch(syncMeetings());
+  await Promise.all([
+    store.dispatch(syncMeetings()),
+    // The account reveals a lost project, whose cached records must not be written to storage again.
+    selectUserId(store.getState()) &&
+      store.dispatch(
+        accountApi.endpoints.getAccount.initiate(undefined, { subscribe: false, forceRefetch: true }),
+      ),
+  ]);
   await flushStorage();
 }

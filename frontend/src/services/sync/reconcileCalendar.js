@@ -1,27 +1,20 @@
-import { addYears } from 'date-fns/addYears';
-import { max } from 'date-fns/max';
 import { compact, difference, uniqBy } from 'es-toolkit';
 import { buildReminderId } from '../../utils/sync/reminderId';
 import { buildEventFields, computeSyncOperations } from './computeSyncOperations';
 import { parseMarker } from './eventMarker';
-
-// Longer than the longest series, which is 104 months.
-const FULL_SEARCH_YEARS = 10;
-
-/** Listing expands every recurring event, so the range is long only when `storedEvents` can be incomplete. */
-function getSearchRangeEnd({ meetings, windowStart, storedEvents, isMovePending, failedMeetingIds }) {
-  const yearCount = isMovePending || failedMeetingIds.length > 0 ? FULL_SEARCH_YEARS : 1;
-  return max([addYears(windowStart, yearCount), ...[...meetings, ...storedEvents].map(({ endAt }) => endAt)]);
-}
+import { getSearchRanges } from './getSearchRanges';
 
 /**
  * Searches every writable calendar, because another phone of the user can write to a different one.
- * Stored ids add the events that a listing misses: those in a hidden calendar or beyond the listed range.
+ * Stored ids add the events that a listing misses: those in a hidden calendar or outside the searched ranges.
  */
 async function listOwnEvents(deviceCalendar, options) {
   const { userId, windowStart, calendars, storedEvents } = options;
   const calendarIds = calendars.filter((calendar) => !calendar.isReadOnly).map((calendar) => calendar.id);
-  const listedEvents = await deviceCalendar.listEvents(calendarIds, windowStart, getSearchRangeEnd(options));
+  const listedEvents = [];
+  for (const { startDate, endDate } of getSearchRanges(options)) {
+    listedEvents.push(...(await deviceCalendar.listEventsWithin(calendarIds, startDate, endDate)));
+  }
 
   const unlistedIds = difference(
     storedEvents.map((event) => event.id),

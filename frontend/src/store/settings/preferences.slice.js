@@ -11,11 +11,15 @@ const preferencesSlice = createSlice({
     /** True while `language` was chosen on this phone and the server has not stored it. */
     isLanguageUnsent: false,
     hasAnsweredPushPrompt: false,
+    hasAnsweredExactAlarmPrompt: false,
   },
   reducers: {
     languageChosen(state, { payload: language }) {
       state.language = language;
       state.isLanguageUnsent = true;
+    },
+    exactAlarmPromptAnswered(state) {
+      state.hasAnsweredExactAlarmPrompt = true;
     },
     pushPromptAnswered(state) {
       state.hasAnsweredPushPrompt = true;
@@ -32,14 +36,16 @@ const preferencesSlice = createSlice({
   },
   selectors: {
     selectIsLanguageUnsent: (state) => state.isLanguageUnsent,
+    selectHasAnsweredExactAlarmPrompt: (state) => state.hasAnsweredExactAlarmPrompt,
     selectHasAnsweredPushPrompt: (state) => state.hasAnsweredPushPrompt,
     selectLanguagePreference: (state) => state.language,
     selectLanguage: (state) => state.language ?? getDeviceLanguage(),
   },
 });
 
-export const { languageChosen, pushPromptAnswered } = preferencesSlice.actions;
+export const { exactAlarmPromptAnswered, languageChosen, pushPromptAnswered } = preferencesSlice.actions;
 export const {
+  selectHasAnsweredExactAlarmPrompt,
   selectHasAnsweredPushPrompt,
   selectIsLanguageUnsent,
   selectLanguagePreference,

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isFuture } from 'date-fns/isFuture';
-import { buildReminderId, getMeetingReminderId } from '../../utils/sync/reminderId';
+import { isSubset } from 'es-toolkit';
+import { getMeetingReminderId } from '../../utils/sync/reminderId';
 
 export const selectMeetingSync = (state) => state.meetingSync;
 
@@ -73,19 +74,36 @@ export function selectMeetingSyncStatus(state, meeting) {
 }
 
 /** Includes events that are unreadable after a revoked permission, because their alarms still fire. */
-export function selectAlarmReminderIds(state) {
+function selectAlarmEvents(state) {
   const { calendars, storedEvents } = state.meetingSync;
   // Android does not fire the alarms of a hidden calendar.
   const hiddenCalendarIds = calendars.filter((calendar) => calendar.isHidden).map((calendar) => calendar.id);
-  return storedEvents
-    .filter((event) => !hiddenCalendarIds.includes(event.calendarId))
-    .flatMap((event) => event.reminderIds);
+  return storedEvents.filter((event) => !hiddenCalendarIds.includes(event.calendarId));
 }
 
-/** Returns whether this phone delivers the reminder itself, as an alarm or a local notification. */
-export function selectHasLocalReminder(state, { meetingId, startAt, reminderMinutes }) {
-  return state.meetingSync.heldReminderIds.includes(buildReminderId(meetingId, startAt, reminderMinutes));
+export function selectAlarmReminderIds(state) {
+  return selectAlarmEvents(state).flatMap((event) => event.reminderIds);
 }
+
+/** An event that could not be updated has the alarm of an earlier version of the meeting. */
+export function selectHasCalendarAlarm(state, meetingId) {
+  return (
+    !state.meetingSync.failedMeetingIds.includes(meetingId) &&
+    selectAlarmEvents(state).some((event) => event.meetingId === meetingId)
+  );
+}
+
+export const selectHasLocalNotifications = createSelector(
+  [selectMeetingSync],
+  (meetingSync) => !isSubset(selectAlarmReminderIds({ meetingSync }), meetingSync.heldReminderIds),
+);
+
+/** Returns whether this phone delivers the reminder itself, as an alarm or a local notification. */
+export function selectHasLocalReminder(state, reminderId) {
+  return state.meetingSync.heldReminderIds.includes(reminderId);
+}
+
+export const selectAreRemindersMuted = (state) => state.meetingSync.areRemindersMuted;
 
 export function selectMeetingPreview(state, meetingId) {
   return state.meetingSync.meetingPreviews.find(({ id }) => id === meetingId);

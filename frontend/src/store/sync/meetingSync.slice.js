@@ -2,6 +2,8 @@ import { createSlice } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit';
 import { isSessionEnd, sessionExpired, signedOut } from '../appEvents';
 
+const MAX_DELIVERED_REMINDER_COUNT = 20;
+
 const INITIAL_USER_STATE = {
   userId: null,
   calendarId: null,
@@ -12,6 +14,9 @@ const INITIAL_USER_STATE = {
   failedMeetingIds: [],
   // The ids of the reminders that this phone delivers itself, as a calendar alarm or a local notification.
   heldReminderIds: [],
+  // The latest reminders that the server delivered before their local notification.
+  deliveredReminderIds: [],
+  areRemindersMuted: false,
   // The upcoming meetings as of the last run, for a meeting screen without cached data.
   meetingPreviews: [],
   // The data of an ended session that must still be removed from the phone: `reminders`, `all` or null.
@@ -56,8 +61,14 @@ const meetingSyncSlice = createSlice({
       if (calendarId === state.calendarId && failedMeetingIds.length === 0) state.isMovePending = false;
     },
 
-    remindersReconciled: (state, { payload: localReminderIds }) =>
-      assignChanges(state, { heldReminderIds: localReminderIds }),
+    remindersReconciled: (state, { payload: { localReminderIds, isMuted } }) =>
+      assignChanges(state, { heldReminderIds: localReminderIds, areRemindersMuted: isMuted }),
+
+    reminderDelivered(state, { payload: reminderId }) {
+      state.deliveredReminderIds = [...state.deliveredReminderIds, reminderId].slice(
+        -MAX_DELIVERED_REMINDER_COUNT,
+      );
+    },
 
     syncFinished(state, { payload: runStatus }) {
       state.runStatus = runStatus;
@@ -93,6 +104,7 @@ export const {
   cleanupFinished,
   eventRemovalRequested,
   previewsReceived,
+  reminderDelivered,
   remindersReconciled,
   syncFinished,
   syncStarted,
