@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { partition, sortBy } from 'es-toolkit';
+import { addYears } from 'date-fns';
 import fc from 'fast-check';
 import { isOwnEvent, meetingArbitrary, OWN_MARKER_PREFIX, stepArbitrary, STEPS } from './randomSteps';
 import { createSyncedPhone, PLATFORMS, trackWrites } from './syncFixtures';
@@ -32,6 +33,18 @@ function buildExpectedEvent({ id, title, location, startAt, endAt, attendance })
   };
 }
 
+/**
+ * An event whose id the phone lost, and whose meeting has left its time, is not searched for beyond a year.
+ * searchRanges.test.js checks that a later run deletes it.
+ */
+function isDeletionDeferred({ startDate }, meetings, steps) {
+  return (
+    steps.some(({ name, argument }) => name === 'reinstallApp' || argument?.methodName === 'createEvent') &&
+    meetings.every(({ startAt }) => startAt !== startDate) &&
+    new Date(startDate) > addYears(new Date(), 1)
+  );
+}
+
 test.each(PLATFORMS)('one run on %s converges after random edits and failures', async (platform) => {
   const property = fc.asyncProperty(meetingsArbitrary, stepsArbitrary, async (initialMeetings, steps) => {
     const { phone, meetings, foreignEvents } = await runSteps(platform, initialMeetings, steps);
@@ -43,7 +56,8 @@ test.each(PLATFORMS)('one run on %s converges after random edits and failures', 
     const [ownEvents, otherEvents] = partition(phone.listEvents(), isOwnEvent);
     const syncedMeetings = meetings.filter(({ attendance }) => attendance.syncToDevice);
     const expectedEvents = sortBy(syncedMeetings, ['id']).map(buildExpectedEvent);
-    expect(sortBy(ownEvents, ['notes'])).toMatchObject(expectedEvents);
+    const reconciledEvents = ownEvents.filter((event) => !isDeletionDeferred(event, meetings, steps));
+    expect(sortBy(reconciledEvents, ['notes'])).toMatchObject(expectedEvents);
     expect(otherEvents).toEqual(foreignEvents);
     expect(getLaterWriteCount()).toBe(0);
   });

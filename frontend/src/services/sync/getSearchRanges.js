@@ -7,7 +7,8 @@ import { subDays } from 'date-fns/subDays';
 import { range, sortBy } from 'es-toolkit';
 import { MAX_QUERY_DAYS } from '../device/deviceCalendar';
 
-const FULL_SEARCH_WEEK_COUNT = 52;
+// From `windowStart`, 30 days ago, until a year from now.
+const FULL_SEARCH_WEEK_COUNT = 57;
 
 /** The intervals overlap, so that a meeting that starts in one of the weeks lies wholly inside an interval. */
 function listWeekIntervals(startDate, weekCount) {
