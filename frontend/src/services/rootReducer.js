@@ -21,7 +21,7 @@ export function createRootReducer() {
     preferences: persistSlice('preferences', preferencesReducer),
     // The token is stored in `secureStorage` only.
     session: persistSlice('session', sessionReducer, {
-      whitelist: ['account', 'expiredEmail', 'isDeletionUnconfirmed'],
+      whitelist: ['account', 'expiredEmail', 'expiredUserId', 'removedPanelName', 'isDeletionUnconfirmed'],
     }),
   });
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { selectExpiredEmail } from '../../store/auth/session.slice';
+import { selectExpiredEmail, selectRemovedPanelName } from '../../store/auth/session.slice';
 import { selectHasRemovableEvents } from '../../store/sync/meetingSync.selectors';
 import { eventRemovalRequested } from '../../store/sync/meetingSync.slice';
 import ListGroup from '../ui/ListGroup';
@@ -13,7 +13,11 @@ export default function SessionEndedAlert() {
   const dispatch = useDispatch();
   const expiredEmail = useSelector(selectExpiredEmail);
   const hasRemovableEvents = useSelector(selectHasRemovableEvents);
-  useAnnouncement(expiredEmail && t('network.sessionEnded.title'));
+  const panelName = useSelector(selectRemovedPanelName);
+  const title = panelName
+    ? t('errors.unauthenticated_removed', { panelName })
+    : t('network.sessionEnded.title');
+  useAnnouncement(expiredEmail && title);
 
   if (!expiredEmail) return null;
 
@@ -23,8 +27,8 @@ export default function SessionEndedAlert() {
         role="alert"
         icon="information-circle-outline"
         iconColor="warning"
-        label={t('network.sessionEnded.title')}
-        description={t('network.sessionEnded.message')}
+        label={title}
+        description={t(panelName ? 'auth.removalMessage' : 'network.sessionEnded.message')}
       />
       {hasRemovableEvents && (
         <ListRow

@@ -5,14 +5,14 @@ import { useListInvitesQuery } from '../../api/invite.api';
 import { theme } from '../../constants/theme';
 import Banner from '../ui/Banner';
 
-/** The server expires the panel's open invites when an admin is removed or demoted. */
-export default function InviteExpiryWarning() {
+/** The server expires the panel's open invites when an admin leaves, or is removed or demoted. */
+export default function InviteExpiryWarning({ text }) {
   const { t } = useTranslation();
   const { data: invites = [] } = useListInvitesQuery();
 
   if (!invites.some(({ isExpired, expiresAt }) => !isExpired && isFuture(expiresAt))) return null;
 
-  return <Banner icon="time-outline" text={t('members.inviteExpiryWarning')} style={styles.banner} />;
+  return <Banner icon="time-outline" text={text ?? t('members.inviteExpiryWarning')} style={styles.banner} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,7 +9,10 @@ import {
 } from '../../services/auth/password.thunks';
 import {
   acceptInvite,
+  createPanel,
   deleteAccount,
+  deleteAccountWithoutPanel,
+  leavePanel,
   signIn,
   signOut,
   signUp,
@@ -22,7 +25,10 @@ const SESSION_THUNKS = {
   resumePasswordReset,
   resumeSignUp,
   acceptInvite,
+  createPanel,
   deleteAccount,
+  deleteAccountWithoutPanel,
+  leavePanel,
   signIn,
   signOut,
   signUp,

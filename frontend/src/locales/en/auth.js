@@ -12,10 +12,12 @@ export default {
     signUpPrompt: 'New to Kwitek?',
     signUp: 'Create an account',
   },
+  removalMessage: 'Sign in to open another panel, create your own or delete your account.',
   noPanel: {
     title: 'You have no panel',
     enterCode: 'Enter an invite code',
     createPanel: 'Create my own panel',
+    deleted: 'Account deleted',
   },
   signUp: {
     title: 'Create an account',

@@ -73,5 +73,16 @@ export default {
     switched: 'Switched to {{panel}}',
     joinTitle: 'Join a panel',
     codeHint: 'Use the code that was sent to {{email}}.',
+    createHint: 'For your own team and clients',
+    leave: {
+      label: 'Leave “{{panel}}”',
+      title: 'Leave this panel?',
+      clientMessage: 'You will need a new invite to come back. Your tickets and comments stay.',
+      staffMessage:
+        'You will need a new invite to come back. Your comments stay, and open tickets assigned to you become unassigned.',
+      inviteWarning: 'You could see every invite code, so open invites will expire.',
+      confirm: 'Leave panel',
+      succeeded: 'You left “{{panel}}”',
+    },
   },
 };

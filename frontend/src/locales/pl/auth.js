@@ -12,10 +12,12 @@ export default {
     signUpPrompt: 'Nie masz konta?',
     signUp: 'Załóż konto',
   },
+  removalMessage: 'Zaloguj się, aby otworzyć inny panel, utworzyć własny albo usunąć konto.',
   noPanel: {
     title: 'Nie masz panelu',
     enterCode: 'Wpisz kod zaproszenia',
     createPanel: 'Utwórz własny panel',
+    deleted: 'Konto usunięte',
   },
   signUp: {
     title: 'Załóż konto',

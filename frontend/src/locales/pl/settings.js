@@ -79,5 +79,16 @@ export default {
     switched: 'Jesteś w panelu „{{panel}}”',
     joinTitle: 'Dołącz do panelu',
     codeHint: 'Użyj kodu wysłanego na adres {{email}}.',
+    createHint: 'Dla Twojego zespołu i klientów',
+    leave: {
+      label: 'Opuść panel „{{panel}}”',
+      title: 'Opuścić ten panel?',
+      clientMessage: 'Do powrotu potrzebne będzie nowe zaproszenie. Twoje zgłoszenia i komentarze zostaną.',
+      staffMessage:
+        'Do powrotu potrzebne będzie nowe zaproszenie. Komentarze zostaną, a przypisane Ci otwarte zgłoszenia będą bez wykonawcy.',
+      inviteWarning: 'Masz wgląd w kody zaproszeń, więc otwarte zaproszenia wygasną.',
+      confirm: 'Opuść panel',
+      succeeded: 'Nie jesteś już w panelu „{{panel}}”',
+    },
   },
 };

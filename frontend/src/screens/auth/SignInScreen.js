@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,11 +17,13 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOverlay } from '../../hooks/useOverlay';
 import { selectExpiredEmail } from '../../store/auth/session.slice';
 import { getNextFieldProps } from '../../utils/forms';
+import { getErrorText } from '../../utils/toast';
 
 export default function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { signIn, signUp } = useSessionActions();
+  const { signIn, signUp, deleteAccountWithoutPanel } = useSessionActions();
   const noPanelSheet = useOverlay();
+  const [noPanelMessage, setNoPanelMessage] = useState('');
   const expiredEmail = useSelector(selectExpiredEmail);
   const form = useForm({ defaultValues: { email: route.params?.email ?? expiredEmail ?? '', password: '' } });
   const signInRequest = useFormSubmit(form, sendCredentials);
@@ -32,6 +35,7 @@ export default function SignInScreen({ navigation, route }) {
       await signIn(credentials);
     } catch (error) {
       if (error.code !== 'no_panel') throw error;
+      setNoPanelMessage(getErrorText(error));
       noPanelSheet.showOverlay();
     }
   }
@@ -74,7 +78,12 @@ export default function SignInScreen({ navigation, route }) {
           onPress={() => navigateWithEmail('SignUp')}
         />
       </View>
-      <NoPanelSheet onSignUp={panelRequest.submitForm} {...noPanelSheet.props} />
+      <NoPanelSheet
+        message={noPanelMessage}
+        onSignUp={panelRequest.submitForm}
+        onDelete={() => deleteAccountWithoutPanel(form.getValues())}
+        {...noPanelSheet.props}
+      />
     </FormScreen>
   );
 }

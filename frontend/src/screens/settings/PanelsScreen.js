@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useGetAccountQuery } from '../../api/account.api';
+import CreatePanelRow from '../../components/settings/CreatePanelRow';
+import LeavePanelRow from '../../components/settings/LeavePanelRow';
 import UnreadChip from '../../components/settings/UnreadChip';
 import Avatar from '../../components/ui/Avatar';
 import FormScreen from '../../components/ui/FormScreen';
@@ -17,6 +19,7 @@ import { runAction } from '../../utils/runAction';
 export default function PanelsScreen({ navigation }) {
   const { t } = useTranslation();
   const { panel: currentPanel, panels } = useAccount();
+  const ownedPanel = panels.find(({ isOwner }) => isOwner);
   const { switchPanel } = useSessionActions();
   const [pendingPanelId, setPendingPanelId] = useState(null);
   // The socket sends no event when another panel is renamed, so the list is refetched on mount.
@@ -61,12 +64,18 @@ export default function PanelsScreen({ navigation }) {
       <ListGroup hint={t('settings.panels.hint')}>{panels.map(renderPanel)}</ListGroup>
       <ListGroup>
         <ListRow
-          icon="add-circle-outline"
+          icon="key-outline"
           iconColor="accent"
           label={t('auth.noPanel.enterCode')}
           onPress={() => navigation.navigate('JoinPanel')}
         />
+        {!ownedPanel && <CreatePanelRow />}
       </ListGroup>
+      {ownedPanel?.id !== currentPanel.id && (
+        <ListGroup>
+          <LeavePanelRow />
+        </ListGroup>
+      )}
     </FormScreen>
   );
 }

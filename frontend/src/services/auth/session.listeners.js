@@ -2,12 +2,15 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { appForegrounded, appStarted, connectionRestored, tokenRejected } from '../../store/appEvents';
 import { connectivityChanged } from '../../store/appStatus.slice';
 import { selectIsTokenChanging, selectToken } from '../../store/auth/session.slice';
-import { expireSession, revokeQueuedTokens } from './session.thunks';
+import { expireSession, fetchRemovalNotice, revokeQueuedTokens } from './session.thunks';
 
 async function handleRejectedToken({ payload: { token } }, { condition, dispatch, getState }) {
   // A request in flight may be about to deliver a new token, or may itself have revoked this one.
   if (selectIsTokenChanging(getState())) await condition((action, state) => !selectIsTokenChanging(state));
-  if (token === selectToken(getState())) await dispatch(expireSession());
+  if (token !== selectToken(getState())) return;
+
+  await dispatch(expireSession());
+  await dispatch(fetchRemovalNotice(token));
 }
 
 export function registerSessionListeners(startListening) {

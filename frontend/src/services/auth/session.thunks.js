@@ -6,9 +6,12 @@ import { sessionExpired, signedIn, signedOut } from '../../store/appEvents';
 import {
   deletionRefused,
   deletionUnconfirmed,
+  removalReported,
+  selectAccount,
   selectExpiredEmail,
   selectIsDeletionUnconfirmed,
   selectIsTokenChanging,
+  selectExpiredUserId,
   selectToken,
   selectUserId,
   tokenChangeFinished,
@@ -51,13 +54,18 @@ function authenticateUser(url, data) {
   };
 }
 
+function isExpiredAccount(state, { email }) {
+  return normalizeEmail(email) === selectExpiredEmail(state);
+}
+
 export function signIn(credentials) {
   return async (dispatch, getState) => {
     try {
       await dispatch(authenticateUser('/auth/login', credentials));
     } catch (error) {
-      const isExpiredAccount = normalizeEmail(credentials.email) === selectExpiredEmail(getState());
-      if (error.code === 'no_panel' && isExpiredAccount) dispatch(eventRemovalRequested());
+      if (error.code === 'no_panel' && isExpiredAccount(getState(), credentials)) {
+        dispatch(eventRemovalRequested());
+      }
       throw error;
     }
   };
@@ -91,6 +99,10 @@ export function revokeToken(token) {
     await queueTokenRevocation(secureStorage, token);
     dispatch(revokeQueuedTokens());
   };
+}
+
+export function createPanel(fields) {
+  return authenticateUser('/panels', fields);
 }
 
 /** A token whose logout request fails stays in the revocation queue until the next call. */
@@ -131,16 +143,58 @@ function requestDeletion(confirmation) {
   };
 }
 
-export function deleteAccount(confirmation) {
+/** Signs out after `requestThunk`, whose request revokes the token. */
+function sendFinalRequest(requestThunk) {
   return async (dispatch, getState, { secureStorage }) => {
     const userId = selectUserId(getState());
     dispatch(tokenChangeStarted());
     try {
-      await dispatch(requestDeletion(confirmation));
+      await dispatch(requestThunk);
       dispatch(signedOut({ userId }));
       await deleteToken(secureStorage);
     } finally {
       dispatch(tokenChangeFinished());
+    }
+  };
+}
+
+export function deleteAccount(confirmation) {
+  return sendFinalRequest(requestDeletion(confirmation));
+}
+
+export function deleteAccountWithoutPanel(credentials) {
+  return async (dispatch, getState) => {
+    await dispatch(sendRequest({ method: 'POST', url: '/auth/account/delete', data: credentials }));
+    // Clears the drafts and unsent messages that were kept for this account's next sign-in.
+    if (isExpiredAccount(getState(), credentials))
+      dispatch(signedOut({ userId: selectExpiredUserId(getState()) }));
+  };
+}
+
+/** Leaves the current panel. A user who has another one switches to it first, and so stays signed in. */
+export function leavePanel() {
+  return async (dispatch, getState) => {
+    const { panel, panels } = selectAccount(getState());
+    const nextPanel = panels.find(({ id }) => id !== panel.id);
+    const requestThunk = sendRequest({
+      method: 'DELETE',
+      url: '/me/membership',
+      params: { panelId: panel.id },
+    });
+    if (!nextPanel) return dispatch(sendFinalRequest(requestThunk));
+
+    await dispatch(switchPanel(nextPanel.id));
+    return dispatch(requestThunk);
+  };
+}
+
+/** A closed socket gives no reason, but the response to a request with the revoked token does. */
+export function fetchRemovalNotice(revokedToken) {
+  return async (dispatch) => {
+    try {
+      await dispatch(sendRequest({ url: '/me', token: revokedToken }));
+    } catch (error) {
+      if (error.reason === 'removed') dispatch(removalReported(error.panelName));
     }
   };
 }

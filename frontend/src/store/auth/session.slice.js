@@ -1,14 +1,16 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-import { isSessionEnd, sessionExpired, signedIn } from '../appEvents';
+import { isSessionEnd, sessionExpired, signedIn, signedOut } from '../appEvents';
+
+// These describe the account whose token was revoked, until the next sign-in.
+const NO_EXPIRED_SESSION = { expiredEmail: null, expiredUserId: null, removedPanelName: null };
 
 const sessionSlice = createSlice({
   name: 'session',
   initialState: {
     token: null,
     account: null,
-    /** The address of the account whose token was revoked, until the next sign-in. */
-    expiredEmail: null,
+    ...NO_EXPIRED_SESSION,
     /** Requests in flight that replace or revoke the token. */
     tokenChangeCount: 0,
     /** A request to delete the account got no response, and no later one has shown that the account exists. */
@@ -30,6 +32,9 @@ const sessionSlice = createSlice({
     deletionRefused(state) {
       state.isDeletionUnconfirmed = false;
     },
+    removalReported(state, { payload: panelName }) {
+      state.removedPanelName = panelName;
+    },
     accountReceived(state, { payload: { token, account } }) {
       if (token !== state.token) return;
       state.isDeletionUnconfirmed = false;
@@ -42,8 +47,12 @@ const sessionSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(signedIn, (state, { payload }) => ({ ...state, ...payload, expiredEmail: null }))
-      .addCase(sessionExpired, (state) => ({ ...state, expiredEmail: state.account.user.email }))
+      .addCase(signedIn, (state, { payload }) => ({ ...state, ...payload, ...NO_EXPIRED_SESSION }))
+      .addCase(signedOut, (state) => ({ ...state, ...NO_EXPIRED_SESSION }))
+      .addCase(sessionExpired, (state) => {
+        const { id, email } = state.account.user;
+        return { ...state, ...NO_EXPIRED_SESSION, expiredEmail: email, expiredUserId: id };
+      })
       .addMatcher(isSessionEnd, (state) => ({
         ...state,
         token: null,
@@ -57,6 +66,8 @@ const sessionSlice = createSlice({
     selectIsTokenChanging: (state) => state.tokenChangeCount > 0,
     selectIsDeletionUnconfirmed: (state) => state.isDeletionUnconfirmed,
     selectExpiredEmail: (state) => state.expiredEmail,
+    selectExpiredUserId: (state) => state.expiredUserId,
+    selectRemovedPanelName: (state) => state.removedPanelName,
     selectAccount: (state) => state.account,
     selectUserId: (state) => state.account?.user.id ?? null,
     selectPanelId: (state) => state.account?.panel.id ?? null,
@@ -70,6 +81,7 @@ export const {
   tokenChangeFinished,
   deletionUnconfirmed,
   deletionRefused,
+  removalReported,
   accountReceived,
   userPatched,
 } = sessionSlice.actions;
@@ -79,6 +91,8 @@ export const {
   selectIsTokenChanging,
   selectIsDeletionUnconfirmed,
   selectExpiredEmail,
+  selectExpiredUserId,
+  selectRemovedPanelName,
   selectAccount,
   selectUserId,
   selectPanelId,
