@@ -4,6 +4,7 @@ import { db } from '@kwitek/backend/src/config/database.js';
 
 import { clickButton, fillFields } from '../helpers/controls.js';
 import { createTestPanel, createUniqueEmail, openPhone, waitForMail } from '../helpers/index.js';
+import { openSettingsRow } from '../helpers/settings.js';
 
 const RESET_CODE_PATTERN = /^\d{6}$/m;
 const NEW_PASSWORD = 'zażółć пароль';
@@ -94,4 +95,45 @@ test('an account without a panel creates one from Sign in', async () => {
   await clickButton(page, 'Create my own panel');
 
   await page.getByText('Create your first project').waitFor();
+});
+
+test('an invite is accepted on the retry after a lost response', async () => {
+  const { code } = await createClientInvite(await createTestPanel());
+  const phone = await openPhone();
+  await phone.loseResponse('/auth/invite/accept', () => submitInvite(phone.page, code));
+
+  await clickButton(phone.page, 'Accept invite');
+
+  await phone.page.getByRole('button', { name: 'Website' }).waitFor();
+});
+
+test('a sign-up that is retried with a corrected password ends with that password', async () => {
+  const email = createUniqueEmail();
+  const phone = await openPhone();
+  const { page } = phone;
+  await clickButton(page, 'Create an account');
+  await fillFields(page, { 'E-mail': `Olga <${email}>`, Password: 'mistyped password' });
+  await phone.loseResponse('/auth/signup', () => clickButton(page, 'Sign up'));
+
+  await fillFields(page, { Password: NEW_PASSWORD });
+  await clickButton(page, 'Sign up');
+
+  await page.getByText('Create your first project').waitFor();
+  await openPhone({ email, password: NEW_PASSWORD });
+});
+
+test('a panel switch succeeds on the retry after a lost response', async () => {
+  const { client } = await createTestPanel();
+  const otherPanel = await createTestPanel();
+  const { code } = await createClientInvite(otherPanel, client.email);
+  await otherPanel.admin.patch(`/projects/${otherPanel.project.id}`, { name: 'Catalogue' });
+  await client.post('/auth/invite/accept', { code, password: client.password });
+  const phone = await openPhone(client);
+  await openSettingsRow(phone, 'Panels');
+  const firstPanelRow = phone.page.getByRole('radio', { checked: false });
+  await phone.loseResponse('/auth/switch-panel', () => firstPanelRow.click());
+
+  await firstPanelRow.click();
+
+  await phone.page.getByRole('button', { name: 'Website' }).waitFor();
 });
