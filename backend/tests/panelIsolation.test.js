@@ -6,8 +6,14 @@ import { noop, range, uniq } from 'es-toolkit';
 import { db } from '../src/config/database.js';
 import { publishEvent } from '../src/models/event.model.js';
 import { countBlockedConnections } from './helpers/locks.js';
+import { createProjectMeeting } from './helpers/meetings.js';
 import { createPanelWithTicket, createTestOwner, createTestPanel } from './helpers/members.js';
-import { createTestMessage, createTestWorkspace, uploadTestFile } from './helpers/records.js';
+import {
+  createTestMessage,
+  createTestWorkspace,
+  updateTestProject,
+  uploadTestFile,
+} from './helpers/records.js';
 import { connectTestSocket } from './helpers/sockets.js';
 import { serverUrl, waitForJobs } from './helpers/testServer.js';
 import { waitUntil } from './helpers/waitUntil.js';
@@ -91,6 +97,16 @@ test("delivers another panel's event while a panel's delivery waits for a lock",
     const [payload] = await otherSocket.readPayloads('resource.changed');
     assert.deepEqual([payload.id, await countBlockedConnections()], [workspace.id, 1]);
   });
+});
+
+test('sends one event when a project with 104 meetings is renamed', async () => {
+  const panel = await createTestPanel();
+  await createProjectMeeting(panel, { recurrence: { frequency: 'weekly', occurrenceCount: 104 } });
+  const socket = await connectTestSocket(panel.client);
+
+  await updateTestProject(panel.admin, panel.project, { name: 'Online shop' });
+
+  assert.equal((await socket.readFrames()).length, 1);
 });
 
 test("refuses a user's 21st socket with 429", async () => {

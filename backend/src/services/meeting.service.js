@@ -60,11 +60,11 @@ async function saveEdits(transaction, edits, { participantIds, ticketIds }) {
   assertValidInterval(meetings[0]);
   await assertParticipantsHaveAccess(transaction, edits);
   if (ticketIds) await assertTicketsInProjects(transaction, ticketIds, meetings);
+  await assertWithinMeetingLimit(transaction, edits);
 
   await meetingModel.saveMeetings(transaction, meetings);
   if (participantIds) await participantModel.replaceParticipants(transaction, meetingIds, participantIds);
   if (ticketIds) await meetingModel.replaceAgendas(transaction, meetingIds, ticketIds);
-  await assertWithinMeetingLimit(transaction, edits);
 }
 
 function expandSeries(meeting, { frequency, occurrenceCount }) {
