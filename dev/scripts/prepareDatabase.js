@@ -21,7 +21,7 @@ async function createDatabaseIfMissing() {
           'Start it, or set DATABASE_URL in the environment or in .env.',
       );
     }
-    await runMaintenanceQuery(`create database ${pg.escapeIdentifier(client.database)}`);
+    await runMaintenanceQuery(`create database ${client.escapeIdentifier(client.database)}`);
   } finally {
     await client.end();
   }
