@@ -49,6 +49,7 @@ const APP_LAYERS = [
 // The subdirectories of each app layer, in the same kind of order.
 const APP_FEATURES = [
   'ui',
+  'forms',
   'device',
   'auth',
   'sync',

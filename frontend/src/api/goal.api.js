@@ -19,7 +19,7 @@ const goalApi = api.injectEndpoints({
     updateGoal: build.mutation({
       query: ({ goalId, ...changes }) => ({ method: 'PATCH', url: `/goals/${goalId}`, data: changes }),
       invalidatesTags: CHANGED_TAGS,
-      onQueryStarted: patchOptimistically(({ goalId, ...changes }) =>
+      onQueryStarted: patchOptimistically(({ goalId, expectedValues, ...changes }) =>
         patchCache('listGoals', (goals) => {
           const goal = goals.find(({ id }) => id === goalId);
           if (goal) Object.assign(goal, changes);

@@ -66,7 +66,9 @@ const ticketApi = api.injectEndpoints({
         data: changes,
       }),
       invalidatesTags: (ticket, error, { ticketId }) => getChangedTags({ resource: 'ticket', id: ticketId }),
-      onQueryStarted: patchOptimistically(({ ticketId, ...changes }) => patchCachedTicket(ticketId, changes)),
+      onQueryStarted: patchOptimistically(({ ticketId, expectedValues, ...changes }) =>
+        patchCachedTicket(ticketId, changes),
+      ),
     }),
     deleteTicket: build.mutation({
       query: (ticketId) => ({ method: 'DELETE', url: `/tickets/${ticketId}` }),
@@ -77,6 +79,8 @@ const ticketApi = api.injectEndpoints({
     }),
   }),
 });
+
+export const isTicketCreatedAction = ticketApi.endpoints.createTicket.matchFulfilled;
 
 export const {
   useListTicketsInfiniteQuery,

@@ -1,6 +1,5 @@
-import { cloneDeep, isEqual } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { isUnconfirmedError } from '../api/apiError';
 import { getFieldErrorText } from '../utils/forms';
 import { triggerHaptic } from '../utils/haptics';
 import { getErrorText, hideToast, showErrorToast } from '../utils/toast';
@@ -25,14 +24,12 @@ function showSubmitError(form, error, fieldByErrorCode) {
 }
 
 /**
- * Validates a react-hook-form `form` and passes its values to `sendValues(values, {idempotencyKey})`.
- * A retry with unchanged values reuses the key, so it creates one record. Changed values get a new key,
- * because the server would return the stored record for the old key and ignore the changes.
- * `restoredAttempt` is the `{values, idempotencyKey}` of an unconfirmed request before a restart.
+ * Validates a react-hook-form `form` and passes its values to `sendValues(values)`. `saveStatus` is what is
+ * known about them until `isSaved`: `unsaved`, `saving` or, after a lost response, `unconfirmed`.
  */
-export function useFormSubmit(form, sendValues, { onSuccess, fieldByErrorCode = {}, restoredAttempt } = {}) {
+export function useFormSubmit(form, sendValues, { onSuccess, fieldByErrorCode = {} } = {}) {
   const { isSubmitting } = form.formState;
-  const unconfirmedAttemptRef = useRef(restoredAttempt);
+  const [idleStatus, setIdleStatus] = useState('unsaved');
   const [submission, setSubmission] = useState(null);
   const handleSuccess = useEffectEvent(({ result, values }) => onSuccess?.(result, values));
 
@@ -43,15 +40,12 @@ export function useFormSubmit(form, sendValues, { onSuccess, fieldByErrorCode = 
   }, [submission]);
 
   async function sendValidValues(values) {
-    const attempt = unconfirmedAttemptRef.current;
-    const idempotencyKey = isEqual(values, attempt?.values) ? attempt.idempotencyKey : randomUUID();
-    unconfirmedAttemptRef.current = { values: cloneDeep(values), idempotencyKey };
     try {
-      const result = await sendValues(values, { idempotencyKey });
+      const result = await sendValues(values);
       triggerHaptic();
-      unconfirmedAttemptRef.current = undefined;
       setSubmission({ result, values });
     } catch (error) {
+      if (isUnconfirmedError(error)) setIdleStatus('unconfirmed');
       showSubmitError(form, error, fieldByErrorCode);
     }
   }
@@ -65,5 +59,10 @@ export function useFormSubmit(form, sendValues, { onSuccess, fieldByErrorCode = 
     await form.handleSubmit(sendValidValues)();
   }
 
-  return { submitForm, isSubmitting, isSaved: submission !== null };
+  return {
+    submitForm,
+    isSubmitting,
+    isSaved: submission !== null,
+    saveStatus: isSubmitting ? 'saving' : idleStatus,
+  };
 }

@@ -2,7 +2,7 @@ import { isEqual, pickBy } from 'es-toolkit';
 import i18n from '../locales';
 
 export function getFieldErrorText({ code, limit }) {
-  return i18n.t([`fieldErrors.${code}`, 'fieldErrors.invalid'], { limit });
+  return i18n.t([`forms.fieldErrors.${code}`, `fieldErrors.${code}`, 'fieldErrors.invalid'], { limit });
 }
 
 /** Adapts `validate(value, formValues)`, which returns null or `{code, limit?}`, to react-hook-form rules. */

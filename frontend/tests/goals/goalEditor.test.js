@@ -78,7 +78,10 @@ test('sends only the changed fields of an edit', async () => {
   await enterText('Title', 'Design freeze');
   await pressButton('Save');
 
-  expect(listRequests('PATCH', GOAL_URL)[0].body).toEqual({ title: 'Design freeze' });
+  expect(listRequests('PATCH', GOAL_URL)[0].body).toEqual({
+    title: 'Design freeze',
+    expectedValues: { title: 'Content freeze' },
+  });
 });
 
 test('does not send back a field that another user changed during the edit', async () => {
@@ -90,7 +93,10 @@ test('does not send back a field that another user changed during the edit', asy
 
   await pressButton('Save');
 
-  expect(listRequests('PATCH', GOAL_URL)[0].body).toEqual({ title: 'Design freeze' });
+  expect(listRequests('PATCH', GOAL_URL)[0].body).toEqual({
+    title: 'Design freeze',
+    expectedValues: { title: 'Content freeze' },
+  });
 });
 
 test('closes without a request when nothing changed', async () => {

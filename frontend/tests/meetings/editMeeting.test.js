@@ -26,7 +26,9 @@ describe('saving an edit', () => {
   });
 
   test('sends only the changed fields', () => {
-    expect(listUpdates()).toEqual([{ scope: 'this', title: 'Retro' }]);
+    expect(listUpdates()).toEqual([
+      { scope: 'this', title: 'Retro', expectedValues: { title: 'Weekly review' } },
+    ]);
   });
 
   test('closes the editor', () => {
@@ -42,7 +44,9 @@ test("does not revert another user's concurrent edit", async () => {
   await saveNewTitle();
 
   expect(listRequests('GET', MEETING_URL).length).toBeGreaterThan(1);
-  expect(listUpdates()).toEqual([{ scope: 'this', title: 'Retro' }]);
+  expect(listUpdates()).toEqual([
+    { scope: 'this', title: 'Retro', expectedValues: { title: 'Weekly review' } },
+  ]);
 });
 
 test('closes without a request when nothing changed', async () => {
@@ -61,7 +65,12 @@ test('keeps the duration when the start moves', async () => {
   await pressButton('Save');
 
   expect(listUpdates()).toEqual([
-    { scope: 'this', startAt: '2027-01-13T22:00:00.000Z', endAt: '2027-01-13T23:30:00.000Z' },
+    {
+      scope: 'this',
+      startAt: '2027-01-13T22:00:00.000Z',
+      endAt: '2027-01-13T23:30:00.000Z',
+      expectedValues: { startAt: '2027-01-13T09:00:00.000Z', endAt: '2027-01-13T10:30:00.000Z' },
+    },
   ]);
 });
 
@@ -74,7 +83,9 @@ test.each([
 
   await pressButton(choice);
 
-  expect(listUpdates()).toEqual([{ scope: expectedScope, title: 'Retro' }]);
+  expect(listUpdates()).toEqual([
+    { scope: expectedScope, title: 'Retro', expectedValues: { title: 'Weekly review' } },
+  ]);
 });
 
 test('keeps the form when the scope dialog is dismissed', async () => {

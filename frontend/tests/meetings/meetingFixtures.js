@@ -15,7 +15,7 @@ export const SERIES_FIELDS = {
   recurrence: { frequency: 'weekly', occurrenceCount: 12, occurrenceNumber: 2 },
 };
 
-function buildMeeting(fields) {
+export function buildMeeting(fields) {
   return {
     id: 'meeting-1',
     panelId: 'panel-1',

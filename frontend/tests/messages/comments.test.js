@@ -126,7 +126,10 @@ describe('editing', () => {
     });
 
     test('sends only the changed text', () => {
-      expect(listRequests('PATCH', COMMENT_URL)[0].body).toEqual({ text: 'Corrected' });
+      expect(listRequests('PATCH', COMMENT_URL)[0].body).toEqual({
+        text: 'Corrected',
+        expectedValues: { text: 'Original' },
+      });
     });
 
     test('restores the draft in the composer', () => {

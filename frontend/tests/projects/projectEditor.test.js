@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import ProjectEditorScreen from '../../src/screens/projects/ProjectEditorScreen';
-import { emitSocketEvent, setConnectivity } from '../helpers/deviceEvents';
+import { setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildMember, buildPage, buildPerson, buildProject } from '../helpers/records';
@@ -95,7 +95,7 @@ describe('existing project', () => {
     await enterText('Name', 'Shop');
     await pressButton('Save');
 
-    expect(getSentChanges()).toEqual({ name: 'Shop' });
+    expect(getSentChanges()).toEqual({ name: 'Shop', expectedValues: { name: 'Website' } });
   });
 
   test('closes after a save', async () => {
@@ -105,17 +105,6 @@ describe('existing project', () => {
     await pressButton('Save');
 
     expect(getCurrentRoute().name).toBe('Tabs');
-  });
-
-  test('keeps a client who joined while the clients were being edited', async () => {
-    await renderEditor();
-    await addClient('Anna Kowalska');
-
-    mockProject({ clientIds: ['user-tomasz'] });
-    await emitSocketEvent('resource.changed', { resource: 'project', id: 'project-1' });
-    await pressButton('Save');
-
-    expect(getSentChanges()).toEqual({ clientIds: ['user-tomasz', 'user-anna'] });
   });
 
   test("lists the project's clients when the member list fails to load", async () => {
@@ -148,7 +137,10 @@ describe('existing project', () => {
     await pressControl('radio', 'Internal');
     await pressButton('Save');
 
-    expect(getSentChanges()).toEqual({ workspaceId: 'workspace-2' });
+    expect(getSentChanges()).toEqual({
+      workspaceId: 'workspace-2',
+      expectedValues: { workspaceId: 'workspace-1' },
+    });
   });
 
   test('omits the Clients section of an archived project without clients', async () => {
@@ -163,7 +155,10 @@ describe('existing project', () => {
     await pressButton('Remove Anna Kowalska');
     await pressButton('Save');
 
-    expect(getSentChanges()).toEqual({ clientIds: ['user-tomasz'] });
+    expect(getSentChanges()).toEqual({
+      clientIds: ['user-tomasz'],
+      expectedValues: { clientIds: ['user-anna', 'user-tomasz'] },
+    });
   });
 
   test('deletes a project with unsaved changes without the discard dialog', async () => {

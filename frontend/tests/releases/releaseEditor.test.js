@@ -115,7 +115,9 @@ test('sends only the changed fields of an edit', async () => {
   await enterText('Note', 'Final');
   await pressButton('Save');
 
-  expect(listBodies('PATCH', RELEASE_URL)).toEqual([{ note: 'Final' }]);
+  expect(listBodies('PATCH', RELEASE_URL)).toEqual([
+    { note: 'Final', expectedValues: { note: 'The new checkout' } },
+  ]);
 });
 
 test('replaces a file of a release', async () => {
@@ -125,7 +127,9 @@ test('replaces a file of a release', async () => {
   await pressButton('Remove Handbook.pdf');
   await pressButton('Save');
 
-  expect(listBodies('PATCH', RELEASE_URL)).toEqual([{ files: [{ url: '/media/1' }] }]);
+  expect(listBodies('PATCH', RELEASE_URL)).toEqual([
+    { files: [{ url: '/media/1' }], expectedValues: { files: [{ url: '/media/handbook' }] } },
+  ]);
 });
 
 test('shows no form to a team member', async () => {

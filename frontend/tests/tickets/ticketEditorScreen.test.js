@@ -168,6 +168,9 @@ describe('existing ticket', () => {
 
     await pressButton('Save');
 
-    expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({ title: 'A clearer title' });
+    expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({
+      title: 'A clearer title',
+      expectedValues: { title: buildTicket().title },
+    });
   });
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { addWeeks } from 'date-fns/addWeeks';
 import { setHours } from 'date-fns/setHours';
 import { startOfToday } from 'date-fns/startOfToday';
@@ -6,10 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateGoalMutation, useUpdateGoalMutation } from '../../api/goal.api';
 import { useProject } from '../../hooks/projects/useProject';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { getChangedFields } from '../../utils/forms';
+import { useRecordForm } from '../forms/useRecordForm';
 import Button from '../ui/Button';
-import DiscardGuard from '../ui/DiscardGuard';
 import FormScreen from '../ui/FormScreen';
 import ScreenHeader from '../ui/ScreenHeader';
 import TitleDescriptionFields from '../ui/TitleDescriptionFields';
@@ -29,21 +26,15 @@ function getInitialValues(goal) {
 /** Creates a goal in `projectId`, or edits `goal`. */
 export default function GoalForm({ projectId, goal, onDelete }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { data: project } = useProject(projectId);
   const [createGoal] = useCreateGoalMutation();
   const [updateGoal] = useUpdateGoalMutation();
   const form = useForm({ defaultValues: getInitialValues(goal) });
-  const { defaultValues, isDirty } = form.formState;
-  const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, saveGoal, {
-    onSuccess: () => navigation.goBack(),
+  const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
+    isNew: !goal,
+    createRecord: (body) => createGoal({ projectId, ...body }).unwrap(),
+    updateRecord: (body, { id } = goal) => updateGoal({ goalId: id, ...body }).unwrap(),
   });
-
-  function saveGoal(values, { idempotencyKey }) {
-    if (!goal) return createGoal({ projectId, ...values, idempotencyKey }).unwrap();
-    if (!isDirty) return goal;
-    return updateGoal({ goalId: goal.id, ...getChangedFields(values, defaultValues) }).unwrap();
-  }
 
   return (
     <FormScreen
@@ -61,7 +52,7 @@ export default function GoalForm({ projectId, goal, onDelete }) {
       <TitleDescriptionFields form={form} keyPrefix="goals" autoFocus={!goal} />
       <DeadlineField control={form.control} />
       {goal && <DeleteGoalRow goal={goal} onDelete={onDelete} />}
-      <DiscardGuard hasChanges={isDirty && !isSaved} />
+      {overlays}
     </FormScreen>
   );
 }

@@ -5,7 +5,6 @@ import { useMembership } from '../../hooks/useMembership';
 import { getNextFieldProps } from '../../utils/forms';
 import SyncToggleRow from '../sync/SyncToggleRow';
 import ControlledInput from '../ui/ControlledInput';
-import DiscardGuard from '../ui/DiscardGuard';
 import FormScreen from '../ui/FormScreen';
 import HeaderButton from '../ui/HeaderButton';
 import ListGroup from '../ui/ListGroup';
@@ -28,7 +27,7 @@ function renderSyncField({ field }) {
 export default function MeetingForm({ meeting, presets }) {
   const { t } = useTranslation();
   const { userId } = useMembership();
-  const { form, scopeSheet, submitForm, isSubmitting, isSaved } = useMeetingForm(meeting, presets);
+  const { form, scopeSheet, submitForm, isSubmitting, overlays } = useMeetingForm(meeting, presets);
   const { control } = form;
   const isParticipant = useWatch({ control, name: 'participantIds' }).includes(userId);
 
@@ -86,7 +85,7 @@ export default function MeetingForm({ meeting, presets }) {
         multiline
       />
       {scopeSheet}
-      <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} />
+      {overlays}
     </FormScreen>
   );
 }

@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { omit } from 'es-toolkit';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useCreateMeetingMutation, useUpdateMeetingMutation } from '../../api/meeting.api';
 import { useAccount } from '../../hooks/useAccount';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { getChangedFields } from '../../utils/forms';
 import { buildNewMeetingBody, getMeetingValues, getNewMeetingValues } from '../../utils/meetings/meetingForm';
 import { showFailureToast } from '../../utils/toast';
+import { useRecordForm } from '../forms/useRecordForm';
 import { useSeriesScope } from './useSeriesScope';
 
 const PICKER_FIELD_NAMES = ['startAt', 'endAt', 'timeZone', 'projectId', 'participantIds', 'ticketIds'];
+
+/** Gives a stored meeting's `recurrence` the format of a request, so that the two can be compared. */
+function omitOccurrenceNumber({ recurrence, ...meeting }) {
+  return recurrence ? { ...meeting, recurrence: omit(recurrence, ['occurrenceNumber']) } : meeting;
+}
 
 /** Edits `meeting`, or without one creates a meeting from the route's `presets`. */
 export function useMeetingForm(meeting, presets) {
@@ -20,32 +25,33 @@ export function useMeetingForm(meeting, presets) {
   const [createMeeting] = useCreateMeetingMutation();
   const [updateMeeting] = useUpdateMeetingMutation();
   const { requestScope, scopeSheet } = useSeriesScope();
-  // A refetched `meeting` must not move this baseline, or a save would revert another user's edit.
-  const [initialValues] = useState(() =>
-    meeting ? getMeetingValues(meeting) : getNewMeetingValues(presets, { user, timeZone, now: new Date() }),
-  );
-  const form = useForm({ defaultValues: initialValues });
+  // A save that is sent again after a conflict keeps its scope.
+  const scopeRef = useRef(null);
+  const form = useForm({
+    defaultValues: meeting
+      ? getMeetingValues(meeting)
+      : getNewMeetingValues(presets, { user, timeZone, now: new Date() }),
+  });
 
-  function sendNewMeeting(values, { idempotencyKey }) {
-    return createMeeting({ ...buildNewMeetingBody(values), idempotencyKey }).unwrap();
+  const creationOptions = {
+    isNew: true,
+    toFields: buildNewMeetingBody,
+    immutableNames: ['recurrence'],
+    createRecord: (body) => createMeeting(body).unwrap().then(omitOccurrenceNumber),
+    updateRecord: (body, { id, seriesId }) =>
+      updateMeeting({ meetingId: id, scope: seriesId ? 'following' : 'this', ...body }).unwrap(),
+    onSuccess: ({ id }) => navigation.replace('MeetingDetail', { meetingId: id }),
+  };
+
+  async function sendChanges(body) {
+    scopeRef.current ??= await requestScope(meeting);
+    return updateMeeting({ meetingId: meeting.id, scope: scopeRef.current, ...body }).unwrap();
   }
 
-  async function sendChanges(values) {
-    const changes = getChangedFields(values, initialValues);
-    if (Object.keys(changes).length === 0) return;
-
-    const scope = await requestScope(meeting);
-    await updateMeeting({ meetingId: meeting.id, scope, ...changes }).unwrap();
-  }
-
-  function closeEditor(createdMeeting) {
-    if (meeting) navigation.goBack();
-    else navigation.replace('MeetingDetail', { meetingId: createdMeeting.id });
-  }
-
-  const submission = useFormSubmit(form, meeting ? sendChanges : sendNewMeeting, { onSuccess: closeEditor });
+  const submission = useRecordForm(form, meeting ? { updateRecord: sendChanges } : creationOptions);
 
   async function submitForm() {
+    scopeRef.current = null;
     await submission.submitForm();
     // An invalid text input takes the focus and scrolls into view. A picker's error can stay off screen.
     const pickerError = PICKER_FIELD_NAMES.map((name) => form.getFieldState(name).error).find(Boolean);

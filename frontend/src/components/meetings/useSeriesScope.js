@@ -1,8 +1,7 @@
 import { SERIES_SCOPES } from '@kwitek/common';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createClientError } from '../../api/apiError';
+import { usePrompt } from '../../hooks/usePrompt';
 import { hasFollowingOccurrences } from '../../utils/meetings/meetings';
 import BottomSheet from '../ui/BottomSheet';
 import SheetRow from '../ui/SheetRow';
@@ -33,19 +32,11 @@ function SeriesScopeSheet({ onSelect, onClose }) {
  * sheet rejects with the `cancelled` error, which shows no toast. The caller renders `scopeSheet`.
  */
 export function useSeriesScope() {
-  const [request, setRequest] = useState(null);
+  const { prompt, showPrompt } = usePrompt();
 
   async function requestScope(meeting) {
-    if (!hasFollowingOccurrences(meeting)) return 'this';
-    return new Promise((resolve, reject) => setRequest({ resolve, reject })).finally(() => setRequest(null));
+    return hasFollowingOccurrences(meeting) ? showPrompt() : 'this';
   }
 
-  const scopeSheet = request && (
-    <SeriesScopeSheet
-      onSelect={request.resolve}
-      onClose={() => request.reject(createClientError('cancelled'))}
-    />
-  );
-
-  return { requestScope, scopeSheet };
+  return { requestScope, scopeSheet: prompt && <SeriesScopeSheet {...prompt} /> };
 }

@@ -1,18 +1,15 @@
 import { isAdmin } from '@kwitek/common';
-import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUpdateMemberMutation } from '../../api/member.api';
 import { theme } from '../../constants/theme';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useOverlay } from '../../hooks/useOverlay';
-import { getChangedFields } from '../../utils/forms';
-import { mergeIds } from '../../utils/mergeIds';
+import { useRecordForm } from '../forms/useRecordForm';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import ConfirmDialog from '../ui/ConfirmDialog';
-import DiscardGuard from '../ui/DiscardGuard';
 import FormScreen from '../ui/FormScreen';
 import HeaderButton from '../ui/HeaderButton';
 import ListGroup from '../ui/ListGroup';
@@ -24,28 +21,20 @@ import InviteExpiryWarning from './InviteExpiryWarning';
 export default function MemberForm({ member, onRemove }) {
   const { user, role, projectIds } = member;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [updateMember] = useUpdateMemberMutation();
   const removalDialog = useOverlay();
   const form = useForm({ defaultValues: { role, projectIds } });
   const selectedRole = useWatch({ control: form.control, name: 'role' });
-  const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, saveChanges, {
-    onSuccess: () => navigation.goBack(),
+  const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
+    updateRecord: (body) => updateMember({ userId: user.id, ...body }).unwrap(),
     fieldByErrorCode: { staff_limit_reached: 'role' },
   });
 
-  function saveChanges(values) {
-    const initialValues = form.formState.defaultValues;
-    const changes = getChangedFields(values, initialValues);
-    if (changes.projectIds) {
-      changes.projectIds = mergeIds({
-        initialIds: initialValues.projectIds,
-        editedIds: values.projectIds,
-        currentIds: projectIds,
-      });
-    }
-    return updateMember({ userId: user.id, ...changes }).unwrap();
-  }
+  // This form is also the only view of a member's access, so it follows `member` until it is edited.
+  const showStoredAccess = useEffectEvent((access) => {
+    if (!form.formState.isDirty) form.reset(access);
+  });
+  useEffect(() => showStoredAccess({ role, projectIds }), [role, projectIds]);
 
   const saveButton = <HeaderButton label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />;
 
@@ -81,7 +70,7 @@ export default function MemberForm({ member, onRemove }) {
       >
         {isAdmin(member) && <InviteExpiryWarning />}
       </ConfirmDialog>
-      <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} />
+      {overlays}
     </FormScreen>
   );
 }

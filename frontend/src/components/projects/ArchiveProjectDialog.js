@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateProjectMutation } from '../../api/project.api';
 import ConfirmDialog from '../ui/ConfirmDialog';
 
-export default function ArchiveProjectDialog({ project, ...dialogProps }) {
+/** An editor with unsaved changes passes `onSaveAndArchive`, which replaces the dialog's own request. */
+export default function ArchiveProjectDialog({ project, onSaveAndArchive, ...dialogProps }) {
   const { t } = useTranslation();
   const [updateProject] = useUpdateProjectMutation();
+  const archiveProject = () => updateProject({ projectId: project.id, archived: true }).unwrap();
 
   return (
     <ConfirmDialog
@@ -12,8 +14,8 @@ export default function ArchiveProjectDialog({ project, ...dialogProps }) {
       isDestructive={false}
       title={t('projects.archive.title')}
       message={t('projects.archive.message')}
-      confirmLabel={t('projects.archive.action')}
-      onConfirm={() => updateProject({ projectId: project.id, archived: true }).unwrap()}
+      confirmLabel={t(onSaveAndArchive ? 'projects.archive.saveAction' : 'projects.archive.action')}
+      onConfirm={onSaveAndArchive ?? archiveProject}
       {...dialogProps}
     />
   );

@@ -1,13 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUpdateProjectMutation } from '../../api/project.api';
 import { theme } from '../../constants/theme';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { getChangedFields } from '../../utils/forms';
-import { mergeIds } from '../../utils/mergeIds';
-import DiscardGuard from '../ui/DiscardGuard';
+import { useRecordForm } from '../forms/useRecordForm';
 import FormScreen from '../ui/FormScreen';
 import HeaderButton from '../ui/HeaderButton';
 import ListGroup from '../ui/ListGroup';
@@ -20,25 +16,21 @@ import { useProjectLifecycle } from './useProjectLifecycle';
 export default function EditProjectForm({ project }) {
   const { id: projectId, name, coverUrl, workspaceId, clientIds } = project;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [updateProject] = useUpdateProjectMutation();
-  const lifecycle = useProjectLifecycle(project);
-  const form = useForm({ defaultValues: { name, coverUrl, pendingFiles: [], workspaceId, clientIds } });
-  const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, saveChanges, {
-    onSuccess: () => navigation.goBack(),
+  const form = useForm({
+    defaultValues: { name, coverUrl, pendingFiles: [], workspaceId, clientIds, archived: false },
+  });
+  const { isDirty } = form.formState;
+  const lifecycle = useProjectLifecycle(project, { onSaveAndArchive: isDirty ? saveAndArchive : undefined });
+  const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
+    updateRecord: (body) => updateProject({ projectId, ...body }).unwrap(),
+    guardProps: { hasChanges: isDirty && !lifecycle.isConfirmingDeletion },
   });
 
-  function saveChanges({ pendingFiles, ...values }) {
-    const initialValues = form.formState.defaultValues;
-    const changes = getChangedFields(values, initialValues);
-    if (changes.clientIds) {
-      changes.clientIds = mergeIds({
-        initialIds: initialValues.clientIds,
-        editedIds: values.clientIds,
-        currentIds: clientIds,
-      });
-    }
-    return updateProject({ projectId, ...changes }).unwrap();
+  // An archived project accepts no edits, so one request carries both.
+  function saveAndArchive() {
+    form.setValue('archived', true);
+    submitForm().then(() => form.setValue('archived', false));
   }
 
   const header = (
@@ -59,7 +51,7 @@ export default function EditProjectForm({ project }) {
         ))}
       </ListGroup>
       {lifecycle.dialogs}
-      <DiscardGuard hasChanges={form.formState.isDirty && !isSaved && !lifecycle.isConfirmingDeletion} />
+      {overlays}
     </FormScreen>
   );
 }

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCreateProjectMutation } from '../../api/project.api';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useCreateProjectMutation, useUpdateProjectMutation } from '../../api/project.api';
+import { useRecordForm } from '../forms/useRecordForm';
 import Button from '../ui/Button';
-import DiscardGuard from '../ui/DiscardGuard';
 import FormScreen from '../ui/FormScreen';
 import ScreenHeader from '../ui/ScreenHeader';
 import ProjectFields from './ProjectFields';
@@ -13,6 +12,7 @@ export default function NewProjectForm({ initialWorkspaceId = null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [createProject] = useCreateProjectMutation();
+  const [updateProject] = useUpdateProjectMutation();
   const form = useForm({
     defaultValues: {
       name: '',
@@ -22,17 +22,13 @@ export default function NewProjectForm({ initialWorkspaceId = null }) {
       clientIds: [],
     },
   });
-  const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, saveProject, {
+  const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
+    isNew: true,
+    toFields: (values) => ({ ...values, workspaceId: values.workspaceId ?? undefined }),
+    createRecord: (body) => createProject(body).unwrap(),
+    updateRecord: (body, { id }) => updateProject({ projectId: id, ...body }).unwrap(),
     onSuccess: (project) => navigation.replace('ProjectDetail', { projectId: project.id }),
   });
-
-  function saveProject({ pendingFiles, ...values }, { idempotencyKey }) {
-    return createProject({
-      ...values,
-      workspaceId: values.workspaceId ?? undefined,
-      idempotencyKey,
-    }).unwrap();
-  }
 
   return (
     <FormScreen
@@ -40,7 +36,7 @@ export default function NewProjectForm({ initialWorkspaceId = null }) {
       footer={<Button label={t('projects.createProject')} isLoading={isSubmitting} onPress={submitForm} />}
     >
       <ProjectFields form={form} />
-      <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} />
+      {overlays}
     </FormScreen>
   );
 }

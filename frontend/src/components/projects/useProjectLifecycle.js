@@ -5,7 +5,7 @@ import ArchiveProjectDialog from './ArchiveProjectDialog';
 import DeleteProjectDialog from './DeleteProjectDialog';
 
 /** Returns the archive, restore and delete `actions` that apply to `project`, and the `dialogs` they open. */
-export function useProjectLifecycle(project) {
+export function useProjectLifecycle(project, { onSaveAndArchive } = {}) {
   const { t } = useTranslation();
   const archiveDialog = useOverlay();
   const deleteDialog = useOverlay();
@@ -29,7 +29,11 @@ export function useProjectLifecycle(project) {
     ],
     dialogs: (
       <>
-        <ArchiveProjectDialog project={project} {...archiveDialog.props} />
+        <ArchiveProjectDialog
+          project={project}
+          onSaveAndArchive={onSaveAndArchive}
+          {...archiveDialog.props}
+        />
         <DeleteProjectDialog project={project} {...deleteDialog.props} />
       </>
     ),

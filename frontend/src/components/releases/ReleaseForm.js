@@ -1,15 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useCreateReleaseMutation, useUpdateReleaseMutation } from '../../api/release.api';
 import { useProject } from '../../hooks/projects/useProject';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useUploads } from '../../hooks/useUploads';
-import { getChangedFields } from '../../utils/forms';
+import { useRecordForm } from '../forms/useRecordForm';
 import Button from '../ui/Button';
-import DiscardGuard from '../ui/DiscardGuard';
 import FormScreen from '../ui/FormScreen';
 import ScreenHeader from '../ui/ScreenHeader';
 import TitleDescriptionFields from '../ui/TitleDescriptionFields';
@@ -31,7 +28,6 @@ function toRequestFields({ files, links, ...texts }) {
 /** Creates a release in `projectId`, or edits `release`. */
 export default function ReleaseForm({ projectId, release }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { data: project } = useProject(projectId);
   const [createRelease] = useCreateReleaseMutation();
   const [updateRelease] = useUpdateReleaseMutation();
@@ -41,17 +37,13 @@ export default function ReleaseForm({ projectId, release }) {
     mediaType: 'file',
   });
 
-  function saveRelease(values, { idempotencyKey }) {
-    const fields = toRequestFields(values);
-    if (!release) return createRelease({ projectId, ...fields, idempotencyKey }).unwrap();
-    const changes = getChangedFields(fields, toRequestFields(form.formState.defaultValues));
-    return updateRelease({ releaseId: release.id, ...changes }).unwrap();
-  }
-
-  const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, saveRelease, {
-    onSuccess: () => navigation.goBack(),
+  const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
+    isNew: !release,
+    toFields: toRequestFields,
+    createRecord: (body) => createRelease({ projectId, ...body }).unwrap(),
+    updateRecord: (body, { id } = release) => updateRelease({ releaseId: id, ...body }).unwrap(),
+    guardProps: { hasChanges: form.formState.isDirty || fileUploads.uploads.length > 0 },
   });
-  const hasChanges = form.formState.isDirty || fileUploads.uploads.length > 0;
 
   function handleSubmitPress() {
     // An error of `files` has no input to focus, so the keyboard would cover it.
@@ -79,7 +71,7 @@ export default function ReleaseForm({ projectId, release }) {
       <TitleDescriptionFields form={form} keyPrefix="releases" descriptionName="note" autoFocus={!release} />
       <ReleaseFilesField form={form} fileUploads={fileUploads} onChange={setFiles} />
       <ReleaseLinksField form={form} />
-      <DiscardGuard hasChanges={hasChanges && !isSaved} />
+      {overlays}
     </FormScreen>
   );
 }

@@ -2,11 +2,13 @@ import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateCommentMutation } from '../../api/comment.api';
+import { useIsCommentDeleted } from '../../hooks/tickets/useIsCommentDeleted';
 import { useDraft } from '../../hooks/useDraft';
-import { getChangedFields } from '../../utils/forms';
+import { useRecordSaver } from '../forms/useRecordSaver';
 import Composer from '../messages/Composer';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
+import DeletedCommentDialog from './DeletedCommentDialog';
 
 export default function CommentEditor({ comment, onClose }) {
   const { t } = useTranslation();
@@ -14,12 +16,14 @@ export default function CommentEditor({ comment, onClose }) {
   const [initialContent] = useState(() => pick(comment, ['text', 'photoUrls', 'isInternal']));
   const draftKey = `commentEdit:${comment.id}`;
   const { clearDraft } = useDraft(draftKey);
+  const isDeleted = useIsCommentDeleted(comment);
+  const { saveFields, conflictSheet } = useRecordSaver({
+    updateRecord: (body) =>
+      updateComment({ commentId: comment.id, ticketId: comment.ticketId, ...body }).unwrap(),
+  });
 
   async function saveComment(content) {
-    const changes = getChangedFields(content, initialContent);
-    if (Object.keys(changes).length > 0) {
-      await updateComment({ commentId: comment.id, ticketId: comment.ticketId, ...changes }).unwrap();
-    }
+    await saveFields(pick(content, Object.keys(initialContent)), initialContent);
     onClose();
   }
 
@@ -27,6 +31,9 @@ export default function CommentEditor({ comment, onClose }) {
     clearDraft();
     onClose();
   }
+
+  if (isDeleted)
+    return <DeletedCommentDialog commentId={comment.id} onCopied={clearDraft} onClose={onClose} />;
 
   return (
     <>
@@ -39,6 +46,7 @@ export default function CommentEditor({ comment, onClose }) {
         placeholder={t('messages.comment.placeholder')}
         onSend={saveComment}
       />
+      {conflictSheet}
     </>
   );
 }

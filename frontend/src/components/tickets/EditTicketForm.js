@@ -1,34 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { pick } from 'es-toolkit';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUpdateTicketMutation } from '../../api/ticket.api';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { getChangedFields } from '../../utils/forms';
+import { useRecordForm } from '../forms/useRecordForm';
 import PhotoField from '../photos/PhotoField';
-import DiscardGuard from '../ui/DiscardGuard';
 import TitleDescriptionFields from '../ui/TitleDescriptionFields';
 import TicketFormScreen from './TicketFormScreen';
 
 /** Edits a ticket's content. Its other fields are changed in place, by `TicketFields`. */
 export default function EditTicketForm({ ticket }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [updateTicket] = useUpdateTicketMutation();
-  // Fixed at mount, so that someone else's concurrent edit does not count as a change to revert.
-  const [initialValues] = useState(() => ({
-    ...pick(ticket, ['title', 'description', 'photoUrls']),
-    pendingFiles: [],
-  }));
-  const form = useForm({ defaultValues: initialValues });
-
-  function sendChanges(values) {
-    return updateTicket({ ticketId: ticket.id, ...getChangedFields(values, initialValues) }).unwrap();
-  }
-
-  const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, sendChanges, {
-    onSuccess: () => navigation.goBack(),
+  const form = useForm({
+    defaultValues: { ...pick(ticket, ['title', 'description', 'photoUrls']), pendingFiles: [] },
+  });
+  const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
+    updateRecord: (body) => updateTicket({ ticketId: ticket.id, ...body }).unwrap(),
   });
 
   return (
@@ -41,7 +28,7 @@ export default function EditTicketForm({ ticket }) {
     >
       <TitleDescriptionFields form={form} keyPrefix="tickets.editor" />
       <PhotoField form={form} pickerKey={`ticketEdit:${ticket.id}`} />
-      <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} />
+      {overlays}
     </TicketFormScreen>
   );
 }

@@ -1,21 +1,23 @@
-import { canTriageTickets } from '@kwitek/common';
-import { useNavigation } from '@react-navigation/native';
+import { canTriageTickets, isStaff } from '@kwitek/common';
 import { isEqual, omit } from 'es-toolkit';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCreateTicketMutation } from '../../api/ticket.api';
+import { useStore } from 'react-redux';
+import { useCreateTicketMutation, useUpdateTicketMutation } from '../../api/ticket.api';
+import { useProject } from '../../hooks/projects/useProject';
 import { useDraft } from '../../hooks/useDraft';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useMembership } from '../../hooks/useMembership';
 import { showToast } from '../../utils/toast';
+import { useRecordForm } from '../forms/useRecordForm';
 import PhotoField from '../photos/PhotoField';
-import DiscardGuard from '../ui/DiscardGuard';
+import IconText from '../ui/IconText';
 import TitleDescriptionFields from '../ui/TitleDescriptionFields';
 import TicketEnumField from './TicketEnumField';
 import TicketFormScreen from './TicketFormScreen';
 import TicketTriageFields from './TicketTriageFields';
 
+const TRIAGE_FIELD_NAMES = ['category', 'priority', 'assigneeId', 'dueAt'];
 const EMPTY_VALUES = {
   title: '',
   description: '',
@@ -31,35 +33,55 @@ function hasInput(values) {
   return !isEqual(values, EMPTY_VALUES);
 }
 
+/** A draft with an unconfirmed request also has its key. Without `attempts`, that request sent its values. */
+function parseDraft({ idempotencyKey, attempts, ...values } = EMPTY_VALUES) {
+  if (!idempotencyKey) return { values };
+  return { values, saveState: { idempotencyKey, attempts: attempts ?? [omit(values, ['pendingFiles'])] } };
+}
+
 export default function NewTicketForm({ projectId }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const canTriage = canTriageTickets(useMembership());
+  const store = useStore();
+  const membership = useMembership();
+  const canTriage = canTriageTickets(membership);
+  const { data: project } = useProject(projectId);
   const [createTicket] = useCreateTicketMutation();
+  const [updateTicket] = useUpdateTicketMutation();
   const draftKey = `ticket:${projectId}`;
-  const { initialDraft, saveDraft, clearDraft } = useDraft(draftKey);
-  const { idempotencyKey: restoredKey, ...defaultValues } = initialDraft ?? EMPTY_VALUES;
-  const form = useForm({ defaultValues });
+  const { initialDraft, selectCurrentDraft, saveDraft, clearDraft } = useDraft(draftKey);
+  const restoredDraft = parseDraft(initialDraft);
+  const form = useForm({ defaultValues: restoredDraft.values });
   const hasChanges = useWatch({ control: form.control, compute: hasInput });
+  const saveStateRef = useRef(restoredDraft.saveState);
 
   useEffect(() => {
-    const updateDraft = ({ values }) => (hasInput(values) ? saveDraft(values) : clearDraft());
+    const updateDraft = ({ values }) =>
+      hasInput(values) ? saveDraft({ ...values, ...saveStateRef.current }) : clearDraft();
     return form.subscribe({ formState: { values: true }, callback: updateDraft });
   }, [clearDraft, form, saveDraft]);
 
-  async function sendTicket(values, { idempotencyKey }) {
-    // With the key in the draft, a retry after a restart creates no second ticket.
-    saveDraft({ ...values, idempotencyKey });
-
-    const fields = omit(values, canTriage ? ['pendingFiles'] : ['pendingFiles', 'assigneeId', 'dueAt']);
-    const ticket = await createTicket({ ...fields, projectId, idempotencyKey }).unwrap();
-    clearDraft();
-    showToast(t('tickets.editor.created', { number: ticket.number }));
+  // With `saveState` in the draft, a retry after a restart creates no second ticket.
+  function storeSaveState(saveState) {
+    saveStateRef.current = saveState;
+    const draft = selectCurrentDraft(store.getState());
+    // A request can fail after its draft was discarded.
+    if (draft) saveDraft({ ...draft, ...saveState });
   }
 
-  const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, sendTicket, {
-    onSuccess: () => navigation.goBack(),
-    restoredAttempt: restoredKey && { values: defaultValues, idempotencyKey: restoredKey },
+  const { submitForm, isSubmitting, isUnconfirmed, overlays } = useRecordForm(form, {
+    isNew: true,
+    // A draft can have an assignee although its author is no longer an admin.
+    createRecord: (body) =>
+      createTicket({ ...omit(body, canTriage ? [] : ['assigneeId', 'dueAt']), projectId }).unwrap(),
+    updateRecord: (body, { id }) => updateTicket({ ticketId: id, ...body }).unwrap(),
+    immutableNames: canTriage ? [] : TRIAGE_FIELD_NAMES,
+    restoredState: restoredDraft.saveState,
+    onStateChange: storeSaveState,
+    guardProps: { hasChanges, canKeepDraft: true, onDiscard: clearDraft },
+    onSaved({ number }) {
+      clearDraft();
+      showToast(t('tickets.editor.created', { number }));
+    },
   });
 
   return (
@@ -70,12 +92,20 @@ export default function NewTicketForm({ projectId }) {
       isSubmitting={isSubmitting}
       onSubmit={submitForm}
     >
+      {isUnconfirmed && (
+        <IconText icon="alert-circle-outline" color="warning">
+          {t('tickets.editor.unconfirmed')}
+        </IconText>
+      )}
+      {isStaff(membership) && project?.clientIds.length > 0 && (
+        <IconText icon="eye-outline">{t('tickets.editor.visibleToClients')}</IconText>
+      )}
       <TitleDescriptionFields form={form} keyPrefix="tickets.editor" autoFocus={!initialDraft} />
       <TicketEnumField control={form.control} name="category" />
       <TicketEnumField control={form.control} name="priority" />
       <PhotoField form={form} pickerKey={draftKey} />
       {canTriage && <TicketTriageFields control={form.control} />}
-      <DiscardGuard hasChanges={hasChanges && !isSaved} onDiscard={clearDraft} />
+      {overlays}
     </TicketFormScreen>
   );
 }

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCreatedTicketListener } from '../../hooks/tickets/useCreatedTicketListener';
 import { useProjectTickets } from '../../hooks/tickets/useProjectTickets';
-import { DEFAULT_TICKET_FILTERS } from '../../utils/tickets/ticketFilters';
+import { DEFAULT_TICKET_FILTERS, matchesTicketFilters } from '../../utils/tickets/ticketFilters';
 import FloatingButton from '../ui/FloatingButton';
 import PagedList from '../ui/PagedList';
 import TicketFilterBar from './TicketFilterBar';
@@ -20,6 +21,11 @@ function TicketsTab({ project, filters, onFiltersChange }) {
   const { query, isProjectEmpty } = useProjectTickets(project, filters);
   // An active filter stays visible in an empty project, because it could hide the next ticket created.
   const hasFilterBar = !isProjectEmpty || !isEqual(filters, DEFAULT_TICKET_FILTERS);
+
+  useCreatedTicketListener((ticket) => {
+    const isHidden = ticket.projectId === project.id && !matchesTicketFilters(ticket, filters);
+    if (isHidden) onFiltersChange(DEFAULT_TICKET_FILTERS);
+  });
 
   const emptyState = (
     <TicketsEmptyState

@@ -18,6 +18,7 @@ export default function ConfirmDialogForm({
   expectedName,
   nameLabel,
   isDestructive,
+  extraAction,
   onConfirm,
   onClose,
   children,
@@ -70,6 +71,7 @@ export default function ConfirmDialogForm({
         )}
       </ScrollView>
       <View style={styles.actions}>
+        {extraAction}
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}

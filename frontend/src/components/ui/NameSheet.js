@@ -28,7 +28,7 @@ function NameForm({ title, initialName = '', onSave, onClose, ...inputProps }) {
   );
 }
 
-/** Closes once `onSave({name}, {idempotencyKey})` resolves. Each opening starts from `initialName`. */
+/** Closes once `onSave({name})` resolves. Each opening starts from `initialName`. */
 export default function NameSheet({ isVisible, ...formProps }) {
   return isVisible && <NameForm {...formProps} />;
 }

@@ -48,9 +48,22 @@ export default {
   },
   renderError: { title: 'Something went wrong', message: 'Your data and unsent messages are safe.' },
   discard: {
-    title: 'Discard changes?',
-    message: "What you entered hasn't been saved.",
-    confirm: 'Discard',
+    unsaved: {
+      title: 'Discard changes?',
+      message: "What you entered hasn't been saved.",
+      confirm: 'Discard',
+    },
+    saving: {
+      title: 'Still saving',
+      message: 'If you leave now, what you sent may still be saved.',
+      confirm: 'Leave anyway',
+    },
+    unconfirmed: {
+      title: 'This may have been saved',
+      message: "The server didn't confirm it. Check before you enter it again.",
+      confirm: 'Leave anyway',
+    },
+    keepDraft: 'Keep draft',
     cancel: 'Keep editing',
   },
 };

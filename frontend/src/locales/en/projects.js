@@ -37,6 +37,7 @@ export default {
   },
   limit: { title: 'No room for another project', openPlan: 'See plans and usage' },
   archive: {
+    saveAction: 'Save and archive',
     action: 'Archive project',
     title: 'Archive this project?',
     message:

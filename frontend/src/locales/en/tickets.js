@@ -36,6 +36,8 @@ export default {
     titlePlaceholder: 'What is it about?',
     descriptionPlaceholder: 'Add details, steps or links',
     create: 'Create ticket',
+    visibleToClients: "This project's clients will see this ticket.",
+    unconfirmed: 'This ticket may already exist. Sending it again updates it.',
     created: 'Ticket #{{number}} created',
   },
   detail: {

@@ -48,9 +48,22 @@ export default {
   },
   renderError: { title: 'Coś poszło nie tak', message: 'Twoje dane i niewysłane wiadomości są bezpieczne.' },
   discard: {
-    title: 'Odrzucić zmiany?',
-    message: 'Wprowadzone dane nie zostały zapisane.',
-    confirm: 'Odrzuć',
+    unsaved: {
+      title: 'Odrzucić zmiany?',
+      message: 'Wprowadzone dane nie zostały zapisane.',
+      confirm: 'Odrzuć',
+    },
+    saving: {
+      title: 'Trwa zapisywanie',
+      message: 'Jeśli teraz wyjdziesz, wysłane dane mogą się mimo to zapisać.',
+      confirm: 'Wyjdź mimo to',
+    },
+    unconfirmed: {
+      title: 'Dane mogły się zapisać',
+      message: 'Serwer tego nie potwierdził. Sprawdź, zanim wprowadzisz je ponownie.',
+      confirm: 'Wyjdź mimo to',
+    },
+    keepDraft: 'Zachowaj szkic',
     cancel: 'Wróć do edycji',
   },
 };

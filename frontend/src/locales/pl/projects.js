@@ -43,6 +43,7 @@ export default {
   },
   limit: { title: 'Brak miejsca na kolejny projekt', openPlan: 'Zobacz plany i limity' },
   archive: {
+    saveAction: 'Zapisz i zarchiwizuj',
     action: 'Zarchiwizuj projekt',
     title: 'Zarchiwizować projekt?',
     message:

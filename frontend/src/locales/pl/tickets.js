@@ -38,6 +38,8 @@ export default {
     titlePlaceholder: 'Czego dotyczy sprawa?',
     descriptionPlaceholder: 'Dodaj szczegóły, kroki lub linki',
     create: 'Utwórz zgłoszenie',
+    visibleToClients: 'Klienci tego projektu zobaczą to zgłoszenie.',
+    unconfirmed: 'To zgłoszenie może już istnieć. Ponowne wysłanie je zaktualizuje.',
     created: 'Utworzono zgłoszenie #{{number}}',
   },
   detail: {

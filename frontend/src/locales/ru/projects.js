@@ -43,6 +43,7 @@ export default {
   },
   limit: { title: 'Лимит проектов исчерпан', openPlan: 'Тарифы и лимиты' },
   archive: {
+    saveAction: 'Сохранить и архивировать',
     action: 'Перенести в архив',
     title: 'Перенести проект в архив?',
     message:

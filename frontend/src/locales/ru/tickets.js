@@ -38,6 +38,8 @@ export default {
     titlePlaceholder: 'О чём заявка?',
     descriptionPlaceholder: 'Добавьте подробности, шаги или ссылки',
     create: 'Создать заявку',
+    visibleToClients: 'Клиенты проекта увидят эту заявку.',
+    unconfirmed: 'Возможно, заявка уже создана. Повторная отправка обновит её.',
     created: 'Заявка #{{number}} создана',
   },
   detail: {

@@ -1,18 +1,14 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteGoalMutation, useListGoalsQuery } from '../../api/goal.api';
+import EditorScreen from '../../components/forms/EditorScreen';
 import GoalForm from '../../components/goals/GoalForm';
-import NotFoundState from '../../components/ui/NotFoundState';
-import QueryState from '../../components/ui/QueryState';
-import Screen from '../../components/ui/Screen';
-import ScreenHeader from '../../components/ui/ScreenHeader';
 
 export default function GoalEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { projectId, goalId } = route.params;
   const goalsQuery = useListGoalsQuery(projectId, { skip: !goalId });
   const [deleteGoal, { isSuccess: isDeleted }] = useDeleteGoalMutation();
-  const goal = goalsQuery.currentData?.find(({ id }) => id === goalId);
 
   // As an effect, this runs after `isDeleted` has unmounted the form and its DiscardGuard.
   useEffect(() => {
@@ -20,13 +16,16 @@ export default function GoalEditorScreen({ navigation, route }) {
   }, [isDeleted, navigation]);
 
   if (isDeleted) return null;
-  if (!goalId || goal) {
-    return <GoalForm projectId={projectId} goal={goal} onDelete={() => deleteGoal(goalId).unwrap()} />;
-  }
+  if (!goalId) return <GoalForm projectId={projectId} />;
 
   return (
-    <Screen header={<ScreenHeader title={t('goals.edit')} hasCloseButton />}>
-      <QueryState query={goalsQuery}>{() => <NotFoundState title={t('goals.notFound')} />}</QueryState>
-    </Screen>
+    <EditorScreen
+      query={goalsQuery}
+      findRecord={(goals) => goals.find(({ id }) => id === goalId)}
+      title={t('goals.edit')}
+      notFoundTitle={t('goals.notFound')}
+    >
+      {(goal) => <GoalForm projectId={projectId} goal={goal} onDelete={() => deleteGoal(goalId).unwrap()} />}
+    </EditorScreen>
   );
 }

@@ -1,8 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { useGetMeetingQuery } from '../../api/meeting.api';
+import EditorScreen from '../../components/forms/EditorScreen';
 import MeetingForm from '../../components/meetings/MeetingForm';
-import QueryScreen from '../../components/ui/QueryScreen';
 
 export default function MeetingEditorScreen({ route }) {
   const { t } = useTranslation();
@@ -12,13 +12,8 @@ export default function MeetingEditorScreen({ route }) {
   if (!meetingId) return <MeetingForm presets={presets} />;
 
   return (
-    <QueryScreen
-      query={query}
-      title={t('meetings.editMeeting')}
-      notFoundTitle={t('meetings.notFound')}
-      hasCloseButton
-    >
+    <EditorScreen query={query} title={t('meetings.editMeeting')} notFoundTitle={t('meetings.notFound')}>
       {(meeting) => <MeetingForm meeting={meeting} />}
-    </QueryScreen>
+    </EditorScreen>
   );
 }

@@ -1,28 +1,31 @@
 import { validateEmail } from '@kwitek/common';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCreateInviteMutation } from '../../api/invite.api';
+import { useCreateInviteMutation, useRevokeInviteMutation } from '../../api/invite.api';
+import { useRecordForm } from '../../components/forms/useRecordForm';
 import AccessFields from '../../components/members/AccessFields';
 import InviteConfirmation from '../../components/members/InviteConfirmation';
 import Button from '../../components/ui/Button';
 import ControlledInput from '../../components/ui/ControlledInput';
-import DiscardGuard from '../../components/ui/DiscardGuard';
 import FormScreen from '../../components/ui/FormScreen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
 
 export default function InviteEditorScreen({ navigation, route }) {
   const { projectIds = [] } = route.params ?? {};
   const { t } = useTranslation();
-  const [createInvite, { data: invite }] = useCreateInviteMutation();
+  const [createInvite] = useCreateInviteMutation();
+  const [revokeInvite] = useRevokeInviteMutation();
+  const [invite, setInvite] = useState(null);
   const form = useForm({ defaultValues: { email: '', role: 'client', projectIds } });
-  const { submitForm, isSubmitting } = useFormSubmit(form, sendInvite, {
+  const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
+    isNew: true,
+    createRecord: (body) => createInvite(body).unwrap(),
+    // An invite cannot be edited, and the code that went to a mistyped address must stop working.
+    deleteRecord: ({ id }) => revokeInvite(id).unwrap(),
+    onSuccess: (createdInvite) => setInvite(createdInvite),
     fieldByErrorCode: { already_member: 'email', staff_limit_reached: 'role' },
   });
-
-  function sendInvite(values, { idempotencyKey }) {
-    return createInvite({ ...values, idempotencyKey }).unwrap();
-  }
 
   if (invite) return <InviteConfirmation invite={invite} onDone={() => navigation.goBack()} />;
 
@@ -42,7 +45,7 @@ export default function InviteEditorScreen({ navigation, route }) {
         returnKeyType="done"
       />
       <AccessFields control={form.control} />
-      <DiscardGuard hasChanges={form.formState.isDirty} />
+      {overlays}
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import EditorScreen from '../../components/forms/EditorScreen';
 import EditProjectForm from '../../components/projects/EditProjectForm';
 import NewProjectForm from '../../components/projects/NewProjectForm';
-import QueryScreen from '../../components/ui/QueryScreen';
 import { useProject } from '../../hooks/projects/useProject';
 
 export default function ProjectEditorScreen({ route }) {
@@ -12,13 +12,8 @@ export default function ProjectEditorScreen({ route }) {
   if (!projectId) return <NewProjectForm initialWorkspaceId={workspaceId} />;
 
   return (
-    <QueryScreen
-      query={query}
-      title={t('projects.editProject')}
-      notFoundTitle={t('projects.notFound')}
-      hasCloseButton
-    >
+    <EditorScreen query={query} title={t('projects.editProject')} notFoundTitle={t('projects.notFound')}>
       {(project) => <EditProjectForm project={project} />}
-    </QueryScreen>
+    </EditorScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import EditorScreen from '../../components/forms/EditorScreen';
 import UnsentMessages from '../../components/messages/UnsentMessages';
 import EditTicketForm from '../../components/tickets/EditTicketForm';
 import NewTicketForm from '../../components/tickets/NewTicketForm';
@@ -14,14 +15,13 @@ export default function TicketEditorScreen({ route }) {
 
   if (ticketId) {
     return (
-      <QueryScreen
+      <EditorScreen
         query={ticketQuery}
         title={t('tickets.editor.editTitle')}
         notFoundTitle={t('tickets.detail.deletedTitle')}
-        hasCloseButton
       >
         {(ticket) => <EditTicketForm ticket={ticket} />}
-      </QueryScreen>
+      </EditorScreen>
     );
   }
 

@@ -1,16 +1,15 @@
-import { TEXT_RULES } from '@kwitek/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useCreateWorkspaceMutation, useListWorkspacesQuery } from '../../api/workspace.api';
+import { useListWorkspacesQuery } from '../../api/workspace.api';
 import FloatingButton from '../../components/ui/FloatingButton';
 import HeaderButton from '../../components/ui/HeaderButton';
 import IconButton from '../../components/ui/IconButton';
 import ListGroup from '../../components/ui/ListGroup';
-import NameSheet from '../../components/ui/NameSheet';
 import QueryState from '../../components/ui/QueryState';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import NewWorkspaceSheet from '../../components/workspaces/NewWorkspaceSheet';
 import WorkspaceOrderRow from '../../components/workspaces/WorkspaceOrderRow';
 import WorkspaceRow from '../../components/workspaces/WorkspaceRow';
 import { theme } from '../../constants/theme';
@@ -22,7 +21,6 @@ export default function WorkspacesScreen() {
   const query = useListWorkspacesQuery();
   const refreshControl = useRefreshControl(query.refetch);
   const [isReordering, setIsReordering] = useState(false);
-  const [createWorkspace] = useCreateWorkspaceMutation();
   const creationSheet = useOverlay();
 
   const reorderButton = isReordering ? (
@@ -55,13 +53,7 @@ export default function WorkspacesScreen() {
           </>
         )}
       </QueryState>
-      <NameSheet
-        title={t('workspaces.newWorkspace')}
-        label={t('workspaces.name')}
-        textRule={TEXT_RULES.workspaceName}
-        onSave={({ name }, { idempotencyKey }) => createWorkspace({ name, idempotencyKey }).unwrap()}
-        {...creationSheet.props}
-      />
+      {creationSheet.props.isVisible && <NewWorkspaceSheet onClose={creationSheet.props.onClose} />}
     </Screen>
   );
 }

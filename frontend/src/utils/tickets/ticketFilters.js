@@ -23,6 +23,14 @@ export function getFilterParameters({ statusGroup, status, priority, category, a
   return { status: status.length > 0 ? status : STATUS_GROUPS[statusGroup], priority, category, assigneeId };
 }
 
+export function matchesTicketFilters(ticket, filters) {
+  const { assigneeId, ...valuesByField } = getFilterParameters(filters);
+  if (assigneeId !== null && assigneeId !== (ticket.assigneeId ?? NO_ASSIGNEE_FILTER)) return false;
+  return Object.entries(valuesByField).every(
+    ([field, values]) => values.length === 0 || values.includes(ticket[field]),
+  );
+}
+
 export function listAssigneeGroups(t) {
   return [
     { value: null, label: t('tickets.filters.anyone'), icon: 'people-outline' },
