@@ -11,7 +11,7 @@ import { authenticatedRouters, publicRouters } from './routes/index.js';
 
 const MAX_JSON_BODY_SIZE = '256kb';
 
-/** Keeps responses out of the phone's HTTP cache, which signing out does not clear. */
+/** Keeps responses out of the phone's HTTP cache, which signing out does not clear. The app keeps the ETags. */
 function disableCaching(_request, response, next) {
   response.setHeader('Cache-Control', 'no-store');
   next();
@@ -20,7 +20,6 @@ function disableCaching(_request, response, next) {
 export function createApp({ middleware, requestLogStream }) {
   const app = express();
   app.set('trust proxy', getEnvironment().TRUST_PROXY ?? false);
-  app.set('etag', false);
 
   if (requestLogStream) app.use(createRequestLogger(requestLogStream));
   if (middleware) app.use(middleware);

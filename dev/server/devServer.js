@@ -18,7 +18,7 @@ export async function startDevServer({ corsOrigin, onMail, components } = {}) {
 
   const server = await startServer(
     {
-      middleware: corsOrigin && cors({ origin: corsOrigin }),
+      middleware: corsOrigin && cors({ origin: corsOrigin, exposedHeaders: ['ETag'] }),
       mailTransport: { sendMail },
       pushTransport: { sendPush: gateway.sendPush },
     },

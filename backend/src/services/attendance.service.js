@@ -3,6 +3,7 @@ import * as participantModel from '../models/participant.model.js';
 import { hasAnyField } from '../utils/changes.js';
 import { assertAllowed } from '../utils/errors.js';
 import { toSinglePage } from '../utils/pagination.js';
+import { getNotificationSettings } from './account.service.js';
 import { getVisibleMeeting, lockOccurrences } from './meeting.service.js';
 import { getSyncWindowStart } from './meetingLimit.service.js';
 import { notifyMeetingDeclined, publishMeetingChange } from './meetingNotification.service.js';
@@ -10,7 +11,8 @@ import { notifyMeetingDeclined, publishMeetingChange } from './meetingNotificati
 export async function listAttendedMeetings(membership) {
   const windowStart = getSyncWindowStart();
   const meetings = await participantModel.listAttendedMeetings(db, membership.userId, windowStart);
-  return { ...toSinglePage(meetings), windowStart };
+  const notificationSettings = await getNotificationSettings(membership);
+  return { ...toSinglePage(meetings), windowStart, areRemindersMuted: !notificationSettings.meetings };
 }
 
 export async function updateAttendance(membership, meetingId, { scope, ...changes }) {

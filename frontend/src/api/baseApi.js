@@ -1,6 +1,7 @@
-import { createApi } from '@reduxjs/toolkit/query/react';
+import { buildCreateApi, coreModule, reactHooksModule } from '@reduxjs/toolkit/query/react';
 import { isTemporaryError } from './apiError';
 import { sendRequest } from './httpClient';
+import { refetchWhenShownModule } from './refetchWhenShown';
 
 export const TAG_TYPES = [
   'Account',
@@ -32,6 +33,8 @@ async function runBaseQuery(request, { dispatch, getState, queryCacheKey, signal
     return { error: previousError?.status === 404 && isTemporaryError(error) ? previousError : error };
   }
 }
+
+const createApi = buildCreateApi(coreModule(), reactHooksModule(), refetchWhenShownModule);
 
 /** Each `<resource>.api.js` injects its endpoints. A `query` returns an axios request config. */
 export const api = createApi({

@@ -28,23 +28,40 @@ export function unwrapResponse({ status, body, token }) {
   };
 }
 
+/** Makes a GET conditional on its cached response, and turns a 304 into that response. */
+async function requestWithCache(config, responseCache) {
+  if (config.method !== 'GET') return httpClient.request(config);
+
+  const uri = httpClient.getUri(config);
+  const cachedResponse = responseCache.getResponse(uri);
+  const headers = { ...config.headers, 'If-None-Match': cachedResponse?.etag };
+  const {
+    status,
+    data,
+    headers: { etag },
+  } = await httpClient.request({ ...config, headers });
+
+  const response = status === 304 ? cachedResponse : { status, data, etag };
+  if (response.status === 200 && response.etag) responseCache.storeResponse(uri, response);
+  return response;
+}
+
 /** Sends an axios request config to the API, with the current token unless it names a `token`. */
 export function sendRequest({ method = 'GET', token: requestToken, ...config }) {
-  return async (dispatch, getState, { apiUrl }) => {
+  return async (dispatch, getState, { apiUrl, responseCache }) => {
     // Reads are always attempted, because `connectivity` is not kept current during a background task.
     if (method !== 'GET' && selectIsOffline(getState())) {
       throw { ...createClientError('offline'), isUnsent: true };
     }
 
     const token = requestToken ?? selectToken(getState());
-    const { status, data } = await httpClient
-      .request({ ...config, method, baseURL: apiUrl, headers: getAuthorizationHeaders(token) })
-      .catch((error) => {
-        if (axios.isCancel(error)) throw createClientError('cancelled');
-        if (selectIsOffline(getState())) throw createClientError('offline');
-        dispatch(connectionFailed());
-        throw createClientError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
-      });
+    const request = { ...config, method, baseURL: apiUrl, headers: getAuthorizationHeaders(token) };
+    const { status, data } = await requestWithCache(request, responseCache).catch((error) => {
+      if (axios.isCancel(error)) throw createClientError('cancelled');
+      if (selectIsOffline(getState())) throw createClientError('offline');
+      dispatch(connectionFailed());
+      throw createClientError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+    });
     return dispatch(unwrapResponse({ status, body: data, token }));
   };
 }

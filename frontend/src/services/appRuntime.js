@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { noop } from 'es-toolkit';
 import { persistStore } from 'redux-persist';
 import { api } from '../api/baseApi';
+import { createResponseCache } from '../api/responseCache';
 import { restoreSession } from './auth/session.thunks';
 import { registerListeners } from './listeners';
 import { restoreCache, retainCacheEntries, storeCache } from './offline/offlineCache';
@@ -26,7 +27,7 @@ function createAppStore(extraArgument) {
  * It only reads storage; `App` starts the network activity.
  */
 export function createAppRuntime({ apiUrl, services }) {
-  const store = createAppStore({ ...services, apiUrl });
+  const store = createAppStore({ ...services, apiUrl, responseCache: createResponseCache() });
   let persistor;
   const rehydration = new Promise((resolve) => {
     persistor = persistStore(store, null, resolve);

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { appBackgrounded, appForegrounded, connectionRestored } from './appEvents';
+import { appBackgrounded, appForegrounded, connectionRestored, eventsMissed } from './appEvents';
 
 const appStatusSlice = createSlice({
   name: 'appStatus',
@@ -11,6 +11,8 @@ const appStatusSlice = createSlice({
     activeTargetId: null,
     /** The time, in milliseconds, of the last change of the user's role or projects. */
     accessChangeTime: 0,
+    /** A query that started before this time, in milliseconds, refetches when its screen is shown. */
+    staleTime: 0,
     /** The time, in milliseconds, at which the socket last opened. */
     connectionTime: 0,
   },
@@ -35,6 +37,7 @@ const appStatusSlice = createSlice({
         connectivity: 'online',
         connectionTime,
       }))
+      .addCase(eventsMissed, (state, { payload: staleTime }) => ({ ...state, staleTime }))
       .addCase(appForegrounded, (state) => ({ ...state, isForeground: true }))
       .addCase(appBackgrounded, (state) => ({ ...state, isForeground: false }));
   },
@@ -44,6 +47,7 @@ const appStatusSlice = createSlice({
     selectIsForeground: (state) => state.isForeground,
     selectAccessChangeTime: (state) => state.accessChangeTime,
     selectConnectionTime: (state) => state.connectionTime,
+    selectStaleTime: (state) => state.staleTime,
     selectActiveTargetId: (state) => state.activeTargetId,
   },
 });
@@ -56,6 +60,7 @@ export const {
   selectIsForeground,
   selectAccessChangeTime,
   selectConnectionTime,
+  selectStaleTime,
   selectActiveTargetId,
 } = appStatusSlice.selectors;
 export default appStatusSlice.reducer;

@@ -1,6 +1,8 @@
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { emitNetworkState } from './fakeNetInfo';
+import { HEALTH_CHECK_INTERVAL_MS } from '../../src/services/offline/connectivity';
+import { SOCKET_WAIT_TIMEOUT_MS } from '../../src/services/offline/realtime.listeners';
+import { emitNetworkState, getConnectivity } from './fakeNetInfo';
 import { getActiveSocket } from './fakeWebSocket';
 
 // This duration exceeds the delay with which the app coalesces refetches.
@@ -34,11 +36,22 @@ export function dispatchAndSettle(store, action) {
   return runAndSettle(() => store.dispatch(action));
 }
 
-export function setConnectivity(connectivity) {
-  return runAndSettle(() => emitNetworkState(connectivity));
+export async function setConnectivity(connectivity) {
+  const wasUnreachable = getConnectivity() === 'unreachable';
+  await runAndSettle(() => emitNetworkState(connectivity));
+  if (connectivity === 'unreachable') await closeSocket();
+  else if (wasUnreachable) await advanceTime(HEALTH_CHECK_INTERVAL_MS);
+  await advanceTime(0);
 }
 
-export function setAppState(appState) {
+/** The socket stays closed after `active`, so the app refetches when its wait for the socket times out. */
+export async function setAppState(appState) {
+  await emitAppState(appState);
+  if (appState === 'active') await advanceTime(SOCKET_WAIT_TIMEOUT_MS);
+  await advanceTime();
+}
+
+export function emitAppState(appState) {
   return runAndSettle(() => appStateListeners.forEach((listener) => listener(appState)));
 }
 

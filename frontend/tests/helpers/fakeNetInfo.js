@@ -1,7 +1,10 @@
+import { findKey } from 'es-toolkit';
+
+// As on Android, `isInternetReachable` says nothing about the server.
 const NETWORK_STATES = {
   cellular: { type: 'cellular', isConnected: true, isInternetReachable: true },
   online: { type: 'wifi', isConnected: true, isInternetReachable: true },
-  unreachable: { type: 'wifi', isConnected: true, isInternetReachable: false },
+  unreachable: { type: 'wifi', isConnected: true, isInternetReachable: true },
   offline: { type: 'none', isConnected: false, isInternetReachable: false },
 };
 
@@ -21,4 +24,8 @@ export const fakeNetInfo = {
 export function emitNetworkState(connectivity) {
   networkState = NETWORK_STATES[connectivity];
   listeners.forEach((listener) => listener(networkState));
+}
+
+export function getConnectivity() {
+  return findKey(NETWORK_STATES, (state) => state === networkState);
 }

@@ -2,6 +2,7 @@ import { NOTIFICATION_SETTINGS } from '@kwitek/common';
 import AxiosMockAdapter from 'axios-mock-adapter';
 import { subDays } from 'date-fns';
 import { httpClient } from '../../src/api/httpClient';
+import { getConnectivity } from './fakeNetInfo';
 import { buildPage } from './records';
 
 const LIST_PATH_PATTERN =
@@ -9,8 +10,13 @@ const LIST_PATH_PATTERN =
 
 function getDefaultReply({ method, url }) {
   switch (`${method} ${url}`) {
+    case 'head /health':
+      return [getConnectivity() === 'unreachable' ? 502 : 200];
     case 'get /me/meetings':
-      return [200, { ...buildPage(), windowStart: subDays(new Date(), 30).toISOString() }];
+      return [
+        200,
+        { ...buildPage(), windowStart: subDays(new Date(), 30).toISOString(), areRemindersMuted: false },
+      ];
     case 'get /me/notification-settings':
       return [200, Object.fromEntries(NOTIFICATION_SETTINGS.map((setting) => [setting, true]))];
     case 'get /notifications':

@@ -30,7 +30,7 @@ describe('the reminder warning of a meeting', () => {
   });
 
   test('turns on muted meeting notifications', async () => {
-    mockApi.onGet('/me/notification-settings').reply(200, { meetings: false });
+    mockMeetings([], { areRemindersMuted: true });
     await renderDetail({}, { services });
 
     await pressButton(/Turn on meeting notifications/);

@@ -2,9 +2,15 @@ import { addDays, subMinutes } from 'date-fns';
 import { socketEventReceived } from '../../src/store/appEvents';
 import { languageChosen } from '../../src/store/settings/preferences.slice';
 import { dispatchAndSettle } from '../helpers/deviceEvents';
-import { mockApi } from '../helpers/mockApi';
 import { buildNotification } from '../helpers/records';
-import { buildMeeting, buildSeries, createSyncedPhone, MOVED_INTERVAL, rejectNextCall } from './syncFixtures';
+import {
+  buildMeeting,
+  buildSeries,
+  createSyncedPhone,
+  mockMeetings,
+  MOVED_INTERVAL,
+  rejectNextCall,
+} from './syncFixtures';
 
 const SYNCED_MEETING = buildMeeting();
 const UNSYNCED_MEETING = buildMeeting({ attendance: { syncToDevice: false } });
@@ -47,7 +53,7 @@ describe('local reminders', () => {
 
   test('cancels notifications when meetings are muted', async () => {
     const { listScheduledReminders, runSync } = await createSyncedPhone({ meetings: [UNSYNCED_MEETING] });
-    mockApi.onGet('/me/notification-settings').reply(200, { meetings: false });
+    mockMeetings([UNSYNCED_MEETING], { areRemindersMuted: true });
 
     await runSync();
 

@@ -54,10 +54,17 @@ export function buildDeviceEvent(fields) {
 }
 
 /** Responds to `GET /me/meetings` as the server does, without meetings that ended over 30 days ago. */
-export function mockMeetings(meetings) {
+export function mockMeetings(meetings, { areRemindersMuted = false } = {}) {
   mockApi.onGet('/me/meetings').reply(() => {
     const windowStart = subDays(new Date(), 30).toISOString();
-    return [200, { ...buildPage(meetings.filter((meeting) => meeting.endAt > windowStart)), windowStart }];
+    return [
+      200,
+      {
+        ...buildPage(meetings.filter((meeting) => meeting.endAt > windowStart)),
+        windowStart,
+        areRemindersMuted,
+      },
+    ];
   });
 }
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cacheRecord } from '../../src/api/cacheUpdates';
+import { SOCKET_WAIT_TIMEOUT_MS } from '../../src/services/offline/realtime.listeners';
 import { syncMeetingsInBackground } from '../../src/services/sync/meetingSync.thunks';
 import {
   appForegrounded,
@@ -26,6 +27,7 @@ describe('sync triggers', () => {
     mockMeetings([buildMeeting(MOVED_INTERVAL)]);
 
     await dispatchAndSettle(store, action);
+    await advanceTime(SOCKET_WAIT_TIMEOUT_MS);
 
     expect(listEvents()).toMatchObject([{ startDate: MOVED_INTERVAL.startAt }]);
   });

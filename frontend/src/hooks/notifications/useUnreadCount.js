@@ -5,5 +5,7 @@ function selectUnreadCount({ data }) {
 }
 
 export function useUnreadCount() {
-  return useListNotificationsInfiniteQuery(undefined, { selectFromResult: selectUnreadCount }).unreadCount;
+  // `useActiveTarget` reads this list on the screens above the tabs too.
+  return useListNotificationsInfiniteQuery(undefined, { selectFromResult: selectUnreadCount, isShown: true })
+    .unreadCount;
 }

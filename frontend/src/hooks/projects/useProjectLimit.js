@@ -1,10 +1,22 @@
 import { canManagePanel } from '@kwitek/common';
+import { useEffect } from 'react';
 import { useGetPanelQuery } from '../../api/panel.api';
-import { useMembership } from '../useMembership';
+import { useAccount } from '../useAccount';
 
 /** Returns the plan's number of active projects, or Infinity if it is unlimited or unknown. */
 export function useProjectLimit() {
-  const membership = useMembership();
-  const { data: panel } = useGetPanelQuery(undefined, { skip: !canManagePanel(membership) });
+  const account = useAccount();
+  // The limit changes only with the plan, which every refetch of the account reports.
+  const { data: panel, refetch } = useGetPanelQuery(undefined, {
+    skip: !canManagePanel(account.membership),
+    isShown: false,
+  });
+  const isPlanOutdated =
+    canManagePanel(account.membership) && panel !== undefined && panel.plan !== account.panel.plan;
+
+  useEffect(() => {
+    if (isPlanOutdated) refetch();
+  }, [isPlanOutdated, refetch]);
+
   return panel?.limits?.activeProjects ?? Infinity;
 }

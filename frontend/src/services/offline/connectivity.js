@@ -1,54 +1,77 @@
 import NetInfo from '@react-native-community/netinfo';
 import { addListener } from '@reduxjs/toolkit';
-import { appForegrounded, connectionFailed, networkTypeChanged } from '../../store/appEvents';
-import { connectivityChanged, selectConnectivity } from '../../store/appStatus.slice';
+import { noop } from 'es-toolkit';
+import { httpClient } from '../../api/httpClient';
+import {
+  appForegrounded,
+  connectionFailed,
+  connectionRestored,
+  networkTypeChanged,
+} from '../../store/appEvents';
+import {
+  connectivityChanged,
+  selectConnectivity,
+  selectIsForeground,
+  selectIsOffline,
+} from '../../store/appStatus.slice';
 
 const HEALTH_CHECK_TIMEOUT_MS = 10_000;
+export const HEALTH_CHECK_INTERVAL_MS = 5000;
 
-function getConnectivity({ isConnected, isInternetReachable }, previousConnectivity) {
-  if (isConnected === false) return 'offline';
-  // `isInternetReachable` is null while a health check runs.
-  const isReachable = isInternetReachable ?? previousConnectivity !== 'unreachable';
-  return isReachable ? 'online' : 'unreachable';
+async function checkHealth(apiUrl) {
+  const response = await httpClient
+    .head('/health', { baseURL: apiUrl, timeout: HEALTH_CHECK_TIMEOUT_MS })
+    .catch(() => null);
+  return response?.status === 200;
 }
 
-/**
- * NetInfo's state can be stale in two cases: iOS reports no network change to an app in the background, and a
- * request can fail before NetInfo's next health check.
- */
-function shouldRefreshConnectivity(action, state) {
-  return (
-    appForegrounded.match(action) ||
-    (connectionFailed.match(action) && selectConnectivity(state) === 'online')
-  );
+/** Checks the server after a failed connection, and again until it responds or the app leaves the foreground. */
+async function pollHealth(action, { condition, delay, dispatch, extra, getState, subscribe, unsubscribe }) {
+  unsubscribe();
+  // Rejects if this effect ends first.
+  const socketOpening = condition(connectionRestored.match).catch(noop);
+
+  while (selectIsForeground(getState()) && !selectIsOffline(getState())) {
+    const isReachable = await Promise.race([socketOpening, checkHealth(extra.apiUrl)]);
+    const connectivity = isReachable ? 'online' : 'unreachable';
+    if (!['offline', connectivity].includes(selectConnectivity(getState()))) {
+      dispatch(connectivityChanged(connectivity));
+    }
+    if (isReachable || (await Promise.race([socketOpening, delay(HEALTH_CHECK_INTERVAL_MS)]))) break;
+  }
+  subscribe();
 }
 
 /** Keeps the store's `connectivity` current, and returns a function that unsubscribes. */
-export function watchConnectivity({ apiUrl, store }) {
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.status === 200,
-    reachabilityRequestTimeout: HEALTH_CHECK_TIMEOUT_MS,
-    useNativeReachability: false,
-  });
+export function watchConnectivity({ store }) {
+  // On Android, `isInternetReachable` alternates between the system's result and that of NetInfo's own
+  // request, even with `useNativeReachability: false`. It is therefore neither computed nor read.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   let previousNetworkType;
-  const removeNetInfoListener = NetInfo.addEventListener((networkState) => {
-    const previousConnectivity = selectConnectivity(store.getState());
-    const connectivity = getConnectivity(networkState, previousConnectivity);
-    if (connectivity !== previousConnectivity) {
-      store.dispatch(connectivityChanged(connectivity));
-    } else if (previousNetworkType && networkState.type !== previousNetworkType) {
+  function applyNetworkState({ isConnected, type }) {
+    // `isConnected` is null while it is unknown.
+    const isOffline = isConnected === false;
+    if (isOffline !== selectIsOffline(store.getState())) {
+      store.dispatch(connectivityChanged(isOffline ? 'offline' : 'online'));
+    } else if (previousNetworkType && type !== previousNetworkType) {
       store.dispatch(networkTypeChanged());
     }
-    previousNetworkType = networkState.type;
-  });
-  const removeStoreListener = store.dispatch(
-    addListener({ predicate: shouldRefreshConnectivity, effect: () => NetInfo.refresh() }),
+    previousNetworkType = type;
+  }
+
+  const removeNetInfoListener = NetInfo.addEventListener(applyNetworkState);
+  const removeFailureListener = store.dispatch(
+    addListener({ actionCreator: connectionFailed, effect: pollHealth }),
+  );
+  // iOS reports no network change to an app in the background.
+  const removeForegroundListener = store.dispatch(
+    addListener({ actionCreator: appForegrounded, effect: () => NetInfo.refresh() }),
   );
 
   return () => {
     removeNetInfoListener();
-    removeStoreListener();
+    removeFailureListener();
+    removeForegroundListener();
   };
 }

@@ -122,8 +122,9 @@ export function revalidateAccess() {
 
 /** Mounted queries fetch again by themselves. */
 export function clearCache() {
-  return async (dispatch) => {
+  return async (dispatch, getState, { responseCache }) => {
     dispatch(api.util.resetApiState());
+    responseCache.clearResponses();
     await deleteStoredCache();
   };
 }

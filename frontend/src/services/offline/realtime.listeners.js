@@ -1,13 +1,13 @@
 import { SOCKET_EVENTS } from '@kwitek/common';
 import { isAnyOf } from '@reduxjs/toolkit';
-import { without } from 'es-toolkit';
 import debounce from 'es-toolkit/compat/debounce';
-import { api, TAG_TYPES } from '../../api/baseApi';
+import { api } from '../../api/baseApi';
 import { getChangedTags } from '../../api/changedTags';
 import { patchCachedTicket } from '../../api/ticket.api';
 import {
   appForegrounded,
   connectionRestored,
+  eventsMissed,
   meetingsChanged,
   socketEventReceived,
 } from '../../store/appEvents';
@@ -16,6 +16,7 @@ import { revalidateAccess } from './offlineCache';
 
 const REFETCH_DEBOUNCE_MS = 200;
 const MAX_REFETCH_DELAY_MS = 3000;
+export const SOCKET_WAIT_TIMEOUT_MS = 2000;
 
 /** Writes the record that an event carries to the cache, and returns the tags that the event makes stale. */
 function applySocketEvent(dispatch, { event, payload }) {
@@ -37,6 +38,16 @@ function applySocketEvent(dispatch, { event, payload }) {
     default:
       return [];
   }
+}
+
+/**
+ * A return to the foreground replaces the socket, and a refetch before that one opens would have to be
+ * repeated. The timeout covers networks that block sockets.
+ */
+async function reportMissedEvents(action, { cancelActiveListeners, delay, dispatch }) {
+  cancelActiveListeners();
+  if (appForegrounded.match(action)) await delay(SOCKET_WAIT_TIMEOUT_MS);
+  dispatch(eventsMissed(Date.now()));
 }
 
 export function registerRealtimeListeners(startListening) {
@@ -62,9 +73,5 @@ export function registerRealtimeListeners(startListening) {
     actionCreator: socketEventReceived,
     effect: ({ payload }, { dispatch }) => scheduleRefetch(dispatch, applySocketEvent(dispatch, payload)),
   });
-  startListening({
-    matcher: isAnyOf(appForegrounded, connectionRestored),
-    // The meeting sync listens to these actions itself.
-    effect: (action, { dispatch }) => scheduleRefetch(dispatch, without(TAG_TYPES, 'OwnMeetings')),
-  });
+  startListening({ matcher: isAnyOf(appForegrounded, connectionRestored), effect: reportMissedEvents });
 }

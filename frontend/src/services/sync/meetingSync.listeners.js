@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import {
   appForegrounded,
   appStarted,
-  connectionRestored,
+  eventsMissed,
   isSessionEnd,
   meetingsChanged,
   signedIn,
@@ -21,8 +21,7 @@ export function registerMeetingSyncListeners(startListening) {
   startListening({
     matcher: isAnyOf(
       appStarted,
-      appForegrounded,
-      connectionRestored,
+      eventsMissed,
       meetingsChanged,
       calendarChosen,
       languageChosen,

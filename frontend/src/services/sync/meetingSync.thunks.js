@@ -88,10 +88,11 @@ function cleanUpEndedSession({ shouldKeepEvents }) {
 
 function syncUserMeetings(userId) {
   return async (dispatch, getState) => {
-    const [{ items: meetings, windowStart }, notificationSettings] = await Promise.all([
-      dispatch(sendRequest({ url: '/me/meetings' })),
-      dispatch(sendRequest({ url: '/me/notification-settings' })),
-    ]);
+    const {
+      items: meetings,
+      windowStart,
+      areRemindersMuted,
+    } = await dispatch(sendRequest({ url: '/me/meetings' }));
     if (selectUserId(getState()) !== userId) return;
 
     dispatch(previewsReceived(buildMeetingPreviews(meetings)));
@@ -99,7 +100,7 @@ function syncUserMeetings(userId) {
       await dispatch(updateDeviceEvents(meetings, new Date(windowStart)));
     } finally {
       // A meeting whose event was not written still needs its reminder.
-      await dispatch(updateLocalReminders(meetings, { isMuted: !notificationSettings.meetings }));
+      await dispatch(updateLocalReminders(meetings, { isMuted: areRemindersMuted }));
     }
   };
 }
