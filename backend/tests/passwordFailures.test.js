@@ -79,6 +79,13 @@ test('neither counts a right password nor clears the failures for it', async () 
   assert.deepEqual(await sendWrongSignIns(owner, 2), { 401: 1, 429: 1 });
 });
 
+test('accepts 20 concurrent right passwords after 9 failures', async () => {
+  const owner = await createTestOwner();
+  await sendWrongSignIns(owner, 9);
+
+  assert.deepEqual(await countStatuses(20, () => postSignIn(owner)), { 200: 20 });
+});
+
 test('shares one count between all routes that take no token', async () => {
   const { admin, client } = await createTestPanel();
   await readBody(admin.delete(`/members/${client.id}`));

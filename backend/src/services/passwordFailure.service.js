@@ -5,6 +5,7 @@ import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { db } from '../config/database.js';
 import { hashWithSecret } from '../domain/codes.js';
 import { ApiError } from '../utils/errors.js';
+import { createKeyedSemaphore } from '../utils/keyedSemaphore.js';
 
 const MAX_FAILURE_COUNT = 10;
 const WINDOW_MINUTES = 15;
@@ -18,6 +19,9 @@ const limiter = new RateLimiterPostgres({
   points: MAX_FAILURE_COUNT,
   duration: minutesToSeconds(WINDOW_MINUTES),
 });
+
+// A process runs a counter's attempts one at a time, so that a burst of right passwords does not fill it.
+const acquirePermit = createKeyedSemaphore({ capacity: 1, timeoutMs: 60_000 });
 
 export function hashIpAddress(ipAddress) {
   return hashWithSecret(`ip-address:${ipAddress}`);
@@ -34,12 +38,8 @@ function selectCounter({ email, credentials, requester }) {
   return { key: hashWithSecret(`email:${email}`), reason: 'sign_in' };
 }
 
-/**
- * Returns the result of `verifyAttempt()`, or throws `rate_limited` without calling it. An attempt counts as a
- * failure until it is verified, so that concurrent requests cannot exceed the limit.
- */
-export async function limitPasswordFailures(attempt, verifyAttempt) {
-  const { key, reason } = selectCounter(attempt);
+/** An attempt counts as a failure until it is verified, so that several processes cannot exceed the limit. */
+async function countAttempt({ key, reason }, verifyAttempt) {
   const { consumedPoints, msBeforeNext } = await limiter.penalty(key);
   if (consumedPoints > MAX_FAILURE_COUNT) {
     await limiter.reward(key);
@@ -50,6 +50,13 @@ export async function limitPasswordFailures(attempt, verifyAttempt) {
   const isVerified = await verifyAttempt();
   if (isVerified) await limiter.reward(key);
   return isVerified;
+}
+
+/** Returns the result of `verifyAttempt()`, or throws `rate_limited` without calling it. */
+export async function limitPasswordFailures(attempt, verifyAttempt) {
+  const counter = selectCounter(attempt);
+  const releasePermit = await acquirePermit(counter.key);
+  return countAttempt(counter, verifyAttempt).finally(releasePermit);
 }
 
 export async function clearOwnFailures(userId) {
