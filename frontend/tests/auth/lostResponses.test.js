@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import ChangePasswordScreen from '../../src/screens/settings/ChangePasswordScreen';
-import { switchPanel } from '../../src/services/auth/session.thunks';
+import { createPanel, switchPanel } from '../../src/services/auth/session.thunks';
 import { selectToken } from '../../src/store/auth/session.slice';
 import { navigationRef } from '../../src/utils/navigationRef';
 import { closeSocket, runAndSettle } from '../helpers/deviceEvents';
@@ -115,6 +115,30 @@ test('sends one of two concurrent panel switches', async () => {
   );
 
   expect(listRequests('POST', '/auth/switch-panel')).toHaveLength(1);
+});
+
+test('opens the own panel that a lost request has created', async () => {
+  const { store } = await renderComponent(null);
+  mockPanelSwitch(buildAccount({ panel: { id: 'panel-2' } }));
+  mockApi.onPost('/panels').reply(409, { code: 'already_owner' });
+  mockApi.onGet('/me').reply(200, { ...buildAccount(), panels: [{ id: 'panel-2', isOwner: true }] });
+
+  await runAndSettle(() => store.dispatch(createPanel({})));
+
+  expect(listRequests('POST', '/auth/switch-panel')[0].body).toEqual({ panelId: 'panel-2' });
+});
+
+test('confirms the retried deletion of an account without a panel', async () => {
+  mockApi.onPost('/auth/login').reply(403, { code: 'no_panel' });
+  mockApi.onPost('/auth/account/delete').timeoutOnce();
+  mockApi.onPost('/auth/account/delete').reply(401, { code: 'invalid_credentials' });
+  await renderAuthScreen('SignIn', { email: 'olga@example.com' });
+  await enterText('Password', FIRST_PASSWORD);
+  for (const name of ['Sign in', 'Delete account', 'Delete my account']) await pressButton(name);
+
+  await pressButton('Delete my account');
+
+  expect(screen.getByText('Account deleted')).toBeOnTheScreen();
 });
 
 describe('after an account deletion whose response is lost', () => {

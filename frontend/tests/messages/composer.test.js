@@ -28,6 +28,14 @@ test('sends trimmed text with its photos', async () => {
   });
 });
 
+test('cannot send a text of invisible characters', async () => {
+  await renderTicketDetail();
+
+  await enterText('Write a comment', '\u200B');
+
+  expect(getSendButton()).toBeDisabled();
+});
+
 test('leaves no draft after Send', async () => {
   const { restartApp } = await renderTicketDetail();
   await enterText('Write a comment', 'Fixed');

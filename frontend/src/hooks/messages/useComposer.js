@@ -1,4 +1,4 @@
-import { getTextLength, TEXT_RULES } from '@kwitek/common';
+import { getTextLength, normalizeText, TEXT_RULES } from '@kwitek/common';
 import { isEqual, without } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -62,7 +62,7 @@ export function useComposer({ draftKey, targetName, initialContent = EMPTY_CONTE
     savePendingFiles();
   }, [pendingFiles.length]);
 
-  const text = content.text.trim();
+  const text = normalizeText(content.text, TEXT_RULES.message);
   const limit = TEXT_RULES.message.maxLength;
   const excessLength = getTextLength(text) - limit;
   const lengthError = excessLength > 0 ? t('messages.tooLong', { count: excessLength, limit }) : null;

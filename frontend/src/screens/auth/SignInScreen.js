@@ -26,7 +26,9 @@ export default function SignInScreen({ navigation, route }) {
   const [noPanelMessage, setNoPanelMessage] = useState('');
   const expiredEmail = useSelector(selectExpiredEmail);
   const form = useForm({ defaultValues: { email: route.params?.email ?? expiredEmail ?? '', password: '' } });
-  const signInRequest = useFormSubmit(form, sendCredentials);
+  const signInRequest = useFormSubmit(form, sendCredentials, {
+    fieldByErrorCode: { rate_limited: 'password' },
+  });
   // Signing up with the credentials of an account without a panel creates a panel for that account.
   const panelRequest = useFormSubmit(form, signUp);
 

@@ -102,7 +102,16 @@ export function revokeToken(token) {
 }
 
 export function createPanel(fields) {
-  return authenticateUser('/panels', fields);
+  return async (dispatch) => {
+    try {
+      await dispatch(authenticateUser('/panels', fields));
+    } catch (error) {
+      if (error.code !== 'already_owner') throw error;
+      // An attempt whose response was lost has created the panel.
+      const { panels } = await dispatch(sendRequest({ url: '/me' }));
+      await dispatch(switchPanel(panels.find(({ isOwner }) => isOwner).id));
+    }
+  };
 }
 
 /** A token whose logout request fails stays in the revocation queue until the next call. */
@@ -130,12 +139,13 @@ export function signOut() {
   };
 }
 
-function requestDeletion(confirmation) {
+/** `deletedErrorCode` is the server's answer to `request` once the account is gone. */
+function requestDeletion(request, deletedErrorCode) {
   return async (dispatch, getState) => {
     try {
-      await dispatch(sendRequest({ method: 'DELETE', url: '/me', data: confirmation }));
+      await dispatch(sendRequest(request));
     } catch (error) {
-      if (error.code === 'unauthenticated' && selectIsDeletionUnconfirmed(getState())) return;
+      if (error.code === deletedErrorCode && selectIsDeletionUnconfirmed(getState())) return;
       if (isUnconfirmedError(error)) dispatch(deletionUnconfirmed());
       else if (error.status !== null) dispatch(deletionRefused());
       throw error;
@@ -159,12 +169,14 @@ function sendFinalRequest(requestThunk) {
 }
 
 export function deleteAccount(confirmation) {
-  return sendFinalRequest(requestDeletion(confirmation));
+  const request = { method: 'DELETE', url: '/me', data: confirmation };
+  return sendFinalRequest(requestDeletion(request, 'unauthenticated'));
 }
 
 export function deleteAccountWithoutPanel(credentials) {
   return async (dispatch, getState) => {
-    await dispatch(sendRequest({ method: 'POST', url: '/auth/account/delete', data: credentials }));
+    const request = { method: 'POST', url: '/auth/account/delete', data: credentials };
+    await dispatch(requestDeletion(request, 'invalid_credentials'));
     // Clears the drafts and unsent messages that were kept for this account's next sign-in.
     if (isExpiredAccount(getState(), credentials))
       dispatch(signedOut({ userId: selectExpiredUserId(getState()) }));

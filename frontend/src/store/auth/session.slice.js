@@ -47,7 +47,12 @@ const sessionSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(signedIn, (state, { payload }) => ({ ...state, ...payload, ...NO_EXPIRED_SESSION }))
+      .addCase(signedIn, (state, { payload }) => ({
+        ...state,
+        ...payload,
+        isDeletionUnconfirmed: false,
+        ...NO_EXPIRED_SESSION,
+      }))
       .addCase(signedOut, (state) => ({ ...state, ...NO_EXPIRED_SESSION }))
       .addCase(sessionExpired, (state) => {
         const { id, email } = state.account.user;
