@@ -48,16 +48,18 @@ test("revoking a client's project access removes the project from their phone", 
   await clientPage.getByText('No projects shared with you yet').waitFor();
 });
 
-test("a removed member's phone returns to Sign in", async () => {
+test("a removed member's phone returns to Sign in and names the panel", async () => {
   const { admin, team } = await createTestPanel();
   const { page: teamPage } = await openPhone(team);
   await teamPage.getByRole('button', { name: 'Website' }).waitFor();
   const adminPage = await openMemberEditor(admin, team);
 
   await clickButton(adminPage, 'Remove from panel');
+  await adminPage.getByRole('radio', { name: admin.name }).click();
   await clickButton(adminPage.getByRole('dialog'), 'Remove');
 
   await teamPage.getByRole('button', { name: 'Sign in', exact: true }).waitFor();
+  await teamPage.getByText(`You were removed from “${admin.name}”`).waitFor();
   assert.equal(await teamPage.getByText('Website').count(), 0);
 });
 

@@ -16,7 +16,11 @@ const memberApi = api.injectEndpoints({
       invalidatesTags: CHANGED_TAGS,
     }),
     removeMember: build.mutation({
-      query: (userId) => ({ method: 'DELETE', url: `/members/${userId}` }),
+      query: ({ userId, successorId }) => ({
+        method: 'DELETE',
+        url: `/members/${userId}`,
+        params: { successorId },
+      }),
       invalidatesTags: CHANGED_TAGS,
     }),
   }),

@@ -138,6 +138,7 @@ describe('invite expiry warning', () => {
       await renderEditor({ role, projectIds: [], invites: hasInvite ? [buildInvite()] : [] });
 
       await pressButton(/Remove from panel/);
+      await pressControl('radio', /Nobody/);
 
       expect(screen.queryAllByText(WARNING_PATTERN)).toHaveLength(expectedCount);
     },

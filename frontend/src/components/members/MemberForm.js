@@ -5,24 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUpdateMemberMutation } from '../../api/member.api';
 import { theme } from '../../constants/theme';
-import { useOverlay } from '../../hooks/useOverlay';
 import { useRecordForm } from '../forms/useRecordForm';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
-import ConfirmDialog from '../ui/ConfirmDialog';
 import FormScreen from '../ui/FormScreen';
 import HeaderButton from '../ui/HeaderButton';
 import ListGroup from '../ui/ListGroup';
-import ListRow from '../ui/ListRow';
 import ScreenHeader from '../ui/ScreenHeader';
 import AccessFields from './AccessFields';
 import InviteExpiryWarning from './InviteExpiryWarning';
+import RemoveMemberRow from './RemoveMemberRow';
 
 export default function MemberForm({ member, onRemove }) {
   const { user, role, projectIds } = member;
   const { t } = useTranslation();
   const [updateMember] = useUpdateMemberMutation();
-  const removalDialog = useOverlay();
   const form = useForm({ defaultValues: { role, projectIds } });
   const selectedRole = useWatch({ control: form.control, name: 'role' });
   const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
@@ -52,24 +49,8 @@ export default function MemberForm({ member, onRemove }) {
       <AccessFields control={form.control} grantedProjectIds={projectIds} />
       {isAdmin(member) && selectedRole !== role && <InviteExpiryWarning />}
       <ListGroup>
-        <ListRow
-          icon="person-remove-outline"
-          color="danger"
-          label={t('members.removal.label')}
-          hasChevron={false}
-          onPress={removalDialog.showOverlay}
-        />
+        <RemoveMemberRow member={member} onRemove={onRemove} />
       </ListGroup>
-      <ConfirmDialog
-        icon="person-remove-outline"
-        title={t('members.removal.title')}
-        message={t('members.removal.message', { name: user.name })}
-        confirmLabel={t('members.removal.confirm')}
-        onConfirm={onRemove}
-        {...removalDialog.props}
-      >
-        {isAdmin(member) && <InviteExpiryWarning />}
-      </ConfirmDialog>
       {overlays}
     </FormScreen>
   );

@@ -29,6 +29,11 @@ export default {
     title: 'Remove this member?',
     message:
       '{{name}} loses access right away. Their comments stay, and open tickets assigned to them become unassigned.',
+    successorTitle: 'Who takes over?',
+    successorHint: 'This person gets their open tickets and upcoming meetings.',
+    noSuccessor: 'Nobody for now',
+    handoverMessage:
+      '{{name}} loses access right away. Their comments stay. {{successor}} takes over their open tickets and upcoming meetings.',
   },
   invite: {
     action: 'Invite',

@@ -29,6 +29,11 @@ export default {
     title: 'Usunąć tę osobę?',
     message:
       '{{name}} od razu straci dostęp. Komentarze zostaną, a otwarte zgłoszenia przypisane do tej osoby będą bez wykonawcy.',
+    successorTitle: 'Kto przejmie pracę?',
+    successorHint: 'Wybrana osoba dostanie otwarte zgłoszenia i nadchodzące spotkania.',
+    noSuccessor: 'Na razie nikt',
+    handoverMessage:
+      '{{name}} od razu straci dostęp. Komentarze zostaną. Otwarte zgłoszenia i nadchodzące spotkania przejmie {{successor}}.',
   },
   invite: {
     action: 'Zaproś',

@@ -20,7 +20,13 @@ export default function MemberEditorScreen({ navigation, route }) {
   }, [isRemoved, navigation]);
 
   if (isRemoved) return null;
-  if (member) return <MemberForm member={member} onRemove={() => removeMember(userId).unwrap()} />;
+  if (member)
+    return (
+      <MemberForm
+        member={member}
+        onRemove={(successorId) => removeMember({ userId, successorId }).unwrap()}
+      />
+    );
 
   return (
     <Screen header={<ScreenHeader title={t('members.editor.title')} />}>
