@@ -30,9 +30,9 @@ describe('GET /me/meetings', () => {
     assert.deepEqual(await listIds(team, '/me/meetings'), [meeting.id, otherMeeting.id]);
   });
 
-  test('lists only meetings that end after windowStart, 30 days ago', async () => {
+  test('lists only meetings that end after windowStart, the UTC midnight 30 days ago', async () => {
     const { admin } = await createTestPanel();
-    const expiredMeeting = await createTestMeeting(admin, { startAt: getPastInstant(30.1) });
+    const expiredMeeting = await createTestMeeting(admin, { startAt: getPastInstant(31.1) });
     const recentMeeting = await createTestMeeting(admin, { startAt: getPastInstant(30) });
 
     const { items, windowStart } = await readBody(admin.get('/me/meetings'));
@@ -42,6 +42,16 @@ describe('GET /me/meetings', () => {
       [recentMeeting.id],
     );
     assert.ok(expiredMeeting.endAt < windowStart && windowStart < recentMeeting.endAt);
+    assert.match(windowStart, /T00:00:00.000Z$/);
+  });
+
+  test('reports that meeting notifications are muted', async () => {
+    const { admin } = await createTestPanel();
+    await admin.patch('/me/notification-settings').send({ meetings: false }).expect(200);
+
+    const { areRemindersMuted } = await readBody(admin.get('/me/meetings'));
+
+    assert.equal(areRemindersMuted, true);
   });
 
   test('omits a declined meeting', async () => {

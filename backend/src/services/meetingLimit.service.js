@@ -9,8 +9,9 @@ import { ApiError } from '../utils/errors.js';
 const SYNC_WINDOW_HOURS = 30 * 24;
 const MAX_MEETINGS_PER_MEMBER = 2000;
 
+/** Moves once a day, so that an unchanged list keeps its ETag. */
 export function getSyncWindowStart() {
-  return subHours(new Date(), SYNC_WINDOW_HOURS);
+  return subHours(new Date().setUTCHours(0, 0, 0, 0), SYNC_WINDOW_HOURS);
 }
 
 /**
