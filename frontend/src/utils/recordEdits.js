@@ -42,7 +42,13 @@ function listDisputedGroups(fields, baselines, { fields: conflicts, currentValue
   return uniqBy(names.map(getFieldGroup), ([firstName]) => firstName);
 }
 
-/** Returns the fields to send after the `edit_conflict` error `conflict`. */
+/** A conflict that reports no new value would be repeated without end. */
+function isResolvableConflict({ code, currentValues }, expectedValues) {
+  if (code !== 'edit_conflict') return false;
+  return Object.entries(currentValues).some(([name, value]) => !isEqual(value, expectedValues[name]));
+}
+
+/** Returns the new value of each field in `conflict.currentValues`. */
 async function resolveConflict({ fields, baselines, chooseValues }, conflict) {
   const { currentValues } = conflict;
   const mergedFields = mapValues(currentValues, (currentValue, name) => {
@@ -75,15 +81,15 @@ export async function sendRecordEdit(edit) {
   const names = listChangedNames(fields, baselines).flatMap(getFieldGroup);
   if (names.length === 0) return undefined;
 
+  const expectedValues = pick(baselines[0], names);
   try {
-    return await updateRecord({ ...pick(fields, names), expectedValues: pick(baselines[0], names) });
+    return await updateRecord({ ...pick(fields, names), expectedValues });
   } catch (error) {
-    if (error.code !== 'edit_conflict') throw error;
-    const nextEdit = {
+    if (!isResolvableConflict(error, expectedValues)) throw error;
+    return sendRecordEdit({
       ...edit,
-      fields: await resolveConflict(edit, error),
-      baselines: [error.currentValues],
-    };
-    return sendRecordEdit(nextEdit).catch(throwMergeError);
+      fields: { ...fields, ...(await resolveConflict(edit, error)) },
+      baselines: baselines.map((baseline) => ({ ...baseline, ...error.currentValues })),
+    }).catch(throwMergeError);
   }
 }

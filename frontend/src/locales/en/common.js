@@ -56,12 +56,12 @@ export default {
     saving: {
       title: 'Still saving',
       message: 'If you leave now, what you sent may still be saved.',
-      confirm: 'Leave anyway',
+      confirm: 'Discard',
     },
     unconfirmed: {
       title: 'This may have been saved',
       message: "The server didn't confirm it. Check before you enter it again.",
-      confirm: 'Leave anyway',
+      confirm: 'Discard',
     },
     keepDraft: 'Keep draft',
     cancel: 'Keep editing',

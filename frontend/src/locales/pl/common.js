@@ -56,12 +56,12 @@ export default {
     saving: {
       title: 'Trwa zapisywanie',
       message: 'Jeśli teraz wyjdziesz, wysłane dane mogą się mimo to zapisać.',
-      confirm: 'Wyjdź mimo to',
+      confirm: 'Odrzuć',
     },
     unconfirmed: {
       title: 'Dane mogły się zapisać',
       message: 'Serwer tego nie potwierdził. Sprawdź, zanim wprowadzisz je ponownie.',
-      confirm: 'Wyjdź mimo to',
+      confirm: 'Odrzuć',
     },
     keepDraft: 'Zachowaj szkic',
     cancel: 'Wróć do edycji',

@@ -1,0 +1,27 @@
+import { sendRecordEdit } from '../../src/utils/recordEdits';
+
+const EDIT = {
+  fields: { ticketIds: ['ticket-1'], syncToDevice: true },
+  baselines: [{ ticketIds: [], syncToDevice: false }],
+};
+const CONFLICT = {
+  code: 'edit_conflict',
+  fields: { ticketIds: { code: 'edit_conflict' } },
+  currentValues: { ticketIds: ['ticket-2'] },
+};
+
+test('resends a changed field that currentValues does not have', async () => {
+  const updateRecord = jest.fn().mockRejectedValueOnce(CONFLICT);
+
+  await sendRecordEdit({ ...EDIT, updateRecord });
+
+  expect(updateRecord.mock.lastCall).toMatchObject([
+    { ticketIds: ['ticket-2', 'ticket-1'], syncToDevice: true },
+  ]);
+});
+
+test('stops when the server refuses its own currentValues', async () => {
+  const updateRecord = jest.fn().mockRejectedValueOnce(CONFLICT).mockRejectedValueOnce(CONFLICT);
+
+  await expect(sendRecordEdit({ ...EDIT, updateRecord })).rejects.toEqual(CONFLICT);
+});
