@@ -17,7 +17,7 @@ export default function ChangePasswordScreen({ navigation }) {
   const { changePassword, resumePasswordChange } = useSessionActions();
   const sendValues = useResumableRequest(changePassword, resumePasswordChange);
   const form = useForm({ defaultValues: { currentPassword: '', password: '' } });
-  const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, sendValues, {
+  const { submitForm, isSubmitting, isSaved, saveStatus } = useFormSubmit(form, sendValues, {
     onSuccess: handleSuccess,
     fieldByErrorCode: { wrong_password: 'currentPassword' },
   });
@@ -45,7 +45,7 @@ export default function ChangePasswordScreen({ navigation }) {
         hint={t('settings.password.hint')}
         onSubmitEditing={submitForm}
       />
-      <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} />
+      <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} saveStatus={saveStatus} />
     </FormScreen>
   );
 }

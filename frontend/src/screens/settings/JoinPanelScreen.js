@@ -16,9 +16,13 @@ export default function JoinPanelScreen() {
   const { email } = useAccount().user;
   const { acceptInvite } = useSessionActions();
   const form = useForm({ defaultValues: { code: '', password: '' } });
-  const { submitForm, isSubmitting } = useFormSubmit(form, (values) => acceptInvite({ ...values, email }), {
-    fieldByErrorCode: { invite_invalid: 'code', invite_expired: 'code', wrong_password: 'password' },
-  });
+  const { submitForm, isSubmitting, saveStatus } = useFormSubmit(
+    form,
+    (values) => acceptInvite({ ...values, email }),
+    {
+      fieldByErrorCode: { invite_invalid: 'code', invite_expired: 'code', wrong_password: 'password' },
+    },
+  );
 
   return (
     <FormScreen
@@ -36,7 +40,7 @@ export default function JoinPanelScreen() {
         label={t('settings.password.current')}
         onSubmitEditing={submitForm}
       />
-      <DiscardGuard hasChanges={form.formState.isDirty} />
+      <DiscardGuard hasChanges={form.formState.isDirty} saveStatus={saveStatus} />
     </FormScreen>
   );
 }

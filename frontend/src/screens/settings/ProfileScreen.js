@@ -21,7 +21,7 @@ export default function ProfileScreen({ navigation }) {
   const { user } = useAccount();
   const [updateAccount] = useUpdateAccountMutation();
   const form = useForm({ defaultValues: { name: user.name, avatarUrl: user.avatarUrl, pendingFiles: [] } });
-  const { submitForm, isSubmitting, isSaved } = useFormSubmit(form, saveChanges, {
+  const { submitForm, isSubmitting, isSaved, saveStatus } = useFormSubmit(form, saveChanges, {
     onSuccess: () => navigation.goBack(),
   });
 
@@ -58,7 +58,7 @@ export default function ProfileScreen({ navigation }) {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </ListGroup>
-      <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} />
+      <DiscardGuard hasChanges={form.formState.isDirty && !isSaved} saveStatus={saveStatus} />
     </FormScreen>
   );
 }
