@@ -53,6 +53,7 @@ const APP_FEATURES = [
   'device',
   'auth',
   'sync',
+  'files',
   'photos',
   'messages',
   'offline',

@@ -3,10 +3,16 @@ const DEFAULT_FILE_BYTES = 1024;
 export function createFakeFileTransfer() {
   const uploads = [];
   const downloads = [];
+  const openedFiles = [];
+  const savedFiles = [];
   const sharedFiles = [];
+  const localUris = new Set();
+  let platform = 'ios';
   let nextDocuments = [];
 
   return {
+    canSaveFiles: () => platform === 'android',
+    isUploadProgressBuffered: () => platform === 'android',
     pickDocuments: async () => nextDocuments,
     async uploadFile(upload) {
       uploads.push(upload);
@@ -17,10 +23,23 @@ export function createFakeFileTransfer() {
     async downloadFile(download) {
       downloads.push(download);
       download.onProgress?.({ loadedBytes: DEFAULT_FILE_BYTES, totalBytes: DEFAULT_FILE_BYTES });
-      return { uri: `file:///cache/${encodeURIComponent(download.fileName)}` };
+      const uri = `file:///cache/${encodeURIComponent(download.fileName)}`;
+      localUris.add(uri);
+      return { uri };
     },
+    hasLocalFile: (uri) => localUris.has(uri),
     async deleteDownloads() {
-      downloads.length = 0;
+      localUris.clear();
+    },
+    async deletePickedFiles() {
+      nextDocuments = [];
+    },
+    async openFile(file) {
+      openedFiles.push(file);
+    },
+    async saveFile(file) {
+      savedFiles.push(file);
+      return true;
     },
     async shareFile(file) {
       sharedFiles.push(file);
@@ -28,7 +47,12 @@ export function createFakeFileTransfer() {
 
     uploads,
     downloads,
+    openedFiles,
+    savedFiles,
     sharedFiles,
+    setPlatform(name) {
+      platform = name;
+    },
     setNextDocuments(documents) {
       nextDocuments = documents;
     },

@@ -31,7 +31,9 @@ export function createFakePhotoPicker() {
     launchGallery: async ({ limit }) => deliverAssets(nextAssets.slice(0, limit)),
     getPendingAssets: async () => deliverAssets(pendingAssets.splice(0)),
     async getImageSize(uri) {
-      const { width, height } = assetsByUri.get(uri);
+      // The native picker copies a file without decoding it, so a corrupt one fails only here.
+      const { width, height, isCorrupt } = assetsByUri.get(uri);
+      if (isCorrupt) throw new Error(`Could not decode ${uri}`);
       return { width, height };
     },
     convertImage: async (uri) => uri,

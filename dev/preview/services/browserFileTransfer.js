@@ -2,6 +2,7 @@ import axios from 'axios';
 import * as DocumentPicker from 'expo-document-picker';
 
 const downloadedUris = [];
+const pickedUris = [];
 
 function createProgressHandler(onProgress) {
   return ({ loaded, total }) => onProgress?.({ loadedBytes: loaded, totalBytes: total ?? -1 });
@@ -15,9 +16,23 @@ async function sendRequest(config) {
   }
 }
 
+async function revokeUris(uris) {
+  uris.splice(0).forEach((uri) => URL.revokeObjectURL(uri));
+}
+
+/** A browser's own download stands in for the phone's viewer, directory picker and share sheet. */
+async function downloadInBrowser({ uri, name }) {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+  return true;
+}
+
 export const browserFileTransfer = {
+  canSaveFiles: () => true,
+  isUploadProgressBuffered: () => false,
+
   async pickDocuments() {
     const { assets } = await DocumentPicker.getDocumentAsync({ multiple: true, base64: false });
+    assets?.forEach(({ uri }) => pickedUris.push(uri));
     return (assets ?? []).map(({ uri, name, mimeType, size }) => ({ uri, name, mimeType, size }));
   },
 
@@ -48,11 +63,10 @@ export const browserFileTransfer = {
     return { uri };
   },
 
-  async deleteDownloads() {
-    downloadedUris.splice(0).forEach((uri) => URL.revokeObjectURL(uri));
-  },
-
-  async shareFile({ uri, name }) {
-    Object.assign(document.createElement('a'), { href: uri, download: name }).click();
-  },
+  hasLocalFile: (uri) => downloadedUris.includes(uri),
+  openFile: downloadInBrowser,
+  saveFile: downloadInBrowser,
+  shareFile: downloadInBrowser,
+  deleteDownloads: () => revokeUris(downloadedUris),
+  deletePickedFiles: () => revokeUris(pickedUris),
 };

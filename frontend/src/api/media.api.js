@@ -1,33 +1,44 @@
 // Transfers are thunks and not mutations: a pending mutation would delay every tag invalidation.
 import { MAX_FILE_BYTES } from '@kwitek/common';
-import { attempt, debounce, noop } from 'es-toolkit';
+import { attempt, noop } from 'es-toolkit';
 import { connectionFailed } from '../store/appEvents';
 import { selectIsOffline } from '../store/appStatus.slice';
 import { selectToken } from '../store/auth/session.slice';
 import { createClientError } from './apiError';
-import { getAuthorizationHeaders, REQUEST_TIMEOUT_MS, unwrapResponse } from './httpClient';
+import { getAuthorizationHeaders, REQUEST_TIMEOUT_MS, sendRequest, unwrapResponse } from './httpClient';
 
 const FILE_TOO_LARGE_ERROR = { status: 413, code: 'file_too_large', limit: MAX_FILE_BYTES / 1024 ** 2 };
+// Equals the timeout of Android's own upload client.
+const BUFFERED_UPLOAD_TIMEOUT_MS = 60_000;
+// An upload is complete only when the server has answered.
+const MAX_UPLOAD_PROGRESS = 0.95;
 
-/** Runs `startTransfer`, and aborts it on `signal` or after `REQUEST_TIMEOUT_MS` without progress. */
-function runTransfer(startTransfer, { onProgress = noop, signal, failureCode }) {
+/** Runs `startTransfer`, and aborts it on `signal` or after `getTimeoutMs(progress)` without progress. */
+function runTransfer(startTransfer, options) {
+  const { onProgress, signal, failureCode, getTimeoutMs = () => REQUEST_TIMEOUT_MS } = options;
+
   return async (dispatch, getState) => {
     if (signal?.aborted) throw createClientError('cancelled');
     if (selectIsOffline(getState())) throw createClientError('offline');
 
     const controller = new AbortController();
     const abortTransfer = () => controller.abort();
-    const restartTimeout = debounce(abortTransfer, REQUEST_TIMEOUT_MS);
+    let timer;
+    function restartTimeout(progress) {
+      clearTimeout(timer);
+      timer = setTimeout(abortTransfer, getTimeoutMs(progress));
+    }
     signal?.addEventListener('abort', abortTransfer);
-    restartTimeout();
+    restartTimeout(0);
 
     try {
       return await startTransfer({
         headers: getAuthorizationHeaders(selectToken(getState())),
         signal: controller.signal,
         onProgress({ loadedBytes, totalBytes }) {
-          restartTimeout();
-          onProgress(totalBytes > 0 ? loadedBytes / totalBytes : 0);
+          const progress = totalBytes > 0 ? loadedBytes / totalBytes : 0;
+          restartTimeout(progress);
+          onProgress(progress);
         },
       });
     } catch {
@@ -36,22 +47,32 @@ function runTransfer(startTransfer, { onProgress = noop, signal, failureCode }) 
       dispatch(connectionFailed());
       throw createClientError(controller.signal.aborted ? 'timeout' : failureCode);
     } finally {
-      restartTimeout.cancel();
+      clearTimeout(timer);
       signal?.removeEventListener('abort', abortTransfer);
     }
   };
 }
 
 /** Resolves to `{url, name, size}`. `onProgress` receives a fraction from 0 to 1. */
-export function uploadMedia({ file, mediaType = 'photo', onProgress, signal }) {
+export function uploadMedia({ file, mediaType = 'photo', onProgress = noop, signal }) {
   return async (dispatch, getState, { apiUrl, fileTransfer }) => {
     if (file.size > MAX_FILE_BYTES) throw FILE_TOO_LARGE_ERROR;
 
     const token = selectToken(getState());
     const url = `${apiUrl}/media?mediaType=${mediaType}`;
     const startUpload = (options) => fileTransfer.uploadFile({ url, file, ...options });
+    // No progress is reported while the socket's buffer drains, or while the server processes the file.
+    const getTimeoutMs = (progress) =>
+      progress === 1 || fileTransfer.isUploadProgressBuffered()
+        ? BUFFERED_UPLOAD_TIMEOUT_MS
+        : REQUEST_TIMEOUT_MS;
     const { status, body } = await dispatch(
-      runTransfer(startUpload, { onProgress, signal, failureCode: 'unreachable' }),
+      runTransfer(startUpload, {
+        onProgress: (progress) => onProgress(Math.min(progress, MAX_UPLOAD_PROGRESS)),
+        signal,
+        failureCode: 'unreachable',
+        getTimeoutMs,
+      }),
     );
 
     const [, parsedBody] = attempt(() => JSON.parse(body));
@@ -59,10 +80,14 @@ export function uploadMedia({ file, mediaType = 'photo', onProgress, signal }) {
   };
 }
 
+export function deleteUpload(url) {
+  return sendRequest({ method: 'DELETE', url });
+}
+
 /** Resolves to `{uri}` of the local copy. `onProgress` receives a fraction from 0 to 1. */
-export function downloadReleaseFile({ releaseId, fileName, onProgress, signal }) {
+export function downloadFile({ path, fileName, onProgress = noop, signal }) {
   return (dispatch, getState, { apiUrl, fileTransfer }) => {
-    const url = `${apiUrl}/releases/${releaseId}/files/${encodeURIComponent(fileName)}`;
+    const url = apiUrl + path;
     const startDownload = (options) => fileTransfer.downloadFile({ url, fileName, ...options });
     // The native download reports no HTTP status, so an HTTP error and a network failure share one code.
     return dispatch(runTransfer(startDownload, { onProgress, signal, failureCode: 'download_failed' }));

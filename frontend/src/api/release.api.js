@@ -4,6 +4,11 @@ import { CURSOR_PAGINATION } from './lists';
 
 const CHANGED_TAGS = getChangedTags({ resource: 'release' });
 
+/** A client can read a release's file only through this path, which records the download. */
+export function getReleaseFilePath(releaseId, fileName) {
+  return `/releases/${releaseId}/files/${encodeURIComponent(fileName)}`;
+}
+
 const releaseApi = api.injectEndpoints({
   endpoints: (build) => ({
     listReleases: build.infiniteQuery({

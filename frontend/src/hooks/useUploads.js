@@ -1,13 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { uploadMedia } from '../api/media.api';
+import { uploadsReleased } from '../services/files/uploads.listeners';
 import { showErrorToast } from '../utils/toast';
 import { useConnectivity } from './useConnectivity';
 
-const TRANSLATION_PREFIXES = { photo: 'photos', file: 'releases' };
+const TRANSLATION_PREFIXES = { photo: 'photos', file: 'files' };
 
 function createUpload(file) {
   return { id: randomUUID(), file, controller: new AbortController() };
@@ -18,6 +19,7 @@ function createUpload(file) {
  * `uploads` lists the running and failed ones. While it has any, or `isPreparing` is true,
  * `blockingReason` says why not to submit.
  * A draft stores `pendingFiles`; as `interruptedFiles` they are offered for a retry.
+ * `releaseUpload(url)`, and unmounting, delete the uploads that no draft, queued message or record holds.
  */
 export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles = [] } = {}) {
   const { t } = useTranslation();
@@ -29,6 +31,12 @@ export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles =
   const [isPreparing, setIsPreparing] = useState(false);
   // One transfer at a time keeps the files in the order in which they were picked.
   const [enqueueTransfer] = useState(() => pLimit(1));
+  const heldUrlsRef = useRef(new Set());
+
+  function releaseUploads(urls) {
+    urls.forEach((url) => heldUrlsRef.current.delete(url));
+    if (urls.length > 0) dispatch(uploadsReleased(urls));
+  }
 
   function updateUpload(uploadId, changes) {
     setUploads((current) =>
@@ -48,7 +56,9 @@ export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles =
         dispatch(uploadMedia({ file, mediaType, signal, onProgress })),
       );
       removeUpload(id);
-      if (!signal.aborted) onUploaded(media);
+      heldUrlsRef.current.add(media.url);
+      if (signal.aborted) releaseUploads([media.url]);
+      else onUploaded(media);
     } catch (error) {
       updateUpload(id, { hasFailed: true, hasConnectionError: error.status === null });
       showErrorToast(error);
@@ -79,8 +89,11 @@ export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles =
     if (isOnline) retryDisconnectedUploads();
   }, [isOnline]);
 
-  const abortUploads = useEffectEvent(() => uploads.forEach(({ controller }) => controller.abort()));
-  useEffect(() => () => abortUploads(), []);
+  const cleanUpUploads = useEffectEvent(() => {
+    uploads.forEach(({ controller }) => controller.abort());
+    releaseUploads([...heldUrlsRef.current]);
+  });
+  useEffect(() => () => cleanUpUploads(), []);
 
   return {
     uploads,
@@ -91,5 +104,6 @@ export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles =
     startUploads,
     retryUpload: sendUpload,
     cancelUpload,
+    releaseUpload: (url) => releaseUploads([url]),
   };
 }

@@ -1,11 +1,12 @@
 import { registerSessionListeners } from './auth/session.listeners';
+import { registerDownloadListeners } from './files/downloads.listeners';
+import { registerUploadListeners } from './files/uploads.listeners';
 import { registerOfflineQueueListeners } from './messages/offlineQueue.listeners';
 import { registerBannerListeners } from './notifications/banner.listeners';
 import { registerPushListeners } from './notifications/push.listeners';
 import { registerNotFoundListeners } from './offline/notFound.listeners';
 import { registerOfflineCacheListeners } from './offline/offlineCache.listeners';
 import { registerRealtimeListeners } from './offline/realtime.listeners';
-import { registerDownloadListeners } from './releases/downloads.listeners';
 import { registerLocaleListeners } from './settings/locale.listeners';
 import { registerMeetingSyncListeners } from './sync/meetingSync.listeners';
 
@@ -20,4 +21,5 @@ export function registerListeners(startListening) {
   registerPushListeners(startListening);
   registerRealtimeListeners(startListening);
   registerSessionListeners(startListening);
+  registerUploadListeners(startListening);
 }

@@ -3,9 +3,9 @@ import { api } from '../api/baseApi';
 import appStatusReducer from '../store/appStatus.slice';
 import sessionReducer from '../store/auth/session.slice';
 import draftsReducer from '../store/drafts.slice';
+import downloadsReducer from '../store/files/downloads.slice';
 import offlineQueueReducer from '../store/messages/offlineQueue.slice';
 import { persistSlice } from '../store/persistence';
-import downloadsReducer from '../store/releases/downloads.slice';
 import preferencesReducer from '../store/settings/preferences.slice';
 import meetingSyncReducer from '../store/sync/meetingSync.slice';
 

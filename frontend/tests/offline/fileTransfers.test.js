@@ -1,5 +1,6 @@
 import { MAX_FILE_BYTES } from '@kwitek/common';
-import { downloadReleaseFile, uploadMedia } from '../../src/api/media.api';
+import { downloadFile, uploadMedia } from '../../src/api/media.api';
+import { getReleaseFilePath } from '../../src/api/release.api';
 import { connectivityChanged } from '../../src/store/appStatus.slice';
 import { API_URL, createTestRuntime, TEST_TOKEN } from '../helpers/testRuntime';
 
@@ -51,8 +52,7 @@ describe.each([
   },
   {
     methodName: 'downloadFile',
-    createThunk: (options) =>
-      downloadReleaseFile({ releaseId: 'release-1', fileName: FILE.name, ...options }),
+    createThunk: (options) => downloadFile({ path: UPLOAD.url, fileName: FILE.name, ...options }),
     nativeResult: { uri: FILE.uri },
     expectedResult: { uri: FILE.uri },
   },
@@ -100,6 +100,34 @@ describe.each([
   });
 });
 
+describe.each([
+  ['on Android, whose socket buffer holds the first megabyte', 'android', 1_000_000],
+  ['that has reported its last byte', 'ios', FILE.size],
+])('an upload %s', (description, platform, loadedBytes) => {
+  beforeEach(() => {
+    fileTransfer.setPlatform(platform);
+    fileTransfer.uploadFile = ({ onProgress, signal }) => {
+      onProgress({ loadedBytes, totalBytes: FILE.size });
+      return new Promise((resolve, reject) => signal.addEventListener('abort', reject));
+    };
+  });
+
+  test('times out only after 60 seconds', async () => {
+    const upload = store.dispatch(uploadMedia({ file: FILE }));
+
+    expect(await getOutcomeAfter(upload, 59_999)).toBe('running');
+    expect(await getOutcomeAfter(upload, 1)).toMatchObject({ code: 'timeout' });
+  });
+});
+
+test('reports no upload as complete before the server has answered', async () => {
+  const onProgress = jest.fn();
+
+  await store.dispatch(uploadMedia({ file: FILE, onProgress }));
+
+  expect(onProgress).toHaveBeenLastCalledWith(0.95);
+});
+
 test('rejects a file over the size limit before it uploads', async () => {
   const upload = store.dispatch(uploadMedia({ file: { ...FILE, size: MAX_FILE_BYTES + 1 } }));
 
@@ -116,7 +144,9 @@ test("rejects with the server's error response to an upload", async () => {
 });
 
 test('downloads with the token and a percent-encoded file name', async () => {
-  await store.dispatch(downloadReleaseFile({ releaseId: 'release-1', fileName: 'Żółty #1.pdf' }));
+  const fileName = 'Żółty #1.pdf';
+
+  await store.dispatch(downloadFile({ path: getReleaseFilePath('release-1', fileName), fileName }));
 
   expect(fileTransfer.downloads).toMatchObject([
     {

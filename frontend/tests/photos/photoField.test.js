@@ -58,13 +58,27 @@ describe('picking', () => {
     expect(await submitTicket()).toBeUndefined();
   });
 
-  test('reports a photo that cannot be decoded', async () => {
+  test('attaches the readable photos and names the unreadable one', async () => {
     const { services } = await renderNewTicket();
-    jest.spyOn(services.photoPicker, 'convertImage').mockRejectedValue(new Error('Decoding failed'));
+    services.photoPicker.setNextAssets([
+      { uri: 'file:///1' },
+      { uri: 'file:///2', fileName: 'Broken.jpg', isCorrupt: true },
+      { uri: 'file:///3' },
+    ]);
 
     await addGalleryPhoto();
 
-    expect(screen.getByText('This photo could not be opened. Choose another one.')).toBeOnTheScreen();
+    expect(screen.getByText('Could not be opened: Broken.jpg')).toBeOnTheScreen();
+    expect(await submitTicket()).toMatchObject({ photoUrls: ['/media/1', '/media/2'] });
+  });
+
+  test('names an unreadable photo by its position if it has no file name', async () => {
+    const { services } = await renderNewTicket();
+    services.photoPicker.setNextAssets([{ uri: 'file:///1', isCorrupt: true }]);
+
+    await addGalleryPhoto();
+
+    expect(screen.getByText('Could not be opened: photo 1')).toBeOnTheScreen();
   });
 
   test('recovers the result of a picker that Android interrupted', async () => {
@@ -175,6 +189,16 @@ describe('uploading', () => {
     await pressButton('Retry upload');
 
     expect(await submitTicket()).toMatchObject({ photoUrls: ['/media/1'] });
+  });
+
+  test('opens an attached photo in the viewer', async () => {
+    await renderNewTicket();
+    await addGalleryPhoto();
+    await addGalleryPhoto();
+
+    await pressButton('Open photo 2 of 2');
+
+    expect(screen.getByText('2 of 2')).toBeVisible();
   });
 
   test('omits a removed photo', async () => {

@@ -1,10 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { range } from 'es-toolkit';
+import { advanceTime, emitSocketEvent } from '../helpers/deviceEvents';
 import { pressButton } from '../helpers/interactions';
-import { buildChatMessage, buildComment } from '../helpers/records';
+import { mockApi } from '../helpers/mockApi';
+import { buildChatMessage, buildComment, buildTicket } from '../helpers/records';
 import { API_URL } from '../helpers/testRuntime';
 import { renderChat } from '../messages/messageFixtures';
-import { renderTicketDetail } from '../tickets/ticketFixtures';
+import { renderTicketDetail, TICKET_URL } from '../tickets/ticketFixtures';
 
 function listImagePaths() {
   return screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri.replace(API_URL, ''));
@@ -32,6 +35,31 @@ test('opens the original of a pressed thumbnail in the viewer', async () => {
 
   expect(screen.getByText('2 of 2')).toBeVisible();
   expect(listImagePaths()).toContain('/media/2');
+});
+
+describe('open viewer whose ticket loses photos', () => {
+  async function keepPhotos(photoUrls) {
+    mockApi.onGet(TICKET_URL).reply(200, buildTicket({ photoUrls }));
+    await emitSocketEvent('resource.changed', { resource: 'ticket', id: 'ticket-1', projectId: 'project-1' });
+    await advanceTime(1000);
+  }
+
+  beforeEach(async () => {
+    await renderTicketDetail({ ticket: { photoUrls: range(1, 6).map((id) => `/media/${id}`) } });
+    await pressButton('Open photo 5 of 5');
+  });
+
+  test('stays on the shown photo', async () => {
+    await keepPhotos(['/media/1', '/media/5']);
+
+    expect(screen.getByText('2 of 2')).toBeVisible();
+  });
+
+  test('closes if the shown photo is removed', async () => {
+    await keepPhotos(['/media/1', '/media/2']);
+
+    expect(screen.queryByText(/^\d of \d$/)).toBeNull();
+  });
 });
 
 describe('original that fails to load', () => {

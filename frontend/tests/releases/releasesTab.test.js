@@ -119,28 +119,74 @@ test('deletes a release after confirmation', async () => {
 });
 
 test('shows who downloaded which files and when', async () => {
-  await renderReleasesTab({ releases: [buildRelease({ downloaders: [ANNA_DOWNLOADED] })] });
+  const project = { clients: [ANNA_DOWNLOADED.user] };
+
+  await renderReleasesTab({ project, releases: [buildRelease({ downloaders: [ANNA_DOWNLOADED] })] });
 
   expect(screen.getByText('Anna Kowalska')).toBeOnTheScreen();
   expect(screen.getByText('Handbook.pdf, Logo.svg')).toBeOnTheScreen();
   expect(screen.getByText('Yesterday, 14:12')).toBeOnTheScreen();
 });
 
-test('counts the clients who have downloaded', async () => {
-  const downloaders = [ANNA_DOWNLOADED, buildPendingDownloader('Tomasz Wolski')];
+describe('the count of clients who have downloaded', () => {
+  const files = ANNA_DOWNLOADED.fileNames.map((name) => ({ name, url: `/media/${name}`, size: 1 }));
+  const tomasz = buildPendingDownloader('Tomasz');
+  const project = { clients: [ANNA_DOWNLOADED.user, tomasz.user] };
 
-  await renderReleasesTab({ releases: [buildRelease({ downloaders })] });
+  function renderDownloaders(downloaders) {
+    return renderReleasesTab({
+      project,
+      releases: [buildRelease({ files, downloaders, hasDownloads: true })],
+    });
+  }
 
-  expect(screen.getByText('Downloaded by 1 of 2 clients')).toBeOnTheScreen();
+  test('omits a former client', async () => {
+    await renderDownloaders([
+      ANNA_DOWNLOADED,
+      { ...ANNA_DOWNLOADED, user: buildPerson({ id: 'former' }) },
+      tomasz,
+    ]);
+
+    expect(screen.getByText('Downloaded by 1 of 2 clients')).toBeOnTheScreen();
+    expect(screen.getByText('Former client · Handbook.pdf, Logo.svg')).toBeOnTheScreen();
+  });
+
+  test('omits a client who has only some of the files', async () => {
+    await renderDownloaders([
+      ANNA_DOWNLOADED,
+      { ...ANNA_DOWNLOADED, user: tomasz.user, fileNames: ['Logo.svg'] },
+    ]);
+
+    expect(screen.getByText('Downloaded by 1 of 2 clients')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 2 files · Logo.svg')).toBeOnTheScreen();
+  });
+
+  test('is not "No downloads yet" after the downloaded files were replaced', async () => {
+    await renderDownloaders([tomasz]);
+
+    expect(screen.getByText('No client has all the files yet')).toBeOnTheScreen();
+  });
 });
 
 test('shows a download that the socket reports', async () => {
-  await renderReleasesTab({ releases: [buildRelease({ downloaders: [buildPendingDownloader('Anna')] })] });
-  mockReleases([buildRelease({ downloaders: [ANNA_DOWNLOADED] })]);
+  const project = { clients: [ANNA_DOWNLOADED.user] };
+  await renderReleasesTab({
+    project,
+    releases: [buildRelease({ downloaders: [buildPendingDownloader('Anna')] })],
+  });
+  mockReleases([buildRelease({ downloaders: [ANNA_DOWNLOADED], hasDownloads: true })]);
 
   await emitSocketEvent('resource.changed', { resource: 'release', id: 'release-1', projectId: 'project-1' });
 
   expect(await screen.findByText('Downloaded by the client')).toBeOnTheScreen();
+});
+
+test('shortens a long file name in its middle', async () => {
+  const name = `${'Brand guidelines '.repeat(10)}final v12.pdf`;
+
+  await renderReleasesTab({ releases: [buildRelease({ files: [{ name, url: '/media/1', size: 1 }] })] });
+
+  expect(screen.getByText(/^Brand guidelines.*….*v12\.pdf$/)).not.toHaveProp('numberOfLines');
 });
 
 test('shows no downloaders for a release without files', async () => {
@@ -176,7 +222,9 @@ test('pages through the download history', async () => {
         ? buildPage([{ ...download, id: 'download-2', fileName: 'Draft.pdf' }])
         : buildPage([download], 'next'),
     ]);
-  await renderReleasesTab({ releases: [buildRelease({ downloaders: [ANNA_DOWNLOADED] })] });
+  await renderReleasesTab({
+    releases: [buildRelease({ downloaders: [ANNA_DOWNLOADED], hasDownloads: true })],
+  });
 
   await pressButton('History');
   await pressButton('Load more');

@@ -5,15 +5,22 @@ import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 import { photoStyles } from './photoStyles';
 
+// The remove button extends this far beyond the photo, so that its touch target misses the photo's centre.
+const REMOVE_BUTTON_OFFSET = theme.spacing.lg;
+
 /** A photo in a form or composer, with a remove button. `children` are drawn over the photo. */
-export default function AttachmentTile({ url, removeLabel, onRemove, style, children }) {
+export default function AttachmentTile({ url, label, removeLabel, onPress, onRemove, children }) {
+  const Container = onPress ? Touchable : View;
+
   return (
-    <View style={[photoStyles.tile, style]}>
-      <AuthorizedImage url={url} variant="thumbnail" style={StyleSheet.absoluteFill} />
-      {children}
+    <View style={styles.container}>
+      <Container aria-label={label} onPress={onPress} style={photoStyles.tile}>
+        <AuthorizedImage url={url} variant="thumbnail" style={StyleSheet.absoluteFill} />
+        {children}
+      </Container>
       <Touchable aria-label={removeLabel} onPress={onRemove} style={styles.removeButton}>
         <View style={styles.removeBadge}>
-          <Icon name="close" size={16} color="text" />
+          <Icon name="close" size={14} color="text" />
         </View>
       </Touchable>
     </View>
@@ -21,21 +28,30 @@ export default function AttachmentTile({ url, removeLabel, onRemove, style, chil
 }
 
 const styles = StyleSheet.create({
+  // The margins take back the gap between tiles, which the padding already provides.
+  container: {
+    paddingTop: REMOVE_BUTTON_OFFSET,
+    paddingRight: REMOVE_BUTTON_OFFSET,
+    marginTop: -theme.spacing.sm,
+    marginRight: -theme.spacing.sm,
+  },
   removeButton: {
     position: 'absolute',
     top: 0,
     right: 0,
     width: theme.sizes.touchTarget,
     height: theme.sizes.touchTarget,
-    alignItems: 'flex-end',
-    padding: theme.spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   removeBadge: {
-    width: 24,
-    height: 24,
+    width: 26,
+    height: 26,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: theme.radii.pill,
-    backgroundColor: theme.colors.backdrop,
+    borderWidth: 2,
+    borderColor: theme.colors.background,
+    backgroundColor: theme.colors.surfaceRaised,
   },
 });

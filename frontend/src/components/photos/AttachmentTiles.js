@@ -4,16 +4,30 @@ import Spinner from '../ui/Spinner';
 import AttachmentTile from './AttachmentTile';
 import { photoStyles } from './photoStyles';
 import UploadTile from './UploadTile';
+import { usePhotoViewer } from './usePhotoViewer';
 
 /** The tiles of the uploaded `photoUrls`, then those of `photoUploads`, a result of `useUploads`. */
 export default function AttachmentTiles({ photoUrls, photoUploads, onRemove }) {
   const { t } = useTranslation();
-  const { uploads, isPreparing, retryUpload, cancelUpload } = photoUploads;
+  const { uploads, isPreparing, retryUpload, cancelUpload, releaseUpload } = photoUploads;
+  const { openPhoto, viewer } = usePhotoViewer(photoUrls);
+
+  function removePhoto(url) {
+    onRemove(url);
+    releaseUpload(url);
+  }
 
   return (
     <>
-      {photoUrls.map((url) => (
-        <AttachmentTile key={url} url={url} removeLabel={t('photos.remove')} onRemove={() => onRemove(url)} />
+      {photoUrls.map((url, index) => (
+        <AttachmentTile
+          key={url}
+          url={url}
+          label={t('photos.open', { position: index + 1, photoCount: photoUrls.length })}
+          removeLabel={t('photos.remove')}
+          onPress={() => openPhoto(url)}
+          onRemove={() => removePhoto(url)}
+        />
       ))}
       {uploads.map((upload) => (
         <UploadTile key={upload.id} upload={upload} onRetry={retryUpload} onCancel={cancelUpload} />
@@ -23,6 +37,7 @@ export default function AttachmentTiles({ photoUrls, photoUploads, onRemove }) {
           <Spinner size="small" />
         </View>
       )}
+      {viewer}
     </>
   );
 }

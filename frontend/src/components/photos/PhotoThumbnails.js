@@ -1,16 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AuthorizedImage from '../ui/AuthorizedImage';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 import { photoStyles } from './photoStyles';
-import PhotoViewer from './PhotoViewer';
+import { usePhotoViewer } from './usePhotoViewer';
 
 /** Thumbnails that open the full-screen viewer. */
 export default function PhotoThumbnails({ urls, onLongPress, thumbnailStyle, style }) {
   const { t } = useTranslation();
-  const [viewedIndex, setViewedIndex] = useState(null);
+  const { openPhoto, viewer } = usePhotoViewer(urls);
 
   return (
     <View style={[photoStyles.tiles, style]}>
@@ -18,7 +17,7 @@ export default function PhotoThumbnails({ urls, onLongPress, thumbnailStyle, sty
         <Touchable
           key={url}
           aria-label={t('photos.open', { position: index + 1, photoCount: urls.length })}
-          onPress={() => setViewedIndex(index)}
+          onPress={() => openPhoto(url)}
           onLongPress={onLongPress}
           style={[photoStyles.tile, styles.thumbnail, thumbnailStyle]}
         >
@@ -26,9 +25,7 @@ export default function PhotoThumbnails({ urls, onLongPress, thumbnailStyle, sty
           <AuthorizedImage url={url} variant="thumbnail" style={StyleSheet.absoluteFill} />
         </Touchable>
       ))}
-      {viewedIndex !== null && (
-        <PhotoViewer urls={urls} initialIndex={viewedIndex} onClose={() => setViewedIndex(null)} />
-      )}
+      {viewer}
     </View>
   );
 }

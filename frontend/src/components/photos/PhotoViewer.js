@@ -15,10 +15,9 @@ import ViewerPhoto from './ViewerPhoto';
 const DISMISS_DISTANCE = 120;
 
 /** Shows `urls` full screen: swipe to change, pinch or double-tap to zoom, drag vertically to close. */
-export default function PhotoViewer({ urls, initialIndex, onClose }) {
+export default function PhotoViewer({ urls, index, onIndexChange, onClose }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [index, setIndex] = useState(initialIndex);
   const [failedUrls, setFailedUrls] = useState([]);
   const [retryCount, setRetryCount] = useState(0);
 
@@ -26,7 +25,7 @@ export default function PhotoViewer({ urls, initialIndex, onClose }) {
     setFailedUrls((current) => [...current, url]);
   }
 
-  // An image requests its source again only when it is mounted again, so `retryCount` is the gallery's key.
+  // An image requests its source again only when it is mounted again, so `retryCount` is in the gallery's key.
   function retryLoading() {
     setFailedUrls([]);
     setRetryCount(retryCount + 1);
@@ -41,13 +40,13 @@ export default function PhotoViewer({ urls, initialIndex, onClose }) {
     <Overlay onClose={onClose}>
       <View role="dialog" aria-label={t('photos.title')} style={styles.viewer}>
         <Gallery
-          key={retryCount}
+          key={[retryCount, ...urls].join()}
           data={urls}
           renderItem={(url) => <ViewerPhoto url={url} onError={addFailedUrl} />}
           initialIndex={index}
           windowSize={3}
           gap={theme.spacing.xl}
-          onIndexChange={setIndex}
+          onIndexChange={onIndexChange}
           onVerticalPull={handleVerticalPull}
         />
         <View style={[styles.toolbar, { top: insets.top }]}>

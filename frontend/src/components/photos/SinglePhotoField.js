@@ -20,10 +20,15 @@ export default function SinglePhotoField({
   badgeInset = 0,
   style,
 }) {
-  const setUrl = (url) => form.setValue(name, url, { shouldDirty: true });
   const { value: photoUrl, errorText, photoUploads } = usePhotoField(form, name, ({ url }) => setUrl(url));
-  const { uploads, setIsPreparing, startUploads, retryUpload, cancelUpload } = photoUploads;
+  const { uploads, setIsPreparing, startUploads, retryUpload, cancelUpload, releaseUpload } = photoUploads;
   const [upload] = uploads;
+
+  function setUrl(url) {
+    const previousUrl = form.getValues(name);
+    form.setValue(name, url, { shouldDirty: true });
+    if (previousUrl) releaseUpload(previousUrl);
+  }
 
   function replaceUpload(files) {
     if (upload && files.length > 0) cancelUpload(upload);

@@ -4,7 +4,7 @@ import { theme } from '../../constants/theme';
 const TILE_SIZE = 72;
 
 export const photoStyles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: theme.spacing.sm },
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,

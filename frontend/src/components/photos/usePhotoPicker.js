@@ -9,6 +9,7 @@ import {
   recoverPendingPhotos,
   takePhoto,
 } from '../../services/photos/photoSelection';
+import { shortenFileName } from '../../utils/files/fileNames';
 import { showFailureToast } from '../../utils/toast';
 import ActionSheet from '../ui/ActionSheet';
 
@@ -27,12 +28,20 @@ export function usePhotoPicker({ pickerKey, limit, onPick, onPreparingChange, on
   const [hasCamera, setHasCamera] = useState(false);
   const sheet = useOverlay();
 
-  async function runPicker(getFiles) {
+  function reportUnreadableAssets(assets) {
+    const names = assets.map(({ fileName, index }) =>
+      fileName ? shortenFileName(fileName) : t('photos.unnamed', { position: index + 1 }),
+    );
+    showFailureToast(t('photos.unreadable', { names: names.join(', ') }));
+  }
+
+  async function runPicker(selectPhotos) {
     saveDraft(pickerKey);
     onPreparingChange(true);
     try {
-      const files = await getFiles(photoPicker, { limit });
-      onPick(files.slice(0, limit));
+      const { photos, unreadableAssets } = await selectPhotos(photoPicker, { limit });
+      onPick(photos.slice(0, limit));
+      if (unreadableAssets.length > 0) reportUnreadableAssets(unreadableAssets);
     } catch {
       showFailureToast(t('photos.pickFailed'));
     }

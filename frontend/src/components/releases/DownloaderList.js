@@ -11,18 +11,29 @@ import DownloadHistory from './DownloadHistory';
 
 const COLLAPSED_ROW_COUNT = 4;
 
-/** `downloaders` has an entry for each client of the project, also for one who has not downloaded. */
-export default function DownloaderList({ releaseId, downloaders }) {
+/** `downloaders` has everyone who downloaded, former clients too, then those of `clients` who have not. */
+export default function DownloaderList({ release: { id, files, downloaders, hasDownloads }, clients }) {
   const { t } = useTranslation();
   const historySheet = useOverlay();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleDownloaders = isExpanded ? downloaders : downloaders.slice(0, COLLAPSED_ROW_COUNT);
-  const downloadedCount = downloaders.filter((downloader) => downloader.lastDownloadedAt).length;
+  const isClient = ({ user }) => clients.some((client) => client.id === user.id);
+  const hasAllFiles = ({ fileNames }) => files.every(({ name }) => fileNames.includes(name));
 
   function getSummaryText() {
-    if (downloadedCount === 0) return t('releases.noDownloads');
-    if (downloaders.length === 1) return t('releases.downloadedByOnlyClient');
-    return t('releases.downloadedByClients', { downloadedCount, clientCount: downloaders.length });
+    const downloadedCount = downloaders.filter(isClient).filter(hasAllFiles).length;
+    if (downloadedCount === 0)
+      return t(hasDownloads ? 'releases.noCompleteDownloads' : 'releases.noDownloads');
+    if (clients.length === 1) return t('releases.downloadedByOnlyClient');
+    return t('releases.downloadedByClients', { downloadedCount, clientCount: clients.length });
+  }
+
+  /** Says why the summary does not count someone who has downloaded. */
+  function getNote(downloader) {
+    if (!downloader.lastDownloadedAt) return null;
+    if (!isClient(downloader)) return t('releases.formerClient');
+    if (hasAllFiles(downloader)) return null;
+    return t('releases.someFiles', { downloadedCount: downloader.fileNames.length, fileCount: files.length });
   }
 
   return (
@@ -31,18 +42,24 @@ export default function DownloaderList({ releaseId, downloaders }) {
         <AppText variant="label" color="textMuted" style={styles.summary}>
           {getSummaryText()}
         </AppText>
-        {downloadedCount > 0 && (
+        {hasDownloads && (
           <Button label={t('releases.history')} variant="link" isCompact onPress={historySheet.showOverlay} />
         )}
       </View>
-      {visibleDownloaders.map(({ user, fileNames, lastDownloadedAt }) => (
-        <DownloaderRow key={user.id} user={user} fileNames={fileNames} downloadedAt={lastDownloadedAt} />
+      {visibleDownloaders.map((downloader) => (
+        <DownloaderRow
+          key={downloader.user.id}
+          user={downloader.user}
+          note={getNote(downloader)}
+          fileNames={downloader.fileNames}
+          downloadedAt={downloader.lastDownloadedAt}
+        />
       ))}
       {visibleDownloaders.length < downloaders.length && (
         <Button label={t('releases.showAll')} variant="link" isCompact onPress={() => setIsExpanded(true)} />
       )}
       <BottomSheet {...historySheet.props} title={t('releases.historyTitle')}>
-        <DownloadHistory releaseId={releaseId} />
+        <DownloadHistory releaseId={id} />
       </BottomSheet>
     </View>
   );

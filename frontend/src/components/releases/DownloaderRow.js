@@ -1,14 +1,16 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { usePersonName } from '../../hooks/usePersonName';
+import { shortenFileName } from '../../utils/files/fileNames';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 
 /** `downloadedAt` is null for a client who has not downloaded. */
-export default function DownloaderRow({ user, fileNames, downloadedAt }) {
+export default function DownloaderRow({ user, note, fileNames, downloadedAt }) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormat();
   const getPersonName = usePersonName();
@@ -32,8 +34,8 @@ export default function DownloaderRow({ user, fileNames, downloadedAt }) {
           </AppText>
         </View>
         {fileNames.length > 0 && (
-          <AppText variant="caption" color="textMuted" numberOfLines={2}>
-            {fileNames.join(', ')}
+          <AppText variant="caption" color="textMuted" numberOfLines={4}>
+            {compact([note, fileNames.map(shortenFileName).join(', ')]).join(' · ')}
           </AppText>
         )}
       </View>

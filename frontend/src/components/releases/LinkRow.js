@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { copyText } from '../../utils/clipboard';
-import { splitLink } from '../../utils/releases/attachments';
+import { splitLink } from '../../utils/releases/links';
 import { showErrorToast } from '../../utils/toast';
-import AttachmentRow from './AttachmentRow';
+import AttachmentRow from '../files/AttachmentRow';
 
 // The end of a host name identifies the site, so a long one is truncated at its start.
 const HOST_TEXT_PROPS = { numberOfLines: 1, ellipsizeMode: 'head' };

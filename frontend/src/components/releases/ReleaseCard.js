@@ -1,15 +1,16 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getReleaseFilePath } from '../../api/release.api';
 import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import DownloadRow from '../files/DownloadRow';
 import AppText from '../ui/AppText';
 import DownloaderList from './DownloaderList';
-import DownloadRow from './DownloadRow';
 import LinkRow from './LinkRow';
 import ReleaseMenu from './ReleaseMenu';
 import ReleaseNote from './ReleaseNote';
 
-function ReleaseCard({ release, isEditable = false }) {
+function ReleaseCard({ release, clients, isEditable = false }) {
   const { formatDate } = useDateFormat();
   // Only admins receive `downloaders`.
   const { id, title, note, files, links, createdAt, downloaders = [] } = release;
@@ -29,14 +30,12 @@ function ReleaseCard({ release, isEditable = false }) {
       </View>
       {Boolean(note) && <ReleaseNote note={note} style={styles.note} />}
       {files.map((file) => (
-        <DownloadRow key={file.url} releaseId={id} file={file} />
+        <DownloadRow key={file.url} file={file} path={getReleaseFilePath(id, file.name)} />
       ))}
       {links.map((link) => (
         <LinkRow key={link} link={link} />
       ))}
-      {files.length > 0 && downloaders.length > 0 && (
-        <DownloaderList releaseId={id} downloaders={downloaders} />
-      )}
+      {files.length > 0 && downloaders.length > 0 && <DownloaderList release={release} clients={clients} />}
     </View>
   );
 }

@@ -8,16 +8,16 @@ import { useServices } from '../../hooks/useServices';
 import { useUploadFieldController } from '../../hooks/useUploadFieldController';
 import { formatFileSize } from '../../utils/fileSize';
 import { showErrorToast } from '../../utils/toast';
+import FileRow from '../files/FileRow';
+import UploadRow from '../files/UploadRow';
 import IconButton from '../ui/IconButton';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
-import FileRow from './FileRow';
-import UploadRow from './UploadRow';
 
 /** Returns the translation key of the error in adding `document` to `fileCount` files, or null. */
 function getValidationErrorKey(document, fileCount) {
-  if (document.size > MAX_FILE_BYTES) return 'releases.fileTooLarge';
-  if (validateText(document.name, TEXT_RULES.fileName)) return 'releases.fileNameTooLong';
+  if (document.size > MAX_FILE_BYTES) return 'files.fileTooLarge';
+  if (validateText(document.name, TEXT_RULES.fileName)) return 'files.fileNameTooLong';
   return fileCount >= MAX_RELEASE_FILE_COUNT ? 'releases.tooManyFiles' : null;
 }
 
@@ -26,7 +26,7 @@ export default function ReleaseFilesField({ form, fileUploads, onChange }) {
   const { t } = useTranslation();
   const { fileTransfer } = useServices();
   const [selectionErrorText, setSelectionErrorText] = useState('');
-  const { uploads, blockingReason, startUploads, retryUpload, cancelUpload } = fileUploads;
+  const { uploads, blockingReason, startUploads, retryUpload, cancelUpload, releaseUpload } = fileUploads;
   const { value: files, errorText } = useUploadFieldController({
     control: form.control,
     name: 'files',
@@ -48,6 +48,11 @@ export default function ReleaseFilesField({ form, fileUploads, onChange }) {
     startUploads(acceptedDocuments);
   }
 
+  function removeFile(file) {
+    onChange(without(files, file));
+    releaseUpload(file.url);
+  }
+
   return (
     <ListGroup
       title={t('releases.files')}
@@ -61,8 +66,8 @@ export default function ReleaseFilesField({ form, fileUploads, onChange }) {
               <IconButton
                 icon="close"
                 color="textMuted"
-                label={t('releases.removeFile', { name: file.name })}
-                onPress={() => onChange(without(files, file))}
+                label={t('files.removeFile', { name: file.name })}
+                onPress={() => removeFile(file)}
               />
             </FileRow>
           ))}
@@ -75,7 +80,7 @@ export default function ReleaseFilesField({ form, fileUploads, onChange }) {
         <ListRow
           icon="attach"
           color="accent"
-          label={t('releases.addFiles')}
+          label={t('files.addFiles')}
           hasChevron={false}
           onPress={() => fileTransfer.pickDocuments().then(addDocuments, showErrorToast)}
         />

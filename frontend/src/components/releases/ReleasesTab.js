@@ -37,7 +37,9 @@ export default function ReleasesTab({ project }) {
     <>
       <PagedList
         query={query}
-        renderItem={({ item }) => <ReleaseCard release={item} isEditable={canManage} />}
+        renderItem={({ item }) => (
+          <ReleaseCard release={item} clients={project.clients} isEditable={canManage} />
+        )}
         emptyState={emptyState}
         hasFloatingButton={hasFloatingButton}
         initialNumToRender={4}

@@ -2,6 +2,7 @@ export { default as auth } from './auth';
 export { default as calendar } from './calendar';
 export { default as common } from './common';
 export { default as forms } from './forms';
+export { default as files } from './files';
 export { default as goals } from './goals';
 export { default as meetings } from './meetings';
 export { default as members } from './members';

@@ -13,6 +13,8 @@ export default {
   uploadInProgress: 'A photo is still uploading. Try again in a moment.',
   uploadFailed: 'A photo was not uploaded. Retry or remove it.',
   pickFailed: 'This photo could not be opened. Choose another one.',
+  unreadable: 'Could not be opened: {{names}}',
+  unnamed: 'photo {{position}}',
   loadFailed: 'This photo could not be loaded',
   cameraDenied: 'Camera access is off. You can still choose from the gallery.',
 };

@@ -13,6 +13,8 @@ export default {
   uploadInProgress: 'Zdjęcie jeszcze się przesyła. Spróbuj za chwilę.',
   uploadFailed: 'Nie udało się przesłać zdjęcia. Ponów próbę lub je usuń.',
   pickFailed: 'Nie udało się otworzyć tego zdjęcia. Wybierz inne.',
+  unreadable: 'Nie udało się otworzyć: {{names}}',
+  unnamed: 'zdjęcie {{position}}',
   loadFailed: 'Nie udało się wczytać zdjęcia',
   cameraDenied: 'Brak dostępu do aparatu. Nadal możesz wybrać zdjęcie z galerii.',
 };

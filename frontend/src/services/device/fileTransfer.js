@@ -1,21 +1,82 @@
+import { noop } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import * as DocumentPicker from 'expo-document-picker';
-import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Sharing from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { getLocalFileName } from '../../utils/localFileName';
 
 const DOWNLOADS_DIRECTORY_NAME = 'downloads';
+// Expo's modules write their copies to these directories of the cache, and never delete them.
+const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+const COPY_CHUNK_BYTES = 1024 ** 2;
+
+function isAndroid() {
+  return Platform.OS === 'android';
+}
+
+/** iOS suspends a foreground transfer when the screen locks. Both calls reject while Android has no activity. */
+function keepScreenAwakeDuring(transfer) {
+  const tag = randomUUID();
+  activateKeepAwakeAsync(tag).catch(noop);
+  return transfer.finally(() => deactivateKeepAwake(tag).catch(noop));
+}
+
+/** Android finds no extension in a name with a space or a non-ASCII letter, so the lookup uses a plain name. */
+function getMimeType(fileName) {
+  const extension = /\.\w+$/.exec(fileName)?.[0] ?? '';
+  return new File(Paths.cache, `file${extension}`).type ?? undefined;
+}
+
+/** `File.copy` cannot write to a document that exists already: it deletes its target first. */
+async function copyContent(sourceFile, targetFile) {
+  const source = sourceFile.open(FileMode.ReadOnly);
+  const target = targetFile.open(FileMode.WriteOnly);
+  try {
+    let chunk = await source.readBytes(COPY_CHUNK_BYTES);
+    while (chunk.length > 0) {
+      await target.writeBytes(chunk);
+      chunk = await source.readBytes(COPY_CHUNK_BYTES);
+    }
+  } finally {
+    source.close();
+    target.close();
+  }
+}
+
+function ignoreCancellation(error) {
+  if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
+}
+
+function deleteCacheDirectory(name) {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+}
+
+function shareFile({ uri, name }) {
+  return Sharing.shareAsync(uri, { dialogTitle: name, mimeType: getMimeType(name) });
+}
 
 export const fileTransfer = {
+  /** The share sheet of iOS saves files itself; Android's lists only apps. */
+  canSaveFiles: isAndroid,
+  /** Android reports the bytes written to the socket's buffer, so a slow upload reports them in rare bursts. */
+  isUploadProgressBuffered: isAndroid,
+
   async pickDocuments() {
-    const { assets } = await DocumentPicker.getDocumentAsync({ multiple: true });
-    return (assets ?? []).map(({ uri, name, mimeType, size }) => ({ uri, name, mimeType, size }));
+    // Android would copy a file of any size on the main thread. Its upload reads the `content:` URI instead.
+    const { assets } = await DocumentPicker.getDocumentAsync({
+      multiple: true,
+      copyToCacheDirectory: !isAndroid(),
+    });
+    return (assets ?? []).map(({ uri, name, mimeType, size }) => ({ uri, name, mimeType, size: size ?? 0 }));
   },
 
   /** Streams the file from disk, and resolves to `{status, body}` for every HTTP status. */
   async uploadFile({ url, headers, file, onProgress, signal }) {
-    return new File(file.uri).upload(url, {
+    const upload = new File(file.uri).upload(url, {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
       mimeType: file.mimeType,
@@ -26,6 +87,7 @@ export const fileTransfer = {
       sessionType: 'foreground',
       onProgress: ({ bytesSent, totalBytes }) => onProgress?.({ loadedBytes: bytesSent, totalBytes }),
     });
+    return keepScreenAwakeDuring(upload);
   },
 
   /** Streams the response to the cache directory, and rejects on a non-2xx status. */
@@ -34,11 +96,12 @@ export const fileTransfer = {
     const directory = new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME, randomUUID());
     directory.create({ intermediates: true });
     try {
-      const { uri } = await File.downloadFileAsync(url, new File(directory, getLocalFileName(fileName)), {
+      const download = File.downloadFileAsync(url, new File(directory, getLocalFileName(fileName)), {
         headers,
         signal,
         onProgress: ({ bytesWritten, totalBytes }) => onProgress?.({ loadedBytes: bytesWritten, totalBytes }),
       });
+      const { uri } = await keepScreenAwakeDuring(download);
       return { uri };
     } catch (error) {
       // Android leaves a partial file.
@@ -47,10 +110,36 @@ export const fileTransfer = {
     }
   },
 
-  async deleteDownloads() {
-    const directory = new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME);
-    if (directory.exists) directory.delete();
+  hasLocalFile: (uri) => new File(uri).exists,
+
+  /** Opens Quick Look or Android's viewer, or the share sheet for a type that has no viewer. */
+  async openFile({ uri, name }) {
+    const file = new File(uri);
+    const mimeType = getMimeType(name);
+    const hasViewer = await file.canPreview({ mimeType });
+    await (hasViewer ? file.preview({ title: name, mimeType }) : shareFile({ uri, name }));
   },
 
-  shareFile: ({ uri, name }) => Sharing.shareAsync(uri, { dialogTitle: name }),
+  /** Copies the file to a directory that the user picks, and resolves to false if they cancel. */
+  async saveFile({ uri, name }) {
+    const directory = await Directory.pickDirectoryAsync().catch(ignoreCancellation);
+    if (!directory) return false;
+
+    // The document provider adds a suffix to a name that is taken.
+    const savedFile = directory.createFile(
+      getLocalFileName(name),
+      getMimeType(name) ?? 'application/octet-stream',
+    );
+    try {
+      await copyContent(new File(uri), savedFile);
+    } catch (error) {
+      savedFile.delete();
+      throw error;
+    }
+    return true;
+  },
+
+  shareFile,
+  deleteDownloads: async () => deleteCacheDirectory(DOWNLOADS_DIRECTORY_NAME),
+  deletePickedFiles: async () => PICKER_DIRECTORY_NAMES.forEach(deleteCacheDirectory),
 };

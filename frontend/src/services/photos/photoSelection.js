@@ -17,13 +17,19 @@ async function convertAsset(photoPicker, asset) {
   return { uri, name, mimeType };
 }
 
+/** Resolves to the converted `photos`, and `{fileName, index}` for each of the `unreadableAssets`. */
 async function convertAssets(photoPicker, assets) {
   const photos = [];
+  const unreadableAssets = [];
   // Sequential, because one decoded 48-megapixel photo takes about 200 MB of memory.
-  for (const asset of assets) {
-    photos.push(await convertAsset(photoPicker, asset));
+  for (const [index, asset] of assets.entries()) {
+    try {
+      photos.push(await convertAsset(photoPicker, asset));
+    } catch {
+      unreadableAssets.push({ fileName: asset.fileName, index });
+    }
   }
-  return photos;
+  return { photos, unreadableAssets };
 }
 
 export async function canRequestCamera(photoPicker) {
@@ -37,7 +43,7 @@ export async function pickPhotos(photoPicker, { limit }) {
 
 export async function takePhoto(photoPicker) {
   const { granted } = await photoPicker.requestCameraPermission();
-  return granted ? convertAssets(photoPicker, await photoPicker.launchCamera()) : [];
+  return convertAssets(photoPicker, granted ? await photoPicker.launchCamera() : []);
 }
 
 export async function recoverPendingPhotos(photoPicker) {

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { formatFileSize } from '../../utils/fileSize';
-import { getFileIcon } from '../../utils/releases/attachments';
+import { getFileIcon, shortenFileName } from '../../utils/files/fileNames';
 import AttachmentRow from './AttachmentRow';
 
-/** `progress` is given during a transfer. The document picker may report no `size`. */
-export default function FileRow({ file: { name, size = 0 }, progress, ...rowProps }) {
+/** `progress` is given during a transfer. */
+export default function FileRow({ file: { name, size }, progress, ...rowProps }) {
   const { t } = useTranslation();
   const totalSize = formatFileSize(size);
   const description =
     progress === undefined
       ? totalSize
-      : t('releases.transferProgress', {
+      : t('files.transferProgress', {
           loadedSize: formatFileSize(Math.round(progress * size)),
           totalSize,
         });
@@ -18,7 +18,7 @@ export default function FileRow({ file: { name, size = 0 }, progress, ...rowProp
   return (
     <AttachmentRow
       icon={getFileIcon(name)}
-      name={name}
+      name={shortenFileName(name)}
       description={description}
       progress={progress}
       {...rowProps}

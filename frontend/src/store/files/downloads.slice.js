@@ -1,12 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { isSessionEnd } from '../appEvents';
 
-/** Downloads of release files, by the file's `url`. They are kept here to outlive the rows that show them. */
+/** Downloads, by the file's `url`. They are kept here to outlive the rows that show them. */
 const downloadsSlice = createSlice({
   name: 'downloads',
   initialState: {},
   reducers: {
-    /** Payload `{releaseId, name, url}`. */
+    /** Payload `{path, name, url}`. */
     downloadRequested(state, { payload: { url } }) {
       state[url] = { status: 'running', progress: 0 };
     },

@@ -7,7 +7,7 @@ export default function UploadRow({ upload, onRetry, onCancel }) {
   const { t } = useTranslation();
   const { file, progress, hasFailed } = upload;
   const statusProps = hasFailed
-    ? { description: t('releases.notUploaded'), descriptionColor: 'danger' }
+    ? { description: t('files.notUploaded'), descriptionColor: 'danger' }
     : { progress };
 
   return (
@@ -16,14 +16,14 @@ export default function UploadRow({ upload, onRetry, onCancel }) {
         <IconButton
           icon="refresh"
           color="accent"
-          label={t('releases.retryUpload', { name: file.name })}
+          label={t('files.retryUpload', { name: file.name })}
           onPress={() => onRetry(upload)}
         />
       )}
       <IconButton
         icon="close"
         color="textMuted"
-        label={t('releases.cancelUpload', { name: file.name })}
+        label={t('files.cancelUpload', { name: file.name })}
         onPress={() => onCancel(upload)}
       />
     </FileRow>

@@ -12,16 +12,19 @@ const EXTENSIONS_BY_ICON = {
   'cube-outline': ['apk', 'aab', 'ipa', 'dmg', 'exe', 'msi'],
 };
 
-// Skips a user name, so that `https://bank.example@other.example` shows the host that it opens.
-const LINK_PATTERN = /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]*)(.*?)\/?$/;
+const MAX_SHOWN_LENGTH = 48;
+const SHOWN_END_LENGTH = 14;
 
 export function getFileIcon(fileName) {
   const extension = fileName.split('.').at(-1).toLowerCase();
   return findKey(EXTENSIONS_BY_ICON, (extensions) => extensions.includes(extension)) ?? 'document-outline';
 }
 
-/** Splits an http or https `link` for display. Unlike `URL`, it leaves non-ASCII characters readable. */
-export function splitLink(link) {
-  const [, host, path] = link.match(LINK_PATTERN);
-  return { host, path };
+/** Cuts the middle, which keeps the extension. Android's own `ellipsizeMode` can do that only on one line. */
+export function shortenFileName(fileName) {
+  const characters = [...fileName.normalize('NFC')];
+  if (characters.length <= MAX_SHOWN_LENGTH) return fileName;
+
+  const start = characters.slice(0, MAX_SHOWN_LENGTH - SHOWN_END_LENGTH - 1);
+  return `${start.join('')}…${characters.slice(-SHOWN_END_LENGTH).join('')}`;
 }

@@ -1,25 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { useServices } from '../../hooks/useServices';
-import { downloadCleared, downloadRequested, selectDownload } from '../../store/releases/downloads.slice';
+import { downloadCleared, downloadRequested, selectDownload } from '../../store/files/downloads.slice';
 import { formatFileSize } from '../../utils/fileSize';
 import IconButton from '../ui/IconButton';
 import FileRow from './FileRow';
+import LocalFileRow from './LocalFileRow';
 
-export default function DownloadRow({ releaseId, file }) {
+/** Downloads `file`, a `{name, url, size}`, from the API's `path`. */
+export default function DownloadRow({ file, path = file.url }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { fileTransfer } = useServices();
   const { name, url } = file;
   const download = useSelector((state) => selectDownload(state, url));
 
   function startDownload() {
-    dispatch(downloadRequested({ releaseId, name, url }));
-  }
-
-  function shareLocalCopy() {
-    // The system may have purged the copy from the cache directory.
-    fileTransfer.shareFile({ uri: download.uri, name }).catch(startDownload);
+    dispatch(downloadRequested({ path, name, url }));
   }
 
   switch (download?.status) {
@@ -29,7 +24,7 @@ export default function DownloadRow({ releaseId, file }) {
           <IconButton
             icon="close"
             color="accent"
-            label={t('releases.cancelDownload', { name })}
+            label={t('files.cancelDownload', { name })}
             onPress={() => dispatch(downloadCleared({ url }))}
           />
         </FileRow>
@@ -38,30 +33,21 @@ export default function DownloadRow({ releaseId, file }) {
       return (
         <FileRow
           file={file}
-          description={t('releases.notDownloaded')}
+          description={t('files.notDownloaded')}
           descriptionColor="danger"
           actionIcon="refresh"
-          aria-label={t('releases.retryDownload', { name })}
+          aria-label={t('files.retryDownload', { name })}
           onPress={startDownload}
         />
       );
     case 'completed':
-      return (
-        <FileRow
-          file={file}
-          description={t('releases.downloaded')}
-          descriptionColor="success"
-          actionIcon="share-outline"
-          aria-label={t('releases.shareFile', { name })}
-          onPress={shareLocalCopy}
-        />
-      );
+      return <LocalFileRow file={file} uri={download.uri} onMissing={startDownload} />;
     default:
       return (
         <FileRow
           file={file}
           actionIcon="download-outline"
-          aria-label={t('releases.downloadFile', { name, size: formatFileSize(file.size) })}
+          aria-label={t('files.downloadFile', { name, size: formatFileSize(file.size) })}
           onPress={startDownload}
         />
       );

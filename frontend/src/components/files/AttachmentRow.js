@@ -7,7 +7,7 @@ import Touchable from '../ui/Touchable';
 
 const TILE_SIZE = 40;
 
-/** A file or a link. It is either one control, with `onPress` and `actionIcon`, or holds IconButton children. */
+/** A file or a link. With `onPress` it is a control; `children` are IconButtons beside it. */
 export default function AttachmentRow({
   icon,
   name,
@@ -22,27 +22,30 @@ export default function AttachmentRow({
   const Container = containerProps.onPress ? Touchable : View;
 
   return (
-    <Container style={styles.row} {...containerProps}>
-      <View style={styles.tile}>
-        <Icon name={icon} color="text" />
-      </View>
-      <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={3} {...nameProps}>
-          {name}
-        </AppText>
-        <AppText variant="caption" color={descriptionColor} numberOfLines={1} style={styles.description}>
-          {description}
-        </AppText>
-        {progress !== undefined && <ProgressBar progress={progress} label={name} style={styles.progress} />}
-      </View>
-      {actionIcon && <Icon name={actionIcon} size={22} color="accent" />}
+    <View style={styles.row}>
+      <Container style={[styles.row, styles.main]} {...containerProps}>
+        <View style={styles.tile}>
+          <Icon name={icon} color="text" />
+        </View>
+        <View style={styles.texts}>
+          <AppText variant="label" {...nameProps}>
+            {name}
+          </AppText>
+          <AppText variant="caption" color={descriptionColor} numberOfLines={1} style={styles.description}>
+            {description}
+          </AppText>
+          {progress !== undefined && <ProgressBar progress={progress} label={name} style={styles.progress} />}
+        </View>
+        {actionIcon && <Icon name={actionIcon} size={22} color="accent" />}
+      </Container>
       {children && <View style={styles.buttons}>{children}</View>}
-    </Container>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: theme.sizes.control, flexDirection: 'row', alignItems: 'center', gap: theme.spacing.md },
+  main: { flex: 1 },
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,

@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import { downloadReleaseFile } from '../../api/media.api';
+import { downloadFile } from '../../api/media.api';
 import { isSessionEnd } from '../../store/appEvents';
 import {
   downloadCleared,
@@ -7,11 +7,11 @@ import {
   downloadFailed,
   downloadProgressed,
   downloadRequested,
-} from '../../store/releases/downloads.slice';
+} from '../../store/files/downloads.slice';
 import { triggerHaptic } from '../../utils/haptics';
 import { showErrorToast } from '../../utils/toast';
 
-async function runDownload({ payload: { releaseId, name, url } }, { dispatch, extra, take }) {
+async function runDownload({ payload: { path, name, url } }, { dispatch, extra, take }) {
   const controller = new AbortController();
   const { signal } = controller;
   const isCleared = (action) => downloadCleared.match(action) && action.payload.url === url;
@@ -20,13 +20,13 @@ async function runDownload({ payload: { releaseId, name, url } }, { dispatch, ex
 
   try {
     const onProgress = (progress) => dispatch(downloadProgressed({ url, progress }));
-    const { uri } = await dispatch(downloadReleaseFile({ releaseId, fileName: name, onProgress, signal }));
+    const { uri } = await dispatch(downloadFile({ path, fileName: name, onProgress, signal }));
     if (signal.aborted) return;
 
     dispatch(downloadCompleted({ url, uri }));
     triggerHaptic();
-    // Android rejects while the sheet of another download is open. The file's row then offers to share it.
-    extra.fileTransfer.shareFile({ uri, name }).catch(noop);
+    // This can reject while another download is being shown. The file's row then offers to open it.
+    extra.fileTransfer.openFile({ uri, name }).catch(noop);
   } catch (error) {
     if (signal.aborted) return;
     dispatch(downloadFailed({ url }));
