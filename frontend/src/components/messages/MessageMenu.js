@@ -2,13 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { copyText } from '../../utils/clipboard';
 import ActionSheet from '../ui/ActionSheet';
 
-export default function MessageMenu({ message, permissions, onEdit, onDelete, ...sheetProps }) {
+export default function MessageMenu({ message, permissions, onEdit, onReport, onDelete, ...sheetProps }) {
   const { t } = useTranslation();
-  const { canCopy, canEdit, canDelete } = permissions;
+  const { canCopy, canEdit, canReport, canDelete } = permissions;
 
   const actions = [
     canCopy && { label: t('common.copy'), icon: 'copy-outline', onPress: () => copyText(message.text) },
     canEdit && { label: t('common.edit'), icon: 'create-outline', onPress: () => onEdit(message) },
+    canReport && {
+      label: t('settings.support.report'),
+      icon: 'flag-outline',
+      onPress: () => onReport(message),
+    },
     canDelete && {
       label: t('common.delete'),
       icon: 'trash-outline',

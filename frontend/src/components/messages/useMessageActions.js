@@ -2,6 +2,7 @@ import { canDeleteMessage, canEditComment } from '@kwitek/common';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../hooks/useMembership';
+import { useSupport } from '../../hooks/useSupport';
 import { triggerHaptic } from '../../utils/haptics';
 import { getMessageKey } from '../../utils/messages/threadItems';
 import ConfirmDialog from '../ui/ConfirmDialog';
@@ -14,6 +15,7 @@ import MessageMenu from './MessageMenu';
 export function useMessageActions({ thread, isReadOnly, onEdit, onDelete }) {
   const { t } = useTranslation();
   const membership = useMembership();
+  const { reportMessage } = useSupport();
   const [menu, setMenu] = useState(null);
   const [messageToDelete, setMessageToDelete] = useState(null);
   const { threadType, messages, retryMessage, discardMessage } = thread;
@@ -24,6 +26,7 @@ export function useMessageActions({ thread, isReadOnly, onEdit, onDelete }) {
       const permissions = {
         canCopy: Boolean(message.text),
         canEdit: Boolean(onEdit) && !isUnsent && !isReadOnly && canEditComment(membership, message),
+        canReport: !isUnsent && message.authorId !== membership.userId,
         canDelete: isUnsent || (!isReadOnly && canDeleteMessage(membership, message)),
       };
       if (!Object.values(permissions).includes(true)) return;
@@ -50,6 +53,7 @@ export function useMessageActions({ thread, isReadOnly, onEdit, onDelete }) {
           message={menu.message}
           permissions={menu.permissions}
           onEdit={onEdit}
+          onReport={(message) => reportMessage(message, threadType)}
           onDelete={setMessageToDelete}
           onClose={() => setMenu(null)}
         />

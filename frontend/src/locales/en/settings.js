@@ -3,6 +3,15 @@ export default {
   role: 'Your role',
   language: { title: 'Language', followDevice: 'Same as the phone' },
   panelName: { title: 'Rename panel', label: 'Panel name', hint: 'Your team and clients see it in invites.' },
+  support: {
+    privacyPolicy: 'Privacy policy',
+    contact: 'Contact support',
+    contactSubject: 'Question about Kwitek',
+    report: 'Report',
+    reportSubject: 'Report of content in Kwitek',
+    reportPrompt: 'What is wrong with this content?',
+    noMailApp: "Couldn't open a mail app. Write to {{email}}.",
+  },
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',

@@ -7,6 +7,15 @@ export default {
     label: 'Nazwa panelu',
     hint: 'Zespół i klienci zobaczą ją w zaproszeniach.',
   },
+  support: {
+    privacyPolicy: 'Polityka prywatności',
+    contact: 'Napisz do pomocy',
+    contactSubject: 'Pytanie o aplikację Kwitek',
+    report: 'Zgłoś nadużycie',
+    reportSubject: 'Zgłoszenie nadużycia w aplikacji Kwitek',
+    reportPrompt: 'Co jest nie tak z tą treścią?',
+    noMailApp: 'Nie udało się otworzyć poczty. Napisz na adres {{email}}.',
+  },
   signOut: {
     label: 'Wyloguj się',
     title: 'Wylogować się?',

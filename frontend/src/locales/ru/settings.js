@@ -7,6 +7,15 @@ export default {
     label: 'Название',
     hint: 'Команда и клиенты увидят его в приглашениях.',
   },
+  support: {
+    privacyPolicy: 'Политика конфиденциальности',
+    contact: 'Написать в поддержку',
+    contactSubject: 'Вопрос о Kwitek',
+    report: 'Пожаловаться',
+    reportSubject: 'Жалоба на сообщение в Kwitek',
+    reportPrompt: 'Что не так с этим сообщением?',
+    noMailApp: 'Не удалось открыть почту. Напишите на {{email}}.',
+  },
   signOut: {
     label: 'Выйти',
     title: 'Выйти из аккаунта?',

@@ -6,6 +6,7 @@ import CurrentPasswordInput from '../../components/auth/CurrentPasswordInput';
 import InviteCodeInput from '../../components/auth/InviteCodeInput';
 import NameInput from '../../components/auth/NameInput';
 import NewPasswordInput from '../../components/auth/NewPasswordInput';
+import PrivacyPolicyLink from '../../components/auth/PrivacyPolicyLink';
 import SubmitButton from '../../components/auth/SubmitButton';
 import Button from '../../components/ui/Button';
 import { useSessionActions } from '../../hooks/auth/useSessionActions';
@@ -57,6 +58,7 @@ export default function AcceptInviteScreen({ navigation, route }) {
           onPress={() => navigation.navigate('PasswordResetRequest')}
         />
       )}
+      <PrivacyPolicyLink />
     </AuthScreen>
   );
 }

@@ -5,6 +5,7 @@ import AuthScreen from '../../components/auth/AuthScreen';
 import EmailInput from '../../components/auth/EmailInput';
 import NameInput from '../../components/auth/NameInput';
 import NewPasswordInput from '../../components/auth/NewPasswordInput';
+import PrivacyPolicyLink from '../../components/auth/PrivacyPolicyLink';
 import SubmitButton from '../../components/auth/SubmitButton';
 import Button from '../../components/ui/Button';
 import ControlledInput from '../../components/ui/ControlledInput';
@@ -58,6 +59,7 @@ export default function SignUpScreen({ navigation, route }) {
         isCompact
         onPress={() => navigation.navigate('AcceptInvite')}
       />
+      <PrivacyPolicyLink />
     </AuthScreen>
   );
 }

@@ -16,6 +16,7 @@ import { theme } from '../../constants/theme';
 import { useIsNotificationPermissionDenied } from '../../hooks/notifications/useIsNotificationPermissionDenied';
 import { useDeviceCalendarLabel } from '../../hooks/sync/useDeviceCalendarLabel';
 import { useAccount } from '../../hooks/useAccount';
+import { useSupport } from '../../hooks/useSupport';
 import { countUnreadInOtherPanels } from '../../utils/panels';
 
 export default function SettingsScreen({ navigation }) {
@@ -23,6 +24,7 @@ export default function SettingsScreen({ navigation }) {
   const { user, panel, membership, panels } = useAccount();
   const calendarLabel = useDeviceCalendarLabel();
   const isPermissionDenied = useIsNotificationPermissionDenied();
+  const { contactSupport, openPrivacyPolicy } = useSupport();
 
   return (
     <TabScreen title={t('common.tabs.settings')}>
@@ -69,6 +71,14 @@ export default function SettingsScreen({ navigation }) {
             label={t('settings.panels.title')}
             trailing={<UnreadChip unreadCount={countUnreadInOtherPanels({ panel, panels })} />}
             onPress={() => navigation.navigate('Panels')}
+          />
+        </ListGroup>
+        <ListGroup>
+          <ListRow icon="help-buoy-outline" label={t('settings.support.contact')} onPress={contactSupport} />
+          <ListRow
+            icon="shield-checkmark-outline"
+            label={t('settings.support.privacyPolicy')}
+            onPress={openPrivacyPolicy}
           />
         </ListGroup>
         <ListGroup>
