@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { addDays } from 'date-fns';
 import { db } from '../src/config/database.js';
 import { pruneOldRecords } from '../src/services/retention.service.js';
-import { createTestInvite } from './helpers/accounts.js';
+import { createTestInvite, postInviteAcceptance } from './helpers/accounts.js';
 import { createPanelWithTicket, createTestOwner } from './helpers/members.js';
 import { listItems, readBody } from './helpers/records.js';
 
@@ -51,5 +51,20 @@ for (const [description, daysSinceExpiry, expectedCount] of [
     await pruneOldRecords(addDays(invite.expiresAt, daysSinceExpiry));
 
     assert.equal((await listItems(admin, '/invites')).length, expectedCount);
+  });
+}
+
+for (const [ageDays, expectedReason] of [
+  [364, 'revoked'],
+  [367, 'unknown'],
+]) {
+  test(`reports a revoked invite code as ${expectedReason} after ${ageDays} days`, async () => {
+    const admin = await createTestOwner();
+    const invite = await createTestInvite(admin);
+    await readBody(admin.delete(`/invites/${invite.id}`));
+
+    await pruneAfterDays(ageDays);
+
+    assert.equal((await postInviteAcceptance(invite)).body.reason, expectedReason);
   });
 }

@@ -67,3 +67,19 @@ test("deleting with the typed name shows the deleted state on the client's phone
   await adminPage.getByText('Create your first project').waitFor();
   await clientPage.getByText('This project is gone').waitFor();
 });
+
+test('the delete dialog shows its name field on a 320 x 568 screen', async () => {
+  const { admin, project } = await createTestPanel();
+  await admin.patch(`/projects/${project.id}`, { name: 'Website '.padEnd(60, 'W') });
+  const { page } = await openPhone(admin, { width: 320, height: 568 });
+  await page.getByRole('button', { name: /^Website/ }).click();
+
+  await clickButton(page, 'More actions');
+  await clickButton(page, 'Delete project');
+
+  const input = await page.getByRole('textbox', { name: 'Type the project name' }).elementHandle();
+  await page.waitForFunction((element) => {
+    const { left, width, bottom } = element.getBoundingClientRect();
+    return element.ownerDocument.elementFromPoint(left + width / 2, bottom - 1) === element;
+  }, input);
+});

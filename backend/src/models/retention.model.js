@@ -18,3 +18,7 @@ export function deleteReadNotificationsCreatedBefore(connection, cutoff) {
 export function deleteInvitesExpiredBefore(connection, cutoff) {
   return deleteInBatches(connection, 'invites', (query) => query.where('expiresAt', '<', cutoff));
 }
+
+export async function deleteInviteCodesRevokedBefore(connection, cutoff) {
+  await connection('revokedInviteCodes').where('revokedAt', '<', cutoff).delete();
+}

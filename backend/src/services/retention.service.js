@@ -8,4 +8,5 @@ export async function pruneOldRecords(now) {
   const cutoff = subYears(now, RETENTION_YEARS);
   await retentionModel.deleteReadNotificationsCreatedBefore(db, cutoff);
   await retentionModel.deleteInvitesExpiredBefore(db, cutoff);
+  await retentionModel.deleteInviteCodesRevokedBefore(db, cutoff);
 }
