@@ -14,6 +14,10 @@ function isAuthor(membership, record) {
   return record.authorId === membership.userId;
 }
 
+function isAssignee(membership, ticket) {
+  return isStaff(membership) && ticket.assigneeId === membership.userId;
+}
+
 /** Covers projects, workspaces, releases and their downloaders, members, invites and plan usage. */
 export function canManagePanel(membership) {
   return isAdmin(membership);
@@ -24,13 +28,32 @@ export function canEditTicketContent(membership, ticket) {
   return isAdmin(membership) || isAuthor(membership, ticket);
 }
 
-/** Covers assignee and due date, and priority and category after creation. */
+/** Covers the due date, the assignee of a new ticket, and priority and category after creation. */
 export function canTriageTickets(membership) {
   return isAdmin(membership);
 }
 
 export function canChangeStatus(membership, ticket) {
-  return isAdmin(membership) || (isStaff(membership) && ticket.assigneeId === membership.userId);
+  return isAdmin(membership) || isAssignee(membership, ticket);
+}
+
+/** Covers assigning the ticket to anyone on the staff, and unassigning it. */
+export function canChangeAssignee(membership, ticket) {
+  return isAdmin(membership) || isAssignee(membership, ticket);
+}
+
+/** Covers assigning the ticket to oneself. */
+export function canTakeTicket(membership, ticket) {
+  return isStaff(membership) && !ticket.assigneeId;
+}
+
+export function canSetRequester(membership) {
+  return isStaff(membership);
+}
+
+/** Covers clearing a ticket's `awaitingParty`. */
+export function canDismissWait(membership) {
+  return isStaff(membership);
 }
 
 export function canDeleteTickets(membership) {

@@ -1,8 +1,9 @@
 import * as ticketService from '../services/ticket.service.js';
+import * as ticketListService from '../services/ticketList.service.js';
 
 export async function listTickets({ membership, input }, response) {
   const { projectId: projectIds, ...filters } = input;
-  response.json(await ticketService.listTickets(membership, { ...filters, projectIds }));
+  response.json(await ticketListService.listTickets(membership, { ...filters, projectIds }));
 }
 
 export async function getTicket({ membership, input }, response) {
@@ -11,6 +12,10 @@ export async function getTicket({ membership, input }, response) {
 
 export async function listStatusChanges({ membership, input }, response) {
   response.json(await ticketService.listStatusChanges(membership, input.ticketId));
+}
+
+export async function listFieldChanges({ membership, input }, response) {
+  response.json(await ticketService.listFieldChanges(membership, input.ticketId));
 }
 
 export async function createTicket({ membership, input }, response) {

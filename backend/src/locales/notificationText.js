@@ -44,7 +44,8 @@ function getTemplateValues({ params, actor, projectName, ticketNumber }, languag
 }
 
 function getPreview({ params, quote, reader: { language, timeZone } }) {
-  if (params.startAt) return formatStartTime(new Date(params.startAt), language, timeZone);
+  const instant = params.startAt ?? params.dueAt;
+  if (instant) return formatStartTime(new Date(instant), language, timeZone);
   return quote === '' ? translateText(language, 'notifications.photo') : quote;
 }
 

@@ -10,6 +10,7 @@ const COMMENT_COLUMNS = [
   'text',
   selectPhotoUrls('comments'),
   'isInternal',
+  'isQuestion',
   'idempotencyKey',
   'createdAt',
   'editedAt',
@@ -40,8 +41,13 @@ export function findVisibleComment(connection, membership, commentId) {
     .modify(prepareStatement);
 }
 
+/** Returns the comment's `createdAt`. */
 export async function insertComment(transaction, comment) {
-  await transaction('comments').insert(comment).modify(prepareStatement);
+  const [{ createdAt }] = await transaction('comments')
+    .insert(comment)
+    .returning('createdAt')
+    .modify(prepareStatement);
+  return createdAt;
 }
 
 export async function updateComment(transaction, commentId, changes) {
@@ -54,18 +60,19 @@ export async function deleteComment(transaction, commentId) {
   await transaction('comments').where('id', commentId).delete();
 }
 
-/** Updates the ticket's summary of its thread, and returns the ids of the people involved in the ticket. */
-export async function addToThreadSummary(transaction, comment) {
+/**
+ * Updates the ticket's summary of its thread together with `ticketChanges`, and returns the ids of the people
+ * involved in the ticket.
+ */
+export async function addToThreadSummary(transaction, comment, ticketChanges) {
   const changes = {
+    ...ticketChanges,
     commenterIds: db.raw('array_append(array_remove(commenter_ids, ?), ?)', [
       comment.authorId,
       comment.authorId,
     ]),
   };
-  if (!comment.isInternal) {
-    changes.updatedAt = getDatabaseTime();
-    changes.lastClientTextAt = comment.isFromClient ? getDatabaseTime() : null;
-  }
+  if (!comment.isInternal) changes.updatedAt = getDatabaseTime();
 
   const [ticket] = await transaction('tickets')
     .where('id', comment.ticketId)
@@ -76,19 +83,7 @@ export async function addToThreadSummary(transaction, comment) {
   return [ticket.authorId, ticket.assigneeId, ...ticket.commenterIds];
 }
 
-export async function removeFromThreadSummary(transaction, deletedComment) {
-  const lastClientTextAt = db.raw(`(
-    select case when texts.is_from_client then texts.created_at end
-    from (
-      (
-        select is_from_client, created_at from comments where ticket_id = tickets.id and not is_internal
-        order by created_at desc limit 1
-      )
-      union all
-      select tickets.is_from_client, tickets.created_at
-    ) as texts
-    order by texts.created_at desc limit 1
-  )`);
+export async function removeFromThreadSummary(transaction, deletedComment, ticketChanges) {
   const commenterIds = db.raw(
     `case
       when exists (select from comments where ticket_id = tickets.id and author_id = :authorId) then commenter_ids
@@ -99,6 +94,6 @@ export async function removeFromThreadSummary(transaction, deletedComment) {
 
   await transaction('tickets')
     .where('id', deletedComment.ticketId)
-    .update({ lastClientTextAt, commenterIds })
+    .update({ ...ticketChanges, commenterIds })
     .decrement(getCounterColumn(deletedComment));
 }

@@ -7,12 +7,21 @@ function queryFutureMeetings(connection, panelId) {
   return connection('meetings').where({ panelId }).where('endAt', '>', db.fn.now());
 }
 
-/** Returns the number of tickets. */
-export function reassignOpenTickets(transaction, { panelId, userId }, successorId) {
-  return transaction('tickets')
+/** Returns the number of tickets. Their history names `actorId` as the author of the change. */
+export async function reassignOpenTickets(transaction, { panelId, userId }, successorId, actorId) {
+  const reassignment = db('tickets')
     .where({ panelId, assigneeId: userId })
     .whereIn('status', OPEN_TICKET_STATUSES)
-    .update({ assigneeId: successorId, updatedAt: getDatabaseTime() });
+    .update({ assigneeId: successorId, updatedAt: getDatabaseTime() })
+    .returning('id');
+  const fieldChanges = await transaction.raw(
+    `with reassigned as (?)
+    insert into field_changes (ticket_id, field, from_value, to_value, by_id)
+    select id, 'assigneeId', ?, ?, ? from reassigned
+    returning id`,
+    [reassignment, userId, successorId, actorId],
+  );
+  return fieldChanges.length;
 }
 
 export async function replaceOrganizer(transaction, { panelId, userId }, successorId) {

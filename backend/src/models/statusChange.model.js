@@ -8,6 +8,11 @@ export function listStatusChanges(connection, ticketId) {
     .orderBy('createdAt', 'desc');
 }
 
+/** Returns the instant of the change. */
 export async function insertStatusChange(transaction, statusChange) {
-  await transaction('statusChanges').insert(statusChange).modify(prepareStatement);
+  const [{ createdAt }] = await transaction('statusChanges')
+    .insert(statusChange)
+    .returning('createdAt')
+    .modify(prepareStatement);
+  return createdAt;
 }

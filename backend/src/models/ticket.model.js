@@ -1,9 +1,8 @@
-import { canUseInternalNotes, OPEN_TICKET_STATUSES } from '@kwitek/common';
-import { intersection } from 'es-toolkit';
+import { canUseInternalNotes } from '@kwitek/common';
 import { db } from '../config/database.js';
-import { buildSearchQuery, buildSearchVector } from '../domain/searchText.js';
+import { buildSearchVector } from '../domain/searchText.js';
 import { selectPhotoUrls } from './media.model.js';
-import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
+import { getDatabaseTime, prepareStatement, selectPerson } from './query.js';
 import { whereVisibleTo } from './visibility.js';
 
 const TICKET_COLUMNS = [
@@ -17,17 +16,22 @@ const TICKET_COLUMNS = [
   'priority',
   'category',
   'authorId',
+  'requesterId',
   'assigneeId',
   'dueAt',
+  'awaitingParty',
+  'awaitingSince',
   selectPhotoUrls('tickets'),
   'createdAt',
   'updatedAt',
+  'descriptionEditedAt',
   db.raw('(select name from projects where projects.id = tickets.project_id) as project_name'),
   selectPerson('tickets.authorId', 'author'),
+  selectPerson('tickets.requesterId', 'requester'),
   selectPerson('tickets.assigneeId', 'assignee'),
 ];
 
-function selectVisibleTickets(connection, membership) {
+export function selectVisibleTickets(connection, membership) {
   const commentCountSql = canUseInternalNotes(membership)
     ? 'public_comment_count + internal_note_count'
     : 'public_comment_count';
@@ -36,47 +40,16 @@ function selectVisibleTickets(connection, membership) {
     .select(...TICKET_COLUMNS, db.raw(`${commentCountSql} as comment_count`));
 }
 
-/**
- * The planner expects `is not null` to hold for nearly every row, as it does here. With `not in` or `<> all`, it
- * would expect few matches, and sort the panel's whole history.
- */
-function whereProjectActive(query, panelId) {
-  const activeIds = db('projects').where({ panelId, archived: false }).select('id');
-  query.whereRaw('array_position(array ?, project_id) is not null', [activeIds]);
-}
-
-function applyFilters(query, { panelId }, filters) {
-  if (filters.projectIds) query.whereIn('projectId', filters.projectIds);
-  else query.modify(whereProjectActive, panelId);
-
-  if (filters.status) query.whereIn('status', filters.status);
-  if (filters.priority) query.whereIn('priority', filters.priority);
-  if (filters.category) query.whereIn('category', filters.category);
-  if (filters.assigneeId !== undefined) query.where('assigneeId', filters.assigneeId);
-  if (filters.authorId) query.where('authorId', filters.authorId);
-  if (filters.awaitingReply) query.where('isAwaitingReply', true);
-  if (filters.overdue) query.where('dueAt', '<', db.fn.now()).whereIn('status', OPEN_TICKET_STATUSES);
-  if (filters.search)
-    query.whereRaw('search_vector @@ ?::tsquery', [buildSearchQuery(panelId, filters.search)]);
-}
-
-export function listVisibleTickets(connection, membership, { sort, limit, cursor, ...filters }) {
-  // With two different lists of projects, the planner would underestimate the matches and sort them all.
-  const projectIds = intersection(membership.projectIds, filters.projectIds ?? membership.projectIds);
-  const query = selectVisibleTickets(connection, { ...membership, projectIds }).modify(
-    applyFilters,
-    membership,
-    filters,
-  );
-  return fetchPage(
-    query,
-    { limit, cursor },
-    { table: 'tickets', direction: sort === 'oldest' ? 'asc' : 'desc' },
-  );
-}
-
 export function findVisibleTicket(connection, membership, ticketId) {
   return selectVisibleTickets(connection, membership).where('id', ticketId).first().modify(prepareStatement);
+}
+
+/** Also selects `hasClient`, which says that the ticket's project has a client. */
+export function findTicketForWrite(transaction, membership, ticketId) {
+  return selectVisibleTickets(transaction, membership)
+    .where('id', ticketId)
+    .first(db.raw('exists (select from project_clients where project_id = tickets.project_id) as has_client'))
+    .modify(prepareStatement);
 }
 
 /** Returns the next ticket number. The sequence stays locked until commit, so numbers have no gap. */
@@ -91,12 +64,14 @@ export async function incrementTicketSequence(transaction, panelId) {
 }
 
 export async function insertTicket(transaction, ticket) {
+  const createdAt = db.raw('statement_timestamp()');
   await transaction('tickets')
     .insert({
       ...ticket,
       searchVector: buildSearchVector(ticket),
       dueSetAt: ticket.dueAt ? getDatabaseTime() : null,
-      lastClientTextAt: ticket.isFromClient ? getDatabaseTime() : null,
+      awaitingSince: ticket.awaitingParty ? createdAt : null,
+      createdAt,
     })
     .modify(prepareStatement);
 }
@@ -106,7 +81,7 @@ export async function updateTicket(transaction, ticket, changes) {
   const row = { ...changes, updatedAt: getDatabaseTime() };
   if ('title' in changes || 'description' in changes)
     row.searchVector = buildSearchVector({ ...ticket, ...changes });
-  if ('status' in changes) row.statusChangedAt = getDatabaseTime();
+  if ('description' in changes) row.descriptionEditedAt = getDatabaseTime();
   if ('dueAt' in changes) row.dueSetAt = getDatabaseTime();
   await transaction('tickets').where('id', ticket.id).update(row).modify(prepareStatement);
 }

@@ -2,7 +2,8 @@ import { Router } from 'express';
 import * as controller from '../controllers/ticket.controller.js';
 import { parseInput } from '../middleware/input.middleware.js';
 import { ticketIdRules } from '../validations/shared.validation.js';
-import { createTicketRules, listTicketsRules, updateTicketRules } from '../validations/ticket.validation.js';
+import { createTicketRules, updateTicketRules } from '../validations/ticket.validation.js';
+import { listTicketsRules } from '../validations/ticketList.validation.js';
 
 const router = Router();
 
@@ -12,5 +13,6 @@ router.get('/tickets/:ticketId', parseInput(ticketIdRules), controller.getTicket
 router.patch('/tickets/:ticketId', parseInput(updateTicketRules), controller.updateTicket);
 router.delete('/tickets/:ticketId', parseInput(ticketIdRules), controller.deleteTicket);
 router.get('/tickets/:ticketId/status-changes', parseInput(ticketIdRules), controller.listStatusChanges);
+router.get('/tickets/:ticketId/field-changes', parseInput(ticketIdRules), controller.listFieldChanges);
 
 export default router;

@@ -1,6 +1,7 @@
 import { STAFF_ROLES } from '@kwitek/common';
 import { db } from '../config/database.js';
 import * as accessModel from '../models/access.model.js';
+import * as awaitingModel from '../models/awaiting.model.js';
 import * as projectModel from '../models/project.model.js';
 import { requireRecord } from '../utils/errors.js';
 import { publishChange, publishUserChange } from './event.service.js';
@@ -14,6 +15,7 @@ export async function applyAccessChange(transaction, { panelId, userId }) {
   await accessModel.deleteInaccessibleParticipations(transaction, { panelId, userId });
   await accessModel.deleteInaccessibleNotifications(transaction, { panelId, userId });
   await accessModel.unassignOpenTicketsOfNonStaff(transaction, { panelId, userId });
+  await awaitingModel.clearWaitsWithoutClient(transaction, panelId);
 
   await publishUserChange(transaction, 'access', userId);
   await publishChange(transaction, 'member', { id: userId, panelId }, { roles: STAFF_ROLES });

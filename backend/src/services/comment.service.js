@@ -7,12 +7,14 @@ import {
   SOCKET_EVENTS,
 } from '@kwitek/common';
 import { db, runTransaction } from '../config/database.js';
+import { applyAwaitingEvent } from '../domain/awaitingParty.js';
 import { assertNoEditConflict } from '../domain/editConflicts.js';
 import * as commentModel from '../models/comment.model.js';
 import { publishEvent } from '../models/event.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { replaceAttachments } from './attachment.service.js';
+import { computeWaitWithoutComment } from './awaiting.service.js';
 import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { getVisibleTicket, lockWritableTicket } from './ticket.service.js';
@@ -26,6 +28,10 @@ function assertHasContent({ text, photoUrls }) {
 
 function getAudience({ panelId, projectId }, comment) {
   return { panelId, projectId, roles: getCommentReaderRoles(comment) };
+}
+
+function computeWaitAfterComment(ticket, { isInternal, isFromClient, isQuestion }, at) {
+  return isInternal ? {} : applyAwaitingEvent(ticket, { isComment: true, isFromClient, isQuestion, at });
 }
 
 async function getVisibleComment(membership, commentId, connection = db) {
@@ -62,15 +68,17 @@ export async function listComments(membership, ticketId, pageOptions) {
 
 export async function createComment(membership, ticketId, { photoUrls = [], ...fields }) {
   const author = { authorId: membership.userId, isFromClient: !isStaff(membership) };
+  const isQuestion = Boolean(fields.isQuestion) && isStaff(membership) && !fields.isInternal;
 
   const commentId = await createRecordOnce(membership, fields.idempotencyKey, async (transaction, id) => {
-    const comment = { ...COMMENT_DEFAULTS, ...fields, ...author, id, ticketId };
+    const comment = { ...COMMENT_DEFAULTS, ...fields, ...author, isQuestion, id, ticketId };
     const ticket = await lockWritableTicket(transaction, membership, ticketId);
     if (comment.isInternal) assertAllowed(canUseInternalNotes(membership));
     assertHasContent({ ...comment, photoUrls });
 
-    await commentModel.insertComment(transaction, comment);
-    const involvedUserIds = await commentModel.addToThreadSummary(transaction, comment);
+    const createdAt = await commentModel.insertComment(transaction, comment);
+    const wait = computeWaitAfterComment(ticket, comment, createdAt);
+    const involvedUserIds = await commentModel.addToThreadSummary(transaction, comment, wait);
     await replacePhotos(transaction, membership, { ticket, comment }, photoUrls);
     await notifyCommentCreated(transaction, membership, { ticket, comment, involvedUserIds });
     await publishEvent(transaction, SOCKET_EVENTS.commentCreated, { id }, getAudience(ticket, comment));
@@ -100,8 +108,9 @@ export function deleteComment(membership, commentId) {
     const { ticket, comment } = await lockWritableComment(transaction, membership, commentId);
     assertAllowed(canDeleteMessage(membership, comment));
 
+    const wait = await computeWaitWithoutComment(transaction, ticket, commentId);
     await commentModel.deleteComment(transaction, commentId);
-    await commentModel.removeFromThreadSummary(transaction, comment);
+    await commentModel.removeFromThreadSummary(transaction, comment, wait);
     await publishCommentChange(transaction, ticket, comment);
   });
 }

@@ -16,7 +16,7 @@ export async function transferWork(transaction, actor, member, successorId) {
   assertValidField(isSuccessorStaff && successorId !== member.userId, 'successorId', 'assignee_not_staff');
   if (!isStaff(member)) return;
 
-  const ticketCount = await handoverModel.reassignOpenTickets(transaction, member, successorId);
+  const ticketCount = await handoverModel.reassignOpenTickets(transaction, member, successorId, actor.userId);
   const meetingCount = await handoverModel.copyParticipations(transaction, member, successorId);
   await handoverModel.replaceOrganizer(transaction, member, successorId);
   if (ticketCount + meetingCount === 0) return;

@@ -1,6 +1,7 @@
 import { addMinutes, differenceInMinutes, startOfMinute } from 'date-fns';
 import { db, runTransaction } from '../config/database.js';
 import * as reminderModel from '../models/reminder.model.js';
+import { sendClientReminders } from './awaiting.service.js';
 import { createNotifications } from './notification.service.js';
 
 const REMINDER_SOURCES = [
@@ -30,7 +31,7 @@ function createDraft({ template, targetField, getExtraParams }, reminder, now) {
 }
 
 /**
- * Sends the meeting reminders and deadline notifications that fall in or before the minute of `now`. Each is
+ * Sends the reminders of meetings, deadlines and answers that fall in or before the minute of `now`. Each is
  * recorded in the transaction that stores its notification, so it goes out once however many scans run.
  */
 export async function sendDueReminders(now) {
@@ -43,5 +44,6 @@ export async function sendDueReminders(now) {
       if (drafts.length > 0) await createNotifications(transaction, drafts);
     });
   }
+  await sendClientReminders(now);
   await reminderModel.deleteExpiredSentReminders(db, now);
 }

@@ -1,7 +1,11 @@
 import {
+  canChangeAssignee,
   canChangeStatus,
   canDeleteTickets,
+  canDismissWait,
   canEditTicketContent,
+  canSetRequester,
+  canTakeTicket,
   canTriageTickets,
   CLOSED_TICKET_STATUSES,
   isStaff,
@@ -9,11 +13,14 @@ import {
   SOCKET_EVENTS,
   STAFF_ROLES,
 } from '@kwitek/common';
-import { difference, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
+import { applyAwaitingEvent, computeAwaitingParty } from '../domain/awaitingParty.js';
 import { assertNoEditConflict } from '../domain/editConflicts.js';
 import * as accessModel from '../models/access.model.js';
+import * as awaitingModel from '../models/awaiting.model.js';
 import { publishEvent } from '../models/event.model.js';
+import * as fieldChangeModel from '../models/fieldChange.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as projectModel from '../models/project.model.js';
 import * as statusChangeModel from '../models/statusChange.model.js';
@@ -21,25 +28,55 @@ import * as ticketModel from '../models/ticket.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/pagination.js';
-import { assertProjectVisible } from './access.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { lockWritableProject, lockWritableRow } from './lock.service.js';
 import {
+  notifyDueDateChanged,
   notifyStatusChanged,
   notifyTicketAssigned,
   notifyTicketCreated,
 } from './ticketNotification.service.js';
 
 const CONTENT_FIELDS = ['title', 'description', 'photoUrls'];
-const TRIAGE_FIELDS = ['priority', 'category', 'assigneeId', 'dueAt'];
-const TICKET_DEFAULTS = { description: '', status: 'new', priority: 'normal', assigneeId: null, dueAt: null };
+const TRIAGE_FIELDS = ['priority', 'category', 'dueAt'];
+const HISTORY_FIELDS = ['assigneeId', ...TRIAGE_FIELDS];
+const TICKET_DEFAULTS = {
+  description: '',
+  status: 'new',
+  priority: 'normal',
+  assigneeId: null,
+  dueAt: null,
+  awaitingParty: null,
+};
 
 function assertCanUpdate(membership, ticket, fields) {
   if (hasAnyField(fields, CONTENT_FIELDS)) assertAllowed(canEditTicketContent(membership, ticket));
   if (hasAnyField(fields, TRIAGE_FIELDS)) assertAllowed(canTriageTickets(membership));
   if ('status' in fields) assertAllowed(canChangeStatus(membership, ticket));
+  if ('awaitingParty' in fields) assertAllowed(canDismissWait(membership));
+  if ('assigneeId' in fields) {
+    const isTaking = fields.assigneeId === membership.userId && canTakeTicket(membership, ticket);
+    assertAllowed(isTaking || canChangeAssignee(membership, ticket));
+  }
+}
+
+/** A client is the requester of their own ticket. Staff may name a client of the project. */
+async function resolveRequesterId(transaction, membership, { panelId, projectId, requesterId }) {
+  if (!canSetRequester(membership)) {
+    assertAllowed(!requesterId || requesterId === membership.userId);
+    return membership.userId;
+  }
+  if (!requesterId) return null;
+
+  const access = await projectModel.findProjectAccess(
+    transaction,
+    { panelId, userId: requesterId },
+    projectId,
+  );
+  assertValidField(access?.role === 'client', 'requesterId', 'unavailable');
+  return requesterId;
 }
 
 async function assertAssignable(transaction, { panelId, assigneeId }) {
@@ -68,40 +105,51 @@ function replacePhotos(transaction, membership, ticket, urls) {
   });
 }
 
-async function recordStatusChange(transaction, membership, ticket, fromStatus) {
-  const { id: ticketId, panelId, projectId, assigneeId, status: toStatus } = ticket;
-  const statusChange = { ticketId, fromStatus, toStatus, byId: membership.userId };
-  await statusChangeModel.insertStatusChange(transaction, statusChange);
+/** Returns the ticket's `{awaitingParty, awaitingSince}` after the change. */
+async function recordStatusChange(transaction, membership, ticket, toStatus) {
+  const statusChange = { ticketId: ticket.id, fromStatus: ticket.status, toStatus, byId: membership.userId };
+  const at = await statusChangeModel.insertStatusChange(transaction, statusChange);
+  return applyAwaitingEvent(ticket, { ...statusChange, at });
+}
+
+function recordFieldChanges(transaction, membership, ticket, changes) {
+  const serializeValue = (value) => (value instanceof Date ? value.toISOString() : value);
+  const fieldChanges = HISTORY_FIELDS.filter((field) => field in changes).map((field) => ({
+    ticketId: ticket.id,
+    field,
+    fromValue: serializeValue(ticket[field]),
+    toValue: serializeValue(changes[field]),
+    byId: membership.userId,
+  }));
+  return fieldChangeModel.insertFieldChanges(transaction, fieldChanges);
+}
+
+async function propagateStatusChange(transaction, { panelId, projectId, assigneeId, status }, fromStatus) {
   // A closed ticket keeps an assignee who is no longer staff; a reopened one must not.
   if (assigneeId && CLOSED_TICKET_STATUSES.includes(fromStatus)) {
     await accessModel.unassignOpenTicketsOfNonStaff(transaction, { panelId, userId: assigneeId });
   }
-  await updateCounters(transaction, projectId, { from: fromStatus, to: toStatus });
+  await updateCounters(transaction, projectId, { from: fromStatus, to: status });
 }
 
-export async function getVisibleTicket(membership, ticketId, connection = db) {
-  return requireRecord(await ticketModel.findVisibleTicket(connection, membership, ticketId));
+export async function getVisibleTicket(membership, ticketId) {
+  return requireRecord(await ticketModel.findVisibleTicket(db, membership, ticketId));
 }
 
 /** Starts a write to a ticket or its comments, and returns the ticket as it is under the lock. */
 export async function lockWritableTicket(transaction, membership, ticketId) {
   await lockWritableRow(transaction, membership, 'tickets', ticketId);
-  return getVisibleTicket(membership, ticketId, transaction);
-}
-
-export async function listTickets(membership, filters) {
-  const page = await ticketModel.listVisibleTickets(db, membership, filters);
-  // A listed ticket proves that its project is visible. Any other requested project may require a 404.
-  const listedProjectIds = page.items.map(({ projectId }) => projectId);
-  for (const projectId of difference(filters.projectIds ?? [], listedProjectIds)) {
-    await assertProjectVisible(membership, projectId);
-  }
-  return page;
+  return requireRecord(await ticketModel.findTicketForWrite(transaction, membership, ticketId));
 }
 
 export async function listStatusChanges(membership, ticketId) {
   await getVisibleTicket(membership, ticketId);
   return toSinglePage(await statusChangeModel.listStatusChanges(db, ticketId));
+}
+
+export async function listFieldChanges(membership, ticketId) {
+  await getVisibleTicket(membership, ticketId);
+  return toSinglePage(await fieldChangeModel.listFieldChanges(db, ticketId));
 }
 
 export async function createTicket(membership, { idempotencyKey, photoUrls, ...fields }) {
@@ -113,9 +161,11 @@ export async function createTicket(membership, { idempotencyKey, photoUrls, ...f
     await lockWritableProject(transaction, membership, ticket.projectId);
     if (ticket.assigneeId || ticket.dueAt) assertAllowed(canTriageTickets(membership));
     if (ticket.assigneeId) await assertAssignable(transaction, ticket);
+    const requesterId = await resolveRequesterId(transaction, membership, ticket);
+    const awaitingParty = computeAwaitingParty(ticket, { isFromClient });
 
     const number = await ticketModel.incrementTicketSequence(transaction, panelId);
-    await ticketModel.insertTicket(transaction, { ...ticket, number });
+    await ticketModel.insertTicket(transaction, { ...ticket, number, requesterId, awaitingParty });
     await updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status });
     await replacePhotos(transaction, membership, ticket, photoUrls);
     await notifyTicketCreated(transaction, membership, ticket);
@@ -135,12 +185,20 @@ export async function updateTicket(membership, ticketId, { expectedValues, ...fi
     if (!hasAnyField(changes)) return;
     if (changes.assigneeId) await assertAssignable(transaction, updatedTicket);
 
-    await ticketModel.updateTicket(transaction, ticket, omit(changes, ['photoUrls']));
-    if (changes.status) await recordStatusChange(transaction, membership, updatedTicket, ticket.status);
+    const isDismissal = 'awaitingParty' in fields;
+    const row = omit(changes, ['photoUrls']);
+    if (changes.status)
+      Object.assign(row, await recordStatusChange(transaction, membership, ticket, changes.status));
+    if (isDismissal) Object.assign(row, applyAwaitingEvent(ticket, { isDismissal }));
+    await ticketModel.updateTicket(transaction, ticket, row);
+    if (isDismissal) await awaitingModel.saveCheckpoint(transaction, ticketId);
+    if (changes.status) await propagateStatusChange(transaction, updatedTicket, ticket.status);
+    await recordFieldChanges(transaction, membership, ticket, changes);
     await replacePhotos(transaction, membership, ticket, changes.photoUrls);
 
     if (changes.assigneeId) await notifyTicketAssigned(transaction, membership, updatedTicket);
     if (changes.status) await notifyStatusChanged(transaction, membership, updatedTicket);
+    if ('dueAt' in changes) await notifyDueDateChanged(transaction, membership, updatedTicket);
     if (hasAnyField(omit(changes, ['status']))) await publishChange(transaction, 'ticket', ticket);
     if (changes.status)
       await publishEvent(transaction, SOCKET_EVENTS.statusChanged, { id: ticketId }, ticket);

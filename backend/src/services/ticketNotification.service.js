@@ -1,16 +1,13 @@
 import { ROLES } from '@kwitek/common';
 import { createNotifications } from './notification.service.js';
 
+function getTicketReferences({ id, panelId, projectId }) {
+  return { panelId, projectId, ticketId: id, targetId: id };
+}
+
 function notifyAboutTicket(transaction, actor, ticket, draft) {
   return createNotifications(transaction, [
-    {
-      panelId: ticket.panelId,
-      projectId: ticket.projectId,
-      ticketId: ticket.id,
-      targetId: ticket.id,
-      actorId: actor.userId,
-      ...draft,
-    },
+    { ...getTicketReferences(ticket), actorId: actor.userId, ...draft },
   ]);
 }
 
@@ -29,8 +26,25 @@ export function notifyStatusChanged(transaction, actor, ticket) {
   return notifyAboutTicket(transaction, actor, ticket, {
     template: 'status',
     params: { status: ticket.status },
-    recipientIds: [ticket.authorId, ticket.assigneeId],
+    recipientIds: [ticket.authorId, ticket.requesterId, ticket.assigneeId],
   });
+}
+
+export function notifyDueDateChanged(transaction, actor, ticket) {
+  return notifyAboutTicket(transaction, actor, ticket, {
+    template: ticket.dueAt ? 'due_changed' : 'due_removed',
+    params: { dueAt: ticket.dueAt },
+    recipientIds: [ticket.requesterId, ticket.assigneeId],
+  });
+}
+
+export function notifyAnswersAwaited(transaction, tickets) {
+  const drafts = tickets.map((ticket) => ({
+    ...getTicketReferences(ticket),
+    template: 'answer_reminder',
+    ...(ticket.requesterId ? { recipientIds: [ticket.requesterId] } : { recipientRoles: ['client'] }),
+  }));
+  return createNotifications(transaction, drafts);
 }
 
 /** Team members are notified only if they are among `involvedUserIds`. */

@@ -13,6 +13,11 @@ export const commentIdRules = [checkId(param('commentId'))];
 
 export const listCommentsRules = [...ticketIdRules, ...pageRules];
 
-export const createCommentRules = [...ticketIdRules, ...contentRules, idempotencyKeyRule];
+export const createCommentRules = [
+  ...ticketIdRules,
+  ...contentRules,
+  checkBoolean(body('isQuestion').optional()),
+  idempotencyKeyRule,
+];
 
 export const updateCommentRules = [...commentIdRules, ...addExpectedValuesRule([...contentRules])];

@@ -113,16 +113,21 @@ export const ROUTE_TABLE = {
 
   'GET /tickets': { access: MEMBERS, query: () => ({ ...TICKET_FILTERS, ...TICKET_VIEWS, ...PAGE }) },
   'POST /tickets': describeProjectWrite(PROJECT_MEMBERS, ({ project }) =>
-    addIdempotencyKey({ ...TICKET, projectId: project.id }),
+    addIdempotencyKey({ ...TICKET, projectId: project.id, requesterId: undefined }),
   ),
   'GET /tickets/:ticketId': { access: PROJECT_MEMBERS },
-  'PATCH /tickets/:ticketId': describeProjectWrite(PROJECT_ADMIN, () => ({ ...TICKET, status: 'done' })),
+  'PATCH /tickets/:ticketId': describeProjectWrite(PROJECT_ADMIN, () => ({
+    ...TICKET,
+    status: 'done',
+    awaitingParty: null,
+  })),
   'DELETE /tickets/:ticketId': describeProjectWrite(PROJECT_ADMIN),
   'GET /tickets/:ticketId/status-changes': { access: PROJECT_MEMBERS },
+  'GET /tickets/:ticketId/field-changes': { access: PROJECT_MEMBERS },
   'GET /tickets/:ticketId/meetings': { access: PROJECT_MEMBERS },
   'GET /tickets/:ticketId/comments': { access: PROJECT_MEMBERS, query: () => PAGE },
   'POST /tickets/:ticketId/comments': describeProjectWrite(PROJECT_MEMBERS, () =>
-    addIdempotencyKey({ ...COMMENT, isInternal: false }),
+    addIdempotencyKey({ ...COMMENT, isInternal: false, isQuestion: false }),
   ),
   'PATCH /comments/:commentId': describeProjectWrite(PROJECT_ADMIN, () => COMMENT),
   'DELETE /comments/:commentId': describeProjectWrite(PROJECT_ADMIN),

@@ -1,0 +1,75 @@
+import { db } from '../config/database.js';
+import { getDatabaseTime } from './query.js';
+
+const LIST_EVENTS_SQL = `
+  select id, at, event from (
+    select id, created_at as at, jsonb_build_object('isFromClient', is_from_client) as event
+    from tickets where id = :ticketId
+    union all
+    select id, created_at,
+      jsonb_build_object('isFromClient', is_from_client, 'isComment', true, 'isQuestion', is_question)
+    from comments where ticket_id = :ticketId and not is_internal
+    union all
+    select id, created_at, jsonb_build_object('fromStatus', from_status, 'toStatus', to_status)
+    from status_changes where ticket_id = :ticketId
+  ) as events
+  where at > (select coalesce(checkpoint_at, '-infinity') from tickets where id = :ticketId)
+  order by at`;
+
+// A ticket or project that is locked for a write is left to the next scan.
+const CLAIM_REMINDERS_SQL = `
+  with due as (
+    select id from tickets
+    where awaiting_party = 'client' and (awaiting_reminded_at >= awaiting_since) is not true
+      and awaiting_since <= :latestSince
+      and exists (select from projects where id = tickets.project_id and not archived for key share skip locked)
+    for no key update skip locked
+  )
+  update tickets set awaiting_reminded_at = clock_timestamp() where id in (select id from due)
+  returning id, panel_id, project_id, (
+    select user_id from project_clients where (project_id, user_id) = (tickets.project_id, tickets.requester_id)
+  ) as requester_id`;
+
+/** Call it after an event that `listEventsAfterCheckpoint` cannot list, so that no replay undoes that event. */
+export async function saveCheckpoint(transaction, ticketId) {
+  await transaction('tickets')
+    .where('id', ticketId)
+    .update({
+      checkpointParty: db.ref('awaitingParty'),
+      checkpointSince: db.ref('awaitingSince'),
+      checkpointAt: getDatabaseTime(),
+    });
+}
+
+export async function clearWaitsWithoutClient(transaction, panelId) {
+  await transaction('tickets')
+    .where({ panelId, awaitingParty: 'client' })
+    .whereNotExists(db('projectClients').whereRaw('project_id = tickets.project_id'))
+    .update({
+      awaitingParty: null,
+      awaitingSince: null,
+      checkpointParty: null,
+      checkpointSince: null,
+      checkpointAt: getDatabaseTime(),
+    });
+}
+
+export function findCheckpoint(connection, ticketId) {
+  return connection('tickets')
+    .where('id', ticketId)
+    .first('checkpointParty as awaitingParty', 'checkpointSince as awaitingSince');
+}
+
+/** Returns the input of `replayAwaitingEvents`. Each event has the `id` of its record. */
+export async function listEventsAfterCheckpoint(connection, ticketId) {
+  const rows = await connection.raw(LIST_EVENTS_SQL, { ticketId });
+  return rows.map(({ id, at, event }) => ({ id, at, ...event }));
+}
+
+/**
+ * Marks and returns the tickets that have awaited a client since `latestSince` or longer without a reminder.
+ * `requesterId` is null unless the requester is still a client of the project.
+ */
+export function claimClientReminders(transaction, latestSince) {
+  return transaction.raw(CLAIM_REMINDERS_SQL, { latestSince });
+}
