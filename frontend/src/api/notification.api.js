@@ -1,3 +1,4 @@
+import isMatch from 'es-toolkit/compat/isMatch';
 import { api } from './baseApi';
 import { patchCache, patchOptimistically } from './cacheUpdates';
 import { getChangedTags, getNotificationTag } from './changedTags';
@@ -13,10 +14,17 @@ function listProvidedTags(data) {
   return ['Notification', ...getPageItems(data).map(({ targetId }) => getNotificationTag(targetId))];
 }
 
-function markMatchesRead({ pages }, isMatch) {
-  const matches = pages.flatMap((page) => page.items).filter((item) => !item.read && isMatch(item));
+function setReadFlags({ pages }, conditions) {
+  const matches = pages
+    .flatMap((page) => page.items)
+    .filter((item) => !item.read && isMatch(item, conditions));
   for (const notification of matches) notification.read = true;
   pages[0].unreadCount = Math.max(pages[0].unreadCount - matches.length, 0);
+}
+
+/** Marks the cached notifications that have the fields of `conditions` as read. */
+export function patchNotificationsRead(conditions) {
+  return patchCache('listNotifications', (draft) => setReadFlags(draft, conditions));
 }
 
 export const notificationApi = api.injectEndpoints({
@@ -32,26 +40,20 @@ export const notificationApi = api.injectEndpoints({
         url: `/notifications/${notificationId}`,
         data: { read: true },
       }),
-      invalidatesTags: CHANGED_TAGS,
-      onQueryStarted: patchOptimistically((notificationId) =>
-        patchCache('listNotifications', (draft) => markMatchesRead(draft, ({ id }) => id === notificationId)),
-      ),
+      // A refetch retries a failed request, so invalidating on a failure would loop.
+      invalidatesTags: (notification) => (notification ? CHANGED_TAGS : []),
     }),
-    markTargetRead: build.mutation({
-      query: (targetId) => ({ method: 'POST', url: '/notifications/read-all', data: { targetId } }),
+    markMatchesRead: build.mutation({
+      query: (conditions) => ({ method: 'POST', url: '/notifications/read-all', data: conditions }),
       invalidatesTags: CHANGED_TAGS,
-      onQueryStarted: patchOptimistically((targetId) =>
-        patchCache('listNotifications', (draft) =>
-          markMatchesRead(draft, (item) => item.targetId === targetId),
-        ),
-      ),
+      onQueryStarted: patchOptimistically(patchNotificationsRead),
     }),
     markAllRead: build.mutation({
       query: () => ({ method: 'POST', url: '/notifications/read-all', data: {} }),
       invalidatesTags: CHANGED_TAGS,
       onQueryStarted: patchOptimistically(() =>
         patchCache('listNotifications', (draft) => {
-          markMatchesRead(draft, () => true);
+          setReadFlags(draft, {});
           // `unreadCount` also covers the pages that are not loaded.
           draft.pages[0].unreadCount = 0;
         }),

@@ -3,6 +3,7 @@ import { registerDownloadListeners } from './files/downloads.listeners';
 import { registerUploadListeners } from './files/uploads.listeners';
 import { registerOfflineQueueListeners } from './messages/offlineQueue.listeners';
 import { registerBannerListeners } from './notifications/banner.listeners';
+import { registerPendingReadListeners } from './notifications/pendingReads.listeners';
 import { registerPushListeners } from './notifications/push.listeners';
 import { registerNotFoundListeners } from './offline/notFound.listeners';
 import { registerOfflineCacheListeners } from './offline/offlineCache.listeners';
@@ -18,6 +19,7 @@ export function registerListeners(startListening) {
   registerNotFoundListeners(startListening);
   registerOfflineCacheListeners(startListening);
   registerOfflineQueueListeners(startListening);
+  registerPendingReadListeners(startListening);
   registerPushListeners(startListening);
   registerRealtimeListeners(startListening);
   registerSessionListeners(startListening);

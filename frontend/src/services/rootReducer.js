@@ -5,6 +5,7 @@ import sessionReducer from '../store/auth/session.slice';
 import draftsReducer from '../store/drafts.slice';
 import downloadsReducer from '../store/files/downloads.slice';
 import offlineQueueReducer from '../store/messages/offlineQueue.slice';
+import pendingReadsReducer from '../store/notifications/pendingReads.slice';
 import { persistSlice } from '../store/persistence';
 import preferencesReducer from '../store/settings/preferences.slice';
 import meetingSyncReducer from '../store/sync/meetingSync.slice';
@@ -18,6 +19,7 @@ export function createRootReducer() {
     drafts: persistSlice('drafts', draftsReducer),
     meetingSync: persistSlice('meetingSync', meetingSyncReducer, { blacklist: ['runStatus'] }),
     offlineQueue: persistSlice('offlineQueue', offlineQueueReducer),
+    pendingReads: persistSlice('pendingReads', pendingReadsReducer),
     preferences: persistSlice('preferences', preferencesReducer),
     // The token is stored in `secureStorage` only.
     session: persistSlice('session', sessionReducer, {

@@ -7,8 +7,9 @@ test.each([
   [{ hours: 24 }, '1 d 0 h'],
   [{ hours: 23, minutes: 59, seconds: 59 }, '23 h 59 m'],
   [{ hours: 1, minutes: 59, seconds: 59 }, '1 h 59 m'],
-  [{ seconds: 59 }, '0 h 0 m'],
-  [{ seconds: -1 }, 'Overdue by 0 h 0 m'],
+  [{ minutes: 1 }, '0 h 1 m'],
+  [{ seconds: 59 }, 'Under a minute'],
+  [{ seconds: -1 }, 'Just overdue'],
   [{ hours: -2, minutes: -5, seconds: -59 }, 'Overdue by 2 h 5 m'],
   [{ days: -400, hours: -1 }, 'Overdue by 400 d 1 h'],
 ])('formats %j as "%s"', (duration, expectedText) => {

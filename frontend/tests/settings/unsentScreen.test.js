@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { navigationRef } from '../../src/utils/navigationRef';
 import { emitSocketEvent, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
-import { enterText, pressButton } from '../helpers/interactions';
+import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { mockApi } from '../helpers/mockApi';
 import { buildAccount, buildPage, buildProject, buildTicket } from '../helpers/records';
 import { renderApp } from '../helpers/renderApp';
@@ -145,3 +145,24 @@ test("names the ticket of a comment's draft", async () => {
 
   expect(screen.getByText('#42 Broken form')).toBeOnTheScreen();
 });
+
+test.each([
+  ['drafted', () => {}],
+  ['queued', () => pressButton('Add internal note')],
+])(
+  'lists a %s note as an internal note of its ticket, which is no longer cached',
+  async (description, finishNote) => {
+    mockApi.onGet('/tickets/ticket-1').reply(200, buildTicket({ number: 42, title: 'Broken form' }));
+    mockApi.onPost('/tickets/ticket-1/comments').networkError();
+    await openRoute('TicketDetail', { ticketId: 'ticket-1' });
+    await pressControl('radio', 'Internal note');
+    await enterText('Write a note', TYPED_TEXT);
+    await finishNote();
+    await signInAs(app.store, buildAccount({ panel: { id: 'panel-2' } }));
+
+    await openUnsentScreen();
+
+    expect(screen.getByText('Internal note')).toBeOnTheScreen();
+    expect(screen.getByText('#42 Broken form')).toBeOnTheScreen();
+  },
+);

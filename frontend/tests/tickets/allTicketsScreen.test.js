@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { accountApi } from '../../src/api/account.api';
 import AllTicketsScreen from '../../src/screens/tickets/AllTicketsScreen';
-import { dispatchAndSettle } from '../helpers/deviceEvents';
+import { advanceTime, dispatchAndSettle } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildAccount, buildPage, buildTicket } from '../helpers/records';
@@ -76,4 +76,14 @@ test('offers to extend a search without matches to all tickets', async () => {
   await pressButton('Search all tickets');
 
   expect(getLastListParameters()).toEqual({ search: 'banner', cursor: null });
+});
+
+test('adds a ticket to the open Overdue view within a minute of its due time', async () => {
+  await renderScreen(AllTicketsScreen);
+  await pressControl('radio', 'Overdue');
+  mockApi.onGet('/tickets').reply(200, buildPage([buildTicket({ dueAt: new Date().toISOString() })]));
+
+  await advanceTime(60_000);
+
+  expect(screen.getByRole('button', { name: /^#1 / })).toBeVisible();
 });

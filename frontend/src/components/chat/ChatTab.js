@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDeleteMessageMutation } from '../../api/message.api';
 import { useThread } from '../../hooks/messages/useThread';
 import { useActiveTarget } from '../../hooks/notifications/useActiveTarget';
@@ -11,7 +11,8 @@ import EmptyState from '../ui/EmptyState';
 import QueryState from '../ui/QueryState';
 import ChatMessageList from './ChatMessageList';
 
-export default function ChatTab({ project }) {
+/** Stays mounted but hidden unless it `isSelected`, so that the composer's upload continues. */
+export default function ChatTab({ project, isSelected = true }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
   const thread = useThread('chat', project.id);
@@ -21,14 +22,14 @@ export default function ChatTab({ project }) {
     isReadOnly: project.archived,
     onDelete: (messageId) => deleteMessage({ messageId, projectId: project.id }).unwrap(),
   });
-  useActiveTarget(project.id);
+  useActiveTarget(project.id, isSelected);
 
   function scrollToNewest() {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   function sendMessage({ text, photoUrls: [photoUrl = null] }) {
-    thread.sendMessage({ text: text || null, photoUrl });
+    thread.sendMessage({ text: text || null, photoUrl, targetName: project.name });
     scrollToNewest();
   }
 
@@ -42,9 +43,28 @@ export default function ChatTab({ project }) {
     );
   }
 
+  function renderMessages() {
+    if (thread.messages.length === 0) {
+      return (
+        <ScrollView contentContainerStyle={styles.emptyContent}>
+          <QueryState query={thread.query}>{renderEmptyState}</QueryState>
+        </ScrollView>
+      );
+    }
+    return (
+      <ChatMessageList
+        thread={thread}
+        actions={messageActions}
+        listRef={listRef}
+        onScrollToNewest={scrollToNewest}
+      />
+    );
+  }
+
   const composer = (
     <Composer
       draftKey={`chat:${project.id}`}
+      targetName={project.name}
       placeholder={t('messages.chat.title')}
       maxPhotoCount={1}
       onSend={sendMessage}
@@ -52,24 +72,17 @@ export default function ChatTab({ project }) {
   );
 
   return (
-    <ThreadLayout composer={!project.archived && composer}>
-      {thread.messages.length > 0 ? (
-        <ChatMessageList
-          thread={thread}
-          actions={messageActions}
-          listRef={listRef}
-          onScrollToNewest={scrollToNewest}
-        />
-      ) : (
-        <ScrollView contentContainerStyle={styles.emptyContent}>
-          <QueryState query={thread.query}>{renderEmptyState}</QueryState>
-        </ScrollView>
-      )}
-      {overlays}
-    </ThreadLayout>
+    <View style={isSelected ? styles.tab : styles.hidden}>
+      <ThreadLayout composer={!project.archived && composer}>
+        {isSelected && renderMessages()}
+        {overlays}
+      </ThreadLayout>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  tab: { flex: 1 },
+  hidden: { display: 'none' },
   emptyContent: { flexGrow: 1 },
 });

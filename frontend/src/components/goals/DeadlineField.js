@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,16 +8,18 @@ import { formatCountdown, getRemainingMs } from '../../utils/goals/countdown';
 import DateTimePills from '../ui/DateTimePills';
 import ListGroup from '../ui/ListGroup';
 
+function getHintText(remainingMs, t) {
+  if (remainingMs < 0) return t('goals.deadlinePassed');
+  if (remainingMs < millisecondsInMinute) return t('goals.remainingSeconds');
+  return t('goals.remainingTime', { duration: formatCountdown(remainingMs, t) });
+}
+
 /** Edits the form value `deadline`, an ISO string, and shows the time that remains until it. */
 export default function DeadlineField({ control }) {
   const { t } = useTranslation();
   const currentTime = useCurrentTime();
   const { field, fieldState } = useController({ control, name: 'deadline' });
-  const remainingMs = getRemainingMs(field.value, currentTime);
-  const hint =
-    remainingMs < 0
-      ? t('goals.deadlinePassed')
-      : t('goals.remainingTime', { duration: formatCountdown(remainingMs, t) });
+  const hint = getHintText(getRemainingMs(field.value, currentTime), t);
 
   return (
     <ListGroup title={t('goals.deadline')} hint={hint} error={fieldState.error?.message}>

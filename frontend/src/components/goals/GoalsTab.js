@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListGoalsQuery, useUpdateGoalMutation } from '../../api/goal.api';
+import { useSeenNotifications } from '../../hooks/notifications/useSeenNotifications';
 import { useMembership } from '../../hooks/useMembership';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { runAction } from '../../utils/runAction';
@@ -25,6 +26,7 @@ export default function GoalsTab({ project }) {
   const canManage = canManageGoals(membership) && !project.archived;
   const canComplete = canCompleteGoals(membership) && !project.archived;
   const hasFloatingButton = canManage && goalsQuery.currentData?.length > 0;
+  useSeenNotifications({ projectId: project.id, template: 'goal_due' }, goalsQuery.isSuccess);
 
   const openEditor = useCallback(
     (goal) => navigation.navigate('GoalEditor', { projectId: project.id, goalId: goal?.id }),

@@ -8,6 +8,7 @@ import { theme } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useOverlay } from '../../hooks/useOverlay';
 import { discardUnsentItem } from '../../services/messages/unsent.thunks';
+import { formatTicketName } from '../../utils/ticketName';
 import { getErrorText } from '../../utils/toast';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
@@ -18,7 +19,7 @@ import UnsentActions from './UnsentActions';
 /** Returns undefined unless a cached list has the ticket or project with `targetId`. */
 function findTargetName(state, targetId) {
   const ticket = findListedTicket(state, targetId);
-  return ticket ? `#${ticket.number} ${ticket.title}` : findListedProject(state, targetId)?.name;
+  return ticket ? formatTicketName(ticket) : findListedProject(state, targetId)?.name;
 }
 
 /** Shows an `item` of `selectUnsentItems`, with Copy, Delete and, if `onOpen` is given, Open. */
@@ -26,7 +27,7 @@ export default function UnsentCard({ item, onOpen }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { panel, panels } = useAccount();
-  const targetName = useSelector((state) => findTargetName(state, item.targetId));
+  const targetName = useSelector((state) => item.targetName ?? findTargetName(state, item.targetId));
   const deleteDialog = useOverlay();
 
   function getReasonText() {
@@ -44,7 +45,7 @@ export default function UnsentCard({ item, onOpen }) {
     <View style={styles.card}>
       <View style={styles.header}>
         <AppText variant="captionStrong" color="textMuted">
-          {t(`network.unsent.types.${item.type}`)}
+          {t(`network.unsent.types.${item.isInternal ? 'note' : item.type}`)}
         </AppText>
         <Chip label={t(`messages.deliveryStatus.${item.status}`)} {...DELIVERY_APPEARANCE[item.status]} />
       </View>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { getPageItems } from '../../api/lists';
 import { useListReleasesInfiniteQuery } from '../../api/release.api';
 import { theme } from '../../constants/theme';
+import { useSeenNotifications } from '../../hooks/notifications/useSeenNotifications';
 import { useMembership } from '../../hooks/useMembership';
 import EmptyState from '../ui/EmptyState';
 import FloatingButton from '../ui/FloatingButton';
@@ -17,6 +18,7 @@ export default function ReleasesTab({ project }) {
   const query = useListReleasesInfiniteQuery(project.id);
   const canManage = canManagePanel(useMembership()) && !project.archived;
   const hasFloatingButton = canManage && getPageItems(query.currentData).length > 0;
+  useSeenNotifications({ projectId: project.id, template: 'release' }, query.isSuccess);
 
   function openEditor() {
     navigation.navigate('ReleaseEditor', { projectId: project.id });

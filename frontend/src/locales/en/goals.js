@@ -13,6 +13,7 @@ export default {
   description: 'Description',
   descriptionPlaceholder: 'Optional details',
   deadline: 'Deadline',
+  remainingSeconds: 'Due in under a minute',
   remainingTime: 'Due in {{duration}}',
   deadlinePassed: 'This deadline has passed',
   delete: 'Delete goal',
@@ -22,5 +23,7 @@ export default {
   daysAndHours_one: '{{count}} d {{hours}} h',
   daysAndHours_other: '{{count}} d {{hours}} h',
   hoursAndMinutes: '{{hours}} h {{minutes}} m',
+  underMinute: 'Under a minute',
+  justOverdue: 'Just overdue',
   overdueBy: 'Overdue by {{duration}}',
 };

@@ -13,6 +13,7 @@ export default {
   description: 'Opis',
   descriptionPlaceholder: 'Szczegóły (opcjonalnie)',
   deadline: 'Termin',
+  remainingSeconds: 'Mija za niecałą minutę',
   remainingTime: 'Mija za {{duration}}',
   deadlinePassed: 'Ten termin już minął',
   delete: 'Usuń cel',
@@ -24,5 +25,7 @@ export default {
   daysAndHours_many: '{{count}}\u00a0dni {{hours}}\u00a0godz.',
   daysAndHours_other: '{{count}}\u00a0dnia {{hours}}\u00a0godz.',
   hoursAndMinutes: '{{hours}}\u00a0godz.\u00a0{{minutes}}\u00a0min',
+  underMinute: 'Niecała minuta',
+  justOverdue: 'Termin właśnie minął',
   overdueBy: '{{duration}} po\u00a0terminie',
 };

@@ -13,6 +13,7 @@ export default {
     emptyMessage: 'Tu trafiają szkice i niewysłane wiadomości.',
     types: {
       comment: 'Komentarz',
+      note: 'Notatka wewnętrzna',
       commentEdit: 'Edycja komentarza',
       chat: 'Wiadomość',
       ticket: 'Nowe zgłoszenie',

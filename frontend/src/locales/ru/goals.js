@@ -13,6 +13,7 @@ export default {
   description: 'Описание',
   descriptionPlaceholder: 'Подробности (необязательно)',
   deadline: 'Срок',
+  remainingSeconds: 'Истекает меньше чем через минуту',
   remainingTime: 'Истекает через {{duration}}',
   deadlinePassed: 'Этот срок уже прошёл',
   delete: 'Удалить цель',
@@ -24,5 +25,7 @@ export default {
   daysAndHours_many: '{{count}}\u00a0дней {{hours}}\u00a0ч',
   daysAndHours_other: '{{count}}\u00a0дня {{hours}}\u00a0ч',
   hoursAndMinutes: '{{hours}}\u00a0ч\u00a0{{minutes}}\u00a0мин',
+  underMinute: 'Меньше минуты',
+  justOverdue: 'Срок только что истёк',
   overdueBy: 'Просрочена на {{duration}}',
 };

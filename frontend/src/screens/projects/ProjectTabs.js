@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import ChatTab from '../../components/chat/ChatTab';
 import GoalsTab from '../../components/goals/GoalsTab';
 import ArchivedBanner from '../../components/projects/ArchivedBanner';
@@ -13,10 +14,18 @@ const TABS = ['tickets', 'goals', 'releases', 'chat'];
 export default function ProjectTabs({ project, selectedTab, onSelect }) {
   // The filters are state of this component, because TicketsTab unmounts while another tab is selected.
   const [ticketFilters, setTicketFilters] = useState(DEFAULT_TICKET_FILTERS);
+  const [hasOpenedChat, setHasOpenedChat] = useState(false);
+  if (selectedTab === 'chat' && !hasOpenedChat) setHasOpenedChat(true);
+
+  function selectTab(tab) {
+    // The chat's input stays mounted, and could keep the focus while it is hidden.
+    Keyboard.dismiss();
+    onSelect(tab);
+  }
 
   return (
     <>
-      <ProjectTabBar tabs={TABS} selectedTab={selectedTab} onSelect={onSelect} />
+      <ProjectTabBar tabs={TABS} selectedTab={selectedTab} onSelect={selectTab} />
       {project.archived && <ArchivedBanner projectId={project.id} />}
       {selectedTab === 'tickets' && (
         <>
@@ -26,7 +35,7 @@ export default function ProjectTabs({ project, selectedTab, onSelect }) {
       )}
       {selectedTab === 'goals' && <GoalsTab project={project} />}
       {selectedTab === 'releases' && <ReleasesTab project={project} />}
-      {selectedTab === 'chat' && <ChatTab project={project} />}
+      {hasOpenedChat && <ChatTab project={project} isSelected={selectedTab === 'chat'} />}
     </>
   );
 }

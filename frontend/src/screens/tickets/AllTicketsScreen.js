@@ -14,6 +14,9 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMembership } from '../../hooks/useMembership';
 import { getTicketViews } from '../../utils/tickets/ticketFilters';
 
+// A ticket becomes overdue without a write, so no event reports it.
+const OVERDUE_POLLING_INTERVAL_MS = 30_000;
+
 function renderTicket({ item }) {
   return <TicketRow ticket={item} hasProjectName />;
 }
@@ -26,7 +29,8 @@ export default function AllTicketsScreen() {
   const view = selectedView in views ? selectedView : 'all';
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
-  const query = useListTicketsInfiniteQuery({ ...views[view], search });
+  const pollingInterval = view === 'overdue' ? OVERDUE_POLLING_INTERVAL_MS : 0;
+  const query = useListTicketsInfiniteQuery({ ...views[view], search }, { pollingInterval });
   const viewOptions = Object.keys(views).map((value) => ({ value, label: t(`tickets.all.views.${value}`) }));
 
   const emptyState = (

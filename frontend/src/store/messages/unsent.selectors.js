@@ -1,19 +1,30 @@
-// An unsent item is a queued message or a typed draft: `{id, type, panelId, targetId, text, status, error?}`.
+// An unsent item is a queued message or a typed draft:
+// `{id, type, panelId, targetId, targetName?, text, isInternal?, status, error?}`.
 // `type` is `comment`, `commentEdit`, `chat` or `ticket`, and `status` is `pending`, `failed` or `draft`.
 import { createSelector } from '@reduxjs/toolkit';
-import { compact } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import { selectUserId } from '../auth/session.slice';
 import { isDiscarded } from './offlineQueue.slice';
 
-function buildMessageItem({ id, threadType, panelId, threadId, text, deliveryStatus, error }) {
-  return { id, type: threadType, panelId, targetId: threadId, text, status: deliveryStatus, error };
+function buildMessageItem({ id, threadType, panelId, threadId, deliveryStatus, ...message }) {
+  const details = pick(message, ['targetName', 'text', 'isInternal', 'error']);
+  return { id, type: threadType, panelId, targetId: threadId, status: deliveryStatus, ...details };
 }
 
 /** A composer's draft has `content`, and a new ticket's has `title` and `description`. */
-function buildDraftItem([entryKey, { content, title, description }]) {
+function buildDraftItem([entryKey, { targetName, content, title, description }]) {
   const [panelId, type, targetId] = entryKey.split(':');
   const text = compact([content?.text, title, description]).join('\n\n').trim();
-  return { id: entryKey, type, panelId, targetId, text, status: 'draft' };
+  return {
+    id: entryKey,
+    type,
+    panelId,
+    targetId,
+    targetName,
+    text,
+    isInternal: content?.isInternal,
+    status: 'draft',
+  };
 }
 
 /** Selects the user's unsent items in all panels, including those whose target or panel is gone. */

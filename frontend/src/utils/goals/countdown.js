@@ -13,6 +13,8 @@ export function getRemainingMs(deadline, currentTime) {
 export function formatCountdown(remainingMs, t) {
   const hourCount = millisecondsToHours(Math.abs(remainingMs));
   const minuteCount = millisecondsToMinutes(Math.abs(remainingMs));
+  if (minuteCount === 0) return t(remainingMs < 0 ? 'goals.justOverdue' : 'goals.underMinute');
+
   const duration =
     hourCount >= 24
       ? t('goals.daysAndHours', { count: Math.floor(hourCount / 24), hours: hourCount % 24 })
