@@ -35,6 +35,7 @@ export const SIGNED_OUT_ROUTES = {
   AcceptInvite: AcceptInviteScreen,
   PasswordResetRequest: PasswordResetRequestScreen,
   PasswordResetConfirm: PasswordResetConfirmScreen,
+  Unsent: UnsentScreen,
 };
 
 export const SIGNED_IN_ROUTES = {

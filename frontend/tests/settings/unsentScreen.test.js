@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { navigationRef } from '../../src/utils/navigationRef';
-import { emitSocketEvent, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
+import { closeSocket, emitSocketEvent, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { mockApi } from '../helpers/mockApi';
 import { buildAccount, buildPage, buildProject, buildTicket } from '../helpers/records';
@@ -166,3 +166,41 @@ test.each([
     expect(screen.getByText('#42 Broken form')).toBeOnTheScreen();
   },
 );
+
+describe('after the removal from the last panel', () => {
+  async function signInWithoutPanel(email) {
+    mockApi.onPost('/auth/login').reply(403, { code: 'no_panel' });
+    await enterText('E-mail', email);
+    await enterText('Password', 'correct horse');
+    await pressButton('Sign in');
+  }
+
+  beforeEach(async () => {
+    await typeChatMessage();
+    await closeSocket(4401);
+    await app.restartApp();
+  });
+
+  test('a draft is listed for the password of its account', async () => {
+    await signInWithoutPanel(' Olga@example.com');
+
+    await pressButton(ROW_NAME);
+
+    expect(screen.getByText(TYPED_TEXT)).toBeOnTheScreen();
+  });
+
+  test('a draft can be deleted', async () => {
+    await signInWithoutPanel('olga@example.com');
+    await pressButton(ROW_NAME);
+
+    await deleteShownItem();
+
+    expect(screen.getByText('Nothing left to send')).toBeOnTheScreen();
+  });
+
+  test('no draft is offered to another account', async () => {
+    await signInWithoutPanel('marek@example.com');
+
+    expect(screen.queryByText(ROW_NAME)).toBeNull();
+  });
+});

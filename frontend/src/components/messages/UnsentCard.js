@@ -26,14 +26,14 @@ function findTargetName(state, targetId) {
 export default function UnsentCard({ item, onOpen }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { panel, panels } = useAccount();
+  const account = useAccount();
   const targetName = useSelector((state) => item.targetName ?? findTargetName(state, item.targetId));
   const deleteDialog = useOverlay();
 
   function getReasonText() {
     if (item.error) return getErrorText(item.error);
-    if (item.panelId === panel.id) return null;
-    const itemPanel = panels.find(({ id }) => id === item.panelId);
+    if (item.panelId === account?.panel.id) return null;
+    const itemPanel = account?.panels.find(({ id }) => id === item.panelId);
     return itemPanel
       ? t('network.unsent.otherPanel', { panel: itemPanel.name })
       : t('network.unsent.formerPanel');

@@ -10,7 +10,7 @@ import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import DeletedCommentDialog from './DeletedCommentDialog';
 
-export default function CommentEditor({ comment, onClose }) {
+export default function CommentEditor({ comment, targetName, onClose }) {
   const { t } = useTranslation();
   const [updateComment] = useUpdateCommentMutation();
   const [initialContent] = useState(() => pick(comment, ['text', 'photoUrls', 'isInternal']));
@@ -42,6 +42,7 @@ export default function CommentEditor({ comment, onClose }) {
       </Banner>
       <Composer
         draftKey={draftKey}
+        targetName={targetName}
         initialContent={initialContent}
         placeholder={t('messages.comment.placeholder')}
         onSend={saveComment}

@@ -62,6 +62,7 @@ export default function TicketThread({
         <CommentEditor
           key={editedComment.id}
           comment={editedComment}
+          targetName={targetName}
           onClose={() => setEditedComment(null)}
         />
       )}

@@ -23,7 +23,7 @@ export default function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { signIn, signUp, deleteAccountWithoutPanel } = useSessionActions();
   const noPanelSheet = useOverlay();
-  const [noPanelMessage, setNoPanelMessage] = useState('');
+  const [noPanelProps, setNoPanelProps] = useState({ email: '', message: '' });
   const expiredEmail = useSelector(selectExpiredEmail);
   const form = useForm({ defaultValues: { email: route.params?.email ?? expiredEmail ?? '', password: '' } });
   const signInRequest = useFormSubmit(form, sendCredentials, {
@@ -37,7 +37,7 @@ export default function SignInScreen({ navigation, route }) {
       await signIn(credentials);
     } catch (error) {
       if (error.code !== 'no_panel') throw error;
-      setNoPanelMessage(getErrorText(error));
+      setNoPanelProps({ email: credentials.email, message: getErrorText(error) });
       noPanelSheet.showOverlay();
     }
   }
@@ -81,7 +81,7 @@ export default function SignInScreen({ navigation, route }) {
         />
       </View>
       <NoPanelSheet
-        message={noPanelMessage}
+        {...noPanelProps}
         onSignUp={panelRequest.submitForm}
         onDelete={() => deleteAccountWithoutPanel(form.getValues())}
         {...noPanelSheet.props}

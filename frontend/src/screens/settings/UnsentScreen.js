@@ -14,9 +14,10 @@ const ROUTE_BUILDERS = {
   ticket: (projectId) => ['TicketEditor', { projectId }],
 };
 
+/** Is also a signed-out route, for an account without a panel. */
 export default function UnsentScreen({ navigation }) {
   const { t } = useTranslation();
-  const { panelId } = useMembership();
+  const panelId = useMembership()?.panelId;
   const items = useSelector(selectUnsentItems);
 
   function openItem({ type, targetId }) {

@@ -3,7 +3,7 @@
 // `type` is `comment`, `commentEdit`, `chat` or `ticket`, and `status` is `pending`, `failed` or `draft`.
 import { createSelector } from '@reduxjs/toolkit';
 import { compact, pick } from 'es-toolkit';
-import { selectUserId } from '../auth/session.slice';
+import { selectExpiredUserId, selectUserId } from '../auth/session.slice';
 import { isDiscarded } from './offlineQueue.slice';
 
 function buildMessageItem({ id, threadType, panelId, threadId, deliveryStatus, ...message }) {
@@ -27,9 +27,14 @@ function buildDraftItem([entryKey, { targetName, content, title, description }])
   };
 }
 
+/** A user who lost their last panel cannot sign in, but still owns their unsent items. */
+export function selectUnsentOwnerId(state) {
+  return selectUserId(state) ?? selectExpiredUserId(state);
+}
+
 /** Selects the user's unsent items in all panels, including those whose target or panel is gone. */
 export const selectUnsentItems = createSelector(
-  [(state) => state.offlineQueue.messages, (state) => state.drafts.byUserId, selectUserId],
+  [(state) => state.offlineQueue.messages, (state) => state.drafts.byUserId, selectUnsentOwnerId],
   (messages, draftsByUserId, userId) => {
     const ownMessages = messages.filter((message) => message.authorId === userId && !isDiscarded(message));
     const draftItems = Object.entries(draftsByUserId[userId] ?? {}).map(buildDraftItem);
