@@ -5,7 +5,6 @@ import { createTestGoal } from './helpers/goals.js';
 import { buildInterval, createProjectMeeting, shiftInstant, updateTestMeeting } from './helpers/meetings.js';
 import { createPanelWithTicket, createTestPanel } from './helpers/members.js';
 import {
-  createTestComment,
   createTestTicket,
   readBody,
   updateTestTicket,

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { isUnconfirmedError } from '../api/apiError';
 import { getFieldErrorText } from '../utils/forms';
 import { triggerHaptic } from '../utils/haptics';

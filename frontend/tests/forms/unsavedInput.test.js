@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { api } from '../../src/api/baseApi';
 import { navigationRef } from '../../src/utils/navigationRef';
-import { emitSocketEvent, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
+import { dispatchAndSettle, emitSocketEvent, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { createDeferredReply, mockApi } from '../helpers/mockApi';
 import { getCurrentRoute } from '../helpers/renderScreen';
@@ -38,6 +39,15 @@ test.each(['tickets', 'comments'])(
     expect(screen.queryByRole('button', { name: /^(Save|Copy)$/ })).toBeNull();
   },
 );
+
+test("keeps an editor's text while its record is loaded again after a cache reset", async () => {
+  const { store } = await openEditor('goals');
+  await enterText('Description', 'Mine');
+
+  await dispatchAndSettle(store, api.util.resetApiState());
+
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Mine');
+});
 
 test("saves a project's edits when it is archived from its editor", async () => {
   const { storedRecord } = await openEditor('projects');

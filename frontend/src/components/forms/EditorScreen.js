@@ -16,7 +16,13 @@ export const UnsavedTextContext = createContext(null);
  */
 export default function EditorScreen({ query, findRecord = identity, title, notFoundTitle, children }) {
   const [unsavedText, setUnsavedText] = useState('');
-  const record = query.error?.status !== 404 && query.currentData && findRecord(query.currentData);
+  const [record, setRecord] = useState(null);
+  const isNotFound = query.error?.status === 404;
+  // A change of access empties the cache. The form keeps its record, and so its input, during the refetch.
+  if (isNotFound || query.currentData !== undefined) {
+    const currentRecord = isNotFound ? null : findRecord(query.currentData);
+    if (currentRecord !== record) setRecord(currentRecord);
+  }
 
   if (record) return <UnsavedTextContext value={setUnsavedText}>{children(record)}</UnsavedTextContext>;
 
