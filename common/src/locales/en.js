@@ -36,7 +36,7 @@ export default {
     staff_limit_reached:
       'Your plan allows {{limit}} team members, open invites included. Remove a member or revoke an invite to make room. The Pro plan has no such limit.',
     storage_limit_reached:
-      'This panel has used its {{limit}} GB for files. Deleting old releases or projects makes room. The Pro plan allows 100 GB.',
+      'This panel has used its {{limit}} GB for files. Deleting old releases or projects makes room. The Pro plan has more space.',
     meeting_limit_reached:
       'One person can have at most {{limit}} meetings, counting upcoming ones and the last 30 days. Cancel some, or choose fewer repeats.',
     storage_limit_reached_non_admin:

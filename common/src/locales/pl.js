@@ -36,7 +36,7 @@ export default {
     staff_limit_reached:
       'Limit osób w zespole w Twoim planie to {{limit}}, wliczając zaproszone. Usuń kogoś lub cofnij zaproszenie, aby zwolnić miejsce. Plan Pro nie ma tego limitu.',
     storage_limit_reached:
-      'W tym panelu skończyło się miejsce na pliki ({{limit}} GB). Aby je zwolnić, trzeba usunąć stare wydania lub projekty. Plan Pro daje 100 GB.',
+      'W tym panelu skończyło się miejsce na pliki ({{limit}} GB). Aby je zwolnić, trzeba usunąć stare wydania lub projekty. Plan Pro daje więcej miejsca.',
     meeting_limit_reached:
       'Limit spotkań jednej osoby to {{limit}}, wliczając nadchodzące i te z ostatnich 30 dni. Odwołaj część z nich lub zmniejsz liczbę powtórzeń.',
     storage_limit_reached_non_admin:
