@@ -2,7 +2,6 @@ import { closeDatabase, db, migrateDatabase } from '@kwitek/backend/src/config/d
 import { DatabaseClient } from '@kwitek/backend/src/config/databaseClient.js';
 import { runCommand } from '@kwitek/backend/src/utils/command.js';
 import { runMaintenanceQuery } from '@kwitek/backend/tests/helpers/testDatabase.js';
-import pg from 'pg';
 
 import { seedDatabase } from '../seed/seedDatabase.js';
 import { startDevServer } from '../server/devServer.js';
