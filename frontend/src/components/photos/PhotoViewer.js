@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery } from 'react-native-zoom-toolkit';
@@ -18,6 +19,7 @@ const DISMISS_DISTANCE = 120;
 export default function PhotoViewer({ urls, index, onIndexChange, onClose }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const [failedUrls, setFailedUrls] = useState([]);
   const [retryCount, setRetryCount] = useState(0);
 
@@ -33,7 +35,8 @@ export default function PhotoViewer({ urls, index, onIndexChange, onClose }) {
 
   function handleVerticalPull({ translateY, released }) {
     'worklet';
-    if (released && Math.abs(translateY) > DISMISS_DISTANCE) scheduleOnRN(onClose);
+    // The gallery reports `released` only during its return animation, which reduced motion skips.
+    if ((released || isMotionReduced) && Math.abs(translateY) > DISMISS_DISTANCE) scheduleOnRN(onClose);
   }
 
   return (
