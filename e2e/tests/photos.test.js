@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 
 import { clickButton } from '../helpers/controls.js';
-import { createTestPanel } from '../helpers/index.js';
+import { createTestPanel, renderImage } from '../helpers/index.js';
 import { openProject } from '../helpers/tickets.js';
 
 /** A portrait photo as a camera stores it: 4000 x 3000, with EXIF orientation 6 (rotate 90° clockwise). */
@@ -48,4 +48,14 @@ test('offers only the gallery when camera permission is denied', async () => {
 
   await page.getByText('Choose from gallery').waitFor();
   assert.equal(await page.getByText('Take a photo').count(), 0);
+});
+
+test('opens an attached photo on a tap at its centre', async () => {
+  const { page, pickFiles } = await openPhotoSources('granted');
+  await pickFiles(page.getByText('Choose from gallery'), [await renderImage('brokenCheckout')]);
+
+  // Playwright taps the centre, and fails if another control covers that point.
+  await page.getByRole('button', { name: 'Open photo 1 of 1' }).tap();
+
+  await page.getByRole('dialog', { name: 'Photo' }).waitFor();
 });
