@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { calendarChosen } from '../../src/store/sync/meetingSync.slice';
 import { advanceTime, dispatchAndSettle } from '../helpers/deviceEvents';
 import { pressButton } from '../helpers/interactions';
-import { listRequests, mockApi } from '../helpers/mockApi';
+import { listRequests } from '../helpers/mockApi';
 import { renderApp } from '../helpers/renderApp';
 import { buildMeeting, createSyncServices, mockMeetings } from '../sync/syncFixtures';
 import { renderDetail, SYNCED_ATTENDANCE } from './meetingFixtures';
