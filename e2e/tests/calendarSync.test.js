@@ -100,7 +100,7 @@ test('applies a move that was made while the app was closed', async () => {
   await waitForEventIntervals(phone, [MOVED_INTERVAL]);
 });
 
-test("shows no banner for the server's reminder when the phone has scheduled its own", async () => {
+test("the server's reminder replaces a pending local one, and shows one banner", async () => {
   const panel = await createTestPanel();
   const phone = await openPhone(panel.client);
   await createMeeting(panel);
@@ -108,13 +108,14 @@ test("shows no banner for the server's reminder when the phone has scheduled its
 
   await sendDueReminders(new Date(`${NEXT_YEAR}-03-08T13:45:00Z`));
   await phone.waitForPush('15 minutes');
-  // Sentinel: banners are presented in order, so a reminder banner would precede this ticket's.
+  // Sentinel: banners are presented in order, so every reminder banner precedes this ticket's.
   await createTestTicket(panel.admin, panel.project);
   await phone.waitForBanner('#1');
 
-  const { presentedNotifications } = await phone.getDeviceState();
+  const { presentedNotifications, scheduledNotifications } = await phone.getDeviceState();
   assert.deepEqual(
     presentedNotifications.map(({ data }) => data.template),
-    ['meeting_invited', 'ticket_new'],
+    ['meeting_invited', 'meeting_reminder', 'ticket_new'],
   );
+  assert.deepEqual(scheduledNotifications, []);
 });

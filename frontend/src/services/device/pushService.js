@@ -33,6 +33,7 @@ async function ensureAndroidChannel() {
     // Expo Go can reject this call. Notifications then use the module's own channel of high importance.
     await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
       name: 'Kwitek',
+      // eslint-disable-next-line import/namespace -- the rule misses an export that follows a comment
       importance: Notifications.AndroidImportance.HIGH,
     }).catch(noop);
   }
