@@ -61,6 +61,10 @@ for (const [description, filters] of [
   ['an unfiltered list, when two projects hold all tickets,', {}],
   ['a search for a word that is common only in another panel', { search: 'invoice' }],
   ["a search for a word in all of the panel's tickets", { search: 'checkout' }],
+  ...['awaitingReply', 'awaitingClient', 'assignedToMe', 'overdue'].map((view) => [
+    `the view ${view}`,
+    { [view]: true, sort: 'urgency' },
+  ]),
 ]) {
   test(`${description} does not read the panel's history`, async () => {
     const rowCount = await explainTicketList(filters);

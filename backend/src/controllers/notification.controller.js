@@ -1,7 +1,12 @@
 import * as notificationService from '../services/notification.service.js';
+import * as unreadTargetService from '../services/unreadTarget.service.js';
 
 export async function listNotifications({ membership, input }, response) {
   response.json(await notificationService.listNotifications(membership, input));
+}
+
+export async function listUnreadTargets({ membership }, response) {
+  response.json(await unreadTargetService.listUnreadTargets(membership));
 }
 
 export async function updateNotification({ membership, input }, response) {

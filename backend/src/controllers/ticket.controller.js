@@ -6,6 +6,10 @@ export async function listTickets({ membership, input }, response) {
   response.json(await ticketListService.listTickets(membership, { ...filters, projectIds }));
 }
 
+export async function getTicketCounts({ membership }, response) {
+  response.json(await ticketListService.countQueueTickets(membership));
+}
+
 export async function getTicket({ membership, input }, response) {
   response.json(await ticketService.getVisibleTicket(membership, input.ticketId));
 }

@@ -28,24 +28,34 @@ export function getDatabaseTime() {
   return db.raw('clock_timestamp()');
 }
 
-/** Runs `query` for one page, ordered by the instant in `sortField` and by id. `query` must select both. */
-export async function fetchPage(query, { limit = DEFAULT_PAGE_SIZE, cursor }, options) {
-  const { table, sortField = 'createdAt', direction = 'desc', isPrepared = false } = options;
-  const sortColumns = [`${table}.${sortField}`, `${table}.id`];
+/**
+ * Runs `query` for one page. `sortKeys` maps the fields of a cursor, in sort order, to their columns or raw
+ * expressions, and `getCursor` returns those fields for a row.
+ */
+export async function fetchSortedPage(query, { limit = DEFAULT_PAGE_SIZE, cursor }, options) {
+  const { sortKeys, getCursor, direction = 'desc', isPrepared = false } = options;
+  const sortColumns = Object.values(sortKeys);
 
   query.orderBy(sortColumns.map((column) => ({ column, order: direction })));
   query.limit(limit + 1, { skipBinding: true });
   if (cursor) {
     const operator = direction === 'desc' ? '<' : '>';
-    query.whereRaw(`(??, ??) ${operator} (?, ?)`, [...sortColumns, cursor.instant, cursor.id]);
+    const values = Object.keys(sortKeys).map((field) => cursor[field]);
+    const conditionSql = `(${sortColumns.map(() => '??')}) ${operator} (${values.map(() => '?')})`;
+    query.whereRaw(conditionSql, [...sortColumns, ...values]);
   }
 
   const rows = await (isPrepared ? prepareStatement(query) : query);
   const items = rows.slice(0, limit);
-  const lastItem = items.at(-1);
   const hasNextPage = rows.length > limit;
-  return {
-    items,
-    nextCursor: hasNextPage ? encodeCursor({ instant: lastItem[sortField], id: lastItem.id }) : null,
-  };
+  return { items, nextCursor: hasNextPage ? encodeCursor(getCursor(items.at(-1))) : null };
+}
+
+/** Runs `query` for one page, ordered by the instant in `sortField` and by id. `query` must select both. */
+export function fetchPage(query, page, { table, sortField = 'createdAt', ...options }) {
+  return fetchSortedPage(query, page, {
+    sortKeys: { instant: `${table}.${sortField}`, id: `${table}.id` },
+    getCursor: (row) => ({ instant: row[sortField], id: row.id }),
+    ...options,
+  });
 }

@@ -1,9 +1,10 @@
-import { OPEN_TICKET_STATUSES } from '@kwitek/common';
-import { intersection } from 'es-toolkit';
+import { intersection, mapValues } from 'es-toolkit';
 import { db } from '../config/database.js';
 import { buildSearchQuery } from '../domain/searchText.js';
 import { fetchPage } from './query.js';
 import { selectVisibleTickets } from './ticket.model.js';
+import { fetchQueuePage, QUEUE_VIEW_CONDITIONS } from './ticketQueue.model.js';
+import { whereVisibleTo } from './visibility.js';
 
 /**
  * The planner expects `is not null` to hold for nearly every row, as it does here. With `not in` or `<> all`, it
@@ -14,7 +15,8 @@ function whereProjectActive(query, panelId) {
   query.whereRaw('array_position(array ?, project_id) is not null', [activeIds]);
 }
 
-function applyFilters(query, { panelId }, filters) {
+function applyFilters(query, membership, filters) {
+  const { panelId } = membership;
   if (filters.projectIds) query.whereIn('projectId', filters.projectIds);
   else query.modify(whereProjectActive, panelId);
 
@@ -24,8 +26,9 @@ function applyFilters(query, { panelId }, filters) {
   if (filters.assigneeId !== undefined) query.where('assigneeId', filters.assigneeId);
   if (filters.authorId) query.where('authorId', filters.authorId);
   if (filters.requesterId) query.where('requesterId', filters.requesterId);
-  if (filters.awaitingReply) query.where('awaitingParty', 'staff');
-  if (filters.overdue) query.where('dueAt', '<', db.fn.now()).whereIn('status', OPEN_TICKET_STATUSES);
+  for (const [view, applyCondition] of Object.entries(QUEUE_VIEW_CONDITIONS)) {
+    if (filters[view]) query.modify(applyCondition, membership);
+  }
   if (filters.search)
     query.whereRaw('search_vector @@ ?::tsquery', [buildSearchQuery(panelId, filters.search)]);
 }
@@ -38,9 +41,21 @@ export function listVisibleTickets(connection, membership, { sort, limit, cursor
     membership,
     filters,
   );
+  if (sort === 'urgency') return fetchQueuePage(query, { limit, cursor });
   return fetchPage(
     query,
     { limit, cursor },
     { table: 'tickets', direction: sort === 'oldest' ? 'asc' : 'desc' },
   );
+}
+
+/** Returns the number of tickets in each view of the queue, from one statement. */
+export function countQueueTickets(connection, membership) {
+  const countQueries = mapValues(QUEUE_VIEW_CONDITIONS, (_applyCondition, view) =>
+    db('tickets')
+      .modify(whereVisibleTo, membership, 'tickets')
+      .modify(applyFilters, membership, { [view]: true })
+      .select(db.raw('count(*)::integer')),
+  );
+  return connection.first(countQueries);
 }

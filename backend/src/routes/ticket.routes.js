@@ -9,6 +9,7 @@ const router = Router();
 
 router.get('/tickets', parseInput(listTicketsRules), controller.listTickets);
 router.post('/tickets', parseInput(createTicketRules), controller.createTicket);
+router.get('/tickets/counts', controller.getTicketCounts);
 router.get('/tickets/:ticketId', parseInput(ticketIdRules), controller.getTicket);
 router.patch('/tickets/:ticketId', parseInput(updateTicketRules), controller.updateTicket);
 router.delete('/tickets/:ticketId', parseInput(ticketIdRules), controller.deleteTicket);

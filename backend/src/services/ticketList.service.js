@@ -12,3 +12,7 @@ export async function listTickets(membership, filters) {
   }
   return page;
 }
+
+export function countQueueTickets(membership) {
+  return ticketListModel.countQueueTickets(db, membership);
+}

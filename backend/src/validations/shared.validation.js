@@ -11,8 +11,8 @@ function isPageSize(value) {
 }
 
 function isCursor(value) {
-  const { instant, id } = decodeCursor(value);
-  return isInstant(instant) && isUuid(id);
+  const { instant, id, rank } = decodeCursor(value);
+  return isInstant(instant) && isUuid(id) && /^\d{1,4}$/.test(rank);
 }
 
 /** Returns `values` as `fieldRules` sanitize them, or false if one of them is malformed. */

@@ -35,8 +35,11 @@ export const listTicketsRules = [
   checkId(query('authorId').optional()),
   checkId(query('requesterId').optional()),
   checkQueryBoolean(query('awaitingReply').optional()),
+  checkQueryBoolean(query('awaitingClient').optional()),
+  checkQueryBoolean(query('assignedToMe').optional()),
+  checkQueryBoolean(query('unassigned').optional()),
   checkQueryBoolean(query('overdue').optional()),
   checkText(query('search').optional(), TEXT_RULES.search),
-  checkEnum(query('sort').optional(), ['newest', 'oldest']),
+  checkEnum(query('sort').optional(), ['newest', 'oldest', 'urgency']),
   ...pageRules,
 ];

@@ -115,6 +115,7 @@ export const ROUTE_TABLE = {
   'POST /tickets': describeProjectWrite(PROJECT_MEMBERS, ({ project }) =>
     addIdempotencyKey({ ...TICKET, projectId: project.id, requesterId: undefined }),
   ),
+  'GET /tickets/counts': { access: MEMBERS },
   'GET /tickets/:ticketId': { access: PROJECT_MEMBERS },
   'PATCH /tickets/:ticketId': describeProjectWrite(PROJECT_ADMIN, () => ({
     ...TICKET,
@@ -173,6 +174,7 @@ export const ROUTE_TABLE = {
   ),
 
   'GET /notifications': { access: MEMBERS, query: () => PAGE },
+  'GET /notifications/unread-targets': { access: MEMBERS },
   'POST /notifications/read-all': {
     access: MEMBERS,
     body: () => ({ targetId: null, projectId: null, template: null }),

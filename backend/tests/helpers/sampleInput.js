@@ -28,6 +28,9 @@ export const TICKET_VIEWS = {
   projectId: undefined,
   authorId: undefined,
   awaitingReply: false,
+  awaitingClient: false,
+  assignedToMe: false,
+  unassigned: false,
   overdue: false,
   search: '',
 };
