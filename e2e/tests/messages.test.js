@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { clickButton, fillFields } from '../helpers/controls.js';
-import { createTestPanel, createTestTicket, openPhone } from '../helpers/index.js';
+import { createTestPanel, createTestTicket, openPhone, waitUntil } from '../helpers/index.js';
 import { attachPhotos, openProject, openTicket, sendComment } from '../helpers/tickets.js';
 
 async function createPanelWithTicket() {
@@ -70,6 +70,30 @@ test('an offline comment shows as pending and is sent once on reconnect', async 
   await page.getByText('Pending').waitFor({ state: 'detached' });
   await page.getByText('Written on the plane').waitFor();
   assert.deepEqual(await listCommentTexts(admin, ticket), ['Written on the plane']);
+});
+
+test('a pending comment that the server has stored ends deleted for everyone', async () => {
+  const { admin, client, ticket } = await createPanelWithTicket();
+  const commentsPath = `/tickets/${ticket.id}/comments`;
+  const { page, setAirplaneMode } = await openTicket(client, ticket);
+  await page.getByText('No comments yet').waitFor();
+  await page.route(`**${commentsPath}`, (route) => route.abort());
+  const [request] = await Promise.all([
+    page.waitForRequest((candidate) => candidate.postData()?.includes('Wrong ticket')),
+    sendComment(page, 'Wrong ticket'),
+  ]);
+  await setAirplaneMode(true);
+  // The request reaches the server after the phone has lost its connection.
+  await client.post(commentsPath, request.postDataJSON());
+
+  await clickButton(page, 'Pending, Show actions');
+  await clickButton(page, 'Delete');
+  await page.getByText('If it has already arrived').waitFor();
+  await clickButton(page, 'Delete');
+  await setAirplaneMode(false);
+
+  await waitUntil(async () => (await listCommentTexts(admin, ticket)).length === 0);
+  await page.getByText('No comments yet').waitFor();
 });
 
 test('a comment written on Wi-Fi without internet is sent once the server is reachable', async () => {
