@@ -53,6 +53,11 @@ const ticketApi = api.injectEndpoints({
       transformResponse: getResponseItems,
       providesTags: getTicketTags,
     }),
+    listFieldChanges: build.query({
+      query: (ticketId) => ({ url: `/tickets/${ticketId}/field-changes` }),
+      transformResponse: getResponseItems,
+      providesTags: getTicketTags,
+    }),
     createTicket: build.mutation({
       query: (data) => ({ method: 'POST', url: '/tickets', data }),
       invalidatesTags: getChangedTags({ resource: 'ticket' }),
@@ -86,6 +91,7 @@ export const {
   useListTicketsInfiniteQuery,
   useGetTicketQuery,
   useListStatusChangesQuery,
+  useListFieldChangesQuery,
   useCreateTicketMutation,
   useUpdateTicketMutation,
   useDeleteTicketMutation,

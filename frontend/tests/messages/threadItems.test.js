@@ -10,14 +10,14 @@ describe('buildActivityItems', () => {
     buildComment({ id: 'comment-2', createdAt: getInstant(40) }),
     buildComment({ id: 'comment-1', createdAt: getInstant(20) }),
   ];
-  const statusChanges = [
+  const changes = [
     { id: 'change-2', at: getInstant(30) },
     { id: 'change-1', at: getInstant(10) },
   ];
 
   function listRecordIds(options) {
-    return buildActivityItems({ comments, statusChanges, hasOlderComments: false, ...options }).map(
-      ({ comment, statusChange }) => (comment ?? statusChange).id,
+    return buildActivityItems({ comments, changes, hasOlderComments: false, ...options }).map(
+      ({ comment, change }) => (comment ?? change).id,
     );
   }
 

@@ -16,7 +16,7 @@ function listEditableFields() {
 
 test.each([
   ['an admin', { role: 'admin' }, ['Status', 'Priority', 'Category', 'Assignee', 'Due date']],
-  ['the assigned team member', { role: 'team', ticket: { assignee: CURRENT_USER } }, ['Status']],
+  ['the assigned team member', { role: 'team', ticket: { assignee: CURRENT_USER } }, ['Status', 'Assignee']],
   ['another team member', { role: 'team', ticket: { assignee: TEAM_MEMBER } }, []],
   ['the client who wrote it', { role: 'client', ticket: { author: CURRENT_USER } }, []],
 ])('shows %s only the permitted controls', async (description, options, expectedFields) => {

@@ -42,9 +42,9 @@ export async function renderTicketDetail({ ticket, project, comments, statusChan
   return runtime;
 }
 
-export function renderNewTicket(options) {
+export function renderNewTicket({ project, ...options } = {}) {
   mockMembers();
-  mockApi.onGet(PROJECT_URL).reply(200, buildProject());
+  mockApi.onGet(PROJECT_URL).reply(200, buildProject(project));
   mockApi.onPost('/tickets').reply(201, buildTicket({ number: 7 }));
   return renderScreen(TicketEditorScreen, { params: { projectId: 'project-1' }, ...options });
 }

@@ -39,6 +39,11 @@ export default function Composer({
     onPreparingChange: photoUploads.setIsPreparing,
   });
 
+  function getPlaceholder() {
+    if (isInternal) return t('messages.internalNote.placeholder');
+    return content.isQuestion ? t('messages.comment.questionPlaceholder') : placeholder;
+  }
+
   function getSendButtonProps() {
     if (isEditing) return { icon: 'checkmark', label: t('common.save') };
     if (isInternal) return { icon: 'arrow-up', label: t('messages.internalNote.send') };
@@ -71,7 +76,7 @@ export default function Composer({
         />
         <ComposerInput
           value={content.text}
-          placeholder={isInternal ? t('messages.internalNote.placeholder') : placeholder}
+          placeholder={getPlaceholder()}
           autoFocus={isEditing}
           isInternal={isInternal}
           onChangeText={(text) => updateContent({ text })}

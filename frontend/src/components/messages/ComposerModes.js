@@ -8,10 +8,11 @@ import PillRadioGroup from '../ui/PillRadioGroup';
  * is selected for each `targetNoteId`, the note from which the thread was opened, and for each
  * `latestNoteKey`, the note that ends the thread, unless a draft exists. Only the user leaves note mode.
  */
-export default function ComposerModes({ composer, targetNoteId, latestNoteKey }) {
+export default function ComposerModes({ composer, clients, targetNoteId, latestNoteKey }) {
   const { t } = useTranslation();
   const { mode, hasDraft, selectMode } = composer;
-  const options = COMMENT_MODES.map(({ value, icon }) => ({
+  const isAvailable = ({ value, needsClient }) => !needsClient || clients?.length !== 0 || value === mode;
+  const options = COMMENT_MODES.filter(isAvailable).map(({ value, icon }) => ({
     value,
     icon,
     label: t(`messages.modes.${value}`),

@@ -2,7 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useListStatusChangesQuery } from '../../api/ticket.api';
+import { useListFieldChangesQuery, useListStatusChangesQuery } from '../../api/ticket.api';
 import { theme } from '../../constants/theme';
 import { useScrollToRow } from '../../hooks/messages/useScrollToRow';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -11,15 +11,15 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { buildActivityItems } from '../../utils/messages/threadItems';
 import OlderMessagesButton from '../messages/OlderMessagesButton';
 import SectionTitle from '../ui/SectionTitle';
+import ChangeRow from './ChangeRow';
 import CommentRow from './CommentRow';
 import CommentsPlaceholder from './CommentsPlaceholder';
-import StatusChangeRow from './StatusChangeRow';
 
 // The summary takes about half of the viewport.
 const INITIAL_ROW_COUNT = 5;
 
 /**
- * Scrolls `summary` together with the ticket's comments and status changes, oldest first.
+ * Scrolls `summary` together with the ticket's comments and changes, oldest first.
  * The comment with `targetCommentId` is highlighted and scrolled into view.
  */
 export default function ActivityList({
@@ -36,27 +36,28 @@ export default function ActivityList({
   const now = useCurrentTime();
   const { formatTime, formatDateTime } = useDateFormat();
   const { currentData: statusChanges, refetch: refetchStatusChanges } = useListStatusChangesQuery(ticketId);
+  const { currentData: fieldChanges, refetch: refetchFieldChanges } = useListFieldChangesQuery(ticketId);
   const refreshControl = useRefreshControl(() =>
-    Promise.all([onRefresh(), query.refetch(), refetchStatusChanges()]),
+    Promise.all([onRefresh(), query.refetch(), refetchStatusChanges(), refetchFieldChanges()]),
   );
 
   const items = useMemo(
     () =>
       buildActivityItems({
         comments: messages,
-        statusChanges: statusChanges ?? [],
+        changes: [...(fieldChanges ?? []), ...(statusChanges ?? [])],
         hasOlderComments: query.hasNextPage,
       }),
-    [messages, query.hasNextPage, statusChanges],
+    [messages, query.hasNextPage, fieldChanges, statusChanges],
   );
 
   const isTarget = ({ comment }) => comment !== undefined && comment.id === targetCommentId;
   const targetIndex = items.findIndex(isTarget);
   const retryScroll = useScrollToRow(listRef, { rowId: targetCommentId, rowIndex: targetIndex });
 
-  function renderItem({ item: { at, comment, statusChange }, index }) {
+  function renderItem({ item: { at, comment, change }, index }) {
     const time = isSameDay(at, now) ? formatTime(at) : formatDateTime(at, now);
-    if (statusChange) return <StatusChangeRow statusChange={statusChange} time={time} />;
+    if (change) return <ChangeRow change={change} time={time} />;
     return (
       <CommentRow comment={comment} time={time} isHighlighted={index === targetIndex} actions={actions} />
     );

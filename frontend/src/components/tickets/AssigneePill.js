@@ -1,4 +1,6 @@
+import { canTriageTickets } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
+import { useMembership } from '../../hooks/useMembership';
 import { useOverlay } from '../../hooks/useOverlay';
 import { usePersonName } from '../../hooks/usePersonName';
 import Avatar from '../ui/Avatar';
@@ -9,6 +11,8 @@ export default function AssigneePill({ ticket: { assignee, assigneeId }, isEdita
   const { t } = useTranslation();
   const getPersonName = usePersonName();
   const sheet = useOverlay();
+  const canTriage = canTriageTickets(useMembership());
+  const unassignOption = { value: null, label: t('tickets.detail.giveBack'), icon: 'arrow-undo-outline' };
 
   if (!assignee && !isEditable) return null;
 
@@ -20,7 +24,14 @@ export default function AssigneePill({ ticket: { assignee, assigneeId }, isEdita
     <>
       <TicketFieldPill field="assignee" isEditable={isEditable} onEdit={sheet.showOverlay} {...appearance} />
       {/* Mounting the sheet requests the members. */}
-      {sheet.props.isVisible && <AssigneeSheet value={assigneeId} onChange={onChange} {...sheet.props} />}
+      {sheet.props.isVisible && (
+        <AssigneeSheet
+          extraOptions={canTriage ? undefined : [unassignOption]}
+          value={assigneeId}
+          onChange={onChange}
+          {...sheet.props}
+        />
+      )}
     </>
   );
 }

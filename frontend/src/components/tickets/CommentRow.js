@@ -34,6 +34,9 @@ function CommentRow({ comment, time, isHighlighted, actions }) {
             {getPersonName(comment.author)}
           </AppText>
           <MessageStatus message={comment} time={time} onPress={openMenu} />
+          {comment.isQuestion && (
+            <Chip label={t('messages.modes.question')} icon="help-circle-outline" color="violet" />
+          )}
           {comment.isInternal && (
             <Chip label={t('messages.internalNote.title')} icon="lock-closed" color="warning" />
           )}

@@ -1,4 +1,4 @@
-import { canTriageTickets, isStaff } from '@kwitek/common';
+import { canSetRequester, canTriageTickets, isStaff } from '@kwitek/common';
 import { isEqual, omit } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -13,6 +13,7 @@ import { useRecordForm } from '../forms/useRecordForm';
 import PhotoField from '../photos/PhotoField';
 import IconText from '../ui/IconText';
 import TitleDescriptionFields from '../ui/TitleDescriptionFields';
+import RequesterField from './RequesterField';
 import TicketEnumField from './TicketEnumField';
 import TicketFormScreen from './TicketFormScreen';
 import TicketTriageFields from './TicketTriageFields';
@@ -25,6 +26,7 @@ const EMPTY_VALUES = {
   priority: 'normal',
   photoUrls: [],
   pendingFiles: [],
+  requesterId: null,
   assigneeId: null,
   dueAt: null,
 };
@@ -37,6 +39,14 @@ function hasInput(values) {
 function parseDraft({ idempotencyKey, attempts, ...values } = EMPTY_VALUES) {
   if (!idempotencyKey) return { values };
   return { values, saveState: { idempotencyKey, attempts: attempts ?? [omit(values, ['pendingFiles'])] } };
+}
+
+/** A draft can hold these fields although its author's role has since changed. */
+function omitForbiddenFields(fields, membership) {
+  return omit(fields, [
+    ...(canTriageTickets(membership) ? [] : ['assigneeId', 'dueAt']),
+    ...(canSetRequester(membership) ? [] : ['requesterId']),
+  ]);
 }
 
 export default function NewTicketForm({ projectId }) {
@@ -70,11 +80,9 @@ export default function NewTicketForm({ projectId }) {
 
   const { submitForm, isSubmitting, isUnconfirmed, overlays } = useRecordForm(form, {
     isNew: true,
-    // A draft can have an assignee although its author is no longer an admin.
-    createRecord: (body) =>
-      createTicket({ ...omit(body, canTriage ? [] : ['assigneeId', 'dueAt']), projectId }).unwrap(),
+    createRecord: (body) => createTicket({ ...omitForbiddenFields(body, membership), projectId }).unwrap(),
     updateRecord: (body, { id }) => updateTicket({ ticketId: id, ...body }).unwrap(),
-    immutableNames: canTriage ? [] : TRIAGE_FIELD_NAMES,
+    immutableNames: ['requesterId', ...(canTriage ? [] : TRIAGE_FIELD_NAMES)],
     restoredState: restoredDraft.saveState,
     onStateChange: storeSaveState,
     guardProps: { hasChanges, canKeepDraft: true, onDiscard: clearDraft },
@@ -104,6 +112,9 @@ export default function NewTicketForm({ projectId }) {
       <TicketEnumField control={form.control} name="category" />
       <TicketEnumField control={form.control} name="priority" />
       <PhotoField form={form} pickerKey={draftKey} />
+      {canSetRequester(membership) && project && (
+        <RequesterField control={form.control} clients={project.clients} />
+      )}
       {canTriage && <TicketTriageFields control={form.control} />}
       {overlays}
     </TicketFormScreen>

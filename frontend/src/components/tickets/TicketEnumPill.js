@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../../hooks/useOverlay';
-import { describeTicketValue, listTicketOptions } from '../../utils/tickets/ticketOptions';
+import { describeTicketValue, listExplainedOptions } from '../../utils/tickets/ticketOptions';
 import OptionSheet from '../ui/OptionSheet';
 import TicketFieldPill from './TicketFieldPill';
 
@@ -19,7 +19,7 @@ export default function TicketEnumPill({ ticket, field, isEditable, onChange }) 
       />
       <OptionSheet
         title={t(`tickets.fields.${field}`)}
-        options={listTicketOptions(t, field)}
+        options={listExplainedOptions(t, field)}
         value={ticket[field]}
         onChange={(value) => onChange({ [field]: value })}
         {...sheet.props}

@@ -11,6 +11,7 @@ export default function TicketFieldPill({ field, label, color = 'text', isEditab
       aria-label={`${fieldName}: ${label}`}
       label={label}
       color={color}
+      isPlain={!isEditable}
       hasChevron={isEditable}
       onPress={isEditable ? onEdit : undefined}
       {...pillProps}

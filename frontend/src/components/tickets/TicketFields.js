@@ -1,30 +1,44 @@
-import { canChangeStatus, canTriageTickets } from '@kwitek/common';
+import {
+  canChangeAssignee,
+  canChangeStatus,
+  canTakeTicket,
+  canTriageTickets,
+  OPEN_TICKET_STATUSES,
+} from '@kwitek/common';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useUpdateTicketMutation } from '../../api/ticket.api';
 import { theme } from '../../constants/theme';
+import { useTicketChanges } from '../../hooks/tickets/useTicketChanges';
 import { useMembership } from '../../hooks/useMembership';
-import { runAction } from '../../utils/runAction';
+import Pill from '../ui/Pill';
 import AssigneePill from './AssigneePill';
 import DueDatePill from './DueDatePill';
 import TicketEnumPill from './TicketEnumPill';
 
 /** Shows a ticket's five fields as pills, and saves a change of one at once. */
 export default function TicketFields({ ticket, isReadOnly }) {
+  const { t } = useTranslation();
   const membership = useMembership();
-  const [updateTicket] = useUpdateTicketMutation();
+  const { saveChanges, takeTicket } = useTicketChanges(ticket.id);
   const isStatusEditable = !isReadOnly && canChangeStatus(membership, ticket);
   const canTriage = !isReadOnly && canTriageTickets(membership);
-
-  function saveChanges(changes) {
-    runAction(() => updateTicket({ ticketId: ticket.id, ...changes }).unwrap());
-  }
+  const isAssigneeEditable = !isReadOnly && canChangeAssignee(membership, ticket);
+  const needsWork = OPEN_TICKET_STATUSES.includes(ticket.status) || ticket.awaitingParty === 'staff';
 
   return (
     <View style={styles.pills}>
       <TicketEnumPill ticket={ticket} field="status" isEditable={isStatusEditable} onChange={saveChanges} />
       <TicketEnumPill ticket={ticket} field="priority" isEditable={canTriage} onChange={saveChanges} />
       <TicketEnumPill ticket={ticket} field="category" isEditable={canTriage} onChange={saveChanges} />
-      <AssigneePill ticket={ticket} isEditable={canTriage} onChange={saveChanges} />
+      <AssigneePill ticket={ticket} isEditable={isAssigneeEditable} onChange={saveChanges} />
+      {!isReadOnly && needsWork && canTakeTicket(membership, ticket) && (
+        <Pill
+          label={t('tickets.detail.take')}
+          icon="hand-right-outline"
+          color="accent"
+          onPress={takeTicket}
+        />
+      )}
       <DueDatePill ticket={ticket} isEditable={canTriage} onChange={saveChanges} />
     </View>
   );
@@ -34,6 +48,7 @@ const styles = StyleSheet.create({
   pills: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     columnGap: theme.spacing.sm,
     marginVertical: -theme.spacing.xs,
   },

@@ -1,15 +1,21 @@
+import { isStaff } from '@kwitek/common';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useMembership } from '../../hooks/useMembership';
 import { usePersonName } from '../../hooks/usePersonName';
 import LinkedText from '../messages/LinkedText';
 import PhotoThumbnails from '../photos/PhotoThumbnails';
 import AppText from '../ui/AppText';
+import AwaitingLine from './AwaitingLine';
 import TicketFields from './TicketFields';
 import TicketMeetings from './TicketMeetings';
 
 function TicketSummary({ ticket, isReadOnly }) {
+  const { t } = useTranslation();
+  const membership = useMembership();
   const getPersonName = usePersonName();
   const { formatDateTime } = useDateFormat();
 
@@ -27,11 +33,27 @@ function TicketSummary({ ticket, isReadOnly }) {
             · {formatDateTime(ticket.createdAt)}
           </AppText>
         </View>
+        {ticket.requester && ticket.requesterId !== ticket.authorId && (
+          <AppText variant="secondary" color="textMuted">
+            {t('tickets.detail.requestedBy', { name: getPersonName(ticket.requester) })}
+          </AppText>
+        )}
       </View>
       <TicketFields ticket={ticket} isReadOnly={isReadOnly} />
+      {!isStaff(membership) && (
+        <AppText variant="secondary" color="textMuted" style={styles.footnote}>
+          {t(`tickets.statusExplanations.${ticket.status}`)}
+        </AppText>
+      )}
       {Boolean(ticket.description) && <LinkedText text={ticket.description} />}
+      {Boolean(ticket.descriptionEditedAt) && (
+        <AppText variant="caption" color="textMuted" style={styles.footnote}>
+          {t('tickets.detail.descriptionEdited')} · {formatDateTime(ticket.descriptionEditedAt)}
+        </AppText>
+      )}
       {ticket.photoUrls.length > 0 && <PhotoThumbnails urls={ticket.photoUrls} />}
       <TicketMeetings ticketId={ticket.id} />
+      {Boolean(ticket.awaitingParty) && !isReadOnly && <AwaitingLine ticket={ticket} />}
     </View>
   );
 }
@@ -47,6 +69,7 @@ const styles = StyleSheet.create({
   },
   titles: { gap: theme.spacing.xs },
   byline: { flexDirection: 'row', gap: theme.spacing.xs },
+  footnote: { marginTop: -theme.spacing.md },
   authorName: { flexShrink: 1 },
   creationTime: { maxWidth: '75%' },
 });

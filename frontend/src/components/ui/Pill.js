@@ -4,7 +4,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** A filter or a field value. Without `onPress` it is static text. */
+/** A filter or a field value. Without `onPress` it is static text. `isPlain` removes the background. */
 export default function Pill({
   label,
   icon,
@@ -12,6 +12,7 @@ export default function Pill({
   color = 'textMuted',
   isSelected = false,
   isRaised = false,
+  isPlain = false,
   hasChevron = false,
   onPress,
   ...containerProps
@@ -24,6 +25,7 @@ export default function Pill({
         hasChevron && styles.withChevron,
         isRaised && styles.raised,
         isSelected && styles.selected,
+        isPlain && styles.plain,
       ]}
     >
       {leading}
@@ -37,7 +39,7 @@ export default function Pill({
 
   if (!onPress) {
     return (
-      <View accessible style={styles.touchTarget} {...containerProps}>
+      <View accessible style={isPlain ? styles.label : styles.touchTarget} {...containerProps}>
         {content}
       </View>
     );
@@ -66,5 +68,6 @@ const styles = StyleSheet.create({
   withChevron: { paddingRight: 10 },
   raised: { backgroundColor: theme.colors.surfaceRaised },
   selected: { backgroundColor: theme.colors.text },
+  plain: { minHeight: 32, paddingLeft: 0, paddingRight: theme.spacing.sm, backgroundColor: 'transparent' },
   label: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { isEqual, without } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
-import { getCommentMode, getModeFlags } from '../../utils/messages/commentModes';
+import { getCommentMode, getModeAfterSend, getModeFlags } from '../../utils/messages/commentModes';
 import { runAction } from '../../utils/runAction';
 import { useDraft } from '../useDraft';
 import { useUploads } from '../useUploads';
@@ -71,7 +71,10 @@ export function useComposer({ draftKey, targetName, initialContent = EMPTY_CONTE
 
   async function sendContent() {
     setIsSending(true);
-    if (await runAction(() => onSend({ ...content, text }))) clearDraft();
+    if (await runAction(() => onSend({ ...content, text }))) {
+      clearDraft();
+      setLastMode(getModeAfterSend);
+    }
     setIsSending(false);
   }
 

@@ -28,6 +28,7 @@ export default {
     projectId: 'Project',
     recurrence: 'Repeat',
     reminderMinutes: 'Reminder',
+    requesterId: 'Requested by',
     role: 'Role',
     startAt: 'Date and time',
     text: 'Text',

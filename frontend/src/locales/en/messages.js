@@ -16,11 +16,12 @@ export default {
   comment: {
     title: 'Comment',
     placeholder: 'Write a comment',
+    questionPlaceholder: 'Ask the client',
     editing: 'Editing',
     deleteTitle: 'Delete this comment?',
     empty: 'No comments yet',
   },
-  modes: { reply: 'Reply', note: 'Internal note' },
+  modes: { reply: 'Reply', question: 'Question', note: 'Internal note' },
   audience: {
     client: 'The client will see this',
     clients: 'Clients will see this',

@@ -25,6 +25,7 @@ export default {
     deleteWarning: 'This phone has the only copy.',
   },
   errors: {
+    ticket_taken: 'Someone else has already taken this ticket',
     offline: "You're offline",
     timeout: 'The server took too long to answer. Try again.',
     unreachable: "Can't reach the server. Check your connection and try again.",

@@ -28,6 +28,7 @@ export default {
     projectId: 'Projekt',
     recurrence: 'Powtarzanie',
     reminderMinutes: 'Przypomnienie',
+    requesterId: 'Na prośbę klienta',
     role: 'Rola',
     startAt: 'Data i godzina',
     text: 'Treść',

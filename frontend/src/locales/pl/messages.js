@@ -18,11 +18,12 @@ export default {
   comment: {
     title: 'Komentarz',
     placeholder: 'Komentarz',
+    questionPlaceholder: 'Zapytaj klienta',
     editing: 'Edycja',
     deleteTitle: 'Usunąć ten komentarz?',
     empty: 'Nie ma jeszcze komentarzy',
   },
-  modes: { reply: 'Odpowiedź', note: 'Notatka wewnętrzna' },
+  modes: { reply: 'Odpowiedź', question: 'Pytanie', note: 'Notatka wewnętrzna' },
   audience: {
     client: 'Zobaczy to klient',
     clients: 'Zobaczą to klienci',

@@ -25,6 +25,7 @@ export default {
     deleteWarning: 'Jedyna kopia jest na tym telefonie.',
   },
   errors: {
+    ticket_taken: 'Ktoś inny już się zajmuje tym zgłoszeniem',
     offline: 'Jesteś offline',
     timeout: 'Serwer nie odpowiedział na czas. Spróbuj ponownie.',
     unreachable: 'Brak połączenia z serwerem. Sprawdź internet i spróbuj ponownie.',

@@ -28,6 +28,7 @@ export default {
     projectId: 'Проект',
     recurrence: 'Повтор',
     reminderMinutes: 'Напоминание',
+    requesterId: 'По просьбе клиента',
     role: 'Роль',
     startAt: 'Дата и время',
     text: 'Текст',

@@ -18,11 +18,12 @@ export default {
   comment: {
     title: 'Комментарий',
     placeholder: 'Комментарий',
+    questionPlaceholder: 'Вопрос клиенту',
     editing: 'Редактирование',
     deleteTitle: 'Удалить комментарий?',
     empty: 'Комментариев пока нет',
   },
-  modes: { reply: 'Ответ', note: 'Внутренняя заметка' },
+  modes: { reply: 'Ответ', question: 'Вопрос', note: 'Внутренняя заметка' },
   audience: {
     client: 'Увидит клиент',
     clients: 'Увидят клиенты',

@@ -10,10 +10,10 @@ export function getMessageKey({ authorId, idempotencyKey, id }) {
 }
 
 /**
- * Merges a ticket's `comments` and `statusChanges`, both newest first, into one list, oldest first.
+ * Merges a ticket's `comments` and `changes` of status and other fields, both newest first, into one list, oldest first.
  * Unsent comments come last, because their `createdAt` is from the phone's clock.
  */
-export function buildActivityItems({ comments, statusChanges, hasOlderComments }) {
+export function buildActivityItems({ comments, changes, hasOlderComments }) {
   const commentItems = comments.map((comment) => ({
     key: getMessageKey(comment),
     at: comment.createdAt,
@@ -23,12 +23,12 @@ export function buildActivityItems({ comments, statusChanges, hasOlderComments }
     commentItems.reverse(),
     ({ comment }) => comment.deliveryStatus,
   );
-  const statusItems = statusChanges
+  const changeItems = changes
     .filter(({ at }) => !hasOlderComments || at >= storedItems[0]?.at)
-    .map((statusChange) => ({ key: statusChange.id, at: statusChange.at, statusChange }))
+    .map((change) => ({ key: change.id, at: change.at, change }))
     .reverse();
 
-  return [...sortBy([...statusItems, ...storedItems], ['at']), ...unsentItems];
+  return [...sortBy([...changeItems, ...storedItems], ['at']), ...unsentItems];
 }
 
 function isSameGroup(olderMessage, newerMessage) {

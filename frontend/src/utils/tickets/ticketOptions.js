@@ -15,3 +15,14 @@ export function describeTicketValue(t, field, value) {
 export function listTicketOptions(t, field) {
   return ENUM_FIELDS[field].values.map((value) => ({ value, ...describeTicketValue(t, field, value) }));
 }
+
+/** Like `listTicketOptions`, but a status also has the line that explains it. */
+export function listExplainedOptions(t, field) {
+  const options = listTicketOptions(t, field);
+  if (field !== 'status') return options;
+
+  return options.map((option) => {
+    const description = t(`tickets.statusExplanations.${option.value}`);
+    return { ...option, description, 'aria-label': option.label, accessibilityHint: description };
+  });
+}

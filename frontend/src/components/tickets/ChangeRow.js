@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
+import { useDateFormat } from '../../hooks/useDateFormat';
 import { usePersonName } from '../../hooks/usePersonName';
 import { memoizeRow } from '../../utils/memoizeRow';
 import { describeTicketValue } from '../../utils/tickets/ticketOptions';
@@ -9,15 +10,27 @@ import Avatar from '../ui/Avatar';
 import Chip from '../ui/Chip';
 import Icon from '../ui/Icon';
 
-function StatusChangeRow({ statusChange: { by, from, to }, time }) {
+/** Shows a field change, or a status change, which has no `field`. */
+function ChangeRow({ change: { field = 'status', by, from, to, fromUser, toUser }, time }) {
   const { t } = useTranslation();
   const getPersonName = usePersonName();
+  const { formatDate, formatTime } = useDateFormat();
+
+  function describeValue(value, user) {
+    if (field === 'assigneeId') {
+      return { icon: 'person-outline', label: user ? getPersonName(user) : t('tickets.unassigned') };
+    }
+    if (field === 'dueAt') {
+      const label = value ? `${formatDate(value)}, ${formatTime(value)}` : t('tickets.dueDate.none');
+      return { icon: 'calendar-outline', label };
+    }
+    return describeTicketValue(t, field, value);
+  }
+
   const name = getPersonName(by);
-  const description = t('tickets.detail.statusChange', {
-    name,
-    from: t(`ticketStatus.${from}`),
-    to: t(`ticketStatus.${to}`),
-  });
+  const fromChip = describeValue(from, fromUser);
+  const toChip = describeValue(to, toUser);
+  const description = t(`tickets.changes.${field}`, { name, from: fromChip.label, to: toChip.label });
 
   return (
     <View accessible aria-label={`${description}, ${time}`} style={styles.row}>
@@ -32,16 +45,16 @@ function StatusChangeRow({ statusChange: { by, from, to }, time }) {
           </AppText>
         </View>
         <View style={styles.line}>
-          <Chip {...describeTicketValue(t, 'status', from)} />
+          <Chip {...fromChip} />
           <Icon name="arrow-forward" size={14} />
-          <Chip {...describeTicketValue(t, 'status', to)} />
+          <Chip color="text" {...toChip} />
         </View>
       </View>
     </View>
   );
 }
 
-export default memoizeRow(StatusChangeRow);
+export default memoizeRow(ChangeRow);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: theme.spacing.md, paddingVertical: theme.spacing.sm },

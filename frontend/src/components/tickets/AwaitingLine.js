@@ -1,0 +1,58 @@
+import { canDismissWait, isStaff } from '@kwitek/common';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { theme } from '../../constants/theme';
+import { useTicketChanges } from '../../hooks/tickets/useTicketChanges';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { useMembership } from '../../hooks/useMembership';
+import IconText from '../ui/IconText';
+import Pill from '../ui/Pill';
+
+/** Says who must act on a ticket that has an `awaitingParty`, and since when. */
+export default function AwaitingLine({ ticket: { id, awaitingParty, awaitingSince } }) {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  const { formatDate, formatTime } = useDateFormat();
+  const membership = useMembership();
+  const { saveChanges } = useTicketChanges(id);
+  const ownParty = isStaff(membership) ? 'staff' : 'client';
+  const isOwnTurn = awaitingParty === ownParty;
+
+  function formatSince() {
+    const dayCount = differenceInCalendarDays(now, awaitingSince);
+    if (dayCount === 1) return t('tickets.awaiting.sinceYesterday');
+    return t('tickets.awaiting.since', {
+      time: dayCount > 1 ? formatDate(awaitingSince) : formatTime(awaitingSince),
+    });
+  }
+
+  return (
+    <View style={styles.line}>
+      <IconText
+        icon={isOwnTurn ? 'chatbubble-ellipses-outline' : 'hourglass-outline'}
+        color={isOwnTurn ? 'accent' : 'textMuted'}
+      >
+        {t(`tickets.awaiting.${isOwnTurn ? 'own' : 'other'}.${awaitingParty}`, { since: formatSince() })}
+      </IconText>
+      {canDismissWait(membership) && (
+        <Pill
+          label={t('tickets.awaiting.dismiss')}
+          color="text"
+          onPress={() => saveChanges({ awaitingParty: null })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: theme.spacing.xs,
+  },
+});
