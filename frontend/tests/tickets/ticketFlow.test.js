@@ -152,7 +152,7 @@ describe('status explanation', () => {
   test("is shown under a client's ticket", async () => {
     await renderTicketDetail({ role: 'client', ticket: { status: 'deferred' } });
 
-    expect(screen.getByText('Put off until a later stage')).toBeVisible();
+    expect(screen.getByText('Deferred · Put off until a later stage')).toBeVisible();
   });
 
   test("is shown in staff's status sheet", async () => {

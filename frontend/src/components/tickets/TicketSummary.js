@@ -42,7 +42,7 @@ function TicketSummary({ ticket, isReadOnly }) {
       <TicketFields ticket={ticket} isReadOnly={isReadOnly} />
       {!isStaff(membership) && (
         <AppText variant="secondary" color="textMuted" style={styles.footnote}>
-          {t(`tickets.statusExplanations.${ticket.status}`)}
+          {t(`ticketStatus.${ticket.status}`)} · {t(`tickets.statusExplanations.${ticket.status}`)}
         </AppText>
       )}
       {Boolean(ticket.description) && <LinkedText text={ticket.description} />}
