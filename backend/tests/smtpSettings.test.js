@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { test } from 'node:test';
+import { attemptAsync } from 'es-toolkit';
 import nodemailer from 'nodemailer';
 import { findMailSettingsError } from '../src/mail/settingsCheck.js';
-import { buildSmtpOptions } from '../src/mail/transport.js';
+import { buildSmtpOptions, isPermanentSmtpError } from '../src/mail/transport.js';
 import { createSmtpError, startSmtpSink } from './helpers/smtpSink.js';
 
 const SENDER = 'kwitek@example.com';
@@ -82,6 +83,27 @@ test('sends no password to a server with an untrusted certificate', async (conte
 
   assert.deepEqual(sink.logins, []);
 });
+
+/** Builds a handler of smtp-server, whose last parameter is always the callback. */
+function createRefusingHandler(responseCode, message) {
+  return (...parameters) => parameters.at(-1)(createSmtpError(responseCode, message));
+}
+
+for (const [description, serverOptions, expected] of [
+  ['connection', { onConnect: createRefusingHandler(554, 'Address blocked') }, false],
+  ['login', { onAuth: createRefusingHandler(535, 'Wrong password') }, false],
+  ['sender', { onMailFrom: createRefusingHandler(553, 'Not your address') }, false],
+  ['sender at RCPT TO', { onRcptTo: createRefusingHandler(553, 'Sender address rejected') }, false],
+  ['recipient', { onRcptTo: createRefusingHandler(550, 'No such user') }, true],
+]) {
+  test(`treats a refused ${description} as ${expected ? 'permanent' : 'temporary'}`, async (context) => {
+    const sink = await startAuthenticatingSink(context, serverOptions);
+
+    const [error] = await attemptAsync(() => createRemoteTransport(sink, TRUST_QUERY).sendMail(MAIL));
+
+    assert.equal(isPermanentSmtpError(error), expected);
+  });
+}
 
 test('accepts valid settings without delivering a mail', async (context) => {
   const sink = await startAuthenticatingSink(context);

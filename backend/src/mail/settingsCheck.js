@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import SMTPConnection from 'nodemailer/lib/smtp-connection';
-import { buildSmtpOptions } from './transport.js';
+import { buildSmtpOptions, isRecipientRefused } from './transport.js';
 
 // A recipient without a domain ends the transaction once the server has judged the sender.
 const UNDELIVERABLE_RECIPIENT = 'kwitek-settings-check';
@@ -24,8 +24,7 @@ function describeSmtpError({ code, command, message, response }) {
   if (code === 'EAUTH') return `SMTP_URL: the mail server refused the user name or password (${message})`;
   if (code === 'ETLS') return `SMTP_URL: cannot start TLS with the mail server (${message})`;
   if (code !== 'EENVELOPE') return `SMTP_URL: cannot connect to the mail server (${message})`;
-  // A refused recipient is expected, but Postfix reports a refused sender in the same reply.
-  if (command === 'RCPT TO' && !/sender/i.test(response)) return null;
+  if (isRecipientRefused({ command, response })) return null;
   return `MAIL_FROM: the mail server refused the sender (${response})`;
 }
 

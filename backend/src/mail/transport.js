@@ -24,6 +24,12 @@ export function createSmtpTransport() {
   return nodemailer.createTransport(buildSmtpOptions(getEnvironment().SMTP_URL));
 }
 
+/** Postfix also reports a refused sender in its reply to `RCPT TO`. */
+export function isRecipientRefused({ command, response }) {
+  return command === 'RCPT TO' && !/sender/i.test(response);
+}
+
+/** A refused connection, login or sender is not permanent: the mail goes out once the settings are corrected. */
 export function isPermanentSmtpError(error) {
-  return error.responseCode >= 500;
+  return error.responseCode >= 500 && (isRecipientRefused(error) || error.command === 'DATA');
 }
