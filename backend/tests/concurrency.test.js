@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { WebSocketServer } from 'ws';
 import { toMediaId } from '../src/media/urls.js';
+import { createTicket } from '../src/services/ticket.service.js';
 import { deleteAccount, postInvite } from './helpers/accounts.js';
 import { queueOnRowLock } from './helpers/locks.js';
 import { createProjectMeeting } from './helpers/meetings.js';
@@ -161,6 +162,20 @@ test('returns 404 for a comment by a client who was taken off the project meanwh
   ]);
 
   assert.deepEqual(statuses, [200, 404]);
+});
+
+test('writes nothing without the project lock for a client who was added to the project meanwhile', async () => {
+  const { admin, client, panelId, project } = await createTestPanel();
+  const outdatedMembership = { panelId, userId: client.id, role: 'client', projectIds: [] };
+
+  const creation = createTicket(outdatedMembership, {
+    projectId: project.id,
+    title: 'Logo',
+    category: 'bug',
+  });
+
+  await assert.rejects(creation, { code: 'not_found' });
+  assert.deepEqual(await listItems(admin, '/tickets'), []);
 });
 
 test('returns 403 for an internal note by a team member who became a client meanwhile', async () => {

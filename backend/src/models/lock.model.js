@@ -6,11 +6,12 @@ import { whereVisibleTo } from './visibility.js';
 
 const PROJECT_LOCK_KEY_SQL = 'hashtextextended(id::text, 0)';
 
-export async function lockProjectShared(transaction, membership, projectId) {
-  await transaction('projects')
+/** Returns undefined, and locks nothing, if `membership` does not include the project. */
+export function lockProjectShared(transaction, membership, projectId) {
+  return transaction('projects')
     .modify(whereVisibleTo, membership, 'projects', 'id')
     .where('id', projectId)
-    .select(db.raw(`pg_advisory_xact_lock_shared(${PROJECT_LOCK_KEY_SQL})`))
+    .first(db.raw(`pg_advisory_xact_lock_shared(${PROJECT_LOCK_KEY_SQL})`))
     .modify(prepareStatement);
 }
 

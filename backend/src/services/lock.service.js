@@ -27,7 +27,7 @@ export async function lockPanel(transaction, membership) {
 
 /** Starts a write to a project's content. These run in parallel, but never during a change of access. */
 export async function lockWritableProject(transaction, membership, projectId) {
-  await lockModel.lockProjectShared(transaction, membership, projectId);
+  requireRecord(await lockModel.lockProjectShared(transaction, membership, projectId));
 
   const access = requireRecord(await projectModel.findProjectAccess(transaction, membership, projectId));
   assertAllowed(access.role === membership.role);
