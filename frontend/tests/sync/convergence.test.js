@@ -34,12 +34,12 @@ function buildExpectedEvent({ id, title, location, startAt, endAt, attendance })
 }
 
 /**
- * An event whose id the phone lost, and whose meeting has left its time, is not searched for beyond a year.
+ * After a reinstall, the event of a moved or cancelled meeting is not searched for beyond a year.
  * searchRanges.test.js checks that a later run deletes it.
  */
 function isDeletionDeferred({ startDate }, meetings, steps) {
   return (
-    steps.some(({ name, argument }) => name === 'reinstallApp' || argument?.methodName === 'createEvent') &&
+    steps.some(({ name }) => name === 'reinstallApp') &&
     meetings.every(({ startAt }) => startAt !== startDate) &&
     new Date(startDate) > addYears(new Date(), 1)
   );

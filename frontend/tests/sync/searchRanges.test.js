@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addDays, addMonths, differenceInDays } from 'date-fns';
-import { omit, sum } from 'es-toolkit';
+import { noop, omit, sum } from 'es-toolkit';
 import { buildMeeting, buildSeries, createSyncedPhone, PLATFORMS } from './syncFixtures';
 
 const JUNE_MEETING = buildMeeting({ startAt: '2027-06-01T08:00:00.000Z', endAt: '2027-06-07T09:00:00.000Z' });
@@ -52,6 +52,26 @@ describe.each(PLATFORMS)('the event of a cancelled meeting on %s', (platform) =>
     deviceCalendar.addEvent(omit(event, ['id']));
 
     await runSync([]);
+
+    expect(listEvents()).toEqual([]);
+  });
+
+  test('is deleted although the app was ended before its id was stored', async () => {
+    const { deviceCalendar, flushStorage, runSync, services } = await createSyncedPhone({
+      platform,
+      meetings: [],
+    });
+    const { createEvent } = deviceCalendar;
+    await new Promise((resolve) => {
+      jest.spyOn(deviceCalendar, 'createEvent').mockImplementationOnce((...parameters) => {
+        resolve(createEvent(...parameters));
+        return new Promise(noop);
+      });
+      runSync([DISTANT_MEETING]);
+    });
+    await flushStorage();
+
+    const { listEvents } = await createSyncedPhone({ services, calendarId: null, meetings: [] });
 
     expect(listEvents()).toEqual([]);
   });

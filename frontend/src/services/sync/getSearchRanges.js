@@ -46,12 +46,13 @@ function mergeIntoRanges(intervals) {
 
 /**
  * Returns the `{startDate, endDate}` ranges in which the user's events can be. An event that neither the
- * server nor `storedEvents` accounts for is found in its week at the latest, which is before its alarm.
+ * server nor the stored state accounts for is found in its week at the latest, which is before its alarm.
  */
 export function getSearchRanges({
   meetings,
   windowStart,
   storedEvents,
+  unconfirmedIntervals,
   isMovePending,
   failedMeetingIds,
   pendingCleanup,
@@ -61,6 +62,7 @@ export function getSearchRanges({
 
   return mergeIntoRanges([
     ...searchedMeetings,
+    ...unconfirmedIntervals,
     ...listOutdatedIntervals(storedEvents, searchedMeetings),
     ...(isFullSearch
       ? listWeekIntervals(windowStart, FULL_SEARCH_WEEK_COUNT)

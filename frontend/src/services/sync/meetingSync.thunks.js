@@ -14,6 +14,7 @@ import {
   calendarAccessRead,
   calendarReconciled,
   cleanupFinished,
+  eventCreationStarted,
   previewsReceived,
   reminderDelivered,
   remindersReconciled,
@@ -42,7 +43,8 @@ function updateDeviceEvents(meetings, windowStart) {
     if (syncState.permission !== 'granted') return;
 
     const calendarId = selectChosenCalendar(getState())?.id ?? null;
-    const options = { ...syncState, calendarId, meetings, windowStart };
+    const onCreate = (intervals) => dispatch(eventCreationStarted(intervals));
+    const options = { ...syncState, calendarId, meetings, windowStart, onCreate };
     dispatch(calendarReconciled({ calendarId, ...(await reconcileCalendar(deviceCalendar, options)) }));
   };
 }

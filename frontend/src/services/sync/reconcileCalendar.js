@@ -1,4 +1,4 @@
-import { compact, difference, uniqBy } from 'es-toolkit';
+import { compact, difference, pick, uniqBy } from 'es-toolkit';
 import { buildReminderId } from '../../utils/sync/reminderId';
 import { buildEventFields, computeSyncOperations } from './computeSyncOperations';
 import { parseMarker } from './eventMarker';
@@ -66,7 +66,8 @@ function buildStoredEvent({ id, calendarId, marker: { meetingId }, startDate, en
 
 /**
  * Makes the events of `userId` that end after `windowStart` match `meetings`. New events go to `calendarId`;
- * if it is null, existing events are still updated and deleted. Calls must not overlap.
+ * if it is null, existing events are still updated and deleted. `onCreate` receives the `{startAt, endAt}` of the
+ * new events before the first is written. Calls must not overlap.
  */
 export async function reconcileCalendar(deviceCalendar, options) {
   const ownEvents = await listOwnEvents(deviceCalendar, options);
@@ -74,6 +75,9 @@ export async function reconcileCalendar(deviceCalendar, options) {
     options.meetings,
     ownEvents.map((event) => ({ ...event, needsReplacement: needsReplacement(event, options) })),
   ).filter((operation) => operation.type !== 'create' || options.calendarId);
+
+  const creations = operations.filter(({ type }) => type === 'create');
+  options.onCreate(creations.map(({ meeting }) => pick(meeting, ['startAt', 'endAt'])));
 
   const events = new Map(ownEvents.map((event) => [event.id, event]));
   const failedMeetingIds = [];

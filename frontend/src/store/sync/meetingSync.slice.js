@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { isEqual } from 'es-toolkit';
+import { isEqual, unionBy } from 'es-toolkit';
 import { isSessionEnd, sessionExpired, signedOut } from '../appEvents';
 
 const MAX_DELIVERED_REMINDER_COUNT = 20;
@@ -11,6 +11,8 @@ const INITIAL_USER_STATE = {
   isMovePending: false,
   // The user's device events as of the last run: `{id, calendarId, meetingId, endAt, reminderIds}`.
   storedEvents: [],
+  // The `{startAt, endAt}` of events that a failed or interrupted run may have created without storing an id.
+  unconfirmedIntervals: [],
   failedMeetingIds: [],
   // The ids of the reminders that this phone delivers itself, as a calendar alarm or a local notification.
   heldReminderIds: [],
@@ -56,9 +58,21 @@ const meetingSyncSlice = createSlice({
 
     previewsReceived: (state, { payload: meetingPreviews }) => assignChanges(state, { meetingPreviews }),
 
+    eventCreationStarted: (state, { payload: intervals }) =>
+      assignChanges(state, {
+        unconfirmedIntervals: unionBy(
+          state.unconfirmedIntervals,
+          intervals,
+          ({ startAt, endAt }) => startAt + endAt,
+        ),
+      }),
+
     calendarReconciled(state, { payload: { calendarId, storedEvents, failedMeetingIds } }) {
       assignChanges(state, { storedEvents, failedMeetingIds });
-      if (calendarId === state.calendarId && failedMeetingIds.length === 0) state.isMovePending = false;
+      if (failedMeetingIds.length > 0) return;
+
+      assignChanges(state, { unconfirmedIntervals: [] });
+      if (calendarId === state.calendarId) state.isMovePending = false;
     },
 
     remindersReconciled: (state, { payload: { localReminderIds, isMuted } }) =>
@@ -102,6 +116,7 @@ export const {
   calendarChosen,
   calendarReconciled,
   cleanupFinished,
+  eventCreationStarted,
   eventRemovalRequested,
   previewsReceived,
   reminderDelivered,
