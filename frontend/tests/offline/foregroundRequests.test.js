@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { sendRequest } from '../../src/api/httpClient';
 import { signedOut } from '../../src/store/appEvents';
 import { navigationRef } from '../../src/utils/navigationRef';
@@ -13,7 +13,8 @@ import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
 import { buildPage, buildProject } from '../helpers/records';
 import { renderApp } from '../helpers/renderApp';
 
-const PROJECT = buildProject({ clientIds: ['user-2'] });
+// The card of a project without a client also needs the invites.
+const PROJECT = buildProject({ clientIds: [] });
 const ETAG = 'W/"1"';
 
 let store;
@@ -55,10 +56,10 @@ test('requests only the data of the visible screen and one sync, each once', asy
 
   // The goal is at most 8.
   expect(listRequestedUrls()).toEqual([
+    '/invites',
     '/me',
     '/me/meetings',
     '/notifications',
-    '/projects',
     '/projects',
     '/workspaces',
   ]);
@@ -71,6 +72,16 @@ test('refetches a hidden screen when it is first shown', async () => {
   for (const tabName of ['Calendar', 'Projects', 'Calendar']) await showTab(tabName);
 
   expect(listRequestedUrls()).toEqual(['/calendar']);
+});
+
+test('refetches the archive when it is first shown', async () => {
+  await returnToForeground();
+  mockApi.resetHistory();
+
+  await runAndSettle(() => fireEvent.press(screen.getByRole('switch', { name: 'Archive' })));
+  await advanceTime();
+
+  expect(listRequests('GET', '/projects')).toMatchObject([{ params: { archived: true } }]);
 });
 
 test('repeats a request that was in flight when the socket opened', async () => {

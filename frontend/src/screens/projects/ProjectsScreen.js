@@ -1,3 +1,4 @@
+import { canManagePanel } from '@kwitek/common';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import TabScreen from '../../components/ui/TabScreen';
 import { theme } from '../../constants/theme';
 import { useArchiveToggle } from '../../hooks/projects/useArchiveToggle';
 import { useProjectLimit } from '../../hooks/projects/useProjectLimit';
+import { useMembership } from '../../hooks/useMembership';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 
@@ -24,6 +26,7 @@ function renderProject({ item }) {
 
 export default function ProjectsScreen({ navigation }) {
   const { t } = useTranslation();
+  const canManage = canManagePanel(useMembership());
   const [isArchiveShown, setIsArchiveShown] = useArchiveToggle();
   const [selectedWorkspaceId, setSelectedWorkspaceId] = useState(null);
   const projectLimit = useProjectLimit();
@@ -33,14 +36,16 @@ export default function ProjectsScreen({ navigation }) {
 
   // Both lists are loaded whole and filtered here, so that switching needs no request and works offline.
   const activeQuery = useListProjectsQuery();
-  const archivedQuery = useListProjectsQuery({ archived: true });
+  const hasActiveProjects = activeQuery.data?.length > 0;
+  // The archived list decides whether its toggle shows, except for an admin with active projects.
+  const isArchiveUnused = canManage && hasActiveProjects && !isArchiveShown;
+  const archivedQuery = useListProjectsQuery({ archived: true }, isArchiveUnused ? { isShown: false } : {});
   const { data: workspaces = [], refetch: refetchWorkspaces } = useListWorkspacesQuery();
   const query = isArchiveShown ? archivedQuery : activeQuery;
   const refreshControl = useRefreshControl(refetchLists);
 
   // The selected workspace may have been deleted since.
   const workspaceId = workspaces.find(({ id }) => id === selectedWorkspaceId)?.id ?? null;
-  const hasActiveProjects = activeQuery.data?.length > 0;
   const hasArchivedProjects = archivedQuery.data?.length > 0;
 
   function refetchLists() {
