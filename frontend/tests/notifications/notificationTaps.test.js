@@ -30,6 +30,14 @@ describe('a tapped push', () => {
   });
 });
 
+test('opens the Notifications tab for a template that the app does not know', async () => {
+  const { services } = await renderApp();
+
+  await tapPush(services, { template: 'future_template' });
+
+  expect(getCurrentRoute().name).toBe('Notifications');
+});
+
 test('opens the ticket of the push that started the app', async () => {
   const services = createFakeServices();
   services.pushService.onOpen = (handleTap) => {
