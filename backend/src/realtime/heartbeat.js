@@ -4,7 +4,7 @@ const PING_INTERVAL_MS = 30_000;
 const PONG_FRAME = JSON.stringify({ event: SOCKET_EVENTS.pong, payload: {} });
 
 /** React Native hides protocol pongs from the app, which therefore checks its connection with a text frame. */
-export function answerClientPings(socket) {
+export function respondToClientPings(socket) {
   socket.on('message', () => {
     // A client that sends frames and reads none must not grow the send buffer.
     if (socket.bufferedAmount === 0) socket.send(PONG_FRAME);

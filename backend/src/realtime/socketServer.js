@@ -4,7 +4,7 @@ import { getMembershipByToken } from '../services/session.service.js';
 import { ApiError } from '../utils/errors.js';
 import { createDeliveryQueue } from './deliveryQueue.js';
 import { startEventListener } from './eventListener.js';
-import { answerClientPings, startHeartbeat } from './heartbeat.js';
+import { respondToClientPings, startHeartbeat } from './heartbeat.js';
 import { createSocketRegistry } from './socketRegistry.js';
 
 const MAX_SOCKETS_PER_USER = 20;
@@ -66,7 +66,7 @@ export async function startSocketServer(httpServer) {
     socketServer.handleUpgrade(request, connection, head, (socket) => {
       socket.on('error', () => socket.terminate());
       registry.addSocket(socket, request.membership);
-      answerClientPings(socket);
+      respondToClientPings(socket);
       reauthenticateSocket(socket, request);
     });
   });
