@@ -17,6 +17,10 @@ export function createFakeExpoFileSystem() {
       this.uri = joinPath(parts);
     }
 
+    get exists() {
+      return storedFiles.has(this.uri);
+    }
+
     /** Android finds no extension in a name that has a space or a non-ASCII character. */
     get type() {
       return /\/[\w.()%-]+\.pdf$/i.test(this.uri) ? 'application/pdf' : null;
@@ -31,6 +35,7 @@ export function createFakeExpoFileSystem() {
     }
 
     async upload() {
+      if (!this.exists) throw new Error(`${this.uri} does not exist`);
       return { status: 201, body: '{}' };
     }
 

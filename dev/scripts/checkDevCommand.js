@@ -70,7 +70,7 @@ async function fetchBundle(bundleUrl) {
   return bundle;
 }
 
-/** Expo builds the bundle for the first request, and answers the second from its cache. */
+/** Expo builds the bundle for the first request, and serves the second from its cache. */
 async function assertBundleIsServed(bundleUrl) {
   for (const requestNumber of [1, 2]) {
     const bundle = await fetchBundle(bundleUrl);

@@ -28,7 +28,7 @@ async function runBaseQuery(request, { dispatch, getState, queryCacheKey, signal
   try {
     return { data: await dispatch(sendRequest({ ...request, signal })) };
   } catch (error) {
-    // A 404 stands until the server answers otherwise, because any other error would show the cached data again.
+    // A 404 stands until the server responds otherwise, because any other error would show the cached data again.
     const previousError = getState()[api.reducerPath].queries[queryCacheKey]?.error;
     return { error: previousError?.status === 404 && isTemporaryError(error) ? previousError : error };
   }

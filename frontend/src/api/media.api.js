@@ -8,9 +8,10 @@ import { createClientError } from './apiError';
 import { getAuthorizationHeaders, REQUEST_TIMEOUT_MS, sendRequest, unwrapResponse } from './httpClient';
 
 const FILE_TOO_LARGE_ERROR = { status: 413, code: 'file_too_large', limit: MAX_FILE_BYTES / 1024 ** 2 };
+const FILE_MISSING_ERROR = { status: 400, code: 'file_missing' };
 // Equals the timeout of Android's own upload client.
 const BUFFERED_UPLOAD_TIMEOUT_MS = 60_000;
-// An upload is complete only when the server has answered.
+// An upload is complete only when the server has responded.
 const MAX_UPLOAD_PROGRESS = 0.95;
 
 /** Runs `startTransfer`, and aborts it on `signal` or after `getTimeoutMs(progress)` without progress. */
@@ -66,7 +67,7 @@ export function uploadMedia({ file, mediaType = 'photo', onProgress = noop, sign
       progress === 1 || fileTransfer.isUploadProgressBuffered()
         ? BUFFERED_UPLOAD_TIMEOUT_MS
         : REQUEST_TIMEOUT_MS;
-    const { status, body } = await dispatch(
+    const response = await dispatch(
       runTransfer(startUpload, {
         onProgress: (progress) => onProgress(Math.min(progress, MAX_UPLOAD_PROGRESS)),
         signal,
@@ -74,7 +75,9 @@ export function uploadMedia({ file, mediaType = 'photo', onProgress = noop, sign
         getTimeoutMs,
       }),
     );
+    if (!response) throw FILE_MISSING_ERROR;
 
+    const { status, body } = response;
     const [, parsedBody] = attempt(() => JSON.parse(body));
     return dispatch(unwrapResponse({ status, body: parsedBody ?? body, token }));
   };

@@ -42,6 +42,12 @@ test.each([
   expect(DocumentPicker.getDocumentAsync).toHaveBeenLastCalledWith({ multiple: true, copyToCacheDirectory });
 });
 
+test('resolves the upload of a missing file to null', async () => {
+  const file = { uri: 'file:///cache/ImagePicker/1.jpg', name: '1.jpg' };
+
+  expect(await fileTransfer.uploadFile({ file })).toBeNull();
+});
+
 test('keeps the screen awake until the last of two transfers has ended', async () => {
   let rejectUpload;
   jest.spyOn(File.prototype, 'upload').mockReturnValueOnce(

@@ -2,6 +2,7 @@ import { MAX_FILE_BYTES } from '@kwitek/common';
 import { downloadFile, uploadMedia } from '../../src/api/media.api';
 import { getReleaseFilePath } from '../../src/api/release.api';
 import { connectivityChanged } from '../../src/store/appStatus.slice';
+import { getErrorText } from '../../src/utils/toast';
 import { API_URL, createTestRuntime, TEST_TOKEN } from '../helpers/testRuntime';
 
 const FILE = { uri: 'file:///report.pdf', name: 'report.pdf', size: 10_000_000 };
@@ -154,4 +155,12 @@ test('downloads with the token and a percent-encoded file name', async () => {
       headers: { Authorization: `Bearer ${TEST_TOKEN}` },
     },
   ]);
+});
+
+test('reports a missing local file as such, and not as a connection failure', async () => {
+  fileTransfer.uploadFile = async () => null;
+
+  const error = await getOutcomeAfter(store.dispatch(uploadMedia({ file: FILE })), 0);
+
+  expect(getErrorText(error)).toMatch(/^The file is no longer available/);
 });

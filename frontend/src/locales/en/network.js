@@ -29,6 +29,7 @@ export default {
     offline: "You're offline",
     timeout: 'The server took too long to answer. Try again.',
     unreachable: "Can't reach the server. Check your connection and try again.",
+    file_missing: 'The file is no longer available on this phone. Remove it and add it again.',
     download_failed: "The file couldn't be downloaded. Try again.",
   },
 };

@@ -29,6 +29,7 @@ export default {
     offline: 'Jesteś offline',
     timeout: 'Serwer nie odpowiedział na czas. Spróbuj ponownie.',
     unreachable: 'Brak połączenia z serwerem. Sprawdź internet i spróbuj ponownie.',
+    file_missing: 'Plik nie jest już dostępny na tym telefonie. Usuń go i dodaj ponownie.',
     download_failed: 'Nie udało się pobrać pliku. Spróbuj ponownie.',
   },
 };

@@ -74,9 +74,13 @@ export const fileTransfer = {
     return (assets ?? []).map(({ uri, name, mimeType, size }) => ({ uri, name, mimeType, size: size ?? 0 }));
   },
 
-  /** Streams the file from disk, and resolves to `{status, body}` for every HTTP status. */
+  /**
+   * Streams the file from disk, and resolves to `{status, body}` for every HTTP status. Resolves to null if
+   * the file is gone: the system can clear the cache, and a `content:` URI's permission ends with the app.
+   */
   async uploadFile({ url, headers, file, onProgress, signal }) {
-    const upload = new File(file.uri).upload(url, {
+    const localFile = new File(file.uri);
+    const upload = localFile.upload(url, {
       uploadType: UploadType.MULTIPART,
       fieldName: 'file',
       mimeType: file.mimeType,
@@ -87,7 +91,10 @@ export const fileTransfer = {
       sessionType: 'foreground',
       onProgress: ({ bytesSent, totalBytes }) => onProgress?.({ loadedBytes: bytesSent, totalBytes }),
     });
-    return keepScreenAwakeDuring(upload);
+    return keepScreenAwakeDuring(upload).catch((error) => {
+      if (localFile.exists) throw error;
+      return null;
+    });
   },
 
   /** Streams the response to the cache directory, and rejects on a non-2xx status. */
