@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { appForegrounded, appStarted, connectionRestored, tokenRejected } from '../../store/appEvents';
 import { connectivityChanged } from '../../store/appStatus.slice';
 import { selectIsTokenChanging, selectToken } from '../../store/auth/session.slice';
-import { expireSession, fetchRemovalNotice, revokeQueuedTokens } from './session.thunks';
+import { expireSession, fetchSessionEndReason, revokeQueuedTokens } from './session.thunks';
 
 async function handleRejectedToken({ payload: { token } }, { condition, dispatch, getState }) {
   // A request in flight may be about to deliver a new token, or may itself have revoked this one.
@@ -10,7 +10,7 @@ async function handleRejectedToken({ payload: { token } }, { condition, dispatch
   if (token !== selectToken(getState())) return;
 
   await dispatch(expireSession());
-  await dispatch(fetchRemovalNotice(token));
+  await dispatch(fetchSessionEndReason(token));
 }
 
 export function registerSessionListeners(startListening) {

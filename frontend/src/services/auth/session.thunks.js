@@ -201,7 +201,7 @@ export function leavePanel() {
 }
 
 /** A closed socket gives no reason, but the response to a request with the revoked token does. */
-export function fetchRemovalNotice(revokedToken) {
+export function fetchSessionEndReason(revokedToken) {
   return async (dispatch) => {
     try {
       await dispatch(sendRequest({ url: '/me', token: revokedToken }));

@@ -18,7 +18,7 @@ import { selectToken } from '../../store/auth/session.slice';
 import { startHeartbeat } from './socketHeartbeat';
 
 // A connection that is lost in the background or on a change of network may emit no close event. The socket is
-// replaced after each of these actions, because the heartbeat would take most of a minute to notice.
+// replaced after each of these actions, because the heartbeat would take most of a minute to time out.
 const isReconnectTrigger = isAnyOf(
   appStarted,
   appForegrounded,
