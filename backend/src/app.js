@@ -1,12 +1,15 @@
+import { LINK_PAGE_PATH } from '@kwitek/common';
 import express from 'express';
 import helmet from 'helmet';
 import { getEnvironment } from './config/environment.js';
 import { getHealth } from './controllers/health.controller.js';
+import { getLinkPage } from './controllers/linkPage.controller.js';
 import { requireSession } from './middleware/auth.middleware.js';
 import { applyAddressQuota, applyPanelQuota } from './middleware/connectionQuota.middleware.js';
 import { rejectUnknownRoute, sendErrorResponse } from './middleware/error.middleware.js';
 import { createRequestLogger } from './middleware/log.middleware.js';
 import { createAddressRateLimit, createUserRateLimit } from './middleware/rateLimit.middleware.js';
+import { LINK_PAGE_SCRIPT_SOURCE } from './pages/linkPage.js';
 import { authenticatedRouters, publicRouters } from './routes/index.js';
 
 const MAX_JSON_BODY_SIZE = '256kb';
@@ -25,6 +28,11 @@ export function createApp({ middleware, requestLogStream }) {
   if (middleware) app.use(middleware);
   app.use(helmet(), disableCaching);
   app.get('/health', getHealth);
+  app.get(
+    LINK_PAGE_PATH,
+    helmet.contentSecurityPolicy({ directives: { scriptSrc: [LINK_PAGE_SCRIPT_SOURCE] } }),
+    getLinkPage,
+  );
 
   app.use('/auth', createAddressRateLimit());
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));

@@ -1,5 +1,6 @@
 export * from './enums.js';
 export * from './limits.js';
+export * from './links.js';
 export * from './locales/index.js';
 export * from './normalization.js';
 export * from './notifications.js';

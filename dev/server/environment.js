@@ -21,6 +21,7 @@ export function loadDevEnvironment() {
   for (const [name, value] of Object.entries(DEFAULT_SETTINGS)) {
     process.env[name] ||= value;
   }
+  process.env.PUBLIC_URL ||= `http://localhost:${process.env.PORT}`;
   return process.env;
 }
 

@@ -28,6 +28,11 @@ function createIntegerValidator(min, max = Infinity) {
 }
 
 const validatePositiveInteger = createIntegerValidator(1);
+const validateStoreUrl = createUrlValidator(['https']);
+// Links append a path and a fragment to it.
+const validatePublicUrl = createValidator(
+  (value) => URL.canParse(value) && /^https?:\/\/[^\s?#]+$/.test(value),
+);
 
 const validateTrustProxy = makeValidator((value) =>
   /^\d+$/.test(value) ? Number(value) : proxyAddress.compile(value.split(/\s*,\s*/)),
@@ -44,6 +49,9 @@ const SERVER_SETTINGS = {
   }),
   SMTP_URL: createUrlValidator(['smtp', 'smtps'])({ desc: 'an smtp:// or smtps:// URL' }),
   MAIL_FROM: createValidator((value) => value.includes('@'))({ desc: 'an e-mail address' }),
+  PUBLIC_URL: validatePublicUrl({ desc: 'an http:// or https:// URL without a query or fragment' }),
+  APP_STORE_URL: validateStoreUrl({ desc: 'an https:// URL', default: undefined }),
+  PLAY_STORE_URL: validateStoreUrl({ desc: 'an https:// URL', default: undefined }),
   MEDIA_DIRECTORY: createValidator(Boolean, path.resolve)({ desc: 'a directory path' }),
   PORT: createIntegerValidator(0, MAX_PORT)({ desc: `an integer from 0 to ${MAX_PORT}`, default: 4000 }),
   HOST: host({ desc: 'a host name or an IP address', default: undefined }),

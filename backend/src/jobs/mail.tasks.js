@@ -1,5 +1,4 @@
 import { mapValues } from 'es-toolkit';
-import { getEnvironment } from '../config/environment.js';
 import { isPermanentSmtpError } from '../mail/transport.js';
 import { prepareDigestMail, prepareMeetingChangeMail } from '../services/digest.service.js';
 import { prepareInviteMail, recordInviteDelivery } from '../services/invite.service.js';
@@ -17,7 +16,7 @@ const MAIL_TASKS = {
 /** Returns the final status, or throws so that the job is retried. */
 async function deliverMail(mailTransport, mail, { job, logger }) {
   try {
-    await mailTransport.sendMail({ from: getEnvironment().MAIL_FROM, ...mail });
+    await mailTransport.sendMail(mail);
     return 'sent';
   } catch (error) {
     if (!isPermanentSmtpError(error) && job.attempts < job.max_attempts) throw error;

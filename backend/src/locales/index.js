@@ -1,20 +1,50 @@
 import { SHARED_TRANSLATIONS } from '@kwitek/common';
 import { createInstance } from 'i18next';
+import enAccountMail from './en/accountMail.js';
 import enMail from './en/mail.js';
 import enNotifications from './en/notifications.js';
+import enPages from './en/pages.js';
+import plAccountMail from './pl/accountMail.js';
 import plMail from './pl/mail.js';
 import plNotifications from './pl/notifications.js';
+import plPages from './pl/pages.js';
+import ruAccountMail from './ru/accountMail.js';
 import ruMail from './ru/mail.js';
 import ruNotifications from './ru/notifications.js';
+import ruPages from './ru/pages.js';
 
 const PLACEHOLDER_PATTERN = /{{(\w+)}}/;
 
 const i18n = createInstance();
 await i18n.init({
   resources: {
-    en: { translation: { ...SHARED_TRANSLATIONS.en, mail: enMail, notifications: enNotifications } },
-    pl: { translation: { ...SHARED_TRANSLATIONS.pl, mail: plMail, notifications: plNotifications } },
-    ru: { translation: { ...SHARED_TRANSLATIONS.ru, mail: ruMail, notifications: ruNotifications } },
+    en: {
+      translation: {
+        ...SHARED_TRANSLATIONS.en,
+        accountMail: enAccountMail,
+        mail: enMail,
+        notifications: enNotifications,
+        pages: enPages,
+      },
+    },
+    pl: {
+      translation: {
+        ...SHARED_TRANSLATIONS.pl,
+        accountMail: plAccountMail,
+        mail: plMail,
+        notifications: plNotifications,
+        pages: plPages,
+      },
+    },
+    ru: {
+      translation: {
+        ...SHARED_TRANSLATIONS.ru,
+        accountMail: ruAccountMail,
+        mail: ruMail,
+        notifications: ruNotifications,
+        pages: ruPages,
+      },
+    },
   },
 });
 
@@ -36,4 +66,9 @@ export function translateText(language, key, values) {
   return translateToParts(language, key, values)
     .map((part) => part.text)
     .join('');
+}
+
+/** Returns `translateKey(key, values)` for the keys under `keyPrefix`. */
+export function createTranslator(language, keyPrefix) {
+  return (key, values) => translateText(language, `${keyPrefix}.${key}`, values);
 }

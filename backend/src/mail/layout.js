@@ -1,4 +1,8 @@
+import { buildWebUrl } from '@kwitek/common';
 import { compact, escape } from 'es-toolkit';
+import parseAddresses from 'nodemailer/lib/addressparser';
+import { getEnvironment } from '../config/environment.js';
+import { translateText } from '../locales/index.js';
 
 // Inline, because many mail clients drop style sheets.
 const STYLES = {
@@ -9,6 +13,9 @@ const STYLES = {
   title: 'margin:0;font-size:22px;line-height:1.3',
   paragraph: 'margin:16px 0 0',
   code: 'margin:16px 0 0;padding:16px;border-radius:12px;background:#3A3117;color:#FFC13B;font:700 28px Menlo,monospace;letter-spacing:4px;text-align:center',
+  button:
+    'display:block;margin:20px 0 0;padding:14px 16px;border-radius:16px;background:#FFC13B;color:#14110A;font-weight:700;text-align:center;text-decoration:none',
+  note: 'margin:16px 0 0;color:#9AA9A1;font-size:14px',
   detail: 'margin:0;color:#9AA9A1;font-size:14px',
   footer: 'margin:16px 0 0;color:#9AA9A1;font-size:12px',
 };
@@ -17,8 +24,13 @@ function renderElement(tagName, styleName, text) {
   return text ? `<${tagName} style="${STYLES[styleName]}">${escape(text)}</${tagName}>` : '';
 }
 
-function renderHtmlBlock({ text, detail, isCode }) {
-  return renderElement('p', isCode ? 'code' : 'paragraph', text) + renderElement('p', 'detail', detail);
+function buildLinkUrl(link) {
+  return buildWebUrl(getEnvironment().PUBLIC_URL, link);
+}
+
+function renderHtmlBlock({ text, detail, link, style = 'paragraph' }) {
+  if (link) return `<a href="${escape(buildLinkUrl(link))}" style="${STYLES.button}">${escape(text)}</a>`;
+  return renderElement('p', style, text) + renderElement('p', 'detail', detail);
 }
 
 function renderHtml({ language, subject, blocks, footer }) {
@@ -38,17 +50,38 @@ ${renderElement('p', 'footer', footer)}
 </html>`;
 }
 
-function renderText({ subject, blocks, footer }) {
-  const paragraphs = blocks.map(({ text, detail }) => compact([text, detail]).join('\n'));
-  return [subject, ...paragraphs, `-- \n${footer}`].join('\n\n');
+function renderTextBlock({ text, detail, link }) {
+  return link ? `${text}:\n${buildLinkUrl(link)}` : compact([text, detail]).join('\n');
 }
 
-/** Returns a nodemailer message. Each block is `{text, detail?, isCode?}`, and every value is plain text. */
-export function renderMail({ email, language }, { subject, blocks, footer }) {
+function renderText({ subject, blocks, footer }) {
+  return [subject, ...blocks.map(renderTextBlock), `-- \n${footer}`].join('\n\n');
+}
+
+/** A mail client would decode `=?…?=` in users' text as an RFC 2047 word. An invisible U+2060 prevents that. */
+function escapeHeaderText(text) {
+  return text.replaceAll('=?', '=\u2060?');
+}
+
+function getSender(language, panelName) {
+  const [sender] = parseAddresses(getEnvironment().MAIL_FROM);
+  if (!panelName) return sender;
+  return {
+    ...sender,
+    name: escapeHeaderText(translateText(language, 'mail.senderName', { panel: panelName })),
+  };
+}
+
+/**
+ * Returns a nodemailer message, whose sender is named after `panelName` if that is given. A block is
+ * `{text, detail?, style?}` with a key of `STYLES`, or the mail's one button, `{text, link}`. Every text is plain.
+ */
+export function renderMail({ email, language }, { panelName, subject, blocks, footer }) {
   const content = { language, subject, blocks, footer };
   return {
+    from: getSender(language, panelName),
     to: email,
-    subject,
+    subject: escapeHeaderText(subject),
     text: renderText(content),
     html: renderHtml(content),
     // Suppresses out-of-office replies.

@@ -2,7 +2,7 @@ import { subHours, subMinutes } from 'date-fns';
 import { orderBy } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import { renderNotification } from '../locales/notificationText.js';
-import { composeDigestMail, composeMeetingChangeMail } from '../mail/content.js';
+import { composeDigestMail, composeMeetingChangeMail } from '../mail/notificationMail.js';
 import * as digestModel from '../models/digest.model.js';
 import { enqueueJobs } from '../models/job.model.js';
 import * as notificationModel from '../models/notification.model.js';

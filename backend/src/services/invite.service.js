@@ -2,7 +2,7 @@ import { canManagePanel, isStaff } from '@kwitek/common';
 import { addHours } from 'date-fns';
 import { db, runTransaction } from '../config/database.js';
 import { generateInviteCode } from '../domain/codes.js';
-import { composeInviteMail } from '../mail/content.js';
+import { composeInviteMail } from '../mail/accountMail.js';
 import * as inviteModel from '../models/invite.model.js';
 import { enqueueJobs } from '../models/job.model.js';
 import * as lockModel from '../models/lock.model.js';

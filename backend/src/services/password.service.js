@@ -1,5 +1,5 @@
 import { db, runTransaction } from '../config/database.js';
-import { composeResetMail } from '../mail/content.js';
+import { composeResetMail } from '../mail/accountMail.js';
 import * as emailCodeModel from '../models/emailCode.model.js';
 import * as sessionModel from '../models/session.model.js';
 import * as userModel from '../models/user.model.js';

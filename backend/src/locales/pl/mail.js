@@ -1,24 +1,6 @@
 export default {
-  invite: {
-    subject: '{{inviter}} zaprasza Cię do panelu „{{panel}}” w aplikacji Kwitek',
-    subjectWithoutPanel: '{{inviter}} zaprasza Cię do aplikacji Kwitek',
-    introduction: {
-      admin: 'Z uprawnieniami administratora będziesz zarządzać projektami, zgłoszeniami i dostępem.',
-      team: 'W zespole będziesz pracować nad zgłoszeniami i planować spotkania.',
-      client: 'Wysyłaj zgłoszenia, śledź postępy i pobieraj gotowe prace w jednej aplikacji.',
-    },
-    newAccountSteps: 'Zainstaluj aplikację Kwitek, wybierz „Mam kod zaproszenia” i wpisz:',
-    existingAccountSteps:
-      'W aplikacji Kwitek otwórz Ustawienia → Panele, a potem wpisz ten kod i swoje obecne hasło:',
-    lifetime: 'Kod jest jednorazowy i ważny przez {{days}} dni.',
-    footer: 'Jeśli nie spodziewasz się tego zaproszenia, po prostu je zignoruj.',
-  },
-  reset: {
-    subject: 'Ustaw nowe hasło w aplikacji Kwitek',
-    steps: 'Wpisz ten kod w aplikacji, aby ustawić nowe hasło:',
-    lifetime: 'Kod jest ważny przez {{minutes}} minut. Nie podawaj go nikomu.',
-    footer: 'Jeśli prośba o kod nie pochodzi od Ciebie, zignoruj tę wiadomość. Hasło pozostanie bez zmian.',
-  },
+  senderName: '{{panel}} przez Kwitek',
+  openApp: 'Otwórz aplikację',
   digest: {
     subject_one: '{{count}} nieprzeczytane powiadomienie w aplikacji Kwitek',
     subject_few: '{{count}} nieprzeczytane powiadomienia w aplikacji Kwitek',

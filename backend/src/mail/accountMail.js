@@ -1,0 +1,42 @@
+import { EMAIL_CODE_LIFETIME_MINUTES } from '@kwitek/common';
+import { createTranslator } from '../locales/index.js';
+import { renderMail } from './layout.js';
+
+export function composeInviteMail(invite) {
+  const { language, inviter, panelName, role, code, emailToken, hasAccount, lifetimeDays } = invite;
+  const translateKey = createTranslator(language, 'accountMail.invite');
+  const subjectKey = inviter.name === panelName ? 'subjectWithoutPanel' : 'subject';
+  return renderMail(invite, {
+    panelName,
+    subject: translateKey(subjectKey, { inviter: inviter.name, panel: panelName }),
+    blocks: [
+      { text: translateKey(`introduction.${role}`) },
+      { text: translateKey('button'), link: { target: 'invite', code, emailToken, hasAccount } },
+      { text: translateKey(hasAccount ? 'existingAccountSteps' : 'newAccountSteps'), style: 'note' },
+      { text: code, style: 'code' },
+      { text: translateKey('lifetime', { days: lifetimeDays }), style: 'note' },
+    ],
+    footer: translateKey('footer'),
+  });
+}
+
+function composeCodeMail({ email, language, code }, textKey, target) {
+  const translateKey = createTranslator(language, 'accountMail');
+  return renderMail(
+    { email, language },
+    {
+      subject: translateKey(`${textKey}.subject`),
+      blocks: [
+        { text: translateKey(`${textKey}.steps`) },
+        { text: code, style: 'code' },
+        { text: translateKey(`${textKey}.button`), link: { target, code, email } },
+        { text: translateKey('codeLifetime', { minutes: EMAIL_CODE_LIFETIME_MINUTES }), style: 'note' },
+      ],
+      footer: translateKey(`${textKey}.footer`),
+    },
+  );
+}
+
+export function composeResetMail(recipient, code) {
+  return composeCodeMail({ ...recipient, code }, 'reset', 'reset-password');
+}
