@@ -11,22 +11,23 @@ function uploadImages(member, imageNames = []) {
 }
 
 function listTicketSteps({ members, ticketIds }, projectId, ticket) {
-  const { at, by, photos, assignee, due, activity = [], ...fields } = ticket;
+  const { at, by, photos, requester, assignee, assignedBy = 'olga', due, activity = [], ...fields } = ticket;
   let ticketPath;
 
   async function createTicket() {
     const photoUrls = await uploadImages(members[by], photos);
-    const { id } = await members[by].post('/tickets', { ...fields, projectId, photoUrls });
+    const requesterId = members[requester]?.id;
+    const { id } = await members[by].post('/tickets', { ...fields, projectId, requesterId, photoUrls });
     ticketIds[fields.title] = id;
     ticketPath = `/tickets/${id}`;
-    if (assignee) await members.olga.patch(ticketPath, { assigneeId: members[assignee].id });
+    if (assignee) await members[assignedBy].patch(ticketPath, { assigneeId: members[assignee].id });
     if (due) await members.olga.patch(ticketPath, { dueAt: parseRelativeTime(due) });
   }
 
-  async function addActivity(member, { status, text, isInternal, photos: commentPhotos }) {
-    if (status) return member.patch(ticketPath, { status });
+  async function addActivity(member, { at, by, photos: commentPhotos, ...body }) {
+    if (!body.text) return member.patch(ticketPath, body);
     const photoUrls = await uploadImages(member, commentPhotos);
-    return member.post(`${ticketPath}/comments`, { text, isInternal, photoUrls });
+    return member.post(`${ticketPath}/comments`, { ...body, photoUrls });
   }
 
   return [
