@@ -5,6 +5,7 @@ import { getEnvironment } from '../config/environment.js';
 // Omits 0, O, 1 and I, which are easily misread.
 const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const EMAIL_CODE_ALPHABET = '0123456789';
+const BACKUP_CODE_LENGTH = 10;
 
 function generateCode(alphabet, length) {
   return Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');
@@ -21,4 +22,13 @@ export function generateEmailCode() {
 /** For a value that a reader of the database could guess from a plain hash, such as a six-digit code. */
 export function hashWithSecret(text) {
   return createHmac('sha256', getEnvironment().JWT_SECRET).update(text).digest('hex');
+}
+
+/** Has 50 bits, so it needs no limit of attempts. */
+export function deriveBackupCode(requestId) {
+  const bytes = Buffer.from(hashWithSecret(`backup-code:${requestId}`), 'hex').subarray(
+    0,
+    BACKUP_CODE_LENGTH,
+  );
+  return Array.from(bytes, (byte) => INVITE_CODE_ALPHABET[byte % INVITE_CODE_ALPHABET.length]).join('');
 }

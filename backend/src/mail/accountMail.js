@@ -20,8 +20,12 @@ export function composeInviteMail(invite) {
   });
 }
 
-function composeCodeMail({ email, language, code }, textKey, target) {
+function composeCodeMail({ email, language, code, backupCode }, textKey, target) {
   const translateKey = createTranslator(language, 'accountMail');
+  const backupBlocks = [
+    { text: translateKey('backupCode'), style: 'note' },
+    { text: backupCode, style: 'code' },
+  ];
   return renderMail(
     { email, language },
     {
@@ -31,12 +35,13 @@ function composeCodeMail({ email, language, code }, textKey, target) {
         { text: code, style: 'code' },
         { text: translateKey(`${textKey}.button`), link: { target, code, email } },
         { text: translateKey('codeLifetime', { minutes: EMAIL_CODE_LIFETIME_MINUTES }), style: 'note' },
+        ...(backupCode ? backupBlocks : []),
       ],
       footer: translateKey(`${textKey}.footer`),
     },
   );
 }
 
-export function composeResetMail(recipient, code) {
-  return composeCodeMail({ ...recipient, code }, 'reset', 'reset-password');
+export function composeResetMail(recipient, emailCode) {
+  return composeCodeMail({ ...recipient, ...emailCode }, 'reset', 'reset-password');
 }

@@ -6,7 +6,7 @@ export async function deleteCodesRequestedBefore(connection, cutoff) {
 }
 
 export function findLastRequest(connection, { purpose, email }) {
-  return connection('emailCodes').where({ purpose, email }).first('requestedAt');
+  return connection('emailCodes').where({ purpose, email }).first('requestId', 'requestedAt');
 }
 
 /** Invalidates the previous code. Returns `{requestId}`, or undefined at `maxRequestCount`. */
@@ -23,12 +23,12 @@ export async function recordRequest(transaction, { purpose, email }, maxRequestC
   return request;
 }
 
-/** Returns `{email}`, or undefined if the request was superseded. */
+/** Returns `{email, requestCount}`, or undefined if the request was superseded. */
 export async function storeCode(connection, { requestId, codeHash, expiresAt }) {
   const [request] = await connection('emailCodes')
     .where({ requestId })
     .update({ codeHash, expiresAt })
-    .returning('email');
+    .returning(['email', 'requestCount']);
   return request;
 }
 

@@ -1,10 +1,12 @@
 // Six-digit codes that prove access to a mailbox. An address has at most one per `purpose`, which neither
 // serves as nor invalidates another purpose's. Nothing here reads `users`, so neither a response nor its
 // duration shows whether an address has an account.
+// Anyone can use up an address's requests and attempts. The last mail before the pause therefore also holds a
+// backup code, which lasts as long as the pause and which no stranger can invalidate.
 import { EMAIL_CODE_LIFETIME_MINUTES } from '@kwitek/common';
 import { addMinutes, differenceInMinutes, subMinutes } from 'date-fns';
 import { db, runTransaction } from '../config/database.js';
-import { generateEmailCode, hashWithSecret } from '../domain/codes.js';
+import { deriveBackupCode, generateEmailCode, hashWithSecret } from '../domain/codes.js';
 import * as emailCodeModel from '../models/emailCode.model.js';
 import { enqueueJobs } from '../models/job.model.js';
 import { ApiError } from '../utils/errors.js';
@@ -18,9 +20,22 @@ function hashCode(purpose, code) {
   return hashWithSecret(`${purpose}-code:${code}`);
 }
 
+function getRequestCutoff() {
+  return subMinutes(new Date(), REQUEST_COUNT_LIFETIME_MINUTES);
+}
+
+/** Returns `{requestId}` if `code` is the address's valid backup code, and null otherwise. */
+async function findBackupRequest(connection, { purpose, email, code }) {
+  const { requestId, requestedAt } =
+    (await emailCodeModel.findLastRequest(connection, { purpose, email })) ?? {};
+  // Compares hashes, so that the duration reveals no prefix of the code.
+  const isMatch = hashCode(purpose, code) === hashCode(purpose, deriveBackupCode(requestId));
+  return isMatch && requestedAt > getRequestCutoff() ? { requestId } : null;
+}
+
 /** Queues the job `mailTaskName` with `{requestId}`, for which that job calls `issueCode`. */
 export async function requestCode({ purpose, email }, mailTaskName) {
-  const cutoff = subMinutes(new Date(), REQUEST_COUNT_LIFETIME_MINUTES);
+  const cutoff = getRequestCutoff();
   await emailCodeModel.deleteCodesRequestedBefore(db, cutoff);
 
   await runTransaction(async (transaction) => {
@@ -39,8 +54,8 @@ export async function requestCode({ purpose, email }, mailTaskName) {
 }
 
 /**
- * Generates the code at send time, so that it is never stored in a job payload. Returns `{email, code}`, or
- * undefined if the request was superseded.
+ * Generates the code at send time, so that it is never stored in a job payload. Returns
+ * `{email, code, backupCode}`, or undefined if the request was superseded.
  */
 export async function issueCode({ purpose, requestId }) {
   const code = generateEmailCode();
@@ -50,7 +65,8 @@ export async function issueCode({ purpose, requestId }) {
     codeHash: hashCode(purpose, code),
     expiresAt,
   });
-  return request && { email: request.email, code };
+  const backupCode = request?.requestCount === MAX_REQUESTS_PER_ADDRESS ? deriveBackupCode(requestId) : null;
+  return request && { email: request.email, code, backupCode };
 }
 
 /** Throws unless `code` is valid. It takes no transaction, because a rollback would undo the attempt's count. */
@@ -61,6 +77,7 @@ export async function verifyCode({ purpose, email, code }) {
     codeHash: hashCode(purpose, code),
   });
   if (attempt?.isValid && attempt.attemptCount <= MAX_ATTEMPTS_PER_CODE) return;
+  if (await findBackupRequest(db, { purpose, email, code })) return;
 
   const isExhausted = attempt?.attemptCount >= MAX_ATTEMPTS_PER_CODE;
   throw new ApiError(
@@ -71,7 +88,8 @@ export async function verifyCode({ purpose, email, code }) {
 
 /** Uses up a verified code. Throws if a concurrent request has used or replaced it. */
 export async function consumeCode(transaction, { purpose, email, code }) {
-  const codeHash = hashCode(purpose, code);
-  const isConsumed = await emailCodeModel.invalidateCode(transaction, { purpose, email, codeHash });
+  const backupRequest = await findBackupRequest(transaction, { purpose, email, code });
+  const conditions = backupRequest ?? { purpose, email, codeHash: hashCode(purpose, code) };
+  const isConsumed = await emailCodeModel.invalidateCode(transaction, conditions);
   if (!isConsumed) throw new ApiError('reset_code_invalid');
 }

@@ -42,7 +42,9 @@ test('opens the code screen without replacing a code that the user already has',
 });
 
 test('says how long the pause after too many codes lasts', async () => {
-  mockApi.onPost('/auth/reset/request').reply(429, { code: 'rate_limited', reason: 'codes', retryAfterMinutes: 40 });
+  mockApi
+    .onPost('/auth/reset/request')
+    .reply(429, { code: 'rate_limited', reason: 'codes', retryAfterMinutes: 40 });
   await renderAuthScreen('PasswordResetRequest', { email: EMAIL });
 
   await pressButton('Send code');
@@ -51,7 +53,9 @@ test('says how long the pause after too many codes lasts', async () => {
 });
 
 test('names the limit of wrong attempts', async () => {
-  mockApi.onPost('/auth/reset/confirm').reply(403, { code: 'reset_code_invalid', reason: 'attempts', limit: 5 });
+  mockApi
+    .onPost('/auth/reset/confirm')
+    .reply(403, { code: 'reset_code_invalid', reason: 'attempts', limit: 5 });
 
   await submitNewPassword();
 
@@ -88,6 +92,21 @@ test('shows reset_code_invalid as a field error', async () => {
   await submitNewPassword();
 
   expect(screen.getByRole('alert')).toHaveTextContent('This code is wrong or has expired');
+});
+
+test('sends a backup code after the six digits were refused', async () => {
+  mockApi.onPost('/auth/reset/confirm').reply(403, { code: 'reset_code_invalid' });
+  await submitNewPassword();
+
+  await pressButton('My e-mail has a backup code');
+  await enterText('Backup code', 'K7M2PQ9XWD');
+  await pressButton('Set new password');
+
+  expect(listRequests('POST', '/auth/reset/confirm').at(-1).body).toEqual({
+    email: EMAIL,
+    code: 'K7M2PQ9XWD',
+    password: 'new password',
+  });
 });
 
 test('returns to Sign in with the address filled in', async () => {

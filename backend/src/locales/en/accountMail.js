@@ -28,6 +28,8 @@ export default {
     footer:
       'If you did not ask for this code, someone may have mistyped their own address. You can ignore this e-mail.',
   },
+  backupCode:
+    'If the app refuses that code, tap “My e-mail has a backup code” and enter this one within an hour:',
   codeLifetime: 'The code is valid for {{minutes}} minutes. Do not share it with anyone.',
   addressChange: {
     subject: 'Your Kwitek e-mail address has changed',

@@ -1,9 +1,11 @@
 import { EMAIL_CODE_LIFETIME_MINUTES } from '@kwitek/common';
 import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { runAction } from '../../utils/runAction';
 import Button from '../ui/Button';
 import AuthScreen from './AuthScreen';
+import BackupCodeInput from './BackupCodeInput';
 import EmailCodeInput from './EmailCodeInput';
 
 /**
@@ -13,20 +15,42 @@ import EmailCodeInput from './EmailCodeInput';
 export default function EmailCodeScreen({ form, email, requestCode, onCodeComplete, children }) {
   const { t } = useTranslation();
   const [isResending, setIsResending] = useState(false);
+  const [isBackupCode, setIsBackupCode] = useState(false);
+  const { errors } = useFormState({ control: form.control });
+
+  function clearCode(options) {
+    form.resetField('code');
+    setIsBackupCode(options.isBackupCode);
+  }
 
   async function resendCode() {
     setIsResending(true);
     const isSent = await runAction(requestCode, { successText: t('auth.emailCode.resent') });
     setIsResending(false);
-    if (isSent) form.resetField('code');
+    if (isSent) clearCode({ isBackupCode: false });
   }
 
   return (
     <AuthScreen
       title={t('auth.emailCode.title')}
-      description={t('auth.emailCode.description', { email, minutes: EMAIL_CODE_LIFETIME_MINUTES })}
+      description={t(isBackupCode ? 'auth.backupCode.description' : 'auth.emailCode.description', {
+        email,
+        minutes: EMAIL_CODE_LIFETIME_MINUTES,
+      })}
     >
-      <EmailCodeInput control={form.control} onComplete={onCodeComplete} />
+      {isBackupCode ? (
+        <BackupCodeInput control={form.control} onSubmitEditing={onCodeComplete} />
+      ) : (
+        <EmailCodeInput control={form.control} onComplete={onCodeComplete} />
+      )}
+      {!isBackupCode && errors.code?.type === 'server' && (
+        <Button
+          label={t('auth.backupCode.action')}
+          variant="link"
+          isCompact
+          onPress={() => clearCode({ isBackupCode: true })}
+        />
+      )}
       {children}
       <Button
         label={t('auth.emailCode.resend')}

@@ -42,6 +42,11 @@ export default {
     resend: 'Send a new code',
     resent: 'A new code is on its way',
   },
+  backupCode: {
+    action: 'My e-mail has a backup code',
+    label: 'Backup code',
+    description: 'Enter the backup code from the latest e-mail to {{email}}.',
+  },
   reset: {
     requestTitle: 'Reset your password',
     requestDescription: "Enter your e-mail address and we'll send you a code.",

@@ -42,6 +42,11 @@ export default {
     resend: 'Wyślij nowy kod',
     resent: 'Nowy kod jest w drodze',
   },
+  backupCode: {
+    action: 'Mam w wiadomości kod zapasowy',
+    label: 'Kod zapasowy',
+    description: 'Wpisz kod zapasowy z ostatniej wiadomości wysłanej na {{email}}.',
+  },
   reset: {
     requestTitle: 'Zresetuj hasło',
     requestDescription: 'Podaj swój adres e-mail, a wyślemy Ci kod.',
