@@ -11,4 +11,6 @@ import './project.api';
 import './release.api';
 import './thread.api';
 import './ticket.api';
+import './ticketCounts.api';
+import './unreadTarget.api';
 import './workspace.api';

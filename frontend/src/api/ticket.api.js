@@ -85,6 +85,10 @@ const ticketApi = api.injectEndpoints({
   }),
 });
 
+export function prefetchTicketList(filters) {
+  return ticketApi.endpoints.listTickets.initiate(filters, { subscribe: false, forceRefetch: true });
+}
+
 export const isTicketCreatedAction = ticketApi.endpoints.createTicket.matchFulfilled;
 
 export const {

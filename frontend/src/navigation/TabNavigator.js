@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useListUnreadTargetsQuery } from '../api/unreadTarget.api';
 import ExactAlarmPrompt from '../components/notifications/ExactAlarmPrompt';
 import Icon from '../components/ui/Icon';
 import { theme } from '../constants/theme';
@@ -39,6 +40,8 @@ export default function TabNavigator() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadCount();
+  // `useHasUnread` reads this query on the screens above the tabs too.
+  useListUnreadTargetsQuery(undefined, { isShown: true, selectFromResult: () => ({}) });
   const badgeOptions = unreadCount > 0 && {
     tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
     tabBarAccessibilityLabel: t('common.tabs.unreadNotifications', { unreadCount }),

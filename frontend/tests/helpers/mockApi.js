@@ -21,6 +21,10 @@ function getDefaultReply({ method, url }) {
       return [200, Object.fromEntries(NOTIFICATION_SETTINGS.map((setting) => [setting, true]))];
     case 'get /notifications':
       return [200, { ...buildPage(), unreadCount: 0 }];
+    case 'get /notifications/unread-targets':
+      return [200, buildPage()];
+    case 'get /tickets/counts':
+      return [200, { awaitingReply: 0, awaitingClient: 0, assignedToMe: 0, unassigned: 0, overdue: 0 }];
     case 'post /auth/logout':
     case 'post /notifications/read-all':
     case 'put /me/push-token':

@@ -60,7 +60,9 @@ test('requests only the data of the visible screen and one sync, each once', asy
     '/me',
     '/me/meetings',
     '/notifications',
+    '/notifications/unread-targets',
     '/projects',
+    '/tickets/counts',
     '/workspaces',
   ]);
 });

@@ -4,9 +4,15 @@ import AllTicketsScreen from '../../src/screens/tickets/AllTicketsScreen';
 import { advanceTime, dispatchAndSettle } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
-import { buildAccount, buildPage, buildTicket } from '../helpers/records';
+import { buildAccount, buildPage, buildProject, buildTicket } from '../helpers/records';
 import { renderScreen } from '../helpers/renderScreen';
+import { mockProjectLists } from '../projects/projectFixtures';
 import { CURRENT_USER, getLastListParameters, OPEN_STATUSES } from './ticketFixtures';
+
+const PROJECTS = [
+  buildProject({ clientIds: ['user-2'] }),
+  buildProject({ id: 'project-2', name: 'Handbook' }),
+];
 
 test('names the project of each ticket', async () => {
   mockApi.onGet('/tickets').reply(200, buildPage([buildTicket({ projectName: 'Online shop' })]));
@@ -28,12 +34,14 @@ test('includes Overdue in the accessible name of an overdue ticket only', async 
 });
 
 test.each([
-  ['team', 'Assigned to me', { assigneeId: CURRENT_USER.id, status: OPEN_STATUSES }],
-  ['team', 'Awaiting reply', { awaitingReply: true }],
-  ['admin', 'Unassigned', { assigneeId: 'none', status: OPEN_STATUSES }],
-  ['admin', 'Overdue', { overdue: true }],
-  ['client', 'Created by me', { authorId: CURRENT_USER.id }],
+  ['team', 'Mine', { assignedToMe: true, sort: 'urgency' }],
+  ['team', 'Needs reply', { awaitingReply: true, sort: 'urgency' }],
+  ['team', 'With client', { awaitingClient: true, sort: 'urgency' }],
+  ['admin', 'Unassigned', { unassigned: true, sort: 'urgency' }],
+  ['admin', 'Overdue', { overdue: true, sort: 'urgency' }],
+  ['client', 'My requests', { requesterId: CURRENT_USER.id }],
 ])('requests the tickets of the %s view "%s"', async (role, viewName, expectedParameters) => {
+  mockProjectLists(PROJECTS);
   await renderScreen(AllTicketsScreen, { role });
 
   await pressControl('radio', viewName);
@@ -86,4 +94,45 @@ test('adds a ticket to the open Overdue view within a minute of its due time', a
   await advanceTime(60_000);
 
   expect(screen.getByRole('button', { name: /^#1 / })).toBeVisible();
+});
+
+async function filterOwnTickets() {
+  mockProjectLists(PROJECTS);
+  await renderScreen(AllTicketsScreen, { params: { view: 'assignedToMe' } });
+  await pressControl('switch', 'Filters');
+  await pressButton('Project');
+  await pressControl('radio', 'Handbook');
+  await pressControl('checkbox', 'Open');
+}
+
+test('combines a view with the project filter and the filters of a project list', async () => {
+  await filterOwnTickets();
+
+  expect(getLastListParameters()).toMatchObject({
+    assignedToMe: true,
+    projectId: 'project-2',
+    status: OPEN_STATUSES,
+  });
+});
+
+test.each([
+  ['button', 'Clear filters'],
+  ['switch', 'Filters'],
+])('drops the filters and keeps the view on a press of the %s "%s"', async (role, name) => {
+  await filterOwnTickets();
+
+  await pressControl(role, name);
+
+  expect(getLastListParameters()).toEqual({ assignedToMe: true, sort: 'urgency', cursor: null });
+});
+
+test("shows a view's count only while the list is not narrowed", async () => {
+  mockApi.onGet('/tickets/counts').reply(200, { assignedToMe: 6 });
+  await renderScreen(AllTicketsScreen);
+  await pressControl('radio', 'Mine 6');
+
+  await pressControl('switch', 'Filters');
+  await pressControl('checkbox', 'Closed');
+
+  expect(screen.getByRole('radio', { name: 'Mine' })).toBeChecked();
 });

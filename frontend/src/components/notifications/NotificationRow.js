@@ -7,6 +7,7 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import AppText from '../ui/AppText';
 import SectionTitle from '../ui/SectionTitle';
 import Touchable from '../ui/Touchable';
+import UnreadDot from '../ui/UnreadDot';
 import NotificationIcon from './NotificationIcon';
 import NotificationText from './NotificationText';
 
@@ -35,7 +36,7 @@ function NotificationRow({ notification, dayTitle = null, onPress }) {
               {preview}
             </AppText>
           )}
-          {!read && <View style={styles.unreadDot} />}
+          {!read && <UnreadDot style={styles.unreadDot} />}
         </View>
       </Touchable>
     </View>
@@ -52,13 +53,5 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   // The margin keeps the preview clear of the dot.
   preview: { marginRight: theme.spacing.md },
-  unreadDot: {
-    position: 'absolute',
-    top: 28,
-    right: 0,
-    width: 8,
-    height: 8,
-    borderRadius: theme.radii.pill,
-    backgroundColor: theme.colors.accent,
-  },
+  unreadDot: { position: 'absolute', top: 28, right: 0 },
 });

@@ -1,52 +1,66 @@
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
+import { useHasUnread } from '../../hooks/notifications/useHasUnread';
 import { useIsClientPending } from '../../hooks/projects/useIsClientPending';
 import { formatProjectCounters } from '../../utils/projects/projectCounters';
 import AppText from '../ui/AppText';
 import AvatarStack from '../ui/AvatarStack';
 import Chip from '../ui/Chip';
 import Touchable from '../ui/Touchable';
+import UnreadDot from '../ui/UnreadDot';
 import ProjectCounters from './ProjectCounters';
 import ProjectCover from './ProjectCover';
 
+/** A project without a cover photo gets a compact card. */
 function ProjectCard({ project }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isClientPending = useIsClientPending(project);
+  const hasUnread = useHasUnread({ projectId: project.id });
+  const isCompact = !project.coverUrl;
+  const countersText = formatProjectCounters(project);
+
+  function renderBadge() {
+    if (project.archived) return <Chip icon="archive-outline" label={t('projects.archivedBadge')} />;
+    if (isClientPending) return <Chip icon="mail-outline" label={t('projects.clients.notJoined')} />;
+    return <AvatarStack people={project.clients} />;
+  }
 
   return (
     <Touchable
-      aria-label={`${project.name}, ${formatProjectCounters(project)}`}
+      aria-label={compact([project.name, hasUnread && t('common.unread'), countersText]).join(', ')}
       onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
-      style={styles.card}
+      style={[styles.card, isCompact && styles.compactCard]}
     >
-      <ProjectCover projectId={project.id} coverUrl={project.coverUrl} style={styles.cover}>
-        {project.archived && (
-          <View style={styles.archivedOverlay}>
-            <Chip
-              icon="archive-outline"
-              label={t('projects.archivedBadge')}
-              color="text"
-              style={styles.archivedChip}
-            />
-          </View>
-        )}
+      <ProjectCover
+        projectId={project.id}
+        coverUrl={project.coverUrl}
+        isCompact={isCompact}
+        style={isCompact ? styles.compactCover : styles.cover}
+      >
+        {project.archived && <View style={styles.archivedOverlay} />}
       </ProjectCover>
-      <View style={styles.body}>
+      <View style={isCompact ? styles.compactBody : styles.body}>
         <View style={styles.titleRow}>
-          <AppText variant="heading" style={styles.name}>
-            {project.name}
-          </AppText>
-          {isClientPending ? (
-            <Chip icon="mail-outline" label={t('projects.clients.notJoined')} />
-          ) : (
-            <AvatarStack people={project.clients} />
-          )}
+          <View style={styles.title}>
+            <AppText variant="heading" style={styles.name}>
+              {project.name}
+            </AppText>
+            {hasUnread && <UnreadDot />}
+          </View>
+          {renderBadge()}
         </View>
-        <ProjectCounters openCount={project.openCount} doneCount={project.doneCount} />
+        {isCompact ? (
+          <AppText variant="secondary" color="textMuted">
+            {countersText}
+          </AppText>
+        ) : (
+          <ProjectCounters openCount={project.openCount} doneCount={project.doneCount} />
+        )}
       </View>
     </Touchable>
   );
@@ -56,14 +70,17 @@ export default memo(ProjectCard);
 
 const styles = StyleSheet.create({
   card: { borderRadius: theme.radii.lg, backgroundColor: theme.colors.surface, overflow: 'hidden' },
-  cover: { height: 112 },
-  archivedOverlay: {
-    flex: 1,
-    alignItems: 'flex-start',
+  compactCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.md,
     padding: theme.spacing.md,
-    backgroundColor: theme.colors.backdrop,
+    paddingRight: theme.spacing.lg,
   },
-  archivedChip: { backgroundColor: theme.colors.surfaceRaised },
+  cover: { height: 112 },
+  compactCover: { width: theme.sizes.control, height: theme.sizes.control, borderRadius: theme.radii.sm },
+  archivedOverlay: { flex: 1, backgroundColor: theme.colors.backdrop },
+  compactBody: { flex: 1 },
   body: { gap: theme.spacing.sm, padding: theme.spacing.lg },
   // The avatars move below a long name, which would otherwise have to break inside its words.
   titleRow: {
@@ -75,5 +92,6 @@ const styles = StyleSheet.create({
     gap: theme.spacing.sm,
   },
   // With flexGrow too, Yoga would give the row's only flexible child a basis of 0, and never wrap.
+  title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
   name: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../ui/EmptyState';
+import NoFilterMatchState from './NoFilterMatchState';
 
 const ICONS_BY_VIEW = {
   all: 'ticket-outline',
@@ -7,11 +8,15 @@ const ICONS_BY_VIEW = {
   awaitingReply: 'chatbubbles-outline',
   unassigned: 'people-outline',
   overdue: 'calendar-outline',
-  createdByMe: 'create-outline',
+  awaitingClient: 'hourglass-outline',
+  awaitingMyAnswer: 'chatbubbles-outline',
+  requestedByMe: 'create-outline',
 };
 
-export default function AllTicketsEmptyState({ view, hasSearch, onViewChange }) {
+export default function AllTicketsEmptyState({ view, hasSearch, hasFilters, onViewChange, onClearFilters }) {
   const { t } = useTranslation();
+
+  if (hasFilters) return <NoFilterMatchState onClear={onClearFilters} />;
 
   if (hasSearch) {
     return (
@@ -30,8 +35,8 @@ export default function AllTicketsEmptyState({ view, hasSearch, onViewChange }) 
   return (
     <EmptyState
       icon={ICONS_BY_VIEW[view]}
-      title={t(`tickets.all.emptyTitles.${view}`)}
-      message={t(`tickets.all.emptyMessages.${view}`)}
+      title={t(`queue.emptyTitles.${view}`)}
+      message={t(`queue.emptyMessages.${view}`)}
     />
   );
 }

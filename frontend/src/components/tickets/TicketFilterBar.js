@@ -11,13 +11,23 @@ import {
 import IconButton from '../ui/IconButton';
 import Pill from '../ui/Pill';
 import PillRow from '../ui/PillRow';
+import UnreadDot from '../ui/UnreadDot';
+import FilterPill from './FilterPill';
 import TicketFilterSheet from './TicketFilterSheet';
 
 const FILTER_FIELDS = ['status', 'priority', 'category', 'assignee'];
 
-function TicketFilterBar({ filters, onChange }) {
+/** `children` are further pills, which come first. */
+function TicketFilterBar({
+  filters,
+  defaultFilters = DEFAULT_TICKET_FILTERS,
+  hasUnreadClosed = false,
+  onChange,
+  children,
+}) {
   const { t } = useTranslation();
   const [openField, setOpenField] = useState(null);
+  const isGroupOptional = defaultFilters.statusGroup === null;
 
   function updateFilters(changes) {
     onChange({ ...filters, ...changes });
@@ -25,33 +35,32 @@ function TicketFilterBar({ filters, onChange }) {
 
   function renderGroupPill(statusGroup) {
     const isSelected = filters.statusGroup === statusGroup && filters.status.length === 0;
+    const hasDot = hasUnreadClosed && statusGroup === 'closed' && !isSelected;
+    const label = t(`tickets.filters.${statusGroup}`);
+    const nextGroup = isSelected && isGroupOptional ? null : statusGroup;
 
     return (
       <Pill
         key={statusGroup}
-        role="radio"
+        role={isGroupOptional ? 'checkbox' : 'radio'}
+        aria-label={hasDot ? `${label}, ${t('common.unread')}` : label}
         aria-checked={isSelected}
-        label={t(`tickets.filters.${statusGroup}`)}
+        label={label}
+        leading={hasDot && <UnreadDot />}
         isSelected={isSelected}
-        onPress={() => updateFilters({ statusGroup, status: [] })}
+        onPress={() => updateFilters({ statusGroup: nextGroup, status: [] })}
       />
     );
   }
 
   function renderFieldPill(field) {
-    const fieldName = t(`tickets.fields.${field}`);
-    const selection = formatFilterSelection(t, field, filters);
-
     return (
-      <View key={field} style={styles.fieldPill}>
-        <Pill
-          label={selection || fieldName}
-          aria-label={selection ? `${fieldName}: ${selection}` : fieldName}
-          isSelected={selection !== ''}
-          hasChevron
-          onPress={() => setOpenField(field)}
-        />
-      </View>
+      <FilterPill
+        key={field}
+        fieldName={t(`tickets.fields.${field}`)}
+        selection={formatFilterSelection(t, field, filters)}
+        onPress={() => setOpenField(field)}
+      />
     );
   }
 
@@ -59,6 +68,7 @@ function TicketFilterBar({ filters, onChange }) {
     <View style={styles.bar}>
       <View style={styles.pills}>
         <PillRow>
+          {children}
           {Object.keys(STATUS_GROUPS).map(renderGroupPill)}
           <View style={styles.divider} />
           {FILTER_FIELDS.map(renderFieldPill)}
@@ -70,7 +80,7 @@ function TicketFilterBar({ filters, onChange }) {
           icon="close-circle"
           color="accent"
           label={t('common.clear')}
-          onPress={() => onChange(DEFAULT_TICKET_FILTERS)}
+          onPress={() => onChange(defaultFilters)}
           style={styles.clearButton}
         />
       )}
@@ -91,7 +101,6 @@ export default memo(TicketFilterBar);
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center' },
   pills: { flex: 1 },
-  fieldPill: { maxWidth: 220 },
   clearButton: {
     marginRight: theme.spacing.xs,
     borderLeftWidth: 1,

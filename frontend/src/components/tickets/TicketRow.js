@@ -3,30 +3,45 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
+import { useHasUnread } from '../../hooks/notifications/useHasUnread';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useMembership } from '../../hooks/useMembership';
 import { usePersonName } from '../../hooks/usePersonName';
+import { triggerHaptic } from '../../utils/haptics';
 import { memoizeRow } from '../../utils/memoizeRow';
+import { formatExcerpt, formatWait } from '../../utils/tickets/queueText';
 import { isTicketOverdue } from '../../utils/tickets/ticketDueDate';
 import { describeTicketValue } from '../../utils/tickets/ticketOptions';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import Chip from '../ui/Chip';
 import Touchable from '../ui/Touchable';
+import UnreadDot from '../ui/UnreadDot';
 import DueDateChip from './DueDateChip';
+import WaitChip from './WaitChip';
 
-function TicketRow({ ticket, hasProjectName = false }) {
+/** A long press calls `onTriage(ticket)`, if that is given. */
+function TicketRow({ ticket, hasProjectName = false, onTriage }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getPersonName = usePersonName();
   const { formatDate } = useDateFormat();
-  const { number, title, assignee, dueAt, commentCount } = ticket;
+  const { userId } = useMembership();
+  const hasUnread = useHasUnread({ targetId: ticket.id });
+  const { number, title, assignee, dueAt, commentCount, awaitingParty, awaitingSince } = ticket;
+  const isQueued = 'lastComment' in ticket;
+  const hasWait = isQueued && awaitingParty !== null;
+  const excerpt = isQueued && formatExcerpt(t, ticket, userId);
   const status = describeTicketValue(t, 'status', ticket.status);
   const priority = describeTicketValue(t, 'priority', ticket.priority);
   const category = describeTicketValue(t, 'category', ticket.category);
 
   const accessibleName = compact([
     `#${number} ${title}`,
+    hasUnread && t('common.unread'),
     hasProjectName && ticket.projectName,
+    hasWait && t(`queue.wait.${awaitingParty}`, { wait: formatWait(t, awaitingSince, new Date()) }),
+    excerpt,
     status.label,
     priority.label,
     category.label,
@@ -36,24 +51,47 @@ function TicketRow({ ticket, hasProjectName = false }) {
     commentCount > 0 && t('tickets.commentCount', { count: commentCount }),
   ]).join(', ');
 
+  function openTriage() {
+    triggerHaptic();
+    onTriage(ticket);
+  }
+
+  const triageProps = onTriage && {
+    onLongPress: openTriage,
+    accessibilityActions: [{ name: 'longpress', label: t('queue.triage.open') }],
+    onAccessibilityAction: openTriage,
+  };
+
   return (
     <Touchable
       aria-label={accessibleName}
       onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
       style={styles.row}
+      {...triageProps}
     >
       {hasProjectName && (
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
-          {ticket.projectName}
-        </AppText>
+        <View style={styles.header}>
+          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.title}>
+            {ticket.projectName}
+          </AppText>
+          {hasWait && <WaitChip ticket={ticket} />}
+        </View>
       )}
       <View style={styles.line}>
-        <AppText color="textMuted">#{number}</AppText>
+        <View style={styles.number}>
+          {hasUnread && <UnreadDot />}
+          <AppText color="textMuted">#{number}</AppText>
+        </View>
         <AppText variant="bodyStrong" numberOfLines={3} style={styles.title}>
           {title}
         </AppText>
         {assignee && <Avatar person={assignee} size={24} />}
       </View>
+      {excerpt && (
+        <AppText variant="secondary" color={hasUnread ? 'text' : 'textMuted'} numberOfLines={1}>
+          {excerpt}
+        </AppText>
+      )}
       <View style={[styles.line, styles.details]}>
         <View style={styles.chips}>
           <Chip {...status} />
@@ -74,6 +112,8 @@ export default memoizeRow(TicketRow);
 const styles = StyleSheet.create({
   row: { gap: 2, paddingVertical: 14, borderBottomWidth: 1, borderBottomColor: theme.colors.border },
   line: { minHeight: 24, flexDirection: 'row', alignItems: 'flex-start', gap: theme.spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
+  number: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
   details: { marginTop: theme.spacing.xs },
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 6 },

@@ -1,23 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { DEFAULT_TICKET_FILTERS, hasFieldFilter } from '../../utils/tickets/ticketFilters';
 import EmptyState from '../ui/EmptyState';
+import NoFilterMatchState from './NoFilterMatchState';
 
 export default function TicketsEmptyState({ filters, isProjectEmpty, isArchived, onFiltersChange }) {
   const { t } = useTranslation();
 
-  if (hasFieldFilter(filters)) {
-    return (
-      <EmptyState
-        icon="funnel-outline"
-        color="textMuted"
-        title={t('tickets.list.noMatchTitle')}
-        message={t('tickets.list.noMatchMessage')}
-        actionLabel={t('tickets.filters.clear')}
-        actionVariant="secondary"
-        onAction={() => onFiltersChange(DEFAULT_TICKET_FILTERS)}
-      />
-    );
-  }
+  if (hasFieldFilter(filters))
+    return <NoFilterMatchState onClear={() => onFiltersChange(DEFAULT_TICKET_FILTERS)} />;
 
   if (filters.statusGroup === 'closed') {
     return (
@@ -33,7 +23,7 @@ export default function TicketsEmptyState({ filters, isProjectEmpty, isArchived,
   return (
     <EmptyState
       icon="ticket-outline"
-      title={isProjectEmpty ? t('tickets.all.emptyTitles.all') : t('tickets.list.noOpenTitle')}
+      title={isProjectEmpty ? t('queue.emptyTitles.all') : t('tickets.list.noOpenTitle')}
       message={!isArchived && t('tickets.list.noOpenMessage')}
     />
   );

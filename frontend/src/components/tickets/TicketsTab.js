@@ -2,23 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasUnread } from '../../hooks/notifications/useHasUnread';
 import { useCreatedTicketListener } from '../../hooks/tickets/useCreatedTicketListener';
 import { useProjectTickets } from '../../hooks/tickets/useProjectTickets';
 import { DEFAULT_TICKET_FILTERS, matchesTicketFilters } from '../../utils/tickets/ticketFilters';
 import FloatingButton from '../ui/FloatingButton';
-import PagedList from '../ui/PagedList';
 import TicketFilterBar from './TicketFilterBar';
-import TicketRow from './TicketRow';
+import TicketList from './TicketList';
 import TicketsEmptyState from './TicketsEmptyState';
-
-function renderTicket({ item }) {
-  return <TicketRow ticket={item} />;
-}
 
 function TicketsTab({ project, filters, onFiltersChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { query, isProjectEmpty } = useProjectTickets(project, filters);
+  const hasUnreadClosed = useHasUnread({ projectId: project.id, isClosed: true });
   // An active filter stays visible in an empty project, because it could hide the next ticket created.
   const hasFilterBar = !isProjectEmpty || !isEqual(filters, DEFAULT_TICKET_FILTERS);
 
@@ -38,10 +35,12 @@ function TicketsTab({ project, filters, onFiltersChange }) {
 
   return (
     <>
-      {hasFilterBar && <TicketFilterBar filters={filters} onChange={onFiltersChange} />}
-      <PagedList
+      {hasFilterBar && (
+        <TicketFilterBar filters={filters} hasUnreadClosed={hasUnreadClosed} onChange={onFiltersChange} />
+      )}
+      <TicketList
         query={query}
-        renderItem={renderTicket}
+        isReadOnly={project.archived}
         emptyState={emptyState}
         hasFloatingButton={!project.archived}
       />

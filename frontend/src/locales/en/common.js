@@ -20,6 +20,7 @@ export default {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   deletedUser: 'Deleted user',
+  unread: 'unread',
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',

@@ -20,6 +20,7 @@ export default {
   showPassword: 'Pokaż hasło',
   hidePassword: 'Ukryj hasło',
   deletedUser: 'Usunięty użytkownik',
+  unread: 'nieprzeczytane',
   today: 'Dzisiaj',
   tomorrow: 'Jutro',
   yesterday: 'Wczoraj',

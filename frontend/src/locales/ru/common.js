@@ -20,6 +20,7 @@ export default {
   showPassword: 'Показать пароль',
   hidePassword: 'Скрыть пароль',
   deletedUser: 'Удалённый пользователь',
+  unread: 'есть непрочитанное',
   today: 'Сегодня',
   tomorrow: 'Завтра',
   yesterday: 'Вчера',

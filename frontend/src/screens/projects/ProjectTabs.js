@@ -25,7 +25,7 @@ export default function ProjectTabs({ project, selectedTab, onSelect }) {
 
   return (
     <>
-      <ProjectTabBar tabs={TABS} selectedTab={selectedTab} onSelect={selectTab} />
+      <ProjectTabBar projectId={project.id} tabs={TABS} selectedTab={selectedTab} onSelect={selectTab} />
       {project.archived && <ArchivedBanner projectId={project.id} />}
       {selectedTab === 'tickets' && (
         <>

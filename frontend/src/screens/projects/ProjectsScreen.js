@@ -11,12 +11,14 @@ import ProjectLimitSheet from '../../components/projects/ProjectLimitSheet';
 import ProjectsEmptyState from '../../components/projects/ProjectsEmptyState';
 import ProjectsHeaderActions from '../../components/projects/ProjectsHeaderActions';
 import WorkspaceSwitcher from '../../components/projects/WorkspaceSwitcher';
+import QueueCounters from '../../components/tickets/QueueCounters';
 import QueryState from '../../components/ui/QueryState';
 import TabScreen from '../../components/ui/TabScreen';
 import { theme } from '../../constants/theme';
 import { useArchiveToggle } from '../../hooks/projects/useArchiveToggle';
 import { useProjectLimit } from '../../hooks/projects/useProjectLimit';
 import { useMembership } from '../../hooks/useMembership';
+import { useTicketCounts } from '../../hooks/tickets/useTicketCounts';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 
@@ -41,6 +43,7 @@ export default function ProjectsScreen({ navigation }) {
   const isArchiveUnused = canManage && hasActiveProjects && !isArchiveShown;
   const archivedQuery = useListProjectsQuery({ archived: true }, isArchiveUnused ? { isShown: false } : {});
   const { data: workspaces = [], refetch: refetchWorkspaces } = useListWorkspacesQuery();
+  const { data: counts, refetch: refetchCounts } = useTicketCounts();
   const query = isArchiveShown ? archivedQuery : activeQuery;
   const refreshControl = useRefreshControl(refetchLists);
 
@@ -49,7 +52,12 @@ export default function ProjectsScreen({ navigation }) {
   const hasArchivedProjects = archivedQuery.data?.length > 0;
 
   function refetchLists() {
-    return Promise.all([activeQuery.refetch(), archivedQuery.refetch(), refetchWorkspaces()]);
+    return Promise.all([
+      activeQuery.refetch(),
+      archivedQuery.refetch(),
+      refetchWorkspaces(),
+      refetchCounts(),
+    ]);
   }
 
   function toggleArchive() {
@@ -78,6 +86,7 @@ export default function ProjectsScreen({ navigation }) {
       actions={actions}
     >
       <PanelLink />
+      {hasActiveProjects && !isArchiveShown && <QueueCounters projects={activeQuery.data} counts={counts} />}
       {(hasActiveProjects || hasArchivedProjects) && (
         <WorkspaceSwitcher
           workspaces={workspaces}
@@ -111,5 +120,5 @@ export default function ProjectsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: theme.spacing.lg, padding: theme.spacing.lg, paddingTop: theme.spacing.sm },
+  list: { flexGrow: 1, gap: theme.spacing.md, padding: theme.spacing.lg, paddingTop: theme.spacing.sm },
 });

@@ -1,4 +1,4 @@
-import { CLOSED_TICKET_STATUSES, isStaff, OPEN_TICKET_STATUSES } from '@kwitek/common';
+import { CLOSED_TICKET_STATUSES, OPEN_TICKET_STATUSES } from '@kwitek/common';
 import { describeTicketValue } from './ticketOptions';
 
 const NO_ASSIGNEE_FILTER = 'none';
@@ -15,8 +15,17 @@ export const DEFAULT_TICKET_FILTERS = {
   assignee: null,
 };
 
-export function hasFieldFilter({ status, priority, category, assigneeId }) {
-  return status.length > 0 || priority.length > 0 || category.length > 0 || assigneeId !== null;
+/** The defaults of All tickets, which lists every status and can also filter by project. */
+export const ALL_TICKETS_FILTERS = { ...DEFAULT_TICKET_FILTERS, statusGroup: null, projectId: null };
+
+export function hasFieldFilter({ status, priority, category, assigneeId, projectId = null }) {
+  return (
+    status.length > 0 ||
+    priority.length > 0 ||
+    category.length > 0 ||
+    assigneeId !== null ||
+    projectId !== null
+  );
 }
 
 export function getFilterParameters({ statusGroup, status, priority, category, assigneeId }) {
@@ -50,17 +59,4 @@ export function formatFilterSelection(t, field, filters) {
   if (!firstValue) return '';
   const { label } = describeTicketValue(t, field, firstValue);
   return otherValues.length > 0 ? `${label} +${otherValues.length}` : label;
-}
-
-/** Maps each view of All tickets that `membership` has to the query parameters of `GET /tickets`. */
-export function getTicketViews(membership) {
-  if (!isStaff(membership)) return { all: {}, createdByMe: { authorId: membership.userId } };
-
-  return {
-    all: {},
-    assignedToMe: { assigneeId: membership.userId, status: OPEN_TICKET_STATUSES },
-    awaitingReply: { awaitingReply: true },
-    unassigned: { assigneeId: NO_ASSIGNEE_FILTER, status: OPEN_TICKET_STATUSES },
-    overdue: { overdue: true },
-  };
 }

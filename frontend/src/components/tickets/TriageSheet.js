@@ -1,0 +1,58 @@
+import { canChangeAssignee, canChangeStatus, canTakeTicket, canTriageTickets } from '@kwitek/common';
+import { useTranslation } from 'react-i18next';
+import { useTicket } from '../../hooks/tickets/useTicket';
+import { useTicketChanges } from '../../hooks/tickets/useTicketChanges';
+import { useMembership } from '../../hooks/useMembership';
+import { usePersonName } from '../../hooks/usePersonName';
+import { listTicketOptions } from '../../utils/tickets/ticketOptions';
+import AppText from '../ui/AppText';
+import BottomSheet from '../ui/BottomSheet';
+import Button from '../ui/Button';
+import TriageAssignee from './TriageAssignee';
+import TriageDueDate from './TriageDueDate';
+import TriageOptions from './TriageOptions';
+
+/** Sets a ticket's status, due date and assignee, as far as the role may. Each choice is saved at once. */
+export default function TriageSheet({ listedTicket, onClose }) {
+  const { t } = useTranslation();
+  const membership = useMembership();
+  const getPersonName = usePersonName();
+  const { data: ticket = listedTicket, error } = useTicket(listedTicket.id);
+  const { saveChanges, takeTicket } = useTicketChanges(ticket.id);
+
+  function renderAssignee() {
+    if (canChangeAssignee(membership, ticket)) {
+      return <TriageAssignee assigneeId={ticket.assigneeId} onChange={saveChanges} />;
+    }
+    if (canTakeTicket(membership, ticket))
+      return <Button label={t('tickets.detail.take')} onPress={takeTicket} />;
+
+    const assigneeName = ticket.assignee ? getPersonName(ticket.assignee) : t('common.none');
+    return <AppText color="textMuted">{`${t('tickets.fields.assignee')}: ${assigneeName}`}</AppText>;
+  }
+
+  const fields = (
+    <>
+      {canChangeStatus(membership, ticket) && (
+        <TriageOptions
+          title={t('tickets.fields.status')}
+          options={listTicketOptions(t, 'status')}
+          value={ticket.status}
+          onChange={(status) => saveChanges({ status })}
+        />
+      )}
+      {canTriageTickets(membership) && <TriageDueDate dueAt={ticket.dueAt} onChange={saveChanges} />}
+      {renderAssignee()}
+    </>
+  );
+
+  return (
+    <BottomSheet
+      title={`#${ticket.number} ${ticket.title}`}
+      footer={<Button label={t('queue.triage.close')} variant="secondary" onPress={onClose} />}
+      onClose={onClose}
+    >
+      {error?.status === 404 ? <AppText color="textMuted">{t('common.notFound.message')}</AppText> : fields}
+    </BottomSheet>
+  );
+}
