@@ -78,6 +78,10 @@ export function canDeleteMessage(membership, message) {
   return isAdmin(membership) || isAuthor(membership, message);
 }
 
+export function canCreateTicketFromMessage(membership, message) {
+  return isStaff(membership) || isAuthor(membership, message);
+}
+
 export function canManageGoals(membership) {
   return isAdmin(membership);
 }

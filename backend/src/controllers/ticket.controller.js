@@ -1,3 +1,4 @@
+import { createTicketFromMessage } from '../services/messageTicket.service.js';
 import * as ticketService from '../services/ticket.service.js';
 import * as ticketListService from '../services/ticketList.service.js';
 
@@ -23,7 +24,8 @@ export async function listFieldChanges({ membership, input }, response) {
 }
 
 export async function createTicket({ membership, input }, response) {
-  response.status(201).json(await ticketService.createTicket(membership, input));
+  const createRecord = input.messageId ? createTicketFromMessage : ticketService.createTicket;
+  response.status(201).json(await createRecord(membership, input));
 }
 
 export async function updateTicket({ membership, input }, response) {

@@ -29,6 +29,14 @@ export async function moveFile(sourcePath, targetPath) {
   await rename(sourcePath, targetPath);
 }
 
+/** Returns the path of the copy. */
+export async function copyToUploadDirectory(filePath, { hasThumbnail }) {
+  const copyPath = path.join(getUploadDirectory(), randomUUID());
+  await copyFile(filePath, copyPath);
+  if (hasThumbnail) await copyFile(getThumbnailPath(filePath), getThumbnailPath(copyPath));
+  return copyPath;
+}
+
 /** Returns the file's new size. */
 export async function replaceFileWithThumbnail(filePath) {
   const temporaryPath = path.join(getUploadDirectory(), randomUUID());

@@ -1,5 +1,5 @@
 // A reader has at most one unread notification per chat. It quotes the newest unread message, and also stands
-// for the messages from its `unread_since` on.
+// for the messages from its `unread_since` on. A mention is a separate notification, which is never merged.
 
 /** Replaces the earlier unread chat notifications of `userIds` with their notification of `message`. */
 export async function mergeUnreadNotifications(transaction, { id, panelId, projectId }, userIds) {
@@ -26,6 +26,7 @@ export async function moveUnreadNotifications(transaction, { id, projectId, crea
     cross join lateral (
       select id, author_id, created_at from messages
       where project_id = :projectId and id <> :id and author_id <> unread.user_id
+        and unread.user_id <> all(mentioned_user_ids)
         and created_at between unread.unread_since and :createdAt
       order by created_at desc, id desc
       limit 1

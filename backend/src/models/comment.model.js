@@ -1,5 +1,6 @@
 import { db } from '../config/database.js';
 import { selectPhotoUrls } from './media.model.js';
+import { selectMentionedUsers } from './mention.model.js';
 import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
 import { buildCommentAccessSql, whereVisibleTo } from './visibility.js';
 
@@ -11,6 +12,8 @@ const COMMENT_COLUMNS = [
   selectPhotoUrls('comments'),
   'isInternal',
   'isQuestion',
+  'mentionedUserIds',
+  selectMentionedUsers('comments'),
   'idempotencyKey',
   'createdAt',
   'editedAt',
@@ -78,9 +81,9 @@ export async function addToThreadSummary(transaction, comment, ticketChanges) {
     .where('id', comment.ticketId)
     .update(changes)
     .increment(getCounterColumn(comment))
-    .returning(['authorId', 'assigneeId', 'commenterIds'])
+    .returning(['authorId', 'assigneeId', 'commenterIds', 'mentionedUserIds'])
     .modify(prepareStatement);
-  return [ticket.authorId, ticket.assigneeId, ...ticket.commenterIds];
+  return [ticket.authorId, ticket.assigneeId, ...ticket.commenterIds, ...ticket.mentionedUserIds];
 }
 
 export async function removeFromThreadSummary(transaction, deletedComment, ticketChanges) {

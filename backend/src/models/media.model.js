@@ -63,6 +63,13 @@ export function findOwnUpload(connection, membership, mediaId) {
   return connection('media').where('id', mediaId).modify(whereOwnUpload, membership).first('mediaType');
 }
 
+export function listAttachments(connection, ownerId) {
+  return connection('media')
+    .where({ ownerId })
+    .orderBy('position')
+    .select('id', 'mediaType', 'contentType', 'name', 'size');
+}
+
 export async function insertMedia(transaction, media) {
   await transaction('media').insert(media);
 }

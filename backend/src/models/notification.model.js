@@ -41,13 +41,14 @@ const INSERT_NOTIFICATIONS_SQL = `
   from jsonb_to_recordset(?) as drafts (
     type text, template text, params jsonb, panel_id uuid, actor_id uuid, target_id uuid, project_id uuid,
     ticket_id uuid, comment_id uuid, message_id uuid, goal_id uuid, meeting_id uuid, release_id uuid,
-    recipient_roles text[], recipient_ids uuid[]
+    recipient_roles text[], recipient_ids uuid[], excluded_ids uuid[]
   )
   cross join lateral (
     select user_id from memberships
     where memberships.panel_id = drafts.panel_id
       and (role = any(recipient_roles) or user_id = any(recipient_ids))
       and user_id is distinct from actor_id
+      and user_id <> all(coalesce(excluded_ids, '{}'))
       and ${buildNotificationAccessSql('drafts')}
       and (select drafts.type <> all(muted_notification_types) from users where users.id = user_id)
     for key share

@@ -17,10 +17,11 @@ import { replaceAttachments } from './attachment.service.js';
 import { computeWaitWithoutComment } from './awaiting.service.js';
 import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
+import { assertMentionable, updateTicketMentions } from './mention.service.js';
 import { getVisibleTicket, lockWritableTicket } from './ticket.service.js';
 import { notifyCommentCreated } from './ticketNotification.service.js';
 
-const COMMENT_DEFAULTS = { text: '', isInternal: false, idempotencyKey: null };
+const COMMENT_DEFAULTS = { text: '', isInternal: false, mentionedUserIds: [], idempotencyKey: null };
 
 function assertHasContent({ text, photoUrls }) {
   assertValidField(text !== '' || photoUrls.length > 0, 'text', 'required');
@@ -75,10 +76,12 @@ export async function createComment(membership, ticketId, { photoUrls = [], ...f
     const ticket = await lockWritableTicket(transaction, membership, ticketId);
     if (comment.isInternal) assertAllowed(canUseInternalNotes(membership));
     assertHasContent({ ...comment, photoUrls });
+    await assertMentionable(transaction, getAudience(ticket, comment), comment.mentionedUserIds);
 
     const createdAt = await commentModel.insertComment(transaction, comment);
     const wait = computeWaitAfterComment(ticket, comment, createdAt);
     const involvedUserIds = await commentModel.addToThreadSummary(transaction, comment, wait);
+    await updateTicketMentions(transaction, comment);
     await replacePhotos(transaction, membership, { ticket, comment }, photoUrls);
     await notifyCommentCreated(transaction, membership, { ticket, comment, involvedUserIds });
     await publishEvent(transaction, SOCKET_EVENTS.commentCreated, { id }, getAudience(ticket, comment));
@@ -111,6 +114,7 @@ export function deleteComment(membership, commentId) {
     const wait = await computeWaitWithoutComment(transaction, ticket, commentId);
     await commentModel.deleteComment(transaction, commentId);
     await commentModel.removeFromThreadSummary(transaction, comment, wait);
+    await updateTicketMentions(transaction, comment);
     await publishCommentChange(transaction, ticket, comment);
   });
 }

@@ -83,6 +83,21 @@ export async function createMedia(membership, upload, { name, mediaType }) {
   return { url: toMediaUrl(id), name, size };
 }
 
+/** Stores a copy of a row of `listAttachments` as an unattached upload of the caller, and returns its row. */
+export async function copyAttachment(membership, attachment) {
+  const uploadPath = await mediaStorage.copyToUploadDirectory(mediaStorage.getMediaPath(attachment.id), {
+    hasThumbnail: attachment.mediaType === 'photo',
+  });
+  const copy = {
+    ...attachment,
+    id: createUuid(),
+    panelId: membership.panelId,
+    uploaderId: membership.userId,
+  };
+  await storeMedia(membership, copy, uploadPath);
+  return copy;
+}
+
 /** Reduces the caller's unattached photo to its thumbnail, because no plan bounds an avatar. Ignores any other `url`. */
 export async function shrinkAvatarUpload(membership, url) {
   const mediaId = toMediaId(url);

@@ -11,7 +11,8 @@ import { replaceAttachments } from './attachment.service.js';
 import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { lockWritableProject } from './lock.service.js';
-import { createNotifications } from './notification.service.js';
+import { assertMentionable } from './mention.service.js';
+import { createNotificationsWithMentions } from './notification.service.js';
 
 async function getVisibleMessage(membership, messageId, connection = db) {
   return requireRecord(await messageModel.findVisibleMessage(connection, membership, messageId));
@@ -32,26 +33,32 @@ async function lockWritableMessage(transaction, membership, messageId) {
 
 async function notifyMessageCreated(transaction, message) {
   const { id: messageId, panelId, projectId, authorId: actorId } = message;
-  const notifications = await createNotifications(transaction, [
+  const notifications = await createNotificationsWithMentions(
+    transaction,
     { template: 'chat', panelId, projectId, messageId, actorId, targetId: projectId, recipientRoles: ROLES },
-  ]);
-  const recipientIds = notifications.map((notification) => notification.userId);
+    { template: 'chat_mention', userIds: message.mentionedUserIds },
+  );
+  const recipientIds = notifications
+    .filter(({ template }) => template === 'chat')
+    .map(({ userId }) => userId);
   await chatNotificationModel.mergeUnreadNotifications(transaction, message, recipientIds);
 }
 
 export async function listMessages(membership, projectId, page) {
   await assertProjectVisible(membership, projectId);
-  return messageModel.listMessages(db, projectId, page);
+  return messageModel.listMessages(db, membership, projectId, page);
 }
 
-export async function createMessage(membership, projectId, { text, photoUrl, idempotencyKey }) {
+export async function createMessage(membership, projectId, fields) {
+  const { text, photoUrl, mentionedUserIds = [], idempotencyKey } = fields;
   const { panelId, userId: authorId } = membership;
 
   const messageId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
     await lockWritableChat(transaction, membership, projectId);
     assertValidField(text || photoUrl, 'text', 'required');
+    await assertMentionable(transaction, { panelId, projectId, roles: ROLES }, mentionedUserIds);
 
-    const message = { id, panelId, projectId, authorId, text, idempotencyKey };
+    const message = { id, panelId, projectId, authorId, text, mentionedUserIds, idempotencyKey };
     await messageModel.insertMessage(transaction, message);
     await replaceAttachments(transaction, membership, {
       field: 'photoUrl',

@@ -39,7 +39,8 @@ function setReadFlags(membership, conditions, read) {
  *
  * A draft has `template`, `panelId`, and optionally `projectId`, `targetId`, `actorId` and `params`. Its
  * `ticketId`, `commentId`, `messageId`, `goalId`, `meetingId` or `releaseId` names the record that it quotes
- * and is deleted with. It goes to those members in `recipientRoles` or `recipientIds` who may read that record.
+ * and is deleted with. It goes to those members in `recipientRoles` or `recipientIds` who may read that record,
+ * except for `excludedIds`.
  */
 export async function createNotifications(transaction, drafts) {
   const typedDrafts = drafts.map((draft) => ({
@@ -51,6 +52,14 @@ export async function createNotifications(transaction, drafts) {
   await enqueueImmediateMail(transaction, notifications);
   await publishNotifications(transaction, notifications);
   return notifications;
+}
+
+/** Does the same for one draft, but gives `mention.userIds` the template `mention.template` instead. */
+export function createNotificationsWithMentions(transaction, draft, mention) {
+  const drafts = [{ ...draft, excludedIds: mention.userIds }];
+  if (mention.userIds.length > 0)
+    drafts.push({ ...draft, template: mention.template, recipientRoles: [], recipientIds: mention.userIds });
+  return createNotifications(transaction, drafts);
 }
 
 export async function listNotifications(membership, page) {

@@ -22,6 +22,7 @@ import * as awaitingModel from '../models/awaiting.model.js';
 import { publishEvent } from '../models/event.model.js';
 import * as fieldChangeModel from '../models/fieldChange.model.js';
 import * as memberModel from '../models/member.model.js';
+import * as messageModel from '../models/message.model.js';
 import * as projectModel from '../models/project.model.js';
 import * as statusChangeModel from '../models/statusChange.model.js';
 import * as ticketModel from '../models/ticket.model.js';
@@ -152,26 +153,30 @@ export async function listFieldChanges(membership, ticketId) {
   return toSinglePage(await fieldChangeModel.listFieldChanges(db, ticketId));
 }
 
-export async function createTicket(membership, { idempotencyKey, photoUrls, ...fields }) {
+/** Runs every step of creating the ticket `id`, from the project's lock to the event. */
+export async function insertTicket(transaction, membership, { id, photoUrls, ...fields }) {
   const { panelId, userId: authorId } = membership;
   const isFromClient = !isStaff(membership);
+  const ticket = { ...TICKET_DEFAULTS, ...fields, id, panelId, authorId, isFromClient };
+  await lockWritableProject(transaction, membership, ticket.projectId);
+  if (ticket.assigneeId || ticket.dueAt) assertAllowed(canTriageTickets(membership));
+  if (ticket.assigneeId) await assertAssignable(transaction, ticket);
+  const requesterId = await resolveRequesterId(transaction, membership, ticket);
+  const awaitingParty = computeAwaitingParty(ticket, { isFromClient });
 
-  const ticketId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
-    const ticket = { ...TICKET_DEFAULTS, ...fields, id, panelId, authorId, isFromClient };
-    await lockWritableProject(transaction, membership, ticket.projectId);
-    if (ticket.assigneeId || ticket.dueAt) assertAllowed(canTriageTickets(membership));
-    if (ticket.assigneeId) await assertAssignable(transaction, ticket);
-    const requesterId = await resolveRequesterId(transaction, membership, ticket);
-    const awaitingParty = computeAwaitingParty(ticket, { isFromClient });
+  const number = await ticketModel.incrementTicketSequence(transaction, panelId);
+  await ticketModel.insertTicket(transaction, { ...ticket, number, requesterId, awaitingParty });
+  await updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status });
+  await replacePhotos(transaction, membership, ticket, photoUrls);
+  await notifyTicketCreated(transaction, membership, ticket);
+  if (ticket.assigneeId) await notifyTicketAssigned(transaction, membership, ticket);
+  await publishChange(transaction, 'ticket', ticket);
+}
 
-    const number = await ticketModel.incrementTicketSequence(transaction, panelId);
-    await ticketModel.insertTicket(transaction, { ...ticket, number, requesterId, awaitingParty });
-    await updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status });
-    await replacePhotos(transaction, membership, ticket, photoUrls);
-    await notifyTicketCreated(transaction, membership, ticket);
-    if (ticket.assigneeId) await notifyTicketAssigned(transaction, membership, ticket);
-    await publishChange(transaction, 'ticket', ticket);
-  });
+export async function createTicket(membership, { idempotencyKey, ...fields }) {
+  const ticketId = await createRecordOnce(membership, idempotencyKey, (transaction, id) =>
+    insertTicket(transaction, membership, { ...fields, id }),
+  );
   return getVisibleTicket(membership, ticketId);
 }
 
@@ -211,8 +216,10 @@ export function deleteTicket(membership, ticketId) {
     const ticket = await lockWritableTicket(transaction, membership, ticketId);
     assertAllowed(canDeleteTickets(membership));
 
+    const sourceMessage = await messageModel.findSourceMessage(transaction, ticketId);
     await ticketModel.deleteTicket(transaction, ticketId);
     await updateCounters(transaction, ticket.projectId, { from: ticket.status, to: null });
     await publishChange(transaction, 'ticket', ticket);
+    if (sourceMessage) await publishChange(transaction, 'message', sourceMessage);
   });
 }

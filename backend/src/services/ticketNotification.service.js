@@ -1,5 +1,5 @@
 import { ROLES } from '@kwitek/common';
-import { createNotifications } from './notification.service.js';
+import { createNotifications, createNotificationsWithMentions } from './notification.service.js';
 
 function getTicketReferences({ id, panelId, projectId }) {
   return { panelId, projectId, ticketId: id, targetId: id };
@@ -47,13 +47,17 @@ export function notifyAnswersAwaited(transaction, tickets) {
   return createNotifications(transaction, drafts);
 }
 
-/** Team members are notified only if they are among `involvedUserIds`. */
+/** Team members are notified only if they are mentioned or among `involvedUserIds`. */
 export function notifyCommentCreated(transaction, actor, { ticket, comment, involvedUserIds }) {
-  return notifyAboutTicket(transaction, actor, ticket, {
+  const draft = {
+    ...getTicketReferences(ticket),
+    actorId: actor.userId,
     template: comment.isInternal ? 'internal_note' : 'comment',
     commentId: comment.id,
-    params: { commentId: comment.id },
+    params: { commentId: comment.id, ...(comment.isInternal && { isInternal: true }) },
     recipientRoles: ['admin', 'client'],
     recipientIds: involvedUserIds,
-  });
+  };
+  const mention = { template: 'mention', userIds: comment.mentionedUserIds };
+  return createNotificationsWithMentions(transaction, draft, mention);
 }

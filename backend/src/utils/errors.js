@@ -19,6 +19,7 @@ const STATUS_BY_CODE = {
   not_found: 404,
   project_archived: 409,
   edit_conflict: 409,
+  ticket_exists: 409,
   email_taken: 409,
   already_member: 409,
   already_owner: 409,
@@ -55,9 +56,9 @@ export function assertNoFieldError(field, fieldError) {
   if (fieldError) throw new ApiError('invalid_input', { fields: { [field]: fieldError } });
 }
 
-/** `code` is a key of the `fieldErrors` texts. */
-export function assertValidField(isValid, field, code) {
-  if (!isValid) throw new ApiError('invalid_input', { fields: { [field]: { code } } });
+/** `code` is a key of the `fieldErrors` texts. `reason` selects a more specific text for the whole error. */
+export function assertValidField(isValid, field, code, reason) {
+  if (!isValid) throw new ApiError('invalid_input', { reason, fields: { [field]: { code } } });
 }
 
 export function assertAllowed(isAllowed) {

@@ -1,7 +1,13 @@
 import { TEXT_RULES } from '@kwitek/common';
 import { body, param } from 'express-validator';
 import { checkBoolean, checkId, checkOptionalText, checkPhotoUrls } from './fields.js';
-import { addExpectedValuesRule, idempotencyKeyRule, pageRules, ticketIdRules } from './shared.validation.js';
+import {
+  addExpectedValuesRule,
+  idempotencyKeyRule,
+  mentionedUserIdsRule,
+  pageRules,
+  ticketIdRules,
+} from './shared.validation.js';
 
 const contentRules = [
   checkOptionalText(body('text'), TEXT_RULES.message),
@@ -17,6 +23,7 @@ export const createCommentRules = [
   ...ticketIdRules,
   ...contentRules,
   checkBoolean(body('isQuestion').optional()),
+  mentionedUserIdsRule,
   idempotencyKeyRule,
 ];
 

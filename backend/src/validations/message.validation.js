@@ -1,7 +1,7 @@
 import { TEXT_RULES } from '@kwitek/common';
 import { body, param } from 'express-validator';
 import { checkId, checkMediaUrl, checkNullableText } from './fields.js';
-import { idempotencyKeyRule, pageRules, projectIdRules } from './shared.validation.js';
+import { idempotencyKeyRule, mentionedUserIdsRule, pageRules, projectIdRules } from './shared.validation.js';
 
 export const messageIdRules = [checkId(param('messageId'))];
 
@@ -11,5 +11,6 @@ export const createMessageRules = [
   ...projectIdRules,
   checkNullableText(body('text'), TEXT_RULES.message),
   checkMediaUrl(body('photoUrl').optional()),
+  mentionedUserIdsRule,
   idempotencyKeyRule,
 ];

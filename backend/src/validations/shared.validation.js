@@ -1,7 +1,8 @@
+import { MAX_MENTION_COUNT } from '@kwitek/common';
 import { isPlainObject, isUndefined, omitBy } from 'es-toolkit';
 import { body, matchedData, param, query, validationResult } from 'express-validator';
 import { decodeCursor } from '../utils/pagination.js';
-import { allowNull, checkId, checkString, checkPredicate } from './fields.js';
+import { allowNull, checkId, checkIds, checkString, checkPredicate } from './fields.js';
 import { isInstant, isUuid } from './formats.js';
 
 const MAX_PAGE_SIZE = 100;
@@ -44,3 +45,5 @@ export const idempotencyKeyRule = checkId(body('idempotencyKey').optional());
 
 export const projectIdRules = [checkId(param('projectId'))];
 export const ticketIdRules = [checkId(param('ticketId'))];
+
+export const mentionedUserIdsRule = checkIds(body('mentionedUserIds').optional(), MAX_MENTION_COUNT);

@@ -24,6 +24,7 @@ export const createTicketRules = [
   checkText(body('title'), TEXT_RULES.title),
   checkEnum(body('category'), TICKET_CATEGORIES),
   checkId(body('requesterId').optional()),
+  checkId(body('messageId').optional()),
   ...optionalFieldRules,
   idempotencyKeyRule,
 ];

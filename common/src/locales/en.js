@@ -10,6 +10,8 @@ export default {
   },
   errors: {
     invalid_input: 'Check what you entered and try again',
+    invalid_input_mention: 'Someone you mentioned has no access to this',
+    invalid_input_source_message: 'The chat message was deleted',
     invalid_credentials: 'Wrong e-mail or password',
     wrong_password: 'Wrong password',
     account_password_required: 'The invited address already has an account. Enter its current password.',
@@ -46,6 +48,7 @@ export default {
     not_found: 'This no longer exists, or you have no access to it',
     edit_conflict: 'This was changed while you were editing it',
     project_archived: 'This project is archived and read-only',
+    ticket_exists: 'A ticket has already been made from this message',
     email_taken: 'An account with this e-mail already exists',
     already_member: 'This person is already in the panel',
     already_owner: 'You already have a panel of your own',

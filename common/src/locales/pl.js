@@ -10,6 +10,8 @@ export default {
   },
   errors: {
     invalid_input: 'Sprawdź wpisane dane i spróbuj ponownie',
+    invalid_input_mention: 'Jedna z oznaczonych osób nie ma tu dostępu',
+    invalid_input_source_message: 'Wiadomość z czatu została usunięta',
     invalid_credentials: 'Nieprawidłowy e-mail lub hasło',
     wrong_password: 'Nieprawidłowe hasło',
     account_password_required: 'Konto z adresem z zaproszenia już istnieje. Wpisz swoje obecne hasło.',
@@ -46,6 +48,7 @@ export default {
     not_found: 'Ten element już nie istnieje albo nie masz do niego dostępu',
     edit_conflict: 'Te dane zmieniły się w trakcie edycji',
     project_archived: 'Ten projekt jest w archiwum i można go tylko przeglądać',
+    ticket_exists: 'Z tej wiadomości utworzono już zgłoszenie',
     email_taken: 'Konto z tym adresem e-mail już istnieje',
     already_member: 'Ta osoba jest już w panelu',
     already_owner: 'Masz już własny panel',
