@@ -48,6 +48,7 @@ export function parseAmount(text, currency, language) {
 
   const { integer, fraction = '' } = match.groups;
   if (/[1-9]/.test(fraction.slice(fractionLength))) return null;
-  const minorUnits = Number(integer + fraction.slice(0, fractionLength).padEnd(fractionLength, '0'));
+  const minorDigits = fraction.slice(0, fractionLength).padEnd(fractionLength, '0');
+  const minorUnits = Number(integer.replace(/\D/g, '') + minorDigits);
   return minorUnits <= MAX_AMOUNT_MINOR_UNITS ? minorUnits : null;
 }
