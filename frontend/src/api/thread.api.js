@@ -30,7 +30,7 @@ export const THREAD_TYPES = {
 
 export function createThreadMessage({ threadType, threadId, ...message }) {
   const { emptyContent, getUrl } = THREAD_TYPES[threadType];
-  const data = pick(message, [...Object.keys(emptyContent), 'idempotencyKey']);
+  const data = pick(message, [...Object.keys(emptyContent), 'mentionedUserIds', 'idempotencyKey']);
   return sendRequest({ method: 'POST', url: getUrl(threadId), data });
 }
 

@@ -11,6 +11,7 @@ import PhotoThumbnails from '../photos/PhotoThumbnails';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import DaySeparator from './DaySeparator';
+import MessageTicketLink from './MessageTicketLink';
 
 const AVATAR_SIZE = 28;
 
@@ -42,10 +43,13 @@ function ChatMessageRow({ message, isOwn, isFirstOfDay, isFirstOfGroup, isLastOf
               {getPersonName(author)}
             </AppText>
           )}
-          {Boolean(text) && <LinkedText text={text} onLongPress={openMenu} />}
+          {Boolean(text) && (
+            <LinkedText text={text} mentionedUsers={message.mentionedUsers} onLongPress={openMenu} />
+          )}
           {photoUrl && (
             <PhotoThumbnails urls={[photoUrl]} onLongPress={openMenu} thumbnailStyle={styles.photo} />
           )}
+          {message.ticketId && <MessageTicketLink message={message} onLongPress={openMenu} />}
           <MessageStatus
             message={message}
             time={formatTime(createdAt)}

@@ -1,4 +1,5 @@
-import { useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDeleteMessageMutation } from '../../api/message.api';
@@ -14,12 +15,18 @@ import ChatMessageList from './ChatMessageList';
 /** Stays mounted but hidden unless it `isSelected`, so that the composer's upload continues. */
 export default function ChatTab({ project, isSelected = true }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const listRef = useRef(null);
   const thread = useThread('chat', project.id);
   const [deleteMessage] = useDeleteMessageMutation();
+  const openTicketEditor = useCallback(
+    (sourceMessage) => navigation.navigate('TicketEditor', { projectId: project.id, sourceMessage }),
+    [navigation, project.id],
+  );
   const { messageActions, overlays } = useMessageActions({
     thread,
     isReadOnly: project.archived,
+    onCreateTicket: openTicketEditor,
     onDelete: (messageId) => deleteMessage({ messageId, projectId: project.id }).unwrap(),
   });
   useActiveTarget(project.id, isSelected);
@@ -28,8 +35,8 @@ export default function ChatTab({ project, isSelected = true }) {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  function sendMessage({ text, photoUrls: [photoUrl = null] }) {
-    thread.sendMessage({ text: text || null, photoUrl, targetName: project.name });
+  function sendMessage({ text, photoUrls: [photoUrl = null], ...content }) {
+    thread.sendMessage({ ...content, text: text || null, photoUrl, targetName: project.name });
     scrollToNewest();
   }
 
@@ -64,6 +71,7 @@ export default function ChatTab({ project, isSelected = true }) {
   const composer = (
     <Composer
       draftKey={`chat:${project.id}`}
+      projectId={project.id}
       targetName={project.name}
       placeholder={t('messages.chat.title')}
       maxPhotoCount={1}

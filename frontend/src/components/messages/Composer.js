@@ -1,8 +1,10 @@
 import { MAX_PHOTO_COUNT } from '@kwitek/common';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
 import { useComposer } from '../../hooks/messages/useComposer';
+import { useMentions } from '../../hooks/messages/useMentions';
 import AttachmentTiles from '../photos/AttachmentTiles';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
 import ErrorText from '../ui/ErrorText';
@@ -10,13 +12,16 @@ import IconButton from '../ui/IconButton';
 import ComposerAudience from './ComposerAudience';
 import ComposerInput from './ComposerInput';
 import ComposerModes from './ComposerModes';
+import MentionSuggestions from './MentionSuggestions';
 
 /**
  * Writes or edits a comment, an internal note or a chat message. See `useComposer` for `onSend`.
  * With `modeOptions`, `{clients, targetNoteId, latestNoteKey}`, it offers the comment modes.
+ * With `projectId`, it offers mentions of that project's members.
  */
 export default function Composer({
   draftKey,
+  projectId,
   targetName,
   initialContent,
   placeholder,
@@ -25,8 +30,10 @@ export default function Composer({
   onSend,
 }) {
   const { t } = useTranslation();
-  const composer = useComposer({ draftKey, targetName, initialContent, onSend });
+  const composer = useComposer({ draftKey, targetName, initialContent });
   const { content, photoUploads, errorText, updateContent } = composer;
+  const mentions = useMentions({ projectId, content, updateContent });
+  const inputRef = useRef(null);
   const { isInternal, photoUrls } = content;
   const isEditing = initialContent !== undefined;
   // A draft can be internal although its author has since become a client.
@@ -42,6 +49,11 @@ export default function Composer({
   function getPlaceholder() {
     if (isInternal) return t('messages.internalNote.placeholder');
     return content.isQuestion ? t('messages.comment.questionPlaceholder') : placeholder;
+  }
+
+  function selectSuggestion(user) {
+    mentions.insertMention(user);
+    inputRef.current.focus();
   }
 
   function getSendButtonProps() {
@@ -66,6 +78,9 @@ export default function Composer({
         </ScrollView>
       )}
       {errorText && <ErrorText text={errorText} style={styles.error} />}
+      {mentions.suggestions.length > 0 && (
+        <MentionSuggestions members={mentions.suggestions} onSelect={selectSuggestion} />
+      )}
       <View style={styles.row}>
         <IconButton
           icon="image-outline"
@@ -75,17 +90,18 @@ export default function Composer({
           onPress={openPicker}
         />
         <ComposerInput
+          ref={inputRef}
           value={content.text}
           placeholder={getPlaceholder()}
           autoFocus={isEditing}
           isInternal={isInternal}
-          onChangeText={(text) => updateContent({ text })}
+          {...mentions.inputProps}
         />
         <IconButton
           {...getSendButtonProps()}
           variant={composer.canSend ? 'primary' : 'filled'}
           isDisabled={!composer.canSend}
-          onPress={composer.sendContent}
+          onPress={() => composer.sendContent((sentContent) => onSend(mentions.addMentions(sentContent)))}
           style={isInternal && composer.canSend && styles.internalSendButton}
         />
       </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
+import { hasRejectedMention } from '../../store/messages/offlineQueue.slice';
 import { getErrorText } from '../../utils/toast';
 import ErrorText from '../ui/ErrorText';
 import Pill from '../ui/Pill';
@@ -15,7 +16,7 @@ export default function DeliveryFailure({ message, actions, isRightAligned = fal
       <ErrorText text={getErrorText(message.error)} style={isRightAligned && styles.rightAlignedText} />
       <UnsentActions text={message.text} onDelete={() => actions.confirmDeletion(message)}>
         <Pill
-          label={t('common.retry')}
+          label={t(hasRejectedMention(message) ? 'messages.mention.sendWithout' : 'common.retry')}
           icon="refresh"
           color="accent"
           isRaised

@@ -1,23 +1,41 @@
 import { useMemo } from 'react';
 import { StyleSheet, Text } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { theme } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
-import { splitTextByLinks } from '../../utils/messages/links';
+import { openTicketByNumber } from '../../services/messages/ticketLink.thunks';
+import { splitUserText } from '../../utils/messages/textSegments';
 import { showErrorToast } from '../../utils/toast';
 import AppText from '../ui/AppText';
 
-/** A user's text with tappable links. A long press selects it, unless the parent's `onLongPress` is given. */
-export default function LinkedText({ text, onLongPress, ...textProps }) {
+/**
+ * A user's text with tappable links and ticket numbers, and highlighted names of `mentionedUsers`.
+ * A long press selects it, unless the parent's `onLongPress` is given.
+ */
+export default function LinkedText({ text, mentionedUsers, onLongPress, ...textProps }) {
+  const dispatch = useDispatch();
   const { systemActions } = useServices();
-  const segments = useMemo(() => splitTextByLinks(text), [text]);
+  const segments = useMemo(() => splitUserText(text, mentionedUsers), [text, mentionedUsers]);
+
+  function openTarget({ url, ticketNumber }) {
+    if (url) systemActions.openLink(url).catch(showErrorToast);
+    else dispatch(openTicketByNumber(ticketNumber));
+  }
 
   function renderSegment(segment, index) {
-    if (!segment.url) return segment.text;
+    if (segment.isMention) {
+      return (
+        <Text key={index} style={styles.mention}>
+          {segment.text}
+        </Text>
+      );
+    }
+    if (!segment.url && !segment.ticketNumber) return segment.text;
     return (
       <Text
         key={index}
         role="link"
-        onPress={() => systemActions.openLink(segment.url).catch(showErrorToast)}
+        onPress={() => openTarget(segment)}
         onLongPress={onLongPress}
         style={styles.link}
       >
@@ -35,4 +53,5 @@ export default function LinkedText({ text, onLongPress, ...textProps }) {
 
 const styles = StyleSheet.create({
   link: { color: theme.colors.info, textDecorationLine: 'underline' },
+  mention: { color: theme.colors.accent, fontWeight: '500' },
 });

@@ -1,4 +1,4 @@
-import { canDeleteMessage, canEditComment } from '@kwitek/common';
+import { canCreateTicketFromMessage, canDeleteMessage, canEditComment } from '@kwitek/common';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../hooks/useMembership';
@@ -10,9 +10,10 @@ import MessageMenu from './MessageMenu';
 
 /**
  * Returns the `messageActions` that the rows of a `thread` call, and the `overlays` that the caller renders.
- * `messageActions` keeps its identity as long as `onEdit` does, so that memoized rows do not re-render.
+ * `messageActions` keeps its identity as long as `onCreateTicket` and `onEdit` do, so that memoized rows do not
+ * re-render.
  */
-export function useMessageActions({ thread, isReadOnly, onEdit, onDelete }) {
+export function useMessageActions({ thread, isReadOnly, onCreateTicket, onEdit, onDelete }) {
   const { t } = useTranslation();
   const membership = useMembership();
   const { reportMessage } = useSupport();
@@ -23,7 +24,9 @@ export function useMessageActions({ thread, isReadOnly, onEdit, onDelete }) {
   const messageActions = useMemo(() => {
     function openMenu(message) {
       const isUnsent = Boolean(message.deliveryStatus);
+      const canBecomeTicket = Boolean(onCreateTicket) && !isUnsent && !isReadOnly && !message.ticketId;
       const permissions = {
+        canCreateTicket: canBecomeTicket && canCreateTicketFromMessage(membership, message),
         canCopy: Boolean(message.text),
         canEdit: Boolean(onEdit) && !isUnsent && !isReadOnly && canEditComment(membership, message),
         canReport: !isUnsent && message.authorId !== membership.userId,
@@ -36,7 +39,7 @@ export function useMessageActions({ thread, isReadOnly, onEdit, onDelete }) {
     }
 
     return { openMenu, retryMessage, confirmDeletion: setMessageToDelete };
-  }, [isReadOnly, membership, onEdit, retryMessage]);
+  }, [isReadOnly, membership, onCreateTicket, onEdit, retryMessage]);
 
   function deleteMessage() {
     // A pending message may have been delivered, under a new id, while the dialog was open.
@@ -52,6 +55,7 @@ export function useMessageActions({ thread, isReadOnly, onEdit, onDelete }) {
           title={t(`messages.${threadType}.title`)}
           message={menu.message}
           permissions={menu.permissions}
+          onCreateTicket={onCreateTicket}
           onEdit={onEdit}
           onReport={(message) => reportMessage(message, threadType)}
           onDelete={setMessageToDelete}

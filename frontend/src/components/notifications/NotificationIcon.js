@@ -14,6 +14,8 @@ const REMINDER_ICONS_BY_TEMPLATE = {
   meeting_reminder: { icon: 'alarm', color: 'accent' },
 };
 
+const BADGE_ICONS_BY_TEMPLATE = { mention: 'at', chat_mention: 'at' };
+
 const BADGE_ICONS_BY_TYPE = {
   ticket_new: 'ticket',
   comment: 'chatbubble',
@@ -35,7 +37,7 @@ export default function NotificationIcon({ notification: { actor, type, template
     <View style={styles.container}>
       <Avatar person={actor} size={ICON_SIZE} />
       <View style={styles.badge}>
-        <Icon name={BADGE_ICONS_BY_TYPE[type]} size={11} color="text" />
+        <Icon name={BADGE_ICONS_BY_TEMPLATE[template] ?? BADGE_ICONS_BY_TYPE[type]} size={11} color="text" />
       </View>
     </View>
   );

@@ -11,14 +11,14 @@ import { photoStyles } from './photoStyles';
 import { usePhotoPicker } from './usePhotoPicker';
 
 /** Edits two values of a react-hook-form `form`: `photoUrls`, and `pendingFiles` for photos not yet uploaded. */
-export default function PhotoField({ form, pickerKey }) {
+export default function PhotoField({ form, pickerKey, maxCount = MAX_PHOTO_COUNT }) {
   const { t } = useTranslation();
   const setPhotoUrls = (urls) => form.setValue('photoUrls', urls, { shouldDirty: true });
   const addPhoto = ({ url }) => setPhotoUrls([...form.getValues('photoUrls'), url]);
   const { value: photoUrls, errorText, photoUploads } = usePhotoField(form, 'photoUrls', addPhoto);
   const { pendingFiles, isPreparing, setIsPreparing, startUploads } = photoUploads;
   const photoCount = photoUrls.length + pendingFiles.length;
-  const limit = MAX_PHOTO_COUNT - photoCount;
+  const limit = maxCount - photoCount;
   const { openPicker, pickerSheet } = usePhotoPicker({
     pickerKey,
     limit,
@@ -27,7 +27,7 @@ export default function PhotoField({ form, pickerKey }) {
   });
 
   return (
-    <FormField label={t('photos.fieldLabel', { photoCount, maxCount: MAX_PHOTO_COUNT })} error={errorText}>
+    <FormField label={t('photos.fieldLabel', { photoCount, maxCount })} error={errorText}>
       <View style={photoStyles.tiles}>
         <AttachmentTiles
           photoUrls={photoUrls}

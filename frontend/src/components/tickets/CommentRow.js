@@ -41,7 +41,9 @@ function CommentRow({ comment, time, isHighlighted, actions }) {
             <Chip label={t('messages.internalNote.title')} icon="lock-closed" color="warning" />
           )}
         </View>
-        {Boolean(comment.text) && <LinkedText text={comment.text} onLongPress={openMenu} />}
+        {Boolean(comment.text) && (
+          <LinkedText text={comment.text} mentionedUsers={comment.mentionedUsers} onLongPress={openMenu} />
+        )}
         {comment.photoUrls.length > 0 && (
           <PhotoThumbnails urls={comment.photoUrls} onLongPress={openMenu} style={styles.photos} />
         )}

@@ -1,6 +1,6 @@
-import { canSetRequester, canTriageTickets, isStaff } from '@kwitek/common';
+import { canSetRequester, canTriageTickets, isStaff, MAX_PHOTO_COUNT } from '@kwitek/common';
 import { isEqual, omit } from 'es-toolkit';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
@@ -8,12 +8,14 @@ import { useCreateTicketMutation, useUpdateTicketMutation } from '../../api/tick
 import { useProject } from '../../hooks/projects/useProject';
 import { useDraft } from '../../hooks/useDraft';
 import { useMembership } from '../../hooks/useMembership';
+import { getMessageTicketValues } from '../../utils/tickets/sourceMessage';
 import { showToast } from '../../utils/toast';
 import { useRecordForm } from '../forms/useRecordForm';
 import PhotoField from '../photos/PhotoField';
 import IconText from '../ui/IconText';
 import TitleDescriptionFields from '../ui/TitleDescriptionFields';
 import RequesterField from './RequesterField';
+import SourceMessageCard from './SourceMessageCard';
 import TicketEnumField from './TicketEnumField';
 import TicketFormScreen from './TicketFormScreen';
 import TicketTriageFields from './TicketTriageFields';
@@ -31,12 +33,8 @@ const EMPTY_VALUES = {
   dueAt: null,
 };
 
-function hasInput(values) {
-  return !isEqual(values, EMPTY_VALUES);
-}
-
 /** A draft with an unconfirmed request also has its key. Without `attempts`, that request sent its values. */
-function parseDraft({ idempotencyKey, attempts, ...values } = EMPTY_VALUES) {
+function parseDraft({ idempotencyKey, attempts, ...values }) {
   if (!idempotencyKey) return { values };
   return { values, saveState: { idempotencyKey, attempts: attempts ?? [omit(values, ['pendingFiles'])] } };
 }
@@ -49,7 +47,8 @@ function omitForbiddenFields(fields, membership) {
   ]);
 }
 
-export default function NewTicketForm({ projectId }) {
+/** With `sourceMessage`, the ticket is made from that chat message, and has a draft of its own. */
+export default function NewTicketForm({ projectId, sourceMessage }) {
   const { t } = useTranslation();
   const store = useStore();
   const membership = useMembership();
@@ -57,18 +56,27 @@ export default function NewTicketForm({ projectId }) {
   const { data: project } = useProject(projectId);
   const [createTicket] = useCreateTicketMutation();
   const [updateTicket] = useUpdateTicketMutation();
-  const draftKey = `ticket:${projectId}`;
+  const [message, setMessage] = useState(sourceMessage);
+  const [initialValues] = useState({
+    ...EMPTY_VALUES,
+    ...(message && getMessageTicketValues(message, project)),
+  });
+  const isSenderRequester = Boolean(message && initialValues.requesterId);
+  const draftKey = sourceMessage ? `messageTicket:${sourceMessage.id}` : `ticket:${projectId}`;
   const { initialDraft, selectCurrentDraft, saveDraft, clearDraft } = useDraft(draftKey);
-  const restoredDraft = parseDraft(initialDraft);
+  const restoredDraft = parseDraft(initialDraft ?? initialValues);
   const form = useForm({ defaultValues: restoredDraft.values });
-  const hasChanges = useWatch({ control: form.control, compute: hasInput });
+  const hasChanges = useWatch({
+    control: form.control,
+    compute: (values) => !isEqual(values, initialValues),
+  });
   const saveStateRef = useRef(restoredDraft.saveState);
 
   useEffect(() => {
     const updateDraft = ({ values }) =>
-      hasInput(values) ? saveDraft({ ...values, ...saveStateRef.current }) : clearDraft();
+      isEqual(values, initialValues) ? clearDraft() : saveDraft({ ...values, ...saveStateRef.current });
     return form.subscribe({ formState: { values: true }, callback: updateDraft });
-  }, [clearDraft, form, saveDraft]);
+  }, [clearDraft, form, initialValues, saveDraft]);
 
   // With `saveState` in the draft, a retry after a restart creates no second ticket.
   function storeSaveState(saveState) {
@@ -78,9 +86,23 @@ export default function NewTicketForm({ projectId }) {
     if (draft) saveDraft({ ...draft, ...saveState });
   }
 
+  async function createRecord(body) {
+    try {
+      return await createTicket({
+        ...omitForbiddenFields(body, membership),
+        projectId,
+        messageId: message?.id,
+      }).unwrap();
+    } catch (error) {
+      // After the message's deletion, the next submit creates the ticket without it.
+      if (error.fields?.messageId) setMessage(undefined);
+      throw error;
+    }
+  }
+
   const { submitForm, isSubmitting, isUnconfirmed, overlays } = useRecordForm(form, {
     isNew: true,
-    createRecord: (body) => createTicket({ ...omitForbiddenFields(body, membership), projectId }).unwrap(),
+    createRecord,
     updateRecord: (body, { id }) => updateTicket({ ticketId: id, ...body }).unwrap(),
     immutableNames: ['requesterId', ...(canTriage ? [] : TRIAGE_FIELD_NAMES)],
     restoredState: restoredDraft.saveState,
@@ -108,11 +130,16 @@ export default function NewTicketForm({ projectId }) {
       {isStaff(membership) && project?.clientIds.length > 0 && (
         <IconText icon="eye-outline">{t('tickets.editor.visibleToClients')}</IconText>
       )}
-      <TitleDescriptionFields form={form} keyPrefix="tickets.editor" autoFocus={!initialDraft} />
+      {message && <SourceMessageCard message={message} />}
+      <TitleDescriptionFields
+        form={form}
+        keyPrefix="tickets.editor"
+        autoFocus={!initialDraft && !initialValues.title}
+      />
       <TicketEnumField control={form.control} name="category" />
       <TicketEnumField control={form.control} name="priority" />
-      <PhotoField form={form} pickerKey={draftKey} />
-      {canSetRequester(membership) && project && (
+      <PhotoField form={form} pickerKey={draftKey} maxCount={MAX_PHOTO_COUNT - (message?.photoUrl ? 1 : 0)} />
+      {canSetRequester(membership) && project && !isSenderRequester && (
         <RequesterField control={form.control} clients={project.clients} />
       )}
       {canTriage && <TicketTriageFields control={form.control} />}

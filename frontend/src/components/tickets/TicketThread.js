@@ -70,6 +70,7 @@ export default function TicketThread({
       <View style={editedComment && styles.hidden}>
         <Composer
           draftKey={`comment:${ticket.id}`}
+          projectId={ticket.projectId}
           targetName={targetName}
           placeholder={t('messages.comment.placeholder')}
           modeOptions={canUseInternalNotes(membership) ? getModeOptions() : undefined}

@@ -17,9 +17,9 @@ function hasInput({ content, pendingFiles = [] }, { text, photoUrls }) {
 /**
  * Edits a composer's `{text, photoUrls}` and the flags of its mode. The draft under `draftKey` is the only
  * copy, so all composers of a thread agree. `targetName` names the draft's ticket or project in Unsent.
- * `onSend(content)` may return a promise; if that rejects, the content is kept.
+ * `sendContent(onSend)` calls `onSend(content)`, and keeps the content if that returns a promise that rejects.
  */
-export function useComposer({ draftKey, targetName, initialContent = EMPTY_CONTENT, onSend }) {
+export function useComposer({ draftKey, targetName, initialContent = EMPTY_CONTENT }) {
   const { t } = useTranslation();
   const store = useStore();
   const { initialDraft, selectCurrentDraft, saveDraft, clearDraft } = useDraft(draftKey);
@@ -69,7 +69,7 @@ export function useComposer({ draftKey, targetName, initialContent = EMPTY_CONTE
   const isEmpty = text === '' && content.photoUrls.length === 0;
   const hasFailedUpload = photoUploads.uploads.some(({ hasFailed }) => hasFailed);
 
-  async function sendContent() {
+  async function sendContent(onSend) {
     setIsSending(true);
     if (await runAction(() => onSend({ ...content, text }))) {
       clearDraft();

@@ -33,6 +33,14 @@ export default {
     placeholder: 'Write a note',
     send: 'Add internal note',
   },
+  mention: { suggestion: 'Mention {{name}}, {{role}}', sendWithout: 'Send without mentions' },
+  ticket: {
+    create: 'Make a ticket',
+    link: 'Ticket #{{number}}',
+    notFound: 'Ticket #{{number}} does not exist, or you have no access to it',
+    source: 'From a chat message',
+    sourceWithPhoto: 'From a chat message, with its photo',
+  },
   chat: {
     title: 'Message',
     deleteTitle: 'Delete this message?',

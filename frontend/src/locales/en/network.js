@@ -16,6 +16,7 @@ export default {
       note: 'Internal note',
       commentEdit: 'Edited comment',
       chat: 'Chat message',
+      messageTicket: 'Ticket from chat',
       ticket: 'New ticket',
     },
     otherPanel: 'Switch to the panel “{{panel}}” to send it',

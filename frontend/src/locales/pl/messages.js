@@ -35,6 +35,14 @@ export default {
     placeholder: 'Notatka',
     send: 'Dodaj notatkę wewnętrzną',
   },
+  mention: { suggestion: 'Oznacz: {{name}}, {{role}}', sendWithout: 'Wyślij bez oznaczeń' },
+  ticket: {
+    create: 'Utwórz zgłoszenie',
+    link: 'Zgłoszenie #{{number}}',
+    notFound: 'Zgłoszenie #{{number}} nie istnieje lub nie masz do niego dostępu',
+    source: 'Z wiadomości na czacie',
+    sourceWithPhoto: 'Z wiadomości na czacie, razem ze zdjęciem',
+  },
   chat: {
     title: 'Wiadomość',
     deleteTitle: 'Usunąć tę wiadomość?',

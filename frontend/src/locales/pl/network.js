@@ -16,6 +16,7 @@ export default {
       note: 'Notatka wewnętrzna',
       commentEdit: 'Edycja komentarza',
       chat: 'Wiadomość',
+      messageTicket: 'Zgłoszenie z czatu',
       ticket: 'Nowe zgłoszenie',
     },
     otherPanel: 'Aby wysłać, przełącz się na panel „{{panel}}”',

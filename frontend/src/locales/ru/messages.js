@@ -35,6 +35,14 @@ export default {
     placeholder: 'Заметка',
     send: 'Добавить внутреннюю заметку',
   },
+  mention: { suggestion: 'Упомянуть: {{name}}, {{role}}', sendWithout: 'Отправить без упоминаний' },
+  ticket: {
+    create: 'Создать заявку',
+    link: 'Заявка #{{number}}',
+    notFound: 'Заявки #{{number}} не существует, или у вас нет к ней доступа',
+    source: 'Из сообщения в чате',
+    sourceWithPhoto: 'Из сообщения в чате, вместе с фото',
+  },
   chat: {
     title: 'Сообщение',
     deleteTitle: 'Удалить сообщение?',

@@ -16,6 +16,7 @@ export default {
       note: 'Внутренняя заметка',
       commentEdit: 'Правка комментария',
       chat: 'Сообщение',
+      messageTicket: 'Заявка из чата',
       ticket: 'Новая заявка',
     },
     otherPanel: 'Чтобы отправить, перейдите в панель «{{panel}}»',

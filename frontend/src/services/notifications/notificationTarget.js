@@ -6,8 +6,8 @@ import { navigationRef } from '../../utils/navigationRef';
 // These parameters select a comment within the ticket's screen.
 const COMMENT_PARAM_NAMES = ['commentId', 'isInternal'];
 
-function getCommentParams(template, commentId) {
-  return commentId && { commentId, isInternal: template === 'internal_note' };
+function getCommentParams(template, { commentId, isInternal = template === 'internal_note' }) {
+  return commentId && { commentId, isInternal };
 }
 
 function getNotificationRoute({ template, projectId, targetId, params }) {
@@ -17,7 +17,7 @@ function getNotificationRoute({ template, projectId, targetId, params }) {
     case 'ticket':
       return {
         name: 'TicketDetail',
-        params: { ticketId: targetId, ...getCommentParams(template, params?.commentId) },
+        params: { ticketId: targetId, ...getCommentParams(template, params ?? {}) },
       };
     case 'chat':
     case 'goals':

@@ -9,6 +9,11 @@ export function isDiscarded({ deliveryStatus }) {
   return deliveryStatus === 'discarded';
 }
 
+/** A mentioned member can lose access while the message is queued. Its retry then omits the mentions. */
+export function hasRejectedMention({ error }) {
+  return error?.reason === 'mention';
+}
+
 function updateMessage(state, messageId, changes) {
   const message = state.messages.find(({ id }) => id === messageId);
   if (message && !isDiscarded(message)) Object.assign(message, changes);
@@ -30,6 +35,9 @@ const offlineQueueSlice = createSlice({
       updateMessage(state, messageId, { deliveryStatus: 'failed', error });
     },
     messageRetried(state, { payload: messageId }) {
+      const message = state.messages.find(({ id }) => id === messageId);
+      if (message && hasRejectedMention(message))
+        Object.assign(message, { mentionedUserIds: [], mentionedUsers: [] });
       updateMessage(state, messageId, { deliveryStatus: 'pending', error: null });
     },
     messageDiscarded(state, { payload: messageId }) {
