@@ -96,7 +96,29 @@ test("keeps a personal offset when the meeting's reminderMinutes changes", async
   assert.equal((await getTestMeeting(panel.team, meeting)).attendance.reminderMinutes, 60);
 });
 
-test("resets the others' RSVPs when the time changes", async () => {
+test("follows the meeting's reminderMinutes again after a personal offset is cleared", async () => {
+  const { admin } = await createTestPanel();
+  const meeting = await createTestMeeting(admin);
+  const { ownReminderMinutes } = await updateTestAttendance(admin, meeting, { reminderMinutes: 15 });
+  await updateTestAttendance(admin, meeting, { reminderMinutes: null });
+
+  const updated = await updateTestMeeting(admin, meeting, { reminderMinutes: 60 });
+
+  assert.deepEqual([ownReminderMinutes, updated.ownReminderMinutes], [15, null]);
+  assert.equal(updated.attendance.reminderMinutes, 60);
+});
+
+test('keeps a declined series declined when it is shortened', async () => {
+  const panel = await createTestPanel();
+  const [first] = await createTestSeries(panel);
+  await updateTestAttendance(panel.client, first, { rsvpStatus: 'declined' }, 'following');
+
+  await updateTestMeeting(panel.admin, first, buildInterval(START_AT, 45), 'following');
+
+  assert.deepEqual(await listItems(panel.client, '/me/meetings'), []);
+});
+
+test("resets the others' RSVPs when the start changes", async () => {
   const panel = await createTestPanel();
   const meeting = await createProjectMeeting(panel);
   await updateTestAttendance(panel.team, meeting, { rsvpStatus: 'accepted' });

@@ -4,9 +4,11 @@ import {
   buildInterval,
   createProjectMeeting,
   createTestMeeting,
+  createTestSeries,
   shiftInstant,
   START_AT,
   updateTestAttendance,
+  updateTestMeeting,
 } from './helpers/meetings.js';
 import { addTestMembership, createTestPanel } from './helpers/members.js';
 import { readBody, updateTestProject } from './helpers/records.js';
@@ -127,4 +129,29 @@ describe('conflicts of a series', () => {
       assert.deepEqual(Object.keys(response.body.fields), [name]);
     });
   }
+});
+
+describe('conflicts of an edit with the scope following', () => {
+  async function listConflictIds({ admin }, meeting) {
+    const conflicts = await listConflicts(admin, admin, { excludeId: meeting.id, scope: 'following' });
+    return conflicts.map((conflict) => conflict.meetingId);
+  }
+
+  test('lists a meeting that overlaps the new time of a later occurrence, and none of the series', async () => {
+    const panel = await createTestPanel();
+    const [first, , third] = await createTestSeries(panel);
+    const meeting = await createTestMeeting(panel.admin, { startAt: third.endAt });
+
+    assert.deepEqual(await listConflictIds(panel, first), [meeting.id]);
+  });
+
+  test('checks each occurrence for its own participants', async () => {
+    const panel = await createTestPanel();
+    const [first, second, third] = await createTestSeries(panel, { participantIds: [] });
+    await updateTestMeeting(panel.admin, third, { participantIds: [panel.team.id] });
+    await createTestMeeting(panel.team, { startAt: second.endAt });
+    const meeting = await createTestMeeting(panel.team, { startAt: third.endAt });
+
+    assert.deepEqual(await listConflictIds(panel, first), [meeting.id]);
+  });
 });

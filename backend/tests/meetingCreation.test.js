@@ -45,6 +45,7 @@ test('returns the created meeting', async () => {
     location: 'Room 2',
     callUrl: 'https://meet.example.com/abc',
     notes: null,
+    ownReminderMinutes: null,
     seriesId: null,
     recurrence: null,
     participantIds: [client.id, admin.id],

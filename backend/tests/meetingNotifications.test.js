@@ -75,7 +75,7 @@ test('replaces the invitation of a removed participant with one notification tha
   await deleteTestMeeting(panel.admin, first, 'following');
 
   assert.deepEqual(await listTexts(panel.client), [
-    'Olga removed you from Design review: Monday, 9 January, 09:00',
+    'Olga removed you from Design review: 4 meetings from Monday, 9 January, 09:00',
   ]);
 });
 
@@ -102,7 +102,9 @@ test('replaces the invitation to a cancelled series with one notification', asyn
 
   await deleteTestMeeting(panel.admin, first, 'following');
 
-  assert.deepEqual(await listTexts(panel.client), ['Olga cancelled Design review: Monday, 9 January, 09:00']);
+  assert.deepEqual(await listTexts(panel.client), [
+    'Olga cancelled Design review: 4 meetings from Monday, 9 January, 09:00',
+  ]);
 });
 
 test('moves the invitation to the next occurrence when only the first is cancelled', async () => {
@@ -131,9 +133,10 @@ test('deletes the invitation of a participant who takes part in no later occurre
 test('does not move an invitation to a past occurrence in a project that the client has left', async () => {
   const panel = await createTestPanel();
   const { otherProject } = await createOtherProject(panel.admin);
-  const [first, second, third] = await createTestSeries(panel, { startAt: '2020-01-06T09:00:00.000Z' });
+  const [first, second, third] = await createTestSeries(panel);
   await updateTestProject(panel.admin, otherProject, { clientIds: [panel.client.id] });
-  await updateTestMeeting(panel.admin, second, { projectId: otherProject.id }, 'this');
+  const fields = { projectId: otherProject.id, ...buildInterval('2020-01-06T09:00:00.000Z') };
+  await updateTestMeeting(panel.admin, second, fields, 'this');
   await updateTestProject(panel.admin, otherProject, { clientIds: [] });
 
   await deleteTestMeeting(panel.admin, first, 'this');
@@ -148,7 +151,9 @@ test('notifies only the organizer of a decline', async () => {
 
   await updateTestAttendance(panel.client, first, { rsvpStatus: 'declined' }, 'following');
 
-  assert.deepEqual(await listTexts(panel.admin), ['Anna declined Design review: Monday, 9 January, 09:00']);
+  assert.deepEqual(await listTexts(panel.admin), [
+    'Anna declined Design review: 4 meetings from Monday, 9 January, 09:00',
+  ]);
   assert.deepEqual(await listMeetingNotifications(panel.team, 'meeting_declined'), []);
 });
 

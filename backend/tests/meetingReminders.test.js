@@ -158,7 +158,8 @@ for (const [reminderMinutes, expectedCount] of [
 
 for (const [minuteOffset, expectedTexts] of [
   [-4, ['Design review starts in 4 minutes']],
-  [59, ['Design review starts now']],
+  [0, ['Design review starts now']],
+  [59, ['Design review started 59 minutes ago']],
   [60, []],
 ]) {
   test(`sends ${expectedTexts.length} late reminders at minute ${minuteOffset} of a 60-minute meeting`, async () => {

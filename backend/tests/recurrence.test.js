@@ -53,12 +53,8 @@ function addExpectedSteps(wallClockMs, frequency, stepCount) {
     return date.setUTCMonth(monthIndex, Math.min(date.getUTCDate(), lastDay));
   }
   if (frequency === 'weekdays') {
-    const laterDays = Array.from(
-      { length: 2 * stepCount + 2 },
-      (_, index) => wallClockMs + (index + 1) * DAY_MS,
-    );
-    const weekdays = laterDays.filter((dayMs) => ![0, 6].includes(new Date(dayMs).getUTCDay()));
-    return [wallClockMs, ...weekdays][stepCount];
+    const days = Array.from({ length: 2 * stepCount + 3 }, (_, index) => wallClockMs + index * DAY_MS);
+    return days.filter((dayMs) => ![0, 6].includes(new Date(dayMs).getUTCDay()))[stepCount];
   }
   return wallClockMs + stepCount * { daily: 1, weekly: 7, biweekly: 14 }[frequency] * DAY_MS;
 }

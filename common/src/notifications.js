@@ -4,7 +4,7 @@ function defineTemplate(type, setting, mailPolicy, target) {
 
 /**
  * - `setting` is the user's switch for every template of that `type`.
- * - `mailPolicy` is `digest`, `immediate` or `never`. A moved or cancelled meeting is mailed immediately,
+ * - `mailPolicy` is `digest`, `immediate` or `never`. A changed or cancelled meeting is mailed immediately,
  *   because a closed app may still hold an alarm for the old time.
  * - `target` is what a tap opens. It is `calendar` where the reader can no longer open the meeting, or
  *   where several records are concerned.
@@ -26,10 +26,13 @@ export const NOTIFICATION_TEMPLATES = {
   goal_due: defineTemplate('deadline', 'deadlines', 'digest', 'goals'),
   meeting_invited: defineTemplate('meeting', 'meetings', 'digest', 'meeting'),
   meeting_moved: defineTemplate('meeting', 'meetings', 'immediate', 'meeting'),
+  meeting_updated: defineTemplate('meeting', 'meetings', 'immediate', 'meeting'),
   meeting_removed: defineTemplate('meeting', 'meetings', 'digest', 'calendar'),
   meeting_cancelled: defineTemplate('meeting', 'meetings', 'immediate', 'calendar'),
   meeting_declined: defineTemplate('meeting', 'meetings', 'digest', 'meeting'),
   meeting_reminder: defineTemplate('meeting', 'meetings', 'never', 'meeting'),
+  project_meetings_cancelled: defineTemplate('meeting', 'meetings', 'immediate', 'calendar'),
+  project_meetings_restored: defineTemplate('meeting', 'meetings', 'immediate', 'calendar'),
   release: defineTemplate('release', 'releases', 'digest', 'releases'),
   release_updated: defineTemplate('release', 'releases', 'digest', 'releases'),
 };

@@ -1,5 +1,7 @@
 import * as attendanceService from '../services/attendance.service.js';
 import * as meetingService from '../services/meeting.service.js';
+import * as conflictService from '../services/meetingConflict.service.js';
+import * as writeService from '../services/meetingWrite.service.js';
 
 export async function getMeeting({ membership, input }, response) {
   response.json(await meetingService.getVisibleMeeting(membership, input.meetingId));
@@ -14,16 +16,16 @@ export async function listTicketMeetings({ membership, input }, response) {
 }
 
 export async function listConflicts({ membership, input }, response) {
-  response.json(await meetingService.listConflicts(membership, input));
+  response.json(await conflictService.listConflicts(membership, input));
 }
 
 export async function createMeeting({ membership, input }, response) {
-  response.status(201).json(await meetingService.createMeeting(membership, input));
+  response.status(201).json(await writeService.createMeeting(membership, input));
 }
 
 export async function updateMeeting({ membership, input }, response) {
   const { meetingId, ...fields } = input;
-  response.json(await meetingService.updateMeeting(membership, meetingId, fields));
+  response.json(await writeService.updateMeeting(membership, meetingId, fields));
 }
 
 export async function updateAttendance({ membership, input }, response) {
@@ -32,6 +34,6 @@ export async function updateAttendance({ membership, input }, response) {
 }
 
 export async function deleteMeeting({ membership, input }, response) {
-  await meetingService.deleteMeeting(membership, input.meetingId, input.scope);
+  await writeService.deleteMeeting(membership, input.meetingId, input.scope);
   response.status(204).end();
 }

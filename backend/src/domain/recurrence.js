@@ -4,10 +4,10 @@ import { toZonedDateTime } from '../utils/timeZones.js';
 
 const WEEKDAYS_PER_WEEK = 5;
 
-/** A Saturday or Sunday counts as the Friday before it. */
+/** A Saturday or Sunday counts as the Monday after it. */
 function addWeekdays(date, weekdayCount) {
   const monday = date.subtract({ days: date.dayOfWeek - 1 });
-  const weekdayIndex = Math.min(date.dayOfWeek, WEEKDAYS_PER_WEEK) - 1 + weekdayCount;
+  const weekdayIndex = Math.min(date.dayOfWeek - 1, WEEKDAYS_PER_WEEK) + weekdayCount;
   return monday.add({
     weeks: Math.floor(weekdayIndex / WEEKDAYS_PER_WEEK),
     days: weekdayIndex % WEEKDAYS_PER_WEEK,
@@ -33,16 +33,15 @@ function toInstant({ date, time, timeZone }) {
   return new Date(date.toZonedDateTime({ plainTime: time, timeZone }).epochMilliseconds);
 }
 
-function moveSchedule({ startAt, endAt, timeZone }, newStartAt) {
+export function moveSchedule({ startAt, endAt, timeZone }, newStartAt) {
   return { startAt: newStartAt, endAt: new Date(newStartAt.getTime() + (endAt - startAt)), timeZone };
 }
 
 /** A schedule is `{startAt, endAt, timeZone}`. Returns the one that is `stepCount` repeats after `schedule`. */
 export function repeatSchedule(schedule, frequency, stepCount) {
-  if (stepCount === 0) return moveSchedule(schedule, schedule.startAt);
-
   const { date, time } = getLocalStart(schedule);
   const repeatDate = DATE_ADDERS[frequency](date, stepCount);
+  if (repeatDate.equals(date)) return moveSchedule(schedule, schedule.startAt);
   return moveSchedule(schedule, toInstant({ date: repeatDate, time, timeZone: schedule.timeZone }));
 }
 
@@ -51,19 +50,22 @@ export function expandSchedule(schedule, { frequency, occurrenceCount }) {
   return range(occurrenceCount).map((stepCount) => repeatSchedule(schedule, frequency, stepCount));
 }
 
-/** Returns the schedule of `occurrence` once an earlier one of its series changes from `previous` to `updated`. */
-export function followScheduleChange(occurrence, { previous, updated }) {
-  const isSameStart =
-    previous.startAt.getTime() === updated.startAt.getTime() && previous.timeZone === updated.timeZone;
-  if (isSameStart) return moveSchedule(updated, occurrence.startAt);
-
+/** Returns the `seriesStartAt` of `occurrence` after its series is moved by the edit `{previous, updated}`. */
+export function getMovedSeriesStart(occurrence, { previous, updated }) {
+  const getPreviousDate = (startAt) => getLocalStart({ startAt, timeZone: previous.timeZone }).date;
   const { date, time } = getLocalStart(updated);
-  if (date.equals(getLocalStart(previous).date)) {
-    // Keeps the occurrence's own date: `date` may be a month's last day that stands in for a later one.
-    const startAt = toInstant({ date: getLocalStart(occurrence).date, time, timeZone: updated.timeZone });
-    return moveSchedule(updated, startAt);
+  const isNewDate = [previous.startAt, previous.seriesStartAt].every(
+    (startAt) => !date.equals(getPreviousDate(startAt)),
+  );
+  if (isNewDate) {
+    const { frequency, occurrenceNumber } = occurrence.recurrence;
+    return repeatSchedule(updated, frequency, occurrenceNumber - previous.recurrence.occurrenceNumber)
+      .startAt;
   }
 
-  const { frequency, occurrenceNumber } = occurrence.recurrence;
-  return repeatSchedule(updated, frequency, occurrenceNumber - previous.recurrence.occurrenceNumber);
+  // The series keeps its dates: `date` may be an exception's, or a month's last day in place of a later one.
+  const seriesDate = getPreviousDate(occurrence.seriesStartAt);
+  return seriesDate.equals(date)
+    ? updated.startAt
+    : toInstant({ date: seriesDate, time, timeZone: updated.timeZone });
 }

@@ -1,4 +1,4 @@
-import { memoize, omit } from 'es-toolkit';
+import { memoize, omit, sumBy } from 'es-toolkit';
 import { translateText, translateToParts } from './index.js';
 
 const START_TIME_OPTIONS = { dateStyle: 'full', timeStyle: 'short', hourCycle: 'h23' };
@@ -24,9 +24,14 @@ function formatStartTime(startAt, language, timeZone) {
 
 function formatRemainingTime(minutes, language) {
   const relativeTimeFormat = getRelativeTimeFormat(language);
-  if (minutes <= 0) return relativeTimeFormat.format(0, 'second');
-  if (minutes < 60) return relativeTimeFormat.format(minutes, 'minute');
+  if (minutes === 0) return relativeTimeFormat.format(0, 'second');
+  if (Math.abs(minutes) < 60) return relativeTimeFormat.format(minutes, 'minute');
   return relativeTimeFormat.format(Math.round(minutes / 60), 'hour');
+}
+
+function getTextKey({ template, params: { changedFields = [], remainingMinutes } }) {
+  const variants = remainingMinutes < 0 ? ['late'] : changedFields;
+  return `notifications.${[template, ...variants].join('_')}`;
 }
 
 function getTemplateValues({ params, actor, projectName, ticketNumber }, language) {
@@ -35,6 +40,7 @@ function getTemplateValues({ params, actor, projectName, ticketNumber }, languag
     project: projectName,
     ticket: `#${ticketNumber}`,
     title: params.title,
+    count: params.meetingCount,
   };
   if (actor?.isDeleted) values.actor = translateText(language, 'notifications.deletedUser');
   if ('status' in params) values.status = translateText(language, `ticketStatus.${params.status}`);
@@ -43,16 +49,31 @@ function getTemplateValues({ params, actor, projectName, ticketNumber }, languag
   return values;
 }
 
-function getPreview({ params, quote, reader: { language, timeZone } }) {
-  const instant = params.startAt ?? params.dueAt;
-  if (instant) return formatStartTime(new Date(instant), language, timeZone);
+function formatMeetingTime({ startAt, meetingCount }, { language, timeZone }) {
+  const time = formatStartTime(new Date(startAt), language, timeZone);
+  if (!meetingCount) return time;
+  return translateText(language, 'notifications.meetingSeries', { count: meetingCount, time });
+}
+
+function formatMeetingList({ meetings, meetingCount }, reader) {
+  const items = meetings.map((meeting) => `${meeting.title} (${formatMeetingTime(meeting, reader)})`);
+  const count = meetingCount - sumBy(meetings, (meeting) => meeting.meetingCount ?? 1);
+  if (count > 0) items.push(translateText(reader.language, 'notifications.omittedMeetings', { count }));
+  return items.join('; ');
+}
+
+function getPreview({ params, quote, reader }) {
+  const { language, timeZone } = reader;
+  if (params.meetings) return formatMeetingList(params, reader);
+  if (params.startAt) return formatMeetingTime(params, reader);
+  if (params.dueAt) return formatStartTime(new Date(params.dueAt), language, timeZone);
   return quote === '' ? translateText(language, 'notifications.photo') : quote;
 }
 
 /** Turns a row with `NOTIFICATION_COLUMNS` into the API record, in its reader's language and time zone. */
 export function renderNotification(row) {
   const { language } = row.reader;
-  const parts = translateToParts(language, `notifications.${row.template}`, getTemplateValues(row, language));
+  const parts = translateToParts(language, getTextKey(row), getTemplateValues(row, language));
 
   return {
     ...omit(row, ['reader', 'quote', 'projectName', 'ticketNumber']),

@@ -76,17 +76,17 @@ export function whereOverlaps(query, from, to) {
 
 export function findVisibleMeeting(connection, membership, meetingId) {
   const attendance = queryOwnParticipation(membership).select(db.raw(ATTENDANCE_SQL)).as('attendance');
+  const ownReminderMinutes = queryOwnParticipation(membership)
+    .select('reminderMinutes')
+    .as('ownReminderMinutes');
   return queryVisibleMeetings(connection, membership)
     .where('id', meetingId)
-    .first(...MEETING_COLUMNS, attendance);
+    .first(...MEETING_COLUMNS, attendance, ownReminderMinutes);
 }
 
 /** Returns `meeting` and, for the scope `following`, the later occurrences of its series, in series order. */
 export function listVisibleOccurrences(connection, membership, meeting, scope) {
-  const query = queryVisibleMeetings(connection, membership).select(
-    ...OCCURRENCE_COLUMNS,
-    'isMovedIndividually',
-  );
+  const query = queryVisibleMeetings(connection, membership).select(...OCCURRENCE_COLUMNS, 'seriesStartAt');
   if (scope === 'this' || !meeting.seriesId) return query.where('id', meeting.id);
   return query
     .where('seriesId', meeting.seriesId)
@@ -111,9 +111,26 @@ export function listUpcomingTicketMeetings(connection, membership, ticketId) {
     .orderBy(['startAt', 'id']);
 }
 
+export function listUpcomingProjectMeetings(connection, projectId) {
+  return connection('meetings')
+    .where({ projectId })
+    .where('endAt', '>', db.fn.now())
+    .select(OCCURRENCE_COLUMNS)
+    .orderBy(['startAt', 'id']);
+}
+
+/** Counts what `membership` may see of the `projects` row in scope. */
+export function selectUpcomingMeetingCount(membership) {
+  return queryVisibleMeetings(db, membership)
+    .whereRaw('meetings.project_id = projects.id')
+    .where('endAt', '>', db.fn.now())
+    .select(db.raw('count(*)::integer'))
+    .as('upcomingMeetingCount');
+}
+
 /** Inserts or updates all of `meetings` in one statement. */
 export async function saveMeetings(transaction, meetings) {
-  const updatedColumns = [...EDITABLE_COLUMNS, 'isMovedIndividually'];
+  const updatedColumns = [...EDITABLE_COLUMNS, 'seriesStartAt'];
   const rows = meetings.map((meeting) => ({
     ...pick(meeting, [...KEY_COLUMNS, ...updatedColumns]),
     ...meeting.recurrence,
@@ -121,7 +138,7 @@ export async function saveMeetings(transaction, meetings) {
   await transaction('meetings').insert(rows).onConflict('id').merge(updatedColumns);
 }
 
-/** Points each invitation to `meeting` at the next occurrence of its series that the recipient takes part in. */
+/** Points each invitation to `meeting` at the next upcoming occurrence that the recipient takes part in. */
 export async function moveInvitationsToNextOccurrence(transaction, { id, seriesId, recurrence }) {
   await transaction.raw(
     `update notifications
@@ -135,7 +152,8 @@ export async function moveInvitationsToNextOccurrence(transaction, { id, seriesI
       from meetings
       join meeting_participants on meeting_id = meetings.id
       join memberships using (panel_id, user_id)
-      where series_id = ? and occurrence_number > ? and ${buildProjectAccessSql('meetings.project_id')}
+      where series_id = ? and occurrence_number > ? and end_at > now()
+        and ${buildProjectAccessSql('meetings.project_id')}
       order by user_id, occurrence_number
     ) as next
     where meeting_id = ? and template = 'meeting_invited' and notifications.user_id = next.user_id`,
@@ -147,25 +165,16 @@ export async function deleteMeetings(transaction, meetingIds) {
   await transaction('meetings').whereIn('id', meetingIds).delete();
 }
 
-export async function areTicketsInProject(connection, ticketIds, projectId) {
-  const tickets = await connection('tickets').where({ projectId }).whereIn('id', ticketIds).select('id');
-  return tickets.length === ticketIds.length;
+/** Ends the series at its last remaining occurrence. */
+export async function updateOccurrenceCount(transaction, seriesId) {
+  const lastNumber = db('meetings').where({ seriesId }).max('occurrenceNumber');
+  await transaction('meetings')
+    .where({ seriesId })
+    .where('occurrenceCount', '>', lastNumber)
+    .update({ occurrenceCount: lastNumber });
 }
 
-export async function replaceAgendas(transaction, meetingIds, ticketIds) {
-  await transaction('meetingTickets').whereIn('meetingId', meetingIds).delete();
-  await transaction.raw(
-    `insert into meeting_tickets (meeting_id, ticket_id, position)
-    select * from unnest(?::uuid[]) as meeting_ids, unnest(?::uuid[]) with ordinality as ticket_ids`,
-    [meetingIds, ticketIds],
-  );
-}
-
-/** Brings the agendas and notifications of `meetingIds` in line with their new `projectId`. */
-export async function applyProjectChange(transaction, meetingIds, projectId) {
-  await transaction('meetingTickets')
-    .whereIn('meetingId', meetingIds)
-    .whereNotExists(db('tickets').whereRaw('tickets.id = ticket_id').where({ projectId }))
-    .delete();
+export async function moveNotificationsToProject(transaction, meetingIds, projectId) {
+  if (meetingIds.length === 0) return;
   await transaction('notifications').whereIn('meetingId', meetingIds).update({ projectId });
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { db } from '../config/database.js';
 import { ATTENDANCE_SQL, whereOverlaps } from './meeting.model.js';
 import { selectPerson } from './query.js';
@@ -85,11 +86,11 @@ function whereOverlapsAny(query, intervals) {
 }
 
 /** A CTE of the few overlapping meetings shadows the table, so that no join reads the panel's history. */
-export function listConflicts(connection, membership, { intervals, participantIds, excludeId }) {
+export function listConflicts(connection, membership, { intervals, participantIds }) {
   const overlappingMeetings = db('meetings')
     .modify(whereVisibleTo, membership, 'meetings')
-    .modify(whereOverlapsAny, intervals);
-  if (excludeId) overlappingMeetings.whereNot('id', excludeId);
+    .modify(whereOverlapsAny, intervals)
+    .whereNotIn('id', compact(intervals.map((interval) => interval.meetingId)));
 
   return queryAttendees(connection)
     .withMaterialized('meetings', overlappingMeetings)
@@ -110,16 +111,27 @@ export async function haveProjectAccess(connection, { panelId, projectId }, user
   return members.length === userIds.length;
 }
 
-/** Keeps the attendance of retained participants, and deletes the notifications of removed ones. */
-export async function replaceParticipants(transaction, meetingIds, userIds) {
+/**
+ * Stores the `participantIds` of each of `meetings`. Keeps the attendance of retained participants, and deletes
+ * the notifications of removed ones.
+ */
+export async function replaceParticipants(transaction, meetings) {
+  if (meetings.length === 0) return;
+
+  const lists = db.raw('jsonb_to_recordset(?) as lists (id uuid, ids uuid[])', [
+    JSON.stringify(meetings.map(({ id, participantIds }) => ({ id, ids: participantIds }))),
+  ]);
   for (const table of ['meetingParticipants', 'notifications']) {
-    await transaction(table).whereIn('meetingId', meetingIds).whereNotIn('userId', userIds).delete();
+    await transaction.raw('delete from ?? using ? where meeting_id = lists.id and user_id <> all(ids)', [
+      table,
+      lists,
+    ]);
   }
   await transaction.raw(
     `insert into meeting_participants (meeting_id, user_id, position)
-    select * from unnest(?::uuid[]) as meeting_ids, unnest(?::uuid[]) with ordinality as user_ids
+    select lists.id, items.* from ?, unnest(ids) with ordinality as items
     on conflict (meeting_id, user_id) do update set position = excluded.position`,
-    [meetingIds, userIds],
+    [lists],
   );
 }
 

@@ -1,5 +1,6 @@
 import { db } from '../config/database.js';
 import { selectPhotoUrl } from './media.model.js';
+import { selectUpcomingMeetingCount } from './meeting.model.js';
 import { getDatabaseTime, prepareStatement, runLongStatement } from './query.js';
 import { buildProjectAccessSql, whereVisibleTo } from './visibility.js';
 
@@ -33,7 +34,9 @@ export function listVisibleProjects(connection, membership, { workspaceId, archi
 }
 
 export function findVisibleProject(connection, membership, projectId) {
-  return queryVisibleProjects(connection, membership).where('id', projectId).first(PROJECT_COLUMNS);
+  return queryVisibleProjects(connection, membership)
+    .where('id', projectId)
+    .first(...PROJECT_COLUMNS, selectUpcomingMeetingCount(membership));
 }
 
 /** Returns the user's stored `role` and the project's `archived` flag, if the user may read the project. */

@@ -48,7 +48,9 @@ export function buildCommentReferenceAccessSql(table, roleSql) {
 
 /** Returns the SQL condition that the `memberships` row in scope may read what a row of `table` quotes. */
 export function buildNotificationAccessSql(table) {
-  return `${buildProjectAccessSql(`${table}.project_id`)}
+  // This template references no project, because it must stay readable after the project is deleted.
+  const isProjectCancellationSql = `${table}.template = 'project_meetings_cancelled'`;
+  return `(${isProjectCancellationSql} or ${buildProjectAccessSql(`${table}.project_id`)})
     and ${buildCommentReferenceAccessSql(table, 'memberships.role')}
     and (memberships.role <> 'client' or ${table}.meeting_id is null or exists (
       select from meeting_participants where (meeting_id, user_id) = (${table}.meeting_id, memberships.user_id)

@@ -1,12 +1,22 @@
 import { db, runTransaction } from '../config/database.js';
+import { buildMeetingDraft } from '../domain/meetingNotifications.js';
 import * as participantModel from '../models/participant.model.js';
 import { hasAnyField } from '../utils/changes.js';
 import { assertAllowed } from '../utils/errors.js';
 import { toSinglePage } from '../utils/pagination.js';
 import { getNotificationSettings } from './account.service.js';
 import { getVisibleMeeting, lockOccurrences } from './meeting.service.js';
+import { publishMeetingChange } from './meetingChange.service.js';
 import { getSyncWindowStart } from './meetingLimit.service.js';
-import { notifyMeetingDeclined, publishMeetingChange } from './meetingNotification.service.js';
+import { createNotifications } from './notification.service.js';
+
+function notifyOrganizerOfDecline(transaction, actor, meetings) {
+  // A handover changes the organizer of the upcoming occurrences only.
+  const userId = meetings.at(-1).organizerId;
+  return createNotifications(transaction, [
+    buildMeetingDraft(actor, { template: 'meeting_declined', userId, meetings }),
+  ]);
+}
 
 export async function listAttendedMeetings(membership) {
   const windowStart = getSyncWindowStart();
@@ -26,11 +36,11 @@ export async function updateAttendance(membership, meetingId, { scope, ...change
     const ownOccurrences = occurrences.filter(({ participantIds }) => participantIds.includes(userId));
     const meetingIds = ownOccurrences.map((occurrence) => occurrence.id);
     const declinedIds = await participantModel.listDeclinedMeetingIds(transaction, meetingIds, userId);
-    const firstUndeclined = ownOccurrences.find(({ id }) => !declinedIds.includes(id));
+    const undeclinedOccurrences = ownOccurrences.filter(({ id }) => !declinedIds.includes(id));
 
     await participantModel.updateAttendance(transaction, meetingIds, userId, changes);
-    if (changes.rsvpStatus === 'declined' && firstUndeclined) {
-      await notifyMeetingDeclined(transaction, membership, firstUndeclined);
+    if (changes.rsvpStatus === 'declined' && undeclinedOccurrences.length > 0) {
+      await notifyOrganizerOfDecline(transaction, membership, undeclinedOccurrences);
     }
     await publishMeetingChange(transaction, ownOccurrences);
   });

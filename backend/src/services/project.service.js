@@ -15,6 +15,7 @@ import { replaceAttachments } from './attachment.service.js';
 import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { lockPanel } from './lock.service.js';
+import { propagateProjectState } from './meetingChange.service.js';
 import { assertWithinPlan } from './plan.service.js';
 
 /** Defaults to the panel's first workspace. */
@@ -109,7 +110,12 @@ export async function updateProject(membership, projectId, { expectedValues, ...
     const { clientIds, coverUrl, ...rowChanges } = changes;
     if (hasAnyField(rowChanges)) await projectModel.updateProject(transaction, projectId, rowChanges);
     if (changes.archived === false) await assertWithinPlan(transaction, project.panelId, 'activeProjects');
+    // A client whom this edit removes is told of a cancellation, but not of a restore.
+    if (changes.archived)
+      await propagateProjectState(transaction, membership, projectId, { isActive: false });
     if (clientIds) await replaceClients(transaction, project, clientIds);
+    if (changes.archived === false)
+      await propagateProjectState(transaction, membership, projectId, { isActive: true });
     if ('coverUrl' in changes) await replaceCover(transaction, membership, project, coverUrl);
     await publishProjectChange(transaction, project, attendeeIds);
   });
@@ -122,6 +128,8 @@ export function deleteProject(membership, projectId, confirmName = '') {
     assertValidField(isSameName(confirmName, project.name), 'confirmName', 'name_mismatch');
     const attendeeIds = await participantModel.listFutureAttendeeIds(transaction, projectId);
 
+    if (!project.archived)
+      await propagateProjectState(transaction, membership, projectId, { isActive: false });
     await replaceClients(transaction, project, []);
     await projectModel.deleteProject(transaction, projectId);
     await publishProjectChange(transaction, project, attendeeIds);

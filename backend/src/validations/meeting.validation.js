@@ -54,10 +54,9 @@ const optionalFieldRules = [
 
 export const meetingIdRules = [checkId(param('meetingId'))];
 
-export const scopedMeetingRules = [
-  ...meetingIdRules,
-  checkEnum(query('scope').default('this'), SERIES_SCOPES),
-];
+const scopeRule = checkEnum(query('scope').default('this'), SERIES_SCOPES);
+
+export const scopedMeetingRules = [...meetingIdRules, scopeRule];
 
 export const createMeetingRules = [
   ...createCoreFieldRules(body),
@@ -91,6 +90,7 @@ export const listConflictsRules = [
     MAX_PARTICIPANT_COUNT,
   ),
   checkId(query('excludeId').optional()),
+  scopeRule,
   checkEnum(query('frequency').optional(), RECURRENCE_FREQUENCIES),
   checkPredicate(
     checkString(createSeriesChain('occurrenceCount')).customSanitizer(Number),

@@ -159,7 +159,12 @@ export const ROUTE_TABLE = {
   },
   'GET /meetings/conflicts': {
     access: STAFF,
-    query: ({ team }) => ({ ...SERIES_SCHEDULE, participantIds: team.id, excludeId: undefined }),
+    query: ({ team }) => ({
+      ...SERIES_SCHEDULE,
+      participantIds: team.id,
+      excludeId: undefined,
+      scope: undefined,
+    }),
   },
   'POST /meetings': describeProjectWrite({ ...PROJECT_MEMBERS, client: 403 }, ({ project }) =>
     addIdempotencyKey({ ...MEETING, projectId: project.id, syncToDevice: true, recurrence: null }),

@@ -87,6 +87,7 @@ export default {
     end_not_after_start: 'The end must be after the start',
     meeting_too_long: 'A meeting can last at most {{limit}} days',
     participant_without_access: 'Clients can only join meetings of their own projects',
-    ticket_outside_project: "Choose tickets from the meeting's project",
+    ticket_outside_project: 'A ticket on the agenda was deleted or is in another project. Remove it to save',
+    too_many_in_series: 'A later meeting of the series would have more than {{limit}}',
   },
 };

@@ -86,6 +86,8 @@ export default {
     end_not_after_start: 'Koniec musi być późniejszy niż początek',
     meeting_too_long: 'Spotkanie może trwać najwyżej {{limit}} dni',
     participant_without_access: 'Klienci mogą brać udział tylko w spotkaniach swoich projektów',
-    ticket_outside_project: 'Wybierz zgłoszenia z projektu tego spotkania',
+    ticket_outside_project:
+      'Zgłoszenie z agendy zostało usunięte lub jest w innym projekcie. Usuń je z agendy, aby zapisać',
+    too_many_in_series: 'Jedno z kolejnych spotkań przekroczyłoby limit: {{limit}}',
   },
 };

@@ -8,7 +8,10 @@ export default {
   },
   meetingChange: {
     meeting_moved: 'New time: {{time}}',
-    meeting_cancelled: 'It was planned for {{time}}.',
+    meeting_updated: 'When: {{time}}',
+    meeting_cancelled: 'Cancelled: {{time}}',
+    project_meetings_cancelled: 'Cancelled: {{time}}',
+    project_meetings_restored: 'Back in the calendar: {{time}}',
     steps: 'Open Kwitek to update the calendar and reminders on your phone.',
   },
   notificationFooter: 'You can turn these e-mails off in Kwitek, under Settings → Notifications.',

@@ -10,7 +10,10 @@ export default {
   },
   meetingChange: {
     meeting_moved: 'Nowy termin: {{time}}',
-    meeting_cancelled: 'Odwołany termin: {{time}}',
+    meeting_updated: 'Termin: {{time}}',
+    meeting_cancelled: 'Odwołano: {{time}}',
+    project_meetings_cancelled: 'Odwołano: {{time}}',
+    project_meetings_restored: 'Znów w kalendarzu: {{time}}',
     steps: 'Otwórz aplikację Kwitek, aby zaktualizować kalendarz i przypomnienia w telefonie.',
   },
   notificationFooter: 'Te wiadomości wyłączysz w aplikacji Kwitek: Ustawienia → Powiadomienia.',

@@ -10,7 +10,10 @@ export default {
   },
   meetingChange: {
     meeting_moved: 'Новое время: {{time}}',
-    meeting_cancelled: 'Время отменённой встречи: {{time}}',
+    meeting_updated: 'Когда: {{time}}',
+    meeting_cancelled: 'Отменено: {{time}}',
+    project_meetings_cancelled: 'Отменено: {{time}}',
+    project_meetings_restored: 'Снова в календаре: {{time}}',
     steps: 'Откройте Kwitek, чтобы обновить календарь и напоминания на телефоне.',
   },
   notificationFooter: 'Эти письма можно отключить в Kwitek: «Настройки» → «Уведомления».',

@@ -1,0 +1,105 @@
+// Builds the drafts for `createNotifications`: one per participant and action, not one per occurrence.
+import { NOTIFICATION_TEMPLATES } from '@kwitek/common';
+import { isFuture } from 'date-fns/isFuture';
+import { difference, groupBy, intersection, minBy, uniq } from 'es-toolkit';
+import { isFieldChanged } from './meetingEdits.js';
+
+const VENUE_FIELDS = ['location', 'callUrl'];
+const MAX_LISTED_MEETING_COUNT = 10;
+
+function isUpcoming(meeting) {
+  return Boolean(meeting) && isFuture(meeting.endAt);
+}
+
+function findEarliestMeeting(meetings) {
+  return minBy(meetings, ({ startAt }) => startAt.getTime());
+}
+
+function summarizeMeetings(meetings) {
+  const { title, startAt } = findEarliestMeeting(meetings);
+  return { title, startAt, ...(meetings.length > 1 && { meetingCount: meetings.length }) };
+}
+
+/** Counts the upcoming ones of `meetings` and names the earliest. Ended ones are named only if all have ended. */
+export function buildMeetingDraft(actor, { template, userId, meetings, changedFields = [] }) {
+  const countedMeetings = meetings.some(isUpcoming) ? meetings.filter(isUpcoming) : meetings;
+  const meeting = findEarliestMeeting(countedMeetings);
+  // An invitation has no count, because it is kept while occurrences of its series are cancelled.
+  const summary = summarizeMeetings(template === 'meeting_invited' ? [meeting] : countedMeetings);
+
+  return {
+    template,
+    panelId: meeting.panelId,
+    projectId: meeting.projectId,
+    // A notification that leads to the calendar must outlive the meeting, so it does not reference it.
+    meetingId: NOTIFICATION_TEMPLATES[template].target === 'meeting' ? meeting.id : null,
+    targetId: meeting.id,
+    actorId: actor.userId,
+    params: { ...summary, ...(changedFields.length > 0 && { changedFields }) },
+    recipientIds: [userId],
+  };
+}
+
+function buildNotices(template, meeting, userIds, changedFields = []) {
+  return userIds.map((userId) => ({ template, userId, meeting, changedFields }));
+}
+
+/** A notice is what one participant is told about one occurrence. */
+function listNotices(edit) {
+  const { previous, updated } = edit;
+  if (!isUpcoming(previous) && !isUpcoming(updated)) return [];
+  if (!previous) return buildNotices('meeting_invited', updated, updated.participantIds);
+  if (!updated) return buildNotices('meeting_cancelled', previous, previous.participantIds);
+
+  const retainedIds = intersection(previous.participantIds, updated.participantIds);
+  const listOtherIds = (meeting) =>
+    isUpcoming(meeting) ? difference(meeting.participantIds, retainedIds) : [];
+  const notices = [
+    ...buildNotices('meeting_invited', updated, listOtherIds(updated)),
+    ...buildNotices('meeting_removed', previous, listOtherIds(previous)),
+  ];
+
+  const isMoved = isFieldChanged(edit, 'startAt');
+  const changedFields = VENUE_FIELDS.filter((name) => isFieldChanged(edit, name));
+  if (!isMoved && changedFields.length === 0) return notices;
+  const template = isMoved ? 'meeting_moved' : 'meeting_updated';
+  return [...notices, ...buildNotices(template, updated, retainedIds, changedFields)];
+}
+
+export function buildEditDrafts(actor, edits) {
+  const noticeGroups = groupBy(edits.flatMap(listNotices), ({ template, userId }) => `${template} ${userId}`);
+  return Object.values(noticeGroups).map((notices) =>
+    buildMeetingDraft(actor, {
+      ...notices[0],
+      meetings: notices.map((notice) => notice.meeting),
+      changedFields: VENUE_FIELDS.filter((name) =>
+        notices.some((notice) => notice.changedFields.includes(name)),
+      ),
+    }),
+  );
+}
+
+/** `edits` cancel or restore all upcoming meetings of a project, in chronological order. */
+export function buildProjectDrafts(actor, edits) {
+  const isRestored = !edits[0].previous;
+  const meetings = edits.map(({ previous, updated }) => previous ?? updated);
+
+  return uniq(meetings.flatMap((meeting) => meeting.participantIds)).map((userId) => {
+    const ownMeetings = meetings.filter(({ participantIds }) => participantIds.includes(userId));
+    const groups = Object.values(
+      groupBy(ownMeetings, ({ id, seriesId, title }) => `${seriesId ?? id} ${title}`),
+    );
+    return {
+      template: isRestored ? 'project_meetings_restored' : 'project_meetings_cancelled',
+      panelId: actor.panelId,
+      // A cancellation must outlive the project, so it does not reference it.
+      projectId: isRestored ? meetings[0].projectId : null,
+      actorId: actor.userId,
+      params: {
+        meetingCount: ownMeetings.length,
+        meetings: groups.slice(0, MAX_LISTED_MEETING_COUNT).map(summarizeMeetings),
+      },
+      recipientIds: [userId],
+    };
+  });
+}
