@@ -25,7 +25,7 @@ const IDENTIFIER_PATTERN = /^[\w-]+$/;
 /** Takes a notification or a push's `data`. A newer server can send a template that an app does not know. */
 export function getNotificationLink({ template, panelId, projectId, targetId, params }) {
   const target = NOTIFICATION_TEMPLATES[template]?.target ?? 'notifications';
-  const isInternal = template === 'internal_note';
+  const isInternal = params?.isInternal ?? template === 'internal_note';
   return { target, panelId, projectId, targetId, commentId: params?.commentId, isInternal };
 }
 

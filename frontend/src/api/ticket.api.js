@@ -60,7 +60,10 @@ const ticketApi = api.injectEndpoints({
     }),
     createTicket: build.mutation({
       query: (data) => ({ method: 'POST', url: '/tickets', data }),
-      invalidatesTags: getChangedTags({ resource: 'ticket' }),
+      invalidatesTags: (ticket, error, { projectId, messageId }) => [
+        ...getChangedTags({ resource: 'ticket' }),
+        ...(messageId ? getChangedTags({ resource: 'message', projectId }) : []),
+      ],
       onQueryStarted: dispatchOnSuccess((ticket) => cacheRecord('getTicket', ticket)),
     }),
     updateTicket: build.mutation({

@@ -22,9 +22,7 @@ function TicketSummary({ ticket, isReadOnly }) {
   return (
     <View style={styles.summary}>
       <View style={styles.titles}>
-        <AppText role="heading" variant="title" selectable>
-          {ticket.title}
-        </AppText>
+        <LinkedText role="heading" variant="title" text={ticket.title} />
         <View style={styles.byline}>
           <AppText variant="secondary" color="textMuted" numberOfLines={1} style={styles.authorName}>
             {getPersonName(ticket.author)}
