@@ -10,6 +10,10 @@ function uploadImages(member, imageNames = []) {
   return Promise.all(imageNames.map((imageName) => uploadImage(member, imageName)));
 }
 
+function listUserIds(members, names = []) {
+  return names.map((name) => members[name].id);
+}
+
 function listTicketSteps({ members, ticketIds }, projectId, ticket) {
   const { at, by, photos, requester, assignee, assignedBy = 'olga', due, activity = [], ...fields } = ticket;
   let ticketPath;
@@ -24,10 +28,20 @@ function listTicketSteps({ members, ticketIds }, projectId, ticket) {
     if (due) await members.olga.patch(ticketPath, { dueAt: parseRelativeTime(due) });
   }
 
-  async function addActivity(member, { at, by, photos: commentPhotos, ...body }) {
+  async function addActivity(member, { at, by, photos: commentPhotos, mentions, duplicateOf, ...body }) {
+    if (duplicateOf) {
+      const { number } = await member.get(`/tickets/${ticketIds[duplicateOf]}`);
+      return member.post(`${ticketPath}/comments`, {
+        text: `This is the same fault as #${number}, so we will answer there.`,
+      });
+    }
     if (!body.text) return member.patch(ticketPath, body);
     const photoUrls = await uploadImages(member, commentPhotos);
-    return member.post(`${ticketPath}/comments`, { ...body, photoUrls });
+    return member.post(`${ticketPath}/comments`, {
+      ...body,
+      photoUrls,
+      mentionedUserIds: listUserIds(members, mentions),
+    });
   }
 
   return [
@@ -79,10 +93,12 @@ function listReleaseSteps({ members }, projectId, { at, files = [], links = [], 
   ];
 }
 
-function createMessageStep({ members }, projectId, { at, by, text, photo }) {
+function createMessageStep({ members }, projectId, { at, by, text, photo, mentions, ticket }) {
   async function createMessage() {
     const photoUrl = photo && (await uploadImage(members[by], photo));
-    await members[by].post(`/projects/${projectId}/messages`, { text, photoUrl });
+    const body = { text, photoUrl, mentionedUserIds: listUserIds(members, mentions) };
+    const { id: messageId } = await members[by].post(`/projects/${projectId}/messages`, body);
+    if (ticket) await members.olga.post('/tickets', { ...ticket, projectId, messageId });
   }
   return { at, run: createMessage };
 }

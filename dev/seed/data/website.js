@@ -90,6 +90,16 @@ const tickets = [
     ],
   },
   {
+    at: '-2d 09:40',
+    by: 'anna',
+    title: 'Two copies of each enquiry',
+    category: 'bug',
+    activity: [
+      { at: '-2d 10:05', by: 'olga', duplicateOf: 'Contact form sends twice' },
+      { at: '-2d 10:06', by: 'olga', status: 'rejected' },
+    ],
+  },
+  {
     at: '-2d 14:05',
     by: 'anna',
     title: 'Which photo size fits the banner?',
@@ -123,7 +133,8 @@ const tickets = [
       {
         at: '-1d 16:45',
         by: 'olga',
-        text: 'Our last update caused this, so do not bill the hours.',
+        text: '@Marek Nowak our last update caused this, so do not bill the hours.',
+        mentions: ['marek'],
         isInternal: true,
       },
       {
@@ -199,8 +210,19 @@ export const website = {
       text: 'Version 1.4 is in Releases. The checkout has two steps now instead of four.',
     },
     { at: '-2d 13:02', by: 'anna', text: 'Lovely! I will go through it with reception this afternoon.' },
-    { at: '-1d 09:12', by: 'anna', text: 'Here is the picture for the winter offer.', photo: 'winterPhoto' },
-    { at: '-1d 09:20', by: 'olga', text: 'Looks good. We will put it up this week.' },
+    {
+      at: '-1d 09:12',
+      by: 'anna',
+      text: 'Here is the picture for the winter offer.',
+      photo: 'winterPhoto',
+      ticket: { title: 'Put up the winter offer', category: 'change' },
+    },
+    {
+      at: '-1d 09:20',
+      by: 'olga',
+      text: 'Looks good. @Marek Nowak can you put it up this week?',
+      mentions: ['marek'],
+    },
     {
       at: '-95m',
       by: 'marek',
