@@ -99,6 +99,14 @@ test('returns 403 when a client clears awaitingParty', async () => {
   await client.patch(`/tickets/${ticket.id}`).send({ awaitingParty: null }).expect(403);
 });
 
+test("returns 409 when a client's answer precedes the dismissal of their wait", async () => {
+  const panel = await createPanelWithTicket();
+  await runSteps(panel, ['question', 'client comment']);
+  const fields = { awaitingParty: null, expectedValues: { awaitingParty: 'client' } };
+
+  await panel.team.patch(`/tickets/${panel.ticket.id}`).send(fields).expect(409);
+});
+
 test('returns 400 when an update names a party', async () => {
   const { admin, ticket } = await createPanelWithTicket();
 

@@ -33,6 +33,8 @@ export const updateTicketRules = [
   ...ticketIdRules,
   checkEnum(body('awaitingParty').optional(), [null]),
   ...addExpectedValuesRule([
+    // An update can only clear the party, but its expected value can be any.
+    checkEnum(body('awaitingParty').optional(), ['staff', 'client', null]),
     checkText(body('title').optional(), TEXT_RULES.title),
     checkEnum(body('category').optional(), TICKET_CATEGORIES),
     checkEnum(body('status').optional(), TICKET_STATUSES),

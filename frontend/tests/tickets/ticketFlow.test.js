@@ -37,7 +37,10 @@ describe('awaited party', () => {
 
     await pressButton('No reply needed');
 
-    expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({ awaitingParty: null });
+    expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({
+      awaitingParty: null,
+      expectedValues: { awaitingParty: 'staff' },
+    });
     expect(screen.queryByText(/Needs a reply/)).toBeNull();
   });
 });

@@ -40,7 +40,7 @@ export default function AwaitingLine({ ticket: { id, awaitingParty, awaitingSinc
         <Pill
           label={t('tickets.awaiting.dismiss')}
           color="text"
-          onPress={() => saveChanges({ awaitingParty: null })}
+          onPress={() => saveChanges({ awaitingParty: null, expectedValues: { awaitingParty } })}
         />
       )}
     </View>
