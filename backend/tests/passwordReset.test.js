@@ -1,55 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { countBy, range } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
 import { db } from '../src/config/database.js';
 import { getStatusAndCode, listMails, postSignIn } from './helpers/accounts.js';
-import { createTestEmail, getResetCode, getWrongResetCode } from './helpers/emails.js';
-import { createApiClient, createTestMember, createTestPanel, TEST_PASSWORD } from './helpers/members.js';
+import { createTestEmail } from './helpers/emails.js';
+import { createTestMember, createTestPanel, TEST_PASSWORD } from './helpers/members.js';
 import { readBody } from './helpers/records.js';
 import { connectTestSocket } from './helpers/sockets.js';
-
-const NEW_PASSWORD = 'a brand new password';
-const BACKUP_CODE_PATTERN = /^[A-Z\d]{10}$/m;
-const INVALID_CODE_FAILURE = [403, 'reset_code_invalid'];
-
-function postRequest({ email }) {
-  return createApiClient().post('/auth/reset/request').send({ email });
-}
-
-function postConfirmation({ email }, code, password = NEW_PASSWORD) {
-  return createApiClient().post('/auth/reset/confirm').send({ email, code, password });
-}
-
-async function requestCode(user) {
-  await readBody(postRequest(user));
-  const mails = await listMails(user);
-  return getResetCode(mails.at(-1));
-}
-
-async function createUserWithCode() {
-  const { client: user } = await createTestPanel();
-  return { user, code: await requestCode(user) };
-}
-
-function sendWrongAttempts(user, code, attemptCount) {
-  const wrongCode = getWrongResetCode(code);
-  return Promise.all(range(attemptCount).map(() => postConfirmation(user, wrongCode)));
-}
-
-/** Subtracts `interval` from the timestamps of the address's `email_codes` row. */
-async function backdateReset({ email }, interval) {
-  await db('emailCodes')
-    .where({ email })
-    .update({
-      requestedAt: db.raw('requested_at - ?::interval', [interval]),
-      expiresAt: db.raw('expires_at - ?::interval', [interval]),
-    });
-}
-
-async function countRequestStatuses(user, requestCount) {
-  const responses = await Promise.all(range(requestCount).map(() => postRequest(user)));
-  return countBy(responses, ({ status }) => status);
-}
+import {
+  backdateReset,
+  countRequestStatuses,
+  createUserWithCode,
+  INVALID_CODE_FAILURE,
+  NEW_PASSWORD,
+  postConfirmation,
+  postRequest,
+  requestCode,
+  sendWrongAttempts,
+} from './helpers/passwordResets.js';
 
 test('accepts only the new password after a reset', async () => {
   const { user, code } = await createUserWithCode();
@@ -232,55 +200,3 @@ test('invalidates a code when the password is changed', async () => {
 
   assert.deepEqual(getStatusAndCode(await postConfirmation(user, code)), INVALID_CODE_FAILURE);
 });
-
-/** Uses up the address's requests and attempts, as a stranger can. */
-async function createLockedOutUser() {
-  const { client: user } = await createTestPanel();
-  await countRequestStatuses(user, 4);
-  await listMails(user);
-  await sendWrongAttempts(user, await requestCode(user), 6);
-  const [backupCode] = (await listMails(user)).at(-1).text.match(BACKUP_CODE_PATTERN);
-  return { user, backupCode };
-}
-
-test('mails no backup code while further requests are accepted', async () => {
-  const { user } = await createUserWithCode();
-
-  assert.doesNotMatch((await listMails(user)).at(-1).text, BACKUP_CODE_PATTERN);
-});
-
-test('accepts the backup code after the requests and attempts are used up', async () => {
-  const { user, backupCode } = await createLockedOutUser();
-
-  await readBody(postConfirmation(user, backupCode.toLowerCase()));
-
-  assert.equal((await postSignIn(user, NEW_PASSWORD)).status, 200);
-});
-
-test('accepts one of two concurrent uses of a backup code', async () => {
-  const { user, backupCode } = await createLockedOutUser();
-
-  const responses = await Promise.all(range(2).map(() => postConfirmation(user, backupCode)));
-
-  assert.deepEqual(responses.map(({ status }) => status).sort(), [204, 403]);
-});
-
-test("refuses another address's backup code", async () => {
-  const { backupCode } = await createLockedOutUser();
-  const { user } = await createLockedOutUser();
-
-  assert.deepEqual(getStatusAndCode(await postConfirmation(user, backupCode)), INVALID_CODE_FAILURE);
-});
-
-for (const [interval, expectedStatus] of [
-  ['59 minutes', 204],
-  ['61 minutes', 403],
-]) {
-  test(`returns ${expectedStatus} for a backup code after ${interval}`, async () => {
-    const { user, backupCode } = await createLockedOutUser();
-
-    await backdateReset(user, interval);
-
-    assert.equal((await postConfirmation(user, backupCode)).status, expectedStatus);
-  });
-}
