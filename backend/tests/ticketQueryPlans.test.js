@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import { range, sumBy } from 'es-toolkit';
 import { db } from '../src/config/database.js';
-import { buildSearchVector } from '../src/domain/searchText.js';
+import { buildTicketVector } from '../src/domain/searchText.js';
 import { createTestPanel } from './helpers/members.js';
 import { listItems } from './helpers/records.js';
 import { runQuery } from './helpers/testDatabase.js';
@@ -18,14 +18,17 @@ let admin;
 async function createPanelWithHistory(title) {
   const panel = await createTestPanel();
   const { panelId, project } = panel;
-  const searchVector = buildSearchVector({ panelId, number: 0, title, description: DESCRIPTION });
+  const searchVector = buildTicketVector({ panelId, number: 0, title, description: DESCRIPTION });
   await db.raw(
     `insert into tickets (
-      id, panel_id, project_id, number, title, description, priority, category, author_id, is_from_client,
-      search_vector
+      id, panel_id, project_id, number, title, description, priority, category, author_id, is_from_client
     )
-    select gen_random_uuid(), ?, ?, number, ?, '', 'low', 'bug', ?, false, ? from generate_series(1, ?) as number`,
-    [panelId, project.id, title, panel.admin.id, searchVector, TICKETS_PER_PANEL],
+    select gen_random_uuid(), ?, ?, number, ?, '', 'low', 'bug', ?, false from generate_series(1, ?) as number`,
+    [panelId, project.id, title, panel.admin.id, TICKETS_PER_PANEL],
+  );
+  await db.raw(
+    'insert into search_texts (ticket_id, search_vector) select id, ? from tickets where panel_id = ?',
+    [searchVector, panelId],
   );
   return panel;
 }
@@ -54,7 +57,7 @@ async function explainTicketList(filters) {
 before(async () => {
   ({ admin } = await createPanelWithHistory('Checkout fails'));
   await createPanelWithHistory('Invoice missing');
-  await db.raw('vacuum analyze tickets');
+  await db.raw('vacuum analyze tickets, search_texts');
 });
 
 for (const [description, filters] of [

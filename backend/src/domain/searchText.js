@@ -4,40 +4,45 @@ import { deburr, uniq } from 'es-toolkit';
 
 // The 200 code points keep a word under PostgreSQL's lexeme limit of 2,046 bytes.
 const WORD_PATTERN = /([\p{L}\p{N}]{1,200})[\p{L}\p{N}]*/gu;
-const TICKET_NUMBER_PATTERN = /^[#№]\s*(\d+)$/;
-const MAX_QUERY_WORD_COUNT = 8;
+const PUNCTUATION_PATTERN = /[^\s\p{L}\p{N}]+/gu;
+const LIST_SEPARATOR_PATTERN = /[/,;]/g;
 // Stored vectors depend on this value, so changing it needs a migration.
 const LEXEME_PREFIX_LENGTH = 4;
 
-function splitWords(text) {
+export function foldText(text) {
   // Uppercasing, unlike lowercasing, also folds `ß` and the Greek final sigma.
-  const foldedText = deburr(text.normalize('NFKD')).toUpperCase().replace(/\p{M}/gu, '');
-  return Array.from(foldedText.matchAll(WORD_PATTERN), ([, word]) => word);
+  return deburr(text.normalize('NFKD')).toUpperCase().replace(/\p{M}/gu, '');
+}
+
+export function splitWords(text) {
+  return Array.from(text.matchAll(WORD_PATTERN), ([, word]) => word);
+}
+
+/** Returns the folded forms under which `text` is indexed: `SMS E MAIL`, `SMS EMAIL` and `SMSEMAIL` for `sms/e-mail`. */
+export function listIndexedForms(text) {
+  const foldedText = foldText(text);
+  return uniq([
+    foldedText.replace(PUNCTUATION_PATTERN, ' '),
+    foldedText.replace(LIST_SEPARATOR_PATTERN, ' ').replace(PUNCTUATION_PATTERN, ''),
+    foldedText.replace(PUNCTUATION_PATTERN, ''),
+  ]);
 }
 
 /**
- * Every lexeme starts with this prefix, so that a search reads only its own panel's part of the index, and the
- * planner's statistics tell a panel's common words from its rare ones. Two panels may share a prefix.
+ * Every lexeme starts with a prefix of its panel's id, so that a search reads only that part of the index, and
+ * the planner's statistics tell a panel's common words from its rare ones. Two panels may share a prefix.
  */
-function getLexemePrefix(panelId) {
-  return panelId.slice(0, LEXEME_PREFIX_LENGTH);
+export function buildLexeme(panelId, word) {
+  return panelId.slice(0, LEXEME_PREFIX_LENGTH) + word;
+}
+
+/** Returns a `tsvector` literal that holds the words of `text`. */
+export function buildTextVector(panelId, text) {
+  const words = uniq(listIndexedForms(text).flatMap(splitWords));
+  return words.map((word) => buildLexeme(panelId, word)).join(' ');
 }
 
 /** Returns a `tsvector` literal that holds the ticket's words and its number, as in `#42`. */
-export function buildSearchVector({ panelId, number, title, description }) {
-  const prefix = getLexemePrefix(panelId);
-  return [`#${number}`, ...splitWords(`${title} ${description}`)].map((word) => prefix + word).join(' ');
-}
-
-/** Returns a `tsquery` literal of the longest distinct words of `search`. It is empty when there is no word. */
-export function buildSearchQuery(panelId, search) {
-  const prefix = getLexemePrefix(panelId);
-  const ticketNumber = search.match(TICKET_NUMBER_PATTERN)?.[1];
-  if (ticketNumber) return `${prefix}#${ticketNumber}`;
-
-  return uniq(splitWords(search))
-    .sort((first, second) => second.length - first.length)
-    .slice(0, MAX_QUERY_WORD_COUNT)
-    .map((word) => (/^\d+$/.test(word) ? `(${prefix}${word}:* | ${prefix}#${word})` : `${prefix}${word}:*`))
-    .join(' & ');
+export function buildTicketVector({ panelId, number, title, description }) {
+  return `${buildLexeme(panelId, `#${number}`)} ${buildTextVector(panelId, `${title} ${description}`)}`;
 }

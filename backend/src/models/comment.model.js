@@ -2,6 +2,7 @@ import { db } from '../config/database.js';
 import { selectPhotoUrls } from './media.model.js';
 import { selectMentionedUsers } from './mention.model.js';
 import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
+import { indexNewComment, reindexComment } from './searchText.model.js';
 import { buildCommentAccessSql, whereVisibleTo } from './visibility.js';
 
 const COMMENT_COLUMNS = [
@@ -45,18 +46,20 @@ export function findVisibleComment(connection, membership, commentId) {
 }
 
 /** Returns the comment's `createdAt`. */
-export async function insertComment(transaction, comment) {
+export async function insertComment(transaction, panelId, comment) {
   const [{ createdAt }] = await transaction('comments')
     .insert(comment)
+    .modify(indexNewComment, panelId, comment)
     .returning('createdAt')
     .modify(prepareStatement);
   return createdAt;
 }
 
-export async function updateComment(transaction, commentId, changes) {
+export async function updateComment(transaction, panelId, commentId, changes) {
   await transaction('comments')
     .where('id', commentId)
     .update({ ...changes, editedAt: getDatabaseTime() });
+  if (changes.text !== undefined) await reindexComment(transaction, panelId, commentId, changes.text);
 }
 
 export async function deleteComment(transaction, commentId) {

@@ -1,7 +1,7 @@
 import { db } from '../config/database.js';
 import { encodeCursor } from '../utils/pagination.js';
 
-const DEFAULT_PAGE_SIZE = 50;
+export const DEFAULT_PAGE_SIZE = 50;
 const LONG_STATEMENT_TIMEOUT_MS = 600_000;
 
 /**

@@ -1,8 +1,8 @@
 import { canUseInternalNotes } from '@kwitek/common';
 import { db } from '../config/database.js';
-import { buildSearchVector } from '../domain/searchText.js';
 import { selectPhotoUrls } from './media.model.js';
 import { getDatabaseTime, prepareStatement, selectPerson } from './query.js';
+import { indexNewTicket, reindexTicket } from './searchText.model.js';
 import { whereVisibleTo } from './visibility.js';
 
 const TICKET_COLUMNS = [
@@ -68,22 +68,22 @@ export async function insertTicket(transaction, ticket) {
   await transaction('tickets')
     .insert({
       ...ticket,
-      searchVector: buildSearchVector(ticket),
       dueSetAt: ticket.dueAt ? getDatabaseTime() : null,
       awaitingSince: ticket.awaitingParty ? createdAt : null,
       createdAt,
     })
+    .modify(indexNewTicket, ticket)
     .modify(prepareStatement);
 }
 
 /** `changes` must hold only values that differ from `ticket`. */
 export async function updateTicket(transaction, ticket, changes) {
   const row = { ...changes, updatedAt: getDatabaseTime() };
-  if ('title' in changes || 'description' in changes)
-    row.searchVector = buildSearchVector({ ...ticket, ...changes });
   if ('description' in changes) row.descriptionEditedAt = getDatabaseTime();
   if ('dueAt' in changes) row.dueSetAt = getDatabaseTime();
   await transaction('tickets').where('id', ticket.id).update(row).modify(prepareStatement);
+  if ('title' in changes || 'description' in changes)
+    await reindexTicket(transaction, { ...ticket, ...changes });
 }
 
 export async function deleteTicket(transaction, ticketId) {

@@ -1,10 +1,20 @@
 import { intersection, mapValues } from 'es-toolkit';
 import { db } from '../config/database.js';
-import { buildSearchQuery } from '../domain/searchText.js';
 import { fetchPage } from './query.js';
 import { selectVisibleTickets } from './ticket.model.js';
 import { fetchQueuePage, QUEUE_VIEW_CONDITIONS } from './ticketQueue.model.js';
+import { fetchSearchPage } from './ticketSearch.model.js';
 import { whereVisibleTo } from './visibility.js';
+
+const PAGE_FETCHERS = {
+  newest: (query, page) => fetchPage(query, page, { table: 'tickets' }),
+  oldest: (query, page) => fetchPage(query, page, { table: 'tickets', direction: 'asc' }),
+  urgency: fetchQueuePage,
+};
+
+const PROJECT_ARCHIVED_COLUMN = db.raw(
+  '(select archived from projects where projects.id = tickets.project_id) as is_project_archived',
+);
 
 /**
  * The planner expects `is not null` to hold for nearly every row, as it does here. With `not in` or `<> all`, it
@@ -16,9 +26,8 @@ function whereProjectActive(query, panelId) {
 }
 
 function applyFilters(query, membership, filters) {
-  const { panelId } = membership;
   if (filters.projectIds) query.whereIn('projectId', filters.projectIds);
-  else query.modify(whereProjectActive, panelId);
+  else if (!filters.includeArchived) query.modify(whereProjectActive, membership.panelId);
 
   if (filters.status) query.whereIn('status', filters.status);
   if (filters.priority) query.whereIn('priority', filters.priority);
@@ -29,11 +38,13 @@ function applyFilters(query, membership, filters) {
   for (const [view, applyCondition] of Object.entries(QUEUE_VIEW_CONDITIONS)) {
     if (filters[view]) query.modify(applyCondition, membership);
   }
-  if (filters.search)
-    query.whereRaw('search_vector @@ ?::tsquery', [buildSearchQuery(panelId, filters.search)]);
 }
 
-export function listVisibleTickets(connection, membership, { sort, limit, cursor, ...filters }) {
+export function listVisibleTickets(
+  connection,
+  membership,
+  { sort = 'newest', search, limit, cursor, ...filters },
+) {
   // With two different lists of projects, the planner would underestimate the matches and sort them all.
   const projectIds = intersection(membership.projectIds, filters.projectIds ?? membership.projectIds);
   const query = selectVisibleTickets(connection, { ...membership, projectIds }).modify(
@@ -41,12 +52,10 @@ export function listVisibleTickets(connection, membership, { sort, limit, cursor
     membership,
     filters,
   );
-  if (sort === 'urgency') return fetchQueuePage(query, { limit, cursor });
-  return fetchPage(
-    query,
-    { limit, cursor },
-    { table: 'tickets', direction: sort === 'oldest' ? 'asc' : 'desc' },
-  );
+  if (filters.includeArchived) query.select(PROJECT_ARCHIVED_COLUMN);
+
+  if (!search) return PAGE_FETCHERS[sort](query, { limit, cursor });
+  return fetchSearchPage(query, { limit, cursor }, { membership, search, fetchSorted: PAGE_FETCHERS[sort] });
 }
 
 /** Returns the number of tickets in each view of the queue, from one statement. */

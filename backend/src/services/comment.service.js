@@ -78,7 +78,7 @@ export async function createComment(membership, ticketId, { photoUrls = [], ...f
     assertHasContent({ ...comment, photoUrls });
     await assertMentionable(transaction, getAudience(ticket, comment), comment.mentionedUserIds);
 
-    const createdAt = await commentModel.insertComment(transaction, comment);
+    const createdAt = await commentModel.insertComment(transaction, ticket.panelId, comment);
     const wait = computeWaitAfterComment(ticket, comment, createdAt);
     const involvedUserIds = await commentModel.addToThreadSummary(transaction, comment, wait);
     await updateTicketMentions(transaction, comment);
@@ -99,7 +99,7 @@ export async function updateComment(membership, commentId, { expectedValues, ...
     assertHasContent({ ...comment, ...changes });
     if (!hasAnyField(changes)) return;
 
-    await commentModel.updateComment(transaction, commentId, { text: changes.text });
+    await commentModel.updateComment(transaction, ticket.panelId, commentId, { text: changes.text });
     await replacePhotos(transaction, membership, { ticket, comment }, changes.photoUrls);
     await publishCommentChange(transaction, ticket, comment);
   });

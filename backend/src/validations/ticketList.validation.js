@@ -39,6 +39,7 @@ export const listTicketsRules = [
   checkQueryBoolean(query('assignedToMe').optional()),
   checkQueryBoolean(query('unassigned').optional()),
   checkQueryBoolean(query('overdue').optional()),
+  checkQueryBoolean(query('includeArchived').optional()),
   checkText(query('search').optional(), TEXT_RULES.search),
   checkEnum(query('sort').optional(), ['newest', 'oldest', 'urgency']),
   ...pageRules,

@@ -32,6 +32,7 @@ export const TICKET_VIEWS = {
   assignedToMe: false,
   unassigned: false,
   overdue: false,
+  includeArchived: false,
   search: '',
 };
 export const COMMENT = { text: 'Done', photoUrls: [] };
