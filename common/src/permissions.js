@@ -56,6 +56,10 @@ export function canDismissWait(membership) {
   return isStaff(membership);
 }
 
+export function canMoveTickets(membership) {
+  return isAdmin(membership);
+}
+
 export function canDeleteTickets(membership) {
   return isAdmin(membership);
 }

@@ -39,3 +39,13 @@ export function findRowProject(connection, membership, table, id) {
 export async function lockRow(transaction, table, id) {
   await transaction(table).where({ id }).select('id').forNoKeyUpdate().modify(prepareStatement);
 }
+
+/** Like `lockRow`, but returns false and locks nothing if the row is not in the project. */
+export async function lockProjectRow(transaction, table, { id, projectId }) {
+  const rows = await transaction(table)
+    .where({ id, projectId })
+    .select('id')
+    .forNoKeyUpdate()
+    .modify(prepareStatement);
+  return rows.length > 0;
+}

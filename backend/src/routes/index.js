@@ -15,6 +15,7 @@ import projectRouter from './project.routes.js';
 import releaseRouter from './release.routes.js';
 import sessionRouter from './session.routes.js';
 import ticketRouter from './ticket.routes.js';
+import ticketMoveRouter from './ticketMove.routes.js';
 import workspaceRouter from './workspace.routes.js';
 
 /** Routes under `/auth` that need no token. */
@@ -22,6 +23,7 @@ export const publicRouters = [authRouter];
 
 export const authenticatedRouters = [
   ticketRouter,
+  ticketMoveRouter,
   commentRouter,
   mediaRouter,
   messageRouter,

@@ -25,13 +25,16 @@ export async function lockPanel(transaction, membership) {
   assertAllowed(currentMembership.role === membership.role);
 }
 
-/** Starts a write to a project's content. These run in parallel, but never during a change of access. */
-export async function lockWritableProject(transaction, membership, projectId) {
-  requireRecord(await lockModel.lockProjectShared(transaction, membership, projectId));
-
+async function assertProjectWritable(transaction, membership, projectId) {
   const access = requireRecord(await projectModel.findProjectAccess(transaction, membership, projectId));
   assertAllowed(access.role === membership.role);
   if (access.archived) throw new ApiError('project_archived');
+}
+
+/** Starts a write to a project's content. These run in parallel, but never during a change of access. */
+export async function lockWritableProject(transaction, membership, projectId) {
+  requireRecord(await lockModel.lockProjectShared(transaction, membership, projectId));
+  await assertProjectWritable(transaction, membership, projectId);
 }
 
 /** A null in `projectIds` stands for content without a project, which the panel's lock guards. */
@@ -46,7 +49,17 @@ export async function lockWritableProjects(transaction, membership, projectIds) 
 export async function lockWritableRow(transaction, membership, table, id) {
   const { projectId } = requireRecord(await lockModel.findRowProject(transaction, membership, table, id));
   await lockWritableProject(transaction, membership, projectId);
-  await lockModel.lockRow(transaction, table, id);
+  const isLocked = await lockModel.lockProjectRow(transaction, table, { id, projectId });
+  // The row may have been moved or deleted during the wait for a lock.
+  if (!isLocked) await lockWritableRow(transaction, membership, table, id);
+}
+
+/** Continues, under the panel's lock, a write that must exclude all other writes to these projects. */
+export async function lockWritableProjectsExclusively(transaction, membership, projectIds) {
+  for (const id of uniq(projectIds).sort()) {
+    await lockModel.lockProjectsExclusively(transaction, { id, panelId: membership.panelId });
+    await assertProjectWritable(transaction, membership, id);
+  }
 }
 
 /** Starts a change to a member's access, which concerns every project that accepts writes. */

@@ -9,7 +9,6 @@ import {
   canTriageTickets,
   CLOSED_TICKET_STATUSES,
   isStaff,
-  OPEN_TICKET_STATUSES,
   SOCKET_EVENTS,
   STAFF_ROLES,
 } from '@kwitek/common';
@@ -33,6 +32,8 @@ import { replaceAttachments } from './attachment.service.js';
 import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { lockWritableProject, lockWritableRow } from './lock.service.js';
+import { updateCounters } from './ticketCounters.service.js';
+import { moveTicket } from './ticketMove.service.js';
 import {
   notifyDueDateChanged,
   notifyStatusChanged,
@@ -87,14 +88,6 @@ async function assertAssignable(transaction, { panelId, assigneeId }) {
     roles: STAFF_ROLES,
   });
   assertValidField(isAssignable, 'assigneeId', 'assignee_not_staff');
-}
-
-/** `from` is null for a created ticket and `to` is null for a deleted one. */
-async function updateCounters(transaction, projectId, { from, to }) {
-  const openCount = Number(OPEN_TICKET_STATUSES.includes(to)) - Number(OPEN_TICKET_STATUSES.includes(from));
-  const doneCount = Number(to === 'done') - Number(from === 'done');
-  if (openCount === 0 && doneCount === 0) return;
-  await projectModel.incrementTicketCounters(transaction, projectId, { openCount, doneCount });
 }
 
 function replacePhotos(transaction, membership, ticket, urls) {
@@ -181,7 +174,10 @@ export async function createTicket(membership, { idempotencyKey, ...fields }) {
 }
 
 export async function updateTicket(membership, ticketId, { expectedValues, ...fields }) {
+  const { projectId } = fields;
+
   await runTransaction(async (transaction) => {
+    if (projectId) await moveTicket(transaction, membership, ticketId, { projectId, expectedValues });
     const ticket = await lockWritableTicket(transaction, membership, ticketId);
     assertCanUpdate(membership, ticket, fields);
     assertNoEditConflict(ticket, fields, expectedValues);

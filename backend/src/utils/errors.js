@@ -18,6 +18,7 @@ const STATUS_BY_CODE = {
   meeting_limit_reached: 403,
   not_found: 404,
   project_archived: 409,
+  client_outside_project: 409,
   edit_conflict: 409,
   ticket_exists: 409,
   email_taken: 409,

@@ -33,6 +33,7 @@ export const updateTicketRules = [
   ...ticketIdRules,
   checkEnum(body('awaitingParty').optional(), [null]),
   ...addExpectedValuesRule([
+    checkId(body('projectId').optional()),
     // An update can only clear the party, but its expected value can be any.
     checkEnum(body('awaitingParty').optional(), ['staff', 'client', null]),
     checkText(body('title').optional(), TEXT_RULES.title),

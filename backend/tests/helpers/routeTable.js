@@ -117,14 +117,19 @@ export const ROUTE_TABLE = {
   ),
   'GET /tickets/counts': { access: MEMBERS },
   'GET /tickets/:ticketId': { access: PROJECT_MEMBERS },
-  'PATCH /tickets/:ticketId': describeProjectWrite(PROJECT_ADMIN, () => ({
+  'PATCH /tickets/:ticketId': describeProjectWrite(PROJECT_ADMIN, ({ project }) => ({
     ...TICKET,
+    projectId: project.id,
     status: 'done',
     awaitingParty: null,
   })),
   'DELETE /tickets/:ticketId': describeProjectWrite(PROJECT_ADMIN),
   'GET /tickets/:ticketId/status-changes': { access: PROJECT_MEMBERS },
   'GET /tickets/:ticketId/field-changes': { access: PROJECT_MEMBERS },
+  'GET /tickets/:ticketId/move-preview': {
+    access: PROJECT_ADMIN,
+    query: ({ project }) => ({ projectId: project.id }),
+  },
   'GET /tickets/:ticketId/meetings': { access: PROJECT_MEMBERS },
   'GET /tickets/:ticketId/comments': { access: PROJECT_MEMBERS, query: () => PAGE },
   'POST /tickets/:ticketId/comments': describeProjectWrite(PROJECT_MEMBERS, () =>

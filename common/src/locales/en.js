@@ -48,6 +48,8 @@ export default {
     not_found: 'This no longer exists, or you have no access to it',
     edit_conflict: 'This was changed while you were editing it',
     project_archived: 'This project is archived and read-only',
+    client_outside_project:
+      'A client who appears in this ticket is not on that project. Add them to it first.',
     ticket_exists: 'A ticket has already been made from this message',
     email_taken: 'An account with this e-mail already exists',
     already_member: 'This person is already in the panel',

@@ -48,6 +48,8 @@ export default {
     not_found: 'Ten element już nie istnieje albo nie masz do niego dostępu',
     edit_conflict: 'Te dane zmieniły się w trakcie edycji',
     project_archived: 'Ten projekt jest w archiwum i można go tylko przeglądać',
+    client_outside_project:
+      'W zgłoszeniu występuje osoba spoza tego projektu. Najpierw dodaj ją do jego klientów.',
     ticket_exists: 'Z tej wiadomości utworzono już zgłoszenie',
     email_taken: 'Konto z tym adresem e-mail już istnieje',
     already_member: 'Ta osoba jest już w panelu',
