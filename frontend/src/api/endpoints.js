@@ -11,6 +11,7 @@ import './project.api';
 import './release.api';
 import './thread.api';
 import './ticket.api';
+import './ticketMove.api';
 import './ticketCounts.api';
 import './unreadTarget.api';
 import './workspace.api';

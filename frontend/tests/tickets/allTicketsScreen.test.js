@@ -5,7 +5,7 @@ import { advanceTime, dispatchAndSettle } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildAccount, buildPage, buildProject, buildTicket } from '../helpers/records';
-import { renderScreen } from '../helpers/renderScreen';
+import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
 import { mockProjectLists } from '../projects/projectFixtures';
 import { CURRENT_USER, getLastListParameters, OPEN_STATUSES } from './ticketFixtures';
 
@@ -75,6 +75,28 @@ test('sends one trimmed search for consecutive keystrokes', async () => {
   expect(listRequests('GET', '/tickets').map(({ params }) => params.search)).toEqual([undefined, '#42']);
 });
 
+test('labels a match in an archived project', async () => {
+  mockApi.onGet('/tickets').reply(200, buildPage([buildTicket({ isProjectArchived: true })]));
+  await renderScreen(AllTicketsScreen);
+
+  expect(screen.getByText('Archived')).toBeVisible();
+});
+
+test('shows the matching line, and opens the ticket at its comment', async () => {
+  const searchMatch = { text: 'Only in Safari', start: 8, end: 14, commentId: 'comment-1', isInternal: true };
+  mockApi.onGet('/tickets').reply(200, buildPage([buildTicket({ searchMatch })]));
+  await renderScreen(AllTicketsScreen);
+  expect(screen.getByText('Only in Safari')).toBeVisible();
+
+  await pressButton(/Internal note, Only in Safari/);
+
+  expect(getCurrentRoute().params).toEqual({
+    ticketId: 'ticket-1',
+    commentId: 'comment-1',
+    isInternal: true,
+  });
+});
+
 test('offers to extend a search without matches to all tickets', async () => {
   await renderScreen(AllTicketsScreen);
   await pressControl('radio', 'Overdue');
@@ -83,7 +105,7 @@ test('offers to extend a search without matches to all tickets', async () => {
 
   await pressButton('Search all tickets');
 
-  expect(getLastListParameters()).toEqual({ search: 'banner', cursor: null });
+  expect(getLastListParameters()).toEqual({ search: 'banner', includeArchived: true, cursor: null });
 });
 
 test('adds a ticket to the open Overdue view within a minute of its due time', async () => {

@@ -12,7 +12,9 @@ export default function TicketList({ hasProjectName = false, isReadOnly = false,
 
   function renderTicket({ item: ticket }) {
     const canTriage =
-      !isReadOnly && (canChangeStatus(membership, ticket) || canTakeTicket(membership, ticket));
+      !isReadOnly &&
+      !ticket.isProjectArchived &&
+      (canChangeStatus(membership, ticket) || canTakeTicket(membership, ticket));
     return (
       <TicketRow
         ticket={ticket}

@@ -1,6 +1,7 @@
-import { canCreateMeetings, canDeleteTickets, canEditTicketContent } from '@kwitek/common';
+import { canCreateMeetings, canDeleteTickets, canEditTicketContent, canMoveTickets } from '@kwitek/common';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteTicketMutation } from '../../api/ticket.api';
 import { useMembership } from '../../hooks/useMembership';
@@ -8,6 +9,8 @@ import { useOverlay } from '../../hooks/useOverlay';
 import ActionSheet from '../ui/ActionSheet';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import IconButton from '../ui/IconButton';
+import MoveTargetSheet from './MoveTargetSheet';
+import MoveTicketDialog from './MoveTicketDialog';
 
 export default function TicketMenu({ ticket }) {
   const { t } = useTranslation();
@@ -16,6 +19,8 @@ export default function TicketMenu({ ticket }) {
   const [deleteTicket] = useDeleteTicketMutation();
   const menu = useOverlay();
   const deleteDialog = useOverlay();
+  const moveTargetSheet = useOverlay();
+  const [moveTarget, setMoveTarget] = useState(null);
   const { id: ticketId, projectId, number } = ticket;
 
   const editAction = canEditTicketContent(membership, ticket) && {
@@ -29,6 +34,11 @@ export default function TicketMenu({ ticket }) {
       label: t('tickets.detail.planMeeting'),
       icon: 'calendar-outline',
       onPress: () => navigation.navigate('MeetingEditor', { projectId, ticketIds: [ticketId] }),
+    },
+    canMoveTickets(membership) && {
+      label: t('ticketMove.action'),
+      icon: 'swap-horizontal',
+      onPress: moveTargetSheet.showOverlay,
     },
     canDeleteTickets(membership) && {
       label: t('tickets.detail.delete'),
@@ -50,6 +60,10 @@ export default function TicketMenu({ ticket }) {
     <>
       <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.showOverlay} />
       <ActionSheet title={`#${number} ${ticket.title}`} actions={actions} {...menu.props} />
+      <MoveTargetSheet ticket={ticket} onSelect={setMoveTarget} {...moveTargetSheet.props} />
+      {moveTarget && (
+        <MoveTicketDialog ticket={ticket} project={moveTarget} onClose={() => setMoveTarget(null)} />
+      )}
       <ConfirmDialog
         title={t('tickets.detail.deleteTitle', { number })}
         message={t('tickets.detail.deleteMessage')}

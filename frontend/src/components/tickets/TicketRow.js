@@ -18,6 +18,7 @@ import Chip from '../ui/Chip';
 import Touchable from '../ui/Touchable';
 import UnreadDot from '../ui/UnreadDot';
 import DueDateChip from './DueDateChip';
+import SearchMatchLine from './SearchMatchLine';
 import WaitChip from './WaitChip';
 
 /** A long press calls `onTriage(ticket)`, if that is given. */
@@ -29,9 +30,10 @@ function TicketRow({ ticket, hasProjectName = false, onTriage }) {
   const { userId } = useMembership();
   const hasUnread = useHasUnread({ targetId: ticket.id });
   const { number, title, assignee, dueAt, commentCount, awaitingParty, awaitingSince } = ticket;
+  const { searchMatch, isProjectArchived } = ticket;
   const isQueued = 'lastComment' in ticket;
   const hasWait = isQueued && awaitingParty !== null;
-  const excerpt = isQueued && formatExcerpt(t, ticket, userId);
+  const excerpt = isQueued && !searchMatch && formatExcerpt(t, ticket, userId);
   const status = describeTicketValue(t, 'status', ticket.status);
   const priority = describeTicketValue(t, 'priority', ticket.priority);
   const category = describeTicketValue(t, 'category', ticket.category);
@@ -40,8 +42,11 @@ function TicketRow({ ticket, hasProjectName = false, onTriage }) {
     `#${number} ${title}`,
     hasUnread && t('common.unread'),
     hasProjectName && ticket.projectName,
+    isProjectArchived && t('projects.archivedBadge'),
     hasWait && t(`queue.wait.${awaitingParty}`, { wait: formatWait(t, awaitingSince, new Date()) }),
     excerpt,
+    searchMatch?.isInternal && t('messages.internalNote.title'),
+    searchMatch?.text,
     status.label,
     priority.label,
     category.label,
@@ -50,6 +55,11 @@ function TicketRow({ ticket, hasProjectName = false, onTriage }) {
     isTicketOverdue(ticket, new Date()) && t('tickets.overdue'),
     commentCount > 0 && t('tickets.commentCount', { count: commentCount }),
   ]).join(', ');
+
+  function openTicket() {
+    const { commentId, isInternal } = searchMatch ?? {};
+    navigation.navigate('TicketDetail', { ticketId: ticket.id, ...(commentId && { commentId, isInternal }) });
+  }
 
   function openTriage() {
     triggerHaptic();
@@ -63,17 +73,13 @@ function TicketRow({ ticket, hasProjectName = false, onTriage }) {
   };
 
   return (
-    <Touchable
-      aria-label={accessibleName}
-      onPress={() => navigation.navigate('TicketDetail', { ticketId: ticket.id })}
-      style={styles.row}
-      {...triageProps}
-    >
+    <Touchable aria-label={accessibleName} onPress={openTicket} style={styles.row} {...triageProps}>
       {hasProjectName && (
         <View style={styles.header}>
           <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.title}>
             {ticket.projectName}
           </AppText>
+          {isProjectArchived && <Chip label={t('projects.archivedBadge')} icon="archive-outline" isPlain />}
           {hasWait && <WaitChip ticket={ticket} />}
         </View>
       )}
@@ -87,6 +93,7 @@ function TicketRow({ ticket, hasProjectName = false, onTriage }) {
         </AppText>
         {assignee && <Avatar person={assignee} size={24} />}
       </View>
+      {searchMatch && <SearchMatchLine match={searchMatch} />}
       {excerpt && (
         <AppText variant="secondary" color={hasUnread ? 'text' : 'textMuted'} numberOfLines={1}>
           {excerpt}

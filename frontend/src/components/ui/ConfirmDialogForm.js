@@ -18,6 +18,7 @@ export default function ConfirmDialogForm({
   expectedName,
   nameLabel,
   isDestructive,
+  isDisabled = false,
   extraAction,
   onConfirm,
   onClose,
@@ -76,7 +77,7 @@ export default function ConfirmDialogForm({
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
           isLoading={isPending}
-          isDisabled={isNameRequired && !isSameName(typedName, expectedName)}
+          isDisabled={isDisabled || (isNameRequired && !isSameName(typedName, expectedName))}
           onPress={handleConfirm}
         />
         <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onClose} />

@@ -15,5 +15,6 @@ export { default as queue } from './queue';
 export { default as releases } from './releases';
 export { default as settings } from './settings';
 export { default as sync } from './sync';
+export { default as ticketMove } from './ticketMove';
 export { default as tickets } from './tickets';
 export { default as workspaces } from './workspaces';

@@ -61,7 +61,8 @@ export function listTicketViews(membership, { projects, counts, selectedView }) 
 /** Returns the argument of the ticket list query for a view of All tickets. */
 export function getViewParameters(view, { userId, filters = ALL_TICKETS_FILTERS, search = '' } = {}) {
   const parameters = { ...getFilterParameters(filters), projectId: filters.projectId, search };
-  if (view === 'all') return parameters;
-  if (view === 'requestedByMe') return { ...parameters, requesterId: userId };
+  const includeArchived = search !== '';
+  if (view === 'all') return { ...parameters, includeArchived };
+  if (view === 'requestedByMe') return { ...parameters, includeArchived, requesterId: userId };
   return { ...parameters, [QUEUE_FILTER_NAMES[view]]: true, sort: 'urgency' };
 }

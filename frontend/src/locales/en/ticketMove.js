@@ -1,0 +1,16 @@
+export default {
+  action: 'Move to project',
+  noTarget: 'There is no other active project. Create or restore one first.',
+  noClients: 'No clients',
+  title: 'Move #{{number}} to “{{name}}”?',
+  message: 'It keeps its number, comments and files, and leaves any meeting agenda.',
+  blockedMessage: 'Every client who appears in this ticket must be on that project first.',
+  blockingClients: 'Not on that project',
+  gainingClients: 'Will see it',
+  losingClients: 'Will no longer see it',
+  formerClients: 'Named in it, but no longer in the panel',
+  sameReaders: 'The same people will see it.',
+  addClients: 'Add clients',
+  confirm: 'Move ticket',
+  moved: 'Moved to “{{name}}”',
+};

@@ -1,0 +1,16 @@
+export default {
+  action: 'Przenieś do projektu',
+  noTarget: 'Nie ma innego aktywnego projektu. Najpierw utwórz nowy lub przywróć któryś z archiwum.',
+  noClients: 'Bez klientów',
+  title: 'Przenieść #{{number}} do projektu „{{name}}”?',
+  message: 'Zgłoszenie zachowa numer, komentarze i pliki, ale zniknie z agend spotkań.',
+  blockedMessage: 'Najpierw dodaj do tego projektu wszystkich klientów, którzy występują w zgłoszeniu.',
+  blockingClients: 'Kogo brakuje w projekcie',
+  gainingClients: 'Kto zyska dostęp',
+  losingClients: 'Kto straci dostęp',
+  formerClients: 'Są w zgłoszeniu, ale już nie w panelu',
+  sameReaders: 'Dostęp będą mieć te same osoby.',
+  addClients: 'Dodaj klientów',
+  confirm: 'Przenieś zgłoszenie',
+  moved: 'Przeniesiono do projektu „{{name}}”',
+};

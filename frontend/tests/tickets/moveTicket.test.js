@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+import { advanceTime } from '../helpers/deviceEvents';
+import { pressButton } from '../helpers/interactions';
+import { listRequests, mockApi } from '../helpers/mockApi';
+import { buildPage, buildPerson, buildProject, buildTicket } from '../helpers/records';
+import { getCurrentRoute } from '../helpers/renderScreen';
+import { renderTicketDetail, TICKET_URL } from './ticketFixtures';
+
+const PREVIEW_URL = `${TICKET_URL}/move-preview`;
+const TARGET = buildProject({ id: 'project-2', name: 'Online shop' });
+const EMPTY_PREVIEW = { gainingClients: [], losingClients: [], blockingClients: [], formerClients: [] };
+const CLIENT = buildPerson({ name: 'Ewa Lis' });
+
+async function openTargetSheet(targets = [TARGET]) {
+  mockApi.onGet('/projects').reply(200, buildPage([buildProject(), ...targets]));
+  await renderTicketDetail();
+  await pressButton('More actions');
+  await pressButton('Move to project');
+  await advanceTime();
+}
+
+async function openMoveDialog(preview, status = 200) {
+  mockApi.onGet(PREVIEW_URL).reply(status, { ...EMPTY_PREVIEW, ...preview });
+  await openTargetSheet();
+  await pressButton(/Online shop/);
+  await advanceTime();
+}
+
+test('does not offer a move to a team member', async () => {
+  await renderTicketDetail({ role: 'team' });
+
+  await pressButton('More actions');
+
+  expect(screen.queryByText('Move to project')).toBeNull();
+});
+
+test('says so when there is no other project', async () => {
+  await openTargetSheet([]);
+
+  expect(screen.getByText(/^There is no other active project/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['gainingClients', 'Will see it'],
+  ['losingClients', 'Will no longer see it'],
+  ['formerClients', 'Named in it, but no longer in the panel'],
+  ['blockingClients', 'Not on that project'],
+])('names the %s', async (group, expectedLabel) => {
+  await openMoveDialog({ [group]: [CLIENT] });
+
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  expect(screen.getByText('Ewa Lis')).toBeOnTheScreen();
+});
+
+test('moves the ticket from the project that it shows', async () => {
+  mockApi.onPatch(TICKET_URL).reply(200, buildTicket({ projectId: TARGET.id }));
+  mockApi.onGet(`/projects/${TARGET.id}`).reply(200, TARGET);
+  await openMoveDialog();
+
+  await pressButton('Move ticket');
+
+  expect(listRequests('PATCH', TICKET_URL).map(({ body }) => body)).toEqual([
+    { projectId: TARGET.id, expectedValues: { projectId: 'project-1' } },
+  ]);
+  expect(screen.getByText('Moved to “Online shop”')).toBeOnTheScreen();
+});
+
+test("opens the target's editor when a client blocks the move", async () => {
+  await openMoveDialog({ blockingClients: [CLIENT] });
+
+  await pressButton('Add clients');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ProjectEditor', params: { projectId: TARGET.id } });
+});
+
+test('cannot be confirmed without the preview', async () => {
+  await openMoveDialog({}, 500);
+
+  expect(screen.getByRole('button', { name: 'Move ticket' })).toBeDisabled();
+});
