@@ -1,3 +1,6 @@
+import { db } from '@kwitek/backend/src/config/database.js';
+import { markEmailVerified } from '@kwitek/backend/src/models/user.model.js';
+
 /** Returns an API client whose methods resolve to parsed JSON or a Buffer, and reject on a non-2xx status. */
 export function createApiClient(apiUrl, token) {
   async function sendRequest(method, path, { headers, body }) {
@@ -35,8 +38,9 @@ export function createApiClient(apiUrl, token) {
   };
 }
 
-/** A member is a signed-in API client together with its user's fields and password. */
-function createMember(apiUrl, { token, user, panel }, password) {
+/** A member is a signed-in API client together with its user's fields and password. Its address is confirmed. */
+async function createMember(apiUrl, { token, user, panel }, password) {
+  await markEmailVerified(db, user);
   return { ...createApiClient(apiUrl, token), ...user, password, panelId: panel.id, apiUrl };
 }
 

@@ -41,7 +41,7 @@ test('after a reset the old password fails and the new one signs in', async () =
   await clickButton(page, 'Forgot password?');
   await fillFields(page, { 'E-mail': admin.email.toUpperCase() });
   await clickButton(page, 'Send code');
-  const mail = await waitForMail(admin.email, RESET_CODE_PATTERN);
+  const mail = await waitForMail(admin.email, /#reset-password/);
   const [code] = mail.text.match(RESET_CODE_PATTERN);
   await fillFields(page, { '6-digit code': code, 'New password': NEW_PASSWORD });
   await clickButton(page, 'Set new password');

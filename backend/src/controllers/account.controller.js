@@ -1,5 +1,6 @@
 import * as accountService from '../services/account.service.js';
 import * as accountDeletionService from '../services/accountDeletion.service.js';
+import * as emailAddressService from '../services/emailAddress.service.js';
 import * as passwordService from '../services/password.service.js';
 
 export async function getAccount({ membership }, response) {
@@ -18,6 +19,15 @@ export async function deleteAccount({ membership, input }, response) {
 export async function changePassword({ membership, input }, response) {
   await passwordService.changePassword(membership, input);
   response.status(204).end();
+}
+
+export async function requestConfirmation({ membership, input }, response) {
+  await emailAddressService.requestConfirmation(membership, input);
+  response.status(204).end();
+}
+
+export async function confirmEmail({ membership, input }, response) {
+  response.json(await emailAddressService.confirmEmail(membership, input));
 }
 
 export async function getNotificationSettings({ membership }, response) {

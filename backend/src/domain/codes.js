@@ -5,6 +5,7 @@ import { getEnvironment } from '../config/environment.js';
 // Omits 0, O, 1 and I, which are easily misread.
 const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const EMAIL_CODE_ALPHABET = '0123456789';
+const EMAIL_TOKEN_LENGTH = 32;
 const BACKUP_CODE_LENGTH = 10;
 
 function generateCode(alphabet, length) {
@@ -31,4 +32,9 @@ export function deriveBackupCode(requestId) {
     BACKUP_CODE_LENGTH,
   );
   return Array.from(bytes, (byte) => INVITE_CODE_ALPHABET[byte % INVITE_CODE_ALPHABET.length]).join('');
+}
+
+/** Only the link in an invite's mail holds this token, so it proves access to the invited address. */
+export function deriveInviteEmailToken({ code, email }) {
+  return hashWithSecret(`invite-mail:${code}:${email}`).slice(0, EMAIL_TOKEN_LENGTH);
 }

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import { isPermanentSmtpError } from '../mail/transport.js';
 import { prepareDigestMail, prepareMeetingChangeMail } from '../services/digest.service.js';
+import { prepareAddressChangeMail, prepareConfirmationMail } from '../services/emailAddress.service.js';
 import { prepareInviteMail, recordInviteDelivery } from '../services/invite.service.js';
 import { prepareResetMail } from '../services/password.service.js';
 
@@ -9,6 +10,8 @@ import { prepareResetMail } from '../services/password.service.js';
 const MAIL_TASKS = {
   sendInviteMail: { prepareMail: prepareInviteMail, recordDelivery: recordInviteDelivery },
   sendResetMail: { prepareMail: prepareResetMail },
+  sendConfirmationMail: { prepareMail: prepareConfirmationMail },
+  sendAddressChangeMail: { prepareMail: prepareAddressChangeMail },
   sendDigestMail: { prepareMail: prepareDigestMail },
   sendMeetingChangeMail: { prepareMail: prepareMeetingChangeMail },
 };

@@ -45,3 +45,19 @@ function composeCodeMail({ email, language, code, backupCode }, textKey, target)
 export function composeResetMail(recipient, emailCode) {
   return composeCodeMail({ ...recipient, ...emailCode }, 'reset', 'reset-password');
 }
+
+export function composeConfirmationMail(recipient, emailCode) {
+  return composeCodeMail({ ...recipient, ...emailCode }, 'confirmation', 'confirm-email');
+}
+
+export function composeAddressChangeMail(recipient, newEmail) {
+  const translateKey = createTranslator(recipient.language, 'accountMail.addressChange');
+  return renderMail(recipient, {
+    subject: translateKey('subject'),
+    blocks: [
+      { text: translateKey('description', { email: newEmail }) },
+      { text: translateKey('button'), link: { target: 'profile' } },
+    ],
+    footer: translateKey('footer'),
+  });
+}

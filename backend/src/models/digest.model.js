@@ -18,7 +18,7 @@ export async function claimDueRecipients(transaction, { now, lastDigestTo, creat
     `update users set last_digest_at = :now
     where id = any(array(
       select id from users
-      where email_digest and (last_digest_at is null or last_digest_at <= :lastDigestTo)
+      where email_digest and is_email_verified and (last_digest_at is null or last_digest_at <= :lastDigestTo)
         and id = any(array(select distinct user_id ${FROM_DUE_NOTIFICATIONS_SQL}))
       for no key update skip locked
     ))
@@ -44,9 +44,9 @@ export function claimDueNotifications(transaction, { userIds, createdFrom, creat
   );
 }
 
-/** Returns undefined if the user has turned notification mail off or deleted their account. */
+/** Returns undefined if the user is unconfirmed or deleted, or has turned notification mail off. */
 export function findMailRecipient(connection, userId) {
   return connection('users')
-    .where({ id: userId, emailDigest: true, deletedAt: null })
+    .where({ id: userId, emailDigest: true, isEmailVerified: true, deletedAt: null })
     .first('email', 'language');
 }

@@ -1,8 +1,16 @@
 // Each limit is checked and counted in one statement, so it holds for concurrent requests in any process.
 import { db } from '../config/database.js';
 
-export async function deleteCodesRequestedBefore(connection, cutoff) {
-  await connection('emailCodes').where('requestedAt', '<', cutoff).delete();
+/** Skips locked rows, so that requests for different addresses do not wait for each other. */
+export async function deleteCodesRequestedBefore(transaction, cutoff) {
+  const expiredKeys = db('emailCodes').where('requestedAt', '<', cutoff).select('email', 'purpose');
+  await transaction('emailCodes')
+    .whereIn(['email', 'purpose'], expiredKeys.forUpdate().skipLocked())
+    .delete();
+}
+
+export async function deleteCodes(transaction, email) {
+  await transaction('emailCodes').where({ email }).delete();
 }
 
 export function findLastRequest(connection, { purpose, email }) {
@@ -10,25 +18,25 @@ export function findLastRequest(connection, { purpose, email }) {
 }
 
 /** Invalidates the previous code. Returns `{requestId}`, or undefined at `maxRequestCount`. */
-export async function recordRequest(transaction, { purpose, email }, maxRequestCount) {
+export async function recordRequest(transaction, { purpose, email, recipientEmail }, maxRequestCount) {
   const [request] = await transaction.raw(
-    `insert into email_codes (email, purpose) values (:email, :purpose)
+    `insert into email_codes (email, purpose, recipient_email) values (:email, :purpose, :recipientEmail)
     on conflict (email, purpose) do update set
-      request_count = email_codes.request_count + 1,
+      request_count = email_codes.request_count + 1, recipient_email = :recipientEmail,
       request_id = default, requested_at = default, attempt_count = default, code_hash = null, expires_at = null
     where email_codes.request_count < :maxRequestCount
     returning request_id`,
-    { purpose, email, maxRequestCount },
+    { purpose, email, recipientEmail, maxRequestCount },
   );
   return request;
 }
 
-/** Returns `{email, requestCount}`, or undefined if the request was superseded. */
+/** Returns `{email, recipientEmail, requestCount}`, or undefined if the request was superseded. */
 export async function storeCode(connection, { requestId, codeHash, expiresAt }) {
   const [request] = await connection('emailCodes')
     .where({ requestId })
     .update({ codeHash, expiresAt })
-    .returning(['email', 'requestCount']);
+    .returning(['email', 'recipientEmail', 'requestCount']);
   return request;
 }
 
@@ -43,11 +51,12 @@ export async function recordAttempt(connection, { purpose, email, codeHash }) {
 
 /**
  * Invalidates the code that matches `conditions`, also one whose mail is still queued, and keeps its request
- * count. Returns whether there was one.
+ * count. Returns `{recipientEmail}`, or undefined if none matches.
  */
 export async function invalidateCode(transaction, conditions) {
-  const rowCount = await transaction('emailCodes')
+  const [request] = await transaction('emailCodes')
     .where(conditions)
-    .update({ requestId: db.raw('default'), attemptCount: 0, codeHash: null, expiresAt: null });
-  return rowCount > 0;
+    .update({ requestId: db.raw('default'), attemptCount: 0, codeHash: null, expiresAt: null })
+    .returning('recipientEmail');
+  return request;
 }

@@ -1,5 +1,5 @@
 // A lower number runs first, and the default is 0. A user is waiting for each of these tasks.
-const TASK_PRIORITIES = { sendResetMail: -1 };
+const TASK_PRIORITIES = { sendResetMail: -1, sendConfirmationMail: -1 };
 
 /** Adds one job per payload. The jobs become visible to workers when `transaction` commits. */
 export async function enqueueJobs(transaction, taskName, payloads) {

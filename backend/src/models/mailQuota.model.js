@@ -5,6 +5,13 @@ export async function lockMailQuota(transaction, panelId) {
   await transaction.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [`mail-quota:${panelId}`]);
 }
 
+export async function isOwnerEmailVerified(connection, panelId) {
+  const owner = await connection('users')
+    .where('id', db('panels').where('id', panelId).select('ownerId'))
+    .first('isEmailVerified');
+  return owner.isEmailVerified;
+}
+
 export function countReservationsSince(connection, { panelId, email }, cutoff) {
   return connection('mailReservations')
     .where({ panelId })

@@ -19,7 +19,7 @@ function selectMemberships(connection) {
 
 function selectVisibleMembers(connection, membership) {
   const userSql = canManagePanel(membership)
-    ? "person::jsonb || jsonb_build_object('email', email)"
+    ? "person::jsonb || jsonb_build_object('email', email, 'isEmailVerified', is_email_verified)"
     : 'person';
   return connection('memberships')
     .join('users', 'users.id', 'memberships.userId')

@@ -5,6 +5,7 @@ import { getDatabaseTime } from './query.js';
 const PROFILE_COLUMNS = [
   'id',
   'email',
+  'isEmailVerified',
   'name',
   selectPhotoUrl('users', 'avatarUrl'),
   'language',
@@ -14,6 +15,7 @@ const PROFILE_COLUMNS = [
   'createdAt',
 ];
 const CREDENTIAL_COLUMNS = ['id', 'email', 'passwordHash', 'resetIpHash'];
+const UNIQUE_VIOLATION_CODE = '23505';
 
 export function findUser(connection, userId) {
   return connection('users').where('id', userId).first(PROFILE_COLUMNS);
@@ -41,6 +43,27 @@ export async function insertUser(transaction, fields) {
 
 export async function updateUser(transaction, userId, changes) {
   if (hasAnyField(changes)) await transaction('users').where('id', userId).update(changes);
+}
+
+/** Returns whether a row has changed. */
+export async function markEmailVerified(transaction, { id, email }) {
+  const rowCount = await transaction('users')
+    .where({ id, email, isEmailVerified: false })
+    .update({ isEmailVerified: true });
+  return rowCount > 0;
+}
+
+/** Sets the confirmed address `newEmail`. Returns false if it is taken, which aborts `transaction`. */
+export async function changeEmail(transaction, { id, email }, newEmail) {
+  try {
+    await updateUser(transaction, id, { email: newEmail, isEmailVerified: true });
+  } catch (error) {
+    if (error.code === UNIQUE_VIOLATION_CODE) return false;
+    throw error;
+  }
+  // `anonymizeUser` finds the used invites by the current address.
+  await transaction('invites').where({ email }).whereNotNull('usedAt').update({ email: newEmail });
+  return true;
 }
 
 /** Erases the personal data. The row stays, because the user's tickets and comments reference it. */

@@ -15,9 +15,9 @@ import { publishMemberChange } from './member.service.js';
 
 const TYPE_BY_SETTING = invert(NOTIFICATION_SETTING_BY_TYPE);
 
-async function publishProfileChange(transaction, userId, changes) {
+export async function publishProfileChange(transaction, userId, changes) {
   await publishUserChange(transaction, 'account', userId);
-  if (!hasAnyField(changes, ['name', 'avatarUrl'])) return;
+  if (!hasAnyField(changes, ['name', 'avatarUrl', 'email', 'isEmailVerified'])) return;
   for (const member of await memberModel.listUserMemberships(transaction, userId)) {
     await publishMemberChange(transaction, member);
   }

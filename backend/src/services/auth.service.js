@@ -1,11 +1,13 @@
 import { validatePassword } from '@kwitek/common';
 import { db } from '../config/database.js';
+import { deriveInviteEmailToken } from '../domain/codes.js';
 import * as inviteModel from '../models/invite.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as removalModel from '../models/removal.model.js';
 import * as userModel from '../models/user.model.js';
 import { ApiError, assertNoFieldError, assertValidField } from '../utils/errors.js';
 import { runWithNewUser, runWithVerifiedUser, verifyCredentials } from './credentials.service.js';
+import { markEmailVerified, startConfirmation } from './emailAddress.service.js';
 import { getOpenInvite, redeemInvite } from './invite.service.js';
 import { createPanel } from './panel.service.js';
 import { startSession } from './session.service.js';
@@ -14,6 +16,7 @@ import { startSession } from './session.service.js';
 export async function signUp({ panelName, ...fields }, requester) {
   async function startSessionInNewPanel(transaction, userId) {
     const panelId = await createPanel(transaction, userId, panelName);
+    await startConfirmation(transaction, userId);
     return startSession(transaction, { panelId, userId });
   }
 
@@ -47,9 +50,10 @@ export async function signIn({ email, password }, requester) {
 
 /**
  * An existing account joins with its current password and keeps its profile. A signed-in app sends `email`,
- * so that a code for another address is refused.
+ * so that a code for another address is refused. A code without the mail's `emailToken` confirms no address,
+ * because an admin may have passed it on.
  */
-async function acceptOpenInvite({ code, email: expectedEmail, ...fields }, requester) {
+async function acceptOpenInvite({ code, emailToken, email: expectedEmail, ...fields }, requester) {
   const { email } = await getOpenInvite(db, code);
   if (expectedEmail && expectedEmail !== email) {
     throw new ApiError('invite_invalid', { reason: 'other_address' });
@@ -57,6 +61,9 @@ async function acceptOpenInvite({ code, email: expectedEmail, ...fields }, reque
 
   async function joinPanel(transaction, userId) {
     const panelId = await redeemInvite(transaction, code, userId);
+    const isFromMail = emailToken === deriveInviteEmailToken({ code, email });
+    if (isFromMail) await markEmailVerified(transaction, { userId, email });
+    else await startConfirmation(transaction, userId);
     return startSession(transaction, { panelId, userId });
   }
 

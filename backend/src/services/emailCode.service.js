@@ -5,7 +5,7 @@
 // backup code, which lasts as long as the pause and which no stranger can invalidate.
 import { EMAIL_CODE_LIFETIME_MINUTES } from '@kwitek/common';
 import { addMinutes, differenceInMinutes, subMinutes } from 'date-fns';
-import { db, runTransaction } from '../config/database.js';
+import { db } from '../config/database.js';
 import { deriveBackupCode, generateEmailCode, hashWithSecret } from '../domain/codes.js';
 import * as emailCodeModel from '../models/emailCode.model.js';
 import { enqueueJobs } from '../models/job.model.js';
@@ -33,29 +33,33 @@ async function findBackupRequest(connection, { purpose, email, code }) {
   return isMatch && requestedAt > getRequestCutoff() ? { requestId } : null;
 }
 
-/** Queues the job `mailTaskName` with `{requestId}`, for which that job calls `issueCode`. */
-export async function requestCode({ purpose, email }, mailTaskName) {
-  const cutoff = getRequestCutoff();
-  await emailCodeModel.deleteCodesRequestedBefore(db, cutoff);
+/**
+ * Queues the job `mailTaskName` with `{requestId}`, for which that job calls `issueCode`. Returns false at the
+ * request limit of `email`.
+ */
+export async function tryRequestCode(transaction, { purpose, email, recipientEmail = email, mailTaskName }) {
+  await emailCodeModel.deleteCodesRequestedBefore(transaction, getRequestCutoff());
+  const request = await emailCodeModel.recordRequest(
+    transaction,
+    { purpose, email, recipientEmail },
+    MAX_REQUESTS_PER_ADDRESS,
+  );
+  if (request) await enqueueJobs(transaction, mailTaskName, [request]);
+  return Boolean(request);
+}
 
-  await runTransaction(async (transaction) => {
-    const request = await emailCodeModel.recordRequest(
-      transaction,
-      { purpose, email },
-      MAX_REQUESTS_PER_ADDRESS,
-    );
-    if (!request) {
-      const { requestedAt } = await emailCodeModel.findLastRequest(transaction, { purpose, email });
-      const retryAfterMinutes = differenceInMinutes(requestedAt, cutoff, { roundingMethod: 'ceil' });
-      throw new ApiError('rate_limited', { reason: 'codes', retryAfterMinutes });
-    }
-    await enqueueJobs(transaction, mailTaskName, [request]);
-  });
+/** Like `tryRequestCode`, but throws at the request limit. */
+export async function requestCode(transaction, request) {
+  if (await tryRequestCode(transaction, request)) return;
+
+  const { requestedAt } = await emailCodeModel.findLastRequest(transaction, request);
+  const retryAfterMinutes = differenceInMinutes(requestedAt, getRequestCutoff(), { roundingMethod: 'ceil' });
+  throw new ApiError('rate_limited', { reason: 'codes', retryAfterMinutes });
 }
 
 /**
  * Generates the code at send time, so that it is never stored in a job payload. Returns
- * `{email, code, backupCode}`, or undefined if the request was superseded.
+ * `{email, recipientEmail, code, backupCode}`, or undefined if the request was superseded.
  */
 export async function issueCode({ purpose, requestId }) {
   const code = generateEmailCode();
@@ -66,7 +70,7 @@ export async function issueCode({ purpose, requestId }) {
     expiresAt,
   });
   const backupCode = request?.requestCount === MAX_REQUESTS_PER_ADDRESS ? deriveBackupCode(requestId) : null;
-  return request && { email: request.email, code, backupCode };
+  return request && { email: request.email, recipientEmail: request.recipientEmail, code, backupCode };
 }
 
 /** Throws unless `code` is valid. It takes no transaction, because a rollback would undo the attempt's count. */
@@ -86,10 +90,11 @@ export async function verifyCode({ purpose, email, code }) {
   );
 }
 
-/** Uses up a verified code. Throws if a concurrent request has used or replaced it. */
+/** Uses up a verified code and returns its recipient's address. Throws if a concurrent request has used or replaced it. */
 export async function consumeCode(transaction, { purpose, email, code }) {
   const backupRequest = await findBackupRequest(transaction, { purpose, email, code });
   const conditions = backupRequest ?? { purpose, email, codeHash: hashCode(purpose, code) };
-  const isConsumed = await emailCodeModel.invalidateCode(transaction, conditions);
-  if (!isConsumed) throw new ApiError('reset_code_invalid');
+  const request = await emailCodeModel.invalidateCode(transaction, conditions);
+  if (!request) throw new ApiError('reset_code_invalid');
+  return request.recipientEmail;
 }

@@ -1,7 +1,7 @@
 import { canManagePanel, isStaff } from '@kwitek/common';
 import { addHours } from 'date-fns';
 import { db, runTransaction } from '../config/database.js';
-import { generateInviteCode } from '../domain/codes.js';
+import { deriveInviteEmailToken, generateInviteCode } from '../domain/codes.js';
 import { composeInviteMail } from '../mail/accountMail.js';
 import * as inviteModel from '../models/invite.model.js';
 import { enqueueJobs } from '../models/job.model.js';
@@ -147,6 +147,8 @@ export async function redeemInvite(transaction, code, userId) {
   await lockModel.lockRow(transaction, 'panels', panelId);
   // The previous holder of the lock may have used or revoked the invite.
   const invite = await getOpenInvite(transaction, code);
+  // A member may have changed their address to the invited one.
+  await assertNotMember(transaction, invite);
 
   await inviteModel.markInviteUsed(transaction, invite.id, userId);
   await addMembership(transaction, { panelId, userId, role: invite.role, projectIds: invite.projectIds });
@@ -157,7 +159,9 @@ export async function redeemInvite(transaction, code, userId) {
 /** Returns null if the invite was used, revoked or expired while its job was queued. */
 export async function prepareInviteMail({ inviteId }) {
   const invite = await inviteModel.findInviteMailFields(db, inviteId);
-  return invite ? composeInviteMail({ ...invite, lifetimeDays: INVITE_LIFETIME_DAYS }) : null;
+  if (!invite) return null;
+  const emailToken = deriveInviteEmailToken(invite);
+  return composeInviteMail({ ...invite, emailToken, lifetimeDays: INVITE_LIFETIME_DAYS });
 }
 
 export function recordInviteDelivery({ inviteId }, mailStatus) {

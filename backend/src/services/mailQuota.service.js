@@ -5,6 +5,7 @@ import * as quotaModel from '../models/mailQuota.model.js';
 
 const QUOTA_WINDOW_HOURS = 24;
 const MAX_MAILS_PER_PANEL = 100;
+const MAX_MAILS_PER_UNCONFIRMED_PANEL = 10;
 const MAX_MAILS_PER_ADDRESS = 3;
 
 /**
@@ -18,7 +19,9 @@ export async function reserveMailQuota(transaction, { panelId, email = null }) {
     { panelId, email },
     subHours(new Date(), QUOTA_WINDOW_HOURS),
   );
-  if (panelCount >= MAX_MAILS_PER_PANEL || addressCount >= MAX_MAILS_PER_ADDRESS) return false;
+  const isOwnerVerified = await quotaModel.isOwnerEmailVerified(transaction, panelId);
+  const maxPanelCount = isOwnerVerified ? MAX_MAILS_PER_PANEL : MAX_MAILS_PER_UNCONFIRMED_PANEL;
+  if (panelCount >= maxPanelCount || addressCount >= MAX_MAILS_PER_ADDRESS) return false;
 
   await quotaModel.insertReservation(transaction, { panelId, email });
   return true;

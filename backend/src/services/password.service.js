@@ -6,6 +6,7 @@ import * as userModel from '../models/user.model.js';
 import { ApiError } from '../utils/errors.js';
 import { hashPassword } from '../utils/password.js';
 import { confirmPassword, runWithVerifiedUser } from './credentials.service.js';
+import { markEmailVerified } from './emailAddress.service.js';
 import { consumeCode, issueCode, requestCode, verifyCode } from './emailCode.service.js';
 import { clearOwnFailures, hashIpAddress } from './passwordFailure.service.js';
 
@@ -23,7 +24,9 @@ export async function changePassword(membership, { currentPassword, password }) 
 }
 
 export function requestPasswordReset({ email }) {
-  return requestCode({ purpose: CODE_PURPOSE, email }, 'sendResetMail');
+  return runTransaction((transaction) =>
+    requestCode(transaction, { purpose: CODE_PURPOSE, email, mailTaskName: 'sendResetMail' }),
+  );
 }
 
 /** Returns null if the request was superseded or its address has no account. */
@@ -48,5 +51,6 @@ export async function confirmPasswordReset({ email, code, password }, { ipAddres
     await consumeCode(transaction, emailCode);
     await userModel.updateUser(transaction, userId, { passwordHash, resetIpHash: hashIpAddress(ipAddress) });
     await sessionModel.deleteUserSessions(transaction, userId);
+    await markEmailVerified(transaction, { userId, email });
   });
 }

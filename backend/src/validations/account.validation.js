@@ -1,9 +1,10 @@
 import { LANGUAGES, NOTIFICATION_SETTINGS, TEXT_RULES } from '@kwitek/common';
 import { body } from 'express-validator';
-import { newPasswordRule } from './auth.validation.js';
+import { codeRule, newPasswordRule } from './auth.validation.js';
 import {
   allowNull,
   checkBoolean,
+  checkEmail,
   checkEnum,
   checkMediaUrl,
   checkPassword,
@@ -26,6 +27,11 @@ export const deleteAccountRules = [
   checkString(allowNull(body('confirmName'))),
 ];
 export const changePasswordRules = [checkPassword(body('currentPassword')), newPasswordRule];
+export const requestConfirmationRules = [
+  checkEmail(body('email').optional()),
+  checkPassword(body('password').if(body('email').exists())),
+];
+export const confirmEmailRules = [codeRule];
 export const notificationSettingsRules = NOTIFICATION_SETTINGS.map((name) =>
   checkBoolean(body(name).optional()),
 );

@@ -11,9 +11,9 @@ import {
 } from './fields.js';
 
 const emailRule = checkEmail(body('email'));
-const codeRule = checkString(body('code')).customSanitizer(normalizeCode);
 const passwordRule = checkPassword(body('password'));
 
+export const codeRule = checkString(body('code')).customSanitizer(normalizeCode);
 export const newPasswordRule = checkWithValidator(checkPassword(body('password')), validatePassword);
 
 const profileRules = [
@@ -32,6 +32,7 @@ export const signInRules = [emailRule, passwordRule];
 // The service checks the length of `password`, because only a new account's password has to meet it.
 export const acceptInviteRules = [
   codeRule,
+  checkString(body('emailToken').optional()),
   checkEmail(body('email').optional()),
   passwordRule,
   ...profileRules,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createDeployment } from './deployment.js';
 import { createHttpClient } from './httpClient.js';
 import { createTestProject, createTestTicket, readBody } from './records.js';
+import { waitUntil } from './waitUntil.js';
 
 /** Signs up an admin with a project and a ticket. */
 export async function createDeployedPanel(server, email = 'olga@example.com') {
@@ -14,11 +15,13 @@ export async function createDeployedPanel(server, email = 'olga@example.com') {
   return { admin, project, ticket };
 }
 
-/** Starts a production server for one test, with one panel. */
+/** Starts a production server for one test, with one panel. The sign-up's mail is removed from the sink. */
 export async function deployTestPanel(testContext, { settings, maxFileBlocks } = {}) {
   const deployment = await createDeployment();
   testContext.after(deployment.destroyDeployment);
   const server = await deployment.startServer(settings, { maxFileBlocks });
+  const panel = await createDeployedPanel(server);
+  await waitUntil(() => deployment.smtpSink.mails.shift());
 
-  return { deployment, server, ...(await createDeployedPanel(server)) };
+  return { deployment, server, ...panel };
 }

@@ -20,7 +20,7 @@ export function createApiClient(token) {
 
 async function insertUser(fields) {
   const [user] = await db('users')
-    .insert({ email: createTestEmail(), passwordHash, ...fields })
+    .insert({ email: createTestEmail(), isEmailVerified: true, passwordHash, ...fields })
     .returning(['id', 'email', 'name']);
   return user;
 }
