@@ -6,8 +6,8 @@ import { useGetAccountQuery } from './src/api/account.api';
 import AppProviders from './src/components/AppProviders';
 import RenderErrorScreen from './src/components/ui/RenderErrorScreen';
 import ToastHost from './src/components/ui/ToastHost';
-import { useNotificationTaps } from './src/hooks/notifications/useNotificationTaps';
 import { useMembership } from './src/hooks/useMembership';
+import { usePendingLink } from './src/hooks/usePendingLink';
 import AppNavigator from './src/navigation/AppNavigator';
 import { clearCache } from './src/services/offline/offlineCache';
 import { selectIsSignedIn } from './src/store/auth/session.slice';
@@ -16,12 +16,12 @@ SplashScreen.preventAutoHideAsync();
 
 function SessionNavigator() {
   const isSignedIn = useSelector(selectIsSignedIn);
-  const membership = useMembership();
-  const { handleNavigationReady } = useNotificationTaps();
+  const navigatorKey = useMembership()?.id ?? 'signed-out';
+  const { handleNavigationReady } = usePendingLink(navigatorKey);
   useGetAccountQuery(undefined, { skip: !isSignedIn });
 
   // The key discards the screens of the previous account or panel.
-  return <AppNavigator key={membership?.id} onReady={handleNavigationReady} />;
+  return <AppNavigator key={navigatorKey} onReady={handleNavigationReady} />;
 }
 
 function renderErrorScreen({ resetErrorBoundary }) {

@@ -1,4 +1,7 @@
-export function createFakeSystemActions() {
+/** `initialUrl` is the link that has started the app. */
+export function createFakeSystemActions({ initialUrl } = {}) {
+  const urlListeners = new Set();
+
   async function openLink(url) {
     systemActions.openedLinks.push(url);
   }
@@ -12,7 +15,13 @@ export function createFakeSystemActions() {
     },
     openLink,
     openExternalLink: openLink,
+    onUrlOpen(listener) {
+      if (initialUrl) listener(initialUrl);
+      urlListeners.add(listener);
+      return () => urlListeners.delete(listener);
+    },
 
+    emitUrlOpen: (url) => urlListeners.forEach((listener) => listener(url)),
     openedSettingsCount: 0,
     sharedTexts: [],
     openedLinks: [],

@@ -40,11 +40,11 @@ function simulateAppSwitch() {
 }
 
 /** Creates the simulated device: the app's services, and the system state that persists across page reloads. */
-export function createPreviewDevice(initialSettings) {
+export function createPreviewDevice({ initialUrl, ...initialSettings } = {}) {
   const settings = loadSettings(initialSettings);
   const pushService = createFakePushService({ token: settings.pushToken });
   const localNotifications = createFakeLocalNotifications();
-  const systemActions = createFakeSystemActions();
+  const systemActions = createFakeSystemActions({ initialUrl });
   const deviceCalendar = createFakeDeviceCalendar({
     platform: settings.calendarPlatform,
     initialState: settings.calendar,
@@ -97,6 +97,7 @@ export function createPreviewDevice(initialSettings) {
       ...pick(systemActions, ['openedLinks', 'sharedTexts', 'openedSettingsCount']),
     }),
     setPermission,
+    openUrl: systemActions.emitUrlOpen,
     openNotification: pushService.emitOpen,
     /** Restarts the app with an empty calendar of `calendarPlatform`. */
     setCalendarPlatform(calendarPlatform) {

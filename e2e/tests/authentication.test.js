@@ -58,7 +58,7 @@ test('an invite code is accepted in lower case with a dash and spaces', async ()
 
   await submitInvite(page, ` ${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase());
 
-  await page.getByRole('button', { name: 'Website' }).waitFor();
+  await page.getByRole('heading', { name: 'Website' }).waitFor();
 });
 
 test('an expired invite shows its error text', async () => {
@@ -83,7 +83,7 @@ test('an invite to an existing account requires its current password', async () 
   await fillFields(page, { Password: client.password });
   await clickButton(page, 'Accept invite');
 
-  await page.getByRole('button', { name: 'Catalogue' }).waitFor();
+  await page.getByRole('heading', { name: 'Catalogue' }).waitFor();
 });
 
 test('an account without a panel creates one from Sign in', async () => {
@@ -104,7 +104,7 @@ test('an invite is accepted on the retry after a lost response', async () => {
 
   await clickButton(phone.page, 'Accept invite');
 
-  await phone.page.getByRole('button', { name: 'Website' }).waitFor();
+  await phone.page.getByRole('heading', { name: 'Website' }).waitFor();
 });
 
 test('a sign-up that is retried with a corrected password ends with that password', async () => {

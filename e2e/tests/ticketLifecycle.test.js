@@ -45,7 +45,6 @@ async function acceptInvite(page, code) {
 }
 
 async function createTicket(phone) {
-  await clickButton(phone.page, /^Website,/);
   await clickButton(phone.page, 'New ticket');
   await fillFields(phone.page, { Title: 'Checkout is broken', Description: 'The Pay button does nothing.' });
   await attachPhotos(phone, 2);

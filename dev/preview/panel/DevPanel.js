@@ -1,3 +1,4 @@
+import { APP_URL_PREFIX } from '@kwitek/common';
 import { format } from 'date-fns';
 import { sortBy } from 'es-toolkit';
 
@@ -27,6 +28,11 @@ export default function DevPanel({ device, deviceState }) {
     return { title, detail: `${formatInstant(startDate)} · ${calendarTitle}` };
   }
 
+  function openPastedLink() {
+    const [, fragment] = window.prompt('Paste a link from a mail or from Copy link')?.split('#') ?? [];
+    if (fragment) device.openUrl(APP_URL_PREFIX + fragment.trim());
+  }
+
   function describePush(push) {
     return { title: push.title, detail: push.body, onClick: () => device.openNotification(push) };
   }
@@ -54,6 +60,9 @@ export default function DevPanel({ device, deviceState }) {
         value={calendarPlatform}
         onChange={device.setCalendarPlatform}
       />
+      <button type="button" onClick={openPastedLink}>
+        Open a link…
+      </button>
       <RecordList title="Received pushes" records={pushes.map(describePush).reverse()} />
       <RecordList
         title="Calendar events"

@@ -10,16 +10,26 @@ const patchSettings = patchOptimistically((changes) =>
 );
 
 // The session slice holds the account, so that a lost cache does not sign the user out.
+async function storeAccount(_argument, { dispatch, getState, queryFulfilled }) {
+  const token = selectToken(getState());
+  const response = await queryFulfilled.catch(() => null);
+  if (response) dispatch(accountReceived({ token, account: response.data }));
+}
+
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
     getAccount: build.query({
       query: () => ({ url: '/me' }),
       providesTags: ['Account'],
-      async onQueryStarted(argument, { dispatch, getState, queryFulfilled }) {
-        const token = selectToken(getState());
-        const response = await queryFulfilled.catch(() => null);
-        if (response) dispatch(accountReceived({ token, account: response.data }));
-      },
+      onQueryStarted: storeAccount,
+    }),
+    requestEmailCode: build.mutation({
+      query: (data) => ({ method: 'POST', url: '/me/email/request', data }),
+    }),
+    confirmEmail: build.mutation({
+      query: (data) => ({ method: 'POST', url: '/me/email/confirm', data }),
+      invalidatesTags: ['Account', 'Member'],
+      onQueryStarted: storeAccount,
     }),
     updateAccount: build.mutation({
       query: (changes) => ({ method: 'PATCH', url: '/me', data: changes }),
@@ -54,6 +64,8 @@ export const accountApi = api.injectEndpoints({
 
 export const {
   useGetAccountQuery,
+  useRequestEmailCodeMutation,
+  useConfirmEmailMutation,
   useUpdateAccountMutation,
   useGetNotificationSettingsQuery,
   useUpdateNotificationSettingsMutation,

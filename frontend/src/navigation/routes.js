@@ -12,7 +12,9 @@ import MembersScreen from '../screens/members/MembersScreen';
 import ProjectDetailScreen from '../screens/projects/ProjectDetailScreen';
 import ProjectEditorScreen from '../screens/projects/ProjectEditorScreen';
 import ReleaseEditorScreen from '../screens/releases/ReleaseEditorScreen';
+import ChangeEmailScreen from '../screens/settings/ChangeEmailScreen';
 import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
+import ConfirmEmailScreen from '../screens/settings/ConfirmEmailScreen';
 import DeleteAccountScreen from '../screens/settings/DeleteAccountScreen';
 import JoinPanelScreen from '../screens/settings/JoinPanelScreen';
 import NotificationSettingsScreen from '../screens/settings/NotificationSettingsScreen';
@@ -52,7 +54,10 @@ export const SIGNED_IN_ROUTES = {
   MeetingEditor: MeetingEditorScreen,
   DeviceCalendar: DeviceCalendarScreen,
   Profile: ProfileScreen,
+  ChangeEmail: ChangeEmailScreen,
+  ConfirmEmail: ConfirmEmailScreen,
   ChangePassword: ChangePasswordScreen,
+  PasswordResetConfirm: PasswordResetConfirmScreen,
   DeleteAccount: DeleteAccountScreen,
   NotificationSettings: NotificationSettingsScreen,
   Unsent: UnsentScreen,

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { appBackgrounded, appForegrounded, appStarted, pushReceived } from '../store/appEvents';
 import { selectIsForeground } from '../store/appStatus.slice';
+import { watchAppUrls, watchNotificationTaps } from './incomingLinks';
 import { watchConnectivity } from './offline/connectivity';
 import { connectRealtime } from './offline/realtime';
 
@@ -29,6 +30,8 @@ export function startApp(runtime) {
     watchConnectivity(runtime),
     watchAppState(runtime),
     watchPushes(runtime),
+    watchNotificationTaps(runtime),
+    watchAppUrls(runtime),
     connectRealtime(runtime),
   ];
   runtime.store.dispatch(appStarted());

@@ -6,6 +6,7 @@ import draftsReducer from '../store/drafts.slice';
 import downloadsReducer from '../store/files/downloads.slice';
 import offlineQueueReducer from '../store/messages/offlineQueue.slice';
 import pendingReadsReducer from '../store/notifications/pendingReads.slice';
+import pendingLinkReducer from '../store/pendingLink.slice';
 import { persistSlice } from '../store/persistence';
 import preferencesReducer from '../store/settings/preferences.slice';
 import meetingSyncReducer from '../store/sync/meetingSync.slice';
@@ -19,6 +20,7 @@ export function createRootReducer() {
     drafts: persistSlice('drafts', draftsReducer),
     meetingSync: persistSlice('meetingSync', meetingSyncReducer, { blacklist: ['runStatus'] }),
     offlineQueue: persistSlice('offlineQueue', offlineQueueReducer),
+    pendingLink: pendingLinkReducer,
     pendingReads: persistSlice('pendingReads', pendingReadsReducer),
     preferences: persistSlice('preferences', preferencesReducer),
     // The token is stored in `secureStorage` only.

@@ -21,6 +21,7 @@ export function buildAccount({
   const user = {
     id: 'user-1',
     email: 'olga@example.com',
+    isEmailVerified: true,
     name: 'Olga Petrova',
     avatarUrl: null,
     language: 'en',

@@ -102,13 +102,13 @@ test('copies the code', async () => {
   expect(setStringAsync).toHaveBeenCalledWith('K7MQ-4XRD');
 });
 
-test('shares the panel name, the address, the steps and the code', async () => {
+test('shares the panel name, the address, the link, the steps and the code', async () => {
   const { services } = await openInviteSheet();
 
   await pressButton('Share');
 
   expect(services.systemActions.sharedTexts).toEqual([
-    'Join Northline Studio on Kwitek as piotr@example.com. Install the app, tap “I have an invite code” and enter K7MQ-4XRD',
+    'Join Northline Studio on Kwitek as piotr@example.com:\nhttps://kwitek.test/open#invite?code=K7MQ4XRD\n\nOr install the app, tap “I have an invite code” and enter K7MQ-4XRD',
   ]);
 });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import TicketDetailScreen from '../../src/screens/tickets/TicketDetailScreen';
-import { openNotificationTarget } from '../../src/services/notifications/notificationTarget';
+import { openNotificationTarget } from '../../src/utils/linkRoutes';
 import { advanceTime, emitSocketEvent, runAndSettle } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';

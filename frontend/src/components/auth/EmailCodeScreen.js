@@ -10,7 +10,7 @@ import EmailCodeInput from './EmailCodeInput';
 
 /**
  * The layout of a screen that takes a code mailed to `email`, in the field `code` of `form`. `children` are the
- * other fields and the submit button. `requestCode()` mails a new code.
+ * other fields and the submit button. `requestCode()`, if given, mails a new code.
  */
 export default function EmailCodeScreen({ form, email, requestCode, onCodeComplete, children }) {
   const { t } = useTranslation();
@@ -52,13 +52,15 @@ export default function EmailCodeScreen({ form, email, requestCode, onCodeComple
         />
       )}
       {children}
-      <Button
-        label={t('auth.emailCode.resend')}
-        variant="link"
-        isCompact
-        isLoading={isResending}
-        onPress={resendCode}
-      />
+      {requestCode && (
+        <Button
+          label={t('auth.emailCode.resend')}
+          variant="link"
+          isCompact
+          isLoading={isResending}
+          onPress={resendCode}
+        />
+      )}
     </AuthScreen>
   );
 }

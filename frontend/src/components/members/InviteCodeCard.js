@@ -4,6 +4,7 @@ import { theme } from '../../constants/theme';
 import { useInviteStatus } from '../../hooks/members/useInviteStatus';
 import { useAccount } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
+import { useWebUrl } from '../../hooks/useWebUrl';
 import { copyText } from '../../utils/clipboard';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
@@ -13,11 +14,12 @@ export default function InviteCodeCard({ invite }) {
   const { panel } = useAccount();
   const { systemActions } = useServices();
   const { formattedCode, expiryText } = useInviteStatus(invite);
+  const link = useWebUrl({ target: 'invite', code: invite.code });
   const buttonProps = { variant: 'secondary', isCompact: true, style: styles.button };
 
   function shareInvite() {
     systemActions.shareText(
-      t('members.invite.shareText', { panel: panel.name, email: invite.email, code: formattedCode }),
+      t('members.invite.shareText', { panel: panel.name, email: invite.email, link, code: formattedCode }),
     );
   }
 

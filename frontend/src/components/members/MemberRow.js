@@ -25,6 +25,11 @@ export default function MemberRow({ member, projectsText }) {
     <ListRow
       leading={<Avatar person={user} size={40} />}
       label={user.name}
+      value={
+        user.isEmailVerified === false && (
+          <Chip isPlain icon="mail-unread-outline" color="warning" label={t('settings.email.unconfirmed')} />
+        )
+      }
       description={isStaff(member) ? user.email : projectsText}
       trailing={renderChip()}
       labelLineCount={2}

@@ -30,6 +30,8 @@ export default {
     title: 'Join with an invite',
     description:
       "Your code is in the invitation e-mail. Later, you'll sign in with the address it was sent to.",
+    linkDescription:
+      'Your code is filled in. Later, you’ll sign in with the e-mail address that was invited.',
     code: 'Invite code',
     passwordHint: 'Already use Kwitek? Enter your current password.',
     submit: 'Accept invite',

@@ -67,7 +67,7 @@ export default {
     expired: 'Expired',
     share: 'Share',
     shareText:
-      'Join {{panel}} on Kwitek as {{email}}. Install the app, tap “I have an invite code” and enter {{code}}',
+      'Join {{panel}} on Kwitek as {{email}}:\n{{link}}\n\nOr install the app, tap “I have an invite code” and enter {{code}}',
     resend: 'Send the e-mail again',
     renew: 'Send a new code',
     revoke: 'Revoke invite',

@@ -26,6 +26,7 @@ export default {
     deleteWarning: 'This phone has the only copy.',
   },
   errors: {
+    email_unchanged: 'This is already your address',
     ticket_taken: 'Someone else has already taken this ticket',
     offline: "You're offline",
     timeout: 'The server took too long to answer. Try again.',

@@ -18,6 +18,17 @@ export default {
     message: 'Signing out deletes your drafts and unsent messages ({{unsentCount}}).',
   },
   profile: { title: 'Profile', changePhoto: 'Change photo', account: 'Account' },
+  email: {
+    unconfirmed: 'E-mail not confirmed',
+    confirm: 'Confirm',
+    change: 'Change',
+    confirmAddress: 'Confirm address',
+    confirmed: 'Address confirmed',
+    changeTitle: 'Change e-mail',
+    changeDescription:
+      'We’ll send a code to the new address. Until you enter it, you sign in with {{email}}.',
+    newAddress: 'New e-mail',
+  },
   password: {
     title: 'Change password',
     current: 'Current password',

@@ -30,6 +30,8 @@ export default {
     title: 'Dołącz do panelu',
     description:
       'Kod znajdziesz w e-mailu z zaproszeniem. Adres, na który przyszedł, posłuży Ci do logowania.',
+    linkDescription:
+      'Kod jest już wpisany. Do logowania posłuży Ci adres e-mail, na który wystawiono zaproszenie.',
     code: 'Kod zaproszenia',
     passwordHint: 'Masz już konto? Wpisz swoje obecne hasło.',
     submit: 'Przyjmij zaproszenie',

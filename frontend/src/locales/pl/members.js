@@ -69,7 +69,7 @@ export default {
     expired: 'Wygasło',
     share: 'Udostępnij',
     shareText:
-      'Dołącz do panelu „{{panel}}” jako {{email}}. Zainstaluj aplikację Kwitek, wybierz „Mam kod zaproszenia” i wpisz {{code}}',
+      'Dołącz do panelu „{{panel}}” jako {{email}}:\n{{link}}\n\nMożesz też zainstalować aplikację Kwitek, wybrać „Mam kod zaproszenia” i wpisać {{code}}',
     resend: 'Wyślij e-mail ponownie',
     renew: 'Wyślij nowy kod',
     revoke: 'Cofnij zaproszenie',

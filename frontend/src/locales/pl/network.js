@@ -26,6 +26,7 @@ export default {
     deleteWarning: 'Jedyna kopia jest na tym telefonie.',
   },
   errors: {
+    email_unchanged: 'To już jest Twój adres',
     ticket_taken: 'Ktoś inny już się zajmuje tym zgłoszeniem',
     offline: 'Jesteś offline',
     timeout: 'Serwer nie odpowiedział na czas. Spróbuj ponownie.',

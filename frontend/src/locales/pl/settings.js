@@ -22,6 +22,16 @@ export default {
     message: 'Wylogowanie usunie Twoje szkice i niewysłane wiadomości ({{unsentCount}}).',
   },
   profile: { title: 'Profil', changePhoto: 'Zmień zdjęcie', account: 'Konto' },
+  email: {
+    unconfirmed: 'E-mail niepotwierdzony',
+    confirm: 'Potwierdź',
+    change: 'Zmień',
+    confirmAddress: 'Potwierdź adres',
+    confirmed: 'Adres potwierdzony',
+    changeTitle: 'Zmień e-mail',
+    changeDescription: 'Wyślemy kod na nowy adres. Dopóki go nie wpiszesz, logujesz się adresem {{email}}.',
+    newAddress: 'Nowy e-mail',
+  },
   password: {
     title: 'Zmień hasło',
     current: 'Obecne hasło',

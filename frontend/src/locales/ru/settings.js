@@ -22,6 +22,16 @@ export default {
     message: 'При выходе удалятся черновики и неотправленные сообщения ({{unsentCount}}).',
   },
   profile: { title: 'Профиль', changePhoto: 'Изменить фото', account: 'Аккаунт' },
+  email: {
+    unconfirmed: 'Почта не подтверждена',
+    confirm: 'Подтвердить',
+    change: 'Изменить',
+    confirmAddress: 'Подтвердить адрес',
+    confirmed: 'Адрес подтверждён',
+    changeTitle: 'Сменить почту',
+    changeDescription: 'Мы отправим код на новый адрес. Пока вы его не введёте, логином останется {{email}}.',
+    newAddress: 'Новый адрес',
+  },
   password: {
     title: 'Сменить пароль',
     current: 'Текущий пароль',

@@ -9,20 +9,24 @@ import NewPasswordInput from '../../components/auth/NewPasswordInput';
 import PrivacyPolicyLink from '../../components/auth/PrivacyPolicyLink';
 import SubmitButton from '../../components/auth/SubmitButton';
 import Button from '../../components/ui/Button';
+import { useLinkedCode } from '../../hooks/auth/useLinkedCode';
 import { useSessionActions } from '../../hooks/auth/useSessionActions';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { formatInviteCode } from '../../utils/auth/inviteCode';
 import { getNextFieldProps } from '../../utils/forms';
 
 export default function AcceptInviteScreen({ navigation, route }) {
-  const hasAccount = route.params?.hasAccount ?? false;
+  const { code, emailToken, hasAccount } = route.params ?? {};
   const { t } = useTranslation();
   const { acceptInvite } = useSessionActions();
   const form = useForm({ defaultValues: { code: '', name: '', password: '' } });
   const { submitForm, isSubmitting } = useFormSubmit(form, sendValues, {
     fieldByErrorCode: { invite_invalid: 'code', account_password_required: 'password' },
   });
+  useLinkedCode(form, code && formatInviteCode(code));
 
-  async function sendValues({ name, ...credentials }) {
+  async function sendValues({ name, ...values }) {
+    const credentials = { ...values, emailToken };
     try {
       await acceptInvite(hasAccount ? credentials : { ...credentials, name });
     } catch (error) {
@@ -33,13 +37,24 @@ export default function AcceptInviteScreen({ navigation, route }) {
   }
 
   return (
-    <AuthScreen title={t('auth.invite.title')} description={t('auth.invite.description')}>
-      <InviteCodeInput form={form} autoFocus {...getNextFieldProps(form, hasAccount ? 'password' : 'name')} />
+    <AuthScreen
+      title={t('auth.invite.title')}
+      description={t(code ? 'auth.invite.linkDescription' : 'auth.invite.description')}
+    >
+      <InviteCodeInput
+        form={form}
+        autoFocus={!code}
+        {...getNextFieldProps(form, hasAccount ? 'password' : 'name')}
+      />
       {hasAccount ? (
-        <CurrentPasswordInput control={form.control} onSubmitEditing={submitForm} />
+        <CurrentPasswordInput control={form.control} autoFocus={Boolean(code)} onSubmitEditing={submitForm} />
       ) : (
         <>
-          <NameInput control={form.control} {...getNextFieldProps(form, 'password')} />
+          <NameInput
+            control={form.control}
+            autoFocus={Boolean(code)}
+            {...getNextFieldProps(form, 'password')}
+          />
           {/* Only the server knows whether the password is a new one, so it checks the length. */}
           <NewPasswordInput
             control={form.control}

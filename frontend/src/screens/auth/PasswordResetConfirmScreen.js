@@ -1,17 +1,21 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { useConfirmPasswordResetMutation, useRequestPasswordResetMutation } from '../../api/auth.api';
 import EmailCodeScreen from '../../components/auth/EmailCodeScreen';
 import NewPasswordInput from '../../components/auth/NewPasswordInput';
 import SubmitButton from '../../components/auth/SubmitButton';
+import { useLinkedCode } from '../../hooks/auth/useLinkedCode';
 import { useResumableRequest } from '../../hooks/auth/useResumableRequest';
 import { useSessionActions } from '../../hooks/auth/useSessionActions';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { selectIsSignedIn } from '../../store/auth/session.slice';
 import { showToast } from '../../utils/toast';
 
 export default function PasswordResetConfirmScreen({ navigation, route }) {
-  const { email } = route.params;
+  const { email, code } = route.params;
   const { t } = useTranslation();
+  const isSignedIn = useSelector(selectIsSignedIn);
   const [requestPasswordReset] = useRequestPasswordResetMutation();
   const [confirmPasswordReset] = useConfirmPasswordResetMutation();
   const { resumePasswordReset } = useSessionActions();
@@ -21,13 +25,16 @@ export default function PasswordResetConfirmScreen({ navigation, route }) {
     resumePasswordReset,
   );
   const { submitForm, isSubmitting } = useFormSubmit(form, (values) => sendReset({ email, ...values }), {
-    onSuccess: returnToSignIn,
+    onSuccess: handleSuccess,
     fieldByErrorCode: { reset_code_invalid: 'code' },
   });
+  useLinkedCode(form, code);
 
-  function returnToSignIn() {
+  function handleSuccess() {
     showToast(t('auth.reset.succeeded'));
-    navigation.reset({ routes: [{ name: 'SignIn', params: { email } }] });
+    // The mail's link can open this screen in a signed-in app.
+    if (isSignedIn) navigation.goBack();
+    else navigation.reset({ routes: [{ name: 'SignIn', params: { email } }] });
   }
 
   return (

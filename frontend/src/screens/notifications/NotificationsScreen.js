@@ -16,7 +16,7 @@ import TabScreen from '../../components/ui/TabScreen';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { markNotificationAsRead } from '../../services/notifications/notification.thunks';
-import { openNotificationTarget } from '../../services/notifications/notificationTarget';
+import { openNotificationTarget } from '../../utils/linkRoutes';
 import { runAction } from '../../utils/runAction';
 
 export default function NotificationsScreen() {

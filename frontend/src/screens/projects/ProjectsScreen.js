@@ -12,6 +12,7 @@ import ProjectsEmptyState from '../../components/projects/ProjectsEmptyState';
 import ProjectsHeaderActions from '../../components/projects/ProjectsHeaderActions';
 import WorkspaceSwitcher from '../../components/projects/WorkspaceSwitcher';
 import QueueCounters from '../../components/tickets/QueueCounters';
+import UnconfirmedEmailBanner from '../../components/settings/UnconfirmedEmailBanner';
 import QueryState from '../../components/ui/QueryState';
 import TabScreen from '../../components/ui/TabScreen';
 import { theme } from '../../constants/theme';
@@ -86,6 +87,7 @@ export default function ProjectsScreen({ navigation }) {
       actions={actions}
     >
       <PanelLink />
+      <UnconfirmedEmailBanner style={styles.banner} />
       {hasActiveProjects && !isArchiveShown && <QueueCounters projects={activeQuery.data} counts={counts} />}
       {(hasActiveProjects || hasArchivedProjects) && (
         <WorkspaceSwitcher
@@ -120,5 +122,6 @@ export default function ProjectsScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: theme.spacing.lg, marginBottom: theme.spacing.sm },
   list: { flexGrow: 1, gap: theme.spacing.md, padding: theme.spacing.lg, paddingTop: theme.spacing.sm },
 });

@@ -43,7 +43,12 @@ export default function ProfileScreen({ navigation }) {
       />
       <NameInput control={form.control} returnKeyType="done" onSubmitEditing={submitForm} />
       <ListGroup title={t('settings.profile.account')}>
-        <ListRow icon="mail-outline" label={user.email} color="textMuted" />
+        <ListRow
+          icon="mail-outline"
+          label={t('settings.email.changeTitle')}
+          description={user.email}
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
         <ListRow
           icon="key-outline"
           label={t('settings.password.title')}

@@ -1,4 +1,4 @@
-import { normalizeEmail } from '@kwitek/common';
+import { isStaff, normalizeEmail } from '@kwitek/common';
 import { getCalendars } from 'expo-localization';
 import { createClientError, isUnconfirmedError } from '../../api/apiError';
 import { sendRequest } from '../../api/httpClient';
@@ -12,12 +12,14 @@ import {
   selectIsDeletionUnconfirmed,
   selectIsTokenChanging,
   selectExpiredUserId,
+  selectMembership,
   selectToken,
   selectUserId,
   tokenChangeFinished,
   tokenChangeStarted,
   tokenRestored,
 } from '../../store/auth/session.slice';
+import { linkReceived } from '../../store/pendingLink.slice';
 import { selectLanguage } from '../../store/settings/preferences.slice';
 import { eventRemovalRequested } from '../../store/sync/meetingSync.slice';
 import {
@@ -76,10 +78,19 @@ export function signUp(fields) {
     dispatch(authenticateUser('/auth/signup', { ...fields, ...getLocaleFields(getState()) }));
 }
 
+function openOnlyClientProject() {
+  return (dispatch, getState) => {
+    const membership = selectMembership(getState());
+    if (isStaff(membership) || membership.projectIds.length !== 1) return;
+    dispatch(linkReceived({ target: 'tickets', projectId: membership.projectIds[0] }));
+  };
+}
+
 export function acceptInvite(fields) {
   return async (dispatch, getState) => {
     const previousToken = selectToken(getState());
     await dispatch(authenticateUser('/auth/invite/accept', { ...fields, ...getLocaleFields(getState()) }));
+    dispatch(openOnlyClientProject());
     // Unlike a panel switch, an accepted invite starts a second sign-in on the server.
     if (previousToken) await dispatch(revokeToken(previousToken));
   };

@@ -11,4 +11,10 @@ export const systemActions = {
   openLink: (url) => WebBrowser.openBrowserAsync(url, BROWSER_OPTIONS),
   /** Lets an installed app that claims the URL, such as a video call app, open it. */
   openExternalLink: (url) => Linking.openURL(url),
+  /** Calls `listener(url)` for each URL that opens the app, also the one that started it. */
+  onUrlOpen(listener) {
+    Linking.getInitialURL().then((url) => url && listener(url));
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
 };

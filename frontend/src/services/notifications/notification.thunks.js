@@ -3,7 +3,6 @@ import { getPageItems } from '../../api/lists';
 import { getUnreadCount, notificationApi } from '../../api/notification.api';
 import { selectPanelId, selectUserId } from '../../store/auth/session.slice';
 import { readQueued } from '../../store/notifications/pendingReads.slice';
-import { switchPanel } from '../auth/session.thunks';
 
 const { listNotifications, markMatchesRead } = notificationApi.endpoints;
 
@@ -27,13 +26,5 @@ export function markMatchesAsRead(conditions) {
     const otherUnreadItems = getPageItems(data).filter((item) => !item.read && !isMatch(item, conditions));
     const mayHaveUnread = data === undefined || getUnreadCount(data) > otherUnreadItems.length;
     if (mayHaveUnread) dispatch(markMatchesRead.initiate(conditions, { track: false }));
-  };
-}
-
-/** Switches to the panel of a tapped system notification if it is another one, and marks it read. */
-export function handleNotificationTap(notification) {
-  return async (dispatch, getState) => {
-    if (notification.panelId !== selectPanelId(getState())) await dispatch(switchPanel(notification.panelId));
-    dispatch(markNotificationAsRead(notification));
   };
 }

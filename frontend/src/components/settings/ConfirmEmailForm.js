@@ -1,0 +1,42 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useConfirmEmailMutation } from '../../api/account.api';
+import { useLinkedCode } from '../../hooks/auth/useLinkedCode';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { showToast } from '../../utils/toast';
+import EmailCodeScreen from '../auth/EmailCodeScreen';
+import SubmitButton from '../auth/SubmitButton';
+
+export default function ConfirmEmailForm({ email, linkedCode, requestCode }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { user } = useAccount();
+  const [confirmEmail] = useConfirmEmailMutation();
+  const form = useForm({ defaultValues: { code: '' } });
+  const { submitForm, isSubmitting } = useFormSubmit(form, (values) => confirmEmail(values).unwrap(), {
+    fieldByErrorCode: { reset_code_invalid: 'code', email_taken: 'code' },
+  });
+  useLinkedCode(form, linkedCode);
+
+  // The account also shows a confirmation whose response was lost, or one from another phone.
+  const isConfirmed = user.email === email && user.isEmailVerified;
+  useEffect(() => {
+    if (!isConfirmed || !isFocused) return;
+    showToast(t('settings.email.confirmed'));
+    navigation.goBack();
+  }, [isConfirmed, isFocused, navigation, t]);
+
+  return (
+    <EmailCodeScreen form={form} email={email} requestCode={requestCode} onCodeComplete={submitForm}>
+      <SubmitButton
+        label={t('settings.email.confirmAddress')}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
+    </EmailCodeScreen>
+  );
+}
