@@ -48,7 +48,6 @@ const tickets = [
 export const onlineShop = {
   name: 'Online shop',
   workspace: 'Retainers',
-  cover: 'shopCover',
   clients: ['tomasz'],
   tickets,
   doneTickets: [
