@@ -19,6 +19,7 @@ export default function ReleasesTab({ project }) {
   const canManage = canManagePanel(useMembership()) && !project.archived;
   const hasFloatingButton = canManage && getPageItems(query.currentData).length > 0;
   useSeenNotifications({ projectId: project.id, template: 'release' }, query.isSuccess);
+  useSeenNotifications({ projectId: project.id, template: 'release_updated' }, query.isSuccess);
 
   function openEditor() {
     navigation.navigate('ReleaseEditor', { projectId: project.id });
