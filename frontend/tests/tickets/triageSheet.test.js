@@ -47,6 +47,17 @@ test('saves each choice with one tap, also after the row has left the list', asy
   ]);
 });
 
+test('takes a ticket off the queue with "No reply needed"', async () => {
+  await openSheet({ awaitingParty: 'staff', awaitingSince: new Date().toISOString() });
+
+  await pressButton('No reply needed');
+
+  expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({
+    awaitingParty: null,
+    expectedValues: { awaitingParty: 'staff' },
+  });
+});
+
 test('restores the previous choice when the server refuses', async () => {
   await openSheet();
   mockApi.onPatch(TICKET_URL).reply(403, { code: 'not_allowed' });

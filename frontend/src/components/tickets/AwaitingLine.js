@@ -40,6 +40,7 @@ export default function AwaitingLine({ ticket: { id, awaitingParty, awaitingSinc
         <Pill
           label={t('tickets.awaiting.dismiss')}
           color="text"
+          isRaised
           onPress={() => saveChanges({ awaitingParty: null, expectedValues: { awaitingParty } })}
         />
       )}

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useQueueLink } from '../../hooks/tickets/useQueueLink';
 import AppText from '../ui/AppText';
 import Touchable from '../ui/Touchable';
 
+// On a narrower screen each counter's width follows its label, so that four fit in every language.
+const MIN_EQUAL_COLUMNS_WIDTH = 384;
 const COLORS_BY_VIEW = { awaitingReply: 'accent', unassigned: 'accent', overdue: 'danger' };
 const TEXT_PROPS = {
   maxFontSizeMultiplier: theme.compactFontScale,
@@ -16,6 +18,7 @@ const TEXT_PROPS = {
 export default function QueueCounter({ view, ticketCount }) {
   const { t } = useTranslation();
   const openView = useQueueLink(view, ticketCount);
+  const { width, fontScale } = useWindowDimensions();
   const label = t(`queue.views.${view}`);
   const color = ticketCount > 0 ? (COLORS_BY_VIEW[view] ?? 'text') : 'textMuted';
 
@@ -23,7 +26,7 @@ export default function QueueCounter({ view, ticketCount }) {
     <Touchable
       aria-label={ticketCount === undefined ? label : `${label}: ${ticketCount}`}
       onPress={openView}
-      style={styles.counter}
+      style={[styles.counter, width / fontScale >= MIN_EQUAL_COLUMNS_WIDTH && styles.equalColumn]}
     >
       <AppText variant="title" color={color} {...TEXT_PROPS}>
         {ticketCount ?? '–'}
@@ -36,7 +39,6 @@ export default function QueueCounter({ view, ticketCount }) {
 }
 
 const styles = StyleSheet.create({
-  // The width follows the label, so that four fit a narrow screen in every language.
   counter: {
     flexGrow: 1,
     flexShrink: 1,
@@ -47,4 +49,5 @@ const styles = StyleSheet.create({
     borderRadius: theme.radii.md,
     backgroundColor: theme.colors.surface,
   },
+  equalColumn: { flexBasis: 0 },
 });

@@ -8,6 +8,7 @@ import { listTicketOptions } from '../../utils/tickets/ticketOptions';
 import AppText from '../ui/AppText';
 import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
+import AwaitingLine from './AwaitingLine';
 import TriageAssignee from './TriageAssignee';
 import TriageDueDate from './TriageDueDate';
 import TriageOptions from './TriageOptions';
@@ -33,6 +34,7 @@ export default function TriageSheet({ listedTicket, onClose }) {
 
   const fields = (
     <>
+      {ticket.awaitingParty && <AwaitingLine ticket={ticket} />}
       {canChangeStatus(membership, ticket) && (
         <TriageOptions
           title={t('tickets.fields.status')}
