@@ -63,7 +63,7 @@ test("from sign-up on, the admin's status change and comment reach the client's 
   await createTicket(clientPhone);
 
   for (const page of [clientPage, adminPage]) {
-    await page.getByText('1 open · 0 done').waitFor();
+    await page.getByText('1 open · 0 done').filter({ visible: true }).waitFor();
     await clickButton(page, /^#1 Checkout is broken/);
     await page.getByRole('button', { name: 'Open photo 2 of 2' }).locator('img').waitFor();
   }
