@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { mapValues } from 'es-toolkit';
 import { getStatusAndCode } from './helpers/accounts.js';
+import { createTestApproval, postDecision } from './helpers/approvals.js';
 import { queueOnRowLock } from './helpers/locks.js';
 import { createProjectMeeting, getTestMeeting, postMeeting } from './helpers/meetings.js';
 import { createOtherProject, createTestMember, createTestPanel } from './helpers/members.js';
@@ -103,6 +104,26 @@ test('removes the ticket from agendas', async () => {
   await readBody(requestMove(scenario));
 
   assert.deepEqual((await getTestMeeting(scenario.client, meeting)).ticketIds, []);
+});
+
+test('refuses to move a ticket away from the client who approved it', async () => {
+  const scenario = await createMoveScenario();
+  const approval = await createTestApproval(scenario.admin, scenario.ticket);
+  await readBody(postDecision(scenario.client, approval, 'approved'));
+
+  const { body } = await requestMove(scenario);
+
+  assert.equal(body.code, 'client_outside_project');
+});
+
+test('withdraws a pending approval when the target has no client', async () => {
+  const { admin, ticket } = await createMoveScenario();
+  await createTestApproval(admin, ticket);
+
+  await readBody(requestMove({ admin, ticket, otherProject: await createTestProject(admin) }));
+
+  const [{ status }] = await listItems(admin, `/tickets/${ticket.id}/approvals`);
+  assert.equal(status, 'withdrawn');
 });
 
 test('ends a wait for the client when the target has no client', async () => {

@@ -11,6 +11,8 @@ export const OPEN_TICKET_STATUSES = TICKET_STATUSES.filter(
 );
 export const TICKET_PRIORITIES = ['low', 'normal', 'high', 'urgent'];
 export const TICKET_CATEGORIES = ['bug', 'idea', 'question', 'change'];
+export const SIGN_OFFS = ['accepted', 'disputed'];
+export const APPROVAL_DECISIONS = ['approved', 'declined', 'withdrawn'];
 
 export const REMINDER_MINUTES = [0, 5, 15, 30, 60, 1440];
 export const RSVP_STATUSES = ['accepted', 'tentative', 'declined'];

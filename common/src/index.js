@@ -2,6 +2,7 @@ export * from './enums.js';
 export * from './limits.js';
 export * from './links.js';
 export * from './locales/index.js';
+export * from './money.js';
 export * from './normalization.js';
 export * from './notifications.js';
 export * from './permissions.js';

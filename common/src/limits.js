@@ -7,6 +7,7 @@ export const TEXT_RULES = {
   title: { isRequired: true, isSingleLine: true, maxLength: 120 },
   description: { maxLength: 5000 },
   message: { maxLength: 3000 },
+  approval: { isRequired: true, maxLength: 3000 },
   location: { isSingleLine: true, maxLength: 200 },
   fileName: { isRequired: true, maxLength: 200 },
   search: { maxLength: 200 },

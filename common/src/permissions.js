@@ -60,6 +60,23 @@ export function canMoveTickets(membership) {
   return isAdmin(membership);
 }
 
+export function canRequestApproval(membership, ticket) {
+  return isAdmin(membership) || isAssignee(membership, ticket);
+}
+
+export function canWithdrawApprovals(membership) {
+  return isStaff(membership);
+}
+
+/** Covers approving and declining. */
+export function canAnswerApprovals(membership) {
+  return !isStaff(membership);
+}
+
+export function canSignOffTickets(membership) {
+  return !isStaff(membership);
+}
+
 export function canDeleteTickets(membership) {
   return isAdmin(membership);
 }

@@ -1,3 +1,4 @@
+import { formatAmount } from '@kwitek/common';
 import { memoize, omit, sumBy } from 'es-toolkit';
 import { translateText, translateToParts } from './index.js';
 
@@ -67,6 +68,7 @@ function getPreview({ params, quote, reader }) {
   if (params.meetings) return formatMeetingList(params, reader);
   if (params.startAt) return formatMeetingTime(params, reader);
   if (params.dueAt) return formatStartTime(new Date(params.dueAt), language, timeZone);
+  if (params.currency) return `${formatAmount(params, language)} · ${quote}`;
   return quote === '' ? translateText(language, 'notifications.photo') : quote;
 }
 

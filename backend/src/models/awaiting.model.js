@@ -2,16 +2,26 @@ import { db } from '../config/database.js';
 import { getDatabaseTime } from './query.js';
 
 const LIST_EVENTS_SQL = `
-  select id, at, event from (
+  select id, at, event, exists (
+    select from approvals where ticket_id = :ticketId and tstzrange(created_at, decided_at) @> at
+  ) as has_pending_approval
+  from (
     select id, created_at as at, jsonb_build_object('isFromClient', is_from_client) as event
     from tickets where id = :ticketId
     union all
-    select id, created_at,
-      jsonb_build_object('isFromClient', is_from_client, 'isComment', true, 'isQuestion', is_question)
+    select id, created_at, jsonb_build_object(
+      'isFromClient', is_from_client, 'isComment', true, 'isQuestion', is_question, 'signOff', sign_off
+    )
     from comments where ticket_id = :ticketId and not is_internal
     union all
     select id, created_at, jsonb_build_object('fromStatus', from_status, 'toStatus', to_status)
     from status_changes where ticket_id = :ticketId
+    union all
+    select id, created_at, jsonb_build_object('isQuestion', true) from approvals where ticket_id = :ticketId
+    union all
+    select id, decided_at,
+      jsonb_build_object('isFromClient', status <> 'withdrawn', 'isWithdrawal', status = 'withdrawn')
+    from approvals where ticket_id = :ticketId and status <> 'pending'
   ) as events
   where at > (select coalesce(checkpoint_at, '-infinity') from tickets where id = :ticketId)
   order by at`;
@@ -63,7 +73,7 @@ export function findCheckpoint(connection, ticketId) {
 /** Returns the input of `replayAwaitingEvents`. Each event has the `id` of its record. */
 export async function listEventsAfterCheckpoint(connection, ticketId) {
   const rows = await connection.raw(LIST_EVENTS_SQL, { ticketId });
-  return rows.map(({ id, at, event }) => ({ id, at, ...event }));
+  return rows.map(({ event, ...columns }) => ({ ...columns, ...event }));
 }
 
 /**

@@ -13,6 +13,7 @@ const COMMENT_COLUMNS = [
   selectPhotoUrls('comments'),
   'isInternal',
   'isQuestion',
+  'signOff',
   'mentionedUserIds',
   selectMentionedUsers('comments'),
   'idempotencyKey',

@@ -25,7 +25,7 @@ const NOTIFICATION_COLUMNS = [
     select json_build_object('language', language, 'timeZone', time_zone) from users where id = notifications.user_id
   ) as reader`),
   db.raw(`left(coalesce(
-    (select text from comments where id = notifications.comment_id),
+    (select text from comments where id = notifications.comment_id and (text, sign_off) is distinct from ('', 'accepted')),
     (select coalesce(text, '') from messages where id = notifications.message_id),
     (select title from tickets where id = notifications.ticket_id),
     (select title from releases where id = notifications.release_id)

@@ -21,6 +21,8 @@ const TICKET_COLUMNS = [
   'dueAt',
   'awaitingParty',
   'awaitingSince',
+  'signOff',
+  'signOffs',
   selectPhotoUrls('tickets'),
   'createdAt',
   'updatedAt',
@@ -44,11 +46,16 @@ export function findVisibleTicket(connection, membership, ticketId) {
   return selectVisibleTickets(connection, membership).where('id', ticketId).first().modify(prepareStatement);
 }
 
-/** Also selects `hasClient`, which says that the ticket's project has a client. */
+/** Also selects `hasClient`, which says that the ticket's project has a client, and `hasPendingApproval`. */
 export function findTicketForWrite(transaction, membership, ticketId) {
   return selectVisibleTickets(transaction, membership)
     .where('id', ticketId)
-    .first(db.raw('exists (select from project_clients where project_id = tickets.project_id) as has_client'))
+    .first(
+      db.raw('exists (select from project_clients where project_id = tickets.project_id) as has_client'),
+      db.raw(
+        `exists (select from approvals where ticket_id = tickets.id and status = 'pending') as has_pending_approval`,
+      ),
+    )
     .modify(prepareStatement);
 }
 

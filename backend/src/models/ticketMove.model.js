@@ -6,6 +6,7 @@ import { buildNotificationAccessSql } from './visibility.js';
 const APPEARING_CLIENT_IDS_SQL = `
   select requester_id from tickets where id = :ticketId
   union select author_id from comments where ticket_id = :ticketId and is_from_client
+  union select decided_by_id from approvals where ticket_id = :ticketId and status in ('approved', 'declined')
   union select unnest(mentioned_user_ids) from comments where ticket_id = :ticketId and not is_internal`;
 
 const LIST_AFFECTED_CLIENTS_SQL = `

@@ -22,12 +22,13 @@ const URGENCY_RANK = db.raw('2 * array_position(?::text[], priority) + (awaiting
   TICKET_PRIORITIES.toReversed(),
 ]);
 
+// An acceptance is skipped, so that it does not hide the comment that awaits a reply.
 const LAST_COMMENT_COLUMN = db.raw(`(
   select json_build_object(
     'author', (select person from people where people.id = comments.author_id),
     'text', substring(left(text, ${MAX_EXCERPT_LENGTH}) from '^[^\\r\\n]*')
   )
-  from comments where ticket_id = tickets.id and not is_internal
+  from comments where ticket_id = tickets.id and not is_internal and sign_off is distinct from 'accepted'
   order by comments.created_at desc, comments.id desc limit 1
 ) as last_comment`);
 

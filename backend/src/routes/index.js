@@ -1,4 +1,5 @@
 import accountRouter from './account.routes.js';
+import approvalRouter from './approval.routes.js';
 import authRouter from './auth.routes.js';
 import calendarRouter from './calendar.routes.js';
 import commentRouter from './comment.routes.js';
@@ -25,6 +26,7 @@ export const authenticatedRouters = [
   ticketRouter,
   ticketMoveRouter,
   commentRouter,
+  approvalRouter,
   mediaRouter,
   messageRouter,
   notificationRouter,

@@ -4,6 +4,7 @@ import * as accessModel from '../models/access.model.js';
 import * as awaitingModel from '../models/awaiting.model.js';
 import * as projectModel from '../models/project.model.js';
 import { requireRecord } from '../utils/errors.js';
+import { withdrawApprovalsWithoutClient } from './approvalWithdrawal.service.js';
 import { publishChange, publishUserChange } from './event.service.js';
 
 export async function assertProjectVisible(membership, projectId) {
@@ -15,6 +16,7 @@ export async function applyAccessChange(transaction, { panelId, userId }) {
   await accessModel.deleteInaccessibleParticipations(transaction, { panelId, userId });
   await accessModel.deleteInaccessibleNotifications(transaction, { panelId, userId });
   await accessModel.unassignOpenTicketsOfNonStaff(transaction, { panelId, userId });
+  await withdrawApprovalsWithoutClient(transaction, panelId);
   await awaitingModel.clearWaitsWithoutClient(transaction, panelId);
 
   await publishUserChange(transaction, 'access', userId);

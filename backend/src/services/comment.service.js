@@ -1,6 +1,7 @@
 import {
   canDeleteMessage,
   canEditComment,
+  canSignOffTickets,
   canUseInternalNotes,
   getCommentReaderRoles,
   isStaff,
@@ -9,6 +10,7 @@ import {
 import { db, runTransaction } from '../config/database.js';
 import { applyAwaitingEvent } from '../domain/awaitingParty.js';
 import { assertNoEditConflict } from '../domain/editConflicts.js';
+import { addSignOff, removeSignOff } from '../domain/signOff.js';
 import * as commentModel from '../models/comment.model.js';
 import { publishEvent } from '../models/event.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
@@ -21,9 +23,16 @@ import { assertMentionable, updateTicketMentions } from './mention.service.js';
 import { getVisibleTicket, lockWritableTicket } from './ticket.service.js';
 import { notifyCommentCreated } from './ticketNotification.service.js';
 
-const COMMENT_DEFAULTS = { text: '', isInternal: false, mentionedUserIds: [], idempotencyKey: null };
+const COMMENT_DEFAULTS = {
+  text: '',
+  isInternal: false,
+  signOff: null,
+  mentionedUserIds: [],
+  idempotencyKey: null,
+};
 
-function assertHasContent({ text, photoUrls }) {
+function assertHasContent({ text, photoUrls, signOff }) {
+  if (signOff === 'accepted') return;
   assertValidField(text !== '' || photoUrls.length > 0, 'text', 'required');
 }
 
@@ -31,8 +40,10 @@ function getAudience({ panelId, projectId }, comment) {
   return { panelId, projectId, roles: getCommentReaderRoles(comment) };
 }
 
-function computeWaitAfterComment(ticket, { isInternal, isFromClient, isQuestion }, at) {
-  return isInternal ? {} : applyAwaitingEvent(ticket, { isComment: true, isFromClient, isQuestion, at });
+function computeWaitAfterComment(ticket, { isInternal, isFromClient, isQuestion, signOff }, at) {
+  return isInternal
+    ? {}
+    : applyAwaitingEvent(ticket, { isComment: true, isFromClient, isQuestion, signOff, at });
 }
 
 async function getVisibleComment(membership, commentId, connection = db) {
@@ -75,12 +86,16 @@ export async function createComment(membership, ticketId, { photoUrls = [], ...f
     const comment = { ...COMMENT_DEFAULTS, ...fields, ...author, isQuestion, id, ticketId };
     const ticket = await lockWritableTicket(transaction, membership, ticketId);
     if (comment.isInternal) assertAllowed(canUseInternalNotes(membership));
+    if (comment.signOff) assertAllowed(canSignOffTickets(membership));
     assertHasContent({ ...comment, photoUrls });
     await assertMentionable(transaction, getAudience(ticket, comment), comment.mentionedUserIds);
 
     const createdAt = await commentModel.insertComment(transaction, ticket.panelId, comment);
-    const wait = computeWaitAfterComment(ticket, comment, createdAt);
-    const involvedUserIds = await commentModel.addToThreadSummary(transaction, comment, wait);
+    const ticketChanges = {
+      ...computeWaitAfterComment(ticket, comment, createdAt),
+      ...addSignOff(ticket, comment),
+    };
+    const involvedUserIds = await commentModel.addToThreadSummary(transaction, comment, ticketChanges);
     await updateTicketMentions(transaction, comment);
     await replacePhotos(transaction, membership, { ticket, comment }, photoUrls);
     await notifyCommentCreated(transaction, membership, { ticket, comment, involvedUserIds });
@@ -113,7 +128,10 @@ export function deleteComment(membership, commentId) {
 
     const wait = await computeWaitWithoutComment(transaction, ticket, commentId);
     await commentModel.deleteComment(transaction, commentId);
-    await commentModel.removeFromThreadSummary(transaction, comment, wait);
+    await commentModel.removeFromThreadSummary(transaction, comment, {
+      ...wait,
+      ...removeSignOff(ticket, comment),
+    });
     await updateTicketMentions(transaction, comment);
     await publishCommentChange(transaction, ticket, comment);
   });

@@ -16,6 +16,7 @@ import { omit } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import { applyAwaitingEvent, computeAwaitingParty } from '../domain/awaitingParty.js';
 import { assertNoEditConflict } from '../domain/editConflicts.js';
+import { clearSignOffs } from '../domain/signOff.js';
 import * as accessModel from '../models/access.model.js';
 import * as awaitingModel from '../models/awaiting.model.js';
 import { publishEvent } from '../models/event.model.js';
@@ -28,6 +29,7 @@ import * as ticketModel from '../models/ticket.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/pagination.js';
+import { withdrawPendingApproval } from './approvalWithdrawal.service.js';
 import { replaceAttachments } from './attachment.service.js';
 import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
@@ -99,11 +101,13 @@ function replacePhotos(transaction, membership, ticket, urls) {
   });
 }
 
-/** Returns the ticket's `{awaitingParty, awaitingSince}` after the change. */
+/** Returns the ticket's wait and sign-off fields after the change. */
 async function recordStatusChange(transaction, membership, ticket, toStatus) {
   const statusChange = { ticketId: ticket.id, fromStatus: ticket.status, toStatus, byId: membership.userId };
   const at = await statusChangeModel.insertStatusChange(transaction, statusChange);
-  return applyAwaitingEvent(ticket, { ...statusChange, at });
+  if (ticket.hasPendingApproval && CLOSED_TICKET_STATUSES.includes(toStatus))
+    await withdrawPendingApproval(transaction, ticket.id, { decidedById: membership.userId });
+  return { ...applyAwaitingEvent(ticket, { ...statusChange, at }), ...clearSignOffs() };
 }
 
 function recordFieldChanges(transaction, membership, ticket, changes) {
@@ -190,7 +194,11 @@ export async function updateTicket(membership, ticketId, { expectedValues, ...fi
     const row = omit(changes, ['photoUrls']);
     if (changes.status)
       Object.assign(row, await recordStatusChange(transaction, membership, ticket, changes.status));
-    if (isDismissal) Object.assign(row, applyAwaitingEvent(ticket, { isDismissal }));
+    if (isDismissal)
+      Object.assign(
+        row,
+        applyAwaitingEvent(ticket, { isDismissal, toStatus: changes.status, at: new Date() }),
+      );
     await ticketModel.updateTicket(transaction, ticket, row);
     if (isDismissal) await awaitingModel.saveCheckpoint(transaction, ticketId);
     if (changes.status) await propagateStatusChange(transaction, updatedTicket, ticket.status);

@@ -6,6 +6,7 @@ import * as ticketModel from '../models/ticket.model.js';
 import * as ticketMoveModel from '../models/ticketMove.model.js';
 import { ApiError, assertAllowed, requireRecord } from '../utils/errors.js';
 import { assertProjectVisible } from './access.service.js';
+import { withdrawApprovalsWithoutClient } from './approvalWithdrawal.service.js';
 import { publishChange } from './event.service.js';
 import { lockPanel, lockWritableProjectsExclusively } from './lock.service.js';
 import { updateCounters } from './ticketCounters.service.js';
@@ -51,6 +52,7 @@ export async function moveTicket(transaction, membership, ticketId, { projectId,
   await ticketMoveModel.moveAttachments(transaction, ticketId, projectId);
   await ticketMoveModel.moveNotifications(transaction, ticketId, projectId);
   await ticketMoveModel.deleteAgendaLinks(transaction, ticketId);
+  await withdrawApprovalsWithoutClient(transaction, ticket.panelId);
   await awaitingModel.clearWaitsWithoutClient(transaction, ticket.panelId);
 
   await publishChange(transaction, 'ticket', ticket);

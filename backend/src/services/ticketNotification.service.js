@@ -11,6 +11,15 @@ function notifyAboutTicket(transaction, actor, ticket, draft) {
   ]);
 }
 
+function getApprovalParams({ id, amountMinorUnits, currency }) {
+  return { approvalId: id, amountMinorUnits, currency };
+}
+
+function getCommentTemplate({ isInternal, signOff }) {
+  if (signOff) return `sign_off_${signOff}`;
+  return isInternal ? 'internal_note' : 'comment';
+}
+
 export function notifyTicketCreated(transaction, actor, ticket) {
   return notifyAboutTicket(transaction, actor, ticket, { template: 'ticket_new', recipientRoles: ROLES });
 }
@@ -38,6 +47,22 @@ export function notifyDueDateChanged(transaction, actor, ticket) {
   });
 }
 
+export function notifyApprovalRequested(transaction, actor, ticket, approval) {
+  return notifyAboutTicket(transaction, actor, ticket, {
+    template: 'approval_requested',
+    params: getApprovalParams(approval),
+    recipientRoles: ['client'],
+  });
+}
+
+export function notifyApprovalAnswered(transaction, actor, ticket, approval) {
+  return notifyAboutTicket(transaction, actor, ticket, {
+    template: `approval_${approval.status}`,
+    params: getApprovalParams(approval),
+    recipientIds: [approval.requestedById, ticket.assigneeId],
+  });
+}
+
 export function notifyAnswersAwaited(transaction, tickets) {
   const drafts = tickets.map((ticket) => ({
     ...getTicketReferences(ticket),
@@ -52,7 +77,7 @@ export function notifyCommentCreated(transaction, actor, { ticket, comment, invo
   const draft = {
     ...getTicketReferences(ticket),
     actorId: actor.userId,
-    template: comment.isInternal ? 'internal_note' : 'comment',
+    template: getCommentTemplate(comment),
     commentId: comment.id,
     params: { commentId: comment.id, ...(comment.isInternal && { isInternal: true }) },
     recipientRoles: ['admin', 'client'],

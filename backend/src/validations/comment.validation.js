@@ -1,6 +1,6 @@
-import { TEXT_RULES } from '@kwitek/common';
+import { SIGN_OFFS, TEXT_RULES } from '@kwitek/common';
 import { body, param } from 'express-validator';
-import { checkBoolean, checkId, checkOptionalText, checkPhotoUrls } from './fields.js';
+import { allowNull, checkBoolean, checkEnum, checkId, checkOptionalText, checkPhotoUrls } from './fields.js';
 import {
   addExpectedValuesRule,
   idempotencyKeyRule,
@@ -23,6 +23,7 @@ export const createCommentRules = [
   ...ticketIdRules,
   ...contentRules,
   checkBoolean(body('isQuestion').optional()),
+  checkEnum(allowNull(body('signOff')), SIGN_OFFS),
   mentionedUserIdsRule,
   idempotencyKeyRule,
 ];

@@ -2,6 +2,7 @@
 // take the scenario. `isProjectWrite` marks the writes that an archived project refuses.
 import { randomUUID } from 'node:crypto';
 import { mapValues } from 'es-toolkit';
+import { APPROVAL } from './approvals.js';
 import { createTestEmail } from './emails.js';
 import { TEST_PASSWORD as password } from './members.js';
 import {
@@ -137,6 +138,13 @@ export const ROUTE_TABLE = {
   ),
   'PATCH /comments/:commentId': describeProjectWrite(PROJECT_ADMIN, () => COMMENT),
   'DELETE /comments/:commentId': describeProjectWrite(PROJECT_ADMIN),
+  'GET /tickets/:ticketId/approvals': { access: PROJECT_MEMBERS },
+  'POST /tickets/:ticketId/approvals': describeProjectWrite(PROJECT_ADMIN, () => addIdempotencyKey(APPROVAL)),
+  // The admin calls after the team member has withdrawn the approval.
+  'POST /approvals/:approvalId/decision': describeProjectWrite(
+    { ...PROJECT_MEMBERS, client: 403, admin: 409 },
+    () => ({ status: 'withdrawn', reason: 'Outdated' }),
+  ),
 
   'GET /projects/:projectId/messages': { access: PROJECT_MEMBERS, query: () => PAGE },
   'POST /projects/:projectId/messages': describeProjectWrite(PROJECT_MEMBERS, () =>

@@ -1,3 +1,4 @@
+import { createTestApproval } from './approvals.js';
 import { createTestEmail } from './emails.js';
 import { createTestGoal } from './goals.js';
 import { createProjectMeeting } from './meetings.js';
@@ -20,6 +21,8 @@ export async function createScenario(panelOptions) {
   const { admin, client, project } = panel;
   const photo = await uploadTestPhoto(admin);
   const ticket = await createTestTicket(admin, project, { photoUrls: [photo.url] });
+  // The approval has its own ticket, because `ticket` must accept a new one.
+  const approval = await createTestApproval(admin, await createTestTicket(admin, project));
   const inviteFields = { email: createTestEmail(), role: 'client', projectIds: [project.id] };
 
   const [comment, message, goal, meeting, release, workspace, invite, upload] = await Promise.all([
@@ -39,6 +42,7 @@ export async function createScenario(panelOptions) {
     projectId: project.id,
     ticketId: ticket.id,
     commentId: comment.id,
+    approvalId: approval.id,
     messageId: message.id,
     goalId: goal.id,
     meetingId: meeting.id,

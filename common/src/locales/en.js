@@ -51,6 +51,12 @@ export default {
     client_outside_project:
       'A client who appears in this ticket is not on that project. Add them to it first.',
     ticket_exists: 'A ticket has already been made from this message',
+    ticket_closed: 'This ticket is closed. Reopen it first.',
+    no_client: 'This project has no client to ask',
+    approval_pending: 'A request is already waiting on this ticket. Withdraw it first.',
+    approval_decided_approved: 'This request has already been approved',
+    approval_decided_declined: 'This request has already been declined',
+    approval_decided_withdrawn: 'This request has been withdrawn',
     email_taken: 'An account with this e-mail already exists',
     already_member: 'This person is already in the panel',
     already_owner: 'You already have a panel of your own',

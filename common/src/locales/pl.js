@@ -51,6 +51,12 @@ export default {
     client_outside_project:
       'W zgłoszeniu występuje osoba spoza tego projektu. Najpierw dodaj ją do jego klientów.',
     ticket_exists: 'Z tej wiadomości utworzono już zgłoszenie',
+    ticket_closed: 'To zgłoszenie jest zamknięte. Najpierw otwórz je ponownie.',
+    no_client: 'W tym projekcie nie ma klienta, którego można zapytać',
+    approval_pending: 'W tym zgłoszeniu jedna prośba już czeka na odpowiedź. Najpierw ją wycofaj.',
+    approval_decided_approved: 'Ta prośba została już zaakceptowana',
+    approval_decided_declined: 'Ta prośba została już odrzucona',
+    approval_decided_withdrawn: 'Ta prośba została wycofana',
     email_taken: 'Konto z tym adresem e-mail już istnieje',
     already_member: 'Ta osoba jest już w panelu',
     already_owner: 'Masz już własny panel',

@@ -10,6 +10,12 @@ export default {
   due_changed: '{{actor}} ustala nowy termin zgłoszenia {{ticket}} w projekcie „{{project}}”',
   due_removed: '{{actor}} usuwa termin zgłoszenia {{ticket}} w projekcie „{{project}}”',
   answer_reminder: 'Zgłoszenie {{ticket}} w projekcie „{{project}}” czeka na Twoją odpowiedź',
+  approval_requested: '{{actor}} prosi o akceptację w zgłoszeniu {{ticket}} w projekcie „{{project}}”',
+  approval_approved: '{{actor}} akceptuje propozycję w zgłoszeniu {{ticket}} w projekcie „{{project}}”',
+  approval_declined: '{{actor}} odrzuca propozycję w zgłoszeniu {{ticket}} w projekcie „{{project}}”',
+  sign_off_accepted: '{{actor}} potwierdza wykonanie zgłoszenia {{ticket}} w projekcie „{{project}}”',
+  sign_off_disputed:
+    '{{actor}} daje znać, że zgłoszenie {{ticket}} w projekcie „{{project}}” wymaga poprawki',
   chat: '{{actor}} pisze na czacie projektu „{{project}}”',
   chat_mention: '{{actor}} oznacza Cię na czacie projektu „{{project}}”',
   release: '{{actor}} publikuje wydanie w projekcie „{{project}}”',
