@@ -29,6 +29,16 @@ async function getSourceMessage(transaction, membership, { messageId, projectId 
   return { ...message, panelId: membership.panelId };
 }
 
+/** A message that is deleted during the copy takes its files along, and is reported as deleted. */
+async function copySourceAttachment(membership, attachment, fields) {
+  try {
+    return await copyAttachment(membership, attachment);
+  } catch (error) {
+    await getSourceMessage(db, membership, fields);
+    throw error;
+  }
+}
+
 async function findClientSenderId(transaction, { panelId, projectId, authorId }) {
   const access = await projectModel.findProjectAccess(transaction, { panelId, userId: authorId }, projectId);
   return access?.role === 'client' ? authorId : null;
@@ -68,7 +78,7 @@ export async function createTicketFromMessage(membership, { idempotencyKey, ...f
   const copies = [];
   try {
     for (const attachment of await listAttachmentsToCopy(membership, fields.messageId)) {
-      copies.push(await copyAttachment(membership, attachment));
+      copies.push(await copySourceAttachment(membership, attachment, fields));
     }
     const ticketId = await createRecordOnce(membership, idempotencyKey, (transaction, id) =>
       insertTicketFromMessage(transaction, membership, { ...fields, id, copies }),
