@@ -56,7 +56,7 @@ async function createStudio(apiUrl) {
   const studio = { members: { olga }, projectIds: {}, ticketIds: {} };
 
   for (const { name, workspace, cover } of PROJECTS) {
-    const coverUrl = await uploadImage(olga, cover);
+    const coverUrl = cover && (await uploadImage(olga, cover));
     const { id } = await olga.post('/projects', { name, coverUrl, workspaceId: workspaces[workspace].id });
     studio.projectIds[name] = id;
   }
