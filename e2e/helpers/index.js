@@ -74,3 +74,19 @@ export function createTestTicket(author, project, fields) {
 export function waitForMail(email, pattern) {
   return waitUntil(() => stack.sentMails.findLast(({ to, text }) => to === email && pattern.test(text)));
 }
+
+/** Clicks the mail's button in a browser, and resolves to the `kwitek://` URL that the link page offers. */
+export async function followMailButton(mail) {
+  const page = await stack.browser.newPage({ locale: 'en' });
+  const { PUBLIC_URL } = process.env;
+  await page.route(`${PUBLIC_URL}/**`, async (route) => {
+    const url = route.request().url().replace(PUBLIC_URL, stack.apiUrl);
+    await route.fulfill({ response: await route.fetch({ url }) });
+  });
+  await page.setContent(mail.html);
+  await page.getByRole('link').click();
+  await page.waitForURL(`${PUBLIC_URL}/**`);
+  const appUrl = await page.getByRole('link', { name: 'Open Kwitek' }).getAttribute('href');
+  await page.close();
+  return appUrl;
+}

@@ -6,6 +6,7 @@ import { createTestPanel, createTestTicket } from '../helpers/index.js';
 import { attachPhotos, openProject, openTicket } from '../helpers/tickets.js';
 
 async function editTicket(phone, description) {
+  await clickButton(phone.page, 'More actions');
   await clickButton(phone.page, 'Edit ticket');
   await fillFields(phone.page, { Description: description });
   await attachPhotos(phone, 1);
@@ -17,7 +18,6 @@ test('keeps both photos and the chosen text when two phones edit one ticket', as
   const clientPhone = await openTicket(client, ticket);
   const adminPhone = await openTicket(admin, ticket);
   await editTicket(clientPhone, 'It fails on Safari.');
-  await clickButton(adminPhone.page, 'More actions');
   await editTicket(adminPhone, 'It fails with coupons.');
   await clickButton(clientPhone.page, 'Save');
   await clientPhone.page.getByRole('heading', { name: 'Edit ticket' }).waitFor({ state: 'detached' });

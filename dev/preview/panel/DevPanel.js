@@ -60,9 +60,7 @@ export default function DevPanel({ device, deviceState }) {
         value={calendarPlatform}
         onChange={device.setCalendarPlatform}
       />
-      <button type="button" onClick={openPastedLink}>
-        Open a link…
-      </button>
+      <RecordList title="Links" records={[{ title: 'Open a link…', onClick: openPastedLink }]} />
       <RecordList title="Received pushes" records={pushes.map(describePush).reverse()} />
       <RecordList
         title="Calendar events"

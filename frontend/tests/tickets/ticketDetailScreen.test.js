@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { emitSocketEvent, setConnectivity } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
@@ -125,8 +126,31 @@ test('lists status changes', async () => {
 test('lets a client edit their own ticket but not delete it or plan a meeting', async () => {
   await renderTicketDetail({ role: 'client', ticket: { author: CURRENT_USER } });
 
-  expect(screen.getByRole('button', { name: 'Edit ticket' })).toBeVisible();
-  expect(screen.queryByRole('button', { name: /More actions|Delete|Plan/ })).toBeNull();
+  await pressButton('More actions');
+
+  expect(screen.getByRole('button', { name: 'Edit ticket' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Move|Delete|Plan/ })).toBeNull();
+});
+
+describe('Copy link', () => {
+  const expectedUrl = 'https://kwitek.test/open#ticket?panelId=panel-1&targetId=ticket-1';
+
+  test('is in the menu', async () => {
+    await renderTicketDetail();
+
+    await pressButton('More actions');
+    await pressButton('Copy link');
+
+    expect(setStringAsync).toHaveBeenCalledWith(expectedUrl);
+  });
+
+  test('is the only action in an archived project', async () => {
+    await renderTicketDetail({ project: { archived: true } });
+
+    await pressButton('Copy link');
+
+    expect(setStringAsync).toHaveBeenCalledWith(expectedUrl);
+  });
 });
 
 describe('Delete ticket', () => {

@@ -6,13 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteTicketMutation } from '../../api/ticket.api';
 import { useMembership } from '../../hooks/useMembership';
 import { useOverlay } from '../../hooks/useOverlay';
+import { useWebUrl } from '../../hooks/useWebUrl';
+import { copyText } from '../../utils/clipboard';
 import ActionSheet from '../ui/ActionSheet';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import IconButton from '../ui/IconButton';
 import MoveTargetSheet from './MoveTargetSheet';
 import MoveTicketDialog from './MoveTicketDialog';
 
-export default function TicketMenu({ ticket }) {
+export default function TicketMenu({ ticket, isReadOnly }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const membership = useMembership();
@@ -22,14 +24,20 @@ export default function TicketMenu({ ticket }) {
   const moveTargetSheet = useOverlay();
   const [moveTarget, setMoveTarget] = useState(null);
   const { id: ticketId, projectId, number } = ticket;
+  const ticketUrl = useWebUrl({ target: 'ticket', panelId: membership.panelId, targetId: ticketId });
 
-  const editAction = canEditTicketContent(membership, ticket) && {
-    label: t('tickets.editor.editTitle'),
-    icon: 'create-outline',
-    onPress: () => navigation.navigate('TicketEditor', { projectId, ticketId }),
+  const copyAction = {
+    label: t('tickets.detail.copyLink'),
+    icon: 'link-outline',
+    onPress: () => copyText(ticketUrl),
   };
   const actions = compact([
-    editAction,
+    canEditTicketContent(membership, ticket) && {
+      label: t('tickets.editor.editTitle'),
+      icon: 'create-outline',
+      onPress: () => navigation.navigate('TicketEditor', { projectId, ticketId }),
+    },
+    copyAction,
     canCreateMeetings(membership) && {
       label: t('tickets.detail.planMeeting'),
       icon: 'calendar-outline',
@@ -53,8 +61,7 @@ export default function TicketMenu({ ticket }) {
     navigation.goBack();
   }
 
-  if (actions.length === 0) return null;
-  if (editAction && actions.length === 1) return <IconButton {...editAction} />;
+  if (isReadOnly || actions.length === 1) return <IconButton {...copyAction} />;
 
   return (
     <>

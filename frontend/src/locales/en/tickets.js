@@ -71,6 +71,7 @@ export default {
     requestedBy: 'Requested by {{name}}',
     descriptionEdited: 'Description edited',
     meetings: 'Upcoming meetings',
+    copyLink: 'Copy link',
     planMeeting: 'Plan a meeting about it',
     delete: 'Delete ticket',
     deleteTitle: 'Delete ticket #{{number}}?',

@@ -73,6 +73,7 @@ export default {
     requestedBy: 'Na prośbę klienta: {{name}}',
     descriptionEdited: 'Opis edytowany',
     meetings: 'Nadchodzące spotkania',
+    copyLink: 'Kopiuj link',
     planMeeting: 'Zaplanuj spotkanie w tej sprawie',
     delete: 'Usuń zgłoszenie',
     deleteTitle: 'Usunąć zgłoszenie #{{number}}?',

@@ -73,6 +73,7 @@ export default {
     requestedBy: 'По просьбе клиента: {{name}}',
     descriptionEdited: 'Описание изменено',
     meetings: 'Ближайшие встречи',
+    copyLink: 'Копировать ссылку',
     planMeeting: 'Запланировать встречу',
     delete: 'Удалить заявку',
     deleteTitle: 'Удалить заявку #{{number}}?',

@@ -21,7 +21,7 @@ export default function TicketDetailScreen({ route }) {
   const header = (
     <ScreenHeader
       title={ticket ? `#${ticket.number} · ${ticket.projectName}` : t('tickets.detail.title')}
-      action={ticket && !isReadOnly && <TicketMenu ticket={ticket} />}
+      action={ticket && <TicketMenu ticket={ticket} isReadOnly={isReadOnly} />}
     />
   );
 
