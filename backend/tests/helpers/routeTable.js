@@ -114,7 +114,7 @@ export const ROUTE_TABLE = {
 
   'GET /tickets': { access: MEMBERS, query: () => ({ ...TICKET_FILTERS, ...TICKET_VIEWS, ...PAGE }) },
   'POST /tickets': describeProjectWrite(PROJECT_MEMBERS, ({ project }) =>
-    addIdempotencyKey({ ...TICKET, projectId: project.id, requesterId: undefined }),
+    addIdempotencyKey({ ...TICKET, projectId: project.id, requesterId: undefined, messageId: undefined }),
   ),
   'GET /tickets/counts': { access: MEMBERS },
   'GET /tickets/:ticketId': { access: PROJECT_MEMBERS },
@@ -134,7 +134,7 @@ export const ROUTE_TABLE = {
   'GET /tickets/:ticketId/meetings': { access: PROJECT_MEMBERS },
   'GET /tickets/:ticketId/comments': { access: PROJECT_MEMBERS, query: () => PAGE },
   'POST /tickets/:ticketId/comments': describeProjectWrite(PROJECT_MEMBERS, () =>
-    addIdempotencyKey({ ...COMMENT, isInternal: false, isQuestion: false }),
+    addIdempotencyKey({ ...COMMENT, isInternal: false, isQuestion: false, mentionedUserIds: [] }),
   ),
   'PATCH /comments/:commentId': describeProjectWrite(PROJECT_ADMIN, () => COMMENT),
   'DELETE /comments/:commentId': describeProjectWrite(PROJECT_ADMIN),
@@ -148,7 +148,7 @@ export const ROUTE_TABLE = {
 
   'GET /projects/:projectId/messages': { access: PROJECT_MEMBERS, query: () => PAGE },
   'POST /projects/:projectId/messages': describeProjectWrite(PROJECT_MEMBERS, () =>
-    addIdempotencyKey({ text: 'Hi', photoUrl: null }),
+    addIdempotencyKey({ text: 'Hi', photoUrl: null, mentionedUserIds: [] }),
   ),
   'DELETE /messages/:messageId': describeProjectWrite(PROJECT_ADMIN),
   'POST /idempotency-keys/revoke': { access: MEMBERS, body: () => addIdempotencyKey({}) },
