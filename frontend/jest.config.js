@@ -10,6 +10,8 @@ const ES_MODULE_PACKAGES = [
   'p-limit',
   'react-error-boundary',
   'react-redux',
+  'temporal-polyfill',
+  'temporal-utils',
   'yocto-queue',
 ];
 const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;

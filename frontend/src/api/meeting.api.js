@@ -6,8 +6,18 @@ import { getResponseItems } from './lists';
 
 const CHANGED_TAGS = getChangedTags({ resource: 'meeting' });
 
-function applyAttendance(meeting, userId, changes) {
+/** The refetch of a ticket that failed the save lets its row in the form say why. */
+function getSavedTags(result, error) {
+  const ticketIds = error?.unavailableTicketIds ?? [];
+  return [...CHANGED_TAGS, ...ticketIds.map((id) => ({ type: 'Ticket', id }))];
+}
+
+function applyAttendance(meeting, userId, { reminderMinutes, ...changes }) {
   Object.assign(meeting.attendance, changes);
+  if (reminderMinutes !== undefined) {
+    meeting.ownReminderMinutes = reminderMinutes;
+    meeting.attendance.reminderMinutes = reminderMinutes ?? meeting.reminderMinutes;
+  }
   const participant = meeting.participants.find(({ user }) => user.id === userId);
   if (participant) participant.rsvpStatus = meeting.attendance.rsvpStatus;
 }
@@ -36,7 +46,7 @@ const meetingApi = api.injectEndpoints({
     }),
     createMeeting: build.mutation({
       query: (data) => ({ method: 'POST', url: '/meetings', data }),
-      invalidatesTags: CHANGED_TAGS,
+      invalidatesTags: getSavedTags,
       onQueryStarted: dispatchMeetingsChanged,
     }),
     updateMeeting: build.mutation({
@@ -46,7 +56,7 @@ const meetingApi = api.injectEndpoints({
         params: { scope },
         data: changes,
       }),
-      invalidatesTags: CHANGED_TAGS,
+      invalidatesTags: getSavedTags,
       onQueryStarted: dispatchMeetingsChanged,
     }),
     deleteMeeting: build.mutation({

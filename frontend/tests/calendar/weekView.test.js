@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
+import { HOUR_HEIGHT } from '../../src/constants/weekGrid';
 import { getCurrentRoute } from '../helpers/renderScreen';
 import {
   buildGoalItem,
@@ -120,6 +121,22 @@ test("shows the next week's meetings", async () => {
   await pressByLabel('Next week');
 
   expect(screen.getByLabelText(/^Weekly review, Wednesday, 20 January/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["today's next meeting", ['2027-01-12T06', '2027-01-12T20', '2027-01-14T10'], 19.5],
+  ["today's ended meeting", ['2027-01-12T06', '2027-01-14T20'], 5.5],
+  ["the week's next meeting on a free day", ['2027-01-11T06', '2027-01-14T20'], 19.5],
+  ['working hours in an empty week', [], 8.5],
+])('opens on %s', async (description, startHours, expectedHour) => {
+  await renderWeek(startHours.map((hour) => buildMeetingItem(`${hour}:00`, `${hour}:45`)));
+
+  fireEvent(screen.getByLabelText(/13 January, 14:00/), 'contentSizeChange');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+    y: expect.closeTo(expectedHour * HOUR_HEIGHT),
+    animated: false,
+  });
 });
 
 test('keeps the scroll offset of the hours in the next week', async () => {

@@ -73,3 +73,13 @@ test('shows the sync of a declined meeting as off, with no status line', async (
   expect(screen.getByRole('switch', { checked: false })).toBeDisabled();
   expect(screen.queryByText('Choose a calendar on this phone')).toBeNull();
 });
+
+test("returns to the meeting's reminder", async () => {
+  await renderDetail({ ownReminderMinutes: 60, attendance: { ...SYNCED_ATTENDANCE, reminderMinutes: 60 } });
+  mockApi.onPatch(ATTENDANCE_URL).reply(createDeferredReply().waitForReply);
+
+  await selectOption('My reminder', /^Same as the meeting/);
+
+  expect(listRequests('PATCH', ATTENDANCE_URL)).toMatchObject([{ body: { reminderMinutes: null } }]);
+  expect(screen.getByRole('button', { name: 'My reminder' })).toHaveTextContent(/15 min before/);
+});

@@ -4,7 +4,15 @@ import { advanceTime } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildPage } from '../helpers/records';
-import { MAREK, mockMeeting, OLGA, renderEditor, selectOption } from './meetingFixtures';
+import {
+  MAREK,
+  mockMeeting,
+  OLGA,
+  pickDateTime,
+  renderEditor,
+  selectOption,
+  SERIES_FIELDS,
+} from './meetingFixtures';
 
 const START_AT = '2027-01-13T09:00:00.000Z';
 const CONFLICT = {
@@ -146,4 +154,23 @@ describe('a new series', () => {
 
     expect(await screen.findByText('Your device calendar has “Dentist” at 10:30 (27 Jan)')).toBeOnTheScreen();
   });
+});
+
+test('warns of the overlaps of the following meetings when a series is moved', async () => {
+  const conflict = {
+    ...CONFLICT,
+    user: MAREK,
+    startAt: '2027-01-20T11:00:00.000Z',
+    endAt: '2027-01-20T12:00:00.000Z',
+  };
+  mockApi
+    .onGet('/meetings/conflicts')
+    .reply(({ params }) => [200, buildPage(params.scope === 'following' ? [conflict] : [])]);
+  mockMeeting(SERIES_FIELDS);
+  const { services } = await renderEditor({ meetingId: 'meeting-1' });
+
+  await pickDateTime(services, /^Starts, time/, '2027-01-13T12:00');
+
+  expect(await screen.findByText('Marek Nowak has another meeting at 12:00 (20 Jan)')).toBeOnTheScreen();
+  expect(screen.getByText('If you also change the following meetings:')).toBeOnTheScreen();
 });

@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { emitSocketEvent } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
-import { listRequests } from '../helpers/mockApi';
+import { listRequests, mockApi } from '../helpers/mockApi';
 import { getCurrentRoute } from '../helpers/renderScreen';
-import { MEETING_URL, mockMeeting, pickDateTime, renderEditor, SERIES_FIELDS } from './meetingFixtures';
+import {
+  buildMeeting,
+  MEETING_URL,
+  mockMeeting,
+  pickDateTime,
+  renderEditor,
+  SERIES_FIELDS,
+} from './meetingFixtures';
 
 function renderMeetingEditor(fields) {
   mockMeeting(fields);
@@ -86,6 +93,17 @@ test.each([
   expect(listUpdates()).toEqual([
     { scope: expectedScope, title: 'Retro', expectedValues: { title: 'Weekly review' } },
   ]);
+});
+
+test('says how many meetings of the series keep their time', async () => {
+  const { services } = await renderMeetingEditor(SERIES_FIELDS);
+  mockApi.onPatch(MEETING_URL).reply(200, buildMeeting({ unmovedOccurrenceCount: 2 }));
+  await pickDateTime(services, /^Starts, time/, '2027-01-13T12:00');
+  await pressButton('Save');
+
+  await pressButton('This and following');
+
+  expect(screen.getByText('Saved. 2 meetings that were moved separately keep their time.')).toBeOnTheScreen();
 });
 
 test('keeps the form when the scope dialog is dismissed', async () => {

@@ -28,6 +28,7 @@ export function buildMeeting(fields) {
     timeZone: 'Europe/Warsaw',
     utcOffsetMinutes: 60,
     reminderMinutes: 15,
+    ownReminderMinutes: null,
     location: null,
     callUrl: null,
     notes: null,

@@ -118,7 +118,11 @@ test.each([
   ['timeZone', 'invalid_time_zone', 'This time zone is not known'],
   ['projectId', 'unavailable', 'This is no longer available. Choose again.'],
   ['participantIds', 'participant_without_access', 'Clients can only join meetings of their own projects'],
-  ['ticketIds', 'ticket_outside_project', "Choose tickets from the meeting's project"],
+  [
+    'ticketIds',
+    'ticket_outside_project',
+    'A ticket on the agenda was deleted or is in another project. Remove it to save',
+  ],
 ])("shows the server's %s error under its field and as a toast", async (fieldName, code, expectedError) => {
   await renderTitledEditor();
   mockApi.onPost('/meetings').reply(400, { code: 'invalid_input', fields: { [fieldName]: { code } } });

@@ -73,6 +73,15 @@ describe('Archive project', () => {
   });
 });
 
+test.each(['Archive project', 'Delete project'])('"%s" counts the upcoming meetings', async (action) => {
+  await renderDetail({ project: { upcomingMeetingCount: 3 } });
+  await pressButton('More actions');
+
+  await pressButton(action);
+
+  expect(screen.getByText(/^3 upcoming meetings will be cancelled/)).toBeOnTheScreen();
+});
+
 test('restores an archived project from the banner', async () => {
   await renderDetail({ project: { archived: true } });
 

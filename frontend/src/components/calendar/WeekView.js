@@ -2,11 +2,12 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
-import { HOUR_HEIGHT } from '../../constants/weekGrid';
+import { MINUTE_HEIGHT } from '../../constants/weekGrid';
 import { useCalendarMonth } from '../../hooks/calendar/useCalendarMonth';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { getDayKey, listWeekDayKeys } from '../../utils/calendar/calendarDays';
+import { getInitialTopMinute } from '../../utils/calendar/weekLayout';
 import DaySheet from './DaySheet';
 import PendingMonthCard from './PendingMonthCard';
 import PeriodPager from './PeriodPager';
@@ -14,17 +15,15 @@ import TimeGrid from './TimeGrid';
 import WeekColumns from './WeekColumns';
 import WeekHeader from './WeekHeader';
 
-// The grid opens on working hours, with the 9:00 label in view.
-const INITIAL_SCROLL_OFFSET = 8.5 * HOUR_HEIGHT;
-
 export default function WeekView({ now, selectedDayKey, projectId, onSelectDay, onOpenItem, onPlan }) {
   const { formatDayRange, weekStartsOn } = useDateFormat();
   // A month grid consists of whole weeks, so it contains the week of `selectedDayKey`.
   const { query, isLoaded, entriesByDay } = useCalendarMonth(selectedDayKey, projectId);
   const refreshControl = useRefreshControl(query.refetch);
   const [openDayKey, setOpenDayKey] = useState(null);
-  const scrollOffsetRef = useRef(INITIAL_SCROLL_OFFSET);
+  const scrollOffsetRef = useRef(null);
   const dayKeys = listWeekDayKeys(selectedDayKey, weekStartsOn);
+  const initialOffset = getInitialTopMinute({ entriesByDay, dayKeys, selectedDayKey, now }) * MINUTE_HEIGHT;
   const weekProps = { now, dayKeys, entriesByDay, onOpenItem, onOpenDay: setOpenDayKey };
 
   return (
@@ -38,7 +37,12 @@ export default function WeekView({ now, selectedDayKey, projectId, onSelectDay, 
       >
         <WeekHeader {...weekProps} />
         {!isLoaded && <PendingMonthCard query={query} style={styles.pendingCard} />}
-        <TimeGrid scrollOffsetRef={scrollOffsetRef} refreshControl={refreshControl}>
+        <TimeGrid
+          isLoaded={isLoaded}
+          initialOffset={initialOffset}
+          scrollOffsetRef={scrollOffsetRef}
+          refreshControl={refreshControl}
+        >
           <WeekColumns onPlan={onPlan} {...weekProps} />
         </TimeGrid>
       </PeriodPager>

@@ -38,6 +38,7 @@ export default function AgendaField({ control }) {
         <AgendaTicketRow
           key={ticketId}
           ticketId={ticketId}
+          projectId={projectId}
           onRemove={() => onChange(without(ticketIds, ticketId))}
         />
       ))}

@@ -6,16 +6,24 @@ import { getErrorText } from '../../utils/toast';
 import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';
 
-export default function AgendaTicketRow({ ticketId, onRemove }) {
+function getUnavailabilityKey({ ticket, error, projectId }) {
+  if (error?.status === 404) return 'meetings.agenda.ticketDeleted';
+  return ticket && ticket.projectId !== projectId ? 'meetings.agenda.ticketMoved' : null;
+}
+
+export default function AgendaTicketRow({ ticketId, projectId, onRemove }) {
   const { t } = useTranslation();
   const { data: ticket, error } = useTicket(ticketId);
   const placeholder = error ? getErrorText(error) : t('common.loading');
   const label = ticket ? `#${ticket.number} ${ticket.title}` : placeholder;
+  const unavailabilityKey = getUnavailabilityKey({ ticket, error, projectId });
 
   return (
     <ListRow
       label={label}
       labelLineCount={2}
+      description={unavailabilityKey && t(unavailabilityKey)}
+      descriptionColor="danger"
       trailing={
         <IconButton
           icon="close"

@@ -40,7 +40,8 @@ export default function AttendanceControls({ meeting, isDisabled }) {
       <ListGroup>
         <ReminderRow
           label={t('meetings.myReminder')}
-          value={attendance.reminderMinutes}
+          value={meeting.ownReminderMinutes === null ? null : attendance.reminderMinutes}
+          meetingMinutes={meeting.reminderMinutes}
           isDisabled={isDisabled || hasDeclined}
           onChange={(reminderMinutes) => changeAttendance({ reminderMinutes })}
         />

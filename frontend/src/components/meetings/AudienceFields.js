@@ -1,4 +1,5 @@
 import { unionBy } from 'es-toolkit';
+import { useRef } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useListMembersQuery } from '../../api/member.api';
@@ -16,6 +17,7 @@ import ProjectRow from './ProjectRow';
 export default function AudienceFields({ form, meeting }) {
   const { t } = useTranslation();
   const participantSheet = useOverlay();
+  const ticketIdsByProjectRef = useRef(new Map());
   const { user: currentUser } = useAccount();
   const membersQuery = useListMembersQuery();
   const members = membersQuery.data ?? [];
@@ -35,8 +37,10 @@ export default function AudienceFields({ form, meeting }) {
     .filter(({ id }) => participantsField.value.includes(id));
 
   function changeProject(projectId) {
+    const ticketIdsByProject = ticketIdsByProjectRef.current;
+    ticketIdsByProject.set(projectField.value, form.getValues('ticketIds'));
     projectField.onChange(projectId);
-    form.setValue('ticketIds', [], { shouldDirty: true });
+    form.setValue('ticketIds', ticketIdsByProject.get(projectId) ?? [], { shouldDirty: true });
     form.trigger(['participantIds', 'ticketIds']);
   }
 

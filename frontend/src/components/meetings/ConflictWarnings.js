@@ -2,20 +2,18 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { groupBy } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { theme } from '../../constants/theme';
 import { useMeetingConflicts } from '../../hooks/meetings/useMeetingConflicts';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useMembership } from '../../hooks/useMembership';
-import IconText from '../ui/IconText';
+import WarningList from './WarningList';
 
 /** One warning per participant and one for the device calendar. Each names its first overlap and counts the rest. */
-export default function ConflictWarnings({ control, meetingId }) {
+export default function ConflictWarnings({ control, meetingId, scope = 'this' }) {
   const { t } = useTranslation();
   const { userId } = useMembership();
   const { formatDate, formatTime } = useDateFormat();
   const startAt = useWatch({ control, name: 'startAt' });
-  const { conflicts, deviceEvents } = useMeetingConflicts(control, meetingId);
+  const { conflicts, deviceEvents } = useMeetingConflicts(control, meetingId, scope);
 
   function formatStart(date) {
     return isSameDay(date, startAt) ? formatTime(date) : `${formatTime(date)} (${formatDate(date)})`;
@@ -43,19 +41,8 @@ export default function ConflictWarnings({ control, meetingId }) {
     summarizeOverlaps(userConflicts, describeConflict),
   );
   if (deviceEvents.length > 0) warnings.push(summarizeOverlaps(deviceEvents, describeDeviceEvent));
-  if (warnings.length === 0) return null;
 
   return (
-    <View aria-live="polite" style={styles.warnings}>
-      {warnings.map((warning, index) => (
-        <IconText key={index} icon="warning-outline" color="warning">
-          {warning}
-        </IconText>
-      ))}
-    </View>
+    <WarningList title={scope === 'following' && t('meetings.conflicts.following')} warnings={warnings} />
   );
 }
-
-const styles = StyleSheet.create({
-  warnings: { gap: theme.spacing.sm, marginTop: -theme.spacing.sm, paddingHorizontal: theme.spacing.lg },
-});

@@ -13,7 +13,9 @@ import AgendaField from './AgendaField';
 import AudienceFields from './AudienceFields';
 import ConflictWarnings from './ConflictWarnings';
 import IntervalFields from './IntervalFields';
+import IntervalHints from './IntervalHints';
 import ScheduleFields from './ScheduleFields';
+import SeriesConflictWarnings from './SeriesConflictWarnings';
 import { useMeetingForm } from './useMeetingForm';
 
 function renderSyncField({ field }) {
@@ -51,9 +53,11 @@ export default function MeetingForm({ meeting, presets }) {
         autoFocus={!meeting}
       />
       <IntervalFields form={form} />
+      <IntervalHints control={control} meeting={meeting} />
       <ScheduleFields control={control} isNew={!meeting} />
       <AudienceFields form={form} meeting={meeting} />
       <ConflictWarnings control={control} meetingId={meeting?.id} />
+      {meeting && <SeriesConflictWarnings control={control} meeting={meeting} />}
       {isParticipant && <Controller control={control} name="syncToDevice" render={renderSyncField} />}
       <AgendaField control={control} />
       <ControlledInput

@@ -3,17 +3,17 @@ import ListRow from '../ui/ListRow';
 import OptionSheet from '../ui/OptionSheet';
 
 /**
- * A row that shows the label of the chosen option. `onChange` is called only for a different value.
- * `children` follow the options in the sheet.
+ * A row that shows `valueText`, or else the label of the chosen option. `onChange` is called only for a
+ * different value. `children` follow the options in the sheet.
  */
-export default function OptionRow({ label, options, value, onChange, children, ...rowProps }) {
+export default function OptionRow({ label, options, value, valueText, onChange, children, ...rowProps }) {
   const optionSheet = useOverlay();
 
   return (
     <>
       <ListRow
         label={label}
-        value={options.find((option) => option.value === value)?.label}
+        value={valueText ?? options.find((option) => option.value === value)?.label}
         onPress={optionSheet.showOverlay}
         {...rowProps}
       />

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { omit } from 'es-toolkit';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useCreateMeetingMutation, useUpdateMeetingMutation } from '../../api/meeting.api';
 import { useAccount } from '../../hooks/useAccount';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { buildNewMeetingBody, getMeetingValues, getNewMeetingValues } from '../../utils/meetings/meetingForm';
-import { showFailureToast } from '../../utils/toast';
+import { showFailureToast, showToast } from '../../utils/toast';
 import { useRecordForm } from '../forms/useRecordForm';
 import { useSeriesScope } from './useSeriesScope';
 
@@ -19,6 +20,7 @@ function omitOccurrenceNumber({ recurrence, ...meeting }) {
 
 /** Edits `meeting`, or without one creates a meeting from the route's `presets`. */
 export function useMeetingForm(meeting, presets) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useAccount();
   const { timeZone } = useDateFormat();
@@ -48,7 +50,13 @@ export function useMeetingForm(meeting, presets) {
     return updateMeeting({ meetingId: meeting.id, scope: scopeRef.current, ...body }).unwrap();
   }
 
-  const submission = useRecordForm(form, meeting ? { updateRecord: sendChanges } : creationOptions);
+  function reportUnmovedOccurrences(savedMeeting) {
+    const count = savedMeeting?.unmovedOccurrenceCount;
+    if (count > 0) showToast(t('meetings.unmovedOccurrences', { count }));
+  }
+
+  const editOptions = { updateRecord: sendChanges, onSaved: reportUnmovedOccurrences };
+  const submission = useRecordForm(form, meeting ? editOptions : creationOptions);
 
   async function submitForm() {
     scopeRef.current = null;

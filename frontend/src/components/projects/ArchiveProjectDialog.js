@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useUpdateProjectMutation } from '../../api/project.api';
 import ConfirmDialog from '../ui/ConfirmDialog';
+import UpcomingMeetingsWarning from './UpcomingMeetingsWarning';
 
 /** An editor with unsaved changes passes `onSaveAndArchive`, which replaces the dialog's own request. */
 export default function ArchiveProjectDialog({ project, onSaveAndArchive, ...dialogProps }) {
@@ -17,6 +18,8 @@ export default function ArchiveProjectDialog({ project, onSaveAndArchive, ...dia
       confirmLabel={t(onSaveAndArchive ? 'projects.archive.saveAction' : 'projects.archive.action')}
       onConfirm={onSaveAndArchive ?? archiveProject}
       {...dialogProps}
-    />
+    >
+      <UpcomingMeetingsWarning projectId={project.id} />
+    </ConfirmDialog>
   );
 }

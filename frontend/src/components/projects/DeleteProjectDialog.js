@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteProjectMutation } from '../../api/project.api';
 import { showToast } from '../../utils/toast';
 import ConfirmDialog from '../ui/ConfirmDialog';
+import UpcomingMeetingsWarning from './UpcomingMeetingsWarning';
 
 export default function DeleteProjectDialog({ project, ...dialogProps }) {
   const { t } = useTranslation();
@@ -24,6 +25,8 @@ export default function DeleteProjectDialog({ project, ...dialogProps }) {
       confirmLabel={t('projects.delete.action')}
       onConfirm={handleConfirm}
       {...dialogProps}
-    />
+    >
+      <UpcomingMeetingsWarning projectId={project.id} />
+    </ConfirmDialog>
   );
 }

@@ -6,9 +6,10 @@ import { useOverlappingDeviceEvents } from './useOverlappingDeviceEvents';
 
 /**
  * Returns what overlaps the form's meeting, or any occurrence of its new series: the participants' meetings as
- * `conflicts`, and the user's `deviceEvents`. `meetingId` is the edited meeting, if any.
+ * `conflicts`, and the user's `deviceEvents`. `meetingId` is the edited meeting, if any. With the `scope`
+ * `following`, it returns what overlaps only the later occurrences of that meeting.
  */
-export function useMeetingConflicts(control, meetingId) {
+export function useMeetingConflicts(control, meetingId, scope) {
   const { userId } = useMembership();
   const [startAt, endAt, timeZone, frequency, occurrenceCount, participantIds] = useWatch({
     control,
@@ -19,15 +20,23 @@ export function useMeetingConflicts(control, meetingId) {
   const seriesParams = isSeries ? { frequency, occurrenceCount, timeZone } : {};
 
   const { currentData } = useListMeetingConflictsQuery(
-    { startAt, endAt, ...seriesParams, participantIds, excludeId: meetingId },
+    { startAt, endAt, ...seriesParams, participantIds, excludeId: meetingId, scope },
     { skip: !isIntervalValid },
   );
   const conflicts = currentData?.items ?? [];
   // Only the server expands a series, so without its response only the first occurrence is known.
   const intervals = currentData?.intervals ?? [{ startAt, endAt }];
 
-  const excludedMeetingIds = [meetingId, ...conflicts.map((conflict) => conflict.meetingId)];
+  const excludedMeetingIds = [meetingId, ...[...intervals, ...conflicts].map((item) => item.meetingId)];
   const deviceEvents = useOverlappingDeviceEvents(intervals, excludedMeetingIds);
 
-  return { conflicts, deviceEvents: isIntervalValid && participantIds.includes(userId) ? deviceEvents : [] };
+  function isInScope(start, end) {
+    return scope === 'this' || new Date(start) >= new Date(endAt) || new Date(end) <= new Date(startAt);
+  }
+
+  const ownDeviceEvents = isIntervalValid && participantIds.includes(userId) ? deviceEvents : [];
+  return {
+    conflicts: conflicts.filter((conflict) => isInScope(conflict.startAt, conflict.endAt)),
+    deviceEvents: ownDeviceEvents.filter((event) => isInScope(event.startDate, event.endDate)),
+  };
 }

@@ -25,6 +25,13 @@ export default {
     location: 'Room or address',
     notes: 'Every participant can read these',
   },
+  intervalHints: {
+    ended: 'This time has passed. Nobody is invited to a past meeting or reminded of it.',
+    started: 'The start has already passed.',
+    weekendStart: 'A series on weekdays skips the weekend, so it will start on Monday.',
+    weekendMove: 'If you also move the following meetings, the series will continue on Monday.',
+    answersReset: 'A new start resets the other participants’ answers.',
+  },
   frequencies: {
     never: 'Never',
     daily: 'Daily',
@@ -57,6 +64,8 @@ export default {
     search: 'Search tickets',
     addTickets: 'Add tickets',
     noOpenTickets: 'This project has no open tickets',
+    ticketDeleted: 'This ticket was deleted',
+    ticketMoved: 'This ticket is now in another project',
     noMatch: 'No tickets match',
   },
   conflicts: {
@@ -64,6 +73,7 @@ export default {
     own: 'You have “{{title}}” at {{time}}',
     device: 'Your device calendar has “{{title}}” at {{time}}',
     untitledDevice: 'Your device calendar has an event at {{time}}',
+    following: 'If you also change the following meetings:',
     withOthers_one: '{{warning}} and {{count}} more overlap',
     withOthers_other: '{{warning}} and {{count}} more overlaps',
   },
@@ -72,6 +82,8 @@ export default {
     this: 'This meeting',
     following: 'This and following',
   },
+  unmovedOccurrences_one: 'Saved. {{count}} meeting that was moved separately keeps its time.',
+  unmovedOccurrences_other: 'Saved. {{count}} meetings that were moved separately keep their time.',
   plannedIn: 'Planned for {{time}} in {{timeZone}}',
   joinCall: 'Join call',
   rsvpQuestion: 'Are you going?',
@@ -86,6 +98,7 @@ export default {
   },
   declinedHint: "You won't get a reminder or a calendar event for this meeting.",
   myReminder: 'My reminder',
+  sameReminder: 'Same as the meeting',
   openProject: 'Open project',
   copyCallLink: 'Copy call link',
   cancel: {

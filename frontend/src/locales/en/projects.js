@@ -36,6 +36,9 @@ export default {
     inviteHint: 'They get a code by e-mail',
   },
   limit: { title: 'No room for another project', openPlan: 'See plans and usage' },
+  upcomingMeetings_one: '{{count}} upcoming meeting will be cancelled, and its participants will be told.',
+  upcomingMeetings_other:
+    '{{count}} upcoming meetings will be cancelled, and their participants will be told.',
   archive: {
     saveAction: 'Save and archive',
     action: 'Archive project',

@@ -42,6 +42,14 @@ export default {
     inviteHint: 'Dostanie kod e-mailem',
   },
   limit: { title: 'Brak miejsca na kolejny projekt', openPlan: 'Zobacz plany i limity' },
+  upcomingMeetings_one:
+    '{{count}} zaplanowane spotkanie zostanie odwołane, a uczestnicy dostaną powiadomienie.',
+  upcomingMeetings_few:
+    '{{count}} zaplanowane spotkania zostaną odwołane, a uczestnicy dostaną powiadomienie.',
+  upcomingMeetings_many:
+    '{{count}} zaplanowanych spotkań zostanie odwołanych, a uczestnicy dostaną powiadomienie.',
+  upcomingMeetings_other:
+    '{{count}} zaplanowanego spotkania zostanie odwołane, a uczestnicy dostaną powiadomienie.',
   archive: {
     saveAction: 'Zapisz i zarchiwizuj',
     action: 'Zarchiwizuj projekt',

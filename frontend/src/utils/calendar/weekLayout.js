@@ -4,11 +4,27 @@ import { sortBy, takeWhile } from 'es-toolkit';
 
 // A shorter block has no room for a line of text.
 const MIN_BLOCK_MINUTES = 30;
+const WORKDAY_START_MINUTE = 9 * minutesInHour;
+const TOP_MARGIN_MINUTES = 30;
 
 /** Reads the wall clock instead of the elapsed time, so that the hour labels hold on a clock change day. */
 export function getMinuteOfDay(instant) {
   const date = new Date(instant);
   return date.getHours() * minutesInHour + date.getMinutes();
+}
+
+/**
+ * Returns the minute at the top of a grid that has just opened: shortly before the next meeting, or else the
+ * first one, of the selected day. A day without meetings uses those of the week.
+ */
+export function getInitialTopMinute({ entriesByDay, dayKeys, selectedDayKey, now }) {
+  const weekEntries = dayKeys
+    .flatMap((dayKey) => entriesByDay[dayKey] ?? [])
+    .filter(({ item, isFirstDay }) => item.type === 'meeting' && isFirstDay);
+  const dayEntries = weekEntries.filter(({ dayKey }) => dayKey === selectedDayKey);
+  const meetings = (dayEntries.length > 0 ? dayEntries : weekEntries).map((entry) => entry.item);
+  const meeting = meetings.find(({ endAt }) => new Date(endAt) > now) ?? meetings[0];
+  return Math.max((meeting ? getMinuteOfDay(meeting.startAt) : WORKDAY_START_MINUTE) - TOP_MARGIN_MINUTES, 0);
 }
 
 function createBlock(entry) {
