@@ -58,5 +58,5 @@ test("a deleted ticket's link says so after the sign-in", async () => {
     initialUrl: `kwitek://ticket?panelId=${client.panelId}&targetId=${ticket.id}`,
   });
 
-  await page.getByText(/ticket was deleted/).waitFor();
+  await page.getByText('This ticket is gone').waitFor();
 });

@@ -7,6 +7,8 @@ import { buildNotification, buildPage } from '../helpers/records';
 import { getCurrentRoute } from '../helpers/renderScreen';
 import { CURRENT_USER, renderTicketDetail, TEAM_MEMBER, TICKET_URL } from './ticketFixtures';
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
 const PAST_INSTANT = '2027-01-05T12:00:00.000Z';
 
 function listEditableFields() {
