@@ -32,6 +32,8 @@ async function indexTexts(knex) {
 export async function up(knex) {
   await knex.raw(`
     alter table tickets drop search_vector;
+    -- Starting parallel workers costs a search more time than they save, and takes cores from other requests.
+    alter table tickets set (parallel_workers = 0);
 
     create table search_texts (
       ticket_id uuid not null,
@@ -40,7 +42,7 @@ export async function up(knex) {
       comment_id uuid,
       is_internal boolean not null default false,
       search_vector tsvector not null
-    );
+    ) with (parallel_workers = 0);
   `);
 
   await indexTexts(knex);
