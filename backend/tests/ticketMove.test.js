@@ -9,6 +9,7 @@ import { createOtherProject, createTestMember, createTestPanel } from './helpers
 import { listNotifications } from './helpers/notifications.js';
 import {
   createTestComment,
+  createTestMessage,
   createTestProject,
   createTestTicket,
   deleteTestProject,
@@ -154,6 +155,10 @@ for (const [appearance, createAppearance] of Object.entries({
   created: ({ client, project }) => createTestTicket(client, project),
   requested: ({ admin, client, project }) => createTestTicket(admin, project, { requesterId: client.id }),
   'commented on': ({ client, ticket }) => createTestComment(client, ticket),
+  'is mentioned in the source message of': async ({ admin, client, project }) => {
+    const message = await createTestMessage(admin, project, { text: '@Anna', mentionedUserIds: [client.id] });
+    return createTestTicket(admin, project, { messageId: message.id });
+  },
   'is mentioned in': ({ admin, client, ticket }) =>
     createTestComment(admin, ticket, { text: '@Anna', mentionedUserIds: [client.id] }),
 })) {

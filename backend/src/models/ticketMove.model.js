@@ -7,7 +7,8 @@ const APPEARING_CLIENT_IDS_SQL = `
   select requester_id from tickets where id = :ticketId
   union select author_id from comments where ticket_id = :ticketId and is_from_client
   union select decided_by_id from approvals where ticket_id = :ticketId and status in ('approved', 'declined')
-  union select unnest(mentioned_user_ids) from comments where ticket_id = :ticketId and not is_internal`;
+  union select unnest(mentioned_user_ids) from comments where ticket_id = :ticketId and not is_internal
+  union select unnest(mentioned_user_ids || author_id) from messages where ticket_id = :ticketId`;
 
 const LIST_AFFECTED_CLIENTS_SQL = `
   with candidates (user_id, project_id) as (
@@ -28,7 +29,7 @@ const LIST_AFFECTED_CLIENTS_SQL = `
   order by users.name, users.id`;
 
 /**
- * Lists the clients of both projects, and the current and former clients who appear in `ticket`. A mentioned user
+ * Lists the clients of both projects, and the current and former clients who appear in `ticket`. Anyone there
  * who has left the panel counts as a former client, because their role is no longer stored.
  */
 export function listAffectedClients(connection, ticket, targetId) {

@@ -2,6 +2,7 @@ import { canMoveTickets } from '@kwitek/common';
 import { db } from '../config/database.js';
 import { assertNoEditConflict } from '../domain/editConflicts.js';
 import * as awaitingModel from '../models/awaiting.model.js';
+import * as messageModel from '../models/message.model.js';
 import * as ticketModel from '../models/ticket.model.js';
 import * as ticketMoveModel from '../models/ticketMove.model.js';
 import { ApiError, assertAllowed, requireRecord } from '../utils/errors.js';
@@ -55,6 +56,8 @@ export async function moveTicket(transaction, membership, ticketId, { projectId,
   await withdrawApprovalsWithoutClient(transaction, ticket.panelId);
   await awaitingModel.clearWaitsWithoutClient(transaction, ticket.panelId);
 
+  const sourceMessage = await messageModel.findSourceMessage(transaction, ticketId);
+  if (sourceMessage) await publishChange(transaction, 'message', sourceMessage);
   await publishChange(transaction, 'ticket', ticket);
   await publishChange(transaction, 'ticket', { ...ticket, projectId });
 }
