@@ -18,6 +18,25 @@ export const studioRebrand = {
       category: 'bug',
       priority: 'low',
     },
+    {
+      at: '-1d 17:20',
+      by: 'marek',
+      title: 'Order confirmations land in spam',
+      category: 'bug',
+      activity: [
+        {
+          at: '-1d 17:35',
+          by: 'marek',
+          text: 'It happens only to the e-mails that have an invoice attached.',
+        },
+        {
+          at: '-1d 17:40',
+          by: 'marek',
+          text: 'I filed this in the wrong project. Could you move it to Online shop?',
+          isInternal: true,
+        },
+      ],
+    },
   ],
   doneTickets: [['Choose the colour palette', 'change']],
   goals: [{ title: 'Publish the new portfolio', deadline: '+22d 12:00' }],
@@ -30,7 +49,7 @@ export const summerCampaign = {
   clients: ['anna'],
   doneTickets: [
     ['Banner for the guided walks', 'idea'],
-    ['Make the headline shorter', 'change'],
+    ['Who gets the invoices for printing?', 'question'],
   ],
   releases: [
     {
