@@ -24,6 +24,7 @@ export const EMAIL_CODE_LIFETIME_MINUTES = 15;
 export const MAX_MENTION_COUNT = 100;
 export const MAX_PHOTO_COUNT = 5;
 export const MAX_PHOTO_EDGE_PX = 2048;
+export const MAX_FILE_COUNT = 5;
 export const MAX_FILE_BYTES = 100 * 1024 * 1024;
 export const MAX_RELEASE_FILE_COUNT = 20;
 export const MAX_RELEASE_LINK_COUNT = 20;

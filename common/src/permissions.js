@@ -23,7 +23,7 @@ export function canManagePanel(membership) {
   return isAdmin(membership);
 }
 
-/** Covers title, description and photos. */
+/** Covers title, description, photos and files. */
 export function canEditTicketContent(membership, ticket) {
   return isAdmin(membership) || isAuthor(membership, ticket);
 }

@@ -1,5 +1,5 @@
 import { formatAmount } from '@kwitek/common';
-import { memoize, omit, sumBy } from 'es-toolkit';
+import { compact, memoize, omit, sumBy } from 'es-toolkit';
 import { translateText, translateToParts } from './index.js';
 
 const START_TIME_OPTIONS = { dateStyle: 'full', timeStyle: 'short', hourCycle: 'h23' };
@@ -63,12 +63,13 @@ function formatMeetingList({ meetings, meetingCount }, reader) {
   return items.join('; ');
 }
 
-function getPreview({ params, quote, reader }) {
+function getPreview({ params, quote, fileNames, reader }) {
   const { language, timeZone } = reader;
   if (params.meetings) return formatMeetingList(params, reader);
   if (params.startAt) return formatMeetingTime(params, reader);
   if (params.dueAt) return formatStartTime(new Date(params.dueAt), language, timeZone);
   if (params.currency) return `${formatAmount(params, language)} · ${quote}`;
+  if (fileNames) return compact([quote, fileNames]).join(' · ');
   return quote === '' ? translateText(language, 'notifications.photo') : quote;
 }
 
@@ -78,7 +79,7 @@ export function renderNotification(row) {
   const parts = translateToParts(language, getTextKey(row), getTemplateValues(row, language));
 
   return {
-    ...omit(row, ['reader', 'quote', 'projectName', 'ticketNumber']),
+    ...omit(row, ['reader', 'quote', 'fileNames', 'projectName', 'ticketNumber']),
     text: parts.map((part) => part.text).join(''),
     textParts: parts.map(({ text, placeholder }) => ({
       text,

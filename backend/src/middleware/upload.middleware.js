@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { MAX_FILE_BYTES } from '@kwitek/common';
 import multer from 'multer';
 import { deleteFileWithThumbnail, getUploadDirectory } from '../media/storage.js';
-import { assertCanUpload, assertUploadFits } from '../services/media.service.js';
+import { assertUploadFits } from '../services/media.service.js';
 import { ApiError, assertValidField } from '../utils/errors.js';
 import { createKeyedSemaphore } from '../utils/keyedSemaphore.js';
 
@@ -44,9 +44,8 @@ async function storeBody(request, response) {
   if (!request.socket.destroyed) await parseMultipartBody(request, response).catch(throwUploadError);
 }
 
-/** Streams the `file` part to the upload directory, once the caller is known to be allowed to upload it. */
+/** Streams the `file` part to the upload directory, unless its declared size does not fit. */
 export async function receiveUpload(request, response, next) {
-  assertCanUpload(request.membership, request.input.mediaType);
   const releasePermit = await acquireUploadPermit(request.membership.userId);
   await storeBody(request, response).finally(releasePermit);
   assertValidField(request.file, 'file', 'required');

@@ -1,5 +1,5 @@
 import { db } from '../config/database.js';
-import { selectPhotoUrls } from './media.model.js';
+import { selectPhotosAndFiles } from './media.model.js';
 import { selectMentionedUsers } from './mention.model.js';
 import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
 import { indexNewComment, reindexComment } from './searchText.model.js';
@@ -10,7 +10,6 @@ const COMMENT_COLUMNS = [
   'ticketId',
   'authorId',
   'text',
-  selectPhotoUrls('comments'),
   'isInternal',
   'isQuestion',
   'signOff',
@@ -27,7 +26,8 @@ function selectVisibleComments(connection, membership) {
   return connection('comments')
     .whereIn('ticketId', visibleTicketIds)
     .whereRaw(buildCommentAccessSql('?'), [membership.role])
-    .select(COMMENT_COLUMNS);
+    .select(COMMENT_COLUMNS)
+    .modify(selectPhotosAndFiles, 'comments');
 }
 
 function getCounterColumn(comment) {

@@ -1,9 +1,11 @@
 import { isStaff } from '@kwitek/common';
+import { isString, partition } from 'es-toolkit';
 import { db } from '../config/database.js';
 import { MEDIA_URL_PREFIX } from '../media/urls.js';
 import { buildCommentReferenceAccessSql, whereMemberVisibleTo, whereVisibleTo } from './visibility.js';
 
 const URL_SQL = `'${MEDIA_URL_PREFIX}' || media.id`;
+const FILE_SQL = `json_build_object('name', media.name, 'url', ${URL_SQL}, 'size', size)`;
 
 function whereOwnUpload(query, membership) {
   query.where({ panelId: membership.panelId, uploaderId: membership.userId, ownerId: null });
@@ -33,8 +35,18 @@ function buildAttachmentsSql(table, mediaType, valueSql) {
   return `select ${valueSql} from media where owner_id = ${table}.id and media_type = '${mediaType}' order by position`;
 }
 
-export function selectPhotoUrls(table) {
-  return db.raw(`array(${buildAttachmentsSql(table, 'photo', URL_SQL)}) as photo_urls`);
+function splitAttachments({ attachments, ...record }) {
+  const [photoUrls, files] = partition(attachments, isString);
+  return { ...record, photoUrls, files };
+}
+
+/** Adds `photoUrls` and `files` to the records of `query`, with one index lookup per row of `table`. */
+export function selectPhotosAndFiles(query, table) {
+  const attachmentsSql = `select case media_type when 'photo' then to_json(${URL_SQL}) else ${FILE_SQL} end
+    from media where owner_id = ${table}.id order by position`;
+  query
+    .select(db.raw(`to_json(array(${attachmentsSql})) as attachments`))
+    .queryContext({ mapRecord: splitAttachments });
 }
 
 /** Selects the URL, or null, for a record that holds at most one photo. */
@@ -43,8 +55,15 @@ export function selectPhotoUrl(table, alias) {
 }
 
 export function selectFiles(table) {
-  const fileSql = `json_build_object('name', media.name, 'url', ${URL_SQL}, 'size', size)`;
-  return db.raw(`to_json(array(${buildAttachmentsSql(table, 'file', fileSql)})) as files`);
+  return db.raw(`to_json(array(${buildAttachmentsSql(table, 'file', FILE_SQL)})) as files`);
+}
+
+/** Returns a subquery for the comma-separated names of a record's files, which is null without files. */
+export function buildFileNamesSql(ownerIdSql) {
+  return `(
+    select string_agg(media.name, ', ' order by position) from media
+    where owner_id = ${ownerIdSql} and media_type = 'file'
+  )`;
 }
 
 export function findVisibleMedia(connection, membership, mediaId) {

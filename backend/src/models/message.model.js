@@ -1,5 +1,5 @@
 import { db } from '../config/database.js';
-import { selectPhotoUrl } from './media.model.js';
+import { selectFiles, selectPhotoUrl } from './media.model.js';
 import { selectMentionedUsers } from './mention.model.js';
 import { fetchPage, selectPerson } from './query.js';
 import { whereVisibleTo } from './visibility.js';
@@ -10,6 +10,7 @@ const MESSAGE_COLUMNS = [
   'authorId',
   'text',
   selectPhotoUrl('messages', 'photoUrl'),
+  selectFiles('messages'),
   'mentionedUserIds',
   selectMentionedUsers('messages'),
   'idempotencyKey',

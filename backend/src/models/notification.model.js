@@ -1,9 +1,11 @@
 import { mapKeys, snakeCase } from 'es-toolkit';
 import { db } from '../config/database.js';
+import { buildFileNamesSql } from './media.model.js';
 import { fetchPage, prepareStatement, selectPerson } from './query.js';
 import { buildNotificationAccessSql } from './visibility.js';
 
 const MAX_QUOTE_LENGTH = 200;
+const FILE_NAMES_SQL = buildFileNamesSql('coalesce(notifications.comment_id, notifications.message_id)');
 
 // Names and quotes are read from the current rows, so that a notification never keeps edited text.
 const NOTIFICATION_COLUMNS = [
@@ -30,6 +32,7 @@ const NOTIFICATION_COLUMNS = [
     (select title from tickets where id = notifications.ticket_id),
     (select title from releases where id = notifications.release_id)
   ), ${MAX_QUOTE_LENGTH}) as quote`),
+  db.raw(`left(${FILE_NAMES_SQL}, ${MAX_QUOTE_LENGTH}) as file_names`),
 ];
 
 const REFERENCE_COLUMNS_SQL =

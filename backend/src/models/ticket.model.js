@@ -1,6 +1,6 @@
 import { canUseInternalNotes } from '@kwitek/common';
 import { db } from '../config/database.js';
-import { selectPhotoUrls } from './media.model.js';
+import { selectPhotosAndFiles } from './media.model.js';
 import { getDatabaseTime, prepareStatement, selectPerson } from './query.js';
 import { indexNewTicket, reindexTicket } from './searchText.model.js';
 import { whereVisibleTo } from './visibility.js';
@@ -23,7 +23,6 @@ const TICKET_COLUMNS = [
   'awaitingSince',
   'signOff',
   'signOffs',
-  selectPhotoUrls('tickets'),
   'createdAt',
   'updatedAt',
   'descriptionEditedAt',
@@ -39,7 +38,8 @@ export function selectVisibleTickets(connection, membership) {
     : 'public_comment_count';
   return connection('tickets')
     .modify(whereVisibleTo, membership, 'tickets')
-    .select(...TICKET_COLUMNS, db.raw(`${commentCountSql} as comment_count`));
+    .select(...TICKET_COLUMNS, db.raw(`${commentCountSql} as comment_count`))
+    .modify(selectPhotosAndFiles, 'tickets');
 }
 
 export function findVisibleTicket(connection, membership, ticketId) {

@@ -1,6 +1,7 @@
 import { OPEN_TICKET_STATUSES, TICKET_PRIORITIES } from '@kwitek/common';
 import { omit } from 'es-toolkit';
 import { db } from '../config/database.js';
+import { buildFileNamesSql } from './media.model.js';
 import { fetchSortedPage } from './query.js';
 
 const MAX_EXCERPT_LENGTH = 200;
@@ -26,6 +27,7 @@ const URGENCY_RANK = db.raw('2 * array_position(?::text[], priority) + (awaiting
 const LAST_COMMENT_COLUMN = db.raw(`(
   select json_build_object(
     'author', (select person from people where people.id = comments.author_id),
+    'fileNames', left(${buildFileNamesSql('comments.id')}, ${MAX_EXCERPT_LENGTH}),
     'text', substring(left(text, ${MAX_EXCERPT_LENGTH}) from '^[^\\r\\n]*')
   )
   from comments where ticket_id = tickets.id and not is_internal and sign_off is distinct from 'accepted'

@@ -56,6 +56,22 @@ export async function replaceFiles(transaction, membership, { urls, previousFile
   return uploads;
 }
 
+/** Applies the `photoUrls` and `files` of `changes` to `record`, a ticket or a comment. */
+export async function replacePhotosAndFiles(transaction, membership, { record, changes, owner }) {
+  await replaceAttachments(transaction, membership, {
+    field: 'photoUrls',
+    urls: changes.photoUrls,
+    previousUrls: record.photoUrls,
+    owner,
+  });
+  await replaceFiles(transaction, membership, { urls: changes.files, previousFiles: record.files, owner });
+}
+
+/** Returns `record` with its `files` as URLs, so that it can be compared with a request's fields. */
+export function toRequestFields(record) {
+  return { ...record, files: record.files.map(({ url }) => url) };
+}
+
 /** An avatar belongs to the account, so its `panelId` is cleared and no plan counts it. */
 export async function replaceAvatar(transaction, membership, { avatarUrl, previousAvatarUrl }) {
   await setAttachments(transaction, membership, {

@@ -15,7 +15,7 @@ import * as commentModel from '../models/comment.model.js';
 import { publishEvent } from '../models/event.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
-import { replaceAttachments } from './attachment.service.js';
+import { replacePhotosAndFiles, toRequestFields } from './attachment.service.js';
 import { computeWaitWithoutComment } from './awaiting.service.js';
 import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
@@ -31,9 +31,9 @@ const COMMENT_DEFAULTS = {
   idempotencyKey: null,
 };
 
-function assertHasContent({ text, photoUrls, signOff }) {
+function assertHasContent({ text, photoUrls, files, signOff }) {
   if (signOff === 'accepted') return;
-  assertValidField(text !== '' || photoUrls.length > 0, 'text', 'required');
+  assertValidField(text !== '' || photoUrls.length + files.length > 0, 'text', 'required');
 }
 
 function getAudience({ panelId, projectId }, comment) {
@@ -57,13 +57,9 @@ async function lockWritableComment(transaction, membership, commentId) {
   return { ticket, comment: await getVisibleComment(membership, commentId, transaction) };
 }
 
-function replacePhotos(transaction, membership, { ticket, comment }, urls) {
-  return replaceAttachments(transaction, membership, {
-    field: 'photoUrls',
-    urls,
-    previousUrls: comment.photoUrls,
-    owner: { projectId: ticket.projectId, commentId: comment.id },
-  });
+function replaceCommentAttachments(transaction, membership, { ticket, comment }, changes) {
+  const owner = { projectId: ticket.projectId, commentId: comment.id };
+  return replacePhotosAndFiles(transaction, membership, { record: comment, changes, owner });
 }
 
 function publishCommentChange(transaction, ticket, comment) {
@@ -78,7 +74,7 @@ export async function listComments(membership, ticketId, pageOptions) {
   return page;
 }
 
-export async function createComment(membership, ticketId, { photoUrls = [], ...fields }) {
+export async function createComment(membership, ticketId, { photoUrls = [], files = [], ...fields }) {
   const author = { authorId: membership.userId, isFromClient: !isStaff(membership) };
   const isQuestion = Boolean(fields.isQuestion) && isStaff(membership) && !fields.isInternal;
 
@@ -87,7 +83,7 @@ export async function createComment(membership, ticketId, { photoUrls = [], ...f
     const ticket = await lockWritableTicket(transaction, membership, ticketId);
     if (comment.isInternal) assertAllowed(canUseInternalNotes(membership));
     if (comment.signOff) assertAllowed(canSignOffTickets(membership));
-    assertHasContent({ ...comment, photoUrls });
+    assertHasContent({ ...comment, photoUrls, files });
     await assertMentionable(transaction, getAudience(ticket, comment), comment.mentionedUserIds);
 
     const createdAt = await commentModel.insertComment(transaction, ticket.panelId, comment);
@@ -97,7 +93,7 @@ export async function createComment(membership, ticketId, { photoUrls = [], ...f
     };
     const involvedUserIds = await commentModel.addToThreadSummary(transaction, comment, ticketChanges);
     await updateTicketMentions(transaction, comment);
-    await replacePhotos(transaction, membership, { ticket, comment }, photoUrls);
+    await replaceCommentAttachments(transaction, membership, { ticket, comment }, { photoUrls, files });
     await notifyCommentCreated(transaction, membership, { ticket, comment, involvedUserIds });
     await publishEvent(transaction, SOCKET_EVENTS.commentCreated, { id }, getAudience(ticket, comment));
   });
@@ -107,7 +103,7 @@ export async function createComment(membership, ticketId, { photoUrls = [], ...f
 export async function updateComment(membership, commentId, { expectedValues, ...fields }) {
   await runTransaction(async (transaction) => {
     const { ticket, comment } = await lockWritableComment(transaction, membership, commentId);
-    const changes = pickChangedFields(comment, fields);
+    const changes = pickChangedFields(toRequestFields(comment), fields);
     // `isInternal` is immutable, because the comment's pushes and mails cannot be recalled.
     assertAllowed(canEditComment(membership, comment) && !('isInternal' in changes));
     assertNoEditConflict(comment, fields, expectedValues);
@@ -115,7 +111,7 @@ export async function updateComment(membership, commentId, { expectedValues, ...
     if (!hasAnyField(changes)) return;
 
     await commentModel.updateComment(transaction, ticket.panelId, commentId, { text: changes.text });
-    await replacePhotos(transaction, membership, { ticket, comment }, changes.photoUrls);
+    await replaceCommentAttachments(transaction, membership, { ticket, comment }, changes);
     await publishCommentChange(transaction, ticket, comment);
   });
   return getVisibleComment(membership, commentId);

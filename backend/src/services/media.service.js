@@ -1,4 +1,3 @@
-import { canManagePanel } from '@kwitek/common';
 import { subDays, subHours } from 'date-fns';
 import { v7 as createUuid } from 'uuid';
 import { db, runTransaction } from '../config/database.js';
@@ -9,7 +8,7 @@ import { toMediaId, toMediaUrl } from '../media/urls.js';
 import * as mediaModel from '../models/media.model.js';
 import * as usageModel from '../models/usage.model.js';
 import * as userModel from '../models/user.model.js';
-import { ApiError, assertAllowed, requireRecord } from '../utils/errors.js';
+import { ApiError, requireRecord } from '../utils/errors.js';
 import { createKeyedSemaphore } from '../utils/keyedSemaphore.js';
 import { assertStorageWithinPlan } from './plan.service.js';
 
@@ -64,10 +63,6 @@ async function storeMedia(membership, media, uploadPath) {
     await mediaModel.deleteMedia(db, [media.id]);
     throw error;
   }
-}
-
-export function assertCanUpload(membership, mediaType) {
-  assertAllowed(mediaType === 'photo' || canManagePanel(membership));
 }
 
 /** `upload` is `{path, size}` of a file in the upload directory. */

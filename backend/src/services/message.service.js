@@ -7,7 +7,7 @@ import * as lockModel from '../models/lock.model.js';
 import * as messageModel from '../models/message.model.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { assertProjectVisible } from './access.service.js';
-import { replaceAttachments } from './attachment.service.js';
+import { replaceAttachments, replaceFiles } from './attachment.service.js';
 import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { lockWritableProject } from './lock.service.js';
@@ -50,21 +50,23 @@ export async function listMessages(membership, projectId, page) {
 }
 
 export async function createMessage(membership, projectId, fields) {
-  const { text, photoUrl, mentionedUserIds = [], idempotencyKey } = fields;
+  const { text, photoUrl, files = [], mentionedUserIds = [], idempotencyKey } = fields;
   const { panelId, userId: authorId } = membership;
 
   const messageId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
     await lockWritableChat(transaction, membership, projectId);
-    assertValidField(text || photoUrl, 'text', 'required');
+    assertValidField(text || photoUrl || files.length > 0, 'text', 'required');
     await assertMentionable(transaction, { panelId, projectId, roles: ROLES }, mentionedUserIds);
 
     const message = { id, panelId, projectId, authorId, text, mentionedUserIds, idempotencyKey };
     await messageModel.insertMessage(transaction, message);
+    const owner = { projectId, messageId: id };
     await replaceAttachments(transaction, membership, {
       field: 'photoUrl',
       urls: compact([photoUrl]),
-      owner: { projectId, messageId: id },
+      owner,
     });
+    await replaceFiles(transaction, membership, { urls: files, owner });
     await notifyMessageCreated(transaction, message);
     await publishEvent(transaction, SOCKET_EVENTS.messageCreated, { id }, message);
   });

@@ -1,11 +1,10 @@
-import { canCreateTicketFromMessage, MAX_PHOTO_COUNT } from '@kwitek/common';
+import { canCreateTicketFromMessage, MAX_FILE_COUNT, MAX_PHOTO_COUNT } from '@kwitek/common';
 import { db } from '../config/database.js';
 import { toMediaUrl } from '../media/urls.js';
 import * as mediaModel from '../models/media.model.js';
 import * as messageModel from '../models/message.model.js';
 import * as projectModel from '../models/project.model.js';
 import { ApiError, assertAllowed, assertNoFieldError, assertValidField } from '../utils/errors.js';
-import { replaceFiles } from './attachment.service.js';
 import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { lockWritableProject } from './lock.service.js';
@@ -21,6 +20,10 @@ async function listAttachmentsToCopy(membership, messageId) {
 
 function listUrls(copies, mediaType) {
   return copies.filter((copy) => copy.mediaType === mediaType).map(({ id }) => toMediaUrl(id));
+}
+
+function assertCountWithinLimit(field, urls, limit) {
+  if (urls.length > limit) assertNoFieldError(field, { code: 'too_many', limit });
 }
 
 async function getSourceMessage(transaction, membership, { messageId, projectId }) {
@@ -50,16 +53,13 @@ async function insertTicketFromMessage(transaction, membership, { messageId, cop
   const message = await getSourceMessage(transaction, membership, { messageId, projectId });
   assertAllowed(canCreateTicketFromMessage(membership, message));
   const photoUrls = [...listUrls(copies, 'photo'), ...(fields.photoUrls ?? [])];
-  if (photoUrls.length > MAX_PHOTO_COUNT)
-    assertNoFieldError('photoUrls', { code: 'too_many', limit: MAX_PHOTO_COUNT });
+  const files = [...listUrls(copies, 'file'), ...(fields.files ?? [])];
+  assertCountWithinLimit('photoUrls', photoUrls, MAX_PHOTO_COUNT);
+  assertCountWithinLimit('files', files, MAX_FILE_COUNT);
 
   const description = fields.description ?? message.text ?? '';
   const requesterId = fields.requesterId ?? (await findClientSenderId(transaction, message));
-  await insertTicket(transaction, membership, { ...fields, description, requesterId, photoUrls });
-  await replaceFiles(transaction, membership, {
-    urls: listUrls(copies, 'file'),
-    owner: { projectId, ticketId },
-  });
+  await insertTicket(transaction, membership, { ...fields, description, requesterId, photoUrls, files });
 
   // The message is locked last, because its deletion also locks the project's row first.
   const rowCount = await messageModel.linkTicket(transaction, messageId, ticketId);

@@ -30,7 +30,7 @@ import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/pagination.js';
 import { withdrawPendingApproval } from './approvalWithdrawal.service.js';
-import { replaceAttachments } from './attachment.service.js';
+import { replacePhotosAndFiles, toRequestFields } from './attachment.service.js';
 import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { lockWritableProject, lockWritableRow } from './lock.service.js';
@@ -43,7 +43,7 @@ import {
   notifyTicketCreated,
 } from './ticketNotification.service.js';
 
-const CONTENT_FIELDS = ['title', 'description', 'photoUrls'];
+const CONTENT_FIELDS = ['title', 'description', 'photoUrls', 'files'];
 const TRIAGE_FIELDS = ['priority', 'category', 'dueAt'];
 const HISTORY_FIELDS = ['assigneeId', ...TRIAGE_FIELDS];
 const TICKET_DEFAULTS = {
@@ -92,13 +92,9 @@ async function assertAssignable(transaction, { panelId, assigneeId }) {
   assertValidField(isAssignable, 'assigneeId', 'assignee_not_staff');
 }
 
-function replacePhotos(transaction, membership, ticket, urls) {
-  return replaceAttachments(transaction, membership, {
-    field: 'photoUrls',
-    urls,
-    previousUrls: ticket.photoUrls,
-    owner: { projectId: ticket.projectId, ticketId: ticket.id },
-  });
+function replaceTicketAttachments(transaction, membership, ticket, changes) {
+  const owner = { projectId: ticket.projectId, ticketId: ticket.id };
+  return replacePhotosAndFiles(transaction, membership, { record: ticket, changes, owner });
 }
 
 /** Returns the ticket's wait and sign-off fields after the change. */
@@ -151,7 +147,7 @@ export async function listFieldChanges(membership, ticketId) {
 }
 
 /** Runs every step of creating the ticket `id`, from the project's lock to the event. */
-export async function insertTicket(transaction, membership, { id, photoUrls, ...fields }) {
+export async function insertTicket(transaction, membership, { id, photoUrls, files, ...fields }) {
   const { panelId, userId: authorId } = membership;
   const isFromClient = !isStaff(membership);
   const ticket = { ...TICKET_DEFAULTS, ...fields, id, panelId, authorId, isFromClient };
@@ -164,7 +160,7 @@ export async function insertTicket(transaction, membership, { id, photoUrls, ...
   const number = await ticketModel.incrementTicketSequence(transaction, panelId);
   await ticketModel.insertTicket(transaction, { ...ticket, number, requesterId, awaitingParty });
   await updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status });
-  await replacePhotos(transaction, membership, ticket, photoUrls);
+  await replaceTicketAttachments(transaction, membership, ticket, { photoUrls, files });
   await notifyTicketCreated(transaction, membership, ticket);
   if (ticket.assigneeId) await notifyTicketAssigned(transaction, membership, ticket);
   await publishChange(transaction, 'ticket', ticket);
@@ -185,13 +181,13 @@ export async function updateTicket(membership, ticketId, { expectedValues, ...fi
     const ticket = await lockWritableTicket(transaction, membership, ticketId);
     assertCanUpdate(membership, ticket, fields);
     assertNoEditConflict(ticket, fields, expectedValues);
-    const changes = pickChangedFields(ticket, fields);
+    const changes = pickChangedFields(toRequestFields(ticket), fields);
     const updatedTicket = { ...ticket, ...changes };
     if (!hasAnyField(changes)) return;
     if (changes.assigneeId) await assertAssignable(transaction, updatedTicket);
 
     const isDismissal = 'awaitingParty' in fields;
-    const row = omit(changes, ['photoUrls']);
+    const row = omit(changes, ['photoUrls', 'files']);
     if (changes.status)
       Object.assign(row, await recordStatusChange(transaction, membership, ticket, changes.status));
     if (isDismissal)
@@ -203,7 +199,7 @@ export async function updateTicket(membership, ticketId, { expectedValues, ...fi
     if (isDismissal) await awaitingModel.saveCheckpoint(transaction, ticketId);
     if (changes.status) await propagateStatusChange(transaction, updatedTicket, ticket.status);
     await recordFieldChanges(transaction, membership, ticket, changes);
-    await replacePhotos(transaction, membership, ticket, changes.photoUrls);
+    await replaceTicketAttachments(transaction, membership, ticket, changes);
 
     if (changes.assigneeId) await notifyTicketAssigned(transaction, membership, updatedTicket);
     if (changes.status) await notifyStatusChanged(transaction, membership, updatedTicket);

@@ -1,6 +1,14 @@
 import { SIGN_OFFS, TEXT_RULES } from '@kwitek/common';
 import { body, param } from 'express-validator';
-import { allowNull, checkBoolean, checkEnum, checkId, checkOptionalText, checkPhotoUrls } from './fields.js';
+import {
+  allowNull,
+  checkBoolean,
+  checkEnum,
+  checkFiles,
+  checkId,
+  checkOptionalText,
+  checkPhotoUrls,
+} from './fields.js';
 import {
   addExpectedValuesRule,
   idempotencyKeyRule,
@@ -12,6 +20,7 @@ import {
 const contentRules = [
   checkOptionalText(body('text'), TEXT_RULES.message),
   checkPhotoUrls(body('photoUrls').optional()),
+  checkFiles(body('files').optional()),
   checkBoolean(body('isInternal').optional()),
 ];
 

@@ -2,6 +2,7 @@
 // because express-validator's standard ones coerce it to a string and accept an array of valid elements.
 import {
   MAX_EMAIL_LENGTH,
+  MAX_FILE_COUNT,
   MAX_LINK_LENGTH,
   MAX_PASSWORD_LENGTH,
   MAX_PHOTO_COUNT,
@@ -127,6 +128,12 @@ export function checkIds(chain, maxLength) {
 export function checkPhotoUrls(chain) {
   checkPredicate(checkArray(chain, MAX_PHOTO_COUNT), (urls) => urls.every(isMediaUrl));
   return chain.customSanitizer((urls) => uniq(urls));
+}
+
+/** Turns `[{url}]` into an array of distinct URLs. */
+export function checkFiles(chain, maxLength = MAX_FILE_COUNT) {
+  checkPredicate(checkArray(chain, maxLength), (files) => files.every((file) => isMediaUrl(file?.url)));
+  return chain.customSanitizer((files) => uniq(files.map((file) => file.url)));
 }
 
 /** Turns a comma-separated query value into an array. */

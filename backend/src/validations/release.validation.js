@@ -10,14 +10,14 @@ import { uniq } from 'es-toolkit';
 import { body, param } from 'express-validator';
 import {
   checkArray,
+  checkFiles,
   checkId,
   checkNullableText,
   checkString,
   checkText,
-  checkPredicate,
   checkWithValidator,
 } from './fields.js';
-import { isMediaUrl, validateRawString } from './formats.js';
+import { validateRawString } from './formats.js';
 import { addExpectedValuesRule, idempotencyKeyRule, pageRules, projectIdRules } from './shared.validation.js';
 
 function getLinkError(link) {
@@ -33,17 +33,9 @@ function checkLinks(chain) {
   return chain.customSanitizer((links) => uniq(links.map(normalizeLink)));
 }
 
-/** Turns `[{url}]` into an array of distinct URLs. */
-function checkFiles(chain) {
-  checkPredicate(checkArray(chain, MAX_RELEASE_FILE_COUNT), (files) =>
-    files.every((file) => isMediaUrl(file?.url)),
-  );
-  return chain.customSanitizer((files) => uniq(files.map((file) => file.url)));
-}
-
 const optionalFieldRules = [
   checkNullableText(body('note'), TEXT_RULES.description),
-  checkFiles(body('files').optional()),
+  checkFiles(body('files').optional(), MAX_RELEASE_FILE_COUNT),
   checkLinks(body('links').optional()),
 ];
 

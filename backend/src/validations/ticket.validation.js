@@ -3,6 +3,7 @@ import { body } from 'express-validator';
 import {
   allowNull,
   checkEnum,
+  checkFiles,
   checkId,
   checkInstant,
   checkOptionalText,
@@ -15,6 +16,7 @@ const optionalFieldRules = [
   checkOptionalText(body('description'), TEXT_RULES.description),
   checkEnum(body('priority').optional(), TICKET_PRIORITIES),
   checkPhotoUrls(body('photoUrls').optional()),
+  checkFiles(body('files').optional()),
   checkId(allowNull(body('assigneeId'))),
   checkInstant(allowNull(body('dueAt'))),
 ];

@@ -60,6 +60,6 @@ export async function uploadTestPhoto(member, image = createTestImage().jpeg()) 
   return readBody(member.post('/media').attach('file', content, 'photo.jpg'));
 }
 
-export function uploadTestFile(admin, { name = 'Handbook.pdf', content = Buffer.from('handbook') } = {}) {
-  return readBody(admin.post('/media?mediaType=file').field('name', name).attach('file', content, 'upload'));
+export function uploadTestFile(member, { name = 'Handbook.pdf', content = Buffer.from('handbook') } = {}) {
+  return readBody(member.post('/media?mediaType=file').field('name', name).attach('file', content, 'upload'));
 }

@@ -148,7 +148,7 @@ export const ROUTE_TABLE = {
 
   'GET /projects/:projectId/messages': { access: PROJECT_MEMBERS, query: () => PAGE },
   'POST /projects/:projectId/messages': describeProjectWrite(PROJECT_MEMBERS, () =>
-    addIdempotencyKey({ text: 'Hi', photoUrl: null, mentionedUserIds: [] }),
+    addIdempotencyKey({ text: 'Hi', photoUrl: null, files: [], mentionedUserIds: [] }),
   ),
   'DELETE /messages/:messageId': describeProjectWrite(PROJECT_ADMIN),
   'POST /idempotency-keys/revoke': { access: MEMBERS, body: () => addIdempotencyKey({}) },
@@ -201,7 +201,7 @@ export const ROUTE_TABLE = {
     access: { ...PROJECT_MEMBERS, client: 404, team: 404 },
     body: () => ({ read: true }),
   },
-  'POST /media': { access: ADMINS, query: () => ({ mediaType: 'file' }), file: PHOTO },
+  'POST /media': { access: MEMBERS, query: () => ({ mediaType: 'file' }), file: PHOTO },
   'GET /media/:mediaId': { access: PROJECT_MEMBERS, query: () => ({ variant: 'thumbnail' }) },
   'DELETE /media/:uploadId': { access: { ...PROJECT_MEMBERS, client: 404, team: 404 } },
 };

@@ -14,6 +14,7 @@ export const TICKET = {
   category: 'bug',
   priority: 'low',
   photoUrls: [],
+  files: [],
   assigneeId: null,
   dueAt: null,
 };
@@ -35,7 +36,7 @@ export const TICKET_VIEWS = {
   includeArchived: false,
   search: '',
 };
-export const COMMENT = { text: 'Done', photoUrls: [] };
+export const COMMENT = { text: 'Done', photoUrls: [], files: [] };
 export const GOAL = { title: 'Beta', description: 'For testers', deadline: START_AT, done: false };
 export const RELEASE = { title: 'Beta', note: 'For testers', files: undefined, links: ['example.com'] };
 const MEETING_TEXTS = { title: 'Demo', location: 'Office', callUrl: 'example.com', notes: 'Slides' };
