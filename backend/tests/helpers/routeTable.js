@@ -45,6 +45,7 @@ function describeProjectWrite(access, body, query) {
 
 export const ROUTE_TABLE = {
   'GET /health': { access: PUBLIC },
+  'GET /open': { access: PUBLIC },
   'POST /auth/signup': {
     access: PUBLIC,
     body: () => ({ email: createTestEmail(), password, panelName: 'Agency', ...PROFILE }),
@@ -52,7 +53,13 @@ export const ROUTE_TABLE = {
   'POST /auth/login': { access: PUBLIC, body: ({ team }) => ({ email: team.email, password }) },
   'POST /auth/invite/accept': {
     access: PUBLIC,
-    body: ({ invite }) => ({ code: invite.code, email: invite.email, password, ...PROFILE }),
+    body: ({ invite }) => ({
+      code: invite.code,
+      emailToken: 'a1b2',
+      email: invite.email,
+      password,
+      ...PROFILE,
+    }),
   },
   'POST /auth/reset/request': { access: PUBLIC, body: () => ({ email: createTestEmail() }) },
   'POST /auth/reset/confirm': {
@@ -76,6 +83,11 @@ export const ROUTE_TABLE = {
   },
   'DELETE /me': { access: MEMBERS, body: () => ({ password, confirmName: 'Studio' }) },
   'PUT /me/password': { access: MEMBERS, body: () => ({ currentPassword: password, password }) },
+  'POST /me/email/request': { access: MEMBERS, body: () => ({ email: createTestEmail(), password }) },
+  'POST /me/email/confirm': {
+    access: mapValues(MEMBERS, (status) => (status === OK ? 403 : status)),
+    body: () => ({ code: '123456' }),
+  },
   'PUT /me/push-token': { access: MEMBERS, body: () => ({ token: randomUUID() }) },
   'GET /me/notification-settings': { access: MEMBERS },
   'PATCH /me/notification-settings': { access: MEMBERS, body: () => ({ chat: false, emailDigest: false }) },
