@@ -62,6 +62,7 @@ const APP_FEATURES = [
   'settings',
   'workspaces',
   'projects',
+  'approvals',
   'tickets',
   'goals',
   'releases',

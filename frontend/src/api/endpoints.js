@@ -1,5 +1,6 @@
 // The stored cache can be restored only into endpoints that are already injected.
 import './account.api';
+import './approval.api';
 import './calendar.api';
 import './goal.api';
 import './invite.api';

@@ -13,7 +13,7 @@ export const THREAD_TYPES = {
   comment: {
     listEndpoint: commentApi.endpoints.listComments,
     threadIdField: 'ticketId',
-    emptyContent: { text: '', photoUrls: [], isInternal: false, isQuestion: false },
+    emptyContent: { text: '', photoUrls: [], isInternal: false, isQuestion: false, signOff: undefined },
     getUrl: (ticketId) => `/tickets/${ticketId}/comments`,
     deleteRecord: (commentId, ticketId) =>
       commentApi.endpoints.deleteComment.initiate({ commentId, ticketId }, { track: false }),

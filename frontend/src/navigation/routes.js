@@ -1,3 +1,4 @@
+import ApprovalEditorScreen from '../screens/approvals/ApprovalEditorScreen';
 import AcceptInviteScreen from '../screens/auth/AcceptInviteScreen';
 import PasswordResetConfirmScreen from '../screens/auth/PasswordResetConfirmScreen';
 import PasswordResetRequestScreen from '../screens/auth/PasswordResetRequestScreen';
@@ -47,6 +48,7 @@ export const SIGNED_IN_ROUTES = {
   Workspaces: withAdminGuard(WorkspacesScreen),
   TicketDetail: TicketDetailScreen,
   TicketEditor: TicketEditorScreen,
+  ApprovalEditor: ApprovalEditorScreen,
   AllTickets: AllTicketsScreen,
   GoalEditor: withAdminGuard(GoalEditorScreen),
   ReleaseEditor: withAdminGuard(ReleaseEditorScreen),

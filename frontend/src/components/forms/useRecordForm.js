@@ -8,7 +8,17 @@ import DiscardGuard from '../ui/DiscardGuard';
 import { UnsavedTextContext } from './EditorScreen';
 import { useRecordSaver } from './useRecordSaver';
 
-const TEXT_FIELD_NAMES = ['title', 'name', 'description', 'note', 'notes', 'location', 'callUrl', 'links'];
+const TEXT_FIELD_NAMES = [
+  'title',
+  'name',
+  'text',
+  'description',
+  'note',
+  'notes',
+  'location',
+  'callUrl',
+  'links',
+];
 
 function joinTexts(fields) {
   return compact(TEXT_FIELD_NAMES.flatMap((name) => fields[name])).join('\n\n');

@@ -1,5 +1,5 @@
 import { MAX_PHOTO_COUNT } from '@kwitek/common';
-import { useRef } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
@@ -20,6 +20,7 @@ import MentionSuggestions from './MentionSuggestions';
  * With `projectId`, it offers mentions of that project's members.
  */
 export default function Composer({
+  ref,
   draftKey,
   projectId,
   targetName,
@@ -34,6 +35,7 @@ export default function Composer({
   const { content, photoUploads, errorText, updateContent } = composer;
   const mentions = useMentions({ projectId, content, updateContent });
   const inputRef = useRef(null);
+  useImperativeHandle(ref, () => ({ focusInput: () => inputRef.current.focus() }), []);
   const { isInternal, photoUrls } = content;
   const isEditing = initialContent !== undefined;
   // A draft can be internal although its author has since become a client.

@@ -1,14 +1,18 @@
+import { canAnswerApprovals } from '@kwitek/common';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useListApprovalsQuery } from '../../api/approval.api';
 import { useListFieldChangesQuery, useListStatusChangesQuery } from '../../api/ticket.api';
 import { theme } from '../../constants/theme';
 import { useScrollToRow } from '../../hooks/messages/useScrollToRow';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useMembership } from '../../hooks/useMembership';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { buildActivityItems } from '../../utils/messages/threadItems';
+import ApprovalCard from '../approvals/ApprovalCard';
 import OlderMessagesButton from '../messages/OlderMessagesButton';
 import SectionTitle from '../ui/SectionTitle';
 import ChangeRow from './ChangeRow';
@@ -19,8 +23,9 @@ import CommentsPlaceholder from './CommentsPlaceholder';
 const INITIAL_ROW_COUNT = 5;
 
 /**
- * Scrolls `summary` together with the ticket's comments and changes, oldest first.
- * The comment with `targetCommentId` is highlighted and scrolled into view.
+ * Scrolls `summary` together with the ticket's comments, approvals and changes, oldest first, and `footer`.
+ * The comment with `targetCommentId` is highlighted and scrolled into view. Without one, the list scrolls to an
+ * approval that the user can answer.
  */
 export default function ActivityList({
   ticketId,
@@ -28,17 +33,27 @@ export default function ActivityList({
   thread: { messages, query },
   actions,
   summary,
+  footer,
+  isReadOnly,
   listRef,
   onRefresh,
   ...listProps
 }) {
   const { t } = useTranslation();
   const now = useCurrentTime();
+  const membership = useMembership();
   const { formatTime, formatDateTime } = useDateFormat();
   const { currentData: statusChanges, refetch: refetchStatusChanges } = useListStatusChangesQuery(ticketId);
   const { currentData: fieldChanges, refetch: refetchFieldChanges } = useListFieldChangesQuery(ticketId);
+  const { currentData: approvals, refetch: refetchApprovals } = useListApprovalsQuery(ticketId);
   const refreshControl = useRefreshControl(() =>
-    Promise.all([onRefresh(), query.refetch(), refetchStatusChanges(), refetchFieldChanges()]),
+    Promise.all([
+      onRefresh(),
+      query.refetch(),
+      refetchStatusChanges(),
+      refetchFieldChanges(),
+      refetchApprovals(),
+    ]),
   );
 
   const items = useMemo(
@@ -46,16 +61,20 @@ export default function ActivityList({
       buildActivityItems({
         comments: messages,
         changes: [...(fieldChanges ?? []), ...(statusChanges ?? [])],
+        approvals,
         hasOlderComments: query.hasNextPage,
       }),
-    [messages, query.hasNextPage, fieldChanges, statusChanges],
+    [messages, query.hasNextPage, fieldChanges, statusChanges, approvals],
   );
 
-  const isTarget = ({ comment }) => comment !== undefined && comment.id === targetCommentId;
+  const pendingApproval = approvals?.find(({ status }) => status === 'pending');
+  const targetId = targetCommentId ?? (canAnswerApprovals(membership) ? pendingApproval?.id : undefined);
+  const isTarget = ({ comment, approval, change }) => (comment ?? approval ?? change).id === targetId;
   const targetIndex = items.findIndex(isTarget);
-  const retryScroll = useScrollToRow(listRef, { rowId: targetCommentId, rowIndex: targetIndex });
+  const retryScroll = useScrollToRow(listRef, { rowId: targetId, rowIndex: targetIndex });
 
-  function renderItem({ item: { at, comment, change }, index }) {
+  function renderItem({ item: { at, comment, approval, change }, index }) {
+    if (approval) return <ApprovalCard approval={approval} isReadOnly={isReadOnly} />;
     const time = isSameDay(at, now) ? formatTime(at) : formatDateTime(at, now);
     if (change) return <ChangeRow change={change} time={time} />;
     return (
@@ -80,7 +99,12 @@ export default function ActivityList({
           <OlderMessagesButton query={query} />
         </View>
       }
-      ListFooterComponent={<CommentsPlaceholder query={query} isEmpty={messages.length === 0} />}
+      ListFooterComponent={
+        <>
+          <CommentsPlaceholder query={query} isEmpty={!footer && items.every(({ change }) => change)} />
+          {footer}
+        </>
+      }
       ListFooterComponentStyle={styles.footer}
       contentContainerStyle={styles.content}
       {...listProps}

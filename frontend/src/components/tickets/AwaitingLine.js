@@ -3,6 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
+import { useHasApproval } from '../../hooks/approvals/useHasApproval';
 import { useTicketChanges } from '../../hooks/tickets/useTicketChanges';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -17,6 +18,7 @@ export default function AwaitingLine({ ticket: { id, awaitingParty, awaitingSinc
   const { formatDate, formatTime } = useDateFormat();
   const membership = useMembership();
   const { saveChanges } = useTicketChanges(id);
+  const awaitsApproval = useHasApproval(id, 'pending') && awaitingParty === 'client';
   const ownParty = isStaff(membership) ? 'staff' : 'client';
   const isOwnTurn = awaitingParty === ownParty;
 
@@ -36,7 +38,7 @@ export default function AwaitingLine({ ticket: { id, awaitingParty, awaitingSinc
       >
         {t(`tickets.awaiting.${isOwnTurn ? 'own' : 'other'}.${awaitingParty}`, { since: formatSince() })}
       </IconText>
-      {canDismissWait(membership) && (
+      {canDismissWait(membership) && !awaitsApproval && (
         <Pill
           label={t('tickets.awaiting.dismiss')}
           color="text"

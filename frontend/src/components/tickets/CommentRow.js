@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
 import { usePersonName } from '../../hooks/usePersonName';
 import { memoizeRow } from '../../utils/memoizeRow';
+import SignOffChip from '../approvals/SignOffChip';
 import DeliveryFailure from '../messages/DeliveryFailure';
 import LinkedText from '../messages/LinkedText';
 import MessageStatus from '../messages/MessageStatus';
@@ -41,6 +42,7 @@ function CommentRow({ comment, time, isHighlighted, actions }) {
             <Chip label={t('messages.internalNote.title')} icon="lock-closed" color="warning" />
           )}
         </View>
+        {comment.signOff && <SignOffChip signOff={comment.signOff} style={styles.signOff} />}
         {Boolean(comment.text) && (
           <LinkedText text={comment.text} mentionedUsers={comment.mentionedUsers} onLongPress={openMenu} />
         )}
@@ -76,6 +78,7 @@ const styles = StyleSheet.create({
   pressed: { backgroundColor: theme.colors.surface },
   content: { flex: 1, gap: 2 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
+  signOff: { alignSelf: 'flex-start', marginVertical: 2 },
   name: { maxWidth: '100%' },
   photos: { marginVertical: theme.spacing.xs },
 });

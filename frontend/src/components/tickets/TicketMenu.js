@@ -1,9 +1,18 @@
-import { canCreateMeetings, canDeleteTickets, canEditTicketContent, canMoveTickets } from '@kwitek/common';
+import {
+  canCreateMeetings,
+  canDeleteTickets,
+  canEditTicketContent,
+  canMoveTickets,
+  canRequestApproval,
+  OPEN_TICKET_STATUSES,
+} from '@kwitek/common';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteTicketMutation } from '../../api/ticket.api';
+import { useHasApproval } from '../../hooks/approvals/useHasApproval';
+import { useProject } from '../../hooks/projects/useProject';
 import { useMembership } from '../../hooks/useMembership';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useWebUrl } from '../../hooks/useWebUrl';
@@ -11,6 +20,7 @@ import { copyText } from '../../utils/clipboard';
 import ActionSheet from '../ui/ActionSheet';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import IconButton from '../ui/IconButton';
+import IconText from '../ui/IconText';
 import MoveTargetSheet from './MoveTargetSheet';
 import MoveTicketDialog from './MoveTicketDialog';
 
@@ -25,6 +35,11 @@ export default function TicketMenu({ ticket, isReadOnly }) {
   const [moveTarget, setMoveTarget] = useState(null);
   const { id: ticketId, projectId, number } = ticket;
   const ticketUrl = useWebUrl({ target: 'ticket', panelId: membership.panelId, targetId: ticketId });
+  const { data: project } = useProject(projectId);
+  const hasPendingApproval = useHasApproval(ticketId, 'pending');
+  const isApproved = useHasApproval(ticketId, 'approved');
+  const acceptsApproval =
+    OPEN_TICKET_STATUSES.includes(ticket.status) && project?.clients.length > 0 && !hasPendingApproval;
 
   const copyAction = {
     label: t('tickets.detail.copyLink'),
@@ -38,6 +53,12 @@ export default function TicketMenu({ ticket, isReadOnly }) {
       onPress: () => navigation.navigate('TicketEditor', { projectId, ticketId }),
     },
     copyAction,
+    acceptsApproval &&
+      canRequestApproval(membership, ticket) && {
+        label: t('approvals.request'),
+        icon: 'receipt-outline',
+        onPress: () => navigation.navigate('ApprovalEditor', { ticketId }),
+      },
     canCreateMeetings(membership) && {
       label: t('tickets.detail.planMeeting'),
       icon: 'calendar-outline',
@@ -77,7 +98,13 @@ export default function TicketMenu({ ticket, isReadOnly }) {
         confirmLabel={t('tickets.detail.delete')}
         onConfirm={handleDelete}
         {...deleteDialog.props}
-      />
+      >
+        {isApproved && (
+          <IconText icon="receipt-outline" color="warning">
+            {t('approvals.deletionWarning')}
+          </IconText>
+        )}
+      </ConfirmDialog>
     </>
   );
 }

@@ -12,6 +12,7 @@ import { memoizeRow } from '../../utils/memoizeRow';
 import { formatExcerpt, formatWait } from '../../utils/tickets/queueText';
 import { isTicketOverdue } from '../../utils/tickets/ticketDueDate';
 import { describeTicketValue } from '../../utils/tickets/ticketOptions';
+import SignOffChip from '../approvals/SignOffChip';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
 import Chip from '../ui/Chip';
@@ -34,6 +35,7 @@ function TicketRow({ ticket, hasProjectName = false, onTriage }) {
   const isQueued = 'lastComment' in ticket;
   const hasWait = isQueued && awaitingParty !== null;
   const excerpt = isQueued && !searchMatch && formatExcerpt(t, ticket, userId);
+  const signOff = ticket.status === 'done' && ticket.signOff;
   const status = describeTicketValue(t, 'status', ticket.status);
   const priority = describeTicketValue(t, 'priority', ticket.priority);
   const category = describeTicketValue(t, 'category', ticket.category);
@@ -48,6 +50,7 @@ function TicketRow({ ticket, hasProjectName = false, onTriage }) {
     searchMatch?.isInternal && t('messages.internalNote.title'),
     searchMatch?.text,
     status.label,
+    signOff && t(`approvals.signOff.${signOff}`),
     priority.label,
     category.label,
     assignee && getPersonName(assignee),
@@ -102,6 +105,7 @@ function TicketRow({ ticket, hasProjectName = false, onTriage }) {
       <View style={[styles.line, styles.details]}>
         <View style={styles.chips}>
           <Chip {...status} />
+          {signOff && <SignOffChip signOff={signOff} isPlain={signOff === 'accepted'} />}
           <Chip {...priority} isPlain />
           <Chip {...category} isPlain />
           {dueAt && <DueDateChip ticket={ticket} />}

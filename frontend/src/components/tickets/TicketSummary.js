@@ -10,6 +10,7 @@ import LinkedText from '../messages/LinkedText';
 import PhotoThumbnails from '../photos/PhotoThumbnails';
 import AppText from '../ui/AppText';
 import AwaitingLine from './AwaitingLine';
+import SignOffLine from './SignOffLine';
 import TicketFields from './TicketFields';
 import TicketMeetings from './TicketMeetings';
 
@@ -43,6 +44,7 @@ function TicketSummary({ ticket, isReadOnly }) {
           {t(`ticketStatus.${ticket.status}`)} · {t(`tickets.statusExplanations.${ticket.status}`)}
         </AppText>
       )}
+      <SignOffLine ticket={ticket} isReadOnly={isReadOnly} />
       {Boolean(ticket.description) && <LinkedText text={ticket.description} />}
       {Boolean(ticket.descriptionEditedAt) && (
         <AppText variant="caption" color="textMuted" style={styles.footnote}>

@@ -1,14 +1,18 @@
 import { canUseInternalNotes } from '@kwitek/common';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDeleteCommentMutation } from '../../api/comment.api';
+import { useSignOff } from '../../hooks/approvals/useSignOff';
 import { useScrollToEnd } from '../../hooks/messages/useScrollToEnd';
 import { useThread } from '../../hooks/messages/useThread';
 import { useActiveTarget } from '../../hooks/notifications/useActiveTarget';
 import { useMembership } from '../../hooks/useMembership';
+import { triggerHaptic } from '../../utils/haptics';
 import { getMessageKey } from '../../utils/messages/threadItems';
 import { formatTicketName } from '../../utils/ticketName';
+import DisputeBanner from '../approvals/DisputeBanner';
+import SignOffPrompt from '../approvals/SignOffPrompt';
 import Composer from '../messages/Composer';
 import ScrollToNewestButton from '../messages/ScrollToNewestButton';
 import ThreadLayout from '../messages/ThreadLayout';
@@ -32,6 +36,8 @@ export default function TicketThread({
   const targetName = formatTicketName(ticket);
   const [deleteComment] = useDeleteCommentMutation();
   const [editedComment, setEditedComment] = useState(null);
+  const signOff = useSignOff(ticket, thread.messages);
+  const composerRef = useRef(null);
   const { listRef, listProps, isFarFromEnd, scrollToEnd } = useScrollToEnd();
   const { messageActions, overlays } = useMessageActions({
     thread,
@@ -56,6 +62,22 @@ export default function TicketThread({
     scrollToEnd();
   }
 
+  function acceptWork() {
+    triggerHaptic();
+    sendComment({ signOff: 'accepted' });
+  }
+
+  function startDispute() {
+    signOff.setIsDisputing(true);
+    composerRef.current.focusInput();
+  }
+
+  function sendDispute(content) {
+    sendComment({ ...content, signOff: 'disputed' });
+  }
+
+  const hasSignOffPrompt = signOff.isAwaited && !signOff.isDisputing && !editedComment && !isReadOnly;
+
   const composer = (
     <>
       {editedComment && (
@@ -68,13 +90,17 @@ export default function TicketThread({
       )}
       {/* Hidden and not unmounted during an edit, so that it keeps its uploads and its mode. */}
       <View style={editedComment && styles.hidden}>
+        {signOff.isDisputing && <DisputeBanner onCancel={() => signOff.setIsDisputing(false)} />}
         <Composer
+          ref={composerRef}
           draftKey={`comment:${ticket.id}`}
           projectId={ticket.projectId}
           targetName={targetName}
-          placeholder={t('messages.comment.placeholder')}
+          placeholder={t(
+            signOff.isDisputing ? 'approvals.signOff.disputePlaceholder' : 'messages.comment.placeholder',
+          )}
           modeOptions={canUseInternalNotes(membership) ? getModeOptions() : undefined}
-          onSend={sendComment}
+          onSend={signOff.isDisputing ? sendDispute : sendComment}
         />
       </View>
     </>
@@ -88,6 +114,8 @@ export default function TicketThread({
         thread={thread}
         actions={messageActions}
         summary={<TicketSummary ticket={ticket} isReadOnly={isReadOnly} />}
+        footer={hasSignOffPrompt && <SignOffPrompt onAccept={acceptWork} onDispute={startDispute} />}
+        isReadOnly={isReadOnly}
         listRef={listRef}
         onRefresh={onRefresh}
         {...listProps}

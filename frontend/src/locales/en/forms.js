@@ -10,6 +10,7 @@ export default {
     confirm: 'Keep selected',
   },
   fieldErrors: {
+    invalid_amount: 'Enter an amount that this currency allows, such as 2400',
     too_many_merged: 'With those added in the meantime, there are more than {{limit}}. Remove some.',
   },
   fields: {

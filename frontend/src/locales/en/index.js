@@ -1,3 +1,4 @@
+export { default as approvals } from './approvals';
 export { default as auth } from './auth';
 export { default as calendar } from './calendar';
 export { default as common } from './common';

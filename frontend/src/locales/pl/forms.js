@@ -10,6 +10,7 @@ export default {
     confirm: 'Zachowaj wybrane',
   },
   fieldErrors: {
+    invalid_amount: 'Wpisz kwotę poprawną dla tej waluty, np. 2400',
     too_many_merged: 'Razem z dodanymi w międzyczasie jest ich więcej niż {{limit}}. Usuń część.',
   },
   fields: {

@@ -10,6 +10,7 @@ const preferencesSlice = createSlice({
     language: null,
     /** True while `language` was chosen on this phone and the server has not stored it. */
     isLanguageUnsent: false,
+    lastCurrency: null,
     hasAnsweredPushPrompt: false,
     hasAnsweredExactAlarmPrompt: false,
   },
@@ -17,6 +18,9 @@ const preferencesSlice = createSlice({
     languageChosen(state, { payload: language }) {
       state.language = language;
       state.isLanguageUnsent = true;
+    },
+    currencyUsed(state, { payload: currency }) {
+      state.lastCurrency = currency;
     },
     exactAlarmPromptAnswered(state) {
       state.hasAnsweredExactAlarmPrompt = true;
@@ -38,17 +42,20 @@ const preferencesSlice = createSlice({
     selectIsLanguageUnsent: (state) => state.isLanguageUnsent,
     selectHasAnsweredExactAlarmPrompt: (state) => state.hasAnsweredExactAlarmPrompt,
     selectHasAnsweredPushPrompt: (state) => state.hasAnsweredPushPrompt,
+    selectLastCurrency: (state) => state.lastCurrency,
     selectLanguagePreference: (state) => state.language,
     selectLanguage: (state) => state.language ?? getDeviceLanguage(),
   },
 });
 
-export const { exactAlarmPromptAnswered, languageChosen, pushPromptAnswered } = preferencesSlice.actions;
+export const { currencyUsed, exactAlarmPromptAnswered, languageChosen, pushPromptAnswered } =
+  preferencesSlice.actions;
 export const {
   selectHasAnsweredExactAlarmPrompt,
   selectHasAnsweredPushPrompt,
   selectIsLanguageUnsent,
   selectLanguagePreference,
   selectLanguage,
+  selectLastCurrency,
 } = preferencesSlice.selectors;
 export default preferencesSlice.reducer;

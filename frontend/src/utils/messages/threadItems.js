@@ -10,10 +10,11 @@ export function getMessageKey({ authorId, idempotencyKey, id }) {
 }
 
 /**
- * Merges a ticket's `comments` and `changes` of status and other fields, both newest first, into one list, oldest first.
+ * Merges a ticket's `comments`, `approvals` and `changes` of status and other fields, all newest first, into one
+ * list, oldest first. A pending approval is listed even if the comments around it are not loaded.
  * Unsent comments come last, because their `createdAt` is from the phone's clock.
  */
-export function buildActivityItems({ comments, changes, hasOlderComments }) {
+export function buildActivityItems({ comments, changes, approvals = [], hasOlderComments }) {
   const commentItems = comments.map((comment) => ({
     key: getMessageKey(comment),
     at: comment.createdAt,
@@ -23,12 +24,16 @@ export function buildActivityItems({ comments, changes, hasOlderComments }) {
     commentItems.reverse(),
     ({ comment }) => comment.deliveryStatus,
   );
+  const isInLoadedRange = ({ at }) => !hasOlderComments || at >= storedItems[0]?.at;
   const changeItems = changes
-    .filter(({ at }) => !hasOlderComments || at >= storedItems[0]?.at)
+    .filter(isInLoadedRange)
     .map((change) => ({ key: change.id, at: change.at, change }))
     .reverse();
+  const approvalItems = approvals
+    .map((approval) => ({ key: approval.id, at: approval.createdAt, approval }))
+    .filter((item) => item.approval.status === 'pending' || isInLoadedRange({ at: item.approval.decidedAt }));
 
-  return [...sortBy([...changeItems, ...storedItems], ['at']), ...unsentItems];
+  return [...sortBy([...changeItems, ...approvalItems, ...storedItems], ['at']), ...unsentItems];
 }
 
 function isSameGroup(olderMessage, newerMessage) {

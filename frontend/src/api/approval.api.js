@@ -1,0 +1,44 @@
+import { api } from './baseApi';
+import { dispatchOnSuccess, patchCache } from './cacheUpdates';
+import { getChangedTags } from './changedTags';
+import { getResponseItems } from './lists';
+
+// A refusal invalidates the ticket too, because it means that the cached approvals are stale.
+const WRITE_OPTIONS = {
+  invalidatesTags: (approval, error, { ticketId }) => getChangedTags({ resource: 'ticket', id: ticketId }),
+  onQueryStarted: dispatchOnSuccess((approval) =>
+    patchCache(
+      'listApprovals',
+      (approvals) => [approval, ...approvals.filter(({ id }) => id !== approval.id)],
+      approval.ticketId,
+    ),
+  ),
+};
+
+const approvalApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listApprovals: build.query({
+      query: (ticketId) => ({ url: `/tickets/${ticketId}/approvals` }),
+      transformResponse: getResponseItems,
+      providesTags: (approvals, error, ticketId) => [{ type: 'Ticket', id: ticketId }],
+    }),
+    createApproval: build.mutation({
+      query: ({ ticketId, ...data }) => ({ method: 'POST', url: `/tickets/${ticketId}/approvals`, data }),
+      ...WRITE_OPTIONS,
+    }),
+    decideApproval: build.mutation({
+      query: ({ approvalId, ticketId, ...data }) => ({
+        method: 'POST',
+        url: `/approvals/${approvalId}/decision`,
+        data,
+      }),
+      ...WRITE_OPTIONS,
+    }),
+  }),
+});
+
+export function selectCachedApprovals(state, ticketId) {
+  return approvalApi.endpoints.listApprovals.select(ticketId)(state).data ?? [];
+}
+
+export const { useListApprovalsQuery, useCreateApprovalMutation, useDecideApprovalMutation } = approvalApi;

@@ -1,0 +1,98 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime } from '../helpers/deviceEvents';
+import { enterText, pressButton } from '../helpers/interactions';
+import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
+import { buildPage } from '../helpers/records';
+import { CURRENT_USER } from '../tickets/ticketFixtures';
+import {
+  APPROVALS_URL,
+  buildApproval,
+  CLIENT,
+  DECISION_URL,
+  renderTicketWithApprovals,
+} from './approvalFixtures';
+
+/** A dialog repeats the label of the card's button that opened it. */
+async function pressDialogButton(name) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await advanceTime();
+}
+
+test.each([
+  ['a client', 'pending', { role: 'client' }, ['Approve', 'Decline']],
+  ['staff', 'pending', { role: 'team' }, ['Withdraw']],
+  ['a client', 'approved', { role: 'client' }, []],
+  ['staff', 'declined', { role: 'admin' }, []],
+  ['a client of an archived project', 'pending', { role: 'client', project: { archived: true } }, []],
+])('offers %s the permitted actions on a %s card', async (description, status, options, expectedNames) => {
+  await renderTicketWithApprovals([buildApproval({ status })], options);
+
+  expect(screen.getByText('PLN 2,400.50')).toBeVisible();
+  expect(['Approve', 'Decline', 'Withdraw'].filter((name) => screen.queryByRole('button', { name }))).toEqual(
+    expectedNames,
+  );
+});
+
+test('approves after a confirmation that repeats the amount', async () => {
+  await renderTicketWithApprovals([buildApproval()], { role: 'client' });
+  mockApi.onPost(DECISION_URL).reply(200, buildApproval({ status: 'approved' }));
+  mockApi.onGet(APPROVALS_URL).reply(createDeferredReply().waitForReply);
+
+  await pressButton('Approve');
+  expect(screen.getByText('Approve PLN 2,400.50?')).toBeOnTheScreen();
+  await pressDialogButton('Approve');
+
+  expect(listRequests('POST', DECISION_URL).map(({ body }) => body)).toEqual([{ status: 'approved' }]);
+  expect(screen.getByText(`Approved by ${CLIENT.name}`)).toBeVisible();
+});
+
+test('declines with a reason', async () => {
+  await renderTicketWithApprovals([buildApproval()], { role: 'client' });
+  mockApi.onPost(DECISION_URL).reply(200, buildApproval({ status: 'declined' }));
+
+  await pressButton('Decline');
+  await enterText('Reason (optional)', 'Too much');
+  await pressDialogButton('Decline');
+
+  expect(listRequests('POST', DECISION_URL)[0].body).toEqual({ status: 'declined', reason: 'Too much' });
+});
+
+test('shows the outcome when someone else decided first', async () => {
+  await renderTicketWithApprovals([buildApproval()]);
+  mockApi.onPost(DECISION_URL).reply(409, { code: 'approval_decided', reason: 'approved' });
+  mockApi.onGet(APPROVALS_URL).reply(200, buildPage([buildApproval({ status: 'approved' })]));
+
+  await pressButton('Withdraw');
+  await pressDialogButton('Withdraw');
+  await pressButton('Cancel');
+
+  expect(screen.getByText('This request has already been approved')).toBeOnTheScreen();
+  expect(screen.getByText(`Approved by ${CLIENT.name}`)).toBeVisible();
+});
+
+test.each([
+  ['approved', true],
+  ['declined', false],
+])('the deletion dialog of a ticket with a card that is %s warns: %s', async (status, isExpected) => {
+  await renderTicketWithApprovals([buildApproval({ status })]);
+
+  await pressButton('More actions');
+  await pressButton('Delete ticket');
+
+  expect(screen.queryByText(/The client approved a request/) !== null).toBe(isExpected);
+});
+
+test.each([
+  ['an admin', true, [buildApproval({ status: 'withdrawn' })], {}],
+  ['the assignee', true, [], { role: 'team', ticket: { assignee: CURRENT_USER } }],
+  ['another team member', false, [], { role: 'team' }],
+  ['a ticket with a pending card', false, [buildApproval()], {}],
+  ['a closed ticket', false, [], { ticket: { status: 'done' } }],
+  ['a project without a client', false, [], { project: { clients: [] } }],
+])('the menu for %s has "Ask for approval": %s', async (description, isExpected, approvals, options) => {
+  await renderTicketWithApprovals(approvals, options);
+
+  await pressButton('More actions');
+
+  expect(screen.queryByRole('button', { name: 'Ask for approval' }) !== null).toBe(isExpected);
+});

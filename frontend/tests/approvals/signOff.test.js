@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+import TicketRow from '../../src/components/tickets/TicketRow';
+import { advanceTime, setConnectivity } from '../helpers/deviceEvents';
+import { enterText, pressButton } from '../helpers/interactions';
+import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
+import { buildComment, buildTicket } from '../helpers/records';
+import { renderComponent } from '../helpers/renderScreen';
+import { mockMessageCreation } from '../messages/messageFixtures';
+import { COMMENTS_URL, CURRENT_USER, renderTicketDetail, TICKET_URL } from '../tickets/ticketFixtures';
+
+const PROMPT = 'Is this what you needed?';
+
+function buildSignOffFields(signOff, authorId) {
+  return { status: 'done', signOff, signOffs: [{ commentId: 'comment-1', authorId, signOff }] };
+}
+
+function renderDoneTicket() {
+  mockMessageCreation(COMMENTS_URL, buildComment);
+  return renderTicketDetail({ role: 'client', ticket: { status: 'done' } });
+}
+
+test.each([
+  ['a client', true, {}],
+  ['a client after another client accepted', true, { ticket: buildSignOffFields('accepted', 'user-2') }],
+  [
+    'a client who disputed before it was done again',
+    true,
+    {
+      ticket: { status: 'done', updatedAt: '2027-01-06T12:00:00.000Z' },
+      comments: [
+        buildComment({ author: CURRENT_USER, signOff: 'disputed', createdAt: '2027-01-05T12:00:00.000Z' }),
+      ],
+    },
+  ],
+  ['a client who has answered', false, { ticket: buildSignOffFields('disputed', CURRENT_USER.id) }],
+  ['staff', false, { role: 'admin' }],
+  ['a rejected ticket', false, { ticket: { status: 'rejected' } }],
+  ['an archived project', false, { project: { archived: true } }],
+])('the prompt is shown for %s: %s', async (description, isExpected, options) => {
+  await renderTicketDetail({ role: 'client', ticket: { status: 'done' }, ...options });
+
+  expect(screen.queryByText(PROMPT) !== null).toBe(isExpected);
+});
+
+test('queues "Looks good" offline and sends it once', async () => {
+  await renderDoneTicket();
+  await setConnectivity('offline');
+
+  await pressButton('Looks good');
+  expect(screen.queryByText(PROMPT)).toBeNull();
+  await setConnectivity('online');
+  await advanceTime();
+
+  expect(listRequests('POST', COMMENTS_URL).map(({ body }) => body.signOff)).toEqual(['accepted']);
+});
+
+test('sends "Not fixed" with its description, and the next comment without a verdict', async () => {
+  await renderDoneTicket();
+
+  await pressButton('Not fixed');
+  await enterText('What is wrong?', 'Still twice');
+  await pressButton('Send');
+  await enterText('Write a comment', 'In Safari');
+  await pressButton('Send');
+
+  expect(listRequests('POST', COMMENTS_URL).map(({ body }) => [body.text, body.signOff])).toEqual([
+    ['Still twice', 'disputed'],
+    ['In Safari', undefined],
+  ]);
+});
+
+test('keeps the text when "Not fixed" is cancelled', async () => {
+  await renderDoneTicket();
+  await pressButton('Not fixed');
+  await enterText('What is wrong?', 'Still twice');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('Still twice');
+  expect(screen.getByText(PROMPT)).toBeVisible();
+});
+
+test('staff reopen a disputed ticket in one tap', async () => {
+  mockApi.onPatch(TICKET_URL).reply(createDeferredReply().waitForReply);
+  await renderTicketDetail({ ticket: buildSignOffFields('disputed', 'user-2') });
+
+  await pressButton('Reopen');
+
+  expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({ status: 'in_progress' });
+  expect(screen.queryByText('Reported as not fixed')).toBeNull();
+});
+
+test('the row of a disputed ticket says "Not fixed"', async () => {
+  await renderComponent(<TicketRow ticket={buildTicket(buildSignOffFields('disputed', 'user-2'))} />);
+
+  expect(screen.getByText('Not fixed')).toBeVisible();
+});
