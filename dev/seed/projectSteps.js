@@ -10,6 +10,15 @@ function uploadImages(member, imageNames = []) {
   return Promise.all(imageNames.map((imageName) => uploadImage(member, imageName)));
 }
 
+/** Each file has a `name`, and its content as `image`, `text` or `buffer`. */
+function uploadFiles(member, files = []) {
+  async function uploadFile({ name, image, text, buffer }) {
+    const content = image ? (await renderImage(image)).buffer : (buffer ?? Buffer.from(text));
+    return member.uploadFile({ name, buffer: content });
+  }
+  return Promise.all(files.map(uploadFile));
+}
+
 function listUserIds(members, names = []) {
   return names.map((name) => members[name].id);
 }
@@ -20,8 +29,15 @@ function listTicketSteps({ members, ticketIds }, projectId, ticket) {
 
   async function createTicket() {
     const photoUrls = await uploadImages(members[by], photos);
+    const files = await uploadFiles(members[by], fields.files);
     const requesterId = members[requester]?.id;
-    const { id } = await members[by].post('/tickets', { ...fields, projectId, requesterId, photoUrls });
+    const { id } = await members[by].post('/tickets', {
+      ...fields,
+      projectId,
+      requesterId,
+      photoUrls,
+      files,
+    });
     ticketIds[fields.title] = id;
     ticketPath = `/tickets/${id}`;
     if (assignee) await members[assignedBy].patch(ticketPath, { assigneeId: members[assignee].id });
@@ -40,6 +56,7 @@ function listTicketSteps({ members, ticketIds }, projectId, ticket) {
     return member.post(`${ticketPath}/comments`, {
       ...body,
       photoUrls,
+      files: await uploadFiles(member, body.files),
       mentionedUserIds: listUserIds(members, mentions),
     });
   }
@@ -72,14 +89,8 @@ function createGoalStep({ members }, projectId, { deadline, done, ...fields }) {
 function listReleaseSteps({ members }, projectId, { at, files = [], links = [], downloads = [], ...fields }) {
   let release;
 
-  async function uploadFile({ name, image, text }) {
-    const buffer = image ? (await renderImage(image)).buffer : Buffer.from(text);
-    const { url } = await members.olga.uploadFile({ name, buffer });
-    return { url };
-  }
-
   async function createRelease() {
-    const body = { ...fields, links, files: await Promise.all(files.map(uploadFile)) };
+    const body = { ...fields, links, files: await uploadFiles(members.olga, files) };
     release = await members.olga.post(`/projects/${projectId}/releases`, body);
   }
 
@@ -93,10 +104,15 @@ function listReleaseSteps({ members }, projectId, { at, files = [], links = [], 
   ];
 }
 
-function createMessageStep({ members }, projectId, { at, by, text, photo, mentions, ticket }) {
+function createMessageStep({ members }, projectId, { at, by, text, photo, files, mentions, ticket }) {
   async function createMessage() {
     const photoUrl = photo && (await uploadImage(members[by], photo));
-    const body = { text, photoUrl, mentionedUserIds: listUserIds(members, mentions) };
+    const body = {
+      text,
+      photoUrl,
+      files: await uploadFiles(members[by], files),
+      mentionedUserIds: listUserIds(members, mentions),
+    };
     const { id: messageId } = await members[by].post(`/projects/${projectId}/messages`, body);
     if (ticket) await members.olga.post('/tickets', { ...ticket, projectId, messageId });
   }

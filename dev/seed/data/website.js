@@ -1,3 +1,5 @@
+import { NEWSLETTER_BRIEF } from '../documents/index.js';
+
 const tickets = [
   {
     at: '-9d 11:10',
@@ -39,6 +41,9 @@ const tickets = [
         at: '-4d 09:20',
         by: 'marek',
         text: 'The table is ready. Do the holiday weeks have their own rates?',
+        files: [
+          { name: 'Price list.csv', text: 'room,low season,high season\nAttic,280,390\nFamily,460,620\n' },
+        ],
         isQuestion: true,
       },
       { at: '-4d 11:02', by: 'anna', text: 'They do, but our accountant has not confirmed them yet.' },
@@ -152,6 +157,7 @@ const tickets = [
     title: 'Add a newsletter form to the footer',
     category: 'idea',
     description: 'Just an e-mail field and a button. We would write once a season.',
+    files: [NEWSLETTER_BRIEF],
   },
 ];
 
@@ -210,6 +216,13 @@ export const website = {
       text: 'Version 1.4 is in Releases. The checkout has two steps now instead of four.',
     },
     { at: '-2d 13:02', by: 'anna', text: 'Lovely! I will go through it with reception this afternoon.' },
+    {
+      at: '-2d 16:40',
+      by: 'anna',
+      files: [
+        { name: 'Notes from reception.txt', text: 'Guests often ask whether breakfast is included.\n' },
+      ],
+    },
     {
       at: '-1d 09:12',
       by: 'anna',
