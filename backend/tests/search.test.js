@@ -4,7 +4,6 @@ import { db } from '../src/config/database.js';
 import { parseSearchTerms } from '../src/domain/searchQuery.js';
 import { createTestPanel } from './helpers/members.js';
 import {
-  createTestComment,
   createTestTicket,
   listItems,
   readBody,
