@@ -6,7 +6,6 @@ import fc from 'fast-check';
 import {
   buildInterval,
   createTestSeries,
-  deleteTestMeeting,
   getTestMeeting,
   shiftInstant,
   START_AT,
