@@ -44,6 +44,11 @@ function listTicketSteps({ members, ticketIds }, projectId, ticket) {
     if (due) await members.olga.patch(ticketPath, { dueAt: parseRelativeTime(due) });
   }
 
+  async function decideApproval(member, decision) {
+    const { items } = await member.get(`${ticketPath}/approvals`);
+    await member.post(`/approvals/${items[0].id}/decision`, decision);
+  }
+
   async function addActivity(member, { at, by, photos: commentPhotos, mentions, duplicateOf, ...body }) {
     if (duplicateOf) {
       const { number } = await member.get(`/tickets/${ticketIds[duplicateOf]}`);
@@ -51,7 +56,9 @@ function listTicketSteps({ members, ticketIds }, projectId, ticket) {
         text: `This is the same fault as #${number}, so we will answer there.`,
       });
     }
-    if (!body.text) return member.patch(ticketPath, body);
+    if (body.approval) return member.post(`${ticketPath}/approvals`, body.approval);
+    if (body.decision) return decideApproval(member, body.decision);
+    if (!body.text && !body.signOff) return member.patch(ticketPath, body);
     const photoUrls = await uploadImages(member, commentPhotos);
     return member.post(`${ticketPath}/comments`, {
       ...body,
