@@ -55,6 +55,7 @@ const APP_FEATURES = [
   'sync',
   'files',
   'photos',
+  'attachments',
   'messages',
   'offline',
   'notifications',

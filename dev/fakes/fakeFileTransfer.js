@@ -7,16 +7,22 @@ export function createFakeFileTransfer() {
   const savedFiles = [];
   const sharedFiles = [];
   const localUris = new Set();
+  const grantedUris = new Set();
   let platform = 'ios';
   let nextDocuments = [];
 
   return {
     canSaveFiles: () => platform === 'android',
     isUploadProgressBuffered: () => platform === 'android',
-    pickDocuments: async () => nextDocuments,
+    async pickDocuments() {
+      nextDocuments.forEach(({ uri }) => grantedUris.add(uri));
+      return nextDocuments;
+    },
     async uploadFile(upload) {
+      const { uri, name, size = DEFAULT_FILE_BYTES } = upload.file;
+      if (uri.startsWith('content:') && !grantedUris.has(uri)) return null;
+
       uploads.push(upload);
-      const { name, size = DEFAULT_FILE_BYTES } = upload.file;
       upload.onProgress?.({ loadedBytes: size, totalBytes: size });
       return { status: 201, body: JSON.stringify({ url: `/media/${uploads.length}`, name, size }) };
     },
@@ -53,6 +59,8 @@ export function createFakeFileTransfer() {
     setPlatform(name) {
       platform = name;
     },
+    /** Android does this when the app's process ends. */
+    revokeUriPermissions: () => grantedUris.clear(),
     setNextDocuments(documents) {
       nextDocuments = documents;
     },

@@ -22,7 +22,7 @@ export async function sendComment(page, text) {
 /** Picks `photoCount` photos from the gallery and waits for their uploads. */
 export async function attachPhotos({ page, pickFiles }, photoCount) {
   const photos = Array(photoCount).fill(await renderImage('brokenCheckout'));
-  await clickButton(page, 'Add photo');
+  await clickButton(page, 'Attach a photo or file');
   await pickFiles(page.getByRole('button', { name: 'Choose from gallery' }), photos);
   await page
     .getByRole('button', { name: 'Remove photo' })

@@ -29,7 +29,7 @@ async function openPhotoSources(cameraPermission) {
   const phone = await openProject(client);
   await phone.setPermission('camera', cameraPermission);
   await clickButton(phone.page, 'New ticket');
-  await clickButton(phone.page, 'Add photo');
+  await clickButton(phone.page, 'Attach a photo or file');
   return phone;
 }
 

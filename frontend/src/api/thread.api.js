@@ -13,7 +13,14 @@ export const THREAD_TYPES = {
   comment: {
     listEndpoint: commentApi.endpoints.listComments,
     threadIdField: 'ticketId',
-    emptyContent: { text: '', photoUrls: [], isInternal: false, isQuestion: false, signOff: undefined },
+    emptyContent: {
+      text: '',
+      photoUrls: [],
+      files: [],
+      isInternal: false,
+      isQuestion: false,
+      signOff: undefined,
+    },
     getUrl: (ticketId) => `/tickets/${ticketId}/comments`,
     deleteRecord: (commentId, ticketId) =>
       commentApi.endpoints.deleteComment.initiate({ commentId, ticketId }, { track: false }),
@@ -21,7 +28,7 @@ export const THREAD_TYPES = {
   chat: {
     listEndpoint: messageApi.endpoints.listMessages,
     threadIdField: 'projectId',
-    emptyContent: { text: null, photoUrl: null },
+    emptyContent: { text: null, photoUrl: null, files: [] },
     getUrl: (projectId) => `/projects/${projectId}/messages`,
     deleteRecord: (messageId, projectId) =>
       messageApi.endpoints.deleteMessage.initiate({ messageId, projectId }, { track: false }),

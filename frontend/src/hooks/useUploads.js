@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { uploadMedia } from '../api/media.api';
 import { uploadsReleased } from '../services/files/uploads.listeners';
+import { getMediaType } from '../utils/files/pickedFiles';
 import { showErrorToast } from '../utils/toast';
 import { useConnectivity } from './useConnectivity';
 
@@ -15,13 +16,13 @@ function createUpload(file) {
 }
 
 /**
- * Uploads files and passes each `{url, name, size}` to `onUploaded`, which must not read render-time state.
+ * Uploads picked files and calls `onUploaded({url, name, size}, mediaType)`, which must not read render-time state.
  * `uploads` lists the running and failed ones. While it has any, or `isPreparing` is true,
  * `blockingReason` says why not to submit.
  * A draft stores `pendingFiles`; as `interruptedFiles` they are offered for a retry.
  * `releaseUpload(url)`, and unmounting, delete the uploads that no draft, queued message or record holds.
  */
-export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles = [] } = {}) {
+export function useUploads(onUploaded, { interruptedFiles = [] } = {}) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isOnline = useConnectivity() === 'online';
@@ -49,6 +50,7 @@ export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles =
   }
 
   async function sendUpload({ id, file, controller: { signal } }) {
+    const mediaType = getMediaType(file);
     const onProgress = (progress) => updateUpload(id, { progress });
     updateUpload(id, { progress: 0, hasFailed: false, hasConnectionError: false });
     try {
@@ -58,7 +60,7 @@ export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles =
       removeUpload(id);
       heldUrlsRef.current.add(media.url);
       if (signal.aborted) releaseUploads([media.url]);
-      else onUploaded(media);
+      else onUploaded(media, mediaType);
     } catch (error) {
       updateUpload(id, { hasFailed: true, hasConnectionError: error.status === null });
       showErrorToast(error);
@@ -77,9 +79,11 @@ export function useUploads(onUploaded, { mediaType = 'photo', interruptedFiles =
   }
 
   function getBlockingReason() {
-    if (uploads.length === 0 && !isPreparing) return null;
-    const reason = uploads.some(({ hasFailed }) => hasFailed) ? 'uploadFailed' : 'uploadInProgress';
-    return t(`${TRANSLATION_PREFIXES[mediaType]}.${reason}`);
+    if (uploads.length === 0) return isPreparing ? t('files.preparing') : null;
+    const { file, hasFailed } = uploads.find((upload) => upload.hasFailed) ?? uploads[0];
+    return t(
+      `${TRANSLATION_PREFIXES[getMediaType(file)]}.${hasFailed ? 'uploadFailed' : 'uploadInProgress'}`,
+    );
   }
 
   const retryDisconnectedUploads = useEffectEvent(() =>

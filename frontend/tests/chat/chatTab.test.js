@@ -55,8 +55,11 @@ describe('an attached photo', () => {
     await addGalleryPhoto();
   });
 
-  test('disables Add photo', () => {
-    expect(screen.getByRole('button', { name: 'Add photo' })).toBeDisabled();
+  test('leaves no room for a second photo', async () => {
+    await addGalleryPhoto();
+
+    expect(screen.getAllByRole('button', { name: 'Remove photo' })).toHaveLength(1);
+    expect(screen.getByText('Some photos were not added: the limit is 1.')).toBeOnTheScreen();
   });
 
   test('is sent without text', async () => {

@@ -87,6 +87,7 @@ export function buildTicket({ author = buildPerson(), assignee = null, ...fields
     assignee,
     dueAt: null,
     photoUrls: [],
+    files: [],
     commentCount: 0,
     createdAt: getCurrentInstant(),
     updatedAt: getCurrentInstant(),
@@ -110,6 +111,7 @@ export function buildComment(fields) {
   return buildThreadMessage({
     ticketId: 'ticket-1',
     photoUrls: [],
+    files: [],
     isInternal: false,
     editedAt: null,
     ...fields,
@@ -117,7 +119,7 @@ export function buildComment(fields) {
 }
 
 export function buildChatMessage(fields) {
-  return buildThreadMessage({ projectId: 'project-1', photoUrl: null, ...fields });
+  return buildThreadMessage({ projectId: 'project-1', photoUrl: null, files: [], ...fields });
 }
 
 export function buildNotification({

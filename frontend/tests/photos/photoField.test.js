@@ -20,17 +20,17 @@ describe('picking', () => {
   test('uploads a photo from the camera', async () => {
     await renderNewTicket();
 
-    await pressButton('Add photo');
+    await pressButton('Attach a photo or file');
     await pressButton('Take a photo');
 
     expect(await submitTicket()).toMatchObject({ photoUrls: ['/media/1'] });
   });
 
-  test('offers only the gallery when camera permission is denied', async () => {
+  test('offers the gallery and no camera when camera permission is denied', async () => {
     const { services } = await renderNewTicket();
     services.photoPicker.setCameraPermission('denied');
 
-    await pressButton('Add photo');
+    await pressButton('Attach a photo or file');
 
     expect(screen.getByRole('button', { name: 'Choose from gallery' })).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Take a photo' })).toBeNull();
@@ -45,8 +45,8 @@ describe('picking', () => {
     await addGalleryPhoto();
 
     expect(services.fileTransfer.uploads.map(({ file }) => file)).toMatchObject(assets.slice(0, 5));
-    expect(screen.getByText('Photos · 5 of 5')).toBeVisible();
-    expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
+    expect(screen.getByText('Photos: 5 of 5 · Files: 0 of 5')).toBeVisible();
+    expect(screen.getByText('Some photos were not added: the limit is 5.')).toBeOnTheScreen();
   });
 
   test('blocks the submit while a photo is being resized', async () => {
@@ -84,13 +84,13 @@ describe('picking', () => {
   test('recovers the result of a picker that Android interrupted', async () => {
     const { services, restartApp } = await renderNewTicket();
     jest.spyOn(services.photoPicker, 'launchCamera').mockReturnValue(new Promise(() => {}));
-    await pressButton('Add photo');
+    await pressButton('Attach a photo or file');
     await pressButton('Take a photo');
     services.photoPicker.setPendingAssets([CAMERA_ASSET]);
 
     await restartApp();
 
-    expect(await screen.findByText('Photos · 1 of 5')).toBeVisible();
+    expect(await screen.findByText('Photos: 1 of 5 · Files: 0 of 5')).toBeVisible();
   });
 
   test('ignores the pending result of a picker that another form opened', async () => {
@@ -100,7 +100,7 @@ describe('picking', () => {
     await renderNewTicket({ services });
     await advanceTime();
 
-    expect(screen.getByText('Photos · 0 of 5')).toBeVisible();
+    expect(screen.getByText('Photos: 0 of 5 · Files: 0 of 5')).toBeVisible();
   });
 });
 

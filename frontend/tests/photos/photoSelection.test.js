@@ -11,10 +11,10 @@ async function pickOnePhoto(asset) {
   const convertImage = jest.spyOn(photoPicker, 'convertImage').mockResolvedValue('file:///converted');
   photoPicker.setNextAssets([{ uri: 'file:///original', ...asset }]);
 
-  const { photos } = await pickPhotos(photoPicker, { limit: 1 });
+  const { pickedFiles } = await pickPhotos(photoPicker, { limit: 1 });
 
   const [, conversion] = convertImage.mock.lastCall;
-  return { photo: photos[0], conversion };
+  return { photo: pickedFiles[0], conversion };
 }
 
 test.each(['image/heic', 'image/webp', 'image/jpeg', undefined])('converts %s to JPEG', async (mimeType) => {
@@ -54,22 +54,22 @@ test('returns photos in the order of selection', async () => {
   const photoPicker = createFakePhotoPicker();
   photoPicker.setNextAssets([{ uri: 'file:///first' }, { uri: 'file:///second' }]);
 
-  const { photos } = await pickPhotos(photoPicker, { limit: 5 });
+  const { pickedFiles } = await pickPhotos(photoPicker, { limit: 5 });
 
-  expect(photos.map(({ uri }) => uri)).toEqual(['file:///first', 'file:///second']);
+  expect(pickedFiles.map(({ uri }) => uri)).toEqual(['file:///first', 'file:///second']);
 });
 
 test('requests camera permission before it opens the camera', async () => {
-  const { photos } = await takePhoto(createFakePhotoPicker());
+  const { pickedFiles } = await takePhoto(createFakePhotoPicker());
 
-  expect(photos).toHaveLength(1);
+  expect(pickedFiles).toHaveLength(1);
 });
 
 test('returns no photo when camera permission is denied', async () => {
   const photoPicker = createFakePhotoPicker();
   photoPicker.setCameraPermission('denied');
 
-  expect(await takePhoto(photoPicker)).toEqual({ photos: [], unreadableAssets: [] });
+  expect(await takePhoto(photoPicker)).toEqual({ pickedFiles: [], unreadableAssets: [] });
 });
 
 test.each([
@@ -87,7 +87,7 @@ test('converts a photo that was picked while Android destroyed the activity', as
   const photoPicker = createFakePhotoPicker();
   photoPicker.setPendingAssets([{ uri: 'file:///pending', mimeType: 'image/heic' }]);
 
-  const { photos } = await recoverPendingPhotos(photoPicker);
+  const { pickedFiles } = await recoverPendingPhotos(photoPicker);
 
-  expect(photos).toEqual([{ uri: 'file:///pending', name: 'photo.jpg', mimeType: 'image/jpeg' }]);
+  expect(pickedFiles).toEqual([{ uri: 'file:///pending', name: 'photo.jpg', mimeType: 'image/jpeg' }]);
 });

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 import * as Clipboard from 'expo-clipboard';
 import { navigationRef } from '../../src/utils/navigationRef';
+import { attachDocuments } from '../attachments/attachmentFixtures';
 import { closeSocket, emitSocketEvent, runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { mockApi } from '../helpers/mockApi';
@@ -35,6 +37,21 @@ async function deleteShownItem() {
 beforeEach(async () => {
   mockApi.onGet('/projects/project-1').reply(200, buildProject());
   app = await renderApp();
+});
+
+test.each([
+  ['a draft', noop],
+  ['a queued message', () => pressButton('Send')],
+])('names the file of %s without text', async (description, finishMessage) => {
+  await openRoute('ProjectDetail', { projectId: 'project-1', tab: 'chat' });
+  await attachDocuments(app.services);
+  await setConnectivity('offline');
+  await finishMessage();
+
+  await openUnsentScreen();
+
+  expect(screen.getByText('Brief.pdf')).toBeVisible();
+  expect(screen.queryByText('Photo')).toBeNull();
 });
 
 describe('a message queued for a project that is then deleted', () => {

@@ -25,6 +25,7 @@ describe('new ticket', () => {
       category: 'idea',
       priority: 'high',
       photoUrls: ['/media/1'],
+      files: [],
       idempotencyKey: expect.any(String),
     });
   });
@@ -124,7 +125,7 @@ describe('new ticket', () => {
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Unfinished');
     expect(screen.getByRole('radio', { name: 'Urgent' })).toBeChecked();
-    expect(screen.getByText('Photos · 1 of 5')).toBeVisible();
+    expect(screen.getByText('Photos: 1 of 5 · Files: 0 of 5')).toBeVisible();
   });
 
   test('repeats the idempotencyKey of a timed-out request after restarts', async () => {

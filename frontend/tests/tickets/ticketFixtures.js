@@ -50,6 +50,6 @@ export function renderNewTicket({ project, ...options } = {}) {
 }
 
 export async function addGalleryPhoto() {
-  await pressButton('Add photo');
+  await pressButton('Attach a photo or file');
   await pressButton('Choose from gallery');
 }

@@ -97,6 +97,7 @@ test('opens a view offline after a restart, although it was never opened', async
 test.each([
   [{ lastComment: { author: CLIENT, text: 'It is back' } }, 'Anna: It is back'],
   [{ lastComment: { author: CURRENT_USER, text: '' } }, 'You: Attachment'],
+  [{ lastComment: { author: CLIENT, text: '', fileNames: 'Brief.pdf' } }, 'Anna: Brief.pdf'],
   [{ lastComment: { author: { ...CLIENT, isDeleted: true }, text: 'Hi' } }, 'Deleted user: Hi'],
   [{ description: 'Nothing happens\nOn my phone' }, 'Anna: Nothing happens'],
 ])('shows the excerpt of %j as "%s"', async (fields, expectedText) => {

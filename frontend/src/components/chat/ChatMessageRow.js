@@ -4,6 +4,7 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { usePersonName } from '../../hooks/usePersonName';
 import { memoizeRow } from '../../utils/memoizeRow';
 import { getPersonColor } from '../../utils/palette';
+import DownloadList from '../files/DownloadList';
 import DeliveryFailure from '../messages/DeliveryFailure';
 import LinkedText from '../messages/LinkedText';
 import MessageStatus from '../messages/MessageStatus';
@@ -18,7 +19,7 @@ const AVATAR_SIZE = 28;
 function ChatMessageRow({ message, isOwn, isFirstOfDay, isFirstOfGroup, isLastOfGroup, actions }) {
   const getPersonName = usePersonName();
   const { formatTime } = useDateFormat();
-  const { author, text, photoUrl, createdAt } = message;
+  const { author, text, photoUrl, files = [], createdAt } = message;
   const openMenu = () => actions.openMenu(message);
 
   return (
@@ -34,7 +35,7 @@ function ChatMessageRow({ message, isOwn, isFirstOfDay, isFirstOfGroup, isLastOf
           style={({ pressed }) => [
             styles.bubble,
             isOwn ? styles.ownBubble : styles.otherBubble,
-            photoUrl && styles.photoBubble,
+            (photoUrl || files.length > 0) && styles.attachmentBubble,
             pressed && styles.pressed,
           ]}
         >
@@ -49,6 +50,7 @@ function ChatMessageRow({ message, isOwn, isFirstOfDay, isFirstOfGroup, isLastOf
           {photoUrl && (
             <PhotoThumbnails urls={[photoUrl]} onLongPress={openMenu} thumbnailStyle={styles.photo} />
           )}
+          <DownloadList files={files} onLongPress={openMenu} style={styles.files} />
           {message.ticketId && <MessageTicketLink message={message} onLongPress={openMenu} />}
           <MessageStatus
             message={message}
@@ -82,8 +84,9 @@ const styles = StyleSheet.create({
   },
   ownBubble: { borderBottomRightRadius: 4, backgroundColor: theme.colors.accentSurface },
   otherBubble: { borderBottomLeftRadius: 4, backgroundColor: theme.colors.surface },
-  photoBubble: { width: 256 },
+  attachmentBubble: { width: 256 },
   pressed: { opacity: theme.opacities.pressed },
   photo: { width: '100%', height: 160, marginVertical: theme.spacing.xs },
+  files: { paddingLeft: 0, paddingRight: 0, backgroundColor: 'transparent' },
   status: { alignSelf: 'flex-end' },
 });

@@ -16,13 +16,14 @@ export default function AttachmentRow({
   descriptionColor = 'textMuted',
   progress,
   actionIcon,
+  style,
   children,
   ...containerProps
 }) {
   const Container = containerProps.onPress ? Touchable : View;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <Container style={[styles.row, styles.main]} {...containerProps}>
         <View style={styles.tile}>
           <Icon name={icon} color="text" />

@@ -7,7 +7,7 @@ import FileRow from './FileRow';
 import LocalFileRow from './LocalFileRow';
 
 /** Downloads `file`, a `{name, url, size}`, from the API's `path`. */
-export default function DownloadRow({ file, path = file.url }) {
+export default function DownloadRow({ file, path = file.url, onLongPress }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { name, url } = file;
@@ -38,10 +38,13 @@ export default function DownloadRow({ file, path = file.url }) {
           actionIcon="refresh"
           aria-label={t('files.retryDownload', { name })}
           onPress={startDownload}
+          onLongPress={onLongPress}
         />
       );
     case 'completed':
-      return <LocalFileRow file={file} uri={download.uri} onMissing={startDownload} />;
+      return (
+        <LocalFileRow file={file} uri={download.uri} onMissing={startDownload} onLongPress={onLongPress} />
+      );
     default:
       return (
         <FileRow
@@ -49,6 +52,7 @@ export default function DownloadRow({ file, path = file.url }) {
           actionIcon="download-outline"
           aria-label={t('files.downloadFile', { name, size: formatFileSize(file.size) })}
           onPress={startDownload}
+          onLongPress={onLongPress}
         />
       );
   }

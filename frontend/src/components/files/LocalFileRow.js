@@ -8,7 +8,7 @@ import IconButton from '../ui/IconButton';
 import FileRow from './FileRow';
 
 /** Opens, saves or shares the copy of `file` at `uri`. Calls `onMissing` if the system has purged that copy. */
-export default function LocalFileRow({ file, uri, onMissing }) {
+export default function LocalFileRow({ file, uri, onMissing, onLongPress }) {
   const { t } = useTranslation();
   const { fileTransfer } = useServices();
   const sheet = useOverlay();
@@ -39,6 +39,7 @@ export default function LocalFileRow({ file, uri, onMissing }) {
       descriptionColor="success"
       aria-label={t('files.openFile', { name })}
       onPress={openFile}
+      onLongPress={onLongPress}
     >
       <IconButton
         icon="ellipsis-horizontal"

@@ -3,7 +3,7 @@ import IconButton from '../ui/IconButton';
 import FileRow from './FileRow';
 
 /** `upload` is a running or failed entry of `useUploads`. */
-export default function UploadRow({ upload, onRetry, onCancel }) {
+export default function UploadRow({ upload, onRetry, onCancel, ...rowProps }) {
   const { t } = useTranslation();
   const { file, progress, hasFailed } = upload;
   const statusProps = hasFailed
@@ -11,7 +11,7 @@ export default function UploadRow({ upload, onRetry, onCancel }) {
     : { progress };
 
   return (
-    <FileRow file={file} {...statusProps}>
+    <FileRow file={file} {...statusProps} {...rowProps}>
       {hasFailed && (
         <IconButton
           icon="refresh"

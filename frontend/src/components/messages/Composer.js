@@ -1,12 +1,11 @@
-import { MAX_PHOTO_COUNT } from '@kwitek/common';
 import { useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
 import { useComposer } from '../../hooks/messages/useComposer';
 import { useMentions } from '../../hooks/messages/useMentions';
-import AttachmentTiles from '../photos/AttachmentTiles';
-import { usePhotoPicker } from '../photos/usePhotoPicker';
+import AttachmentStrip from '../attachments/AttachmentStrip';
+import { useAttachmentPicker } from '../attachments/useAttachmentPicker';
 import ErrorText from '../ui/ErrorText';
 import IconButton from '../ui/IconButton';
 import ComposerAudience from './ComposerAudience';
@@ -26,26 +25,24 @@ export default function Composer({
   targetName,
   initialContent,
   placeholder,
-  maxPhotoCount = MAX_PHOTO_COUNT,
+  maxPhotoCount,
   modeOptions,
   onSend,
 }) {
   const { t } = useTranslation();
   const composer = useComposer({ draftKey, targetName, initialContent });
-  const { content, photoUploads, errorText, updateContent } = composer;
+  const { content, mediaUploads, errorText, updateContent } = composer;
   const mentions = useMentions({ projectId, content, updateContent });
   const inputRef = useRef(null);
   useImperativeHandle(ref, () => ({ focusInput: () => inputRef.current.focus() }), []);
-  const { isInternal, photoUrls } = content;
+  const { isInternal, photoUrls, files } = content;
   const isEditing = initialContent !== undefined;
   // A draft can be internal although its author has since become a client.
   const hasModes = modeOptions !== undefined || (isInternal && !isEditing);
-  const photoCount = photoUrls.length + photoUploads.uploads.length;
-  const { openPicker, pickerSheet } = usePhotoPicker({
+  const { photoCount, fileCount, canPick, openPicker, pickerSheet } = useAttachmentPicker(content, {
     pickerKey: draftKey,
-    limit: maxPhotoCount - photoCount,
-    onPick: photoUploads.startUploads,
-    onPreparingChange: photoUploads.setIsPreparing,
+    mediaUploads,
+    maxPhotoCount,
   });
 
   function getPlaceholder() {
@@ -70,14 +67,14 @@ export default function Composer({
       {(modeOptions || isInternal) && (
         <ComposerAudience isInternal={isInternal} clients={modeOptions?.clients} />
       )}
-      {(photoCount > 0 || photoUploads.isPreparing) && (
-        <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.row}>
-          <AttachmentTiles
-            photoUrls={photoUrls}
-            photoUploads={photoUploads}
-            onRemove={composer.removePhoto}
-          />
-        </ScrollView>
+      {(photoCount + fileCount > 0 || mediaUploads.isPreparing) && (
+        <AttachmentStrip
+          photoUrls={photoUrls}
+          files={files}
+          mediaUploads={mediaUploads}
+          onChange={updateContent}
+          contentStyle={styles.row}
+        />
       )}
       {errorText && <ErrorText text={errorText} style={styles.error} />}
       {mentions.suggestions.length > 0 && (
@@ -85,10 +82,10 @@ export default function Composer({
       )}
       <View style={styles.row}>
         <IconButton
-          icon="image-outline"
-          label={t('photos.add')}
+          icon="attach"
+          label={t('files.attach')}
           variant="filled"
-          isDisabled={photoCount >= maxPhotoCount || photoUploads.isPreparing}
+          isDisabled={!canPick}
           onPress={openPicker}
         />
         <ComposerInput

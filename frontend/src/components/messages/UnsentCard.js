@@ -10,6 +10,7 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { discardUnsentItem } from '../../services/messages/unsent.thunks';
 import { formatTicketName } from '../../utils/ticketName';
 import { getErrorText } from '../../utils/toast';
+import FileRow from '../files/FileRow';
 import AppText from '../ui/AppText';
 import Chip from '../ui/Chip';
 import ConfirmDialog from '../ui/ConfirmDialog';
@@ -40,6 +41,7 @@ export default function UnsentCard({ item, onOpen }) {
   }
 
   const reasonText = getReasonText();
+  const text = item.text || (item.files.length === 0 && t('photos.title'));
 
   return (
     <View style={styles.card}>
@@ -54,7 +56,10 @@ export default function UnsentCard({ item, onOpen }) {
           {targetName}
         </AppText>
       )}
-      <AppText numberOfLines={6}>{item.text || t('photos.title')}</AppText>
+      {Boolean(text) && <AppText numberOfLines={6}>{text}</AppText>}
+      {item.files.map((file) => (
+        <FileRow key={file.url} file={file} />
+      ))}
       {reasonText && (
         <AppText variant="secondary" color={item.error ? 'danger' : 'textMuted'}>
           {reasonText}

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { filterUploads } from '../../utils/files/pickedFiles';
 import Spinner from '../ui/Spinner';
 import AttachmentTile from './AttachmentTile';
 import { photoStyles } from './photoStyles';
 import UploadTile from './UploadTile';
 import { usePhotoViewer } from './usePhotoViewer';
 
-/** The tiles of the uploaded `photoUrls`, then those of `photoUploads`, a result of `useUploads`. */
-export default function AttachmentTiles({ photoUrls, photoUploads, onRemove }) {
+/** The tiles of the uploaded `photoUrls`, then the photos of `mediaUploads`, a result of `useUploads`. */
+export default function AttachmentTiles({ photoUrls, mediaUploads, onRemove }) {
   const { t } = useTranslation();
-  const { uploads, isPreparing, retryUpload, cancelUpload, releaseUpload } = photoUploads;
+  const { uploads, isPreparing, retryUpload, cancelUpload, releaseUpload } = mediaUploads;
   const { openPhoto, viewer } = usePhotoViewer(photoUrls);
 
   function removePhoto(url) {
@@ -29,7 +30,7 @@ export default function AttachmentTiles({ photoUrls, photoUploads, onRemove }) {
           onRemove={() => removePhoto(url)}
         />
       ))}
-      {uploads.map((upload) => (
+      {filterUploads(uploads, 'photo').map((upload) => (
         <UploadTile key={upload.id} upload={upload} onRetry={retryUpload} onCancel={cancelUpload} />
       ))}
       {isPreparing && (

@@ -1,6 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
-import { usePhotoField } from '../../hooks/photos/usePhotoField';
+import { useUploadField } from '../../hooks/useUploadField';
 import FormField from '../ui/FormField';
 import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
@@ -20,8 +21,9 @@ export default function SinglePhotoField({
   badgeInset = 0,
   style,
 }) {
-  const { value: photoUrl, errorText, photoUploads } = usePhotoField(form, name, ({ url }) => setUrl(url));
-  const { uploads, setIsPreparing, startUploads, retryUpload, cancelUpload, releaseUpload } = photoUploads;
+  const { t } = useTranslation();
+  const { value: photoUrl, errorText, mediaUploads } = useUploadField(form, name, ({ url }) => setUrl(url));
+  const { uploads, setIsPreparing, startUploads, retryUpload, cancelUpload, releaseUpload } = mediaUploads;
   const [upload] = uploads;
 
   function setUrl(url) {
@@ -32,15 +34,22 @@ export default function SinglePhotoField({
 
   function replaceUpload(files) {
     if (upload && files.length > 0) cancelUpload(upload);
-    startUploads(files);
+    startUploads(files.slice(0, 1));
   }
 
+  const removeAction = {
+    label: t('photos.remove'),
+    icon: 'trash-outline',
+    isDestructive: true,
+    onPress: () => setUrl(null),
+  };
   const { openPicker, pickerSheet } = usePhotoPicker({
     pickerKey,
+    title: t('photos.title'),
     limit: 1,
+    extraAction: photoUrl && !upload && removeAction,
     onPick: replaceUpload,
     onPreparingChange: setIsPreparing,
-    onRemove: photoUrl && !upload ? () => setUrl(null) : undefined,
   });
 
   return (

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 
-const TILE_SIZE = 72;
+export const TILE_SIZE = 72;
 
 export const photoStyles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: theme.spacing.sm },

@@ -14,14 +14,23 @@ import { showFailureToast } from '../../utils/toast';
 import ActionSheet from '../ui/ActionSheet';
 
 /**
- * Offers the camera and the gallery, and passes at most `limit` resized files to `onPick`.
+ * Offers the camera and the gallery, and passes the resized files to `onPick`. The gallery may ignore `limit`.
  * `onPreparingChange` reports the interval in which they are picked and resized, which can take seconds.
- * The caller renders `pickerSheet`, which also has a remove action if `onRemove` is given.
+ * The caller renders `pickerSheet`, which ends with `extraAction`. See `pickPhotos` for `acceptsFiles`.
  *
  * Android may destroy the app while the system picker is open. `pickerKey` is persisted meanwhile,
  * so that only the form that opened the picker recovers its result.
  */
-export function usePhotoPicker({ pickerKey, limit, onPick, onPreparingChange, onRemove }) {
+export function usePhotoPicker({
+  pickerKey,
+  title,
+  limit,
+  acceptsFiles = false,
+  canTakePhoto = true,
+  extraAction,
+  onPick,
+  onPreparingChange,
+}) {
   const { t } = useTranslation();
   const { photoPicker } = useServices();
   const { initialDraft: interruptedPickerKey, saveDraft, clearDraft } = useDraft('photoPicker');
@@ -39,8 +48,8 @@ export function usePhotoPicker({ pickerKey, limit, onPick, onPreparingChange, on
     saveDraft(pickerKey);
     onPreparingChange(true);
     try {
-      const { photos, unreadableAssets } = await selectPhotos(photoPicker, { limit });
-      onPick(photos.slice(0, limit));
+      const { pickedFiles, unreadableAssets } = await selectPhotos(photoPicker, { limit, acceptsFiles });
+      onPick(pickedFiles);
       if (unreadableAssets.length > 0) reportUnreadableAssets(unreadableAssets);
     } catch {
       showFailureToast(t('photos.pickFailed'));
@@ -65,13 +74,14 @@ export function usePhotoPicker({ pickerKey, limit, onPick, onPreparingChange, on
   }, [interruptedPickerKey, pickerKey]);
 
   const actions = [
-    hasCamera && { label: t('photos.takePhoto'), icon: 'camera-outline', onPress: openCamera },
+    hasCamera &&
+      canTakePhoto && { label: t('photos.takePhoto'), icon: 'camera-outline', onPress: openCamera },
     { label: t('photos.chooseFromGallery'), icon: 'images-outline', onPress: () => runPicker(pickPhotos) },
-    onRemove && { label: t('photos.remove'), icon: 'trash-outline', isDestructive: true, onPress: onRemove },
+    extraAction,
   ];
 
   return {
     openPicker,
-    pickerSheet: <ActionSheet title={t('photos.title')} actions={actions} {...sheet.props} />,
+    pickerSheet: <ActionSheet title={title} actions={actions} {...sheet.props} />,
   };
 }

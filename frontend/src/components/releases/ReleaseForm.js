@@ -33,9 +33,7 @@ export default function ReleaseForm({ projectId, release }) {
   const [updateRelease] = useUpdateReleaseMutation();
   const form = useForm({ defaultValues: toFormValues(release) });
   const setFiles = (files) => form.setValue('files', files, { shouldDirty: true });
-  const fileUploads = useUploads((file) => setFiles([...form.getValues('files'), file]), {
-    mediaType: 'file',
-  });
+  const fileUploads = useUploads((file) => setFiles([...form.getValues('files'), file]));
 
   const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
     isNew: !release,

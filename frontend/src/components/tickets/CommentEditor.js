@@ -13,7 +13,10 @@ import DeletedCommentDialog from './DeletedCommentDialog';
 export default function CommentEditor({ comment, targetName, onClose }) {
   const { t } = useTranslation();
   const [updateComment] = useUpdateCommentMutation();
-  const [initialContent] = useState(() => pick(comment, ['text', 'photoUrls', 'isInternal']));
+  const [initialContent] = useState(() => ({
+    files: [],
+    ...pick(comment, ['text', 'photoUrls', 'files', 'isInternal']),
+  }));
   const draftKey = `commentEdit:${comment.id}`;
   const { clearDraft } = useDraft(draftKey);
   const isDeleted = useIsCommentDeleted(comment);

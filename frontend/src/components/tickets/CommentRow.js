@@ -4,6 +4,7 @@ import { getTint, theme } from '../../constants/theme';
 import { usePersonName } from '../../hooks/usePersonName';
 import { memoizeRow } from '../../utils/memoizeRow';
 import SignOffChip from '../approvals/SignOffChip';
+import DownloadList from '../files/DownloadList';
 import DeliveryFailure from '../messages/DeliveryFailure';
 import LinkedText from '../messages/LinkedText';
 import MessageStatus from '../messages/MessageStatus';
@@ -47,8 +48,9 @@ function CommentRow({ comment, time, isHighlighted, actions }) {
           <LinkedText text={comment.text} mentionedUsers={comment.mentionedUsers} onLongPress={openMenu} />
         )}
         {comment.photoUrls.length > 0 && (
-          <PhotoThumbnails urls={comment.photoUrls} onLongPress={openMenu} style={styles.photos} />
+          <PhotoThumbnails urls={comment.photoUrls} onLongPress={openMenu} style={styles.attachments} />
         )}
+        <DownloadList files={comment.files} onLongPress={openMenu} style={styles.attachments} />
         {comment.deliveryStatus === 'failed' && <DeliveryFailure message={comment} actions={actions} />}
       </View>
     </Pressable>
@@ -80,5 +82,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
   signOff: { alignSelf: 'flex-start', marginVertical: 2 },
   name: { maxWidth: '100%' },
-  photos: { marginVertical: theme.spacing.xs },
+  attachments: { marginVertical: theme.spacing.xs },
 });

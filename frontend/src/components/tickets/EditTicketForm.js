@@ -2,8 +2,8 @@ import { pick } from 'es-toolkit';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUpdateTicketMutation } from '../../api/ticket.api';
+import AttachmentField from '../attachments/AttachmentField';
 import { useRecordForm } from '../forms/useRecordForm';
-import PhotoField from '../photos/PhotoField';
 import TitleDescriptionFields from '../ui/TitleDescriptionFields';
 import TicketFormScreen from './TicketFormScreen';
 
@@ -12,7 +12,11 @@ export default function EditTicketForm({ ticket }) {
   const { t } = useTranslation();
   const [updateTicket] = useUpdateTicketMutation();
   const form = useForm({
-    defaultValues: { ...pick(ticket, ['title', 'description', 'photoUrls']), pendingFiles: [] },
+    defaultValues: {
+      files: [],
+      ...pick(ticket, ['title', 'description', 'photoUrls', 'files']),
+      pendingFiles: [],
+    },
   });
   const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
     updateRecord: (body) => updateTicket({ ticketId: ticket.id, ...body }).unwrap(),
@@ -27,7 +31,7 @@ export default function EditTicketForm({ ticket }) {
       onSubmit={submitForm}
     >
       <TitleDescriptionFields form={form} keyPrefix="tickets.editor" />
-      <PhotoField form={form} pickerKey={`ticketEdit:${ticket.id}`} />
+      <AttachmentField form={form} pickerKey={`ticketEdit:${ticket.id}`} />
       {overlays}
     </TicketFormScreen>
   );

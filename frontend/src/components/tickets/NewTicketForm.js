@@ -1,4 +1,4 @@
-import { canSetRequester, canTriageTickets, isStaff, MAX_PHOTO_COUNT } from '@kwitek/common';
+import { canSetRequester, canTriageTickets, isStaff, MAX_FILE_COUNT, MAX_PHOTO_COUNT } from '@kwitek/common';
 import { isEqual, omit } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -10,8 +10,8 @@ import { useDraft } from '../../hooks/useDraft';
 import { useMembership } from '../../hooks/useMembership';
 import { getMessageTicketValues } from '../../utils/tickets/sourceMessage';
 import { showToast } from '../../utils/toast';
+import AttachmentField from '../attachments/AttachmentField';
 import { useRecordForm } from '../forms/useRecordForm';
-import PhotoField from '../photos/PhotoField';
 import IconText from '../ui/IconText';
 import TitleDescriptionFields from '../ui/TitleDescriptionFields';
 import RequesterField from './RequesterField';
@@ -27,6 +27,7 @@ const EMPTY_VALUES = {
   category: 'bug',
   priority: 'normal',
   photoUrls: [],
+  files: [],
   pendingFiles: [],
   requesterId: null,
   assigneeId: null,
@@ -64,7 +65,7 @@ export default function NewTicketForm({ projectId, sourceMessage }) {
   const isSenderRequester = Boolean(message && initialValues.requesterId);
   const draftKey = sourceMessage ? `messageTicket:${sourceMessage.id}` : `ticket:${projectId}`;
   const { initialDraft, selectCurrentDraft, saveDraft, clearDraft } = useDraft(draftKey);
-  const restoredDraft = parseDraft(initialDraft ?? initialValues);
+  const restoredDraft = parseDraft({ ...initialValues, ...initialDraft });
   const form = useForm({ defaultValues: restoredDraft.values });
   const hasChanges = useWatch({
     control: form.control,
@@ -138,7 +139,12 @@ export default function NewTicketForm({ projectId, sourceMessage }) {
       />
       <TicketEnumField control={form.control} name="category" />
       <TicketEnumField control={form.control} name="priority" />
-      <PhotoField form={form} pickerKey={draftKey} maxCount={MAX_PHOTO_COUNT - (message?.photoUrl ? 1 : 0)} />
+      <AttachmentField
+        form={form}
+        pickerKey={draftKey}
+        maxPhotoCount={MAX_PHOTO_COUNT - (message?.photoUrl ? 1 : 0)}
+        maxFileCount={MAX_FILE_COUNT - (message?.files?.length ?? 0)}
+      />
       {canSetRequester(membership) && project && !isSenderRequester && (
         <RequesterField control={form.control} clients={project.clients} />
       )}

@@ -6,6 +6,7 @@ import { theme } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useMembership } from '../../hooks/useMembership';
 import { usePersonName } from '../../hooks/usePersonName';
+import DownloadList from '../files/DownloadList';
 import LinkedText from '../messages/LinkedText';
 import PhotoThumbnails from '../photos/PhotoThumbnails';
 import AppText from '../ui/AppText';
@@ -52,6 +53,7 @@ function TicketSummary({ ticket, isReadOnly }) {
         </AppText>
       )}
       {ticket.photoUrls.length > 0 && <PhotoThumbnails urls={ticket.photoUrls} />}
+      <DownloadList files={ticket.files} />
       <TicketMeetings ticketId={ticket.id} />
       {Boolean(ticket.awaitingParty) && !isReadOnly && <AwaitingLine ticket={ticket} />}
     </View>

@@ -1,21 +1,25 @@
 import { getTextLength, normalizeText, TEXT_RULES } from '@kwitek/common';
-import { isEqual, without } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
+import { appendAttachment } from '../../utils/attachments/appendAttachment';
 import { getCommentMode, getModeAfterSend, getModeFlags } from '../../utils/messages/commentModes';
 import { runAction } from '../../utils/runAction';
 import { useDraft } from '../useDraft';
 import { useUploads } from '../useUploads';
 
-const EMPTY_CONTENT = { text: '', photoUrls: [] };
+const EMPTY_CONTENT = { text: '', photoUrls: [], files: [] };
+const CONTENT_NAMES = Object.keys(EMPTY_CONTENT);
 
-function hasInput({ content, pendingFiles = [] }, { text, photoUrls }) {
-  return pendingFiles.length > 0 || content.text !== text || !isEqual(content.photoUrls, photoUrls);
+function hasInput({ content, pendingFiles = [] }, initialContent) {
+  return (
+    pendingFiles.length > 0 || !isEqual(pick(content, CONTENT_NAMES), pick(initialContent, CONTENT_NAMES))
+  );
 }
 
 /**
- * Edits a composer's `{text, photoUrls}` and the flags of its mode. The draft under `draftKey` is the only
+ * Edits a composer's `{text, photoUrls, files}` and the flags of its mode. The draft under `draftKey` is the only
  * copy, so all composers of a thread agree. `targetName` names the draft's ticket or project in Unsent.
  * `sendContent(onSend)` calls `onSend(content)`, and keeps the content if that returns a promise that rejects.
  */
@@ -31,10 +35,12 @@ export function useComposer({ draftKey, targetName, initialContent = EMPTY_CONTE
   const mode = draft ? getCommentMode(draft.content) : lastMode;
   if (mode !== lastMode) setLastMode(mode);
   const defaultContent = { ...initialContent, ...getModeFlags(mode) };
-  const content = draft?.content ?? defaultContent;
+  // A draft of release 1.0.0 has no `files`.
+  const content = { ...defaultContent, ...draft?.content };
 
   function readDraft() {
-    return selectCurrentDraft(store.getState()) ?? { content: defaultContent };
+    const currentDraft = selectCurrentDraft(store.getState());
+    return { ...currentDraft, content: { ...defaultContent, ...currentDraft?.content } };
   }
 
   function updateDraft(changes) {
@@ -52,11 +58,11 @@ export function useComposer({ draftKey, targetName, initialContent = EMPTY_CONTE
     updateContent(getModeFlags(nextMode));
   }
 
-  const photoUploads = useUploads(
-    ({ url }) => updateContent({ photoUrls: [...readDraft().content.photoUrls, url] }),
+  const mediaUploads = useUploads(
+    (media, mediaType) => updateContent(appendAttachment(readDraft().content, media, mediaType)),
     { interruptedFiles: initialDraft?.pendingFiles },
   );
-  const { pendingFiles } = photoUploads;
+  const { pendingFiles } = mediaUploads;
   const savePendingFiles = useEffectEvent(() => updateDraft({ pendingFiles }));
   useEffect(() => {
     savePendingFiles();
@@ -66,8 +72,8 @@ export function useComposer({ draftKey, targetName, initialContent = EMPTY_CONTE
   const limit = TEXT_RULES.message.maxLength;
   const excessLength = getTextLength(text) - limit;
   const lengthError = excessLength > 0 ? t('messages.tooLong', { count: excessLength, limit }) : null;
-  const isEmpty = text === '' && content.photoUrls.length === 0;
-  const hasFailedUpload = photoUploads.uploads.some(({ hasFailed }) => hasFailed);
+  const isEmpty = text === '' && content.photoUrls.length + content.files.length === 0;
+  const hasFailedUpload = mediaUploads.uploads.some(({ hasFailed }) => hasFailed);
 
   async function sendContent(onSend) {
     setIsSending(true);
@@ -82,12 +88,11 @@ export function useComposer({ draftKey, targetName, initialContent = EMPTY_CONTE
     content,
     mode,
     hasDraft: draft !== undefined,
-    photoUploads,
-    errorText: hasFailedUpload ? photoUploads.blockingReason : lengthError,
-    canSend: !isEmpty && !lengthError && !photoUploads.blockingReason && !isSending,
+    mediaUploads,
+    errorText: hasFailedUpload ? mediaUploads.blockingReason : lengthError,
+    canSend: !isEmpty && !lengthError && !mediaUploads.blockingReason && !isSending,
     selectMode,
     updateContent,
-    removePhoto: (url) => updateContent({ photoUrls: without(content.photoUrls, url) }),
     sendContent,
   };
 }

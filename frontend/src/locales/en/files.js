@@ -1,4 +1,12 @@
 export default {
+  attach: 'Attach a photo or file',
+  attachTitle: 'Attach',
+  chooseFile: 'Choose a file',
+  attachments: 'Attachments',
+  attachmentCounts: 'Photos: {{photoCount}} of {{maxPhotoCount}} · Files: {{fileCount}} of {{maxFileCount}}',
+  tooManyPhotos: 'Some photos were not added: the limit is {{maxPhotoCount}}.',
+  tooManyFiles: 'Some files were not added: the limit is {{maxFileCount}}.',
+  preparing: 'Your selection is still being prepared. Try again in a moment.',
   addFiles: 'Add files',
   removeFile: 'Remove {{name}}',
   fileTooLarge: '“{{name}}” is over {{maxSize}}. Share it as a link instead.',

@@ -39,7 +39,7 @@ export default {
     link: 'Ticket #{{number}}',
     notFound: 'Ticket #{{number}} does not exist, or you have no access to it',
     source: 'From a chat message',
-    sourceWithPhoto: 'From a chat message, with its photo',
+    sourceWithAttachments: 'From a chat message, with its attachments',
   },
   chat: {
     title: 'Message',

@@ -1,7 +1,5 @@
 export default {
   title: 'Photo',
-  fieldLabel: 'Photos · {{photoCount}} of {{maxCount}}',
-  add: 'Add photo',
   takePhoto: 'Take a photo',
   chooseFromGallery: 'Choose from gallery',
   remove: 'Remove photo',

@@ -75,7 +75,7 @@ export default {
     planMeeting: 'Plan a meeting about it',
     delete: 'Delete ticket',
     deleteTitle: 'Delete ticket #{{number}}?',
-    deleteMessage: 'Its comments and photos will be deleted for everyone. This cannot be undone.',
+    deleteMessage: 'Its comments and attachments will be deleted for everyone. This cannot be undone.',
     deletedTitle: 'This ticket is gone',
   },
   all: {

@@ -1,4 +1,12 @@
 export default {
+  attach: 'Dołącz zdjęcie lub plik',
+  attachTitle: 'Dołącz',
+  chooseFile: 'Wybierz plik',
+  attachments: 'Załączniki',
+  attachmentCounts: 'Zdjęcia: {{photoCount}} z {{maxPhotoCount}} · Pliki: {{fileCount}} z {{maxFileCount}}',
+  tooManyPhotos: 'Nie wszystkie zdjęcia zostały dodane: limit to {{maxPhotoCount}}.',
+  tooManyFiles: 'Nie wszystkie pliki zostały dodane: limit to {{maxFileCount}}.',
+  preparing: 'Trwa przygotowywanie wybranych plików. Spróbuj za chwilę.',
   addFiles: 'Dodaj pliki',
   removeFile: 'Usuń plik {{name}}',
   fileTooLarge: 'Plik „{{name}}” ma ponad {{maxSize}}. Udostępnij go jako link.',

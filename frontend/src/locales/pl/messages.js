@@ -41,7 +41,7 @@ export default {
     link: 'Zgłoszenie #{{number}}',
     notFound: 'Zgłoszenie #{{number}} nie istnieje lub nie masz do niego dostępu',
     source: 'Z wiadomości na czacie',
-    sourceWithPhoto: 'Z wiadomości na czacie, razem ze zdjęciem',
+    sourceWithAttachments: 'Z wiadomości na czacie, razem z załącznikami',
   },
   chat: {
     title: 'Wiadomość',

@@ -1,7 +1,5 @@
 export default {
   title: 'Zdjęcie',
-  fieldLabel: 'Zdjęcia · {{photoCount}} z {{maxCount}}',
-  add: 'Dodaj zdjęcie',
   takePhoto: 'Zrób zdjęcie',
   chooseFromGallery: 'Wybierz z galerii',
   remove: 'Usuń zdjęcie',

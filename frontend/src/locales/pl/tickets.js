@@ -77,7 +77,7 @@ export default {
     planMeeting: 'Zaplanuj spotkanie w tej sprawie',
     delete: 'Usuń zgłoszenie',
     deleteTitle: 'Usunąć zgłoszenie #{{number}}?',
-    deleteMessage: 'Zniknie u wszystkich razem z komentarzami i zdjęciami. Tego nie można cofnąć.',
+    deleteMessage: 'Zniknie u wszystkich razem z komentarzami i załącznikami. Tego nie można cofnąć.',
     deletedTitle: 'Tego zgłoszenia już nie ma',
   },
   all: {

@@ -1,4 +1,12 @@
 export default {
+  attach: 'Прикрепить фото или файл',
+  attachTitle: 'Прикрепить',
+  chooseFile: 'Выбрать файл',
+  attachments: 'Вложения',
+  attachmentCounts: 'Фото: {{photoCount}} из {{maxPhotoCount}} · Файлы: {{fileCount}} из {{maxFileCount}}',
+  tooManyPhotos: 'Добавлены не все фото: можно не больше {{maxPhotoCount}}.',
+  tooManyFiles: 'Добавлены не все файлы: можно не больше {{maxFileCount}}.',
+  preparing: 'Выбранные файлы ещё обрабатываются. Подождите немного.',
   addFiles: 'Добавить файлы',
   removeFile: 'Убрать файл {{name}}',
   fileTooLarge: 'Файл «{{name}}» больше {{maxSize}}. Добавьте ссылку на него.',

@@ -41,7 +41,7 @@ export default {
     link: 'Заявка #{{number}}',
     notFound: 'Заявки #{{number}} не существует, или у вас нет к ней доступа',
     source: 'Из сообщения в чате',
-    sourceWithPhoto: 'Из сообщения в чате, вместе с фото',
+    sourceWithAttachments: 'Из сообщения в чате, вместе с вложениями',
   },
   chat: {
     title: 'Сообщение',

@@ -1,7 +1,5 @@
 export default {
   title: 'Фото',
-  fieldLabel: 'Фото · {{photoCount}} из {{maxCount}}',
-  add: 'Добавить фото',
   takePhoto: 'Сделать фото',
   chooseFromGallery: 'Выбрать из галереи',
   remove: 'Удалить фото',

@@ -41,8 +41,10 @@ export const photoPicker = {
     return getAssets(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }));
   },
 
-  async launchGallery({ limit }) {
-    const options = { mediaTypes: ['images'], allowsMultipleSelection: limit > 1, selectionLimit: limit };
+  /** Only recording a video needs the microphone permission, so the camera takes photos only. */
+  async launchGallery({ limit, includesVideos }) {
+    const mediaTypes = includesVideos ? ['images', 'videos'] : ['images'];
+    const options = { mediaTypes, allowsMultipleSelection: limit > 1, selectionLimit: limit };
     return getAssets(await ImagePicker.launchImageLibraryAsync(options));
   },
 

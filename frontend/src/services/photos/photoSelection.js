@@ -2,6 +2,8 @@ import { MAX_PHOTO_EDGE_PX } from '@kwitek/common';
 
 const PNG = { format: 'png', mimeType: 'image/png', name: 'photo.png' };
 const JPEG = { format: 'jpeg', mimeType: 'image/jpeg', name: 'photo.jpg' };
+// A taller image, such as a full-page screenshot, would be unreadable at the size of a stored photo.
+const MAX_HEIGHT_TO_WIDTH_RATIO = 3;
 
 /** Returns `undefined` for a photo within the limit, because the native resize also enlarges. */
 function getTargetSize({ width, height }) {
@@ -9,27 +11,37 @@ function getTargetSize({ width, height }) {
   return width >= height ? { width: MAX_PHOTO_EDGE_PX } : { height: MAX_PHOTO_EDGE_PX };
 }
 
-async function convertAsset(photoPicker, asset) {
-  const { format, mimeType, name } = asset.mimeType === PNG.mimeType ? PNG : JPEG;
+/** The picker's `fileName` and `fileSize` can be null. Its copy of the asset always has an extension. */
+function toOriginalFile({ type, uri, fileName, fileSize, mimeType }) {
+  const name = fileName ?? `${type}.${uri.split('.').at(-1)}`;
+  return { uri, name, mimeType, size: fileSize ?? 0, mediaType: 'file' };
+}
+
+async function convertAsset(photoPicker, asset, { acceptsFiles = false } = {}) {
+  if (asset.type === 'video') return toOriginalFile(asset);
   // The picker's own dimensions can be 0.
-  const size = getTargetSize(await photoPicker.getImageSize(asset.uri));
+  const { width, height } = await photoPicker.getImageSize(asset.uri);
+  if (acceptsFiles && height > width * MAX_HEIGHT_TO_WIDTH_RATIO) return toOriginalFile(asset);
+
+  const { format, mimeType, name } = asset.mimeType === PNG.mimeType ? PNG : JPEG;
+  const size = getTargetSize({ width, height });
   const uri = await photoPicker.convertImage(asset.uri, { format, size });
   return { uri, name, mimeType };
 }
 
-/** Resolves to the converted `photos`, and `{fileName, index}` for each of the `unreadableAssets`. */
-async function convertAssets(photoPicker, assets) {
-  const photos = [];
+/** Resolves to the `pickedFiles`, and `{fileName, index}` for each of the `unreadableAssets`. */
+async function convertAssets(photoPicker, assets, options) {
+  const pickedFiles = [];
   const unreadableAssets = [];
   // Sequential, because one decoded 48-megapixel photo takes about 200 MB of memory.
   for (const [index, asset] of assets.entries()) {
     try {
-      photos.push(await convertAsset(photoPicker, asset));
+      pickedFiles.push(await convertAsset(photoPicker, asset, options));
     } catch {
       unreadableAssets.push({ fileName: asset.fileName, index });
     }
   }
-  return { photos, unreadableAssets };
+  return { pickedFiles, unreadableAssets };
 }
 
 export async function canRequestCamera(photoPicker) {
@@ -37,8 +49,10 @@ export async function canRequestCamera(photoPicker) {
   return status !== 'denied';
 }
 
-export async function pickPhotos(photoPicker, { limit }) {
-  return convertAssets(photoPicker, await photoPicker.launchGallery({ limit }));
+/** With `acceptsFiles`, the gallery also offers videos. They and very tall images are picked unchanged, as files. */
+export async function pickPhotos(photoPicker, { limit, acceptsFiles }) {
+  const assets = await photoPicker.launchGallery({ limit, includesVideos: acceptsFiles });
+  return convertAssets(photoPicker, assets, { acceptsFiles });
 }
 
 export async function takePhoto(photoPicker) {
@@ -46,6 +60,6 @@ export async function takePhoto(photoPicker) {
   return convertAssets(photoPicker, granted ? await photoPicker.launchCamera() : []);
 }
 
-export async function recoverPendingPhotos(photoPicker) {
-  return convertAssets(photoPicker, await photoPicker.getPendingAssets());
+export async function recoverPendingPhotos(photoPicker, options) {
+  return convertAssets(photoPicker, await photoPicker.getPendingAssets(), options);
 }

@@ -1,18 +1,18 @@
-// An unsent item is a queued message or a typed draft:
-// `{id, type, panelId, targetId, targetName?, text, isInternal?, status, error?}`.
+// An unsent item is a queued message or a draft with text or files:
+// `{id, type, panelId, targetId, targetName?, text, files, isInternal?, status, error?}`.
 // `type` is `comment`, `commentEdit`, `chat` or `ticket`, and `status` is `pending`, `failed` or `draft`.
 import { createSelector } from '@reduxjs/toolkit';
 import { compact, pick } from 'es-toolkit';
 import { selectExpiredUserId, selectUserId } from '../auth/session.slice';
 import { isDiscarded } from './offlineQueue.slice';
 
-function buildMessageItem({ id, threadType, panelId, threadId, deliveryStatus, ...message }) {
+function buildMessageItem({ id, threadType, panelId, threadId, deliveryStatus, files = [], ...message }) {
   const details = pick(message, ['targetName', 'text', 'isInternal', 'error']);
-  return { id, type: threadType, panelId, targetId: threadId, status: deliveryStatus, ...details };
+  return { id, type: threadType, panelId, targetId: threadId, status: deliveryStatus, files, ...details };
 }
 
-/** A composer's draft has `content`, and a new ticket's has `title` and `description`. */
-function buildDraftItem([entryKey, { targetName, content, title, description }]) {
+/** A composer's draft has `content`, and a new ticket's has `title`, `description` and `files`. */
+function buildDraftItem([entryKey, { targetName, content, title, description, files = [] }]) {
   const [panelId, type, targetId] = entryKey.split(':');
   const text = compact([content?.text, title, description]).join('\n\n').trim();
   return {
@@ -22,6 +22,7 @@ function buildDraftItem([entryKey, { targetName, content, title, description }])
     targetId,
     targetName,
     text,
+    files: content?.files ?? files,
     isInternal: content?.isInternal,
     status: 'draft',
   };
@@ -38,7 +39,10 @@ export const selectUnsentItems = createSelector(
   (messages, draftsByUserId, userId) => {
     const ownMessages = messages.filter((message) => message.authorId === userId && !isDiscarded(message));
     const draftItems = Object.entries(draftsByUserId[userId] ?? {}).map(buildDraftItem);
-    return [...ownMessages.map(buildMessageItem), ...draftItems.filter(({ text }) => text !== '')];
+    return [
+      ...ownMessages.map(buildMessageItem),
+      ...draftItems.filter(({ text, files }) => text !== '' || files.length > 0),
+    ];
   },
 );
 

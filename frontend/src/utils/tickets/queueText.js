@@ -19,7 +19,8 @@ function getShortName(t, person, userId) {
 /** Returns a line such as "Anna: It is back", or null. The description is used until the first public comment. */
 export function formatExcerpt(t, { lastComment, author, description }, userId) {
   if (lastComment) {
-    return `${getShortName(t, lastComment.author, userId)}: ${lastComment.text || t('queue.attachment')}`;
+    const text = lastComment.text || lastComment.fileNames || t('queue.attachment');
+    return `${getShortName(t, lastComment.author, userId)}: ${text}`;
   }
   return description ? `${getShortName(t, author, userId)}: ${description.split(/[\r\n]/, 1)[0]}` : null;
 }

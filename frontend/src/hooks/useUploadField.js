@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useUploadFieldController } from '../useUploadFieldController';
-import { useUploads } from '../useUploads';
+import { useUploadFieldController } from './useUploadFieldController';
+import { useUploads } from './useUploads';
 
 /**
- * Uploads the photos of the value `name` of a react-hook-form `form`. Photos that are not yet uploaded are
+ * Blocks the value `name` of a react-hook-form `form` during its uploads. Files that are not yet uploaded are
  * kept in the value `pendingFiles`, which makes them part of the form's draft and dirty state.
  * That value is empty whenever the form submits.
  */
-export function usePhotoField(form, name, onUploaded) {
-  const photoUploads = useUploads(onUploaded, { interruptedFiles: form.getValues('pendingFiles') });
-  const { pendingFiles, blockingReason } = photoUploads;
+export function useUploadField(form, name, onUploaded) {
+  const mediaUploads = useUploads(onUploaded, { interruptedFiles: form.getValues('pendingFiles') });
+  const { pendingFiles, blockingReason } = mediaUploads;
   const { value, errorText } = useUploadFieldController({ control: form.control, name, blockingReason });
 
   const savePendingFiles = useEffectEvent(() =>
@@ -19,5 +19,5 @@ export function usePhotoField(form, name, onUploaded) {
     savePendingFiles();
   }, [pendingFiles.length]);
 
-  return { value, errorText, photoUploads };
+  return { value, errorText, mediaUploads };
 }

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { filterUploads } from '../../utils/files/pickedFiles';
+import IconButton from '../ui/IconButton';
+import FileRow from './FileRow';
+import UploadRow from './UploadRow';
+
+/** The rows of the uploaded `files`, then the files of `mediaUploads`, a result of `useUploads`. */
+export default function EditableFileRows({ files, mediaUploads, onRemove, ...rowProps }) {
+  const { t } = useTranslation();
+  const { uploads, retryUpload, cancelUpload, releaseUpload } = mediaUploads;
+
+  function removeFile(file) {
+    onRemove(file);
+    releaseUpload(file.url);
+  }
+
+  return (
+    <>
+      {files.map((file) => (
+        <FileRow key={file.url} file={file} {...rowProps}>
+          <IconButton
+            icon="close"
+            color="textMuted"
+            label={t('files.removeFile', { name: file.name })}
+            onPress={() => removeFile(file)}
+          />
+        </FileRow>
+      ))}
+      {filterUploads(uploads, 'file').map((upload) => (
+        <UploadRow
+          key={upload.id}
+          upload={upload}
+          onRetry={retryUpload}
+          onCancel={cancelUpload}
+          {...rowProps}
+        />
+      ))}
+    </>
+  );
+}
