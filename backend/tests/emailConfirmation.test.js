@@ -240,3 +240,12 @@ test('returns 409 for an invite to the address that a member has changed to', as
 
   assert.deepEqual(getStatusAndCode(await postInviteAcceptance(invite)), [409, 'already_member']);
 });
+
+test('ends a requested address change when the password changes', async () => {
+  const owner = await createTestOwner();
+  const code = await requestChangeCode(owner, createTestEmail());
+
+  await owner.put('/me/password').send({ currentPassword: password, password }).expect(204);
+
+  assert.deepEqual(getStatusAndCode(await postConfirmation(owner, code)), INVALID_CODE);
+});

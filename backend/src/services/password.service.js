@@ -18,7 +18,8 @@ export async function changePassword(membership, { currentPassword, password }) 
 
   await runWithVerifiedUser(credentials, new ApiError('wrong_password'), async (transaction, userId) => {
     await userModel.updateUser(transaction, userId, { passwordHash });
-    await emailCodeModel.invalidateCode(transaction, { purpose: CODE_PURPOSE, email: credentials.email });
+    // Also ends an address change that was requested with the old password.
+    await emailCodeModel.invalidateCode(transaction, { email: credentials.email });
     await sessionModel.deleteUserSessions(transaction, userId, { exceptSessionId: membership.sessionId });
   });
 }

@@ -13,6 +13,7 @@ import { waitUntil } from '../helpers/waitUntil.js';
 for (const [description, settings, expectedOutput] of [
   ['DATABASE_URL is missing', { DATABASE_URL: undefined }, /^DATABASE_URL must be set to .*\n$/],
   ['SMTP_URL is malformed', { SMTP_URL: 'smtp://127.0.0.1:port' }, /^SMTP_URL must be set to .*\n$/],
+  ['PUBLIC_URL has no scheme', { PUBLIC_URL: 'kwitek.example' }, /^PUBLIC_URL must be set to an http/],
   ['JWT_SECRET is short', { JWT_SECRET: 'short' }, /^JWT_SECRET must be set to .*32 characters\n$/],
   ['PORT is not a number', { PORT: 'http' }, /^PORT must be set to an integer .*\n$/],
   ['TRUST_PROXY is not an address', { TRUST_PROXY: 'true' }, /^TRUST_PROXY must be set to .*\n$/],

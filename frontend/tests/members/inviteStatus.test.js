@@ -5,6 +5,7 @@ import MembersScreen from '../../src/screens/members/MembersScreen';
 import { emitSocketEvent } from '../helpers/deviceEvents';
 import { pressButton } from '../helpers/interactions';
 import { mockApi } from '../helpers/mockApi';
+import { buildAccount } from '../helpers/records';
 import { renderComponent, renderScreen } from '../helpers/renderScreen';
 import { buildInvite, mockPanelLists } from './memberFixtures';
 
@@ -59,4 +60,14 @@ test("shows an invite as expired when the server says so ahead of the phone's cl
   await renderInviteList({ isExpired: true, expiresAt: addSeconds(new Date(), 30).toISOString() });
 
   expect(screen.getByText('Expired')).toBeOnTheScreen();
+});
+
+test('tells an unconfirmed owner how to raise the daily limit', async () => {
+  const account = buildAccount({ user: { isEmailVerified: false } });
+  mockPanelLists({ invites: [buildInvite({ mailStatus: 'rate_limited' })] });
+  await renderScreen(MembersScreen, { account });
+
+  await pressButton(/piotr@example.com/);
+
+  expect(screen.getByText(/^Confirm your own e-mail address/)).toBeOnTheScreen();
 });

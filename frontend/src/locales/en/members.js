@@ -57,6 +57,8 @@ export default {
         title: 'E-mail not sent: daily limit',
         message:
           'You’ve reached the daily limit for invite e-mails. Pass the code on yourself, or send it again in 24 hours.',
+        message_unconfirmed:
+          'Confirm your own e-mail address to raise the daily limit. Until then, pass the code on yourself.',
       },
     },
     resent: 'The e-mail is on its way',

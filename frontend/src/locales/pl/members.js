@@ -57,6 +57,8 @@ export default {
         title: 'Nie wysłano: dzienny limit',
         message:
           'Dzienny limit e-maili z zaproszeniami się wyczerpał. Przekaż kod samodzielnie albo wyślij go ponownie za dobę.',
+        message_unconfirmed:
+          'Potwierdź swój adres e-mail, aby zwiększyć dzienny limit. Na razie przekaż kod samodzielnie.',
       },
     },
     resent: 'E-mail jest w drodze',
