@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import { getEnvironment } from './config/environment.js';
 import { getHealth } from './controllers/health.controller.js';
 import { getLinkPage } from './controllers/linkPage.controller.js';
+import { UNSUBSCRIBE_PATH } from './domain/unsubscribeToken.js';
 import { requireSession } from './middleware/auth.middleware.js';
 import { applyAddressQuota, applyPanelQuota } from './middleware/connectionQuota.middleware.js';
 import { rejectUnknownRoute, sendErrorResponse } from './middleware/error.middleware.js';
@@ -11,6 +12,7 @@ import { createRequestLogger } from './middleware/log.middleware.js';
 import { createAddressRateLimit, createUserRateLimit } from './middleware/rateLimit.middleware.js';
 import { LINK_PAGE_SCRIPT_SOURCE } from './pages/linkPage.js';
 import { authenticatedRouters, publicRouters } from './routes/index.js';
+import unsubscribeRouter from './routes/unsubscribe.routes.js';
 
 const MAX_JSON_BODY_SIZE = '256kb';
 
@@ -33,6 +35,8 @@ export function createApp({ middleware, requestLogStream }) {
     helmet.contentSecurityPolicy({ directives: { scriptSrc: [LINK_PAGE_SCRIPT_SOURCE] } }),
     getLinkPage,
   );
+  app.use(UNSUBSCRIBE_PATH, createAddressRateLimit(), applyAddressQuota);
+  app.use(unsubscribeRouter);
 
   app.use('/auth', createAddressRateLimit());
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));

@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addMinutes } from 'date-fns/addMinutes';
 import { range } from 'es-toolkit';
-import { enqueueDueDigests } from '../src/services/digest.service.js';
 import { sendDueReminders } from '../src/services/reminder.service.js';
 import { listMails } from './helpers/accounts.js';
 import {
@@ -13,12 +11,9 @@ import {
   shiftInstant,
   updateTestMeeting,
 } from './helpers/meetings.js';
-import { createTestPanel } from './helpers/members.js';
-import { createTestTicket, readBody } from './helpers/records.js';
-
-function runDigestAfter(minutes) {
-  return enqueueDueDigests(addMinutes(new Date(), minutes));
-}
+import { addTestMembership, createTestPanel } from './helpers/members.js';
+import { listMailsAfter, runDigestAfter } from './helpers/notifications.js';
+import { createTestMessage, createTestTicket, readBody } from './helpers/records.js';
 
 async function createPanelWithUnreadTicket() {
   const panel = await createTestPanel();
@@ -40,9 +35,24 @@ test('sends notifications that are unread after 15 minutes as one mail, newest f
 
   await runDigestAfter(15);
 
-  assert.deepEqual(await listSubjects(client), ['2 unread notifications in Kwitek']);
+  assert.deepEqual(await listSubjects(client), ['Studio: 2 unread updates']);
   const [{ text }] = await listMails(client);
-  assert.match(text, /Olga created #2 in Website\nNew logo\n\nOlga created #1 in Website\nCheckout fails/);
+  assert.match(text, /#2 New logo\nWebsite\n\nOlga created this ticket\n\n#1 Checkout fails\n/);
+});
+
+test('sends one mail per panel, from that panel', async () => {
+  const { client } = await createPanelWithUnreadTicket();
+  const otherPanel = await createTestPanel();
+  await readBody(otherPanel.admin.patch('/panel').send({ name: 'Print shop' }));
+  await addTestMembership(client, { panelId: otherPanel.panelId, role: 'team' });
+  await createTestTicket(otherPanel.admin, otherPanel.project, { title: 'Flyer' });
+
+  const mails = await listMailsAfter(15, client);
+
+  assert.deepEqual(mails.map(({ from, subject }) => [from.name, subject]).sort(), [
+    ['Print shop via Kwitek', '#1 Flyer'],
+    ['Studio via Kwitek', '#1 Checkout fails'],
+  ]);
 });
 
 test('sends nothing after 14 minutes', async () => {
@@ -98,7 +108,7 @@ test('mails a notification once, across concurrent and later runs', async () => 
   await Promise.all(range(4).map(() => runDigestAfter(15)));
   await runDigestAfter(180);
 
-  assert.deepEqual(await listSubjects(client), ['1 unread notification in Kwitek']);
+  assert.deepEqual(await listSubjects(client), ['#1 Checkout fails']);
 });
 
 test('holds a new notification until an hour after the last digest', async () => {
@@ -121,17 +131,17 @@ test("writes the digest in the recipient's language", async () => {
   await runDigestAfter(15);
 
   const [mail] = await listMails(client);
-  assert.equal(mail.subject, '2 nieprzeczytane powiadomienia w aplikacji Kwitek');
+  assert.equal(mail.subject, 'Studio: 2 nowe powiadomienia');
 });
 
-test('lists 50 notifications and counts the rest', async () => {
+test('lists 200 entries and counts the rest', async () => {
   const { admin, client, project } = await createTestPanel();
-  await Promise.all(range(52).map(() => createTestTicket(admin, project)));
+  for (const index of range(202)) await createTestMessage(admin, project, { text: `Message ${index}` });
 
   await runDigestAfter(15);
 
   const [mail] = await listMails(client);
-  assert.equal(mail.subject, '52 unread notifications in Kwitek');
+  assert.equal(mail.text.match(/Message \d+/g).length, 200);
   assert.match(mail.text, /And 2 more/);
 });
 
@@ -144,7 +154,7 @@ test("mails a moved meeting at once, in the recipient's time zone", async () => 
 
   const [mail] = await listMails(panel.client);
   assert.equal(mail.subject, 'Olga moved Design review');
-  assert.match(mail.text, /New time: Tuesday, 10 January, 10:00/);
+  assert.match(mail.text, /New time:\s+Tuesday, 10 January, 10:00 EST/);
 });
 
 test('mails a cancelled meeting at once and not again in the digest', async () => {

@@ -53,7 +53,8 @@ for (const closeProject of [archiveProject, deleteProject]) {
 
     const mails = await listMails(panel.client);
     assert.equal(mails.length, 1);
-    assert.ok(mails[0].text.includes(EXPECTED_PREVIEW));
+    assert.ok(mails[0].text.includes('Design review (4 meetings from Monday, 9 January, 09:00 UTC)'));
+    assert.ok(mails[0].text.includes('Launch (Tuesday, 10 January, 12:00 UTC)'));
     assert.doesNotMatch(mails[0].text, new RegExp(`Budget|Room 2|Pricing|${panel.project.name}`));
   });
 }

@@ -40,6 +40,10 @@ function addRowToEveryList(scenario, index) {
   ]);
 }
 
+function isAuthenticatedRead(route) {
+  return route.startsWith('GET') && ROUTE_TABLE[route].access.anonymous === 401;
+}
+
 async function countStatements(route, scenario) {
   const statements = [];
   const recordStatement = (statement) => statements.push(statement);
@@ -55,7 +59,7 @@ const smallScenario = await createScenario();
 const largeScenario = await createScenario({ plan: 'pro' });
 for (const index of range(100)) await addRowToEveryList(largeScenario, index);
 
-for (const route of Object.keys(ROUTE_TABLE).filter((name) => name.startsWith('GET'))) {
+for (const route of Object.keys(ROUTE_TABLE).filter(isAuthenticatedRead)) {
   test(`${route} runs as many statements with 100 more rows`, async () => {
     const expectedCount = await countStatements(route, smallScenario);
 

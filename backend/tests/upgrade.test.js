@@ -56,7 +56,7 @@ describe('jobs queued by 1.0.0', () => {
   for (const [mailName, recipient, textPattern] of [
     ['invite', 'piotr@example.com', new RegExp(fixture.inviteCodes.open)],
     ['reset code', 'marek@example.com', /^\d{6}$/m],
-    ['digest', 'anna@example.com', /commented on #1/],
+    ['digest', 'anna@example.com', /^#1 .* commented$/ms],
     ['meeting change', 'anna@example.com', /moved Weekly review/],
   ]) {
     test(`send the ${mailName} mail once`, () => {

@@ -4,18 +4,20 @@ function defineTemplate(type, setting, mailPolicy, target) {
 
 /**
  * - `setting` is the user's switch for every template of that `type`.
- * - `mailPolicy` is `digest`, `immediate` or `never`. A changed or cancelled meeting is mailed immediately,
- *   because a closed app may still hold an alarm for the old time.
+ * - `mailPolicy` is `digest` (hourly), `priority` (after 2 minutes unread), `immediate` or `never`. A changed or
+ *   cancelled meeting is mailed immediately, because a closed app may still hold an alarm for the old time.
  * - `target` is what a tap opens. It is `calendar` where the reader can no longer open the meeting, or
  *   where several records are concerned.
  */
 export const NOTIFICATION_TEMPLATES = {
   ticket_new: defineTemplate('ticket_new', 'ticketNew', 'digest', 'ticket'),
+  ticket_urgent: defineTemplate('ticket_new', 'ticketNew', 'priority', 'ticket'),
   comment: defineTemplate('comment', 'comments', 'digest', 'ticket'),
+  question: defineTemplate('comment', 'comments', 'priority', 'ticket'),
   internal_note: defineTemplate('comment', 'comments', 'digest', 'ticket'),
-  mention: defineTemplate('comment', 'comments', 'digest', 'ticket'),
+  mention: defineTemplate('comment', 'comments', 'priority', 'ticket'),
   answer_reminder: defineTemplate('comment', 'comments', 'digest', 'ticket'),
-  approval_requested: defineTemplate('comment', 'comments', 'digest', 'ticket'),
+  approval_requested: defineTemplate('comment', 'comments', 'priority', 'ticket'),
   approval_approved: defineTemplate('comment', 'comments', 'digest', 'ticket'),
   approval_declined: defineTemplate('comment', 'comments', 'digest', 'ticket'),
   sign_off_accepted: defineTemplate('comment', 'comments', 'digest', 'ticket'),
@@ -23,13 +25,14 @@ export const NOTIFICATION_TEMPLATES = {
   assigned: defineTemplate('assigned', 'assigned', 'digest', 'ticket'),
   handover: defineTemplate('assigned', 'assigned', 'digest', 'calendar'),
   status: defineTemplate('status', 'statusChanges', 'digest', 'ticket'),
+  status_question: defineTemplate('status', 'statusChanges', 'priority', 'ticket'),
   chat: defineTemplate('chat', 'chat', 'digest', 'chat'),
-  chat_mention: defineTemplate('chat', 'chat', 'digest', 'chat'),
+  chat_mention: defineTemplate('chat', 'chat', 'priority', 'chat'),
   ticket_due: defineTemplate('deadline', 'deadlines', 'digest', 'ticket'),
   due_changed: defineTemplate('deadline', 'deadlines', 'digest', 'ticket'),
   due_removed: defineTemplate('deadline', 'deadlines', 'digest', 'ticket'),
   goal_due: defineTemplate('deadline', 'deadlines', 'digest', 'goals'),
-  meeting_invited: defineTemplate('meeting', 'meetings', 'digest', 'meeting'),
+  meeting_invited: defineTemplate('meeting', 'meetings', 'priority', 'meeting'),
   meeting_moved: defineTemplate('meeting', 'meetings', 'immediate', 'meeting'),
   meeting_updated: defineTemplate('meeting', 'meetings', 'immediate', 'meeting'),
   meeting_removed: defineTemplate('meeting', 'meetings', 'digest', 'calendar'),

@@ -9,18 +9,34 @@ const getRelativeTimeFormat = memoize(
   (language) => new Intl.RelativeTimeFormat(language, { numeric: 'auto' }),
 );
 
+function getReaderKey({ language, timeZone }) {
+  return `${language} ${timeZone}`;
+}
+
 const getStartTimeFormat = memoize(
   ({ language, timeZone }) => new Intl.DateTimeFormat(language, { ...START_TIME_OPTIONS, timeZone }),
-  { getCacheKey: ({ language, timeZone }) => `${language} ${timeZone}` },
+  { getCacheKey: getReaderKey },
 );
 
-/** Returns `Monday, 9 January, 10:00`. */
-function formatStartTime(startAt, language, timeZone) {
-  const parts = getStartTimeFormat({ language, timeZone }).formatToParts(startAt);
+const getZoneFormat = memoize(
+  ({ language, timeZone }) => new Intl.DateTimeFormat(language, { timeZoneName: 'short', timeZone }),
+  { getCacheKey: getReaderKey },
+);
+
+function formatZone(instant, reader) {
+  return getZoneFormat(reader)
+    .formatToParts(instant)
+    .find(({ type }) => type === 'timeZoneName').value;
+}
+
+/** Returns `Monday, 9 January, 10:00`, followed by the zone if `reader.isZoneShown`. */
+function formatStartTime(startAt, reader) {
+  const parts = getStartTimeFormat(reader).formatToParts(startAt);
   const { weekday, day, month, hour, minute } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),
   );
-  return `${weekday}, ${day} ${month}, ${hour}:${minute}`;
+  const time = `${weekday}, ${day} ${month}, ${hour}:${minute}`;
+  return reader.isZoneShown ? `${time} ${formatZone(startAt, reader)}` : time;
 }
 
 function formatRemainingTime(minutes, language) {
@@ -50,24 +66,24 @@ function getTemplateValues({ params, actor, projectName, ticketNumber }, languag
   return values;
 }
 
-function formatMeetingTime({ startAt, meetingCount }, { language, timeZone }) {
-  const time = formatStartTime(new Date(startAt), language, timeZone);
+function formatMeetingTime({ startAt, meetingCount }, reader) {
+  const time = formatStartTime(new Date(startAt), reader);
   if (!meetingCount) return time;
-  return translateText(language, 'notifications.meetingSeries', { count: meetingCount, time });
+  return translateText(reader.language, 'notifications.meetingSeries', { count: meetingCount, time });
 }
 
 function formatMeetingList({ meetings, meetingCount }, reader) {
   const items = meetings.map((meeting) => `${meeting.title} (${formatMeetingTime(meeting, reader)})`);
   const count = meetingCount - sumBy(meetings, (meeting) => meeting.meetingCount ?? 1);
   if (count > 0) items.push(translateText(reader.language, 'notifications.omittedMeetings', { count }));
-  return items.join('; ');
+  return items;
 }
 
-function getPreview({ params, quote, fileNames, reader }) {
-  const { language, timeZone } = reader;
-  if (params.meetings) return formatMeetingList(params, reader);
+function getPreview({ params, quote, fileNames, reader }, listSeparator = '; ') {
+  const { language } = reader;
+  if (params.meetings) return formatMeetingList(params, reader).join(listSeparator);
   if (params.startAt) return formatMeetingTime(params, reader);
-  if (params.dueAt) return formatStartTime(new Date(params.dueAt), language, timeZone);
+  if (params.dueAt) return formatStartTime(new Date(params.dueAt), reader);
   if (params.currency) return `${formatAmount(params, language)} · ${quote}`;
   if (fileNames) return compact([quote, fileNames]).join(' · ');
   return quote === '' ? translateText(language, 'notifications.photo') : quote;
@@ -86,5 +102,18 @@ export function renderNotification(row) {
       isHighlighted: HIGHLIGHTED_PLACEHOLDERS.includes(placeholder),
     })),
     preview: getPreview(row),
+  };
+}
+
+/** Returns `{label, preview, time}`. A mail is read later and anywhere, so its times are absolute and name their zone. */
+export function renderMailEntry(row) {
+  const reader = { ...row.reader, isZoneShown: true };
+  const labelKeys = [`mail.entries.${row.template}`, getTextKey(row)];
+  const previewLines = [getPreview({ ...row, reader }, '\n'), row.meeting?.location, row.meeting?.callUrl];
+
+  return {
+    label: translateText(reader.language, labelKeys, getTemplateValues(row, reader.language)),
+    preview: compact(previewLines).join('\n'),
+    time: formatStartTime(row.createdAt, reader),
   };
 }

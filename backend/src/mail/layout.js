@@ -7,10 +7,13 @@ import { translateText } from '../locales/index.js';
 // Inline, because many mail clients drop style sheets.
 const STYLES = {
   body: 'margin:0;padding:32px 16px;background:#0B100E;color:#EEF3EF;font:16px/1.5 -apple-system,Roboto,Arial,sans-serif',
-  column: 'max-width:480px;margin:0 auto;overflow-wrap:break-word',
+  column: 'max-width:560px;margin:0 auto;overflow-wrap:break-word',
   brand: 'margin:0 0 16px;color:#FFC13B;font-size:22px;font-weight:700',
   card: 'padding:24px;border-radius:20px;background:#141B18',
   title: 'margin:0;font-size:22px;line-height:1.3',
+  heading:
+    'margin:20px 0 0;padding:20px 0 0;border-top:1px solid #28332E;font-size:18px;font-weight:700;line-height:1.3',
+  quote: 'margin:8px 0 0;padding:12px 14px;border-radius:12px;background:#212B27',
   paragraph: 'margin:16px 0 0',
   code: 'margin:16px 0 0;padding:16px;border-radius:12px;background:#3A3117;color:#FFC13B;font:700 28px Menlo,monospace;letter-spacing:4px;text-align:center',
   button:
@@ -18,10 +21,16 @@ const STYLES = {
   note: 'margin:16px 0 0;color:#9AA9A1;font-size:14px',
   detail: 'margin:0;color:#9AA9A1;font-size:14px',
   footer: 'margin:16px 0 0;color:#9AA9A1;font-size:12px',
+  footerLink: 'display:inline-block;padding:13px 0;color:#9AA9A1;font-size:12px',
 };
 
 function renderElement(tagName, styleName, text) {
-  return text ? `<${tagName} style="${STYLES[styleName]}">${escape(text)}</${tagName}>` : '';
+  if (!text) return '';
+  return `<${tagName} style="${STYLES[styleName]}">${escape(text).replaceAll('\n', '<br>')}</${tagName}>`;
+}
+
+function renderAnchor(styleName, { text, url }) {
+  return `<a href="${escape(url)}" style="${STYLES[styleName]}">${escape(text)}</a>`;
 }
 
 function buildLinkUrl(link) {
@@ -29,11 +38,11 @@ function buildLinkUrl(link) {
 }
 
 function renderHtmlBlock({ text, detail, link, style = 'paragraph' }) {
-  if (link) return `<a href="${escape(buildLinkUrl(link))}" style="${STYLES.button}">${escape(text)}</a>`;
+  if (link) return renderAnchor('button', { text, url: buildLinkUrl(link) });
   return renderElement('p', style, text) + renderElement('p', 'detail', detail);
 }
 
-function renderHtml({ language, subject, blocks, footer }) {
+function renderHtml({ language, subject, blocks, footer, unsubscribeLink }) {
   return `<!doctype html>
 <html lang="${language}">
 <head><meta name="viewport" content="width=device-width"><meta name="color-scheme" content="dark"></head>
@@ -45,17 +54,22 @@ ${renderElement('h1', 'title', subject)}
 ${blocks.map(renderHtmlBlock).join('\n')}
 </div>
 ${renderElement('p', 'footer', footer)}
+${unsubscribeLink ? renderAnchor('footerLink', unsubscribeLink) : ''}
 </div>
 </body>
 </html>`;
 }
 
-function renderTextBlock({ text, detail, link }) {
-  return link ? `${text}:\n${buildLinkUrl(link)}` : compact([text, detail]).join('\n');
+function renderTextBlock({ text, detail, link, style }) {
+  if (link) return `${text}:\n${buildLinkUrl(link)}`;
+  // The indentation keeps users' text from passing for the mail's own lines.
+  if (style === 'quote') return text?.replace(/^(?=.)/gm, '    ');
+  return compact([text, detail]).join('\n');
 }
 
-function renderText({ subject, blocks, footer }) {
-  return [subject, ...blocks.map(renderTextBlock), `-- \n${footer}`].join('\n\n');
+function renderText({ subject, blocks, footer, unsubscribeLink }) {
+  const unsubscribeText = unsubscribeLink && `${unsubscribeLink.text}:\n${unsubscribeLink.url}`;
+  return compact([subject, ...blocks.map(renderTextBlock), `-- \n${footer}`, unsubscribeText]).join('\n\n');
 }
 
 /** A mail client would decode `=?…?=` in users' text as an RFC 2047 word. An invisible U+2060 prevents that. */
@@ -72,19 +86,38 @@ function getSender(language, panelName) {
   };
 }
 
+/** Mail clients thread the mails that refer to one message, even if they have never seen it. */
+function getThreadFields(threadId) {
+  const rootMessageId = `<${threadId}@${new URL(getEnvironment().PUBLIC_URL).hostname}>`;
+  return { inReplyTo: rootMessageId, references: rootMessageId };
+}
+
+/** RFC 8058. `prepared` keeps nodemailer from folding the URL. */
+function getUnsubscribeHeaders({ url }) {
+  return {
+    'List-Unsubscribe': { prepared: true, value: `<${url}>` },
+    'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+  };
+}
+
 /**
  * Returns a nodemailer message, whose sender is named after `panelName` if that is given. A block is
  * `{text, detail?, style?}` with a key of `STYLES`, or the mail's one button, `{text, link}`. Every text is plain.
+ * Mails with the same `threadId` form a thread. `unsubscribeLink` is `{text, url}`.
  */
-export function renderMail({ email, language }, { panelName, subject, blocks, footer }) {
-  const content = { language, subject, blocks, footer };
+export function renderMail({ email, language }, { panelName, threadId, ...content }) {
+  const { subject, unsubscribeLink } = content;
   return {
     from: getSender(language, panelName),
     to: email,
     subject: escapeHeaderText(subject),
     text: renderText(content),
-    html: renderHtml(content),
-    // Suppresses out-of-office replies.
-    headers: { 'Auto-Submitted': 'auto-generated' },
+    html: renderHtml({ ...content, language }),
+    ...(threadId && getThreadFields(threadId)),
+    headers: {
+      // Suppresses out-of-office replies.
+      'Auto-Submitted': 'auto-generated',
+      ...(unsubscribeLink && getUnsubscribeHeaders(unsubscribeLink)),
+    },
   };
 }

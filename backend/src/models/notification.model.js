@@ -8,7 +8,7 @@ const MAX_QUOTE_LENGTH = 200;
 const FILE_NAMES_SQL = buildFileNamesSql('coalesce(notifications.comment_id, notifications.message_id)');
 
 // Names and quotes are read from the current rows, so that a notification never keeps edited text.
-const NOTIFICATION_COLUMNS = [
+export const NOTIFICATION_COLUMNS = [
   'id',
   'userId',
   'type',
@@ -40,14 +40,15 @@ const REFERENCE_COLUMNS_SQL =
 
 const INSERT_NOTIFICATIONS_SQL = `
   insert into notifications (user_id, type, template, params, ${REFERENCE_COLUMNS_SQL})
-  select user_id, type, template, coalesce(params, '{}'), ${REFERENCE_COLUMNS_SQL}
+  select user_id, type, coalesce(role_template, template), coalesce(params, '{}'), ${REFERENCE_COLUMNS_SQL}
   from jsonb_to_recordset(?) as drafts (
-    type text, template text, params jsonb, panel_id uuid, actor_id uuid, target_id uuid, project_id uuid,
+    type text, template text, client_template text, params jsonb,
+    panel_id uuid, actor_id uuid, target_id uuid, project_id uuid,
     ticket_id uuid, comment_id uuid, message_id uuid, goal_id uuid, meeting_id uuid, release_id uuid,
     recipient_roles text[], recipient_ids uuid[], excluded_ids uuid[]
   )
   cross join lateral (
-    select user_id from memberships
+    select user_id, case when role = 'client' then client_template end as role_template from memberships
     where memberships.panel_id = drafts.panel_id
       and (role = any(recipient_roles) or user_id = any(recipient_ids))
       and user_id is distinct from actor_id

@@ -40,7 +40,7 @@ function setReadFlags(membership, conditions, read) {
  * A draft has `template`, `panelId`, and optionally `projectId`, `targetId`, `actorId` and `params`. Its
  * `ticketId`, `commentId`, `messageId`, `goalId`, `meetingId` or `releaseId` names the record that it quotes
  * and is deleted with. It goes to those members in `recipientRoles` or `recipientIds` who may read that record,
- * except for `excludedIds`.
+ * except for `excludedIds`. Clients get its `clientTemplate`, if it has one, which must be of the same type.
  */
 export async function createNotifications(transaction, drafts) {
   const typedDrafts = drafts.map((draft) => ({

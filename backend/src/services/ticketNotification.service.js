@@ -21,7 +21,8 @@ function getCommentTemplate({ isInternal, signOff }) {
 }
 
 export function notifyTicketCreated(transaction, actor, ticket) {
-  return notifyAboutTicket(transaction, actor, ticket, { template: 'ticket_new', recipientRoles: ROLES });
+  const template = ticket.priority === 'urgent' ? 'ticket_urgent' : 'ticket_new';
+  return notifyAboutTicket(transaction, actor, ticket, { template, recipientRoles: ROLES });
 }
 
 export function notifyTicketAssigned(transaction, actor, ticket) {
@@ -34,6 +35,7 @@ export function notifyTicketAssigned(transaction, actor, ticket) {
 export function notifyStatusChanged(transaction, actor, ticket) {
   return notifyAboutTicket(transaction, actor, ticket, {
     template: 'status',
+    clientTemplate: ticket.status === 'unclear' ? 'status_question' : null,
     params: { status: ticket.status },
     recipientIds: [ticket.authorId, ticket.requesterId, ticket.assigneeId],
   });
@@ -78,6 +80,7 @@ export function notifyCommentCreated(transaction, actor, { ticket, comment, invo
     ...getTicketReferences(ticket),
     actorId: actor.userId,
     template: getCommentTemplate(comment),
+    clientTemplate: comment.isQuestion ? 'question' : null,
     commentId: comment.id,
     params: { commentId: comment.id, ...(comment.isInternal && { isInternal: true }) },
     recipientRoles: ['admin', 'client'],

@@ -1,3 +1,6 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { enqueueDueDigests } from '../../src/services/digest.service.js';
+import { listMails } from './accounts.js';
 import { listItems } from './records.js';
 import { sentPushes, waitForJobs } from './testServer.js';
 
@@ -11,4 +14,14 @@ export async function listNotifications(member, type) {
 export async function listPushes(member, type) {
   await waitForJobs();
   return sentPushes.filter((push) => push.token === member.pushToken && push.data.type === type);
+}
+
+export function runDigestAfter(minutes) {
+  return enqueueDueDigests(addMinutes(new Date(), minutes));
+}
+
+/** Runs the mail scan `minutes` from now, and returns all of the member's mails, oldest first. */
+export async function listMailsAfter(minutes, member) {
+  await runDigestAfter(minutes);
+  return listMails(member);
 }

@@ -46,6 +46,9 @@ function describeProjectWrite(access, body, query) {
 export const ROUTE_TABLE = {
   'GET /health': { access: PUBLIC },
   'GET /open': { access: PUBLIC },
+  // No session replaces the token from a mail.
+  'GET /unsubscribe': { access: mapValues(PUBLIC, () => 404) },
+  'POST /unsubscribe': { access: mapValues(PUBLIC, () => 404) },
   'POST /auth/signup': {
     access: PUBLIC,
     body: () => ({ email: createTestEmail(), password, panelName: 'Agency', ...PROFILE }),

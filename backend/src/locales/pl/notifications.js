@@ -1,12 +1,15 @@
 // The present tense does not mark the actor's gender; the past tense would.
 export default {
   ticket_new: '{{actor}} dodaje zgłoszenie {{ticket}} w projekcie „{{project}}”',
+  ticket_urgent: '{{actor}} dodaje pilne zgłoszenie {{ticket}} w projekcie „{{project}}”',
   comment: '{{actor}} komentuje zgłoszenie {{ticket}} w projekcie „{{project}}”',
+  question: '{{actor}} ma pytanie do zgłoszenia {{ticket}} w projekcie „{{project}}”',
   internal_note: '{{actor}} dodaje notatkę wewnętrzną do zgłoszenia {{ticket}} w projekcie „{{project}}”',
   mention: '{{actor}} oznacza Cię w zgłoszeniu {{ticket}} w projekcie „{{project}}”',
   assigned: '{{actor}} przypisuje Ci zgłoszenie {{ticket}} w projekcie „{{project}}”',
   handover: '{{actor}} przekazuje Ci otwarte zgłoszenia i nadchodzące spotkania osoby usuniętej z zespołu',
   status: '{{actor}} zmienia status zgłoszenia {{ticket}} w projekcie „{{project}}” na „{{status}}”',
+  status_question: '{{actor}} ma pytanie do zgłoszenia {{ticket}} w projekcie „{{project}}”',
   due_changed: '{{actor}} ustala nowy termin zgłoszenia {{ticket}} w projekcie „{{project}}”',
   due_removed: '{{actor}} usuwa termin zgłoszenia {{ticket}} w projekcie „{{project}}”',
   answer_reminder: 'Zgłoszenie {{ticket}} w projekcie „{{project}}” czeka na Twoją odpowiedź',

@@ -1,12 +1,15 @@
 // The present tense does not mark the actor's gender; the past tense would.
 export default {
   ticket_new: '{{actor}} создаёт заявку {{ticket}} в проекте «{{project}}»',
+  ticket_urgent: '{{actor}} создаёт срочную заявку {{ticket}} в проекте «{{project}}»',
   comment: '{{actor}} комментирует заявку {{ticket}} в проекте «{{project}}»',
+  question: '{{actor}} задаёт вопрос по заявке {{ticket}} в проекте «{{project}}»',
   internal_note: '{{actor}} оставляет внутреннюю заметку к заявке {{ticket}} в проекте «{{project}}»',
   mention: '{{actor}} упоминает вас в заявке {{ticket}} проекта «{{project}}»',
   assigned: '{{actor}} назначает вам заявку {{ticket}} в проекте «{{project}}»',
   handover: '{{actor}} передаёт вам открытые заявки и предстоящие встречи бывшего участника команды',
   status: '{{actor}} переводит заявку {{ticket}} проекта «{{project}}» в статус «{{status}}»',
+  status_question: '{{actor}} задаёт вопрос по заявке {{ticket}} в проекте «{{project}}»',
   due_changed: '{{actor}} назначает новый срок заявки {{ticket}} в проекте «{{project}}»',
   due_removed: '{{actor}} убирает срок заявки {{ticket}} в проекте «{{project}}»',
   answer_reminder: 'Заявка {{ticket}} в проекте «{{project}}» ждёт вашего ответа',

@@ -62,7 +62,7 @@ export default {
       emailDigest: 'E-mail what I miss',
     },
     emailHint:
-      'Anything unread after 15 minutes, at most once an hour. Moved and cancelled meetings are sent right away.',
+      'Unread questions, approval requests, mentions, urgent tickets and meeting invitations after 2 minutes; the rest after 15, at most once an hour. Changed and cancelled meetings are sent right away.',
   },
   plan: {
     title: 'Plan',

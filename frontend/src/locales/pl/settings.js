@@ -65,7 +65,7 @@ export default {
       emailDigest: 'Nieprzeczytane na pocztę',
     },
     emailHint:
-      'To, czego nie przeczytasz w 15 minut, najwyżej raz na godzinę. O przeniesionych i odwołanych spotkaniach piszemy od razu.',
+      'Nieprzeczytane pytania, prośby o akceptację, oznaczenia, pilne zgłoszenia i zaproszenia na spotkania wysyłamy po 2 minutach, resztę po 15, najwyżej raz na godzinę. O zmienionych i odwołanych spotkaniach piszemy od razu.',
   },
   plan: {
     title: 'Plan',
