@@ -15,9 +15,9 @@ const STYLES = {
     'margin:20px 0 0;padding:20px 0 0;border-top:1px solid #28332E;font-size:18px;font-weight:700;line-height:1.3',
   quote: 'margin:8px 0 0;padding:12px 14px;border-radius:12px;background:#212B27',
   paragraph: 'margin:16px 0 0',
-  code: 'margin:16px 0 0;padding:16px;border-radius:12px;background:#3A3117;color:#FFC13B;font:700 28px Menlo,monospace;letter-spacing:4px;text-align:center',
+  code: 'margin:16px 0 0;padding:16px 4px;border-radius:12px;background:#3A3117;color:#FFC13B;font:700 28px Menlo,monospace;letter-spacing:4px;text-align:center',
   button:
-    'display:block;margin:20px 0 0;padding:14px 16px;border-radius:16px;background:#FFC13B;color:#14110A;font-weight:700;text-align:center;text-decoration:none',
+    'display:block;margin:20px 0 0;padding:14px 16px;border-radius:26px;background:#FFC13B;color:#14110A;font-weight:700;text-align:center;text-decoration:none',
   note: 'margin:16px 0 0;color:#9AA9A1;font-size:14px',
   detail: 'margin:0;color:#9AA9A1;font-size:14px',
   footer: 'margin:16px 0 0;color:#9AA9A1;font-size:12px',

@@ -10,7 +10,7 @@ p { margin: 0; color: #9AA9A1; overflow-wrap: anywhere }
 section { margin-top: 32px; padding: 20px; border-radius: 20px; background: #141B18 }
 nav { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 16px }
 .brand { margin-bottom: 24px; color: #FFC13B; font-size: 22px; font-weight: 700 }
-.button { display: block; padding: 15px 12px; border-radius: 16px; font-weight: 700; text-align: center;
+.button { display: block; padding: 15px 12px; border-radius: 26px; font-weight: 700; text-align: center;
   text-decoration: none }
 button { width: 100%; border: 0; font: inherit; cursor: pointer }
 .button:active { opacity: 0.7 }
