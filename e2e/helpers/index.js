@@ -84,7 +84,7 @@ export async function followMailButton(mail) {
     await route.fulfill({ response: await route.fetch({ url }) });
   });
   await page.setContent(mail.html);
-  await page.getByRole('link').click();
+  await page.getByRole('link').first().click();
   await page.waitForURL(`${PUBLIC_URL}/**`);
   const appUrl = await page.getByRole('link', { name: 'Open Kwitek' }).getAttribute('href');
   await page.close();
