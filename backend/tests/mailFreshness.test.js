@@ -29,7 +29,7 @@ test("states a deadline once, as an absolute time in the reader's zone", async (
 
   const text = await readMailText(panel);
 
-  assert.deepEqual(text.match(/Due soon\s+.*/g), ['Due soon\n\n    Monday, 9 January, 18:00 GMT+9']);
+  assert.deepEqual(text.match(/Due soon\s+.*/g), ['Due soon\nMonday, 9 January, 18:00 GMT+9']);
 });
 
 for (const [changeName, changeTicket] of [

@@ -35,6 +35,8 @@ function buildEntry(row) {
   const translateKey = createTranslator(row.reader.language, 'mail');
   const { quote, attachmentCount } = getQuotedContent(row);
   const { label, preview, time } = renderMailEntry({ ...row, quote: quote || null, fileNames: null });
+  if (row.type === 'deadline') return { label, time: preview };
+
   const lines = [
     preview,
     row.approval?.reason && translateKey('reason', row.approval),

@@ -9,7 +9,7 @@ export default {
   },
   unsubscribe: {
     confirmation: {
-      title: 'Turn off notification e-mails?',
+      title: 'Turn off notification e‑mails?',
       description:
         'Kwitek will stop writing to {{email}} about questions, comments and changed meetings, from all of your panels.',
       button: 'Turn off e-mails',
