@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import TicketRow from '../../src/components/tickets/TicketRow';
-import { advanceTime, setConnectivity } from '../helpers/deviceEvents';
+import { attachDocuments } from '../attachments/attachmentFixtures';
+import { advanceTime, emitSocketEvent, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
 import { buildComment, buildTicket } from '../helpers/records';
@@ -67,6 +68,30 @@ test('sends "Not fixed" with its description, and the next comment without a ver
     ['Still twice', 'disputed'],
     ['In Safari', undefined],
   ]);
+});
+
+test('sends "Not fixed" with a file alone', async () => {
+  const { services } = await renderDoneTicket();
+  await pressButton('Not fixed');
+
+  await attachDocuments(services);
+  await pressButton('Send');
+
+  const [{ body }] = listRequests('POST', COMMENTS_URL);
+  expect([body.signOff, body.files.length]).toEqual(['disputed', 1]);
+});
+
+test('names an unsent "Looks good" after its ticket is deleted', async () => {
+  await renderDoneTicket();
+  mockApi.onPost(COMMENTS_URL).reply(404, { code: 'not_found' });
+  mockApi.onGet(TICKET_URL).reply(404, { code: 'not_found' });
+
+  await pressButton('Looks good');
+  await emitSocketEvent('resource.changed', { resource: 'ticket', id: 'ticket-1' });
+  await advanceTime(1000);
+
+  expect(screen.queryByText('Activity')).toBeNull();
+  expect(screen.getByText('Looks good')).toBeVisible();
 });
 
 test('keeps the text when "Not fixed" is cancelled', async () => {

@@ -40,8 +40,13 @@ export default function UnsentCard({ item, onOpen }) {
       : t('network.unsent.formerPanel');
   }
 
+  function getFallbackText() {
+    if (item.signOff) return t(`approvals.signOff.${item.signOff}`);
+    return item.files.length === 0 && t('photos.title');
+  }
+
   const reasonText = getReasonText();
-  const text = item.text || (item.files.length === 0 && t('photos.title'));
+  const text = item.text || getFallbackText();
 
   return (
     <View style={styles.card}>

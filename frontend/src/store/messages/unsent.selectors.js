@@ -1,5 +1,5 @@
 // An unsent item is a queued message or a draft with text or files:
-// `{id, type, panelId, targetId, targetName?, text, files, isInternal?, status, error?}`.
+// `{id, type, panelId, targetId, targetName?, text, files, isInternal?, signOff?, status, error?}`.
 // `type` is `comment`, `commentEdit`, `chat` or `ticket`, and `status` is `pending`, `failed` or `draft`.
 import { createSelector } from '@reduxjs/toolkit';
 import { compact, pick } from 'es-toolkit';
@@ -7,7 +7,7 @@ import { selectExpiredUserId, selectUserId } from '../auth/session.slice';
 import { isDiscarded } from './offlineQueue.slice';
 
 function buildMessageItem({ id, threadType, panelId, threadId, deliveryStatus, files = [], ...message }) {
-  const details = pick(message, ['targetName', 'text', 'isInternal', 'error']);
+  const details = pick(message, ['targetName', 'text', 'isInternal', 'signOff', 'error']);
   return { id, type: threadType, panelId, targetId: threadId, status: deliveryStatus, files, ...details };
 }
 
