@@ -50,6 +50,18 @@ test.each([
   expect(conversion.size).toBeUndefined();
 });
 
+test('offers no video, and resizes a very tall image, where files are not accepted', async () => {
+  const photoPicker = createFakePhotoPicker();
+  photoPicker.setNextAssets([
+    { uri: 'file:///video', type: 'video' },
+    { uri: 'file:///tall', width: 1170, height: 14000 },
+  ]);
+
+  const { pickedFiles } = await pickPhotos(photoPicker, { limit: 2 });
+
+  expect(pickedFiles).toEqual([{ uri: 'file:///tall', name: 'photo.jpg', mimeType: 'image/jpeg' }]);
+});
+
 test('returns photos in the order of selection', async () => {
   const photoPicker = createFakePhotoPicker();
   photoPicker.setNextAssets([{ uri: 'file:///first' }, { uri: 'file:///second' }]);
