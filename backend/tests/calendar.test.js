@@ -38,7 +38,15 @@ test('lists goals, meetings and tickets by startAt', async () => {
   const items = await listItems(panel.admin, '/calendar', buildRange(START_AT));
 
   const project = { projectId: panel.project.id, projectName: 'Website' };
-  const defaults = { ...project, endAt: null, number: null, isDone: false, seriesId: null, rsvpStatus: null };
+  const defaults = {
+    ...project,
+    endAt: null,
+    number: null,
+    isDone: false,
+    seriesId: null,
+    rsvpStatus: null,
+    isMine: false,
+  };
   const { startAt, endAt } = meeting;
   assert.deepEqual(items, [
     { ...defaults, type: 'goal', id: goal.id, title: goal.title, startAt: goal.deadline },
@@ -50,9 +58,25 @@ test('lists goals, meetings and tickets by startAt', async () => {
       startAt,
       endAt,
       rsvpStatus: 'accepted',
+      isMine: true,
     },
     { ...defaults, type: 'ticket', id: ticket.id, title: ticket.title, startAt: ticket.dueAt, number: 1 },
   ]);
+});
+
+test("sets isMine for a meeting's participants, and for a ticket's assignee and requester", async () => {
+  const { admin, team, client, project } = await createTestPanel();
+  await createTestTicket(admin, project, { dueAt: START_AT, assigneeId: team.id, requesterId: client.id });
+  await createTestMeeting(admin, { startAt: shiftInstant(START_AT, 60) });
+
+  const lists = await Promise.all(
+    [admin, team, client].map((member) => listItems(member, '/calendar', buildRange(START_AT))),
+  );
+
+  assert.deepEqual(
+    lists.map((items) => items.map((item) => item.isMine)),
+    [[false, true], [true, false], [true]],
+  );
 });
 
 test('marks a done goal and a rejected ticket as done', async () => {

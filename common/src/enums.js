@@ -15,6 +15,7 @@ export const SIGN_OFFS = ['accepted', 'disputed'];
 export const APPROVAL_DECISIONS = ['approved', 'declined', 'withdrawn'];
 
 export const REMINDER_MINUTES = [0, 5, 15, 30, 60, 1440];
+export const DEFAULT_REMINDER_MINUTES = 15;
 export const RSVP_STATUSES = ['accepted', 'tentative', 'declined'];
 export const RECURRENCE_FREQUENCIES = ['daily', 'weekdays', 'weekly', 'biweekly', 'monthly'];
 export const SERIES_SCOPES = ['this', 'following'];

@@ -34,3 +34,4 @@ export const MAX_PARTICIPANT_COUNT = 100;
 export const MAX_AGENDA_TICKET_COUNT = 50;
 export const MIN_OCCURRENCE_COUNT = 2;
 export const MAX_OCCURRENCE_COUNT = 104;
+export const MAX_PROPOSED_TIME_COUNT = 3;

@@ -12,6 +12,7 @@ const PARAM_NAMES_BY_TARGET = {
   profile: { required: [] },
   ticket: { required: ['panelId', 'targetId'], optional: ['commentId', 'isInternal'] },
   meeting: { required: ['panelId', 'targetId'] },
+  proposal: { required: ['panelId', 'targetId'] },
   chat: { required: ['panelId', 'projectId'] },
   goals: { required: ['panelId', 'projectId'] },
   releases: { required: ['panelId', 'projectId'] },

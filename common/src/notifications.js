@@ -33,6 +33,7 @@ export const NOTIFICATION_TEMPLATES = {
   due_removed: defineTemplate('deadline', 'deadlines', 'digest', 'ticket'),
   goal_due: defineTemplate('deadline', 'deadlines', 'digest', 'goals'),
   meeting_invited: defineTemplate('meeting', 'meetings', 'priority', 'meeting'),
+  meeting_booked: defineTemplate('meeting', 'meetings', 'priority', 'meeting'),
   meeting_moved: defineTemplate('meeting', 'meetings', 'immediate', 'meeting'),
   meeting_updated: defineTemplate('meeting', 'meetings', 'immediate', 'meeting'),
   meeting_removed: defineTemplate('meeting', 'meetings', 'digest', 'calendar'),
@@ -41,6 +42,9 @@ export const NOTIFICATION_TEMPLATES = {
   meeting_reminder: defineTemplate('meeting', 'meetings', 'never', 'meeting'),
   project_meetings_cancelled: defineTemplate('meeting', 'meetings', 'immediate', 'calendar'),
   project_meetings_restored: defineTemplate('meeting', 'meetings', 'immediate', 'calendar'),
+  proposal_call: defineTemplate('meeting', 'meetings', 'priority', 'proposal'),
+  proposal_move: defineTemplate('meeting', 'meetings', 'priority', 'proposal'),
+  proposal_declined: defineTemplate('meeting', 'meetings', 'priority', 'proposal'),
   release: defineTemplate('release', 'releases', 'digest', 'releases'),
   release_updated: defineTemplate('release', 'releases', 'digest', 'releases'),
 };

@@ -118,3 +118,22 @@ export function canCreateMeetings(membership) {
 export function canEditMeeting(membership, meeting) {
   return isAdmin(membership) || (isStaff(membership) && meeting.organizerId === membership.userId);
 }
+
+export function canAskForCalls(membership) {
+  return !isStaff(membership);
+}
+
+/** `meeting.attendance` is that of `membership`. */
+export function canSuggestTime(membership, { organizerId, attendance }) {
+  return organizerId !== membership.userId && ['tentative', 'declined'].includes(attendance?.rsvpStatus);
+}
+
+export function canWithdrawProposal(membership, proposal) {
+  return proposal.proposerId === membership.userId;
+}
+
+/** Covers accepting and declining. A proposal to move a meeting carries that meeting's `organizerId`. */
+export function canAnswerProposal(membership, proposal) {
+  if (canWithdrawProposal(membership, proposal)) return false;
+  return proposal.meetingId ? canEditMeeting(membership, proposal) : canCreateMeetings(membership);
+}

@@ -68,6 +68,16 @@ export function validateMeetingInterval(startAt, endAt) {
   return null;
 }
 
+/** `meetingStartAt` is the start of the meeting that the proposal would move, if any. */
+export function validateProposedTimes(startTimes, meetingStartAt) {
+  const timestamps = startTimes.map((startAt) => new Date(startAt).getTime());
+  if (timestamps.length === 0) return { code: 'time_required' };
+  if (timestamps.some((timestamp) => timestamp <= Date.now())) return { code: 'time_passed' };
+  if (meetingStartAt && timestamps.includes(new Date(meetingStartAt).getTime()))
+    return { code: 'time_unchanged' };
+  return null;
+}
+
 export function isValidOccurrenceCount(occurrenceCount) {
   return (
     Number.isInteger(occurrenceCount) &&

@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns';
 
 import { parseRelativeTime } from './timeline.js';
 
-export function createMeetingStep({ members, projectIds, ticketIds }, meeting) {
+export function createMeetingStep({ members, projectIds, ticketIds, meetingIds }, meeting) {
   const { at, by, project, start, durationMinutes, rsvpStatuses, agenda = [], ...fields } = meeting;
 
   async function createMeeting() {
@@ -17,6 +17,7 @@ export function createMeetingStep({ members, projectIds, ticketIds }, meeting) {
       participantIds: Object.keys(rsvpStatuses).map((memberKey) => members[memberKey].id),
       ticketIds: agenda.map((title) => ticketIds[title]),
     });
+    meetingIds[meeting.title] = id;
     for (const [memberKey, rsvpStatus] of Object.entries(rsvpStatuses)) {
       if (rsvpStatus)
         await members[memberKey].patch(`/meetings/${id}/attendance?scope=following`, { rsvpStatus });
@@ -24,4 +25,21 @@ export function createMeetingStep({ members, projectIds, ticketIds }, meeting) {
   }
 
   return { at, run: createMeeting };
+}
+
+export function createProposalStep({ members, projectIds, ticketIds, meetingIds }, proposal) {
+  const { at, by, project, ticket, meeting, starts, ...fields } = proposal;
+
+  function createProposal() {
+    return members[by].post('/meeting-proposals', {
+      ...fields,
+      startTimes: starts.map(parseRelativeTime),
+      timeZone: members[by].timeZone,
+      projectId: projectIds[project],
+      ticketId: ticketIds[ticket],
+      meetingId: meetingIds[meeting],
+    });
+  }
+
+  return { at, run: createProposal };
 }

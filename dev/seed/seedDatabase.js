@@ -2,9 +2,10 @@ import { inviteMember, signUpAdmin } from '../server/apiClient.js';
 import { meetings } from './data/meetings.js';
 import { mobileApp } from './data/mobileApp.js';
 import { onlineShop } from './data/onlineShop.js';
+import { proposals } from './data/proposals.js';
 import { studioRebrand, summerCampaign } from './data/smallProjects.js';
 import { website } from './data/website.js';
-import { createMeetingStep } from './meetingSteps.js';
+import { createMeetingStep, createProposalStep } from './meetingSteps.js';
 import { listProjectSteps, uploadImage } from './projectSteps.js';
 import { TEST_LOGINS, TEST_PASSWORD } from './testLogins.js';
 import { runTimeline } from './timeline.js';
@@ -53,7 +54,7 @@ async function createStudio(apiUrl) {
   const olga = await signUpAdmin(apiUrl, createProfile(adminLogin));
   await olga.patch('/panel', { name: 'Northline Studio' });
   const workspaces = await createWorkspaces(olga);
-  const studio = { members: { olga }, projectIds: {}, ticketIds: {} };
+  const studio = { members: { olga }, projectIds: {}, ticketIds: {}, meetingIds: {} };
 
   for (const { name, workspace, cover } of PROJECTS) {
     const coverUrl = cover && (await uploadImage(olga, cover));
@@ -95,6 +96,7 @@ export async function seedDatabase(apiUrl) {
   await runTimeline([
     ...PROJECTS.flatMap((project) => listProjectSteps(studio, project)),
     ...meetings.map((meeting) => createMeetingStep(studio, meeting)),
+    ...proposals.map((proposal) => createProposalStep(studio, proposal)),
     { at: '-15d 17:00', run: archiveCampaign },
     { at: '-1d 18:00', run: markNotificationsRead },
   ]);

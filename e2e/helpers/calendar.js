@@ -7,3 +7,14 @@ export async function openCalendar(member, { now, timeZone, viewName = 'Agenda' 
   await phone.page.getByRole('radio', { name: viewName }).click();
   return phone;
 }
+
+export async function openSyncingPhone(member, options) {
+  const phone = await openPhone(member, options);
+  const { page } = phone;
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Device calendar' }).click();
+  await page.getByRole('switch', { name: 'Sync all my meetings' }).click();
+  await page.getByRole('radio', { name: 'Work' }).click();
+  await page.getByText('Up to date').waitFor();
+  return phone;
+}

@@ -4,6 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { sendDueReminders } from '@kwitek/backend/src/services/reminder.service.js';
 
+import { openSyncingPhone } from '../helpers/calendar.js';
 import { createTestPanel, createTestTicket, openPhone, waitUntil } from '../helpers/index.js';
 
 const NEXT_YEAR = new Date().getUTCFullYear() + 1;
@@ -22,17 +23,6 @@ function createMeeting({ admin, client, project }) {
     participantIds: [client.id],
     reminderMinutes: 15,
   });
-}
-
-async function openSyncingPhone(member, options) {
-  const phone = await openPhone(member, options);
-  const { page } = phone;
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Device calendar' }).click();
-  await page.getByRole('switch', { name: 'Sync all my meetings' }).click();
-  await page.getByRole('radio', { name: 'Work' }).click();
-  await page.getByText('Up to date').waitFor();
-  return phone;
 }
 
 /** Resolves once the editor shows its disabled sync switch. */

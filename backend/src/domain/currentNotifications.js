@@ -22,6 +22,14 @@ function isProjectActive({ isProjectArchived }) {
   return !isProjectArchived;
 }
 
+function isMeetingUpcoming({ meeting, isProjectArchived }) {
+  return !isProjectArchived && isFuture(meeting.endAt);
+}
+
+function hasFutureTime({ params }) {
+  return isFuture(params.startTimes.at(-1));
+}
+
 /** When `isCurrent` fails, the notification is mailed as `fallbackTemplate` or, without one, not at all. */
 const RULES_BY_TEMPLATE = {
   ticket_urgent: { isCurrent: ({ ticket }) => ticket.priority === 'urgent', fallbackTemplate: 'ticket_new' },
@@ -38,7 +46,10 @@ const RULES_BY_TEMPLATE = {
       OPEN_TICKET_STATUSES.includes(row.ticket.status) && isDeadlinePending(row, row.ticket),
   },
   goal_due: { isCurrent: (row) => !row.goal.done && isDeadlinePending(row, row.goal) },
-  meeting_invited: { isCurrent: (row) => !row.isProjectArchived && isFuture(row.meeting.endAt) },
+  meeting_invited: { isCurrent: isMeetingUpcoming },
+  meeting_booked: { isCurrent: isMeetingUpcoming },
+  proposal_call: { isCurrent: hasFutureTime },
+  proposal_move: { isCurrent: hasFutureTime },
   meeting_moved: { isCurrent: isProjectActive },
   meeting_updated: { isCurrent: isProjectActive },
   project_meetings_restored: { isCurrent: isProjectActive },

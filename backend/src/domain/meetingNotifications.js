@@ -48,7 +48,10 @@ function buildNotices(template, meeting, userIds, changedFields = []) {
 function listNotices(edit) {
   const { previous, updated } = edit;
   if (!isUpcoming(previous) && !isUpcoming(updated)) return [];
-  if (!previous) return buildNotices('meeting_invited', updated, updated.participantIds);
+  if (!previous) {
+    const template = updated.isFromProposal ? 'meeting_booked' : 'meeting_invited';
+    return buildNotices(template, updated, updated.participantIds);
+  }
   if (!updated) return buildNotices('meeting_cancelled', previous, previous.participantIds);
 
   const retainedIds = intersection(previous.participantIds, updated.participantIds);

@@ -10,8 +10,9 @@ function selectMeetings(membership, { from, to }) {
       db.raw(
         `'meeting' as type, id, title, start_at, end_at, project_id, null::integer as number, false as is_done,
         series_id,
-        (select rsvp_status from meeting_participants where meeting_id = meetings.id and user_id = ?)`,
-        [membership.userId],
+        (select rsvp_status from meeting_participants where meeting_id = meetings.id and user_id = :userId),
+        exists (select from meeting_participants where meeting_id = meetings.id and user_id = :userId) as is_mine`,
+        { userId: membership.userId },
       ),
     );
 }
@@ -25,15 +26,17 @@ function queryDeadlines(membership, { from, to }, table, deadlineColumn) {
 
 function selectTickets(membership, range) {
   return queryDeadlines(membership, range, 'tickets', 'dueAt').select(
-    db.raw("'ticket', id, title, due_at, null, project_id, number, status = any(?), null, null", [
-      CLOSED_TICKET_STATUSES,
-    ]),
+    db.raw(
+      `'ticket', id, title, due_at, null, project_id, number, status = any(?), null, null,
+      (? in (assignee_id, requester_id)) is true`,
+      [CLOSED_TICKET_STATUSES, membership.userId],
+    ),
   );
 }
 
 function selectGoals(membership, range) {
   return queryDeadlines(membership, range, 'goals', 'deadline').select(
-    db.raw("'goal', id, title, deadline, null, project_id, null, done, null, null"),
+    db.raw("'goal', id, title, deadline, null, project_id, null, done, null, null, false"),
   );
 }
 

@@ -13,6 +13,7 @@ import messageRouter from './message.routes.js';
 import notificationRouter from './notification.routes.js';
 import panelRouter from './panel.routes.js';
 import projectRouter from './project.routes.js';
+import proposalRouter from './proposal.routes.js';
 import releaseRouter from './release.routes.js';
 import sessionRouter from './session.routes.js';
 import ticketRouter from './ticket.routes.js';
@@ -34,6 +35,7 @@ export const authenticatedRouters = [
   workspaceRouter,
   calendarRouter,
   meetingRouter,
+  proposalRouter,
   goalRouter,
   releaseRouter,
   sessionRouter,

@@ -6,6 +6,7 @@ import * as projectModel from '../models/project.model.js';
 import { requireRecord } from '../utils/errors.js';
 import { withdrawApprovalsWithoutClient } from './approvalWithdrawal.service.js';
 import { publishChange, publishUserChange } from './event.service.js';
+import { endInaccessibleProposals } from './proposalEnding.service.js';
 
 export async function assertProjectVisible(membership, projectId) {
   requireRecord(await projectModel.findProjectAccess(db, membership, projectId));
@@ -16,6 +17,7 @@ export async function applyAccessChange(transaction, { panelId, userId }) {
   await accessModel.deleteInaccessibleParticipations(transaction, { panelId, userId });
   await accessModel.deleteInaccessibleNotifications(transaction, { panelId, userId });
   await accessModel.unassignOpenTicketsOfNonStaff(transaction, { panelId, userId });
+  await endInaccessibleProposals(transaction, { panelId, userId });
   await withdrawApprovalsWithoutClient(transaction, panelId);
   await awaitingModel.clearWaitsWithoutClient(transaction, panelId);
 

@@ -9,6 +9,7 @@ import { getVisibleMeeting, lockOccurrences } from './meeting.service.js';
 import { publishMeetingChange } from './meetingChange.service.js';
 import { getSyncWindowStart } from './meetingLimit.service.js';
 import { createNotifications } from './notification.service.js';
+import { withdrawOwnProposals } from './proposalEnding.service.js';
 
 function notifyOrganizerOfDecline(transaction, actor, meetings) {
   // A handover changes the organizer of the upcoming occurrences only.
@@ -42,6 +43,7 @@ export async function updateAttendance(membership, meetingId, { scope, ...change
     if (changes.rsvpStatus === 'declined' && undeclinedOccurrences.length > 0) {
       await notifyOrganizerOfDecline(transaction, membership, undeclinedOccurrences);
     }
+    if (changes.rsvpStatus === 'accepted') await withdrawOwnProposals(transaction, membership, meetingIds);
     await publishMeetingChange(transaction, ownOccurrences);
   });
   return getVisibleMeeting(membership, meetingId);

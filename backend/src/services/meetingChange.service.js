@@ -4,6 +4,7 @@ import { buildEditDrafts, buildProjectDrafts } from '../domain/meetingNotificati
 import * as meetingModel from '../models/meeting.model.js';
 import { publishChange } from './event.service.js';
 import { createNotifications } from './notification.service.js';
+import { endEditedMeetingProposals, endProjectProposals } from './proposalEnding.service.js';
 
 /** Publishes one change for the first of `meetings`, to staff and to the participants of any of them. */
 export function publishMeetingChange(transaction, meetings) {
@@ -22,12 +23,14 @@ export async function propagateMeetingEdits(transaction, actor, edits, { isProje
   const buildDrafts = isProjectWide ? buildProjectDrafts : buildEditDrafts;
   const meetings = compact(edits.flatMap(({ previous, updated }) => [updated, previous]));
 
+  await endEditedMeetingProposals(transaction, actor.panelId, edits);
   await createNotifications(transaction, buildDrafts(actor, edits));
   if (!isProjectWide) await publishMeetingChange(transaction, meetings);
 }
 
 /** Call it when a project is archived or about to be deleted and, with `isActive`, when it is restored. */
 export async function propagateProjectState(transaction, actor, projectId, { isActive }) {
+  if (!isActive) await endProjectProposals(transaction, projectId);
   const meetings = await meetingModel.listUpcomingProjectMeetings(transaction, projectId);
   const edits = meetings.map((meeting) => (isActive ? { updated: meeting } : { previous: meeting }));
   if (edits.length > 0) await propagateMeetingEdits(transaction, actor, edits, { isProjectWide: true });

@@ -34,7 +34,7 @@ function expandSeries(meeting, { frequency, occurrenceCount }) {
 }
 
 /** Stores a meeting or series that `organizer` attends. The caller holds the lock of `fields.projectId`. */
-async function insertMeeting(transaction, organizer, { recurrence, syncToDevice, ...fields }) {
+export async function insertMeeting(transaction, organizer, { recurrence, syncToDevice, ...fields }) {
   const { panelId, userId: organizerId } = organizer;
   const participantIds = includeOrganizer(fields.participantIds, organizerId);
   const meeting = { ticketIds: [], ...fields, panelId, organizerId, participantIds };
@@ -49,7 +49,7 @@ async function insertMeeting(transaction, organizer, { recurrence, syncToDevice,
 }
 
 /** Stores the result of `computeMeetingEdits`. The caller holds the locks of `lockOccurrences`. */
-async function applyMeetingEdits(transaction, actor, edits) {
+export async function applyMeetingEdits(transaction, actor, edits) {
   const getChangedIds = (name) => getMeetingIds(edits.filter((edit) => isFieldChanged(edit, name)));
 
   await saveMeetingEdits(transaction, edits);

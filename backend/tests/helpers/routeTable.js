@@ -1,10 +1,11 @@
 // One row per route: who may call it, and a valid request with every field that it accepts. `body` and `query`
 // take the scenario. `isProjectWrite` marks the writes that an archived project refuses.
 import { randomUUID } from 'node:crypto';
-import { mapValues } from 'es-toolkit';
+import { mapValues, omit } from 'es-toolkit';
 import { APPROVAL } from './approvals.js';
 import { createTestEmail } from './emails.js';
 import { TEST_PASSWORD as password } from './members.js';
+import { PROPOSAL, PROPOSED_TIMES } from './proposals.js';
 import {
   addIdempotencyKey,
   ATTENDANCE,
@@ -205,6 +206,20 @@ export const ROUTE_TABLE = {
     () => ATTENDANCE,
     getScopeQuery,
   ),
+
+  'GET /meeting-proposals': { access: MEMBERS },
+  'POST /meeting-proposals': {
+    access: { ...PROJECT_MEMBERS, team: 403, admin: 403 },
+    body: ({ params: { projectId, ticketId } }) =>
+      addIdempotencyKey({ ...PROPOSAL, projectId, ticketId, meetingId: null }),
+  },
+  'GET /meeting-proposals/:proposalId': { access: PROJECT_MEMBERS },
+  'DELETE /meeting-proposals/:proposalId': { access: PROJECT_MEMBERS },
+  // The team member calls after the admin has accepted.
+  'POST /meeting-proposals/:proposalId/accept': {
+    access: { ...omit(PROJECT_ADMIN, ['team']), team: 409 },
+    body: () => ({ startAt: PROPOSED_TIMES[0] }),
+  },
 
   'GET /notifications': { access: MEMBERS, query: () => PAGE },
   'GET /notifications/unread-targets': { access: MEMBERS },

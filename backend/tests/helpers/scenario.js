@@ -3,6 +3,7 @@ import { createTestEmail } from './emails.js';
 import { createTestGoal } from './goals.js';
 import { createProjectMeeting } from './meetings.js';
 import { createOtherProject, createTestMember, createTestOwner, createTestPanel } from './members.js';
+import { createTestProposal } from './proposals.js';
 import {
   createTestComment,
   createTestMessage,
@@ -23,6 +24,7 @@ export async function createScenario(panelOptions) {
   const ticket = await createTestTicket(admin, project, { photoUrls: [photo.url] });
   // The approval has its own ticket, because `ticket` must accept a new one.
   const approval = await createTestApproval(admin, await createTestTicket(admin, project));
+  const proposal = await createTestProposal(panel);
   const inviteFields = { email: createTestEmail(), role: 'client', projectIds: [project.id] };
 
   const [comment, message, goal, meeting, release, workspace, invite, upload] = await Promise.all([
@@ -46,6 +48,7 @@ export async function createScenario(panelOptions) {
     messageId: message.id,
     goalId: goal.id,
     meetingId: meeting.id,
+    proposalId: proposal.id,
     releaseId: release.id,
     fileName: release.files[0].name,
     mediaId: photo.url.split('/').at(-1),

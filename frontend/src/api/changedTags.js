@@ -28,6 +28,8 @@ export function getChangedTags({ resource, id, projectId, ticketId }) {
       return ['Release', 'Panel', getNotificationTag(id)];
     case 'meeting':
       return ['Meeting', 'OwnMeetings', 'Calendar', getNotificationTag(id)];
+    case 'proposal':
+      return ['Meeting', 'Notification', 'Account'];
     case 'workspace':
       return ['Workspace'];
     case 'invite':

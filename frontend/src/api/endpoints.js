@@ -9,6 +9,7 @@ import './member.api';
 import './notification.api';
 import './panel.api';
 import './project.api';
+import './proposal.api';
 import './release.api';
 import './thread.api';
 import './ticket.api';

@@ -7,6 +7,9 @@ import SignUpScreen from '../screens/auth/SignUpScreen';
 import GoalEditorScreen from '../screens/goals/GoalEditorScreen';
 import MeetingDetailScreen from '../screens/meetings/MeetingDetailScreen';
 import MeetingEditorScreen from '../screens/meetings/MeetingEditorScreen';
+import ProposalDetailScreen from '../screens/meetings/ProposalDetailScreen';
+import ProposalEditorScreen from '../screens/meetings/ProposalEditorScreen';
+import ProposalsScreen from '../screens/meetings/ProposalsScreen';
 import InviteEditorScreen from '../screens/members/InviteEditorScreen';
 import MemberEditorScreen from '../screens/members/MemberEditorScreen';
 import MembersScreen from '../screens/members/MembersScreen';
@@ -54,6 +57,9 @@ export const SIGNED_IN_ROUTES = {
   ReleaseEditor: withAdminGuard(ReleaseEditorScreen),
   MeetingDetail: MeetingDetailScreen,
   MeetingEditor: MeetingEditorScreen,
+  ProposalDetail: ProposalDetailScreen,
+  ProposalEditor: ProposalEditorScreen,
+  Proposals: ProposalsScreen,
   DeviceCalendar: DeviceCalendarScreen,
   Profile: ProfileScreen,
   ChangeEmail: ChangeEmailScreen,

@@ -27,6 +27,8 @@ function getSignedInRoute({ target, ...link }) {
       return { name: 'ProjectDetail', params: { projectId, tab: target } };
     case 'meeting':
       return { name: 'MeetingDetail', params: { meetingId: targetId } };
+    case 'proposal':
+      return { name: 'ProposalDetail', params: { proposalId: targetId } };
     case 'calendar':
       return { name: 'Tabs', params: { screen: 'Calendar' } };
     default:

@@ -6,7 +6,7 @@ import { getConnectivity } from './fakeNetInfo';
 import { buildPage } from './records';
 
 const LIST_PATH_PATTERN =
-  /\/(approvals|calendar|comments|conflicts|downloads|field-changes|goals|invites|meetings|members|messages|projects|releases|status-changes|tickets|workspaces)$/;
+  /\/(approvals|calendar|comments|conflicts|downloads|field-changes|goals|invites|meeting-proposals|meetings|members|messages|projects|releases|status-changes|tickets|workspaces)$/;
 
 function getDefaultReply({ method, url }) {
   switch (`${method} ${url}`) {

@@ -1,6 +1,7 @@
 export default {
   senderName: '{{panel}} via Kwitek',
   buttons: {
+    proposal: 'Open the proposal',
     default: 'Open Kwitek',
     ticket: 'Open the ticket',
     chat: 'Open the chat',

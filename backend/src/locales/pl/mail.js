@@ -1,6 +1,7 @@
 export default {
   senderName: '{{panel}} przez Kwitek',
   buttons: {
+    proposal: 'Otwórz propozycję',
     default: 'Otwórz aplikację',
     ticket: 'Otwórz zgłoszenie',
     chat: 'Otwórz czat',

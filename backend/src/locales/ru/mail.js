@@ -1,6 +1,7 @@
 export default {
   senderName: '{{panel}} через Kwitek',
   buttons: {
+    proposal: 'Открыть предложение',
     default: 'Открыть Kwitek',
     ticket: 'Открыть заявку',
     chat: 'Открыть чат',

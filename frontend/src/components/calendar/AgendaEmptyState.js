@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { usePlanLabel } from '../../hooks/calendar/usePlanLabel';
 import EmptyState from '../ui/EmptyState';
 
 export default function AgendaEmptyState({ isFiltered, onClearFilter, onPlan }) {
   const { t } = useTranslation();
+  const planLabel = usePlanLabel();
 
   if (isFiltered) {
     return (
       <EmptyState
         icon="funnel-outline"
         title={t('calendar.agenda.noMatchTitle')}
-        actionLabel={t('calendar.agenda.showAllProjects')}
+        actionLabel={t('calendar.agenda.showAll')}
         actionVariant="secondary"
         onAction={onClearFilter}
       />
@@ -20,7 +22,7 @@ export default function AgendaEmptyState({ isFiltered, onClearFilter, onPlan }) 
       icon="calendar-outline"
       title={t('calendar.agenda.emptyTitle')}
       message={t('calendar.agenda.emptyMessage')}
-      actionLabel={t('calendar.planMeeting')}
+      actionLabel={planLabel}
       actionVariant="secondary"
       onAction={onPlan}
     />

@@ -15,7 +15,7 @@ import PendingMonthCard from './PendingMonthCard';
 
 const INITIAL_ROW_COUNT = 20;
 
-export default function AgendaView({ now, projectId, onClearFilter, onOpenItem, onPlan }) {
+export default function AgendaView({ now, projectId, isFiltered, onClearFilter, onOpenItem, onPlan }) {
   const { sections, queryRanges, query, isLoaded, lastDay, isAutoPaging, addPage } = useAgenda(
     now,
     projectId,
@@ -25,7 +25,7 @@ export default function AgendaView({ now, projectId, onClearFilter, onOpenItem, 
   function renderEmptyState() {
     return (
       <AgendaEmptyState
-        isFiltered={projectId !== null}
+        isFiltered={isFiltered}
         onClearFilter={onClearFilter}
         onPlan={onPlan && (() => onPlan(getDefaultStart(now, now)))}
       />

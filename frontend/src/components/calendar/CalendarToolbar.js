@@ -7,10 +7,47 @@ import IconButton from '../ui/IconButton';
 import OptionSheet from '../ui/OptionSheet';
 import Pill from '../ui/Pill';
 import SegmentedControl from '../ui/SegmentedControl';
+import SwitchRow from '../ui/SwitchRow';
 
-function CalendarToolbar({ viewNames, viewName, projects, selectedProject, onChangeView, onChangeProject }) {
+function CalendarToolbar({
+  viewNames,
+  viewName,
+  projects,
+  selectedProject,
+  isOnlyMine,
+  onChangeView,
+  onChangeProject,
+  onChangeOnlyMine,
+}) {
   const { t } = useTranslation();
   const filterSheet = useOverlay();
+  const isFiltered = isOnlyMine || Boolean(selectedProject);
+  const projectOptions = [
+    { value: null, label: t('calendar.filter.allProjects') },
+    ...projects.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+
+  function renderFilterPill(label, onPress) {
+    return (
+      <Pill
+        icon="close"
+        label={label}
+        aria-label={t('calendar.filter.clear', { label })}
+        isSelected
+        onPress={onPress}
+      />
+    );
+  }
+
+  const onlyMineRow = (
+    <SwitchRow
+      label={t('calendar.filter.onlyMine')}
+      description={t('calendar.filter.onlyMineHint')}
+      isChecked={isOnlyMine}
+      onChange={onChangeOnlyMine}
+      style={styles.switchRow}
+    />
+  );
 
   return (
     <View style={styles.toolbar}>
@@ -22,34 +59,25 @@ function CalendarToolbar({ viewNames, viewName, projects, selectedProject, onCha
           onChange={onChangeView}
           style={styles.viewControl}
         />
-        {projects.length > 1 && (
-          <IconButton
-            icon="funnel-outline"
-            iconSize={18}
-            variant={selectedProject ? 'selected' : 'filled'}
-            label={t('calendar.filter.title')}
-            onPress={filterSheet.showOverlay}
-          />
-        )}
+        <IconButton
+          icon="funnel-outline"
+          iconSize={18}
+          variant={isFiltered ? 'selected' : 'filled'}
+          label={t('calendar.filter.title')}
+          onPress={filterSheet.showOverlay}
+        />
       </View>
-      {selectedProject && (
+      {isFiltered && (
         <View style={styles.row}>
-          <Pill
-            icon="close"
-            label={selectedProject.name}
-            aria-label={t('calendar.filter.clear', { projectName: selectedProject.name })}
-            isSelected
-            onPress={() => onChangeProject(null)}
-          />
+          {isOnlyMine && renderFilterPill(t('calendar.filter.onlyMine'), () => onChangeOnlyMine(false))}
+          {selectedProject && renderFilterPill(selectedProject.name, () => onChangeProject(null))}
         </View>
       )}
       <OptionSheet
         {...filterSheet.props}
         title={t('calendar.filter.title')}
-        options={[
-          { value: null, label: t('calendar.filter.allProjects') },
-          ...projects.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
+        header={onlyMineRow}
+        options={projects.length > 1 ? projectOptions : []}
         value={selectedProject?.id ?? null}
         onChange={onChangeProject}
       />
@@ -63,4 +91,5 @@ const styles = StyleSheet.create({
   toolbar: { gap: theme.spacing.xs, paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.xs },
   row: { flexDirection: 'row', gap: theme.spacing.sm },
   viewControl: { flex: 1 },
+  switchRow: { borderTopWidth: 0, borderRadius: theme.radii.md, backgroundColor: theme.colors.surfaceRaised },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { getTint, theme } from '../../constants/theme';
 import { HOUR_HEIGHT, HOURS } from '../../constants/weekGrid';
+import { usePlanLabel } from '../../hooks/calendar/usePlanLabel';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { isMeetingEntry } from '../../utils/calendar/calendarItems';
 import { computeMeetingBlocks } from '../../utils/calendar/weekLayout';
@@ -11,6 +12,7 @@ import MeetingBlock from './MeetingBlock';
 
 function DayColumn({ dayKey, entries = [], isToday, onOpenItem, onOpenDay, onPlan }) {
   const { t } = useTranslation();
+  const planLabel = usePlanLabel();
   const { formatLongDay, formatTime } = useDateFormat();
   const day = formatLongDay(dayKey);
 
@@ -20,7 +22,7 @@ function DayColumn({ dayKey, entries = [], isToday, onOpenItem, onOpenDay, onPla
       <Pressable
         key={hour}
         role="button"
-        aria-label={t('calendar.planMeetingAt', { day, time: formatTime(start) })}
+        aria-label={t('calendar.planAt', { planLabel, day, time: formatTime(start) })}
         onPress={() => onPlan(start)}
         style={({ pressed }) => [styles.slot, pressed && styles.pressedSlot]}
       />

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
+import { usePlanLabel } from '../../hooks/calendar/usePlanLabel';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { getItemState } from '../../utils/calendar/calendarItems';
 import { getDefaultStart } from '../../utils/meetings/meetingForm';
@@ -11,7 +11,7 @@ import EmptyDay from './EmptyDay';
 import EntryRow from './EntryRow';
 
 export default function DaySheet({ now, dayKey, query, entries = [], onOpenItem, onPlan, onClose }) {
-  const { t } = useTranslation();
+  const planLabel = usePlanLabel();
   const { formatLongDay } = useDateFormat();
 
   function openItem(item) {
@@ -25,7 +25,7 @@ export default function DaySheet({ now, dayKey, query, entries = [], onOpenItem,
   }
 
   const footer = onPlan && entries.length > 0 && (
-    <Button variant="secondary" icon="add" label={t('calendar.planMeeting')} onPress={planMeeting} />
+    <Button variant="secondary" icon="add" label={planLabel} onPress={planMeeting} />
   );
 
   return (

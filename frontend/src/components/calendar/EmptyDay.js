@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
+import { usePlanLabel } from '../../hooks/calendar/usePlanLabel';
 import AppText from '../ui/AppText';
 import Button from '../ui/Button';
 import Icon from '../ui/Icon';
 
 export default function EmptyDay({ onPlan }) {
   const { t } = useTranslation();
+  const planLabel = usePlanLabel();
 
   return (
     <View style={styles.card}>
@@ -14,7 +16,7 @@ export default function EmptyDay({ onPlan }) {
       <AppText color="textMuted" style={styles.text}>
         {t('calendar.emptyDay')}
       </AppText>
-      {onPlan && <Button variant="secondary" isCompact label={t('calendar.planMeeting')} onPress={onPlan} />}
+      {onPlan && <Button variant="secondary" isCompact label={planLabel} onPress={onPlan} />}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import MeetingSyncRow from '../sync/MeetingSyncRow';
 import FormField from '../ui/FormField';
 import ListGroup from '../ui/ListGroup';
 import SegmentedControl from '../ui/SegmentedControl';
+import MeetingProposals from './MeetingProposals';
 import ReminderRow from './ReminderRow';
 import ReminderWarningRow from './ReminderWarningRow';
 import { useSeriesScope } from './useSeriesScope';
@@ -37,6 +38,7 @@ export default function AttendanceControls({ meeting, isDisabled }) {
           onChange={(rsvpStatus) => changeAttendance({ rsvpStatus })}
         />
       </FormField>
+      {!isDisabled && <MeetingProposals meeting={meeting} />}
       <ListGroup>
         <ReminderRow
           label={t('meetings.myReminder')}

@@ -1,4 +1,4 @@
-import { canCreateMeetings, canManagePanel } from '@kwitek/common';
+import { canAskForCalls, canCreateMeetings, canManagePanel } from '@kwitek/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../hooks/useMembership';
@@ -33,6 +33,12 @@ export default function ProjectMenu({ project }) {
         icon: 'calendar-outline',
         label: t('projects.planMeeting'),
         onPress: () => navigation.navigate('MeetingEditor', { projectId: project.id }),
+      },
+    canAskForCalls(membership) &&
+      isActive && {
+        icon: 'videocam-outline',
+        label: t('proposals.askForCall'),
+        onPress: () => navigation.navigate('ProposalEditor', { projectId: project.id }),
       },
     ...(canManage ? lifecycle.actions : []),
   ];

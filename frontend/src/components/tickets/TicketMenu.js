@@ -1,4 +1,5 @@
 import {
+  canAskForCalls,
   canCreateMeetings,
   canDeleteTickets,
   canEditTicketContent,
@@ -63,6 +64,11 @@ export default function TicketMenu({ ticket, isReadOnly }) {
       label: t('tickets.detail.planMeeting'),
       icon: 'calendar-outline',
       onPress: () => navigation.navigate('MeetingEditor', { projectId, ticketIds: [ticketId] }),
+    },
+    canAskForCalls(membership) && {
+      label: t('proposals.askForCall'),
+      icon: 'videocam-outline',
+      onPress: () => navigation.navigate('ProposalEditor', { projectId, ticketId, title: ticket.title }),
     },
     canMoveTickets(membership) && {
       label: t('ticketMove.action'),

@@ -6,6 +6,7 @@ import { range, takeWhile } from 'es-toolkit';
 import { useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { refetchCalendar, selectCalendarItems, useCalendarQueryState } from '../../api/calendar.api';
+import { selectIsCalendarOnlyMine } from '../../store/settings/preferences.slice';
 import { getMonthQueryRange, groupEntriesByDay, listDayKeys } from '../../utils/calendar/calendarDays';
 import { useDateFormat } from '../useDateFormat';
 
@@ -18,6 +19,7 @@ const MONTHS_PER_PAGE = 3;
 export function useAgenda(now, projectId) {
   const dispatch = useDispatch();
   const { weekStartsOn } = useDateFormat();
+  const isOnlyMine = useSelector(selectIsCalendarOnlyMine);
   const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
   const months = range(monthCount).map((monthOffset) => addMonths(startOfMonth(now), monthOffset));
   const queryRanges = months.map((month) => getMonthQueryRange(month, weekStartsOn));
@@ -29,7 +31,7 @@ export function useAgenda(now, projectId) {
   // The list stops at the first missing month, which would otherwise look like a month without items.
   const loadedItemLists = takeWhile(itemLists, Boolean);
   const sections = loadedItemLists.flatMap((items, index) => {
-    const entriesByDay = groupEntriesByDay(items, projectId);
+    const entriesByDay = groupEntriesByDay(items, projectId, isOnlyMine);
     return listDayKeys({ start: max([months[index], now]), end: endOfMonth(months[index]) })
       .filter((dayKey) => dayKey in entriesByDay)
       .map((dayKey) => ({ key: String(dayKey), dayKey, data: entriesByDay[dayKey] }));

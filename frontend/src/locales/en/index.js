@@ -12,6 +12,7 @@ export { default as network } from './network';
 export { default as notifications } from './notifications';
 export { default as photos } from './photos';
 export { default as projects } from './projects';
+export { default as proposals } from './proposals';
 export { default as queue } from './queue';
 export { default as releases } from './releases';
 export { default as settings } from './settings';

@@ -1,16 +1,19 @@
 import { canCreateMeetings } from '@kwitek/common';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
 import { useListProjectsQuery } from '../../api/project.api';
 import AgendaView from '../../components/calendar/AgendaView';
 import CalendarToolbar from '../../components/calendar/CalendarToolbar';
 import MonthView from '../../components/calendar/MonthView';
 import TodayButton from '../../components/calendar/TodayButton';
 import WeekView from '../../components/calendar/WeekView';
+import ProposalTray from '../../components/meetings/ProposalTray';
 import IconButton from '../../components/ui/IconButton';
 import TabScreen from '../../components/ui/TabScreen';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useMembership } from '../../hooks/useMembership';
+import { calendarOnlyMineChanged, selectIsCalendarOnlyMine } from '../../store/settings/preferences.slice';
 import { getDayKey } from '../../utils/calendar/calendarDays';
 import { getItemRoute } from '../../utils/calendar/calendarItems';
 import { getDefaultStart } from '../../utils/meetings/meetingForm';
@@ -21,7 +24,9 @@ const VIEW_NAMES = Object.keys(VIEWS);
 export default function CalendarScreen({ navigation }) {
   const { t } = useTranslation();
   const now = useCurrentTime();
-  const canPlan = canCreateMeetings(useMembership());
+  const dispatch = useDispatch();
+  const isOnlyMine = useSelector(selectIsCalendarOnlyMine);
+  const canCreate = canCreateMeetings(useMembership());
   const { data: projects = [] } = useListProjectsQuery();
   const [viewName, setViewName] = useState('month');
   const [filterProjectId, setFilterProjectId] = useState(null);
@@ -36,12 +41,21 @@ export default function CalendarScreen({ navigation }) {
   const selectedProject = projects.find(({ id }) => id === filterProjectId);
   const projectId = selectedProject?.id ?? null;
   const CalendarView = VIEWS[viewName];
+  // A client asks for a call instead, which needs a project.
+  const editorName = canCreate ? 'MeetingEditor' : 'ProposalEditor';
+  const canPlan = canCreate || projects.length > 0;
 
   const openItem = useCallback((item) => navigation.navigate(...getItemRoute(item)), [navigation]);
   const planMeeting = useCallback(
-    (start) => navigation.navigate('MeetingEditor', { startAt: start.toISOString(), projectId }),
-    [navigation, projectId],
+    (start) => navigation.navigate(editorName, { startAt: start.toISOString(), projectId }),
+    [editorName, navigation, projectId],
   );
+  const setOnlyMine = useCallback((value) => dispatch(calendarOnlyMineChanged(value)), [dispatch]);
+
+  function clearFilters() {
+    setFilterProjectId(null);
+    setOnlyMine(false);
+  }
 
   function showToday() {
     setChosenDayKey(null);
@@ -55,7 +69,7 @@ export default function CalendarScreen({ navigation }) {
         <IconButton
           icon="add"
           variant="primary"
-          label={t('meetings.newMeeting')}
+          label={canCreate ? t('meetings.newMeeting') : t('proposals.askForCall')}
           onPress={() => planMeeting(getDefaultStart(selectedDayKey, now))}
         />
       )}
@@ -64,11 +78,14 @@ export default function CalendarScreen({ navigation }) {
 
   return (
     <TabScreen title={t('common.tabs.calendar')} actions={actions}>
+      <ProposalTray />
       <CalendarToolbar
         viewNames={VIEW_NAMES}
         viewName={viewName}
         projects={projects}
         selectedProject={selectedProject}
+        isOnlyMine={isOnlyMine}
+        onChangeOnlyMine={setOnlyMine}
         onChangeView={setViewName}
         onChangeProject={setFilterProjectId}
       />
@@ -77,8 +94,9 @@ export default function CalendarScreen({ navigation }) {
         now={now}
         selectedDayKey={selectedDayKey}
         projectId={projectId}
+        isFiltered={isOnlyMine || projectId !== null}
         onSelectDay={setChosenDayKey}
-        onClearFilter={() => setFilterProjectId(null)}
+        onClearFilter={clearFilters}
         onOpenItem={openItem}
         onPlan={canPlan ? planMeeting : undefined}
       />

@@ -13,6 +13,7 @@ const preferencesSlice = createSlice({
     lastCurrency: null,
     hasAnsweredPushPrompt: false,
     hasAnsweredExactAlarmPrompt: false,
+    isCalendarOnlyMine: false,
   },
   reducers: {
     languageChosen(state, { payload: language }) {
@@ -21,6 +22,9 @@ const preferencesSlice = createSlice({
     },
     currencyUsed(state, { payload: currency }) {
       state.lastCurrency = currency;
+    },
+    calendarOnlyMineChanged(state, { payload: isOnlyMine }) {
+      state.isCalendarOnlyMine = isOnlyMine;
     },
     exactAlarmPromptAnswered(state) {
       state.hasAnsweredExactAlarmPrompt = true;
@@ -39,6 +43,7 @@ const preferencesSlice = createSlice({
       });
   },
   selectors: {
+    selectIsCalendarOnlyMine: (state) => state.isCalendarOnlyMine,
     selectIsLanguageUnsent: (state) => state.isLanguageUnsent,
     selectHasAnsweredExactAlarmPrompt: (state) => state.hasAnsweredExactAlarmPrompt,
     selectHasAnsweredPushPrompt: (state) => state.hasAnsweredPushPrompt,
@@ -48,11 +53,17 @@ const preferencesSlice = createSlice({
   },
 });
 
-export const { currencyUsed, exactAlarmPromptAnswered, languageChosen, pushPromptAnswered } =
-  preferencesSlice.actions;
+export const {
+  currencyUsed,
+  calendarOnlyMineChanged,
+  exactAlarmPromptAnswered,
+  languageChosen,
+  pushPromptAnswered,
+} = preferencesSlice.actions;
 export const {
   selectHasAnsweredExactAlarmPrompt,
   selectHasAnsweredPushPrompt,
+  selectIsCalendarOnlyMine,
   selectIsLanguageUnsent,
   selectLanguagePreference,
   selectLanguage,

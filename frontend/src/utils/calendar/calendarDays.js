@@ -60,7 +60,9 @@ function createDayEntries(item) {
  * Maps each day key to that day's entries, which keep the order of `items`. A null `projectId` keeps every
  * project. The result is memoized, so the views share it and their rows keep their identity.
  */
-export const groupEntriesByDay = weakMapMemoize((items, projectId) => {
-  const projectItems = projectId ? items.filter((item) => item.projectId === projectId) : items;
-  return groupBy(projectItems.flatMap(createDayEntries), (entry) => entry.dayKey);
+export const groupEntriesByDay = weakMapMemoize((items, projectId, isOnlyMine) => {
+  const shownItems = items.filter(
+    (item) => (!projectId || item.projectId === projectId) && (!isOnlyMine || item.isMine),
+  );
+  return groupBy(shownItems.flatMap(createDayEntries), (entry) => entry.dayKey);
 });

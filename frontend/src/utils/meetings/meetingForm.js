@@ -1,4 +1,5 @@
 import {
+  DEFAULT_REMINDER_MINUTES,
   isStaff,
   MAX_AGENDA_TICKET_COUNT,
   MAX_PARTICIPANT_COUNT,
@@ -14,7 +15,6 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { pick } from 'es-toolkit';
 
 const DEFAULT_START_HOUR = 10;
-const DEFAULT_REMINDER_MINUTES = 15;
 const DEFAULT_OCCURRENCE_COUNT = 4;
 
 /** Suggests the next half hour if `day` is today, and mid-morning otherwise. */

@@ -1,0 +1,94 @@
+import { canAskForCalls, canSuggestTime, STAFF_ROLES, validateProposedTimes } from '@kwitek/common';
+import { isFuture } from 'date-fns/isFuture';
+import { compact } from 'es-toolkit';
+import * as meetingModel from '../models/meeting.model.js';
+import * as lockModel from '../models/lock.model.js';
+import * as memberModel from '../models/member.model.js';
+import * as proposalModel from '../models/proposal.model.js';
+import * as ticketModel from '../models/ticket.model.js';
+import { ApiError, assertAllowed, assertNoFieldError } from '../utils/errors.js';
+import { createRecordOnce } from './idempotency.service.js';
+import { lockWritableProject } from './lock.service.js';
+import { lockOccurrences } from './meeting.service.js';
+import { createNotifications } from './notification.service.js';
+import { getProposalWithConflicts } from './proposal.service.js';
+import { publishProposalChange, withdrawOwnProposals } from './proposalEnding.service.js';
+
+// Bounds the list of open proposals, which is not paged.
+const MAX_OPEN_PROPOSALS_PER_MEMBER = 10;
+
+/** `draft` has the template and the recipients of the proposal's notification. */
+async function insertProposal(transaction, membership, fields, { title = fields.title, ...draft }) {
+  const { panelId, userId: proposerId } = membership;
+  const { id, projectId, meetingId, startTimes } = fields;
+  const openProposals = await proposalModel.listOpenProposalKeys(transaction, { panelId, proposerId });
+  if (openProposals.length >= MAX_OPEN_PROPOSALS_PER_MEMBER)
+    throw new ApiError('proposal_limit_reached', { limit: MAX_OPEN_PROPOSALS_PER_MEMBER });
+
+  const row = { ...fields, panelId, proposerId };
+  await proposalModel.insertProposal(transaction, row);
+  await createNotifications(transaction, [
+    {
+      ...draft,
+      panelId,
+      projectId,
+      meetingId,
+      targetId: id,
+      actorId: proposerId,
+      params: { title, startTimes },
+    },
+  ]);
+  await publishProposalChange(transaction, row);
+}
+
+/** Returns undefined for a ticket that was deleted or moved while the form was open. */
+async function lockProjectTicket(transaction, membership, { ticketId, projectId }) {
+  const isLocked =
+    ticketId && (await lockModel.lockProjectRow(transaction, 'tickets', { id: ticketId, projectId }));
+  return isLocked ? ticketModel.findVisibleTicket(transaction, membership, ticketId) : undefined;
+}
+
+async function askForCall(transaction, membership, fields) {
+  await lockWritableProject(transaction, membership, fields.projectId);
+  assertAllowed(canAskForCalls(membership));
+  assertNoFieldError('startTimes', validateProposedTimes(fields.startTimes));
+  const ticket = await lockProjectTicket(transaction, membership, fields);
+
+  await insertProposal(
+    transaction,
+    membership,
+    { ...fields, ticketId: ticket?.id },
+    { template: 'proposal_call', recipientRoles: ['admin'], recipientIds: compact([ticket?.assigneeId]) },
+  );
+}
+
+/** Replaces the caller's earlier proposal for that meeting. Admins answer for an organizer who has left. */
+async function suggestTime(transaction, membership, { id, meetingId, startTimes, timeZone }) {
+  await lockOccurrences(transaction, membership, meetingId, { scope: 'this' });
+  const meeting = await meetingModel.findVisibleMeeting(transaction, membership, meetingId);
+  const { panelId, projectId, organizerId, title } = meeting;
+  assertAllowed(canSuggestTime(membership, meeting) && isFuture(meeting.endAt));
+  assertNoFieldError('startTimes', validateProposedTimes(startTimes, meeting.startAt));
+
+  const isOrganizerStaff = await memberModel.areMembersWithRole(transaction, {
+    panelId,
+    userIds: [organizerId],
+    roles: STAFF_ROLES,
+  });
+  const recipients = isOrganizerStaff ? { recipientIds: [organizerId] } : { recipientRoles: ['admin'] };
+  await withdrawOwnProposals(transaction, membership, [meetingId]);
+  await insertProposal(
+    transaction,
+    membership,
+    { id, projectId, meetingId, startTimes, timeZone },
+    { template: 'proposal_move', title, ...recipients },
+  );
+}
+
+export async function createProposal(membership, { idempotencyKey, ...fields }) {
+  const storeProposal = fields.meetingId ? suggestTime : askForCall;
+  const proposalId = await createRecordOnce(membership, idempotencyKey, (transaction, id) =>
+    storeProposal(transaction, membership, { ...fields, id }),
+  );
+  return getProposalWithConflicts(membership, proposalId);
+}

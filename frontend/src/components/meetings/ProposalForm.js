@@ -1,0 +1,91 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { omit } from 'es-toolkit';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCreateProposalMutation, useDismissProposalMutation } from '../../api/proposal.api';
+import { useAccount } from '../../hooks/useAccount';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { getAlternativeTime, getDefaultTime } from '../../utils/meetings/proposedTimes';
+import { showToast } from '../../utils/toast';
+import { useRecordForm } from '../forms/useRecordForm';
+import Button from '../ui/Button';
+import FormScreen from '../ui/FormScreen';
+import ListGroup from '../ui/ListGroup';
+import ListRow from '../ui/ListRow';
+import ScreenHeader from '../ui/ScreenHeader';
+import CallFields from './CallFields';
+import ProposedTimesField from './ProposedTimesField';
+
+const DEFAULT_DURATION_MINUTES = 30;
+
+function getCallValues({ title = '', ticketId = null, startAt }, projects, now) {
+  return {
+    title,
+    ticketId,
+    projectId: projects.length === 1 ? projects[0].id : null,
+    durationMinutes: DEFAULT_DURATION_MINUTES,
+    startTimes: [getDefaultTime(startAt, now).toISOString()],
+  };
+}
+
+function getMoveValues({ id, startAt, endAt }, now) {
+  return {
+    meetingId: id,
+    durationMinutes: differenceInMinutes(endAt, startAt),
+    startTimes: [getAlternativeTime(startAt, now).toISOString()],
+  };
+}
+
+/** Suggests other times for `meeting` or, without one, asks for a call in one of `projects`. */
+export default function ProposalForm({ meeting, projects = [], presets }) {
+  const { t } = useTranslation();
+  const { panel } = useAccount();
+  const { formatDateTimeRange, timeZone } = useDateFormat();
+  const now = useCurrentTime();
+  const [createProposal] = useCreateProposalMutation();
+  const [dismissProposal] = useDismissProposalMutation();
+  const form = useForm({
+    defaultValues: meeting ? getMoveValues(meeting, now) : getCallValues(presets, projects, now),
+  });
+  const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
+    isNew: true,
+    toFields: (values) => (meeting ? omit(values, ['durationMinutes']) : values),
+    createRecord: (body) => createProposal({ ...body, timeZone }).unwrap(),
+    deleteRecord: ({ id }) => dismissProposal(id).unwrap(),
+    onSaved: () => showToast(t('proposals.sent')),
+  });
+
+  const header = (
+    <ScreenHeader
+      title={meeting ? t('proposals.anotherTime') : t('proposals.askForCall')}
+      subtitle={projects.length === 1 && projects[0].name}
+      hasCloseButton
+    />
+  );
+
+  return (
+    <FormScreen
+      header={header}
+      footer={<Button label={t('proposals.send')} isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      {meeting ? (
+        <ListGroup>
+          <ListRow
+            icon="calendar-outline"
+            label={meeting.title}
+            description={formatDateTimeRange(meeting.startAt, meeting.endAt)}
+          />
+        </ListGroup>
+      ) : (
+        <CallFields control={form.control} projects={projects} />
+      )}
+      <ProposedTimesField
+        control={form.control}
+        meeting={meeting}
+        hint={t(`proposals.hints.${meeting ? 'move' : 'call'}`, { panelName: panel.name })}
+      />
+      {overlays}
+    </FormScreen>
+  );
+}
