@@ -78,14 +78,14 @@ export function waitForMail(email, pattern) {
 /** Clicks the mail's button in a browser, and resolves to the `kwitek://` URL that the link page offers. */
 export async function followMailButton(mail) {
   const page = await stack.browser.newPage({ locale: 'en' });
-  const { PUBLIC_URL } = process.env;
-  await page.route(`${PUBLIC_URL}/**`, async (route) => {
-    const url = route.request().url().replace(PUBLIC_URL, stack.apiUrl);
+  const publicUrl = process.env.PUBLIC_URL;
+  await page.route(`${publicUrl}/**`, async (route) => {
+    const url = route.request().url().replace(publicUrl, stack.apiUrl);
     await route.fulfill({ response: await route.fetch({ url }) });
   });
   await page.setContent(mail.html);
   await page.getByRole('link').first().click();
-  await page.waitForURL(`${PUBLIC_URL}/**`);
+  await page.waitForURL(`${publicUrl}/**`);
   const appUrl = await page.getByRole('link', { name: 'Open Kwitek' }).getAttribute('href');
   await page.close();
   return appUrl;
