@@ -59,7 +59,10 @@ test("from sign-up on, the admin's status change and comment reach the client's 
   await signUp(adminPage);
   await createProject(adminPage);
   await acceptInvite(clientPage, await inviteClient(adminPage));
+  await clientPage.getByRole('heading', { name: 'Website' }).waitFor();
+  await clickButton(clientPage, 'Back');
   await clientPage.getByRole('button', { name: 'Northline Studio' }).waitFor();
+  await clickButton(clientPage, /^Website,/);
   await createTicket(clientPhone);
 
   for (const page of [clientPage, adminPage]) {

@@ -1,6 +1,6 @@
 import { EMAIL_CODE_LIFETIME_MINUTES } from '@kwitek/common';
 import { useNavigation } from '@react-navigation/native';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRequestEmailCodeMutation } from '../../api/account.api';
