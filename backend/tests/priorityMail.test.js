@@ -4,6 +4,7 @@ import { range } from 'es-toolkit';
 import { createProjectMeeting } from './helpers/meetings.js';
 import { createPanelWithTicket } from './helpers/members.js';
 import { listMailsAfter, runDigestAfter } from './helpers/notifications.js';
+import { createTestProposal } from './helpers/proposals.js';
 import {
   createTestComment,
   createTestMessage,
@@ -135,4 +136,13 @@ test('links the button to the question', async () => {
       `/open#ticket?panelId=${panel.panelId}&targetId=${panel.ticket.id}&commentId=${question.id}`,
     ),
   );
+});
+
+test('lists each time of a call request on its own line', async () => {
+  const panel = await createPanelWithTicket();
+  await createTestProposal(panel);
+
+  const [{ text }] = await listMailsAfter(2, panel.admin);
+
+  assert.match(text, /Tuesday, 10 January, 09:00 UTC\n +Wednesday, 11 January, 13:30 UTC/);
 });

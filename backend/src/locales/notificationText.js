@@ -83,7 +83,7 @@ function getPreview({ params, quote, fileNames, reader }, listSeparator = '; ') 
   const { language } = reader;
   if (params.meetings) return formatMeetingList(params, reader).join(listSeparator);
   if (params.startTimes)
-    return params.startTimes.map((startAt) => formatMeetingTime({ startAt }, reader)).join('; ');
+    return params.startTimes.map((startAt) => formatMeetingTime({ startAt }, reader)).join(listSeparator);
   if (params.startAt) return formatMeetingTime(params, reader);
   if (params.dueAt) return formatStartTime(new Date(params.dueAt), reader);
   if (params.currency) return `${formatAmount(params, language)} · ${quote}`;
