@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { releaseAbandonedJobs } from '../src/jobs/worker.js';
 import { setPushTransport } from '../src/services/push.service.js';
 import { createPanelWithTicket } from './helpers/members.js';

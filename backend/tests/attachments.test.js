@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { deleteExpiredUploads } from '../src/services/media.service.js';
 import { createOtherProject, createPanelWithTicket, createTestPanel } from './helpers/members.js';
 import {

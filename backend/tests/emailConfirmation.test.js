@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { range } from 'es-toolkit';
 import { enqueueDueDigests } from '../src/services/digest.service.js';
 import {

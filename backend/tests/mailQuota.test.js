@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { countBy, range } from 'es-toolkit';
 import { db } from '../src/config/database.js';
 import { deleteExpiredMailReservations } from '../src/services/mailQuota.service.js';

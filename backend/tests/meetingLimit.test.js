@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { range } from 'es-toolkit';
 import { db } from '../src/config/database.js';
 import { getStatusAndCode } from './helpers/accounts.js';

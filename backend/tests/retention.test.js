@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { db } from '../src/config/database.js';
 import { pruneOldRecords } from '../src/services/retention.service.js';
 import { createTestInvite, postInviteAcceptance } from './helpers/accounts.js';

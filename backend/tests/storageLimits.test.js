@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { countBy, range } from 'es-toolkit';
 import { db } from '../src/config/database.js';
 import { GIGABYTE } from '../src/config/plans.js';

@@ -1,4 +1,6 @@
-import { addYears, min, startOfSecond } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
+import { min } from 'date-fns/min';
+import { startOfSecond } from 'date-fns/startOfSecond';
 import { isNil, mapValues, omit, omitBy } from 'es-toolkit';
 
 const DEVICE_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;

@@ -1,5 +1,8 @@
 import { db } from '@kwitek/backend/src/config/database.js';
-import { addBusinessDays, addMinutes, parse, startOfMinute } from 'date-fns';
+import { addBusinessDays } from 'date-fns/addBusinessDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { parse } from 'date-fns/parse';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { sortBy } from 'es-toolkit';
 
 /** Parses a time relative to now: `'-40m'` is 40 minutes ago, `'+2d 14:30'` two working days ahead. */

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { run } from 'graphile-worker';
 import { createConnectionPool } from '../config/connectionPool.js';
 import { db } from '../config/database.js';

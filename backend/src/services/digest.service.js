@@ -1,4 +1,5 @@
-import { subHours, subMinutes } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
 import { db, runTransaction } from '../config/database.js';
 import { listCurrentNotifications } from '../domain/currentNotifications.js';
 import { composeDigestMail, composeMeetingChangeMail } from '../mail/notificationMail.js';

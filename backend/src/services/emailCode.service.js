@@ -4,7 +4,9 @@
 // Anyone can use up an address's requests and attempts. The last mail before the pause therefore also holds a
 // backup code, which lasts as long as the pause and which no stranger can invalidate.
 import { EMAIL_CODE_LIFETIME_MINUTES } from '@kwitek/common';
-import { addMinutes, differenceInMinutes, subMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
 import { db } from '../config/database.js';
 import { deriveBackupCode, generateEmailCode, hashWithSecret } from '../domain/codes.js';
 import * as emailCodeModel from '../models/emailCode.model.js';

@@ -1,5 +1,5 @@
 import { canManagePanel, isStaff } from '@kwitek/common';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { db, runTransaction } from '../config/database.js';
 import { deriveInviteEmailToken, generateInviteCode } from '../domain/codes.js';
 import { composeInviteMail } from '../mail/accountMail.js';

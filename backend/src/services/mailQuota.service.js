@@ -1,5 +1,5 @@
 // Anyone can sign up, so mail to addresses outside a panel is limited within any 24 hours.
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { db } from '../config/database.js';
 import * as quotaModel from '../models/mailQuota.model.js';
 

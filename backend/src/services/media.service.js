@@ -1,4 +1,5 @@
-import { subDays, subHours } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { v7 as createUuid } from 'uuid';
 import { db, runTransaction } from '../config/database.js';
 import { GIGABYTE, PLAN_LIMITS } from '../config/plans.js';

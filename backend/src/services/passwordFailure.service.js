@@ -1,6 +1,7 @@
 // Anyone can use up an address's count of wrong passwords. So that a stranger cannot keep the owner out, two
 // kinds of requester have a count of their own: the account's sessions, and the IP address of its last reset.
-import { minutesToMilliseconds, minutesToSeconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { db } from '../config/database.js';
 import { hashWithSecret } from '../domain/codes.js';

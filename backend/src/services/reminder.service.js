@@ -1,4 +1,6 @@
-import { addMinutes, differenceInMinutes, startOfMinute } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { db, runTransaction } from '../config/database.js';
 import * as reminderModel from '../models/reminder.model.js';
 import { sendClientReminders } from './awaiting.service.js';

@@ -1,5 +1,5 @@
 import { createSecretKey } from 'node:crypto';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { attempt, once } from 'es-toolkit';
 import jwt from 'jsonwebtoken';
 import { db, runTransaction } from '../config/database.js';

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addMinutes, addSeconds, isPast, startOfMinute } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { addSeconds } from 'date-fns/addSeconds';
+import { isPast } from 'date-fns/isPast';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { range } from 'es-toolkit';
 import { deployTestPanel } from '../helpers/deployedPanel.js';
 import { getResetCode, getWrongResetCode } from '../helpers/emails.js';

@@ -1,5 +1,5 @@
 import { APP_URL_PREFIX } from '@kwitek/common';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { sortBy } from 'es-toolkit';
 
 import OptionGroup from './OptionGroup';

@@ -1,4 +1,6 @@
-import { format, isValid, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 
 const INPUTS_BY_MODE = {
   datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm" },

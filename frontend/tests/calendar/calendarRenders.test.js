@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { getItemTitle, summarizeEntries } from '../../src/utils/calendar/calendarItems';

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import fc from 'fast-check';
 import { getDayKey, groupEntriesByDay } from '../../src/utils/calendar/calendarDays';
 import { computeMeetingBlocks } from '../../src/utils/calendar/weekLayout';

@@ -1,4 +1,4 @@
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import i18n from '../../src/locales';
 import { formatCountdown } from '../../src/utils/goals/countdown';
 

@@ -1,6 +1,6 @@
 import { NOTIFICATION_SETTINGS } from '@kwitek/common';
 import AxiosMockAdapter from 'axios-mock-adapter';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { httpClient } from '../../src/api/httpClient';
 import { getConnectivity } from './fakeNetInfo';
 import { buildPage } from './records';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import InviteConfirmation from '../../src/components/members/InviteConfirmation';
 import MembersScreen from '../../src/screens/members/MembersScreen';
 import { emitSocketEvent } from '../helpers/deviceEvents';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { setStringAsync } from 'expo-clipboard';
 import InviteEditorScreen from '../../src/screens/members/InviteEditorScreen';

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { mockApi } from '../helpers/mockApi';
 import { buildAccount, buildMember, buildPage, buildProject } from '../helpers/records';
 import { mockProjectLists } from '../projects/projectFixtures';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { partition, sortBy } from 'es-toolkit';
-import { addYears } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
 import fc from 'fast-check';
 import { isOwnEvent, meetingArbitrary, OWN_MARKER_PREFIX, stepArbitrary, STEPS } from './randomSteps';
 import { createSyncedPhone, PLATFORMS, trackWrites } from './syncFixtures';

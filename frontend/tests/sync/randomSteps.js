@@ -2,7 +2,7 @@
 // `meetings` is the server's list and `foreignEvents` are the device events that the sync must not change.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { REMINDER_MINUTES } from '@kwitek/common';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import fc from 'fast-check';
 import { calendarChosen } from '../../src/store/sync/meetingSync.slice';
 import { mockApi } from '../helpers/mockApi';

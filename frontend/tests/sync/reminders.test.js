@@ -1,4 +1,5 @@
-import { addDays, subMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subMinutes } from 'date-fns/subMinutes';
 import { socketEventReceived } from '../../src/store/appEvents';
 import { languageChosen } from '../../src/store/settings/preferences.slice';
 import { dispatchAndSettle } from '../helpers/deviceEvents';

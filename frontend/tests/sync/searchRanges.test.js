@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addDays, addMonths, differenceInDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { noop, omit, sum } from 'es-toolkit';
 import { buildMeeting, buildSeries, createSyncedPhone, PLATFORMS } from './syncFixtures';
 

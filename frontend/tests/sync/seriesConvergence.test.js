@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SERIES_SCOPES } from '@kwitek/common';
-import { addHours, addMinutes, addWeeks } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { addWeeks } from 'date-fns/addWeeks';
 import { sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { computeMeetingEdits } from '../../../backend/src/domain/meetingEdits';

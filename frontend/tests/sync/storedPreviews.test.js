@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { expireSession, signOut } from '../../src/services/auth/session.thunks';
 import { meetingsChanged, socketEventReceived } from '../../src/store/appEvents';
 import { selectMeetingPreview } from '../../src/store/sync/meetingSync.selectors';

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { range } from 'es-toolkit';
 import { createFakeDeviceCalendar } from '../../../dev/fakes/fakeDeviceCalendar';
 import { createFakeServices } from '../../../dev/fakes/fakeServices';

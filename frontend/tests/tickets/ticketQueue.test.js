@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import AllTicketsScreen from '../../src/screens/tickets/AllTicketsScreen';
 import { advanceTime, emitSocketEvent, openSocket, setConnectivity } from '../helpers/deviceEvents';
 import { pressButton } from '../helpers/interactions';
