@@ -31,6 +31,7 @@ export const MAX_RELEASE_LINK_COUNT = 20;
 
 export const MAX_MEETING_DAYS = 7;
 export const MAX_PARTICIPANT_COUNT = 100;
+export const MAX_GUEST_COUNT = 10;
 export const MAX_AGENDA_TICKET_COUNT = 50;
 export const MIN_OCCURRENCE_COUNT = 2;
 export const MAX_OCCURRENCE_COUNT = 104;

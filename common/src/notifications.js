@@ -39,6 +39,7 @@ export const NOTIFICATION_TEMPLATES = {
   meeting_removed: defineTemplate('meeting', 'meetings', 'digest', 'calendar'),
   meeting_cancelled: defineTemplate('meeting', 'meetings', 'immediate', 'calendar'),
   meeting_declined: defineTemplate('meeting', 'meetings', 'digest', 'meeting'),
+  meeting_summary: defineTemplate('meeting', 'meetings', 'digest', 'meeting'),
   meeting_reminder: defineTemplate('meeting', 'meetings', 'never', 'meeting'),
   project_meetings_cancelled: defineTemplate('meeting', 'meetings', 'immediate', 'calendar'),
   project_meetings_restored: defineTemplate('meeting', 'meetings', 'immediate', 'calendar'),

@@ -119,6 +119,12 @@ export function canEditMeeting(membership, meeting) {
   return isAdmin(membership) || (isStaff(membership) && meeting.organizerId === membership.userId);
 }
 
+/** Covers the summary and follow-up tickets. */
+export function canFollowUpMeeting(membership, meeting) {
+  const isStaffParticipant = isStaff(membership) && meeting.participantIds.includes(membership.userId);
+  return isStaffParticipant || canEditMeeting(membership, meeting);
+}
+
 export function canAskForCalls(membership) {
   return !isStaff(membership);
 }

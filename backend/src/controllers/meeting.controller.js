@@ -12,7 +12,7 @@ export async function listAttendedMeetings({ membership }, response) {
 }
 
 export async function listTicketMeetings({ membership, input }, response) {
-  response.json(await meetingService.listTicketMeetings(membership, input.ticketId));
+  response.json(await meetingService.listTicketMeetings(membership, input));
 }
 
 export async function listConflicts({ membership, input }, response) {

@@ -1,3 +1,4 @@
+import { createFollowUpTicket } from '../services/followUp.service.js';
 import { createTicketFromMessage } from '../services/messageTicket.service.js';
 import * as ticketService from '../services/ticket.service.js';
 import * as ticketListService from '../services/ticketList.service.js';
@@ -23,9 +24,15 @@ export async function listFieldChanges({ membership, input }, response) {
   response.json(await ticketService.listFieldChanges(membership, input.ticketId));
 }
 
+/** A ticket has one source, and a message takes precedence. */
+function createTicketFromSource(membership, { meetingId, ...fields }) {
+  if (fields.messageId) return createTicketFromMessage(membership, fields);
+  if (meetingId) return createFollowUpTicket(membership, { ...fields, meetingId });
+  return ticketService.createTicket(membership, fields);
+}
+
 export async function createTicket({ membership, input }, response) {
-  const createRecord = input.messageId ? createTicketFromMessage : ticketService.createTicket;
-  response.status(201).json(await createRecord(membership, input));
+  response.status(201).json(await createTicketFromSource(membership, input));
 }
 
 export async function updateTicket({ membership, input }, response) {

@@ -4,6 +4,7 @@ import { difference, isEqual, omit, union, without } from 'es-toolkit';
 import { getMovedSeriesStart, moveSchedule } from './recurrence.js';
 
 const MERGED_FIELDS = ['startAt', 'endAt', 'participantIds', 'ticketIds'];
+const SINGLE_OCCURRENCE_FIELDS = ['guestEmails', 'summary'];
 
 export function isFieldChanged({ previous, updated }, name) {
   return !isEqual(previous?.[name], updated?.[name]);
@@ -52,7 +53,7 @@ function applyFields(meeting, fields) {
 }
 
 function applySeriesEdit(occurrence, edit, fields) {
-  const updated = applyFields(occurrence, omit(fields, MERGED_FIELDS));
+  const updated = applyFields(occurrence, omit(fields, [...MERGED_FIELDS, ...SINGLE_OCCURRENCE_FIELDS]));
   const isSameProject = updated.projectId === edit.updated.projectId;
   return {
     ...updated,

@@ -2,6 +2,7 @@ import { mapValues } from 'es-toolkit';
 import { isPermanentSmtpError } from '../mail/transport.js';
 import { prepareDigestMail, prepareMeetingChangeMail } from '../services/digest.service.js';
 import { prepareAddressChangeMail, prepareConfirmationMail } from '../services/emailAddress.service.js';
+import { prepareGuestMail, recordGuestDelivery } from '../services/guestMail.service.js';
 import { prepareInviteMail, recordInviteDelivery } from '../services/invite.service.js';
 import { prepareResetMail } from '../services/password.service.js';
 
@@ -9,6 +10,7 @@ import { prepareResetMail } from '../services/password.service.js';
 // receives the final status: `sent` or `failed`.
 const MAIL_TASKS = {
   sendInviteMail: { prepareMail: prepareInviteMail, recordDelivery: recordInviteDelivery },
+  sendGuestMail: { prepareMail: prepareGuestMail, recordDelivery: recordGuestDelivery },
   sendResetMail: { prepareMail: prepareResetMail },
   sendConfirmationMail: { prepareMail: prepareConfirmationMail },
   sendAddressChangeMail: { prepareMail: prepareAddressChangeMail },

@@ -2,6 +2,7 @@ import { Cron } from 'croner';
 import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { enqueueDueDigests } from '../services/digest.service.js';
+import { deleteOrphanedGuestMails, releaseWithheldGuestMails } from '../services/guestMail.service.js';
 import { deleteExpiredMailReservations } from '../services/mailQuota.service.js';
 import { deleteExpiredUploads } from '../services/media.service.js';
 import { sendDueReminders } from '../services/reminder.service.js';
@@ -17,7 +18,9 @@ const SCHEDULES = [
   { pattern: '0,3 * * * * *', runTask: sendDueReminders },
   { pattern: '* * * * *', runTask: enqueueDueDigests },
   { pattern: '* * * * *', runTask: releaseAbandonedJobs },
+  { pattern: '* * * * *', runTask: releaseWithheldGuestMails },
   { pattern: '0 * * * *', runTask: deleteExpiredUploads },
+  { pattern: '30 * * * *', runTask: deleteOrphanedGuestMails },
   { pattern: '30 * * * *', runTask: pruneOldRecords },
   { pattern: '30 * * * *', runTask: deleteExpiredMailReservations },
   { pattern: '30 * * * *', runTask: deleteExpiredSessions },

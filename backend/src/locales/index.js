@@ -1,14 +1,17 @@
 import { SHARED_TRANSLATIONS } from '@kwitek/common';
 import { createInstance } from 'i18next';
 import enAccountMail from './en/accountMail.js';
+import enGuestMail from './en/guestMail.js';
 import enMail from './en/mail.js';
 import enNotifications from './en/notifications.js';
 import enPages from './en/pages.js';
 import plAccountMail from './pl/accountMail.js';
+import plGuestMail from './pl/guestMail.js';
 import plMail from './pl/mail.js';
 import plNotifications from './pl/notifications.js';
 import plPages from './pl/pages.js';
 import ruAccountMail from './ru/accountMail.js';
+import ruGuestMail from './ru/guestMail.js';
 import ruMail from './ru/mail.js';
 import ruNotifications from './ru/notifications.js';
 import ruPages from './ru/pages.js';
@@ -22,6 +25,7 @@ await i18n.init({
       translation: {
         ...SHARED_TRANSLATIONS.en,
         accountMail: enAccountMail,
+        guestMail: enGuestMail,
         mail: enMail,
         notifications: enNotifications,
         pages: enPages,
@@ -31,6 +35,7 @@ await i18n.init({
       translation: {
         ...SHARED_TRANSLATIONS.pl,
         accountMail: plAccountMail,
+        guestMail: plGuestMail,
         mail: plMail,
         notifications: plNotifications,
         pages: plPages,
@@ -40,6 +45,7 @@ await i18n.init({
       translation: {
         ...SHARED_TRANSLATIONS.ru,
         accountMail: ruAccountMail,
+        guestMail: ruGuestMail,
         mail: ruMail,
         notifications: ruNotifications,
         pages: ruPages,

@@ -111,7 +111,9 @@ export function renderNotification(row) {
 export function renderMailEntry(row) {
   const reader = { ...row.reader, isZoneShown: true };
   const labelKeys = [`mail.entries.${row.template}`, getTextKey(row)];
-  const previewLines = [getPreview({ ...row, reader }, '\n'), row.meeting?.location, row.meeting?.callUrl];
+  const { summary, location, callUrl } = row.meeting ?? {};
+  const meetingLines = row.template === 'meeting_summary' ? [summary] : [location, callUrl];
+  const previewLines = [getPreview({ ...row, reader }, '\n'), ...meetingLines];
 
   return {
     label: translateText(reader.language, labelKeys, getTemplateValues(row, reader.language)),

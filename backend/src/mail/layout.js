@@ -37,8 +37,8 @@ function buildLinkUrl(link) {
   return buildWebUrl(getEnvironment().PUBLIC_URL, link);
 }
 
-function renderHtmlBlock({ text, detail, link, style = 'paragraph' }) {
-  if (link) return renderAnchor('button', { text, url: buildLinkUrl(link) });
+function renderHtmlBlock({ text, detail, link, url = link && buildLinkUrl(link), style = 'paragraph' }) {
+  if (url) return renderAnchor('button', { text, url });
   return renderElement('p', style, text) + renderElement('p', 'detail', detail);
 }
 
@@ -60,8 +60,8 @@ ${unsubscribeLink ? renderAnchor('footerLink', unsubscribeLink) : ''}
 </html>`;
 }
 
-function renderTextBlock({ text, detail, link, style }) {
-  if (link) return `${text}:\n${buildLinkUrl(link)}`;
+function renderTextBlock({ text, detail, link, url = link && buildLinkUrl(link), style }) {
+  if (url) return `${text}:\n${url}`;
   // The indentation keeps users' text from passing for the mail's own lines.
   if (style === 'quote') return text?.replace(/^(?=.)/gm, '    ');
   return compact([text, detail]).join('\n');
@@ -102,7 +102,8 @@ function getUnsubscribeHeaders({ url }) {
 
 /**
  * Returns a nodemailer message, whose sender is named after `panelName` if that is given. A block is
- * `{text, detail?, style?}` with a key of `STYLES`, or the mail's one button, `{text, link}`. Every text is plain.
+ * `{text, detail?, style?}` with a key of `STYLES`, or the mail's one button, `{text, link}` or, to
+ * leave Kwitek, `{text, url}`. Every text is plain.
  * Mails with the same `threadId` form a thread. `unsubscribeLink` is `{text, url}`.
  */
 export function renderMail({ email, language }, { panelName, threadId, ...content }) {

@@ -36,7 +36,7 @@ const CURRENT_STATE_COLUMNS = db.raw(`
   ) as approval,
   (
     select json_build_object(
-      'title', title, 'startAt', start_at, 'endAt', end_at, 'location', location, 'callUrl', call_url,
+      'title', title, 'startAt', start_at, 'endAt', end_at, 'location', location, 'summary', summary, 'callUrl', call_url,
       'actorRsvpStatus', (
         select rsvp_status from meeting_participants
         where (meeting_id, user_id) = (meetings.id, notifications.actor_id)

@@ -2,7 +2,11 @@ import { isStaff, MAX_MEETING_DAYS } from '@kwitek/common';
 import { addHours } from 'date-fns/addHours';
 import { pick } from 'es-toolkit';
 import { db } from '../config/database.js';
+import { selectFollowUpTickets } from './followUp.model.js';
+import { selectPerson } from './query.js';
 import { buildProjectAccessSql, whereVisibleTo } from './visibility.js';
+
+const SUMMARY_EXCERPT_LENGTH = 300;
 
 const EDITABLE_COLUMNS = [
   'projectId',
@@ -14,10 +18,11 @@ const EDITABLE_COLUMNS = [
   'location',
   'callUrl',
   'notes',
+  'summary',
 ];
 const KEY_COLUMNS = ['id', 'panelId', 'organizerId', 'seriesId'];
 
-const OCCURRENCE_COLUMNS = [
+const SHARED_COLUMNS = [
   ...KEY_COLUMNS,
   ...EDITABLE_COLUMNS,
   db.raw(`case when series_id is not null then json_build_object(
@@ -31,8 +36,20 @@ const OCCURRENCE_COLUMNS = [
   ) as ticket_ids`),
 ];
 
+const OCCURRENCE_COLUMNS = [...SHARED_COLUMNS, 'guestEmails'];
+
+const STAFF_COLUMNS = [
+  'guestEmails',
+  db.raw(`to_json(array(
+    select json_build_object('email', email, 'mailStatus', status) from guest_mails
+    where meeting_id = meetings.id and email = any(guest_emails) order by array_position(guest_emails, email)
+  )) as guests`),
+];
+
 const MEETING_COLUMNS = [
-  ...OCCURRENCE_COLUMNS,
+  ...SHARED_COLUMNS,
+  db.raw('cardinality(guest_emails) as guest_count'),
+  selectPerson('meetings.summaryAuthorId', 'summaryAuthor'),
   db.raw('(select name from projects where projects.id = meetings.project_id) as project_name'),
   db.raw(`to_json(array(
     select json_build_object('user', person, 'rsvpStatus', rsvp_status)
@@ -79,9 +96,16 @@ export function findVisibleMeeting(connection, membership, meetingId) {
   const ownReminderMinutes = queryOwnParticipation(membership)
     .select('reminderMinutes')
     .as('ownReminderMinutes');
+  const staffColumns = isStaff(membership) ? STAFF_COLUMNS : [];
   return queryVisibleMeetings(connection, membership)
     .where('id', meetingId)
-    .first(...MEETING_COLUMNS, attendance, ownReminderMinutes);
+    .first(
+      ...MEETING_COLUMNS,
+      ...staffColumns,
+      attendance,
+      ownReminderMinutes,
+      selectFollowUpTickets(membership),
+    );
 }
 
 /** Returns `meeting` and, for the scope `following`, the later occurrences of its series, in series order. */
@@ -103,12 +127,16 @@ export async function lockSeries(transaction, { id, seriesId }) {
     .forNoKeyUpdate();
 }
 
-export function listUpcomingTicketMeetings(connection, membership, ticketId) {
-  return queryVisibleMeetings(connection, membership)
-    .whereIn('id', db('meetingTickets').where({ ticketId }).select('meetingId'))
-    .where('endAt', '>', db.fn.now())
+/** Lists the meetings that have the ticket on their agenda or among their follow-up tickets. */
+export function listTicketMeetings(connection, membership, { ticketId, includeEnded }) {
+  const queryLinks = (table) => db(table).where({ ticketId }).select('meetingId');
+  const query = queryVisibleMeetings(connection, membership)
+    .whereIn('id', queryLinks('meetingTickets').unionAll(queryLinks('followUpTickets')))
     .select('id', 'title', 'startAt', 'endAt', 'seriesId')
     .orderBy(['startAt', 'id']);
+  return includeEnded
+    ? query.select(db.raw(`left(summary, ${SUMMARY_EXCERPT_LENGTH}) as summary_excerpt`))
+    : query.where('endAt', '>', db.fn.now());
 }
 
 export function listUpcomingProjectMeetings(connection, projectId) {
@@ -128,9 +156,20 @@ export function selectUpcomingMeetingCount(membership) {
     .as('upcomingMeetingCount');
 }
 
+/** Selects the call link of the latest meeting that `membership` may see of the `projects` row in scope. */
+export function selectLastCallUrl(membership) {
+  return queryVisibleMeetings(db, membership)
+    .whereRaw('meetings.project_id = projects.id')
+    .whereNotNull('callUrl')
+    .orderBy('endAt', 'desc')
+    .limit(1)
+    .select('callUrl')
+    .as('lastCallUrl');
+}
+
 /** Inserts or updates all of `meetings` in one statement. */
 export async function saveMeetings(transaction, meetings) {
-  const updatedColumns = [...EDITABLE_COLUMNS, 'seriesStartAt'];
+  const updatedColumns = [...EDITABLE_COLUMNS, 'seriesStartAt', 'guestEmails'];
   const rows = meetings.map((meeting) => ({
     ...pick(meeting, [...KEY_COLUMNS, ...updatedColumns]),
     ...meeting.recurrence,

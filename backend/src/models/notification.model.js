@@ -30,6 +30,7 @@ export const NOTIFICATION_COLUMNS = [
     (select text from comments where id = notifications.comment_id and (text, sign_off) is distinct from ('', 'accepted')),
     (select coalesce(text, '') from messages where id = notifications.message_id),
     (select title from tickets where id = notifications.ticket_id),
+    (select summary from meetings where id = notifications.meeting_id and template = 'meeting_summary'),
     (select title from releases where id = notifications.release_id)
   ), ${MAX_QUOTE_LENGTH}) as quote`),
   db.raw(`left(${FILE_NAMES_SQL}, ${MAX_QUOTE_LENGTH}) as file_names`),

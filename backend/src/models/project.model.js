@@ -1,6 +1,6 @@
 import { db } from '../config/database.js';
 import { selectPhotoUrl } from './media.model.js';
-import { selectUpcomingMeetingCount } from './meeting.model.js';
+import { selectLastCallUrl, selectUpcomingMeetingCount } from './meeting.model.js';
 import { getDatabaseTime, prepareStatement, runLongStatement } from './query.js';
 import { buildProjectAccessSql, whereVisibleTo } from './visibility.js';
 
@@ -36,7 +36,7 @@ export function listVisibleProjects(connection, membership, { workspaceId, archi
 export function findVisibleProject(connection, membership, projectId) {
   return queryVisibleProjects(connection, membership)
     .where('id', projectId)
-    .first(...PROJECT_COLUMNS, selectUpcomingMeetingCount(membership));
+    .first(...PROJECT_COLUMNS, selectUpcomingMeetingCount(membership), selectLastCallUrl(membership));
 }
 
 /** Returns the user's stored `role` and the project's `archived` flag, if the user may read the project. */

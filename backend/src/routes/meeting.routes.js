@@ -4,17 +4,17 @@ import { parseInput } from '../middleware/input.middleware.js';
 import {
   createMeetingRules,
   listConflictsRules,
+  listTicketMeetingsRules,
   meetingIdRules,
   scopedMeetingRules,
   updateAttendanceRules,
   updateMeetingRules,
 } from '../validations/meeting.validation.js';
-import { ticketIdRules } from '../validations/shared.validation.js';
 
 const router = Router();
 
 router.get('/me/meetings', controller.listAttendedMeetings);
-router.get('/tickets/:ticketId/meetings', parseInput(ticketIdRules), controller.listTicketMeetings);
+router.get('/tickets/:ticketId/meetings', parseInput(listTicketMeetingsRules), controller.listTicketMeetings);
 router.get('/meetings/conflicts', parseInput(listConflictsRules), controller.listConflicts);
 router.post('/meetings', parseInput(createMeetingRules), controller.createMeeting);
 router.get('/meetings/:meetingId', parseInput(meetingIdRules), controller.getMeeting);

@@ -8,12 +8,14 @@ import * as userModel from '../models/user.model.js';
 import { ApiError, assertValidField } from '../utils/errors.js';
 import { runWithConfirmedPassword, runWithVerifiedUser, verifyCredentials } from './credentials.service.js';
 import { publishUserChange } from './event.service.js';
+import { cancelPanelGuests } from './guestMail.service.js';
 import { lockPanelAndProjects } from './lock.service.js';
 import { removeMembership } from './member.service.js';
 
 async function deletePanel(transaction, panelId) {
   await lockPanelAndProjects(transaction, panelId);
   const members = await memberModel.listPanelMemberships(transaction, panelId);
+  await cancelPanelGuests(transaction, panelId);
   await panelModel.deletePanel(transaction, panelId);
 
   // A member who is signed in to another panel still lists this one and holds its meetings.

@@ -34,7 +34,7 @@ export async function getVisibleMeeting(membership, meetingId) {
   return { ...meeting, utcOffsetMinutes: getUtcOffsetMinutes(meeting.startAt, meeting.timeZone) };
 }
 
-export async function listTicketMeetings(membership, ticketId) {
-  await getVisibleTicket(membership, ticketId);
-  return toSinglePage(await meetingModel.listUpcomingTicketMeetings(db, membership, ticketId));
+export async function listTicketMeetings(membership, filters) {
+  await getVisibleTicket(membership, filters.ticketId);
+  return toSinglePage(await meetingModel.listTicketMeetings(db, membership, filters));
 }

@@ -3,6 +3,7 @@ import { compact, uniq } from 'es-toolkit';
 import { buildEditDrafts, buildProjectDrafts } from '../domain/meetingNotifications.js';
 import * as meetingModel from '../models/meeting.model.js';
 import { publishChange } from './event.service.js';
+import { mailAffectedGuests } from './guestMail.service.js';
 import { createNotifications } from './notification.service.js';
 import { endEditedMeetingProposals, endProjectProposals } from './proposalEnding.service.js';
 
@@ -25,6 +26,7 @@ export async function propagateMeetingEdits(transaction, actor, edits, { isProje
 
   await endEditedMeetingProposals(transaction, actor.panelId, edits);
   await createNotifications(transaction, buildDrafts(actor, edits));
+  await mailAffectedGuests(transaction, actor, edits);
   if (!isProjectWide) await publishMeetingChange(transaction, meetings);
 }
 

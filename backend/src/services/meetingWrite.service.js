@@ -1,4 +1,4 @@
-import { canCreateMeetings, canEditMeeting } from '@kwitek/common';
+import { canCreateMeetings, canEditMeeting, canFollowUpMeeting } from '@kwitek/common';
 import { v7 as createUuid } from 'uuid';
 import { runTransaction } from '../config/database.js';
 import { assertNoEditConflict } from '../domain/editConflicts.js';
@@ -6,7 +6,9 @@ import { computeMeetingEdits, countUnmovedOccurrences, isFieldChanged } from '..
 import { expandSchedule } from '../domain/recurrence.js';
 import * as meetingModel from '../models/meeting.model.js';
 import * as participantModel from '../models/participant.model.js';
-import { assertAllowed } from '../utils/errors.js';
+import { hasAnyField } from '../utils/changes.js';
+import { assertAllowed, assertValidField } from '../utils/errors.js';
+import { recordSummaryChange } from './followUp.service.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { lockWritableProjects } from './lock.service.js';
 import { getVisibleMeeting, lockOccurrences } from './meeting.service.js';
@@ -19,6 +21,17 @@ function includeOrganizer(participantIds, organizerId) {
 
 function getMeetingIds(edits) {
   return edits.map(({ previous, updated }) => (updated ?? previous).id);
+}
+
+function assertNoGuests({ guestEmails = [] }) {
+  assertValidField(guestEmails.length === 0, 'guestEmails', 'guests_in_series');
+}
+
+function assertCanUpdate(membership, meeting, { summary, ...otherFields }) {
+  const isSummaryOnly = summary !== undefined && !hasAnyField(otherFields);
+  assertAllowed(
+    isSummaryOnly ? canFollowUpMeeting(membership, meeting) : canEditMeeting(membership, meeting),
+  );
 }
 
 function expandSeries(meeting, { frequency, occurrenceCount }) {
@@ -66,6 +79,7 @@ export async function createMeeting(membership, { idempotencyKey, projectId = nu
   const meetingId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
     await lockWritableProjects(transaction, membership, [projectId]);
     assertAllowed(canCreateMeetings(membership));
+    if (fields.recurrence) assertNoGuests(fields);
 
     await insertMeeting(transaction, membership, { ...fields, id, projectId });
   });
@@ -82,7 +96,8 @@ export async function updateMeeting(
   const unmovedOccurrenceCount = await runTransaction(async (transaction) => {
     const occurrences = await lockOccurrences(transaction, membership, meetingId, { scope, projectId });
     const [meeting] = occurrences;
-    assertAllowed(canEditMeeting(membership, meeting));
+    assertCanUpdate(membership, meeting, fields);
+    if (scope === 'following') assertNoGuests(fields);
     // An organizer who was removed from the panel is no longer a participant, and must not be added again.
     if (fields.participantIds && meeting.participantIds.includes(meeting.organizerId)) {
       fields.participantIds = includeOrganizer(fields.participantIds, meeting.organizerId);
@@ -91,6 +106,8 @@ export async function updateMeeting(
 
     const edits = computeMeetingEdits(occurrences, fields, scope);
     await applyMeetingEdits(transaction, membership, edits);
+    if (isFieldChanged(edits[0], 'summary'))
+      await recordSummaryChange(transaction, membership, edits[0].updated);
     if (syncToDevice !== undefined) {
       await participantModel.updateAttendance(transaction, getMeetingIds(edits), membership.userId, {
         syncToDevice,

@@ -1,17 +1,22 @@
 import {
   isValidOccurrenceCount,
   MAX_AGENDA_TICKET_COUNT,
+  MAX_EMAIL_LENGTH,
+  MAX_GUEST_COUNT,
   MAX_PARTICIPANT_COUNT,
+  normalizeEmail,
   RECURRENCE_FREQUENCIES,
   REMINDER_MINUTES,
   RSVP_STATUSES,
   SERIES_SCOPES,
   TEXT_RULES,
+  validateEmail,
 } from '@kwitek/common';
-import { compact } from 'es-toolkit';
+import { compact, isString, uniq } from 'es-toolkit';
 import { body, param, query } from 'express-validator';
 import {
   allowNull,
+  checkArray,
   checkBoolean,
   checkEnum,
   checkId,
@@ -20,15 +25,29 @@ import {
   checkLink,
   checkNullableText,
   checkPredicate,
+  checkQueryBoolean,
   checkString,
   checkText,
   checkTimeZone,
+  checkWithValidator,
   splitCommaList,
 } from './fields.js';
-import { addExpectedValuesRule, idempotencyKeyRule } from './shared.validation.js';
+import { validateRawString } from './formats.js';
+import { addExpectedValuesRule, idempotencyKeyRule, ticketIdRules } from './shared.validation.js';
 
 function isRecurrence({ frequency, occurrenceCount }) {
   return RECURRENCE_FREQUENCIES.includes(frequency) && isValidOccurrenceCount(occurrenceCount);
+}
+
+function validateGuestEmails(emails) {
+  const errors = emails.map((email) => validateRawString(email, MAX_EMAIL_LENGTH) ?? validateEmail(email));
+  return errors.find(Boolean) ?? null;
+}
+
+function checkGuestEmails(chain) {
+  checkPredicate(checkArray(chain, MAX_GUEST_COUNT), (emails) => emails.every(isString));
+  checkWithValidator(chain, validateGuestEmails);
+  return chain.customSanitizer((emails) => uniq(emails.map(normalizeEmail)));
 }
 
 /** `createChain` takes a field name. These fields are required in a create and optional in an update. */
@@ -49,6 +68,7 @@ const optionalFieldRules = [
   checkLink(allowNull(body('callUrl'))).customSanitizer((link) => link || null),
   checkNullableText(body('notes'), TEXT_RULES.description),
   checkIds(body('ticketIds').optional(), MAX_AGENDA_TICKET_COUNT),
+  checkGuestEmails(body('guestEmails').optional()),
   checkBoolean(body('syncToDevice').optional()),
 ];
 
@@ -67,7 +87,16 @@ export const createMeetingRules = [
 
 export const updateMeetingRules = [
   ...scopedMeetingRules,
-  ...addExpectedValuesRule([...createCoreFieldRules((name) => body(name).optional()), ...optionalFieldRules]),
+  ...addExpectedValuesRule([
+    ...createCoreFieldRules((name) => body(name).optional()),
+    ...optionalFieldRules,
+    checkNullableText(body('summary'), TEXT_RULES.description),
+  ]),
+];
+
+export const listTicketMeetingsRules = [
+  ...ticketIdRules,
+  checkQueryBoolean(query('includeEnded').optional()),
 ];
 
 export const updateAttendanceRules = [

@@ -27,6 +27,7 @@ export const createTicketRules = [
   checkEnum(body('category'), TICKET_CATEGORIES),
   checkId(body('requesterId').optional()),
   checkId(body('messageId').optional()),
+  checkId(body('meetingId').optional()),
   ...optionalFieldRules,
   idempotencyKeyRule,
 ];

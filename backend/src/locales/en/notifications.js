@@ -34,6 +34,7 @@ export default {
   meeting_removed: '{{actor}} removed you from {{title}}',
   meeting_cancelled: '{{actor}} cancelled {{title}}',
   meeting_declined: '{{actor}} declined {{title}}',
+  meeting_summary: '{{actor}} wrote a summary of {{title}}',
   meeting_reminder: '{{title}} starts {{remainingTime}}',
   meeting_reminder_late: '{{title}} started {{remainingTime}}',
   meeting_booked: '{{actor}} booked your call: {{title}}',

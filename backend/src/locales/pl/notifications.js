@@ -36,6 +36,7 @@ export default {
   meeting_removed: '{{actor}} usuwa Cię ze spotkania „{{title}}”',
   meeting_cancelled: '{{actor}} odwołuje spotkanie „{{title}}”',
   meeting_declined: '{{actor}} nie weźmie udziału w spotkaniu „{{title}}”',
+  meeting_summary: '{{actor}} dodaje podsumowanie spotkania „{{title}}”',
   meeting_reminder: 'Spotkanie „{{title}}” zaczyna się {{remainingTime}}',
   meeting_reminder_late: 'Spotkanie „{{title}}” zaczęło się {{remainingTime}}',
   meeting_booked: '{{actor}} potwierdza termin rozmowy „{{title}}”',

@@ -35,6 +35,7 @@ export default {
   meeting_removed: '{{actor}} убирает вас из участников встречи «{{title}}»',
   meeting_cancelled: '{{actor}} отменяет встречу «{{title}}»',
   meeting_declined: '{{actor}} не придёт на встречу «{{title}}»',
+  meeting_summary: '{{actor}} подводит итоги встречи «{{title}}»',
   meeting_reminder: 'Встреча «{{title}}» начинается {{remainingTime}}',
   meeting_reminder_late: 'Встреча «{{title}}» началась {{remainingTime}}',
   meeting_booked: '{{actor}} подтверждает время звонка «{{title}}»',

@@ -1,0 +1,23 @@
+export default {
+  invitation: {
+    subject: 'Invitation: {{title}}',
+    introduction: '{{panel}} invites you to a meeting.',
+    steps: 'Open the attachment to add it to your calendar. You need no account.',
+  },
+  update: {
+    subject: 'Updated: {{title}}',
+    introduction: '{{panel}} changed this meeting. Here are the current details.',
+    steps: 'If your calendar still shows the old details, open the attachment.',
+  },
+  cancellation: {
+    subject: 'Cancelled: {{title}}',
+    introduction: '{{panel}} cancelled your invitation to this meeting.',
+    steps: 'If it is still in your calendar, open the attachment or delete the event.',
+  },
+  timeZone: 'Time zone: {{timeZone}}',
+  location: 'Where: {{location}}',
+  notes: 'Notes',
+  joinCall: 'Join call',
+  footer:
+    '{{panel}} entered your address as a guest in Kwitek. Replies to this e-mail do not reach the organizer.',
+};

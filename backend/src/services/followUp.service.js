@@ -1,0 +1,44 @@
+import { canFollowUpMeeting } from '@kwitek/common';
+import { isFuture } from 'date-fns/isFuture';
+import * as followUpModel from '../models/followUp.model.js';
+import * as meetingModel from '../models/meeting.model.js';
+import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
+import { createRecordOnce } from './idempotency.service.js';
+import { createNotifications } from './notification.service.js';
+import { getVisibleTicket, insertTicket } from './ticket.service.js';
+
+/**
+ * Continues a write that changed `meeting.summary`. The new notification replaces that of the previous text.
+ * The meeting need only have started, because a phone's clock may reach its end before the server's.
+ */
+export async function recordSummaryChange(transaction, actor, meeting) {
+  const { id, panelId, projectId, title, summary, participantIds } = meeting;
+  assertValidField(!summary || !isFuture(meeting.startAt), 'summary', 'meeting_not_held');
+
+  await followUpModel.setSummaryAuthor(transaction, id, summary ? actor.userId : null);
+  await followUpModel.deleteSummaryNotifications(transaction, id);
+  if (!summary) return;
+  await createNotifications(transaction, [
+    {
+      template: 'meeting_summary',
+      panelId,
+      projectId,
+      meetingId: id,
+      targetId: id,
+      actorId: actor.userId,
+      params: { title },
+      recipientIds: participantIds,
+    },
+  ]);
+}
+
+export async function createFollowUpTicket(membership, { idempotencyKey, meetingId, ...fields }) {
+  const ticketId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
+    const meeting = requireRecord(await meetingModel.findVisibleMeeting(transaction, membership, meetingId));
+    assertAllowed(canFollowUpMeeting(membership, meeting));
+
+    await insertTicket(transaction, membership, { ...fields, id });
+    await followUpModel.linkFollowUpTicket(transaction, meetingId, id);
+  });
+  return getVisibleTicket(membership, ticketId);
+}
