@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { camelCase, identity, mapKeys, memoize, retry, snakeCase } from 'es-toolkit';
+import { camelCase, mapKeys, memoize, retry, snakeCase } from 'es-toolkit';
 import { runMigrations } from 'graphile-worker';
 import knex from 'knex';
 import pg from 'pg';
@@ -25,18 +25,14 @@ function createKnex(pool) {
     compileSqlOnError: false,
     migrations: { directory: fileURLToPath(new URL('../../migrations', import.meta.url)) },
     wrapIdentifier: (identifier, quoteIdentifier) => quoteIdentifier(toColumnName(identifier)),
-    postProcessResponse: (result, { mapRecord = identity } = {}) => {
-      const mapRow = (row) => row && mapRecord(toRecord(row));
+    postProcessResponse: (result) => {
       const rows = result?.rows ?? result;
-      return Array.isArray(rows) ? rows.map(mapRow) : mapRow(rows);
+      return Array.isArray(rows) ? rows.map(toRecord) : toRecord(rows);
     },
   });
 }
 
-/**
- * Identifiers are camelCase in the query builder and in results, and snake_case in raw SQL.
- * `queryContext({mapRecord})` transforms each record of one query.
- */
+/** Identifiers are camelCase in the query builder and in results, and snake_case in raw SQL. */
 export const db = createKnex(connectionPool);
 
 /**

@@ -1,5 +1,5 @@
 import { db } from '../config/database.js';
-import { selectPhotosAndFiles } from './media.model.js';
+import { selectFiles, selectPhotoUrls } from './media.model.js';
 import { selectMentionedUsers } from './mention.model.js';
 import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
 import { indexNewComment, reindexComment } from './searchText.model.js';
@@ -10,6 +10,8 @@ const COMMENT_COLUMNS = [
   'ticketId',
   'authorId',
   'text',
+  selectPhotoUrls('comments'),
+  selectFiles('comments'),
   'isInternal',
   'isQuestion',
   'signOff',
@@ -26,8 +28,7 @@ function selectVisibleComments(connection, membership) {
   return connection('comments')
     .whereIn('ticketId', visibleTicketIds)
     .whereRaw(buildCommentAccessSql('?'), [membership.role])
-    .select(COMMENT_COLUMNS)
-    .modify(selectPhotosAndFiles, 'comments');
+    .select(COMMENT_COLUMNS);
 }
 
 function getCounterColumn(comment) {

@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit';
+import { prepareStatement } from './query.js';
 
 export const EVENT_CHANNEL = 'kwitek_events';
 
@@ -13,6 +14,8 @@ export async function publishEvent(transaction, event, payload, { panelId, proje
   const userIdBatches = userIds.length > 0 ? chunk(userIds, MAX_USER_IDS_PER_MESSAGE) : [[]];
   for (const userIdBatch of userIdBatches) {
     const message = { event, payload, audience: { panelId, projectId, roles, userIds: userIdBatch } };
-    await transaction.raw('select pg_notify(?, ?)', [EVENT_CHANNEL, JSON.stringify(message)]);
+    await prepareStatement(
+      transaction.raw('select pg_notify(?, ?)', [EVENT_CHANNEL, JSON.stringify(message)]),
+    );
   }
 }

@@ -4,35 +4,31 @@ import { db } from '../config/database.js';
 import { prepareStatement } from './query.js';
 import { whereVisibleTo } from './visibility.js';
 
-const PROJECT_LOCK_KEY_SQL = 'hashtextextended(id::text, 0)';
+const LOCK_KEY_SQL = 'hashtextextended(??::text, 0)';
 
-/** Returns undefined, and locks nothing, if `membership` does not include the project. */
-export function lockProjectShared(transaction, membership, projectId) {
-  return transaction('projects')
-    .modify(whereVisibleTo, membership, 'projects', 'id')
-    .where('id', projectId)
-    .first(db.raw(`pg_advisory_xact_lock_shared(${PROJECT_LOCK_KEY_SQL})`))
+/** Locks the project of the row `id` in `table` and returns `{projectId}`, if `membership` may read that row. */
+export function lockProjectShared(transaction, membership, table, id) {
+  const projectIdColumn = table === 'projects' ? 'id' : 'projectId';
+  return transaction(table)
+    .modify(whereVisibleTo, membership, table, projectIdColumn)
+    .where({ id })
+    .first(
+      { projectId: projectIdColumn },
+      db.raw(`pg_advisory_xact_lock_shared(${LOCK_KEY_SQL})`, [projectIdColumn]),
+    )
     .modify(prepareStatement);
 }
 
 /** Also locks the rows of the projects that match `conditions`, which makes the reminder scan skip them. */
 export async function lockProjectsExclusively(transaction, conditions) {
   const projects = transaction('projects').where(conditions).orderBy('id');
-  await projects.clone().select(db.raw(`pg_advisory_xact_lock(${PROJECT_LOCK_KEY_SQL})`));
+  await projects.clone().select(db.raw(`pg_advisory_xact_lock(${LOCK_KEY_SQL})`, ['id']));
   await projects.clone().select('id').forUpdate();
 }
 
 /** Makes concurrent writes count their participants' meetings one at a time. */
 export async function lockMeetingCounts(transaction, panelId) {
   await transaction.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [`meetings ${panelId}`]);
-}
-
-export function findRowProject(connection, membership, table, id) {
-  return connection(table)
-    .modify(whereVisibleTo, membership, table)
-    .where({ id })
-    .first('projectId')
-    .modify(prepareStatement);
 }
 
 /** Read the record in a later statement: the subqueries of a statement that has waited see outdated rows. */

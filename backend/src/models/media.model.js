@@ -1,5 +1,4 @@
 import { isStaff } from '@kwitek/common';
-import { isString, partition } from 'es-toolkit';
 import { db } from '../config/database.js';
 import { MEDIA_URL_PREFIX } from '../media/urls.js';
 import { buildCommentReferenceAccessSql, whereMemberVisibleTo, whereVisibleTo } from './visibility.js';
@@ -35,18 +34,8 @@ function buildAttachmentsSql(table, mediaType, valueSql) {
   return `select ${valueSql} from media where owner_id = ${table}.id and media_type = '${mediaType}' order by position`;
 }
 
-function splitAttachments({ attachments, ...record }) {
-  const [photoUrls, files] = partition(attachments, isString);
-  return { ...record, photoUrls, files };
-}
-
-/** Adds `photoUrls` and `files` to the records of `query`, with one index lookup per row of `table`. */
-export function selectPhotosAndFiles(query, table) {
-  const attachmentsSql = `select case media_type when 'photo' then to_json(${URL_SQL}) else ${FILE_SQL} end
-    from media where owner_id = ${table}.id order by position`;
-  query
-    .select(db.raw(`to_json(array(${attachmentsSql})) as attachments`))
-    .queryContext({ mapRecord: splitAttachments });
+export function selectPhotoUrls(table) {
+  return db.raw(`to_json(array(${buildAttachmentsSql(table, 'photo', URL_SQL)})) as photo_urls`);
 }
 
 /** Selects the URL, or null, for a record that holds at most one photo. */

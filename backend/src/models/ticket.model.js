@@ -1,6 +1,6 @@
 import { canUseInternalNotes } from '@kwitek/common';
 import { db } from '../config/database.js';
-import { selectPhotosAndFiles } from './media.model.js';
+import { selectFiles, selectPhotoUrls } from './media.model.js';
 import { getDatabaseTime, prepareStatement, selectPerson } from './query.js';
 import { indexNewTicket, reindexTicket } from './searchText.model.js';
 import { whereVisibleTo } from './visibility.js';
@@ -26,20 +26,30 @@ const TICKET_COLUMNS = [
   'createdAt',
   'updatedAt',
   'descriptionEditedAt',
+  selectPhotoUrls('tickets'),
+  selectFiles('tickets'),
+];
+
+const DISPLAY_COLUMNS = [
   db.raw('(select name from projects where projects.id = tickets.project_id) as project_name'),
   selectPerson('tickets.authorId', 'author'),
   selectPerson('tickets.requesterId', 'requester'),
   selectPerson('tickets.assigneeId', 'assignee'),
 ];
 
+function queryVisibleTickets(connection, membership) {
+  return connection('tickets').modify(whereVisibleTo, membership, 'tickets');
+}
+
 export function selectVisibleTickets(connection, membership) {
   const commentCountSql = canUseInternalNotes(membership)
     ? 'public_comment_count + internal_note_count'
     : 'public_comment_count';
-  return connection('tickets')
-    .modify(whereVisibleTo, membership, 'tickets')
-    .select(...TICKET_COLUMNS, db.raw(`${commentCountSql} as comment_count`))
-    .modify(selectPhotosAndFiles, 'tickets');
+  return queryVisibleTickets(connection, membership).select(
+    ...TICKET_COLUMNS,
+    ...DISPLAY_COLUMNS,
+    db.raw(`${commentCountSql} as comment_count`),
+  );
 }
 
 export function findVisibleTicket(connection, membership, ticketId) {
@@ -48,9 +58,10 @@ export function findVisibleTicket(connection, membership, ticketId) {
 
 /** Also selects `hasClient`, which says that the ticket's project has a client, and `hasPendingApproval`. */
 export function findTicketForWrite(transaction, membership, ticketId) {
-  return selectVisibleTickets(transaction, membership)
+  return queryVisibleTickets(transaction, membership)
     .where('id', ticketId)
     .first(
+      ...TICKET_COLUMNS,
       db.raw('exists (select from project_clients where project_id = tickets.project_id) as has_client'),
       db.raw(
         `exists (select from approvals where ticket_id = tickets.id and status = 'pending') as has_pending_approval`,

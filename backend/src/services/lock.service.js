@@ -33,7 +33,7 @@ async function assertProjectWritable(transaction, membership, projectId) {
 
 /** Starts a write to a project's content. These run in parallel, but never during a change of access. */
 export async function lockWritableProject(transaction, membership, projectId) {
-  requireRecord(await lockModel.lockProjectShared(transaction, membership, projectId));
+  requireRecord(await lockModel.lockProjectShared(transaction, membership, 'projects', projectId));
   await assertProjectWritable(transaction, membership, projectId);
 }
 
@@ -47,8 +47,8 @@ export async function lockWritableProjects(transaction, membership, projectIds) 
 
 /** Starts a write to the row `id` of `table`, which belongs to a project. */
 export async function lockWritableRow(transaction, membership, table, id) {
-  const { projectId } = requireRecord(await lockModel.findRowProject(transaction, membership, table, id));
-  await lockWritableProject(transaction, membership, projectId);
+  const { projectId } = requireRecord(await lockModel.lockProjectShared(transaction, membership, table, id));
+  await assertProjectWritable(transaction, membership, projectId);
   const isLocked = await lockModel.lockProjectRow(transaction, table, { id, projectId });
   // The row may have been moved or deleted during the wait for a lock.
   if (!isLocked) await lockWritableRow(transaction, membership, table, id);
