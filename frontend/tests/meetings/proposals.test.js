@@ -5,6 +5,7 @@ import ProposalTray from '../../src/components/meetings/ProposalTray';
 import ProposalDetailScreen from '../../src/screens/meetings/ProposalDetailScreen';
 import ProposalEditorScreen from '../../src/screens/meetings/ProposalEditorScreen';
 import ProposalsScreen from '../../src/screens/meetings/ProposalsScreen';
+import { buildMeetingItem, mockCalendarItems } from '../calendar/calendarFixtures';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildPage, buildProject } from '../helpers/records';
@@ -106,13 +107,21 @@ test('a booked proposal names who booked it, and opens its meeting', async () =>
   expect(getCurrentRoute()).toMatchObject({ name: 'MeetingDetail', params: { meetingId: 'meeting-1' } });
 });
 
+test("the form warns of the proposer's own meeting", async () => {
+  mockCalendarItems([buildMeetingItem('2027-01-13T10:00', '2027-01-13T11:00', { isMine: true })]);
+
+  await renderEditor({ projectId: 'project-1' });
+
+  expect(await screen.findByText('You have “Weekly review”')).toBeOnTheScreen();
+});
+
 test('a client of several projects must choose one', async () => {
   await renderEditor({});
   await enterText('What about?', 'Spring campaign');
   await pressButton('Send');
   expect(screen.getByText('Fill this in')).toBeOnTheScreen();
 
-  await pressButton(/Project/);
+  await pressButton(/Choose a project/);
   await pressControl('radio', 'Shop');
   await pressButton('Send');
 

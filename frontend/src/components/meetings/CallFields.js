@@ -36,7 +36,7 @@ export default function CallFields({ control, projects }) {
         <ListGroup error={fieldState.error?.message}>
           <OptionRow
             icon="albums-outline"
-            label={t('meetings.fields.project')}
+            label={projectField.value ? t('meetings.fields.project') : t('proposals.chooseProject')}
             options={projects.map(({ id, name }) => ({ value: id, label: name }))}
             value={projectField.value}
             onChange={projectField.onChange}

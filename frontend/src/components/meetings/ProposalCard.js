@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: theme.spacing.sm,
   },
-  bookButton: { paddingHorizontal: theme.spacing.lg, backgroundColor: theme.colors.accentSurface },
+  bookButton: { minWidth: 68, paddingHorizontal: 10, backgroundColor: theme.colors.accentSurface },
 });

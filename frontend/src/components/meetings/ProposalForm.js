@@ -41,7 +41,7 @@ function getMoveValues({ id, startAt, endAt }, now) {
 export default function ProposalForm({ meeting, projects = [], presets }) {
   const { t } = useTranslation();
   const { panel } = useAccount();
-  const { formatDateTimeRange, timeZone } = useDateFormat();
+  const { formatDateTime, timeZone } = useDateFormat();
   const now = useCurrentTime();
   const [createProposal] = useCreateProposalMutation();
   const [dismissProposal] = useDismissProposalMutation();
@@ -74,7 +74,7 @@ export default function ProposalForm({ meeting, projects = [], presets }) {
           <ListRow
             icon="calendar-outline"
             label={meeting.title}
-            description={formatDateTimeRange(meeting.startAt, meeting.endAt)}
+            description={formatDateTime(meeting.startAt)}
           />
         </ListGroup>
       ) : (

@@ -8,6 +8,7 @@ export default {
     startTimes: 'When suits you?',
   },
   titlePlaceholder: 'For example, plans for spring',
+  chooseProject: 'Choose a project',
   minutes: '{{minutes}} min',
   addTime: 'Add a time',
   hints: {

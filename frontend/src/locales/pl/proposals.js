@@ -8,6 +8,7 @@ export default {
     startTimes: 'Kiedy Ci pasuje?',
   },
   titlePlaceholder: 'Na przykład plany na wiosnę',
+  chooseProject: 'Wybierz projekt',
   minutes: '{{minutes}} min',
   addTime: 'Dodaj termin',
   hints: {

@@ -8,6 +8,7 @@ export default {
     startTimes: 'Когда вам удобно?',
   },
   titlePlaceholder: 'Например, планы на весну',
+  chooseProject: 'Выберите проект',
   minutes: '{{minutes}} мин',
   addTime: 'Добавить вариант',
   hints: {
