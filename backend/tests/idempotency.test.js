@@ -10,10 +10,11 @@ const scenario = await createScenario();
 for (const route of Object.keys(ROUTE_TABLE)) {
   const input = buildRouteInput(route, scenario);
   if (!input.body?.idempotencyKey) continue;
+  const caller = ROUTE_TABLE[route].access.admin === 'ok' ? scenario.admin : scenario.client;
 
   test(`${route} returns the first record for a repeated idempotencyKey`, async () => {
-    const record = await readBody(sendRouteInput(scenario.admin, route, input));
+    const record = await readBody(sendRouteInput(caller, route, input));
 
-    assert.deepEqual(await readBody(sendRouteInput(scenario.admin, route, input)), record);
+    assert.deepEqual(await readBody(sendRouteInput(caller, route, input)), record);
   });
 }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { createFakeServices } from '../../../dev/fakes/fakeServices';
 import ProposalTray from '../../src/components/meetings/ProposalTray';
+import ProjectMenu from '../../src/components/projects/ProjectMenu';
 import ProposalDetailScreen from '../../src/screens/meetings/ProposalDetailScreen';
 import ProposalEditorScreen from '../../src/screens/meetings/ProposalEditorScreen';
 import ProposalsScreen from '../../src/screens/meetings/ProposalsScreen';
@@ -113,6 +114,16 @@ test("the form warns of the proposer's own meeting", async () => {
   await renderEditor({ projectId: 'project-1' });
 
   expect(await screen.findByText('You have “Weekly review”')).toBeOnTheScreen();
+});
+
+test("a client asks for a call from a project's menu", async () => {
+  const routes = { ProposalEditor: ProposalEditorScreen };
+  await renderComponent(<ProjectMenu project={buildProject()} />, { role: 'client', routes });
+
+  await pressButton('More actions');
+  await pressButton('Ask for a call');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ProposalEditor', params: { projectId: 'project-1' } });
 });
 
 test('a client of several projects must choose one', async () => {
