@@ -96,6 +96,15 @@ test('sets params.isInternal on a mention in an internal note', async () => {
   assert.deepEqual([template, params], ['mention', { commentId: note.id, isInternal: true }]);
 });
 
+test('sends a mention to a client who is mentioned in a question', async () => {
+  const { team, client, ticket } = await createPanelWithTicket();
+
+  await createTestComment(team, ticket, { isQuestion: true, mentionedUserIds: [client.id] });
+
+  const templates = (await listNotifications(client, 'comment')).map(({ template }) => template);
+  assert.deepEqual(templates, ['mention']);
+});
+
 test("sends the ticket's later comments to a mentioned team member", async () => {
   const { admin, team, client, ticket } = await createPanelWithTicket();
   await createTestComment(admin, ticket, { mentionedUserIds: [team.id] });

@@ -56,9 +56,10 @@ export async function createNotifications(transaction, drafts) {
 
 /** Does the same for one draft, but gives `mention.userIds` the template `mention.template` instead. */
 export function createNotificationsWithMentions(transaction, draft, mention) {
-  const drafts = [{ ...draft, excludedIds: mention.userIds }];
-  if (mention.userIds.length > 0)
-    drafts.push({ ...draft, template: mention.template, recipientRoles: [], recipientIds: mention.userIds });
+  const { template, userIds } = mention;
+  const drafts = [{ ...draft, excludedIds: userIds }];
+  if (userIds.length > 0)
+    drafts.push({ ...draft, template, clientTemplate: null, recipientRoles: [], recipientIds: userIds });
   return createNotifications(transaction, drafts);
 }
 

@@ -21,8 +21,8 @@ async function enterInternalNote(text) {
   await enterText('Write a note', text);
 }
 
-function openNoteNotification() {
-  const notification = buildNotification({ template: 'internal_note', params: { commentId: NOTE.id } });
+function openNoteNotification(template = 'internal_note', params = {}) {
+  const notification = buildNotification({ template, params: { commentId: NOTE.id, ...params } });
   return runAndSettle(() => openNotificationTarget(notification));
 }
 
@@ -52,11 +52,14 @@ describe('initial mode', () => {
     expectMode('Internal note');
   });
 
-  test("is Internal note from a note's notification before the thread has loaded", async () => {
+  test.each([
+    ['internal_note', {}],
+    ['mention', { isInternal: true }],
+  ])("is Internal note from a note's %s before the thread has loaded", async (template, params) => {
     mockApi.onGet(COMMENTS_URL).reply(createDeferredReply().waitForReply);
     await renderTicketDetail({ routes });
 
-    await openNoteNotification();
+    await openNoteNotification(template, params);
 
     expectMode('Internal note');
   });
