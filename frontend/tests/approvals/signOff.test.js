@@ -70,6 +70,35 @@ test('sends "Not fixed" with its description, and the next comment without a ver
   ]);
 });
 
+test('sends a draft of "Not fixed" as a dispute after a restart', async () => {
+  const { restartApp } = await renderDoneTicket();
+  await pressButton('Not fixed');
+  await enterText('What is wrong?', 'Still twice');
+  await advanceTime();
+  await restartApp();
+  await advanceTime();
+
+  await pressButton('Send');
+
+  expect(listRequests('POST', COMMENTS_URL)[0].body).toMatchObject({
+    text: 'Still twice',
+    signOff: 'disputed',
+  });
+});
+
+test('asks again when a ticket is reopened during "Not fixed" and then done', async () => {
+  await renderDoneTicket();
+  await pressButton('Not fixed');
+
+  for (const status of ['in_progress', 'done']) {
+    mockApi.onGet(TICKET_URL).reply(200, buildTicket({ status }));
+    await emitSocketEvent('ticket.status', buildTicket({ status }));
+    await advanceTime(1000);
+  }
+
+  expect(screen.getByText(PROMPT)).toBeVisible();
+});
+
 test('sends "Not fixed" with a file alone', async () => {
   const { services } = await renderDoneTicket();
   await pressButton('Not fixed');

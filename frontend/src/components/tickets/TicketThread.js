@@ -68,7 +68,7 @@ export default function TicketThread({
   }
 
   function startDispute() {
-    signOff.setIsDisputing(true);
+    signOff.startDispute();
     composerRef.current.focusInput();
   }
 
@@ -90,7 +90,7 @@ export default function TicketThread({
       )}
       {/* Hidden and not unmounted during an edit, so that it keeps its uploads and its mode. */}
       <View style={editedComment && styles.hidden}>
-        {signOff.isDisputing && <DisputeBanner onCancel={() => signOff.setIsDisputing(false)} />}
+        {signOff.isDisputing && <DisputeBanner onCancel={signOff.cancelDispute} />}
         <Composer
           ref={composerRef}
           draftKey={`comment:${ticket.id}`}
