@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { range } from 'es-toolkit';
 import { db } from '../src/config/database.js';
+import { toMediaId } from '../src/media/urls.js';
+import { deleteMediaFiles } from '../src/services/media.service.js';
+import { queueOnRowLock } from './helpers/locks.js';
 import { createOtherProject, createTestPanel } from './helpers/members.js';
 import {
   createTestMessage,
@@ -111,6 +114,21 @@ test('creates one ticket and leaves no upload when two members use one message a
 
   assert.deepEqual(responses.map(({ status }) => status).sort(), [201, 409]);
   assert.deepEqual(await db('media').where({ panelId, ownerId: null }), []);
+});
+
+test('returns 400 and leaves no upload when the message is deleted during the copy of its files', async () => {
+  const { panelId, team, client, project } = await createTestPanel();
+  const files = [await uploadTestFile(client), await uploadTestFile(client)];
+  const message = await createTestMessage(client, project, { files });
+  const request = postTicket(team, project, { messageId: message.id });
+
+  // The first copy waits for its uploader's lock, and the second finds no file.
+  const statuses = await queueOnRowLock('users', team.id, [request], async () => {
+    await readBody(client.delete(`/messages/${message.id}`));
+    await deleteMediaFiles({ mediaIds: files.map(({ url }) => toMediaId(url)) });
+  });
+
+  assert.deepEqual([statuses, await db('media').where({ panelId })], [[400], []]);
 });
 
 test('returns the first ticket for a repeated idempotencyKey, also after the message is deleted', async () => {

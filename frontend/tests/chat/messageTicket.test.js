@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import TicketEditorScreen from '../../src/screens/tickets/TicketEditorScreen';
 import { getMessageTicketValues } from '../../src/utils/tickets/sourceMessage';
+import { advanceTime, emitSocketEvent } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildChatMessage, buildProject, buildTicket } from '../helpers/records';
@@ -44,6 +45,16 @@ test('omits messageId from the next submit after the message was deleted', async
   await pressButton('Create ticket');
 
   expect(listRequests('POST', '/tickets').map(({ body }) => body.messageId)).toEqual([MESSAGE.id, undefined]);
+});
+
+test('offers the requester field once the sender has left the project', async () => {
+  await openTicketForm();
+  mockApi.onGet(PROJECT_URL).reply(200, buildProject({ clientIds: [], clients: [] }));
+
+  await emitSocketEvent('resource.changed', { resource: 'member', id: MESSAGE.authorId });
+  await advanceTime(1000);
+
+  expect(screen.getByRole('button', { name: /Requested by/ })).toBeOnTheScreen();
 });
 
 test.each([

@@ -62,7 +62,7 @@ export default function NewTicketForm({ projectId, sourceMessage }) {
     ...EMPTY_VALUES,
     ...(message && getMessageTicketValues(message, project)),
   });
-  const isSenderRequester = Boolean(message && initialValues.requesterId);
+  const isSenderRequester = Boolean(message && project?.clientIds.includes(initialValues.requesterId));
   const draftKey = sourceMessage ? `messageTicket:${sourceMessage.id}` : `ticket:${projectId}`;
   const { initialDraft, selectCurrentDraft, saveDraft, clearDraft } = useDraft(draftKey);
   const restoredDraft = parseDraft({ ...initialValues, ...initialDraft });
