@@ -37,6 +37,34 @@ test("records the handover of a removed member's ticket with both people", async
   assert.deepEqual([fromUser.name, toUser.name], ['Marek', 'Olga']);
 });
 
+for (const [description, expectedName, changeAccess] of [
+  ['is removed', 'Olga', ({ admin, team }) => admin.delete(`/members/${team.id}`)],
+  ['is demoted', 'Olga', ({ admin, team }) => admin.patch(`/members/${team.id}`).send({ role: 'client' })],
+  ['leaves', 'Marek', ({ team }) => team.delete('/me/membership')],
+]) {
+  test(`records the unassignment when the assignee ${description}`, async () => {
+    const panel = await createPanelWithTicket();
+    const { admin, team, ticket } = panel;
+    await updateTestTicket(team, ticket, { assigneeId: team.id });
+
+    await readBody(changeAccess(panel));
+
+    const [{ from, to, by }] = await listItems(admin, `/tickets/${ticket.id}/field-changes`);
+    assert.deepEqual([from, to, by.name], [team.id, null, expectedName]);
+  });
+}
+
+test("records the unassignment when a removed member's ticket is reopened", async () => {
+  const { admin, team, ticket } = await createPanelWithTicket();
+  await updateTestTicket(admin, ticket, { assigneeId: team.id, status: 'done' });
+  await readBody(admin.delete(`/members/${team.id}`));
+
+  await updateTestTicket(admin, ticket, { status: 'in_progress' });
+
+  const [{ from, to }] = await listItems(admin, `/tickets/${ticket.id}/field-changes`);
+  assert.deepEqual([from, to], [team.id, null]);
+});
+
 for (const [field, isMarked] of [
   ['description', true],
   ['title', false],

@@ -85,3 +85,21 @@ test('lets the assignee reassign or unassign a ticket', async () => {
     assert.equal((await updateTestTicket(team, ticket, { assigneeId })).assigneeId, assigneeId);
   }
 });
+
+test('returns 409 to a team member who expected a taken ticket to be unassigned', async () => {
+  const { admin, team, project } = await createTestPanel();
+  const ticket = await createTestTicket(admin, project, { assigneeId: admin.id });
+  const fields = { assigneeId: team.id, expectedValues: { assigneeId: null } };
+
+  await team.patch(`/tickets/${ticket.id}`).send(fields).expect(409);
+});
+
+test("accepts a team member's repeated reassignment, and records it once", async () => {
+  const { admin, team, project } = await createTestPanel();
+  const ticket = await createTestTicket(admin, project, { assigneeId: team.id });
+  await patchAssignee(team, ticket, admin.id).expect(200);
+
+  await patchAssignee(team, ticket, admin.id).expect(200);
+
+  assert.equal((await listItems(admin, `/tickets/${ticket.id}/field-changes`)).length, 1);
+});

@@ -1,7 +1,5 @@
 // Statements that bring a panel's data in line with the current membership and grants of one user.
-import { OPEN_TICKET_STATUSES, STAFF_ROLES } from '@kwitek/common';
 import { db } from '../config/database.js';
-import { getDatabaseTime } from './query.js';
 import { buildNotificationAccessSql, buildProjectAccessSql } from './visibility.js';
 
 export async function deleteInaccessibleNotifications(transaction, { panelId, userId }) {
@@ -9,14 +7,6 @@ export async function deleteInaccessibleNotifications(transaction, { panelId, us
     .where({ panelId, userId })
     .whereRaw(buildNotificationAccessSql('notifications'));
   await transaction('notifications').where({ panelId, userId }).whereNotExists(readers).delete();
-}
-
-export async function unassignOpenTicketsOfNonStaff(transaction, { panelId, userId }) {
-  await transaction('tickets')
-    .where({ panelId, assigneeId: userId })
-    .whereIn('status', OPEN_TICKET_STATUSES)
-    .whereNotExists(db('memberships').where({ panelId, userId }).whereIn('role', STAFF_ROLES))
-    .update({ assigneeId: null, updatedAt: getDatabaseTime() });
 }
 
 export async function deleteInaccessibleParticipations(transaction, { panelId, userId }) {

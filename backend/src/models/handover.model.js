@@ -7,7 +7,7 @@ function queryFutureMeetings(connection, panelId) {
   return connection('meetings').where({ panelId }).where('endAt', '>', db.fn.now());
 }
 
-/** Returns the number of tickets. Their history names `actorId` as the author of the change. */
+/** Returns the number of tickets. `successorId` can be null. Their history names `actorId` as the author. */
 export async function reassignOpenTickets(transaction, { panelId, userId }, successorId, actorId) {
   const reassignment = db('tickets')
     .where({ panelId, assigneeId: userId })

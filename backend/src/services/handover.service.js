@@ -1,18 +1,14 @@
-import { isStaff, STAFF_ROLES } from '@kwitek/common';
+import { isStaff } from '@kwitek/common';
 import * as handoverModel from '../models/handover.model.js';
-import * as memberModel from '../models/member.model.js';
 import { assertValidField } from '../utils/errors.js';
+import { isStaffMember } from './access.service.js';
 import { publishUserChange } from './event.service.js';
 import { createNotifications } from './notification.service.js';
 
 /** Moves a staff member's open tickets and future meetings. Call it after `lockPanelAndProjects`. */
 export async function transferWork(transaction, actor, member, successorId) {
   const { panelId } = member;
-  const isSuccessorStaff = await memberModel.areMembersWithRole(transaction, {
-    panelId,
-    userIds: [successorId],
-    roles: STAFF_ROLES,
-  });
+  const isSuccessorStaff = await isStaffMember(transaction, { panelId, userId: successorId });
   assertValidField(isSuccessorStaff && successorId !== member.userId, 'successorId', 'assignee_not_staff');
   if (!isStaff(member)) return;
 
@@ -26,4 +22,10 @@ export async function transferWork(transaction, actor, member, successorId) {
   ]);
   // The successor's phone syncs its calendar even if it is signed in to another panel.
   await publishUserChange(transaction, 'account', successorId);
+}
+
+/** Unassigns the open tickets of `member`, `{panelId, userId}`, unless that user is still on the staff. */
+export async function unassignFormerStaff(transaction, actor, member) {
+  if (await isStaffMember(transaction, member)) return;
+  await handoverModel.reassignOpenTickets(transaction, member, null, actor.userId);
 }

@@ -11,7 +11,7 @@ import { ApiError, assertAllowed, assertValidField, requireRecord } from '../uti
 import { toSinglePage } from '../utils/pagination.js';
 import { applyAccessChange, assertProjectVisible } from './access.service.js';
 import { publishChange, publishUserChange } from './event.service.js';
-import { transferWork } from './handover.service.js';
+import { transferWork, unassignFormerStaff } from './handover.service.js';
 import { lockPanel, lockPanelAndProjects } from './lock.service.js';
 import { assertWithinPlan } from './plan.service.js';
 
@@ -32,7 +32,8 @@ async function assertCanManageMember(transaction, membership, userId) {
   assertAllowed(canManagePanel(membership));
 }
 
-async function revokePreviousAccess(transaction, member) {
+async function revokePreviousAccess(transaction, actor, member) {
+  await unassignFormerStaff(transaction, actor, member);
   await applyAccessChange(transaction, member);
   if (!canManagePanel(member)) return;
 
@@ -68,18 +69,19 @@ export async function addMembership(transaction, member) {
 }
 
 /** Foreign keys delete the member's sessions, project grants and notifications in this panel. */
-async function deleteLockedMember(transaction, member) {
+async function deleteLockedMember(transaction, actor, member) {
   assertAllowed(!member.isOwner);
 
   await memberModel.deleteMembership(transaction, member);
-  await revokePreviousAccess(transaction, member);
+  await revokePreviousAccess(transaction, actor, member);
   await publishMemberChange(transaction, member);
   await publishUserChange(transaction, 'account', member.userId);
 }
 
 /** Ends a membership at its user's own request. */
 export async function removeMembership(transaction, { panelId, userId }) {
-  await deleteLockedMember(transaction, await lockMember(transaction, { panelId, userId }));
+  const member = await lockMember(transaction, { panelId, userId });
+  await deleteLockedMember(transaction, member, member);
 }
 
 export async function listMembers(membership, { projectId }) {
@@ -105,7 +107,7 @@ export async function updateMember(membership, userId, { expectedValues, ...fiel
     await memberModel.replaceMemberProjects(transaction, member, projectIds);
     if (isStaff({ role }) && !isStaff(member)) await assertWithinPlan(transaction, panelId, 'staff');
 
-    await revokePreviousAccess(transaction, member);
+    await revokePreviousAccess(transaction, membership, member);
     await publishMemberChange(transaction, member);
     await publishMemberChange(transaction, { ...member, role, projectIds });
   });
@@ -120,6 +122,6 @@ export async function removeMember(membership, userId, { successorId }) {
 
     if (successorId) await transferWork(transaction, membership, member, successorId);
     await removalModel.saveRemoval(transaction, member);
-    await deleteLockedMember(transaction, member);
+    await deleteLockedMember(transaction, membership, member);
   });
 }

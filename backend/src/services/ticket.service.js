@@ -10,18 +10,15 @@ import {
   CLOSED_TICKET_STATUSES,
   isStaff,
   SOCKET_EVENTS,
-  STAFF_ROLES,
 } from '@kwitek/common';
 import { omit } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import { applyAwaitingEvent, computeAwaitingParty } from '../domain/awaitingParty.js';
 import { assertNoEditConflict } from '../domain/editConflicts.js';
 import { clearSignOffs } from '../domain/signOff.js';
-import * as accessModel from '../models/access.model.js';
 import * as awaitingModel from '../models/awaiting.model.js';
 import { publishEvent } from '../models/event.model.js';
 import * as fieldChangeModel from '../models/fieldChange.model.js';
-import * as memberModel from '../models/member.model.js';
 import * as messageModel from '../models/message.model.js';
 import * as projectModel from '../models/project.model.js';
 import * as statusChangeModel from '../models/statusChange.model.js';
@@ -29,9 +26,11 @@ import * as ticketModel from '../models/ticket.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { toSinglePage } from '../utils/pagination.js';
+import { isStaffMember } from './access.service.js';
 import { withdrawPendingApproval } from './approvalWithdrawal.service.js';
 import { replacePhotosAndFiles, toRequestFields } from './attachment.service.js';
 import { publishChange } from './event.service.js';
+import { unassignFormerStaff } from './handover.service.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { lockWritableProject, lockWritableRow } from './lock.service.js';
 import { updateCounters } from './ticketCounters.service.js';
@@ -60,10 +59,13 @@ function assertCanUpdate(membership, ticket, fields) {
   if (hasAnyField(fields, TRIAGE_FIELDS)) assertAllowed(canTriageTickets(membership));
   if ('status' in fields) assertAllowed(canChangeStatus(membership, ticket));
   if ('awaitingParty' in fields) assertAllowed(canDismissWait(membership));
-  if ('assigneeId' in fields) {
-    const isTaking = fields.assigneeId === membership.userId && canTakeTicket(membership, ticket);
-    assertAllowed(isTaking || canChangeAssignee(membership, ticket));
-  }
+  if ('assigneeId' in fields) assertAllowed(isStaff(membership));
+}
+
+/** Applies only to a changed `assigneeId`, so that the previous assignee can repeat their request. */
+function assertCanAssign(membership, ticket, assigneeId) {
+  const isTaking = assigneeId === membership.userId && canTakeTicket(membership, ticket);
+  assertAllowed(isTaking || canChangeAssignee(membership, ticket));
 }
 
 /** A client is the requester of their own ticket. Staff may name a client of the project. */
@@ -84,11 +86,7 @@ async function resolveRequesterId(transaction, membership, { panelId, projectId,
 }
 
 async function assertAssignable(transaction, { panelId, assigneeId }) {
-  const isAssignable = await memberModel.areMembersWithRole(transaction, {
-    panelId,
-    userIds: [assigneeId],
-    roles: STAFF_ROLES,
-  });
+  const isAssignable = await isStaffMember(transaction, { panelId, userId: assigneeId });
   assertValidField(isAssignable, 'assigneeId', 'assignee_not_staff');
 }
 
@@ -118,12 +116,37 @@ function recordFieldChanges(transaction, membership, ticket, changes) {
   return fieldChangeModel.insertFieldChanges(transaction, fieldChanges);
 }
 
-async function propagateStatusChange(transaction, { panelId, projectId, assigneeId, status }, fromStatus) {
+async function propagateStatusChange(transaction, membership, updatedTicket, fromStatus) {
+  const { panelId, projectId, assigneeId, status } = updatedTicket;
   // A closed ticket keeps an assignee who is no longer staff; a reopened one must not.
   if (assigneeId && CLOSED_TICKET_STATUSES.includes(fromStatus)) {
-    await accessModel.unassignOpenTicketsOfNonStaff(transaction, { panelId, userId: assigneeId });
+    await unassignFormerStaff(transaction, membership, { panelId, userId: assigneeId });
   }
   await updateCounters(transaction, projectId, { from: fromStatus, to: status });
+}
+
+/** `isDismissal` says that the request clears `awaitingParty`, which takes precedence over its status change. */
+async function saveTicketChanges(transaction, membership, ticket, { changes, isDismissal }) {
+  const { status: toStatus } = changes;
+  await ticketModel.updateTicket(transaction, ticket, {
+    ...omit(changes, ['photoUrls', 'files']),
+    ...(toStatus && (await recordStatusChange(transaction, membership, ticket, toStatus))),
+    ...(isDismissal && applyAwaitingEvent(ticket, { isDismissal, toStatus, at: new Date() })),
+  });
+  if (isDismissal) await awaitingModel.saveCheckpoint(transaction, ticket.id);
+  await recordFieldChanges(transaction, membership, ticket, changes);
+  if (toStatus)
+    await propagateStatusChange(transaction, membership, { ...ticket, ...changes }, ticket.status);
+  await replaceTicketAttachments(transaction, membership, ticket, changes);
+}
+
+async function publishTicketChanges(transaction, membership, updatedTicket, changes) {
+  const { id } = updatedTicket;
+  if (changes.assigneeId) await notifyTicketAssigned(transaction, membership, updatedTicket);
+  if (changes.status) await notifyStatusChanged(transaction, membership, updatedTicket);
+  if ('dueAt' in changes) await notifyDueDateChanged(transaction, membership, updatedTicket);
+  if (hasAnyField(omit(changes, ['status']))) await publishChange(transaction, 'ticket', updatedTicket);
+  if (changes.status) await publishEvent(transaction, SOCKET_EVENTS.statusChanged, { id }, updatedTicket);
 }
 
 export async function getVisibleTicket(membership, ticketId) {
@@ -184,29 +207,12 @@ export async function updateTicket(membership, ticketId, { expectedValues, ...fi
     const changes = pickChangedFields(toRequestFields(ticket), fields);
     const updatedTicket = { ...ticket, ...changes };
     if (!hasAnyField(changes)) return;
+    if ('assigneeId' in changes) assertCanAssign(membership, ticket, changes.assigneeId);
     if (changes.assigneeId) await assertAssignable(transaction, updatedTicket);
 
     const isDismissal = 'awaitingParty' in fields;
-    const row = omit(changes, ['photoUrls', 'files']);
-    if (changes.status)
-      Object.assign(row, await recordStatusChange(transaction, membership, ticket, changes.status));
-    if (isDismissal)
-      Object.assign(
-        row,
-        applyAwaitingEvent(ticket, { isDismissal, toStatus: changes.status, at: new Date() }),
-      );
-    await ticketModel.updateTicket(transaction, ticket, row);
-    if (isDismissal) await awaitingModel.saveCheckpoint(transaction, ticketId);
-    if (changes.status) await propagateStatusChange(transaction, updatedTicket, ticket.status);
-    await recordFieldChanges(transaction, membership, ticket, changes);
-    await replaceTicketAttachments(transaction, membership, ticket, changes);
-
-    if (changes.assigneeId) await notifyTicketAssigned(transaction, membership, updatedTicket);
-    if (changes.status) await notifyStatusChanged(transaction, membership, updatedTicket);
-    if ('dueAt' in changes) await notifyDueDateChanged(transaction, membership, updatedTicket);
-    if (hasAnyField(omit(changes, ['status']))) await publishChange(transaction, 'ticket', ticket);
-    if (changes.status)
-      await publishEvent(transaction, SOCKET_EVENTS.statusChanged, { id: ticketId }, ticket);
+    await saveTicketChanges(transaction, membership, ticket, { changes, isDismissal });
+    await publishTicketChanges(transaction, membership, updatedTicket, changes);
   });
   return getVisibleTicket(membership, ticketId);
 }
