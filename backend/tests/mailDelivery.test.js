@@ -10,11 +10,12 @@ import { createTestEmail } from './helpers/emails.js';
 import { createHttpClient } from './helpers/httpClient.js';
 import { waitForJobs } from './helpers/recordingServer.js';
 import { listItems, readBody, uploadTestPhoto } from './helpers/records.js';
+import { startSmtpSink } from './helpers/smtpSink.js';
 import { createTestEnvironment } from './helpers/testEnvironment.js';
 import { waitUntil } from './helpers/waitUntil.js';
 
-const environment = await createTestEnvironment();
-const { smtpSink } = environment;
+const smtpSink = await startSmtpSink();
+const environment = await createTestEnvironment(smtpSink.url);
 Object.assign(process.env, environment.settings);
 await migrateDatabase();
 
@@ -24,6 +25,7 @@ const serverUrl = `http://127.0.0.1:${server.port}`;
 
 after(async () => {
   await server.stopServer();
+  await smtpSink.stopSink();
   await environment.destroyEnvironment();
 });
 

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { startSmtpSink } from './smtpSink.js';
 import { createTestEnvironment } from './testEnvironment.js';
 import { waitUntil } from './waitUntil.js';
 
@@ -39,7 +40,8 @@ export function spawnServer(settings, { maxFileBlocks = 'unlimited' } = {}) {
 }
 
 export async function createDeployment() {
-  const environment = await createTestEnvironment();
+  const smtpSink = await startSmtpSink();
+  const environment = await createTestEnvironment(smtpSink.url);
   await promisify(execFile)(process.execPath, [MIGRATE_PATH], { env: environment.settings });
   const servers = [];
 
@@ -56,8 +58,9 @@ export async function createDeployment() {
 
   async function destroyDeployment() {
     await Promise.all(servers.map((server) => server.stopServer()));
+    await smtpSink.stopSink();
     await environment.destroyEnvironment();
   }
 
-  return { ...environment, startServer, destroyDeployment };
+  return { ...environment, smtpSink, startServer, destroyDeployment };
 }

@@ -2,22 +2,22 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { startSmtpSink } from './smtpSink.js';
 import { createTestDatabase } from './testDatabase.js';
 
-/** Creates an empty database and media directory, and returns the server settings that use them. */
-export async function createTestEnvironment() {
+/**
+ * Creates an empty database and media directory, and returns the server settings that use them.
+ * Only a server with the real mail transport connects to `smtpUrl`.
+ */
+export async function createTestEnvironment(smtpUrl = 'smtp://mail-sink.invalid') {
   const database = await createTestDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'kwitek-media-'));
-  const smtpSink = await startSmtpSink();
 
   return {
-    smtpSink,
     databaseName: database.name,
     settings: {
       DATABASE_URL: database.url,
       JWT_SECRET: randomUUID(),
-      SMTP_URL: smtpSink.url,
+      SMTP_URL: smtpUrl,
       MAIL_FROM: 'Kwitek <kwitek@example.com>',
       PUBLIC_URL: 'https://kwitek.example',
       APP_STORE_URL: 'https://app-store.example/kwitek',
@@ -34,7 +34,6 @@ export async function createTestEnvironment() {
       return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
     },
     async destroyEnvironment() {
-      await smtpSink.stopSink();
       await database.dropDatabase();
       await rm(mediaDirectory, { recursive: true });
     },
