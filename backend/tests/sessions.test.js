@@ -73,9 +73,10 @@ test("lists the user's panels with their role and unread count", async () => {
 
   const { panels } = await readBody(client.get('/me'));
 
+  const audience = { hasTeam: true, hasClients: true };
   assert.deepEqual(panels, [
-    { id: panelId, name: 'Studio', role: 'client', isOwner: false, unreadCount: 1 },
-    { id: otherPanelId, name: 'Studio', role: 'team', isOwner: false, unreadCount: 0 },
+    { id: panelId, name: 'Studio', role: 'client', isOwner: false, unreadCount: 1, ...audience },
+    { id: otherPanelId, name: 'Studio', role: 'team', isOwner: false, unreadCount: 0, ...audience },
   ]);
 });
 

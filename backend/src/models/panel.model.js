@@ -25,6 +25,14 @@ export function listUserPanels(connection, userId) {
         select count(*) from notifications
         where (user_id, panel_id) = (memberships.user_id, memberships.panel_id) and not read
       )::integer as unread_count`),
+      db.raw(`(
+        select count(*) > 1 from memberships as staff where staff.panel_id = panels.id and staff.role <> 'client'
+      ) as has_team`),
+      // An invited client counts, because they will read what is written before they join.
+      db.raw(`(
+        exists (select from memberships as clients where clients.panel_id = panels.id and clients.role = 'client')
+        or exists (select from invites where panel_id = panels.id and invites.role = 'client' and used_at is null)
+      ) as has_clients`),
     );
 }
 

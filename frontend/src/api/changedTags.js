@@ -33,7 +33,7 @@ export function getChangedTags({ resource, id, projectId, ticketId }) {
     case 'workspace':
       return ['Workspace'];
     case 'invite':
-      return ['Invite', 'Panel'];
+      return ['Invite', 'Panel', 'Account'];
     case 'panel':
       return ['Panel', 'Account'];
     case 'notification':

@@ -16,6 +16,8 @@ export function buildPerson(fields) {
 export function buildAccount({
   role = 'admin',
   projectIds = role === 'client' ? ['project-1'] : [],
+  hasTeam = true,
+  hasClients = true,
   ...fields
 } = {}) {
   const user = {
@@ -39,7 +41,15 @@ export function buildAccount({
     panel,
     membership: { id: `${user.id}@${panel.id}`, panelId: panel.id, userId: user.id, role, projectIds },
     panels: fields.panels ?? [
-      { id: panel.id, name: panel.name, role, isOwner: panel.ownerId === user.id, unreadCount: 0 },
+      {
+        id: panel.id,
+        name: panel.name,
+        role,
+        isOwner: panel.ownerId === user.id,
+        unreadCount: 0,
+        hasTeam,
+        hasClients,
+      },
     ],
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useOverlay } from '../../hooks/useOverlay';
+import { usePanelAudience } from '../../hooks/usePanelAudience';
 import IconButton from '../ui/IconButton';
 import OptionSheet from '../ui/OptionSheet';
 import Pill from '../ui/Pill';
@@ -22,6 +23,9 @@ function CalendarToolbar({
   const { t } = useTranslation();
   const filterSheet = useOverlay();
   const isFiltered = isOnlyMine || Boolean(selectedProject);
+  const { hasTeam } = usePanelAudience();
+  const hasOnlyMineRow = hasTeam || isOnlyMine;
+  const hasProjectOptions = projects.length > 1;
   const projectOptions = [
     { value: null, label: t('calendar.filter.allProjects') },
     ...projects.map(({ id, name }) => ({ value: id, label: name })),
@@ -59,13 +63,15 @@ function CalendarToolbar({
           onChange={onChangeView}
           style={styles.viewControl}
         />
-        <IconButton
-          icon="funnel-outline"
-          iconSize={18}
-          variant={isFiltered ? 'selected' : 'filled'}
-          label={t('calendar.filter.title')}
-          onPress={filterSheet.showOverlay}
-        />
+        {(hasOnlyMineRow || hasProjectOptions) && (
+          <IconButton
+            icon="funnel-outline"
+            iconSize={18}
+            variant={isFiltered ? 'selected' : 'filled'}
+            label={t('calendar.filter.title')}
+            onPress={filterSheet.showOverlay}
+          />
+        )}
       </View>
       {isFiltered && (
         <View style={styles.row}>
@@ -76,8 +82,8 @@ function CalendarToolbar({
       <OptionSheet
         {...filterSheet.props}
         title={t('calendar.filter.title')}
-        header={onlyMineRow}
-        options={projects.length > 1 ? projectOptions : []}
+        header={hasOnlyMineRow && onlyMineRow}
+        options={hasProjectOptions ? projectOptions : []}
         value={selectedProject?.id ?? null}
         onChange={onChangeProject}
       />

@@ -1,6 +1,7 @@
 import { isStaff } from '@kwitek/common';
 import { partition } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { usePanelAudience } from '../../hooks/usePanelAudience';
 import { canJoinMeeting } from '../../utils/meetings/meetingForm';
 import AppText from '../ui/AppText';
 import Avatar from '../ui/Avatar';
@@ -10,6 +11,7 @@ import SheetRow from '../ui/SheetRow';
 
 export default function ParticipantSheet({ membersQuery, projectId, organizerId, value, ...sheetProps }) {
   const { t } = useTranslation();
+  const { hasClients } = usePanelAudience();
   // A participant who may no longer join stays listed until unchecked.
   const candidates = (membersQuery.data ?? []).filter(
     (member) => canJoinMeeting(member, projectId) || value.includes(member.user.id),
@@ -39,6 +41,7 @@ export default function ParticipantSheet({ membersQuery, projectId, organizerId,
     >
       <QueryState query={membersQuery} isCompact RowComponent={SheetRow}>
         {() =>
+          hasClients &&
           !projectId && (
             <AppText variant="secondary" color="textMuted">
               {t('meetings.clientsNeedProject')}

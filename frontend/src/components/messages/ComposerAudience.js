@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
+import { usePanelAudience } from '../../hooks/usePanelAudience';
 import IconText from '../ui/IconText';
 
 /** Says who will read a comment. `clients` is undefined until the project has loaded. */
 export default function ComposerAudience({ isInternal, clients }) {
   const { t } = useTranslation();
+  const { hasTeam } = usePanelAudience();
 
   function getAudienceText() {
-    if (isInternal) return t('messages.audience.staff');
+    if (isInternal) return t(hasTeam ? 'messages.audience.staff' : 'messages.audience.author');
     if (!clients) return t('messages.audience.clients');
     if (clients.length === 0) return t('messages.audience.futureClients');
 

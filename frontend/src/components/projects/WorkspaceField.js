@@ -16,7 +16,7 @@ export default function WorkspaceField({ control }) {
   // The selected workspace may have been deleted since the form opened.
   const selectedName = workspaces.find(({ id }) => id === selectedId)?.name ?? t('projects.chooseWorkspace');
 
-  if (workspaces.length === 0) return null;
+  if (workspaces.every(({ id }) => id === selectedId)) return null;
 
   return (
     <ListGroup title={t('projects.workspace')} error={fieldState.error?.message}>

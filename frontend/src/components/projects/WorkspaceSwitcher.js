@@ -11,7 +11,7 @@ export default function WorkspaceSwitcher({ workspaces, selectedId, onSelect }) 
   const navigation = useNavigation();
   const canManage = canManagePanel(useMembership());
 
-  if (workspaces.length < 2 && !canManage) return null;
+  if (workspaces.length < 2) return null;
 
   const options = [
     { value: null, label: t('common.all') },

@@ -25,7 +25,9 @@ export default function ReleasesTab({ project }) {
     navigation.navigate('ReleaseEditor', { projectId: project.id });
   }
 
-  const emptyHint = t(canManage ? 'releases.emptyAdminHint' : 'releases.emptyHint');
+  const emptyHint = t(
+    canManage && project.clients.length > 0 ? 'releases.emptyAdminHint' : 'releases.emptyHint',
+  );
   const emptyState = (
     <EmptyState
       icon="cube-outline"

@@ -4,6 +4,7 @@ import NoFilterMatchState from './NoFilterMatchState';
 
 const ICONS_BY_VIEW = {
   all: 'ticket-outline',
+  open: 'checkmark-done',
   assignedToMe: 'person-outline',
   awaitingReply: 'chatbubbles-outline',
   unassigned: 'people-outline',

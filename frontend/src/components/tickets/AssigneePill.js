@@ -2,6 +2,7 @@ import { canTriageTickets } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../hooks/useMembership';
 import { useOverlay } from '../../hooks/useOverlay';
+import { usePanelAudience } from '../../hooks/usePanelAudience';
 import { usePersonName } from '../../hooks/usePersonName';
 import Avatar from '../ui/Avatar';
 import AssigneeSheet from './AssigneeSheet';
@@ -12,9 +13,10 @@ export default function AssigneePill({ ticket: { assignee, assigneeId }, isEdita
   const getPersonName = usePersonName();
   const sheet = useOverlay();
   const canTriage = canTriageTickets(useMembership());
+  const { hasTeam } = usePanelAudience();
   const unassignOption = { value: null, label: t('tickets.detail.giveBack'), icon: 'arrow-undo-outline' };
 
-  if (!assignee && !isEditable) return null;
+  if (!assignee && !(isEditable && hasTeam)) return null;
 
   const appearance = assignee
     ? { label: getPersonName(assignee), leading: <Avatar person={assignee} size={22} /> }

@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
+import { usePanelAudience } from '../../hooks/usePanelAudience';
 import {
   DEFAULT_TICKET_FILTERS,
   formatFilterSelection,
@@ -15,7 +16,7 @@ import UnreadDot from '../ui/UnreadDot';
 import FilterPill from './FilterPill';
 import TicketFilterSheet from './TicketFilterSheet';
 
-const FILTER_FIELDS = ['status', 'priority', 'category', 'assignee'];
+const ENUM_FIELDS = ['status', 'priority', 'category'];
 
 /** `children` are further pills, which come first. */
 function TicketFilterBar({
@@ -26,6 +27,7 @@ function TicketFilterBar({
   children,
 }) {
   const { t } = useTranslation();
+  const { hasTeam } = usePanelAudience();
   const [openField, setOpenField] = useState(null);
   const isGroupOptional = defaultFilters.statusGroup === null;
 
@@ -71,7 +73,8 @@ function TicketFilterBar({
           {children}
           {Object.keys(STATUS_GROUPS).map(renderGroupPill)}
           <View style={styles.divider} />
-          {FILTER_FIELDS.map(renderFieldPill)}
+          {ENUM_FIELDS.map(renderFieldPill)}
+          {hasTeam && renderFieldPill('assignee')}
         </PillRow>
       </View>
       {/* Does not scroll, so that it also reveals a filter that is out of view. */}

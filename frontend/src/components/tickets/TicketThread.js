@@ -8,6 +8,7 @@ import { useScrollToEnd } from '../../hooks/messages/useScrollToEnd';
 import { useThread } from '../../hooks/messages/useThread';
 import { useActiveTarget } from '../../hooks/notifications/useActiveTarget';
 import { useMembership } from '../../hooks/useMembership';
+import { usePanelAudience } from '../../hooks/usePanelAudience';
 import { triggerHaptic } from '../../utils/haptics';
 import { getMessageKey } from '../../utils/messages/threadItems';
 import { formatTicketName } from '../../utils/ticketName';
@@ -32,6 +33,7 @@ export default function TicketThread({
 }) {
   const { t } = useTranslation();
   const membership = useMembership();
+  const { hasClients } = usePanelAudience();
   const thread = useThread('comment', ticket.id, { targetMessageId: targetCommentId });
   const targetName = formatTicketName(ticket);
   const [deleteComment] = useDeleteCommentMutation();
@@ -46,6 +48,9 @@ export default function TicketThread({
     onDelete: (commentId) => deleteComment({ commentId, ticketId: ticket.id }).unwrap(),
   });
   useActiveTarget(ticket.id);
+
+  const hasModes =
+    canUseInternalNotes(membership) && (hasClients || thread.messages.some(({ isInternal }) => isInternal));
 
   function getModeOptions() {
     const [latestComment] = thread.messages;
@@ -99,7 +104,7 @@ export default function TicketThread({
           placeholder={t(
             signOff.isDisputing ? 'approvals.signOff.disputePlaceholder' : 'messages.comment.placeholder',
           )}
-          modeOptions={canUseInternalNotes(membership) ? getModeOptions() : undefined}
+          modeOptions={hasModes ? getModeOptions() : undefined}
           onSend={signOff.isDisputing ? sendDispute : sendComment}
         />
       </View>

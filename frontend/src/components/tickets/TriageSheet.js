@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useTicket } from '../../hooks/tickets/useTicket';
 import { useTicketChanges } from '../../hooks/tickets/useTicketChanges';
 import { useMembership } from '../../hooks/useMembership';
+import { usePanelAudience } from '../../hooks/usePanelAudience';
 import { usePersonName } from '../../hooks/usePersonName';
 import { listTicketOptions } from '../../utils/tickets/ticketOptions';
 import AppText from '../ui/AppText';
@@ -17,6 +18,7 @@ import TriageOptions from './TriageOptions';
 export default function TriageSheet({ listedTicket, onClose }) {
   const { t } = useTranslation();
   const membership = useMembership();
+  const { hasTeam } = usePanelAudience();
   const getPersonName = usePersonName();
   const { data: ticket = listedTicket, error } = useTicket(listedTicket.id);
   const { saveChanges, takeTicket } = useTicketChanges(ticket.id);
@@ -44,7 +46,7 @@ export default function TriageSheet({ listedTicket, onClose }) {
         />
       )}
       {canTriageTickets(membership) && <TriageDueDate dueAt={ticket.dueAt} onChange={saveChanges} />}
-      {renderAssignee()}
+      {hasTeam && renderAssignee()}
     </>
   );
 

@@ -26,6 +26,7 @@ export default {
     client: 'The client will see this',
     clients: 'Clients will see this',
     futureClients: 'Clients added later will see this',
+    author: 'Only you will see this',
     staff: 'Only your team will see this',
   },
   internalNote: {

@@ -28,6 +28,7 @@ export default {
     client: 'Zobaczy to klient',
     clients: 'Zobaczą to klienci',
     futureClients: 'Zobaczą to też przyszli klienci',
+    author: 'Zobaczysz to tylko Ty',
     staff: 'Zobaczy to tylko Twój zespół',
   },
   internalNote: {

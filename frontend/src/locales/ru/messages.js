@@ -28,6 +28,7 @@ export default {
     client: 'Увидит клиент',
     clients: 'Увидят клиенты',
     futureClients: 'Увидят и будущие клиенты',
+    author: 'Увидите только вы',
     staff: 'Увидит только ваша команда',
   },
   internalNote: {

@@ -20,8 +20,8 @@ export default function NotificationSettingsScreen() {
   const query = useGetNotificationSettingsQuery();
   const [updateSettings] = useUpdateNotificationSettingsMutation();
   const isPermissionDenied = useIsNotificationPermissionDenied();
-  // The settings apply to all of the user's panels. Only staff get assignments, and only clients releases.
-  const receivesAssignments = panels.some(isStaff);
+  // The settings apply to all of the user's panels. Only a team gets assignments, and only clients releases.
+  const receivesAssignments = panels.some((panel) => isStaff(panel) && panel.hasTeam !== false);
   const receivesReleases = !panels.every(isStaff);
 
   function saveSetting(name, isEnabled) {

@@ -17,6 +17,7 @@ import { theme } from '../../constants/theme';
 import { useTicketCounts } from '../../hooks/tickets/useTicketCounts';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMembership } from '../../hooks/useMembership';
+import { usePanelAudience } from '../../hooks/usePanelAudience';
 import { ALL_TICKETS_FILTERS } from '../../utils/tickets/ticketFilters';
 import {
   getViewCount,
@@ -28,13 +29,14 @@ import {
 export default function AllTicketsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const membership = useMembership();
+  const { hasTeam } = usePanelAudience();
   const { data: counts } = useTicketCounts();
   const { data: projects = [] } = useListProjectsQuery();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
 
   const selectedView = route.params?.view;
-  const views = listTicketViews(membership, { projects, counts, selectedView });
+  const views = listTicketViews(membership, { projects, counts, hasTeam, selectedView });
   // A change of role can remove the selected view.
   const view = views.includes(selectedView) ? selectedView : 'all';
 
@@ -60,7 +62,7 @@ export default function AllTicketsScreen({ navigation, route }) {
 
   function describeView(value) {
     const label = t(`queue.views.${value}`);
-    const ticketCount = getViewCount(value, counts);
+    const ticketCount = getViewCount(value, { projects, counts });
     // A count covers the whole view, so it would contradict a narrowed list.
     const hasCount = ticketCount > 0 && !hasFilters && search === '';
     return { value, label: hasCount ? `${label} ${ticketCount}` : label };

@@ -1,5 +1,5 @@
-import { isStaff } from '@kwitek/common';
-import { pickBy } from 'es-toolkit';
+import { isStaff, OPEN_TICKET_STATUSES } from '@kwitek/common';
+import { pickBy, sumBy } from 'es-toolkit';
 import { ALL_TICKETS_FILTERS, getFilterParameters } from './ticketFilters';
 
 // A ticket becomes overdue without a write, so no event reports it.
@@ -25,20 +25,26 @@ function hasClientWork({ projects = [], counts }) {
 }
 
 /** Returns undefined until `counts` are loaded, and for a view outside the queue. */
-export function getViewCount(view, counts) {
+export function getViewCount(view, { projects, counts }) {
+  if (view === 'open') return sumBy(projects, ({ openCount }) => openCount);
   return counts?.[QUEUE_FILTER_NAMES[view]];
 }
 
-/** Lists the views whose counters staff see on Projects. */
-export function listCounterViews({ projects, counts }) {
-  const firstViews = hasClientWork({ projects, counts })
-    ? ['awaitingReply', 'awaitingClient']
-    : ['unassigned'];
-  return [...firstViews, 'assignedToMe', 'overdue'];
+/** Lists the views whose counters staff see on Projects. Without a team, every open ticket is the user's. */
+export function listCounterViews({ projects, counts, hasTeam }) {
+  const hasClients = hasClientWork({ projects, counts });
+  return listEnabledKeys({
+    awaitingReply: hasClients,
+    awaitingClient: hasClients,
+    unassigned: hasTeam && !hasClients,
+    assignedToMe: hasTeam,
+    open: !hasTeam,
+    overdue: true,
+  });
 }
 
 /** Lists the views of All tickets. `selectedView` stays listed when its last ticket leaves it. */
-export function listTicketViews(membership, { projects, counts, selectedView }) {
+export function listTicketViews(membership, { projects, counts, hasTeam, selectedView }) {
   if (!isStaff(membership)) {
     return listEnabledKeys({
       all: true,
@@ -52,9 +58,10 @@ export function listTicketViews(membership, { projects, counts, selectedView }) 
     all: true,
     awaitingReply: hasClients || selectedView === 'awaitingReply',
     awaitingClient: hasClients || selectedView === 'awaitingClient',
-    assignedToMe: true,
+    assignedToMe: hasTeam,
+    open: !hasTeam,
     overdue: true,
-    unassigned: true,
+    unassigned: hasTeam,
   });
 }
 
@@ -64,5 +71,7 @@ export function getViewParameters(view, { userId, filters = ALL_TICKETS_FILTERS,
   const includeArchived = search !== '';
   if (view === 'all') return { ...parameters, includeArchived };
   if (view === 'requestedByMe') return { ...parameters, includeArchived, requesterId: userId };
+  if (view === 'open')
+    return { ...parameters, status: parameters.status ?? OPEN_TICKET_STATUSES, sort: 'urgency' };
   return { ...parameters, [QUEUE_FILTER_NAMES[view]]: true, sort: 'urgency' };
 }
