@@ -28,8 +28,7 @@ export default {
     footer:
       'Jeśli prośba o kod nie pochodzi od Ciebie, ktoś zapewne pomylił się we własnym adresie. Zignoruj tę wiadomość.',
   },
-  backupCode:
-    'Jeśli aplikacja odrzuci ten kod, wybierz „Mam w wiadomości kod zapasowy” i w ciągu godziny wpisz poniższy:',
+  backupCode: 'Jeśli aplikacja odrzuci ten kod, wybierz „Mam kod zapasowy” i w ciągu godziny wpisz poniższy:',
   codeLifetime: 'Kod jest ważny przez {{minutes}} minut. Nie podawaj go nikomu.',
   addressChange: {
     subject: 'Twój adres e-mail w aplikacji Kwitek został zmieniony',

@@ -7,7 +7,7 @@ export default {
   role: 'Role',
   roles: { client: 'Client', team: 'Team', admin: 'Admin' },
   roleHints: {
-    client: 'Sees only the projects you choose, and never internal notes.',
+    client: 'Sees only the projects you choose, with their history, but never internal notes.',
     team: 'Sees every project, works on assigned tickets and plans meetings.',
     admin: 'Manages everything: projects, tickets, releases and members.',
   },

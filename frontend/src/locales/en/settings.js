@@ -62,7 +62,7 @@ export default {
       emailDigest: 'E-mail what I miss',
     },
     emailHint:
-      'Unread questions, approval requests, mentions, urgent tickets and meeting invitations after 2 minutes; the rest after 15, at most once an hour. Changed and cancelled meetings are sent right away.',
+      'What is urgent or needs your answer is sent after 2 minutes unread; the rest after 15, at most once an hour. Changed and cancelled meetings are sent right away.',
   },
   plan: {
     title: 'Plan',
@@ -75,7 +75,7 @@ export default {
     notes: {
       activeProjects: "Archived projects don't count.",
       staff: 'Admins, team members and their open invites.',
-      storageBytes: 'Photos and release files.',
+      storageBytes: 'Photos, attachments and release files.',
     },
     remedies: {
       activeProjects: 'Archive or delete a project to make room.',

@@ -19,13 +19,13 @@ export default {
   },
   approve: {
     action: 'Zaakceptuj',
-    title: 'Zaakceptować tę propozycję?',
+    title: 'Zaakceptować tę prośbę?',
     amountTitle: 'Zaakceptować {{amount}}?',
     message: 'Zapiszemy, kto i kiedy podjął decyzję. Nie można jej później zmienić.',
   },
   decline: {
     action: 'Odrzuć',
-    title: 'Odrzucić tę propozycję?',
+    title: 'Odrzucić tę prośbę?',
     reason: 'Powód (opcjonalnie)',
     reasonPlaceholder: 'Co warto zmienić?',
   },
@@ -56,7 +56,7 @@ export default {
     disputed: 'Do poprawki',
     disputeHint: 'Do poprawki: opisz lub pokaż problem',
     disputePlaceholder: 'Co jest nie tak?',
-    summary: { accepted: 'Praca została odebrana', disputed: 'Wymaga poprawki' },
+    summary: { accepted: 'Wykonanie potwierdzone', disputed: 'Wymaga poprawki' },
     reopen: 'Wznów',
   },
 };

@@ -45,7 +45,7 @@ export default {
     resent: 'Nowy kod jest w drodze',
   },
   backupCode: {
-    action: 'Mam w wiadomości kod zapasowy',
+    action: 'Mam kod zapasowy',
     label: 'Kod zapasowy',
     description: 'Wpisz kod zapasowy z ostatniej wiadomości wysłanej na {{email}}.',
   },

@@ -7,7 +7,7 @@ export default {
   role: 'Rola',
   roles: { client: 'Klient', team: 'Zespół', admin: 'Admin' },
   roleHints: {
-    client: 'Widzi tylko wybrane projekty i nigdy nie widzi notatek wewnętrznych.',
+    client: 'Widzi tylko wybrane projekty wraz z historią, ale bez notatek wewnętrznych.',
     team: 'Widzi wszystkie projekty, pracuje nad przypisanymi zgłoszeniami i planuje spotkania.',
     admin: 'Zarządza wszystkim: projektami, zgłoszeniami, wydaniami i dostępem.',
   },

@@ -65,7 +65,7 @@ export default {
       emailDigest: 'Nieprzeczytane na pocztę',
     },
     emailHint:
-      'Nieprzeczytane pytania, prośby o akceptację, oznaczenia, pilne zgłoszenia i zaproszenia na spotkania wysyłamy po 2 minutach, resztę po 15, najwyżej raz na godzinę. O zmienionych i odwołanych spotkaniach piszemy od razu.',
+      'Nieprzeczytane sprawy pilne lub czekające na Twoją odpowiedź wysyłamy po 2 minutach, resztę po 15, najwyżej raz na godzinę. O zmienionych i odwołanych spotkaniach piszemy od razu.',
   },
   plan: {
     title: 'Plan',
@@ -78,7 +78,7 @@ export default {
     notes: {
       activeProjects: 'Projekty w archiwum się nie liczą.',
       staff: 'Administratorzy, zespół i wysłane do nich zaproszenia.',
-      storageBytes: 'Zdjęcia i pliki wydań.',
+      storageBytes: 'Zdjęcia, załączniki i pliki wydań.',
     },
     remedies: {
       activeProjects: 'Zarchiwizuj lub usuń projekt, aby zwolnić miejsce.',

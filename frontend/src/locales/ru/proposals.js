@@ -18,7 +18,7 @@ export default {
   send: 'Отправить',
   sent: 'Предложение отправлено',
   headings: {
-    call: '{{name}} просит о звонке',
+    call: '{{name}} запрашивает звонок',
     move: '{{name}} предлагает перенос',
   },
   ownHeadings: {
@@ -43,8 +43,8 @@ export default {
     title: 'Отозвать предложение?',
     message: 'Его больше нельзя будет принять.',
   },
-  listTitle: 'Ждут согласования',
-  emptyTitle: 'Согласовывать нечего',
+  listTitle: 'Предложения времени',
+  emptyTitle: 'Предложений больше нет',
   backToCalendar: 'Вернуться в календарь',
   detailTitle: 'Предложение времени',
   notFound: 'Предложение не найдено',

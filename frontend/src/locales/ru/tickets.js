@@ -52,7 +52,7 @@ export default {
     rejected: 'Выполняться не будет',
   },
   awaiting: {
-    own: { staff: 'Ждёт ответа {{since}}', client: 'Ждёт вашего ответа {{since}}' },
+    own: { staff: 'Без ответа {{since}}', client: 'Ждёт вашего ответа {{since}}' },
     other: { staff: 'Ждёт ответа команды {{since}}', client: 'У клиента {{since}}' },
     since: 'с {{time}}',
     sinceYesterday: 'со вчерашнего дня',
