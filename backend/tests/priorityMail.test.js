@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { range } from 'es-toolkit';
 import { createProjectMeeting } from './helpers/meetings.js';
-import { createPanelWithTicket } from './helpers/members.js';
+import { createPanelWithTicket, createTestMember } from './helpers/members.js';
 import { listMailsAfter, runDigestAfter } from './helpers/notifications.js';
 import { createTestProposal } from './helpers/proposals.js';
 import {
@@ -69,6 +69,28 @@ for (const [eventName, createEvent, expectedPattern] of [
     assert.deepEqual(await listMailsAfter(180, panel.client), [mail]);
   });
 }
+
+test("mails Unclear to the project's clients if the ticket has no requester", async () => {
+  const { admin, client, project } = await createPanelWithTicket();
+  const ticket = await createTestTicket(admin, project);
+
+  await updateTestTicket(admin, ticket, { status: 'unclear' });
+
+  assert.match((await listMailsAfter(2, client))[0].text, /Olga has a question/);
+});
+
+test('mails Unclear to another client only once the requester has lost the project', async () => {
+  const { admin, client, project, ticket } = await createPanelWithTicket();
+  const laterTicket = await createTestTicket(client, project, { title: 'New logo' });
+  const colleague = await createTestMember(admin.panelId, 'client', { projectIds: [project.id] });
+
+  await updateTestTicket(admin, ticket, { status: 'unclear' });
+  await readBody(admin.delete(`/members/${client.id}`));
+  await updateTestTicket(admin, laterTicket, { status: 'unclear' });
+
+  const subjects = (await listMailsAfter(2, colleague)).map(({ subject }) => subject);
+  assert.deepEqual(subjects, ['#2 New logo']);
+});
 
 test('mails a question once across concurrent scans', async () => {
   const panel = await createPanelWithTicket();

@@ -1,4 +1,5 @@
 import { ROLES } from '@kwitek/common';
+import * as projectModel from '../models/project.model.js';
 import { createNotifications, createNotificationsWithMentions } from './notification.service.js';
 
 function getTicketReferences({ id, panelId, projectId }) {
@@ -20,6 +21,12 @@ function getCommentTemplate({ isInternal, signOff }) {
   return isInternal ? 'internal_note' : 'comment';
 }
 
+async function hasRequesterWithAccess(transaction, { panelId, projectId, requesterId }) {
+  return Boolean(
+    await projectModel.findProjectAccess(transaction, { panelId, userId: requesterId }, projectId),
+  );
+}
+
 export function notifyTicketCreated(transaction, actor, ticket) {
   const template = ticket.priority === 'urgent' ? 'ticket_urgent' : 'ticket_new';
   return notifyAboutTicket(transaction, actor, ticket, { template, recipientRoles: ROLES });
@@ -32,11 +39,15 @@ export function notifyTicketAssigned(transaction, actor, ticket) {
   });
 }
 
-export function notifyStatusChanged(transaction, actor, ticket) {
+/** Unclear awaits a client's answer, so all clients are asked if the requester cannot be. */
+export async function notifyStatusChanged(transaction, actor, ticket) {
+  const isQuestion = ticket.status === 'unclear';
+  const isForAllClients = isQuestion && !(await hasRequesterWithAccess(transaction, ticket));
   return notifyAboutTicket(transaction, actor, ticket, {
     template: 'status',
-    clientTemplate: ticket.status === 'unclear' ? 'status_question' : null,
+    clientTemplate: isQuestion ? 'status_question' : null,
     params: { status: ticket.status },
+    recipientRoles: isForAllClients ? ['client'] : [],
     recipientIds: [ticket.authorId, ticket.requesterId, ticket.assigneeId],
   });
 }
