@@ -2,9 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { subMinutes } from 'date-fns/subMinutes';
 import { db } from '../src/config/database.js';
+import { prepareMeetingChangeMail } from '../src/services/digest.service.js';
 import { sendDueReminders } from '../src/services/reminder.service.js';
 import { createTestGoal } from './helpers/goals.js';
-import { buildInterval, createProjectMeeting, updateTestMeeting } from './helpers/meetings.js';
+import {
+  buildInterval,
+  createProjectMeeting,
+  listMeetingNotifications,
+  updateTestMeeting,
+} from './helpers/meetings.js';
 import { createPanelWithTicket } from './helpers/members.js';
 import { listMailsAfter } from './helpers/notifications.js';
 import { createTestComment, readBody, updateTestProject, updateTestTicket } from './helpers/records.js';
@@ -95,6 +101,17 @@ test('omits an invitation that the archival of its project cancelled', async () 
   await updateTestProject(panel.admin, panel.project, { archived: true });
 
   assert.deepEqual((await readMailText(panel)).match(/Olga .*/g), ['Olga cancelled 1 upcoming meeting']);
+});
+
+test('drops a queued cancellation once its project is restored', async () => {
+  const panel = await createPanelWithTicket();
+  await createProjectMeeting(panel);
+  await updateTestProject(panel.admin, panel.project, { archived: true });
+  const [{ id: notificationId }] = await listMeetingNotifications(panel.client, 'project_meetings_cancelled');
+
+  await updateTestProject(panel.admin, panel.project, { archived: false });
+
+  assert.equal(await prepareMeetingChangeMail({ notificationId }), null);
 });
 
 test('omits an approval request that is no longer pending', async () => {

@@ -52,6 +52,8 @@ const RULES_BY_TEMPLATE = {
   proposal_move: { isCurrent: hasFutureTime },
   meeting_moved: { isCurrent: isProjectActive },
   meeting_updated: { isCurrent: isProjectActive },
+  // `isProjectArchived` is null for a deleted project.
+  project_meetings_cancelled: { isCurrent: ({ isProjectArchived }) => isProjectArchived !== false },
   project_meetings_restored: { isCurrent: isProjectActive },
   meeting_declined: { isCurrent: ({ meeting }) => meeting.actorRsvpStatus === 'declined' },
   meeting_removed: { isCurrent: ({ isParticipant }) => !isParticipant },

@@ -86,6 +86,7 @@ export function buildEditDrafts(actor, edits) {
 export function buildProjectDrafts(actor, edits) {
   const isRestored = !edits[0].previous;
   const meetings = edits.map(({ previous, updated }) => previous ?? updated);
+  const [{ projectId }] = meetings;
 
   return uniq(meetings.flatMap((meeting) => meeting.participantIds)).map((userId) => {
     const ownMeetings = meetings.filter(({ participantIds }) => participantIds.includes(userId));
@@ -95,10 +96,11 @@ export function buildProjectDrafts(actor, edits) {
     return {
       template: isRestored ? 'project_meetings_restored' : 'project_meetings_cancelled',
       panelId: actor.panelId,
-      // A cancellation must outlive the project, so it does not reference it.
-      projectId: isRestored ? meetings[0].projectId : null,
+      // A cancellation must outlive the project, so only its `params` has the id.
+      projectId: isRestored ? projectId : null,
       actorId: actor.userId,
       params: {
+        projectId,
         meetingCount: ownMeetings.length,
         meetings: groups.slice(0, MAX_LISTED_MEETING_COUNT).map(summarizeMeetings),
       },

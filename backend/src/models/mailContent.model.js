@@ -17,7 +17,10 @@ const CURRENT_STATE_COLUMNS = db.raw(`
   coalesce(comment_id, message_id) as quoted_id,
   ${buildAttachmentCountSql('coalesce(notifications.comment_id, notifications.message_id)')} as attachment_count,
   (select name from panels where id = notifications.panel_id) as panel_name,
-  (select archived from projects where id = notifications.project_id) as is_project_archived,
+  (
+    select archived from projects
+    where id = coalesce(notifications.project_id, (notifications.params ->> 'projectId')::uuid)
+  ) as is_project_archived,
   (
     select json_build_object(
       'title', title, 'description', description, 'status', status, 'priority', priority, 'assigneeId', assignee_id,
