@@ -22,6 +22,7 @@ const BADGE_ICONS_BY_TYPE = {
   assigned: 'person',
   status: 'swap-horizontal',
   chat: 'chatbubbles',
+  deadline: 'flag',
   release: 'cube',
   meeting: 'calendar-clear',
 };
