@@ -31,6 +31,8 @@ export default {
       'This code was sent to another e-mail address. Sign out to use it, or ask for an invite to your address.',
     invite_expired: 'Invite expired, ask for a new one',
     reset_code_invalid: 'This code is wrong or has expired',
+    reset_code_invalid_other_account:
+      'This code has expired or belongs to another account. You are signed in as {{email}}.',
     reset_code_invalid_attempts:
       'After {{limit}} wrong attempts this code no longer works. Ask for a new one.',
     project_limit_reached:

@@ -32,6 +32,8 @@ export default {
       'Ten kod wysłano na inny adres e-mail. Wyloguj się, aby go użyć, albo poproś o zaproszenie na swój adres.',
     invite_expired: 'Zaproszenie wygasło, poproś o nowe',
     reset_code_invalid: 'Kod jest nieprawidłowy lub wygasł',
+    reset_code_invalid_other_account:
+      'Ten kod wygasł albo dotyczy innego konta. Korzystasz z konta {{email}}.',
     reset_code_invalid_attempts: 'Po {{limit}} błędnych próbach ten kod już nie działa. Poproś o nowy.',
     project_limit_reached:
       'Limit aktywnych projektów w Twoim planie to {{limit}}. Zarchiwizuj lub usuń projekt, aby zwolnić miejsce. Plan Pro nie ma tego limitu.',

@@ -86,6 +86,18 @@ test("changes the address with the code that the mail's link fills in", async ()
   expect(getCurrentRoute().name).toBe('Projects');
 });
 
+test("names the signed-in account if the code of another address's link is refused", async () => {
+  const { services } = await renderApp();
+  mockApi.onPost(CONFIRM_URL).reply(403, { code: 'reset_code_invalid' });
+
+  await runAndSettle(() =>
+    services.systemActions.emitUrlOpen('kwitek://confirm-email?code=012345&email=anna%40example.com'),
+  );
+  await pressButton('Confirm address');
+
+  expect(screen.getByText(/another account. You are signed in as olga@example.com/)).toBeOnTheScreen();
+});
+
 test('sends a new code to the new address', async () => {
   await requestChange('new@example.com');
 

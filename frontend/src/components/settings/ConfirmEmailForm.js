@@ -17,10 +17,20 @@ export default function ConfirmEmailForm({ email, linkedCode, requestCode }) {
   const { user } = useAccount();
   const [confirmEmail] = useConfirmEmailMutation();
   const form = useForm({ defaultValues: { code: '' } });
-  const { submitForm, isSubmitting } = useFormSubmit(form, (values) => confirmEmail(values).unwrap(), {
+  const { submitForm, isSubmitting } = useFormSubmit(form, sendCode, {
     fieldByErrorCode: { reset_code_invalid: 'code', email_taken: 'code' },
   });
   useLinkedCode(form, linkedCode);
+
+  async function sendCode(values) {
+    try {
+      await confirmEmail(values).unwrap();
+    } catch (error) {
+      // A link does not say which account its code belongs to.
+      const mayBeOtherAccount = Boolean(linkedCode) && email !== user.email;
+      throw mayBeOtherAccount ? { reason: 'other_account', email: user.email, ...error } : error;
+    }
+  }
 
   // The account also shows a confirmation whose response was lost, or one from another phone.
   const isConfirmed = user.email === email && user.isEmailVerified;
