@@ -5,7 +5,7 @@ import { getEnvironment } from '../config/environment.js';
 // Omits 0, O, 1 and I, which are easily misread.
 const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const EMAIL_CODE_ALPHABET = '0123456789';
-const EMAIL_TOKEN_LENGTH = 32;
+const EMAIL_TOKEN_LENGTH = 26;
 const BACKUP_CODE_LENGTH = 10;
 
 function generateCode(alphabet, length) {
@@ -25,16 +25,18 @@ export function hashWithSecret(text) {
   return createHmac('sha256', getEnvironment().JWT_SECRET).update(text).digest('hex');
 }
 
+/** `length` is at most 32, the hash's byte count. */
+function deriveCode(text, length) {
+  const bytes = Buffer.from(hashWithSecret(text), 'hex').subarray(0, length);
+  return Array.from(bytes, (byte) => INVITE_CODE_ALPHABET[byte % INVITE_CODE_ALPHABET.length]).join('');
+}
+
 /** Has 50 bits, so it needs no limit of attempts. */
 export function deriveBackupCode(requestId) {
-  const bytes = Buffer.from(hashWithSecret(`backup-code:${requestId}`), 'hex').subarray(
-    0,
-    BACKUP_CODE_LENGTH,
-  );
-  return Array.from(bytes, (byte) => INVITE_CODE_ALPHABET[byte % INVITE_CODE_ALPHABET.length]).join('');
+  return deriveCode(`backup-code:${requestId}`, BACKUP_CODE_LENGTH);
 }
 
 /** Only the link in an invite's mail holds this token, so it proves access to the invited address. */
 export function deriveInviteEmailToken({ code, email }) {
-  return hashWithSecret(`invite-mail:${code}:${email}`).slice(0, EMAIL_TOKEN_LENGTH);
+  return deriveCode(`invite-mail:${code}:${email}`, EMAIL_TOKEN_LENGTH);
 }

@@ -20,7 +20,7 @@ export function composeInviteMail(invite) {
   });
 }
 
-function composeCodeMail({ email, language, code, backupCode }, textKey, target) {
+function composeCodeMail({ recipientEmail: email, code, backupCode }, { language, textKey, target }) {
   const translateKey = createTranslator(language, 'accountMail');
   const backupBlocks = [
     { text: translateKey('backupCode'), style: 'note' },
@@ -42,12 +42,12 @@ function composeCodeMail({ email, language, code, backupCode }, textKey, target)
   );
 }
 
-export function composeResetMail(recipient, emailCode) {
-  return composeCodeMail({ ...recipient, ...emailCode }, 'reset', 'reset-password');
+export function composeResetMail(emailCode, { language }) {
+  return composeCodeMail(emailCode, { language, textKey: 'reset', target: 'reset-password' });
 }
 
-export function composeConfirmationMail(recipient, emailCode) {
-  return composeCodeMail({ ...recipient, ...emailCode }, 'confirmation', 'confirm-email');
+export function composeConfirmationMail(emailCode, { language }) {
+  return composeCodeMail(emailCode, { language, textKey: 'confirmation', target: 'confirm-email' });
 }
 
 export function composeAddressChangeMail(recipient, newEmail) {

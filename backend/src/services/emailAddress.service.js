@@ -1,6 +1,5 @@
 // An account's confirmation code is stored under its current address, also if it is mailed to a new one. So it
 // works only for that account, and the request limit holds however many addresses the account tries.
-import { pick } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import { composeAddressChangeMail, composeConfirmationMail } from '../mail/accountMail.js';
 import * as emailCodeModel from '../models/emailCode.model.js';
@@ -76,12 +75,7 @@ export async function prepareConfirmationMail({ requestId }) {
   const emailCode = await issueCode({ purpose: CODE_PURPOSE, requestId });
   const credentials = emailCode && (await userModel.findCredentials(db, { email: emailCode.email }));
   if (!credentials) return null;
-
-  const { language } = await userModel.findUser(db, credentials.id);
-  return composeConfirmationMail(
-    { email: emailCode.recipientEmail, language },
-    pick(emailCode, ['code', 'backupCode']),
-  );
+  return composeConfirmationMail(emailCode, await userModel.findUser(db, credentials.id));
 }
 
 export function prepareAddressChangeMail({ newEmail, ...recipient }) {

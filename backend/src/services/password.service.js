@@ -35,7 +35,7 @@ export async function prepareResetMail({ requestId }) {
   const emailCode = await issueCode({ purpose: CODE_PURPOSE, requestId });
   const credentials = emailCode && (await userModel.findCredentials(db, { email: emailCode.email }));
   if (!credentials) return null;
-  return composeResetMail(await userModel.findUser(db, credentials.id), emailCode);
+  return composeResetMail(emailCode, await userModel.findUser(db, credentials.id));
 }
 
 export async function confirmPasswordReset({ email, code, password }, { ipAddress }) {
