@@ -2,8 +2,8 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import { parseRelativeTime } from './timeline.js';
 
-export function createMeetingStep({ members, projectIds, ticketIds, meetingIds }, meeting) {
-  const { at, by, project, start, durationMinutes, rsvpStatuses, agenda = [], ...fields } = meeting;
+export function createMeetingSteps({ members, projectIds, ticketIds, meetingIds }, meeting) {
+  const { at, by, project, start, durationMinutes, rsvpStatuses, agenda = [], followUp, ...fields } = meeting;
 
   async function createMeeting() {
     const startAt = parseRelativeTime(start);
@@ -24,7 +24,13 @@ export function createMeetingStep({ members, projectIds, ticketIds, meetingIds }
     }
   }
 
-  return { at, run: createMeeting };
+  async function followUpMeeting() {
+    const meetingId = meetingIds[meeting.title];
+    await members[by].patch(`/meetings/${meetingId}`, { summary: followUp.summary });
+    await members[by].post('/tickets', { ...followUp.ticket, projectId: projectIds[project], meetingId });
+  }
+
+  return [{ at, run: createMeeting }, ...(followUp ? [{ at: followUp.at, run: followUpMeeting }] : [])];
 }
 
 export function createProposalStep({ members, projectIds, ticketIds, meetingIds }, proposal) {

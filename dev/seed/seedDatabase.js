@@ -5,7 +5,7 @@ import { onlineShop } from './data/onlineShop.js';
 import { proposals } from './data/proposals.js';
 import { studioRebrand, summerCampaign } from './data/smallProjects.js';
 import { website } from './data/website.js';
-import { createMeetingStep, createProposalStep } from './meetingSteps.js';
+import { createMeetingSteps, createProposalStep } from './meetingSteps.js';
 import { listProjectSteps, uploadImage } from './projectSteps.js';
 import { TEST_LOGINS, TEST_PASSWORD } from './testLogins.js';
 import { runTimeline } from './timeline.js';
@@ -95,7 +95,7 @@ export async function seedDatabase(apiUrl) {
 
   await runTimeline([
     ...PROJECTS.flatMap((project) => listProjectSteps(studio, project)),
-    ...meetings.map((meeting) => createMeetingStep(studio, meeting)),
+    ...meetings.flatMap((meeting) => createMeetingSteps(studio, meeting)),
     ...proposals.map((proposal) => createProposalStep(studio, proposal)),
     { at: '-15d 17:00', run: archiveCampaign },
     { at: '-1d 18:00', run: markNotificationsRead },

@@ -19,6 +19,13 @@ export const meetings = [
     location: 'Ziarno roastery, Kraków',
     agenda: ['Monthly coffee subscription'],
     rsvpStatuses: { tomasz: 'accepted' },
+    guestEmails: ['accounts@ziarno.example'],
+    followUp: {
+      at: '-1d 15:45',
+      summary:
+        'We start with two plans: 250 g and 1 kg a month. Tomasz sends the prices this week, and we add a way to skip a delivery.',
+      ticket: { title: 'Let subscribers skip a delivery', category: 'change' },
+    },
   },
   {
     at: '-4d 10:00',
@@ -63,6 +70,7 @@ export const meetings = [
     durationMinutes: 360,
     reminderMinutes: 1440,
     location: 'Tatra Lodge, Zakopane',
+    guestEmails: ['ewa@lisphoto.example'],
     rsvpStatuses: { anna: 'accepted', marek: 'declined' },
   },
   {

@@ -33,7 +33,7 @@ const meetingApi = api.injectEndpoints({
       providesTags: ['Meeting'],
     }),
     listTicketMeetings: build.query({
-      query: (ticketId) => ({ url: `/tickets/${ticketId}/meetings` }),
+      query: (ticketId) => ({ url: `/tickets/${ticketId}/meetings`, params: { includeEnded: true } }),
       transformResponse: getResponseItems,
       providesTags: ['Meeting'],
     }),

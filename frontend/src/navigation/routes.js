@@ -10,6 +10,7 @@ import MeetingEditorScreen from '../screens/meetings/MeetingEditorScreen';
 import ProposalDetailScreen from '../screens/meetings/ProposalDetailScreen';
 import ProposalEditorScreen from '../screens/meetings/ProposalEditorScreen';
 import ProposalsScreen from '../screens/meetings/ProposalsScreen';
+import SummaryEditorScreen from '../screens/meetings/SummaryEditorScreen';
 import InviteEditorScreen from '../screens/members/InviteEditorScreen';
 import MemberEditorScreen from '../screens/members/MemberEditorScreen';
 import MembersScreen from '../screens/members/MembersScreen';
@@ -60,6 +61,7 @@ export const SIGNED_IN_ROUTES = {
   ProposalDetail: ProposalDetailScreen,
   ProposalEditor: ProposalEditorScreen,
   Proposals: ProposalsScreen,
+  SummaryEditor: SummaryEditorScreen,
   DeviceCalendar: DeviceCalendarScreen,
   Profile: ProfileScreen,
   ChangeEmail: ChangeEmailScreen,

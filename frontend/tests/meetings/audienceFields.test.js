@@ -27,7 +27,8 @@ test('keeps the organizer among the participants', async () => {
 });
 
 test('reports a client who may not join after the project changes', async () => {
-  await renderEditor({ projectId: 'project-1' });
+  mockMeeting();
+  await renderEditor({ meetingId: 'meeting-1' });
   await pressButton(/^Participants/);
   await pressControl('checkbox', 'Anna Kowalska');
   await pressButton('Done');

@@ -34,6 +34,7 @@ test("creates a one-hour meeting in the device's time zone", async () => {
     callUrl: '',
     location: '',
     notes: '',
+    guestEmails: [],
     idempotencyKey: expect.any(String),
   });
 });

@@ -53,3 +53,11 @@ test('plans a meeting with the ticket on its agenda', async () => {
     params: { projectId: 'project-1', ticketIds: ['ticket-1'] },
   });
 });
+
+test('lists an ended meeting with its summary in the activity, and not as upcoming', async () => {
+  const interval = { startAt: '2027-01-11T09:00:00.000Z', endAt: '2027-01-11T10:00:00.000Z' };
+  await renderTicketMeetings([{ ...NEXT_MEETING, ...interval, summaryExcerpt: 'Two banners' }]);
+
+  expect(screen.getByRole('button', { name: /Review/ })).toHaveTextContent(/Two banners/);
+  expect(screen.queryByText('Upcoming meetings')).toBeNull();
+});

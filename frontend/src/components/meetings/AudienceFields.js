@@ -1,8 +1,10 @@
+import { isStaff } from '@kwitek/common';
 import { unionBy } from 'es-toolkit';
 import { useRef } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useListMembersQuery } from '../../api/member.api';
+import { useSuggestedParticipants } from '../../hooks/meetings/useSuggestedParticipants';
 import { useAccount } from '../../hooks/useAccount';
 import { useOverlay } from '../../hooks/useOverlay';
 import { createFieldRules } from '../../utils/forms';
@@ -14,7 +16,7 @@ import ParticipantSheet from './ParticipantSheet';
 import ProjectRow from './ProjectRow';
 
 /** The project and the participants. They share a card because the project decides who may join. */
-export default function AudienceFields({ form, meeting }) {
+export default function AudienceFields({ form, meeting, presets }) {
   const { t } = useTranslation();
   const participantSheet = useOverlay();
   const ticketIdsByProjectRef = useRef(new Map());
@@ -35,6 +37,11 @@ export default function AudienceFields({ form, meeting }) {
   const participants = unionBy(members, initialParticipants, ({ user }) => user.id)
     .map(({ user }) => user)
     .filter(({ id }) => participantsField.value.includes(id));
+  const clientNames = members
+    .filter((member) => !isStaff(member) && participantsField.value.includes(member.user.id))
+    .map(({ user }) => user.name)
+    .join(', ');
+  useSuggestedParticipants(form, { presets, members: membersQuery.data, projectId: projectField.value });
 
   function changeProject(projectId) {
     const ticketIdsByProject = ticketIdsByProjectRef.current;
@@ -45,7 +52,10 @@ export default function AudienceFields({ form, meeting }) {
   }
 
   return (
-    <ListGroup error={(errors.projectId ?? errors.participantIds)?.message}>
+    <ListGroup
+      error={(errors.projectId ?? errors.participantIds)?.message}
+      hint={clientNames && t('meetings.visibleToClients', { names: clientNames })}
+    >
       <ProjectRow meeting={meeting} projectId={projectField.value} onChange={changeProject} />
       <ListRow
         icon="people-outline"

@@ -1,36 +1,39 @@
+import { canFollowUpMeeting } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useMembership } from '../../hooks/useMembership';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { hasMeetingEnded } from '../../utils/meetings/meetings';
 import LinkedText from '../messages/LinkedText';
 import ListGroup from '../ui/ListGroup';
-import AgendaList from './AgendaList';
 import AttendanceControls from './AttendanceControls';
+import FollowUpButton from './FollowUpButton';
 import JoinCallButton from './JoinCallButton';
 import MeetingBanner from './MeetingBanner';
-import MeetingSummary from './MeetingSummary';
+import MeetingHeading from './MeetingHeading';
+import MeetingTicketList from './MeetingTicketList';
 import ParticipantList from './ParticipantList';
+import SummarySection from './SummarySection';
 
 export default function MeetingDetails({ meeting, isArchived, onRefresh }) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(onRefresh);
-  const hasEnded = new Date(meeting.endAt) <= useCurrentTime();
+  const hasEnded = hasMeetingEnded(meeting, useCurrentTime());
+  const canFollowUp = canFollowUpMeeting(useMembership(), meeting) && hasEnded && !isArchived;
 
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
-      <MeetingSummary meeting={meeting} />
+      <MeetingHeading meeting={meeting} hasEnded={hasEnded} />
       {isArchived && <MeetingBanner icon="archive-outline" color="warning" text={t('meetings.archived')} />}
-      {hasEnded && <MeetingBanner icon="time-outline" text={t('meetings.ended')} />}
-      {/* A call can run past the meeting's end, so the button stays. */}
-      <JoinCallButton callUrl={meeting.callUrl} variant={hasEnded ? 'secondary' : 'primary'} />
+      <JoinCallButton meeting={meeting} />
+      <SummarySection meeting={meeting} isEditable={canFollowUp} />
+      <MeetingTicketList title={t('meetings.followUp.title')} tickets={meeting.followUpTickets} />
+      {canFollowUp && <FollowUpButton meeting={meeting} />}
       {meeting.attendance && !hasEnded && <AttendanceControls meeting={meeting} isDisabled={isArchived} />}
-      <ParticipantList
-        participants={meeting.participants}
-        organizerId={meeting.organizerId}
-        hasEnded={hasEnded}
-      />
-      {meeting.tickets.length > 0 && <AgendaList tickets={meeting.tickets} />}
+      <ParticipantList meeting={meeting} isArchived={isArchived} hasEnded={hasEnded} />
+      <MeetingTicketList title={t('meetings.fields.agenda')} tickets={meeting.tickets} />
       {Boolean(meeting.notes) && (
         <ListGroup title={t('meetings.fields.notes')}>
           <LinkedText text={meeting.notes} style={styles.notes} />

@@ -12,8 +12,10 @@ import ScreenHeader from '../ui/ScreenHeader';
 import AgendaField from './AgendaField';
 import AudienceFields from './AudienceFields';
 import ConflictWarnings from './ConflictWarnings';
+import GuestsField from './GuestsField';
 import IntervalFields from './IntervalFields';
 import IntervalHints from './IntervalHints';
+import LastCallLinkRow from './LastCallLinkRow';
 import ScheduleFields from './ScheduleFields';
 import SeriesConflictWarnings from './SeriesConflictWarnings';
 import { useMeetingForm } from './useMeetingForm';
@@ -55,7 +57,7 @@ export default function MeetingForm({ meeting, presets }) {
       <IntervalFields form={form} />
       <IntervalHints control={control} meeting={meeting} />
       <ScheduleFields control={control} isNew={!meeting} />
-      <AudienceFields form={form} meeting={meeting} />
+      <AudienceFields form={form} meeting={meeting} presets={presets} />
       <ConflictWarnings control={control} meetingId={meeting?.id} />
       {meeting && <SeriesConflictWarnings control={control} meeting={meeting} />}
       {isParticipant && <Controller control={control} name="syncToDevice" render={renderSyncField} />}
@@ -70,6 +72,7 @@ export default function MeetingForm({ meeting, presets }) {
         validate={validateLink}
         {...getNextFieldProps(form, 'location')}
       />
+      <LastCallLinkRow form={form} />
       <ControlledInput
         control={control}
         name="location"
@@ -88,6 +91,7 @@ export default function MeetingForm({ meeting, presets }) {
         textRule={TEXT_RULES.description}
         multiline
       />
+      <GuestsField form={form} />
       {scopeSheet}
       {overlays}
     </FormScreen>

@@ -1,9 +1,11 @@
 import { canEditMeeting } from '@kwitek/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useMembership } from '../../hooks/useMembership';
 import { useOverlay } from '../../hooks/useOverlay';
 import { copyText } from '../../utils/clipboard';
+import { hasMeetingEnded } from '../../utils/meetings/meetings';
 import ActionSheet from '../ui/ActionSheet';
 import IconButton from '../ui/IconButton';
 import CancelMeetingDialog from './CancelMeetingDialog';
@@ -14,6 +16,7 @@ export default function MeetingMenu({ meeting, isArchived }) {
   const actionSheet = useOverlay();
   const cancelDialog = useOverlay();
   const isEditable = canEditMeeting(useMembership(), meeting) && !isArchived;
+  const isCancellable = !hasMeetingEnded(meeting, useCurrentTime()) && isEditable;
 
   const actions = [
     isEditable && {
@@ -31,7 +34,7 @@ export default function MeetingMenu({ meeting, isArchived }) {
       icon: 'albums-outline',
       onPress: () => navigation.navigate('ProjectDetail', { projectId: meeting.projectId }),
     },
-    isEditable && {
+    isCancellable && {
       label: t('meetings.cancel.action'),
       icon: 'trash-outline',
       isDestructive: true,

@@ -6,7 +6,7 @@ import ListGroup from '../ui/ListGroup';
 import QueryState from '../ui/QueryState';
 import JoinCallButton from './JoinCallButton';
 import MeetingBanner from './MeetingBanner';
-import MeetingSummary from './MeetingSummary';
+import MeetingHeading from './MeetingHeading';
 
 /** Shows `preview`, the stored part of a meeting, while the meeting's own `query` has no data. */
 export default function MeetingPreview({ preview, query }) {
@@ -15,8 +15,8 @@ export default function MeetingPreview({ preview, query }) {
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <MeetingSummary meeting={preview} />
-      <JoinCallButton callUrl={preview.callUrl} />
+      <MeetingHeading meeting={preview} />
+      <JoinCallButton meeting={preview} />
       {isOffline ? (
         <MeetingBanner icon="cloud-offline-outline" text={t('meetings.detailsOffline')} />
       ) : (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { usePersonName } from '../../hooks/usePersonName';
 import Avatar from '../ui/Avatar';
 import ListGroup from '../ui/ListGroup';
+import GuestRows from './GuestRows';
 import StatusRow from './StatusRow';
 
 const RSVP_APPEARANCE = {
@@ -11,7 +12,7 @@ const RSVP_APPEARANCE = {
   unanswered: { icon: 'time-outline', color: 'textMuted' },
 };
 
-export default function ParticipantList({ participants, organizerId, hasEnded }) {
+export default function ParticipantList({ meeting, isArchived, hasEnded }) {
   const { t } = useTranslation();
   const getPersonName = usePersonName();
 
@@ -25,13 +26,16 @@ export default function ParticipantList({ participants, organizerId, hasEnded })
         role="listitem"
         leading={<Avatar person={user} />}
         label={getPersonName(user)}
-        description={user.id === organizerId && t('meetings.roles.organizer')}
+        description={user.id === meeting.organizerId && t('meetings.roles.organizer')}
         status={{ label: statusLabel, ...RSVP_APPEARANCE[statusKey] }}
       />
     );
   }
 
   return (
-    <ListGroup title={t('meetings.fields.participants')}>{participants.map(renderParticipant)}</ListGroup>
+    <ListGroup title={t('meetings.fields.participants')}>
+      {meeting.participants.map(renderParticipant)}
+      <GuestRows meeting={meeting} hasMailStatus={!hasEnded && !isArchived} />
+    </ListGroup>
   );
 }

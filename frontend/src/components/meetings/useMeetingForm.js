@@ -1,17 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { omit } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateMeetingMutation, useUpdateMeetingMutation } from '../../api/meeting.api';
 import { useAccount } from '../../hooks/useAccount';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { mergeGuestInput } from '../../utils/meetings/guests';
 import { buildNewMeetingBody, getMeetingValues, getNewMeetingValues } from '../../utils/meetings/meetingForm';
 import { showFailureToast, showToast } from '../../utils/toast';
 import { useRecordForm } from '../forms/useRecordForm';
 import { useSeriesScope } from './useSeriesScope';
 
-const PICKER_FIELD_NAMES = ['startAt', 'endAt', 'timeZone', 'projectId', 'participantIds', 'ticketIds'];
+const PICKER_FIELD_NAMES = [
+  'startAt',
+  'endAt',
+  'timeZone',
+  'projectId',
+  'participantIds',
+  'ticketIds',
+  'guestEmails',
+];
 
 /** Gives a stored meeting's `recurrence` the format of a request, so that the two can be compared. */
 function omitOccurrenceNumber({ recurrence, ...meeting }) {
@@ -46,7 +55,8 @@ export function useMeetingForm(meeting, presets) {
   };
 
   async function sendChanges(body) {
-    scopeRef.current ??= await requestScope(meeting);
+    const isGuestChangeOnly = isEqual(Object.keys(body.expectedValues), ['guestEmails']);
+    scopeRef.current ??= isGuestChangeOnly ? 'this' : await requestScope(meeting);
     return updateMeeting({ meetingId: meeting.id, scope: scopeRef.current, ...body }).unwrap();
   }
 
@@ -55,7 +65,11 @@ export function useMeetingForm(meeting, presets) {
     if (count > 0) showToast(t('meetings.unmovedOccurrences', { count }));
   }
 
-  const editOptions = { updateRecord: sendChanges, onSaved: reportUnmovedOccurrences };
+  const editOptions = {
+    toFields: mergeGuestInput,
+    updateRecord: sendChanges,
+    onSaved: reportUnmovedOccurrences,
+  };
   const submission = useRecordForm(form, meeting ? editOptions : creationOptions);
 
   async function submitForm() {

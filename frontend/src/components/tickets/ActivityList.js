@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useListApprovalsQuery } from '../../api/approval.api';
+import { useListTicketMeetingsQuery } from '../../api/meeting.api';
 import { useListFieldChangesQuery, useListStatusChangesQuery } from '../../api/ticket.api';
 import { theme } from '../../constants/theme';
 import { useScrollToRow } from '../../hooks/messages/useScrollToRow';
@@ -11,6 +12,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useMembership } from '../../hooks/useMembership';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { hasMeetingEnded } from '../../utils/meetings/meetings';
 import { buildActivityItems } from '../../utils/messages/threadItems';
 import ApprovalCard from '../approvals/ApprovalCard';
 import OlderMessagesButton from '../messages/OlderMessagesButton';
@@ -18,6 +20,7 @@ import SectionTitle from '../ui/SectionTitle';
 import ChangeRow from './ChangeRow';
 import CommentRow from './CommentRow';
 import CommentsPlaceholder from './CommentsPlaceholder';
+import EndedMeetingRow from './EndedMeetingRow';
 
 // The summary takes about half of the viewport.
 const INITIAL_ROW_COUNT = 5;
@@ -46,6 +49,7 @@ export default function ActivityList({
   const { currentData: statusChanges, refetch: refetchStatusChanges } = useListStatusChangesQuery(ticketId);
   const { currentData: fieldChanges, refetch: refetchFieldChanges } = useListFieldChangesQuery(ticketId);
   const { currentData: approvals, refetch: refetchApprovals } = useListApprovalsQuery(ticketId);
+  const { currentData: meetings, refetch: refetchMeetings } = useListTicketMeetingsQuery(ticketId);
   const refreshControl = useRefreshControl(() =>
     Promise.all([
       onRefresh(),
@@ -53,6 +57,7 @@ export default function ActivityList({
       refetchStatusChanges(),
       refetchFieldChanges(),
       refetchApprovals(),
+      refetchMeetings(),
     ]),
   );
 
@@ -62,19 +67,22 @@ export default function ActivityList({
         comments: messages,
         changes: [...(fieldChanges ?? []), ...(statusChanges ?? [])],
         approvals,
+        meetings: meetings?.filter((meeting) => hasMeetingEnded(meeting, now)),
         hasOlderComments: query.hasNextPage,
       }),
-    [messages, query.hasNextPage, fieldChanges, statusChanges, approvals],
+    [messages, query.hasNextPage, fieldChanges, statusChanges, approvals, meetings, now],
   );
 
   const pendingApproval = approvals?.find(({ status }) => status === 'pending');
   const targetId = targetCommentId ?? (canAnswerApprovals(membership) ? pendingApproval?.id : undefined);
-  const isTarget = ({ comment, approval, change }) => (comment ?? approval ?? change).id === targetId;
+  const isTarget = ({ comment, approval, meeting, change }) =>
+    (comment ?? approval ?? meeting ?? change).id === targetId;
   const targetIndex = items.findIndex(isTarget);
   const retryScroll = useScrollToRow(listRef, { rowId: targetId, rowIndex: targetIndex });
 
-  function renderItem({ item: { at, comment, approval, change }, index }) {
+  function renderItem({ item: { at, comment, approval, meeting, change }, index }) {
     if (approval) return <ApprovalCard approval={approval} isReadOnly={isReadOnly} />;
+    if (meeting) return <EndedMeetingRow meeting={meeting} />;
     const time = isSameDay(at, now) ? formatTime(at) : formatDateTime(at, now);
     if (change) return <ChangeRow change={change} time={time} />;
     return (

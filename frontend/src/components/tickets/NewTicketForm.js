@@ -48,8 +48,13 @@ function omitForbiddenFields(fields, membership) {
   ]);
 }
 
-/** With `sourceMessage`, the ticket is made from that chat message, and has a draft of its own. */
-export default function NewTicketForm({ projectId, sourceMessage }) {
+function getDraftKey({ projectId, sourceMessage, meetingId }) {
+  if (sourceMessage) return `messageTicket:${sourceMessage.id}`;
+  return meetingId ? `ticket:${projectId}:${meetingId}` : `ticket:${projectId}`;
+}
+
+/** A ticket that is made from the chat's `sourceMessage`, or follows up `meetingId`, has a draft of its own. */
+export default function NewTicketForm({ projectId, sourceMessage, meetingId }) {
   const { t } = useTranslation();
   const store = useStore();
   const membership = useMembership();
@@ -60,10 +65,11 @@ export default function NewTicketForm({ projectId, sourceMessage }) {
   const [message, setMessage] = useState(sourceMessage);
   const [initialValues] = useState({
     ...EMPTY_VALUES,
+    ...(meetingId && { category: 'change' }),
     ...(message && getMessageTicketValues(message, project)),
   });
   const isSenderRequester = Boolean(message && project?.clientIds.includes(initialValues.requesterId));
-  const draftKey = sourceMessage ? `messageTicket:${sourceMessage.id}` : `ticket:${projectId}`;
+  const draftKey = getDraftKey({ projectId, sourceMessage, meetingId });
   const { initialDraft, selectCurrentDraft, saveDraft, clearDraft } = useDraft(draftKey);
   const restoredDraft = parseDraft({ ...initialValues, ...initialDraft });
   const form = useForm({ defaultValues: restoredDraft.values });
@@ -93,6 +99,7 @@ export default function NewTicketForm({ projectId, sourceMessage }) {
         ...omitForbiddenFields(body, membership),
         projectId,
         messageId: message?.id,
+        meetingId,
       }).unwrap();
     } catch (error) {
       // After the message's deletion, the next submit creates the ticket without it.

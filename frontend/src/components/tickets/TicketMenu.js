@@ -63,7 +63,13 @@ export default function TicketMenu({ ticket, isReadOnly }) {
     canCreateMeetings(membership) && {
       label: t('tickets.detail.planMeeting'),
       icon: 'calendar-outline',
-      onPress: () => navigation.navigate('MeetingEditor', { projectId, ticketIds: [ticketId] }),
+      onPress: () =>
+        navigation.navigate('MeetingEditor', {
+          projectId,
+          ticketIds: [ticketId],
+          title: ticket.title,
+          participantIds: compact([ticket.requesterId, ticket.assigneeId]),
+        }),
     },
     canAskForCalls(membership) && {
       label: t('proposals.askForCall'),

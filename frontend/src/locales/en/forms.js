@@ -11,6 +11,7 @@ export default {
   },
   fieldErrors: {
     invalid_amount: 'Enter an amount that this currency allows, such as 2400',
+    too_many_guests: 'A meeting can have up to {{limit}} guests',
     too_many_merged: 'With those added in the meantime, there are more than {{limit}}. Remove some.',
   },
   fields: {
@@ -32,6 +33,7 @@ export default {
     requesterId: 'Requested by',
     role: 'Role',
     startAt: 'Date and time',
+    summary: 'Summary',
     text: 'Text',
     title: 'Title',
     workspaceId: 'Workspace',

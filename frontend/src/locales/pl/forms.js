@@ -11,6 +11,7 @@ export default {
   },
   fieldErrors: {
     invalid_amount: 'Wpisz kwotę poprawną dla tej waluty, np. 2400',
+    too_many_guests: 'Spotkanie może mieć najwyżej {{limit}} gości',
     too_many_merged: 'Razem z dodanymi w międzyczasie jest ich więcej niż {{limit}}. Usuń część.',
   },
   fields: {
@@ -32,6 +33,7 @@ export default {
     requesterId: 'Na prośbę klienta',
     role: 'Rola',
     startAt: 'Data i godzina',
+    summary: 'Podsumowanie',
     text: 'Treść',
     title: 'Tytuł',
     workspaceId: 'Obszar roboczy',

@@ -11,6 +11,7 @@ export default {
   },
   fieldErrors: {
     invalid_amount: 'Введите сумму, допустимую в этой валюте, например 2400',
+    too_many_guests: 'На встречу можно пригласить не больше {{limit}} гостей',
     too_many_merged: 'Вместе с добавленными за это время получается больше {{limit}}. Уберите лишнее.',
   },
   fields: {
@@ -32,6 +33,7 @@ export default {
     requesterId: 'По просьбе клиента',
     role: 'Роль',
     startAt: 'Дата и время',
+    summary: 'Итоги',
     text: 'Текст',
     title: 'Название',
     workspaceId: 'Пространство',

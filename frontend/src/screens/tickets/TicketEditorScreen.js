@@ -9,7 +9,7 @@ import { useTicket } from '../../hooks/tickets/useTicket';
 
 export default function TicketEditorScreen({ route }) {
   const { t } = useTranslation();
-  const { projectId, ticketId, sourceMessage } = route.params;
+  const { projectId, ticketId, sourceMessage, meetingId } = route.params;
   const projectQuery = useProject(projectId);
   const ticketQuery = useTicket(ticketId);
 
@@ -33,7 +33,7 @@ export default function TicketEditorScreen({ route }) {
       notFoundFooter={<UnsentMessages targetId={projectId} />}
       hasCloseButton
     >
-      {() => <NewTicketForm projectId={projectId} sourceMessage={sourceMessage} />}
+      {() => <NewTicketForm projectId={projectId} sourceMessage={sourceMessage} meetingId={meetingId} />}
     </QueryScreen>
   );
 }

@@ -13,6 +13,7 @@ import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { pick } from 'es-toolkit';
+import { mergeGuestInput } from './guests';
 
 const DEFAULT_START_HOUR = 10;
 const DEFAULT_OCCURRENCE_COUNT = 4;
@@ -28,7 +29,7 @@ export function getNewMeetingValues(presets, { user, timeZone, now }) {
   const { startAt = getDefaultStart(now, now).toISOString(), projectId = null, ticketIds = [] } = presets;
 
   return {
-    title: '',
+    title: presets.title ?? '',
     startAt,
     endAt: addHours(startAt, 1).toISOString(),
     timeZone,
@@ -42,6 +43,8 @@ export function getNewMeetingValues(presets, { user, timeZone, now }) {
     callUrl: '',
     location: '',
     notes: '',
+    guestEmails: [],
+    guestInput: '',
   };
 }
 
@@ -60,10 +63,13 @@ export function getMeetingValues(meeting) {
     callUrl: meeting.callUrl ?? '',
     location: meeting.location ?? '',
     notes: meeting.notes ?? '',
+    guestEmails: meeting.guestEmails ?? [],
+    guestInput: '',
   };
 }
 
-export function buildNewMeetingBody({ frequency, occurrenceCount, ...fields }) {
+export function buildNewMeetingBody({ frequency, occurrenceCount, ...values }) {
+  const fields = mergeGuestInput(values);
   if (!frequency) return fields;
   return { ...fields, recurrence: { frequency, occurrenceCount: Number(occurrenceCount) } };
 }
@@ -77,6 +83,15 @@ export function getShiftedEnd({ startAt, endAt }, newStart) {
 
 export function canJoinMeeting(member, projectId) {
   return isStaff(member) || member.projectIds.includes(projectId);
+}
+
+/** Returns those of `presetIds` who may join, and the project's client if it has only one. */
+export function listSuggestedParticipantIds(members, projectId, presetIds = []) {
+  const candidates = members.filter((member) => canJoinMeeting(member, projectId));
+  const hasOneClient = candidates.filter((member) => !isStaff(member)).length === 1;
+  return candidates
+    .filter((member) => presetIds.includes(member.user.id) || (hasOneClient && !isStaff(member)))
+    .map(({ user }) => user.id);
 }
 
 export function validateParticipants(participantIds, projectId, members) {

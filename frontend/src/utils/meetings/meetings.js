@@ -1,5 +1,15 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
+const JOIN_LEAD_MINUTES = 15;
+
+export function hasMeetingEnded({ endAt }, now) {
+  return new Date(endAt) <= now;
+}
+
+export function isJoinTime(meeting, now) {
+  return new Date(meeting.startAt) <= addMinutes(now, JOIN_LEAD_MINUTES) && !hasMeetingEnded(meeting, now);
+}
+
 export function hasFollowingOccurrences({ recurrence }) {
   return Boolean(recurrence) && recurrence.occurrenceNumber < recurrence.occurrenceCount;
 }

@@ -10,11 +10,11 @@ export function getMessageKey({ authorId, idempotencyKey, id }) {
 }
 
 /**
- * Merges a ticket's `comments`, `approvals` and `changes` of status and other fields, all newest first, into one
- * list, oldest first. A pending approval is listed even if the comments around it are not loaded.
- * Unsent comments come last, because their `createdAt` is from the phone's clock.
+ * Merges a ticket's `comments`, `approvals` and `changes` of status and other fields, all newest first, and its
+ * ended `meetings` into one list, oldest first. A pending approval is listed even if the comments around it are
+ * not loaded. Unsent comments come last, because their `createdAt` is from the phone's clock.
  */
-export function buildActivityItems({ comments, changes, approvals = [], hasOlderComments }) {
+export function buildActivityItems({ comments, changes, approvals = [], meetings = [], hasOlderComments }) {
   const commentItems = comments.map((comment) => ({
     key: getMessageKey(comment),
     at: comment.createdAt,
@@ -32,8 +32,14 @@ export function buildActivityItems({ comments, changes, approvals = [], hasOlder
   const approvalItems = approvals
     .map((approval) => ({ key: approval.id, at: approval.createdAt, approval }))
     .filter((item) => item.approval.status === 'pending' || isInLoadedRange({ at: item.approval.decidedAt }));
+  const meetingItems = meetings
+    .map((meeting) => ({ key: meeting.id, at: meeting.startAt, meeting }))
+    .filter(isInLoadedRange);
 
-  return [...sortBy([...changeItems, ...approvalItems, ...storedItems], ['at']), ...unsentItems];
+  return [
+    ...sortBy([...changeItems, ...approvalItems, ...meetingItems, ...storedItems], ['at']),
+    ...unsentItems,
+  ];
 }
 
 function isSameGroup(olderMessage, newerMessage) {

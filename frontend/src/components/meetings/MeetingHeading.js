@@ -8,14 +8,14 @@ import AppText from '../ui/AppText';
 import IconText from '../ui/IconText';
 
 /** `meeting` can also be a preview, which has no `timeZone` or `recurrence`. */
-export default function MeetingSummary({ meeting }) {
+export default function MeetingHeading({ meeting, hasEnded = false }) {
   const { t } = useTranslation();
   const { formatDateTimeRangeParts, formatTime, timeZone: deviceTimeZone } = useDateFormat();
   const { title, startAt, endAt, timeZone, projectName, recurrence, location } = meeting;
   const isPlannedInOtherZone = Boolean(timeZone) && timeZone !== deviceTimeZone;
 
   return (
-    <View style={styles.summary}>
+    <View style={styles.heading}>
       <AppText role="heading" variant="title" selectable>
         {title}
       </AppText>
@@ -32,7 +32,7 @@ export default function MeetingSummary({ meeting }) {
           })}
         </IconText>
       )}
-      {Boolean(projectName || recurrence) && (
+      {Boolean(projectName || recurrence || hasEnded) && (
         <View style={styles.details}>
           {Boolean(projectName) && <IconText icon="albums-outline">{projectName}</IconText>}
           {recurrence && (
@@ -43,6 +43,7 @@ export default function MeetingSummary({ meeting }) {
               })}
             </IconText>
           )}
+          {hasEnded && <IconText icon="checkmark-done">{t('meetings.ended')}</IconText>}
         </View>
       )}
       {Boolean(location) && <IconText icon="location-outline" TextComponent={LinkedText} text={location} />}
@@ -51,7 +52,7 @@ export default function MeetingSummary({ meeting }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: theme.spacing.xs },
+  heading: { gap: theme.spacing.xs },
   timeRange: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.spacing.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.spacing.lg, rowGap: theme.spacing.xs },
 });

@@ -5,12 +5,13 @@ import AppText from '../ui/AppText';
 import ListGroup from '../ui/ListGroup';
 import StatusRow from './StatusRow';
 
-export default function AgendaList({ tickets }) {
+export default function MeetingTicketList({ title: listTitle, tickets = [] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  if (tickets.length === 0) return null;
 
   return (
-    <ListGroup title={t('meetings.fields.agenda')}>
+    <ListGroup title={listTitle}>
       {tickets.map(({ id, number, title, status }) => (
         <StatusRow
           key={id}
