@@ -61,7 +61,7 @@ test("from sign-up on, the admin's status change and comment reach the client's 
   await acceptInvite(clientPage, await inviteClient(adminPage));
   await clientPage.getByRole('heading', { name: 'Website' }).waitFor();
   await clickButton(clientPage, 'Back');
-  await clientPage.getByRole('button', { name: 'Northline Studio' }).waitFor();
+  await clientPage.getByText('Northline Studio').filter({ visible: true }).waitFor();
   await clickButton(clientPage, /^Website,/);
   await createTicket(clientPhone);
 

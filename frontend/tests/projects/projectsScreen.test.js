@@ -5,7 +5,7 @@ import ProjectsScreen from '../../src/screens/projects/ProjectsScreen';
 import { emitSocketEvent, runAndSettle } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { createDeferredReply, mockApi } from '../helpers/mockApi';
-import { buildProject } from '../helpers/records';
+import { buildAccount, buildProject } from '../helpers/records';
 import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
 import { mockProjectLists, mockWorkspaces, WORKSPACES } from './projectFixtures';
 
@@ -145,8 +145,18 @@ test('consumes Android back to leave the archive', async () => {
   expect(screen.getByRole('switch', { name: 'Archive' })).not.toBeChecked();
 });
 
-test("opens the panel switcher from the name of a client's panel", async () => {
+test("names a client's only panel without offering a switch", async () => {
   await renderProjects({ role: 'client' });
+
+  expect(screen.getByText('Northline Studio')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Northline Studio' })).toBeNull();
+});
+
+test("opens the panel switcher from the panel's name", async () => {
+  const panels = ['panel-1', 'panel-2'].flatMap(
+    (id) => buildAccount({ role: 'client', panel: { id } }).panels,
+  );
+  await renderProjects({ account: buildAccount({ role: 'client', panels }) });
 
   await pressButton('Northline Studio');
 
