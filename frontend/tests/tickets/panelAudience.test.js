@@ -26,6 +26,7 @@ async function renderTriageSheet(options) {
 describe.each([true, false])('with hasTeam %s', (hasTeam) => {
   test.each([
     ['a ticket', renderTicketDetail, 'Unassigned'],
+    ['a ticket, to oneself', renderTicketDetail, 'Take it'],
     ['a new ticket', renderNewTicket, 'Assignee'],
     ['the filters', renderTicketsTab, 'Assignee'],
     ['the quick actions', renderTriageSheet, 'Unassigned'],

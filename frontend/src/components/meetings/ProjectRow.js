@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useListProjectsQuery } from '../../api/project.api';
 import { useProject } from '../../hooks/projects/useProject';
+import { usePanelAudience } from '../../hooks/usePanelAudience';
 import { getErrorText } from '../../utils/toast';
 import QueryState from '../ui/QueryState';
 import SheetRow from '../ui/SheetRow';
@@ -9,9 +10,10 @@ import OptionRow from './OptionRow';
 /** Offers the active projects. `meeting` is the edited meeting, if any. */
 export default function ProjectRow({ meeting, projectId, onChange }) {
   const { t } = useTranslation();
+  const { hasClients } = usePanelAudience();
   const projectsQuery = useListProjectsQuery();
   const options = [
-    { value: null, label: t('meetings.noProject'), description: t('meetings.noProjectHint') },
+    { value: null, label: t('meetings.noProject'), description: hasClients && t('meetings.noProjectHint') },
     ...(projectsQuery.data ?? []).map(({ id, name }) => ({ value: id, label: name })),
   ];
   // The list lacks an archived project, and every project until it has loaded.

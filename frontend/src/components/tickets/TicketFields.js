@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useTicketChanges } from '../../hooks/tickets/useTicketChanges';
 import { useMembership } from '../../hooks/useMembership';
+import { usePanelAudience } from '../../hooks/usePanelAudience';
 import Pill from '../ui/Pill';
 import AssigneePill from './AssigneePill';
 import DueDatePill from './DueDatePill';
@@ -19,6 +20,7 @@ import TicketEnumPill from './TicketEnumPill';
 export default function TicketFields({ ticket, isReadOnly }) {
   const { t } = useTranslation();
   const membership = useMembership();
+  const { hasTeam } = usePanelAudience();
   const { saveChanges, takeTicket } = useTicketChanges(ticket.id);
   const isStatusEditable = !isReadOnly && canChangeStatus(membership, ticket);
   const canTriage = !isReadOnly && canTriageTickets(membership);
@@ -31,7 +33,7 @@ export default function TicketFields({ ticket, isReadOnly }) {
       <TicketEnumPill ticket={ticket} field="priority" isEditable={canTriage} onChange={saveChanges} />
       <TicketEnumPill ticket={ticket} field="category" isEditable={canTriage} onChange={saveChanges} />
       <AssigneePill ticket={ticket} isEditable={isAssigneeEditable} onChange={saveChanges} />
-      {!isReadOnly && needsWork && canTakeTicket(membership, ticket) && (
+      {hasTeam && !isReadOnly && needsWork && canTakeTicket(membership, ticket) && (
         <Pill
           label={t('tickets.detail.take')}
           icon="hand-right-outline"

@@ -125,7 +125,9 @@ export default function TicketThread({
         onRefresh={onRefresh}
         {...listProps}
       />
-      {isFarFromEnd && <ScrollToNewestButton query={thread.query} onPress={scrollToEnd} />}
+      {isFarFromEnd && thread.messages.length > 0 && (
+        <ScrollToNewestButton query={thread.query} onPress={scrollToEnd} />
+      )}
       {overlays}
     </ThreadLayout>
   );

@@ -23,7 +23,7 @@ export default {
     deleteTitle: 'Usunąć ten komentarz?',
     empty: 'Nie ma jeszcze komentarzy',
   },
-  modes: { reply: 'Odpowiedź', question: 'Pytanie', note: 'Notatka wewnętrzna' },
+  modes: { reply: 'Odpowiedź', question: 'Pytanie', note: 'Notatka' },
   audience: {
     client: 'Zobaczy to klient',
     clients: 'Zobaczą to klienci',

@@ -23,7 +23,7 @@ export default {
     deleteTitle: 'Удалить комментарий?',
     empty: 'Комментариев пока нет',
   },
-  modes: { reply: 'Ответ', question: 'Вопрос', note: 'Внутренняя заметка' },
+  modes: { reply: 'Ответ', question: 'Вопрос', note: 'Заметка' },
   audience: {
     client: 'Увидит клиент',
     clients: 'Увидят клиенты',
