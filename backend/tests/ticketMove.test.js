@@ -134,6 +134,10 @@ for (const [appearance, createAppearance] of Object.entries({
   created: ({ client, project }) => createTestTicket(client, project),
   requested: ({ admin, client, project }) => createTestTicket(admin, project, { requesterId: client.id }),
   'commented on': ({ client, ticket }) => createTestComment(client, ticket),
+  'was on the staff when they created': async ({ admin, team, ticket }) => {
+    await readBody(admin.patch(`/members/${team.id}`).send({ role: 'client' }));
+    return ticket;
+  },
   'is mentioned in the source message of': async ({ admin, client, project }) => {
     const message = await createTestMessage(admin, project, { text: '@Anna', mentionedUserIds: [client.id] });
     return createTestTicket(admin, project, { messageId: message.id });

@@ -6,6 +6,10 @@ import { buildNotificationAccessSql } from './visibility.js';
 const APPEARING_CLIENT_IDS_SQL = `
   select requester_id from tickets where id = :ticketId
   union select author_id from comments where ticket_id = :ticketId and is_from_client
+  union select user_id from memberships where (panel_id, role) = (:panelId, 'client') and user_id in (
+    select author_id from tickets where id = :ticketId
+    union select author_id from comments where ticket_id = :ticketId and not is_internal
+  )
   union select decided_by_id from approvals where ticket_id = :ticketId and status in ('approved', 'declined')
   union select unnest(mentioned_user_ids) from comments where ticket_id = :ticketId and not is_internal
   union select unnest(mentioned_user_ids || author_id) from messages where ticket_id = :ticketId`;
