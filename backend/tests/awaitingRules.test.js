@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { applyAwaitingEvent, computeAwaitingParty } from '../src/domain/awaitingParty.js';
+import {
+  applyAwaitingEvent,
+  computeAwaitingParty,
+  replayAwaitingEvents,
+} from '../src/domain/awaitingParty.js';
 
 const PREVIOUS_PARTIES = [null, 'staff', 'client'];
 const QUESTION = { isComment: true, isQuestion: true };
@@ -46,3 +50,9 @@ for (const [description, event, expectedSince] of [
     assert.equal(applyAwaitingEvent(ticket, { ...event, at: 2 }).awaitingSince, expectedSince);
   });
 }
+
+test('does not restore a wait for the client in a project without one', () => {
+  const checkpoint = { awaitingParty: 'client', awaitingSince: 1, hasClient: false };
+
+  assert.deepEqual(replayAwaitingEvents(checkpoint, []), { awaitingParty: null, awaitingSince: null });
+});

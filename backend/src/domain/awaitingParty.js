@@ -37,7 +37,9 @@ export function applyAwaitingEvent(ticket, event) {
 }
 
 /** `events` are ordered oldest first, and each has the `hasPendingApproval` of its time. */
-export function replayAwaitingEvents({ hasClient, ...initialState }, events) {
+export function replayAwaitingEvents({ hasClient, ...checkpoint }, events) {
+  const isObsolete = checkpoint.awaitingParty === 'client' && !hasClient;
+  const initialState = isObsolete ? { awaitingParty: null, awaitingSince: null } : checkpoint;
   return events.reduce(
     (state, event) =>
       applyAwaitingEvent({ ...state, hasClient, hasPendingApproval: event.hasPendingApproval }, event),
