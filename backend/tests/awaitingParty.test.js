@@ -107,6 +107,21 @@ test("returns 409 when a client's answer precedes the dismissal of their wait", 
   await panel.team.patch(`/tickets/${panel.ticket.id}`).send(fields).expect(409);
 });
 
+for (const [commentCount, expectedStatus, expectedParty] of [
+  [1, 409, 'staff'],
+  [2, 200, null],
+]) {
+  test(`returns ${expectedStatus} for a dismissal that expects ${commentCount} of 2 comments`, async () => {
+    const panel = await createPanelWithTicket();
+    await runSteps(panel, ['client comment', 'client comment']);
+    const fields = { awaitingParty: null, expectedValues: { awaitingParty: 'staff', commentCount } };
+
+    await panel.team.patch(`/tickets/${panel.ticket.id}`).send(fields).expect(expectedStatus);
+
+    assert.equal((await runSteps(panel, [])).awaitingParty, expectedParty);
+  });
+}
+
 test('returns 400 when an update names a party', async () => {
   const { admin, ticket } = await createPanelWithTicket();
 

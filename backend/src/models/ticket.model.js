@@ -37,19 +37,17 @@ const DISPLAY_COLUMNS = [
   selectPerson('tickets.assigneeId', 'assignee'),
 ];
 
-function queryVisibleTickets(connection, membership) {
-  return connection('tickets').modify(whereVisibleTo, membership, 'tickets');
-}
-
-export function selectVisibleTickets(connection, membership) {
+function selectTicketColumns(connection, membership) {
   const commentCountSql = canUseInternalNotes(membership)
     ? 'public_comment_count + internal_note_count'
     : 'public_comment_count';
-  return queryVisibleTickets(connection, membership).select(
-    ...TICKET_COLUMNS,
-    ...DISPLAY_COLUMNS,
-    db.raw(`${commentCountSql} as comment_count`),
-  );
+  return connection('tickets')
+    .modify(whereVisibleTo, membership, 'tickets')
+    .select(...TICKET_COLUMNS, db.raw(`${commentCountSql} as comment_count`));
+}
+
+export function selectVisibleTickets(connection, membership) {
+  return selectTicketColumns(connection, membership).select(DISPLAY_COLUMNS);
 }
 
 export function findVisibleTicket(connection, membership, ticketId) {
@@ -58,10 +56,9 @@ export function findVisibleTicket(connection, membership, ticketId) {
 
 /** Also selects `hasClient`, which says that the ticket's project has a client, and `hasPendingApproval`. */
 export function findTicketForWrite(transaction, membership, ticketId) {
-  return queryVisibleTickets(transaction, membership)
+  return selectTicketColumns(transaction, membership)
     .where('id', ticketId)
     .first(
-      ...TICKET_COLUMNS,
       db.raw('exists (select from project_clients where project_id = tickets.project_id) as has_client'),
       db.raw(
         `exists (select from approvals where ticket_id = tickets.id and status = 'pending') as has_pending_approval`,

@@ -29,10 +29,10 @@ async function parseExpectedValues(values, fieldRules) {
   return omitBy(matchedData(request, { includeOptionals: true, onlyValidData: false }), isUndefined);
 }
 
-/** Returns an update's `fieldRules`, and the rule of `expectedValues`, which holds the same fields. */
-export function addExpectedValuesRule(fieldRules) {
+/** Returns an update's `fieldRules`, and the rule of `expectedValues`, whose fields follow `expectedRules`. */
+export function addExpectedValuesRule(fieldRules, expectedRules = fieldRules) {
   const chain = checkPredicate(allowNull(body('expectedValues')), isPlainObject);
-  chain.customSanitizer((values) => parseExpectedValues(values, fieldRules));
+  chain.customSanitizer((values) => parseExpectedValues(values, expectedRules));
   return [...fieldRules, checkPredicate(chain, isPlainObject)];
 }
 

@@ -6,6 +6,7 @@ import {
   checkFiles,
   checkId,
   checkInstant,
+  checkInteger,
   checkOptionalText,
   checkPhotoUrls,
   checkText,
@@ -32,16 +33,22 @@ export const createTicketRules = [
   idempotencyKeyRule,
 ];
 
+const editableFieldRules = [
+  checkId(body('projectId').optional()),
+  checkText(body('title').optional(), TEXT_RULES.title),
+  checkEnum(body('category').optional(), TICKET_CATEGORIES),
+  checkEnum(body('status').optional(), TICKET_STATUSES),
+  ...optionalFieldRules,
+];
+
 export const updateTicketRules = [
   ...ticketIdRules,
-  checkEnum(body('awaitingParty').optional(), [null]),
-  ...addExpectedValuesRule([
-    checkId(body('projectId').optional()),
-    // An update can only clear the party, but its expected value can be any.
-    checkEnum(body('awaitingParty').optional(), ['staff', 'client', null]),
-    checkText(body('title').optional(), TEXT_RULES.title),
-    checkEnum(body('category').optional(), TICKET_CATEGORIES),
-    checkEnum(body('status').optional(), TICKET_STATUSES),
-    ...optionalFieldRules,
-  ]),
+  ...addExpectedValuesRule(
+    [...editableFieldRules, checkEnum(body('awaitingParty').optional(), [null])],
+    [
+      ...editableFieldRules,
+      checkEnum(body('awaitingParty').optional(), ['staff', 'client', null]),
+      checkInteger(body('commentCount').optional(), { min: 0, max: Infinity }),
+    ],
+  ),
 ];

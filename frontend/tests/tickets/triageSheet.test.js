@@ -54,7 +54,7 @@ test('takes a ticket off the queue with "No reply needed"', async () => {
 
   expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({
     awaitingParty: null,
-    expectedValues: { awaitingParty: 'staff' },
+    expectedValues: { awaitingParty: 'staff', commentCount: 0 },
   });
 });
 

@@ -12,12 +12,13 @@ import IconText from '../ui/IconText';
 import Pill from '../ui/Pill';
 
 /** Says who must act on a ticket that has an `awaitingParty`, and since when. */
-export default function AwaitingLine({ ticket: { id, awaitingParty, awaitingSince } }) {
+export default function AwaitingLine({ ticket }) {
+  const { id, awaitingParty, awaitingSince } = ticket;
   const { t } = useTranslation();
   const now = useCurrentTime();
   const { formatDate, formatTime } = useDateFormat();
   const membership = useMembership();
-  const { saveChanges } = useTicketChanges(id);
+  const { dismissWait } = useTicketChanges(id);
   const awaitsApproval = useHasApproval(id, 'pending') && awaitingParty === 'client';
   const ownParty = isStaff(membership) ? 'staff' : 'client';
   const isOwnTurn = awaitingParty === ownParty;
@@ -43,7 +44,7 @@ export default function AwaitingLine({ ticket: { id, awaitingParty, awaitingSinc
           label={t('tickets.awaiting.dismiss')}
           color="text"
           isRaised
-          onPress={() => saveChanges({ awaitingParty: null, expectedValues: { awaitingParty } })}
+          onPress={() => dismissWait(ticket)}
         />
       )}
     </View>

@@ -4,11 +4,6 @@ import { useUpdateTicketMutation } from '../../api/ticket.api';
 import { selectAccount } from '../../store/auth/session.slice';
 import { runAction } from '../../utils/runAction';
 
-/** Of two people who take a ticket, the later one gets `edit_conflict` as an admin, or else `not_allowed`. */
-function throwTakeError(error) {
-  throw ['edit_conflict', 'not_allowed'].includes(error.code) ? { ...error, code: 'ticket_taken' } : error;
-}
-
 /** Returns actions that show a change of a ticket at once, and revert it if the server refuses. */
 export function useTicketChanges(ticketId) {
   const user = useSelector(selectAccount)?.user;
@@ -19,11 +14,26 @@ export function useTicketChanges(ticketId) {
     return runAction(() => sendChanges(changes));
   }
 
-  function takeTicket() {
-    const assignee = pick(user, ['id', 'name', 'avatarUrl']);
-    const changes = { assigneeId: user.id, assignee, expectedValues: { assigneeId: null } };
-    return runAction(() => sendChanges(changes).catch(throwTakeError));
+  /** `conflictCode` names the error text for a stored value that differs from `changes.expectedValues`. */
+  function saveUnlessChanged(changes, conflictCode) {
+    return runAction(() =>
+      sendChanges(changes).catch((error) => {
+        throw error.code === 'edit_conflict' ? { ...error, code: conflictCode } : error;
+      }),
+    );
   }
 
-  return { saveChanges, takeTicket };
+  function takeTicket() {
+    const assignee = pick(user, ['id', 'name', 'avatarUrl']);
+    const expectedValues = { assigneeId: null };
+    return saveUnlessChanged({ assigneeId: user.id, assignee, expectedValues }, 'ticket_taken');
+  }
+
+  /** A comment that is newer than the displayed `ticket` keeps its wait. */
+  function dismissWait(ticket) {
+    const expectedValues = pick(ticket, ['awaitingParty', 'commentCount']);
+    return saveUnlessChanged({ awaitingParty: null, expectedValues }, 'ticket_changed');
+  }
+
+  return { saveChanges, takeTicket, dismissWait };
 }

@@ -27,6 +27,7 @@ export default {
   },
   errors: {
     email_unchanged: 'This is already your address',
+    ticket_changed: 'This ticket has just changed. Check its activity first.',
     ticket_taken: 'Someone else has already taken this ticket',
     offline: "You're offline",
     timeout: 'The server took too long to answer. Try again.',

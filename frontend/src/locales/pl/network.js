@@ -27,6 +27,7 @@ export default {
   },
   errors: {
     email_unchanged: 'To już jest Twój adres',
+    ticket_changed: 'To zgłoszenie właśnie się zmieniło. Najpierw sprawdź, co w nim nowego.',
     ticket_taken: 'Ktoś inny już się zajmuje tym zgłoszeniem',
     offline: 'Jesteś offline',
     timeout: 'Serwer nie odpowiedział na czas. Spróbuj ponownie.',
