@@ -6,6 +6,9 @@ import { ROUTE_TABLE } from './helpers/routeTable.js';
 import { createScenario } from './helpers/scenario.js';
 
 const ROUTES = Object.keys(ROUTE_TABLE);
+const ADMIN_READ_ROUTES = ROUTES.filter(
+  (route) => route.startsWith('GET') && ROUTE_TABLE[route].access.admin === 'ok',
+);
 
 async function createArchivedScenario() {
   const scenario = await createScenario();
@@ -39,7 +42,7 @@ test('every read succeeds on an archived project', async () => {
   const scenario = await createArchivedScenario();
   const failedRoutes = [];
 
-  for (const route of ROUTES.filter((name) => name.startsWith('GET'))) {
+  for (const route of ADMIN_READ_ROUTES) {
     const response = await callRoute(scenario.admin, route, scenario);
     if (!response.ok) failedRoutes.push(route);
   }
