@@ -1,29 +1,66 @@
-// The wall-clock start that `step_count` repeats lead to from `anchor`. The count can be negative.
-const PROJECTED_START_SQL = `anchor + case meetings.frequency
-  when 'daily' then make_interval(days => step_count)
-  when 'weekly' then make_interval(weeks => step_count)
-  when 'biweekly' then make_interval(weeks => 2 * step_count)
-  when 'monthly' then make_interval(months => step_count)
-  when 'weekdays' then make_interval(days =>
-    step_count + 2 * floor((least(weekday, 5) - 1 + step_count) / 5.0)::integer - greatest(weekday - 5, 0)
-  )
-end`;
+// Time zones are resolved in Node, which validated them. PostgreSQL reads `CET` as a fixed offset, and some
+// installations lack older names that phones report, such as `Europe/Kiev`.
+import { partition, sortBy } from 'es-toolkit';
+import { Temporal } from 'temporal-polyfill';
 
-// The nearest earlier and later occurrence, preferably one that was not moved. In a monthly series, the last
-// day of a short month can stand in for a later day, so any other date is preferred too.
-const NEIGHBOURS_SQL = `
-  select distinct on (step_count > 0)
-    sibling.is_moved_individually, step_count, ${PROJECTED_START_SQL} as projected_start
-  from meetings as sibling,
-    lateral (select sibling.start_at at time zone meetings.time_zone as anchor) as anchors,
-    lateral (
-      select meetings.occurrence_number - sibling.occurrence_number as step_count,
-        extract(isodow from anchor)::integer as weekday,
-        extract(day from anchor) < 31 and extract(day from anchor + interval '1 day') = 1 as is_short_month_end
-    ) as steps
-  where sibling.series_id = meetings.series_id and sibling.id <> meetings.id
-  order by step_count > 0, sibling.is_moved_individually,
-    meetings.frequency = 'monthly' and is_short_month_end, abs(step_count)`;
+function addWeekdays(dateTime, weekdayCount) {
+  const weekendCount = Math.floor((Math.min(dateTime.dayOfWeek, 5) - 1 + weekdayCount) / 5);
+  return dateTime.add({ days: weekdayCount + 2 * weekendCount - Math.max(dateTime.dayOfWeek - 5, 0) });
+}
+
+// The repeat rules of 1.0.0. `stepCount` can be negative.
+const STEP_ADDERS = {
+  daily: (dateTime, stepCount) => dateTime.add({ days: stepCount }),
+  weekdays: addWeekdays,
+  weekly: (dateTime, stepCount) => dateTime.add({ weeks: stepCount }),
+  biweekly: (dateTime, stepCount) => dateTime.add({ weeks: 2 * stepCount }),
+  monthly: (dateTime, stepCount) => dateTime.add({ months: stepCount }),
+};
+
+function toLocalDateTime(date, timeZone) {
+  return Temporal.Instant.fromEpochMilliseconds(date.getTime())
+    .toZonedDateTimeISO(timeZone)
+    .toPlainDateTime();
+}
+
+/**
+ * Returns the nearest of `siblings`, preferably one that was not moved. In a monthly series, the last day of a
+ * short month can stand in for a later day, so any other date is preferred too.
+ */
+function findNeighbour({ frequency, timeZone, occurrenceNumber }, siblings) {
+  function isShortMonthEnd({ startAt }) {
+    const { day, daysInMonth } = toLocalDateTime(startAt, timeZone);
+    return day < 31 && day === daysInMonth;
+  }
+
+  return sortBy(siblings, [
+    'isMovedIndividually',
+    (sibling) => frequency === 'monthly' && isShortMonthEnd(sibling),
+    (sibling) => Math.abs(sibling.occurrenceNumber - occurrenceNumber),
+  ])[0];
+}
+
+/** Returns the start that `meeting` has when it is repeated from `neighbour`. */
+function projectStart({ frequency, timeZone, occurrenceNumber, startAt }, neighbour) {
+  const stepCount = occurrenceNumber - neighbour.occurrenceNumber;
+  const localStart = STEP_ADDERS[frequency](toLocalDateTime(neighbour.startAt, timeZone), stepCount);
+  const isException = !localStart.equals(toLocalDateTime(startAt, timeZone));
+  return {
+    isNeighbourMoved: neighbour.isMovedIndividually,
+    isException,
+    startAt: isException ? new Date(localStart.toZonedDateTime(timeZone).epochMilliseconds) : startAt,
+  };
+}
+
+function deriveSeriesStart(meeting, siblings) {
+  const projections = partition(
+    siblings,
+    ({ occurrenceNumber }) => occurrenceNumber < meeting.occurrenceNumber,
+  )
+    .filter((candidates) => candidates.length > 0)
+    .map((candidates) => projectStart(meeting, findNeighbour(meeting, candidates)));
+  return sortBy(projections, ['isNeighbourMoved', 'isException'])[0]?.startAt ?? meeting.startAt;
+}
 
 export async function up(knex) {
   await knex.raw(`
@@ -34,17 +71,21 @@ export async function up(knex) {
       select max(occurrence_number) from meetings as sibling where sibling.series_id = meetings.series_id
     )
     where series_id is not null;
+  `);
 
-    -- is_moved_individually was also set by a new duration, and stayed set after a move back.
-    update meetings set series_start_at = coalesce((
-      select case when is_on_schedule then meetings.start_at else projected_start at time zone meetings.time_zone end
-      from (${NEIGHBOURS_SQL}) as neighbours,
-        lateral (select projected_start = meetings.start_at at time zone meetings.time_zone as is_on_schedule) as checks
-      order by neighbours.is_moved_individually, is_on_schedule desc, step_count desc
-      limit 1
-    ), start_at)
-    where series_id is not null and is_moved_individually;
+  // is_moved_individually was also set by a new duration, and stayed set after a move back.
+  for (const meeting of await knex('meetings').whereNotNull('seriesId').where('isMovedIndividually', true)) {
+    const { id, seriesId } = meeting;
+    const siblings = await knex('meetings')
+      .where({ seriesId })
+      .whereNot({ id })
+      .select('startAt', 'occurrenceNumber', 'isMovedIndividually');
+    await knex('meetings')
+      .where({ id })
+      .update({ seriesStartAt: deriveSeriesStart(meeting, siblings) });
+  }
 
+  await knex.raw(`
     alter table meetings drop is_moved_individually, add check ((series_id is null) = (series_start_at is null));
   `);
 }

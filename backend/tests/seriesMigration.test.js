@@ -9,16 +9,17 @@ import { callers } from './helpers/upgradedServer.js';
  * Migrates one series of 1.0.0 in a temporary table that shadows `meetings`. `starts` are Warsaw times by
  * occurrence number, with a trailing `*` where `is_moved_individually` is set.
  */
-function migrateSeries(frequency, starts) {
+function migrateSeries(frequency, starts, timeZone = 'Europe/Warsaw') {
   return runTransaction(async (transaction) => {
     await transaction.raw(`create temporary table meetings (
-      id serial, series_id integer default 1, time_zone text default 'Europe/Warsaw', frequency text,
+      id serial, series_id integer default 1, time_zone text, frequency text,
       occurrence_count integer default 7, occurrence_number integer, start_at timestamptz,
       is_moved_individually boolean
     ) on commit drop`);
     await transaction('meetings').insert(
       Object.entries(starts).map(([occurrenceNumber, start]) => ({
         frequency,
+        timeZone,
         occurrenceNumber,
         startAt: `2027-${start.replace('*', '')} Europe/Warsaw`,
         isMovedIndividually: start.endsWith('*'),
@@ -26,7 +27,8 @@ function migrateSeries(frequency, starts) {
     );
     await runMigration(transaction);
     return transaction.raw(`
-      select occurrence_count, to_char(series_start_at at time zone time_zone, 'MM-DD HH24:MI') as series_start
+      select occurrence_count,
+        to_char(series_start_at at time zone 'Europe/Warsaw', 'MM-DD HH24:MI') as series_start
       from meetings order by occurrence_number`);
   });
 }
@@ -63,6 +65,12 @@ for (const [description, frequency, starts, expectedStart] of [
     assert.equal(second.seriesStart, expectedStart);
   });
 }
+
+test('follows the clock change of CET, which PostgreSQL reads as a fixed offset', async () => {
+  const [, second] = await migrateSeries('weekly', { 1: '03-22 10:00', 2: '03-30 12:00*' }, 'CET');
+
+  assert.equal(second.seriesStart, '03-29 10:00');
+});
 
 test('ends a series at the last occurrence that was not cancelled', async () => {
   const [, second] = await migrateSeries('daily', { 1: '03-01 10:00', 2: '03-02 10:00' });
