@@ -42,6 +42,8 @@ const ticketApi = api.injectEndpoints({
         url: '/tickets',
         params: { ...serializeFilters(filters), cursor },
       }),
+      // Arguments that make the same request share one cache entry, so a new filter keeps stored lists readable.
+      serializeQueryArgs: ({ queryArgs: filters }) => serializeFilters(filters),
       providesTags: ['TicketList'],
     }),
     getTicket: build.query({

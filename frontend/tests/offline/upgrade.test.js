@@ -74,6 +74,20 @@ describe('offline', () => {
   });
 });
 
+test('shows All tickets offline from the list that was cached with the argument of 1.0.0', async () => {
+  const services = await restorePhone();
+  const cache = JSON.parse(phone.asyncStorage['kwitek.cache']);
+  cache.entries.find(({ endpointName }) => endpointName === 'listTickets').arg = { search: '' };
+  await AsyncStorage.setItem('kwitek.cache', JSON.stringify(cache));
+  await setConnectivity('offline');
+  mockApi.onAny().networkError();
+  await renderApp({ account: null, services });
+
+  await openScreen('AllTickets');
+
+  expect(screen.getByText(/Contact form fails/)).toBeOnTheScreen();
+});
+
 describe('online', () => {
   let app;
 
