@@ -168,6 +168,14 @@ describe('the count of clients who have downloaded', () => {
   });
 });
 
+test('offers the history of a release that was cached without hasDownloads', async () => {
+  await renderReleasesTab({
+    releases: [buildRelease({ downloaders: [ANNA_DOWNLOADED], hasDownloads: undefined })],
+  });
+
+  expect(screen.getByText('History')).toBeOnTheScreen();
+});
+
 test('shows a download that the socket reports', async () => {
   const project = { clients: [ANNA_DOWNLOADED.user] };
   await renderReleasesTab({

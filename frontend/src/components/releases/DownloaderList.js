@@ -12,7 +12,10 @@ import DownloadHistory from './DownloadHistory';
 const COLLAPSED_ROW_COUNT = 4;
 
 /** `downloaders` has everyone who downloaded, former clients too, then those of `clients` who have not. */
-export default function DownloaderList({ release: { id, files, downloaders, hasDownloads }, clients }) {
+export default function DownloaderList({ release, clients }) {
+  const { id, files, downloaders } = release;
+  // A release that 1.0.0 cached has no `hasDownloads`.
+  const hasDownloads = release.hasDownloads ?? downloaders.some(({ lastDownloadedAt }) => lastDownloadedAt);
   const { t } = useTranslation();
   const historySheet = useOverlay();
   const [isExpanded, setIsExpanded] = useState(false);
