@@ -63,7 +63,7 @@ test('delivers a Russian invite over SMTP as text and HTML', async () => {
 
   const mail = await waitForMail(invite);
 
-  assert.deepEqual(mail.from.value, [{ name: 'Ольга через Kwitek', address: 'kwitek@example.com' }]);
+  assert.deepEqual(mail.from.value, [{ name: 'Ольга via Kwitek', address: 'kwitek@example.com' }]);
   assert.equal(mail.subject, 'Ольга приглашает вас в Kwitek');
   assert.ok(mail.text.includes(invite.code));
   assert.ok(mail.html.includes(invite.code));

@@ -2,7 +2,6 @@ import { buildWebUrl } from '@kwitek/common';
 import { compact, escape } from 'es-toolkit';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import { getEnvironment } from '../config/environment.js';
-import { translateText } from '../locales/index.js';
 
 // Inline, because many mail clients drop style sheets.
 const STYLES = {
@@ -77,13 +76,10 @@ function escapeHeaderText(text) {
   return text.replaceAll('=?', '=\u2060?');
 }
 
-function getSender(language, panelName) {
+/** The name is the same in every language, because mail clients show and filter a sender by it. */
+function getSender(panelName) {
   const [sender] = parseAddresses(getEnvironment().MAIL_FROM);
-  if (!panelName) return sender;
-  return {
-    ...sender,
-    name: escapeHeaderText(translateText(language, 'mail.senderName', { panel: panelName })),
-  };
+  return panelName ? { ...sender, name: escapeHeaderText(`${panelName} via Kwitek`) } : sender;
 }
 
 /** Mail clients thread the mails that refer to one message, even if they have never seen it. */
@@ -109,7 +105,7 @@ function getUnsubscribeHeaders({ url }) {
 export function renderMail({ email, language }, { panelName, threadId, ...content }) {
   const { subject, unsubscribeLink } = content;
   return {
-    from: getSender(language, panelName),
+    from: getSender(panelName),
     to: email,
     subject: escapeHeaderText(subject),
     text: renderText(content),

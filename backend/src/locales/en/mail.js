@@ -1,5 +1,4 @@
 export default {
-  senderName: '{{panel}} via Kwitek',
   buttons: {
     proposal: 'Open the proposal',
     default: 'Open Kwitek',

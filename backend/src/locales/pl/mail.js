@@ -1,5 +1,4 @@
 export default {
-  senderName: '{{panel}} przez Kwitek',
   buttons: {
     proposal: 'Otwórz propozycję',
     default: 'Otwórz aplikację',

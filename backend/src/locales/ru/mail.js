@@ -1,5 +1,4 @@
 export default {
-  senderName: '{{panel}} через Kwitek',
   buttons: {
     proposal: 'Открыть предложение',
     default: 'Открыть Kwitek',
