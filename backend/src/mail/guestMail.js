@@ -9,7 +9,8 @@ const TIME_OPTIONS = { dateStyle: 'full', timeStyle: 'short', hourCycle: 'h23' }
 
 function formatInterval({ startAt, endAt, timeZone }, language) {
   const format = new Intl.DateTimeFormat(DATE_LOCALES[language], { ...TIME_OPTIONS, timeZone });
-  return upperFirst(format.formatRange(new Date(startAt), new Date(endAt)));
+  // U+2060 prevents a line break inside `09:00–10:00`.
+  return upperFirst(format.formatRange(new Date(startAt), new Date(endAt))).replace('–', '–\u2060');
 }
 
 function buildDetailBlocks({ location, callUrl, notes }, translateKey) {

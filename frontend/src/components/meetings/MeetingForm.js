@@ -52,7 +52,7 @@ export default function MeetingForm({ meeting, presets }) {
         label={t('meetings.fields.title')}
         placeholder={t('meetings.placeholders.title')}
         textRule={TEXT_RULES.title}
-        autoFocus={!meeting}
+        autoFocus={!meeting && !presets.title}
       />
       <IntervalFields form={form} />
       <IntervalHints control={control} meeting={meeting} />
