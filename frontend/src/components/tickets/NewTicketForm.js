@@ -50,7 +50,7 @@ function omitForbiddenFields(fields, membership) {
 
 function getDraftKey({ projectId, sourceMessage, meetingId }) {
   if (sourceMessage) return `messageTicket:${sourceMessage.id}`;
-  return meetingId ? `ticket:${projectId}:${meetingId}` : `ticket:${projectId}`;
+  return meetingId ? `meetingTicket:${projectId}:${meetingId}` : `ticket:${projectId}`;
 }
 
 /** A ticket that is made from the chat's `sourceMessage`, or follows up `meetingId`, has a draft of its own. */

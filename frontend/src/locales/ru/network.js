@@ -16,6 +16,7 @@ export default {
       note: 'Внутренняя заметка',
       commentEdit: 'Правка комментария',
       chat: 'Сообщение',
+      meetingTicket: 'Заявка по итогам встречи',
       messageTicket: 'Заявка из чата',
       ticket: 'Новая заявка',
     },
