@@ -29,15 +29,16 @@ function mergeList(items, baselineLists, currentItems) {
   return unionBy(differenceBy(currentItems, removedItems, getItemKey), addedItems, getItemKey);
 }
 
-/** The server trims a text, and can store a blank one as null. */
-function normalizeValue(value) {
-  return typeof value === 'string' ? normalizeText(value, { isSingleLine: true }) || null : value;
+/** The server trims a text, collapses the spaces of a single-line one, and can store a blank one as null. */
+function isStoredAs(value, storedValue) {
+  if (typeof value !== 'string') return value === storedValue;
+  return [false, true].some((isSingleLine) => normalizeText(value, { isSingleLine }) === (storedValue ?? ''));
 }
 
 /** Lists the field groups for which the user must choose between their own and the stored values. */
 function listDisputedGroups(fields, baselines, { fields: conflicts, currentValues }) {
   const isKnownValue = (name) =>
-    baselines.some((baseline) => normalizeValue(baseline[name]) === normalizeValue(currentValues[name]));
+    baselines.some((baseline) => isStoredAs(baseline[name] ?? '', currentValues[name]));
   const names = Object.keys(conflicts).filter((name) => !Array.isArray(fields[name]) && !isKnownValue(name));
   return uniqBy(names.map(getFieldGroup), ([firstName]) => firstName);
 }

@@ -90,6 +90,23 @@ describe.each([FIRST_PASSWORD, 'corrected password'])('a retry with the %s', (pa
   });
 });
 
+test('a retried sign-up applies the corrected names', async () => {
+  mockStoredAccount();
+  mockApi.onPost('/auth/signup').timeoutOnce();
+  mockApi.onPost('/auth/signup').reply(409, { code: 'email_taken' });
+  mockApi.onPatch().reply(200, {});
+  await renderAuthScreen('SignUp', { email: 'olga@example.com' });
+  await enterText('Password', FIRST_PASSWORD);
+  await pressButton('Sign up');
+
+  await enterText('Name', 'Olga Nowak');
+  await enterText('Company', 'Southline');
+  await pressButton('Sign up');
+
+  expect(listRequests('PATCH', '/me')).toMatchObject([{ body: { name: 'Olga Nowak' } }]);
+  expect(listRequests('PATCH', '/panel')).toMatchObject([{ body: { name: 'Southline' } }]);
+});
+
 test("shows email_taken when a retried sign-up is for someone else's address", async () => {
   mockApi.onPost('/auth/login').reply(401, { code: 'invalid_credentials' });
 

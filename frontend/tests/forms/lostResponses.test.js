@@ -121,6 +121,19 @@ test('applies the later changes that a client may make, and names the others', a
   expect(screen.getByText(/too late to change: Priority$/)).toBeOnTheScreen();
 });
 
+test('keeps the projects of an older invite into which the first attempt was merged', async () => {
+  const { records } = await submitWithoutResponse('invites');
+  records[0].projectIds.push('project-older');
+
+  await enterText('E-mail', CORRECTED_TEXT);
+  await pressButton('Send invite');
+
+  expect(records).toMatchObject([
+    { email: MISTYPED_TEXT, projectIds: ['project-older'] },
+    { email: CORRECTED_TEXT, projectIds: [] },
+  ]);
+});
+
 test('names a later change of the recurrence', async () => {
   await submitWithoutResponse('meetings');
 

@@ -25,3 +25,21 @@ test('stops when the server refuses its own currentValues', async () => {
 
   await expect(sendRecordEdit({ ...EDIT, updateRecord })).rejects.toEqual(CONFLICT);
 });
+
+test.each([
+  ['another user has only added line breaks', 'One. Two.', 'One.\nTwo.', 1],
+  ['the server has only collapsed the spaces of an unconfirmed attempt', 'One.  Two. ', 'One. Two.', 0],
+])('counts the prompts when %s', async (description, baselineText, storedText, expectedPromptCount) => {
+  const conflict = { code: 'edit_conflict', fields: { text: {} }, currentValues: { text: storedText } };
+  const updateRecord = jest.fn().mockRejectedValueOnce(conflict);
+  const chooseValues = jest.fn();
+
+  await sendRecordEdit({
+    fields: { text: 'Mine' },
+    baselines: [{ text: baselineText }],
+    updateRecord,
+    chooseValues,
+  });
+
+  expect(chooseValues).toHaveBeenCalledTimes(expectedPromptCount);
+});

@@ -59,6 +59,18 @@ test("saves a project's edits when it is archived from its editor", async () => 
   expect(storedRecord).toMatchObject({ name: 'Website 2026', archived: true });
 });
 
+test('closing an editor warns of an unconfirmed save, although the text was changed back', async () => {
+  const { server } = await openEditor('goals');
+  await enterText('Title', 'Mine');
+  server.dropNextResponse();
+  await pressButton(/^Save/);
+  await enterText('Title', EDITORS.goals.record.title);
+
+  await pressButton('Close');
+
+  expect(screen.getByText('This may have been saved')).toBeOnTheScreen();
+});
+
 describe('closing New ticket', () => {
   beforeEach(async () => {
     await renderNewTicket();

@@ -72,7 +72,7 @@ export function useRecordForm(
       {conflictSheet}
       <DiscardGuard
         {...guardProps}
-        hasChanges={hasChanges && !isSaved}
+        hasChanges={(hasChanges && !isSaved) || isUnconfirmed}
         saveStatus={isUnconfirmed ? 'unconfirmed' : saveStatus}
       />
     </>

@@ -16,7 +16,7 @@ function createSaveState() {
  * `createRecord(body)`, and resolves with `{record, ignoredNames}`. The caller renders `conflictSheet`.
  *
  * If an earlier create was stored, the later changes go to `updateRecord(body, record)`, except those of
- * `immutableNames`, which become `ignoredNames`. With `deleteRecord(record)`, that record is replaced instead.
+ * `immutableNames`, which become `ignoredNames`. With `deleteRecord(record, attempts)`, it is replaced instead.
  * A draft stores the argument of `onStateChange`, which has the key and the fields of the unconfirmed
  * `attempts`, and passes it back as `restoredState`.
  */
@@ -71,7 +71,7 @@ export function useRecordSaver({
     );
     if (laterNames.length === 0) return { record, ignoredNames: [] };
     if (deleteRecord) {
-      await deleteRecord(record);
+      await deleteRecord(record, attempts);
       return null;
     }
     const ignoredNames = intersection(immutableNames, laterNames);

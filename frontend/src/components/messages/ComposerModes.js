@@ -28,5 +28,5 @@ export default function ComposerModes({ composer, clients, targetNoteId, latestN
     if (latestNoteKey) selectNoteMode({ shouldOverrideDraft: false });
   }, [latestNoteKey]);
 
-  return <PillRadioGroup options={options} value={mode} onChange={selectMode} />;
+  return <PillRadioGroup options={options} value={mode} isRaised onChange={selectMode} />;
 }

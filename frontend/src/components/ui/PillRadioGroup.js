@@ -6,7 +6,7 @@ import PillRow from './PillRow';
 const SCROLL_MARGIN = 64;
 
 /** A PillRow of `options`, then `children`. It scrolls the option with `value` into view. */
-export default function PillRadioGroup({ options, value, onChange, children }) {
+export default function PillRadioGroup({ options, value, isRaised, onChange, children }) {
   const rowRef = useRef(null);
   const [offsetsByValue, setOffsetsByValue] = useState({});
   const selectedOffset = offsetsByValue[value] ?? 0;
@@ -29,6 +29,7 @@ export default function PillRadioGroup({ options, value, onChange, children }) {
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
+          isRaised={isRaised}
           onPress={() => onChange(option.value)}
           onLayout={({ nativeEvent }) => saveOffset(option.value, nativeEvent.layout.x)}
         />

@@ -1,4 +1,5 @@
 import { validateEmail } from '@kwitek/common';
+import { difference } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,10 +23,20 @@ export default function InviteEditorScreen({ navigation, route }) {
     isNew: true,
     createRecord: (body) => createInvite(body).unwrap(),
     // An invite cannot be edited, and the code that went to a mistyped address must stop working.
-    deleteRecord: ({ id }) => revokeInvite(id).unwrap(),
+    deleteRecord: undoInvite,
     onSuccess: (createdInvite) => setInvite(createdInvite),
     fieldByErrorCode: { already_member: 'email', staff_limit_reached: 'role' },
   });
+
+  /** The server may have merged an attempt into an older invite, whose projects must stay offered. */
+  async function undoInvite({ id, email, role, projectIds: storedIds }, attempts) {
+    const olderIds = difference(
+      storedIds,
+      attempts.flatMap((attempt) => attempt.projectIds),
+    );
+    await revokeInvite(id).unwrap();
+    if (olderIds.length > 0) await createInvite({ email, role, projectIds: olderIds }).unwrap();
+  }
 
   if (invite) return <InviteConfirmation invite={invite} onDone={() => navigation.goBack()} />;
 

@@ -16,12 +16,17 @@ export function resumePasswordChange({ password }, sentPassword) {
   return changePassword({ currentPassword: sentPassword, password });
 }
 
-export function resumeSignUp({ email, password }, sentPassword) {
+export function resumeSignUp({ email, password, name, panelName }, sentPassword) {
   return async (dispatch) => {
     const session = await dispatch(requestSignIn(email, sentPassword));
-    if (password !== sentPassword) {
-      await dispatch(changePassword({ currentPassword: sentPassword, password, token: session.token }));
-    }
+    const { token, user, panel } = session;
+    const sendPatch = (url, data) => dispatch(sendRequest({ method: 'PATCH', url, data, token }));
+
+    if (password !== sentPassword)
+      await dispatch(changePassword({ currentPassword: sentPassword, password, token }));
+    if (name && name !== user.name) await sendPatch('/me', { name });
+    if (panelName && panelName !== panel.name && panel.ownerId === user.id)
+      await sendPatch('/panel', { name: panelName });
     await dispatch(startSession(session));
   };
 }
