@@ -12,6 +12,7 @@ export function createFakeLocalNotifications({ onPresent } = {}) {
   const { getState, setState, subscribe } = createObservableState({
     scheduled: [],
     presented: [],
+    badgeCount: 0,
     canScheduleExactly: true,
   });
 
@@ -45,6 +46,8 @@ export function createFakeLocalNotifications({ onPresent } = {}) {
     cancel: async (id) => setState({ scheduled: listScheduledExcept(id) }),
     listScheduledIds: async () => getState().scheduled.map((notification) => notification.id),
     dismissAll: async () => setState({ presented: [] }),
+    // As on Android, a count of 0 dismisses all notifications.
+    setBadgeCount: async (badgeCount) => setState({ badgeCount, ...(badgeCount === 0 && { presented: [] }) }),
 
     getExactAlarmPermission,
     requestExactAlarmPermission() {

@@ -2,13 +2,13 @@ import { registerRootComponent } from 'expo';
 
 import App from '../App';
 import { createAppRuntime } from './services/appRuntime';
+import { runBackgroundTask } from './services/backgroundRun';
 import { registerBackgroundTask } from './services/device/backgroundTask';
-import { syncMeetingsInBackground } from './services/sync/meetingSync.thunks';
 
 /** Must run at module scope: when the system starts the background task, no component is mounted. */
 export function registerPhoneApp({ apiUrl, services }) {
   const runtime = createAppRuntime({ apiUrl, services });
 
-  registerBackgroundTask(() => syncMeetingsInBackground(runtime));
+  registerBackgroundTask(() => runBackgroundTask(runtime));
   registerRootComponent(() => <App runtime={runtime} />);
 }

@@ -1,8 +1,13 @@
+import * as alertService from '../services/alert.service.js';
 import * as notificationService from '../services/notification.service.js';
 import * as unreadTargetService from '../services/unreadTarget.service.js';
 
 export async function listNotifications({ membership, input }, response) {
   response.json(await notificationService.listNotifications(membership, input));
+}
+
+export async function listAlerts({ membership }, response) {
+  response.json(await alertService.listAlerts(membership));
 }
 
 export async function listUnreadTargets({ membership }, response) {

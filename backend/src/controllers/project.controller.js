@@ -17,6 +17,11 @@ export async function updateProject({ membership, input }, response) {
   response.json(await projectService.updateProject(membership, projectId, fields));
 }
 
+export async function updateNotificationSettings({ membership, input }, response) {
+  const { projectId, ...fields } = input;
+  response.json(await projectService.updateNotificationSettings(membership, projectId, fields));
+}
+
 export async function deleteProject({ membership, input }, response) {
   await projectService.deleteProject(membership, input.projectId, input.confirmName);
   response.status(204).end();

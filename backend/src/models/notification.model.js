@@ -1,6 +1,7 @@
 import { mapKeys, snakeCase } from 'es-toolkit';
 import { db } from '../config/database.js';
 import { buildFileNamesSql } from './media.model.js';
+import { buildNotMutedSql } from './projectMute.model.js';
 import { fetchPage, prepareStatement, selectPerson } from './query.js';
 import { buildNotificationAccessSql } from './visibility.js';
 
@@ -56,6 +57,7 @@ const INSERT_NOTIFICATIONS_SQL = `
       and user_id <> all(coalesce(excluded_ids, '{}'))
       and ${buildNotificationAccessSql('drafts')}
       and (select drafts.type <> all(muted_notification_types) from users where users.id = user_id)
+      and ${buildNotMutedSql('drafts')}
     for key share
   ) as recipients
   returning id, user_id, template`;

@@ -1,6 +1,7 @@
 import { db } from '../config/database.js';
 import { selectPhotoUrl } from './media.model.js';
 import { selectLastCallUrl, selectUpcomingMeetingCount } from './meeting.model.js';
+import { selectIsMuted } from './projectMute.model.js';
 import { getDatabaseTime, prepareStatement, runLongStatement } from './query.js';
 import { buildProjectAccessSql, whereVisibleTo } from './visibility.js';
 
@@ -30,13 +31,18 @@ function queryVisibleProjects(connection, membership) {
 export function listVisibleProjects(connection, membership, { workspaceId, archived }) {
   const query = queryVisibleProjects(connection, membership).where({ archived });
   if (workspaceId) query.where({ workspaceId });
-  return query.select(PROJECT_COLUMNS).orderBy('createdAt', 'desc');
+  return query.select(...PROJECT_COLUMNS, selectIsMuted(membership)).orderBy('createdAt', 'desc');
 }
 
 export function findVisibleProject(connection, membership, projectId) {
   return queryVisibleProjects(connection, membership)
     .where('id', projectId)
-    .first(...PROJECT_COLUMNS, selectUpcomingMeetingCount(membership), selectLastCallUrl(membership));
+    .first(
+      ...PROJECT_COLUMNS,
+      selectIsMuted(membership),
+      selectUpcomingMeetingCount(membership),
+      selectLastCallUrl(membership),
+    );
 }
 
 /** Returns the user's stored `role` and the project's `archived` flag, if the user may read the project. */

@@ -53,6 +53,11 @@ export function listPushTokens(connection, userId) {
   return connection('sessions').where({ userId }).whereNotNull('pushToken').distinct('pushToken');
 }
 
+export async function findPushToken(connection, sessionId) {
+  const session = await connection('sessions').where('id', sessionId).first('pushToken');
+  return session?.pushToken;
+}
+
 /** Takes `pushToken` from any other session, so that a phone receives the pushes of one sign-in only. */
 export async function assignPushToken(transaction, sessionId, pushToken) {
   await transaction.raw('select pg_advisory_xact_lock(hashtext(?))', [pushToken]);

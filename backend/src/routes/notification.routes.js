@@ -10,6 +10,7 @@ import {
 const router = Router();
 
 router.get('/notifications', parseInput(pageRules), controller.listNotifications);
+router.get('/notifications/alerts', controller.listAlerts);
 router.get('/notifications/unread-targets', controller.listUnreadTargets);
 router.post(
   '/notifications/read-all',

@@ -6,6 +6,7 @@ import {
   createProjectRules,
   deleteProjectRules,
   listProjectsRules,
+  projectNotificationSettingsRules,
   updateProjectRules,
 } from '../validations/project.validation.js';
 
@@ -15,6 +16,11 @@ router.get('/projects', parseInput(listProjectsRules), controller.listProjects);
 router.post('/projects', parseInput(createProjectRules), controller.createProject);
 router.get('/projects/:projectId', parseInput(projectIdRules), controller.getProject);
 router.patch('/projects/:projectId', parseInput(updateProjectRules), controller.updateProject);
+router.patch(
+  '/projects/:projectId/notification-settings',
+  parseInput(projectNotificationSettingsRules),
+  controller.updateNotificationSettings,
+);
 router.delete('/projects/:projectId', parseInput(deleteProjectRules), controller.deleteProject);
 
 export default router;

@@ -6,6 +6,7 @@ import * as lockModel from '../models/lock.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as participantModel from '../models/participant.model.js';
 import * as projectModel from '../models/project.model.js';
+import * as projectMuteModel from '../models/projectMute.model.js';
 import * as workspaceModel from '../models/workspace.model.js';
 import { hasAnyField, pickChangedFields } from '../utils/changes.js';
 import { ApiError, assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
@@ -118,6 +119,18 @@ export async function updateProject(membership, projectId, { expectedValues, ...
       await propagateProjectState(transaction, membership, projectId, { isActive: true });
     if ('coverUrl' in changes) await replaceCover(transaction, membership, project, coverUrl);
     await publishProjectChange(transaction, project, attendeeIds);
+  });
+  return getVisibleProject(membership, projectId);
+}
+
+export async function updateNotificationSettings(membership, projectId, { isMuted }) {
+  await runTransaction(async (transaction) => {
+    await lockPanel(transaction, membership);
+    requireRecord(await projectModel.findProjectAccess(transaction, membership, projectId));
+
+    if (isMuted) await projectMuteModel.insertMute(transaction, membership, projectId);
+    else await projectMuteModel.deleteMute(transaction, membership, projectId);
+    await publishChange(transaction, 'project', { id: projectId }, { userIds: [membership.userId] });
   });
   return getVisibleProject(membership, projectId);
 }

@@ -13,6 +13,10 @@ export function setPushTransport(transport) {
   pushTransport = transport;
 }
 
+export async function canReceivePushes(sessionId) {
+  return Boolean(pushTransport && (await sessionModel.findPushToken(db, sessionId)));
+}
+
 export async function enqueuePushes(transaction, notifications) {
   if (!pushTransport) return;
   await enqueueJobs(

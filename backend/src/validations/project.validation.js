@@ -40,4 +40,6 @@ export const updateProjectRules = [
   ]),
 ];
 
+export const projectNotificationSettingsRules = [...projectIdRules, checkBoolean(body('isMuted'))];
+
 export const deleteProjectRules = [...projectIdRules, checkString(query('confirmName').optional())];

@@ -126,6 +126,10 @@ export const ROUTE_TABLE = {
   'POST /projects': { access: ADMINS, body: () => addIdempotencyKey(PROJECT) },
   'GET /projects/:projectId': { access: PROJECT_MEMBERS },
   'PATCH /projects/:projectId': describeProjectWrite(PROJECT_ADMIN, () => PROJECT),
+  'PATCH /projects/:projectId/notification-settings': {
+    access: PROJECT_MEMBERS,
+    body: () => ({ isMuted: true }),
+  },
   'DELETE /projects/:projectId': { access: PROJECT_ADMIN, query: () => ({ confirmName: 'Website' }) },
 
   'GET /tickets': { access: MEMBERS, query: () => ({ ...TICKET_FILTERS, ...TICKET_VIEWS, ...PAGE }) },
@@ -222,6 +226,7 @@ export const ROUTE_TABLE = {
   },
 
   'GET /notifications': { access: MEMBERS, query: () => PAGE },
+  'GET /notifications/alerts': { access: MEMBERS },
   'GET /notifications/unread-targets': { access: MEMBERS },
   'POST /notifications/read-all': {
     access: MEMBERS,

@@ -37,6 +37,15 @@ const projectApi = api.injectEndpoints({
       invalidatesTags: CHANGED_TAGS,
       onQueryStarted: cacheSavedProject,
     }),
+    setProjectMuted: build.mutation({
+      query: ({ projectId, isMuted }) => ({
+        method: 'PATCH',
+        url: `/projects/${projectId}/notification-settings`,
+        data: { isMuted },
+      }),
+      invalidatesTags: ['Project'],
+      onQueryStarted: cacheSavedProject,
+    }),
     deleteProject: build.mutation({
       query: ({ projectId, confirmName }) => ({
         method: 'DELETE',
@@ -53,5 +62,6 @@ export const {
   useGetProjectQuery,
   useCreateProjectMutation,
   useUpdateProjectMutation,
+  useSetProjectMutedMutation,
   useDeleteProjectMutation,
 } = projectApi;

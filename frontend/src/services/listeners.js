@@ -2,6 +2,7 @@ import { registerSessionListeners } from './auth/session.listeners';
 import { registerDownloadListeners } from './files/downloads.listeners';
 import { registerUploadListeners } from './files/uploads.listeners';
 import { registerOfflineQueueListeners } from './messages/offlineQueue.listeners';
+import { registerBadgeListeners } from './notifications/badge.listeners';
 import { registerBannerListeners } from './notifications/banner.listeners';
 import { registerPendingReadListeners } from './notifications/pendingReads.listeners';
 import { registerPushListeners } from './notifications/push.listeners';
@@ -12,6 +13,7 @@ import { registerLocaleListeners } from './settings/locale.listeners';
 import { registerMeetingSyncListeners } from './sync/meetingSync.listeners';
 
 export function registerListeners(startListening) {
+  registerBadgeListeners(startListening);
   registerBannerListeners(startListening);
   registerDownloadListeners(startListening);
   registerLocaleListeners(startListening);

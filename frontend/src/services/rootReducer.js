@@ -5,6 +5,7 @@ import sessionReducer from '../store/auth/session.slice';
 import draftsReducer from '../store/drafts.slice';
 import downloadsReducer from '../store/files/downloads.slice';
 import offlineQueueReducer from '../store/messages/offlineQueue.slice';
+import alertsReducer from '../store/notifications/alerts.slice';
 import pendingReadsReducer from '../store/notifications/pendingReads.slice';
 import pendingLinkReducer from '../store/pendingLink.slice';
 import { persistSlice } from '../store/persistence';
@@ -15,6 +16,7 @@ import meetingSyncReducer from '../store/sync/meetingSync.slice';
 export function createRootReducer() {
   return combineReducers({
     [api.reducerPath]: api.reducer,
+    alerts: persistSlice('alerts', alertsReducer),
     appStatus: appStatusReducer,
     downloads: downloadsReducer,
     drafts: persistSlice('drafts', draftsReducer),

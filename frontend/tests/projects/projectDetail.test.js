@@ -40,18 +40,21 @@ test('loads a tab when it is selected', async () => {
   expect(listRequests('GET', `${PROJECT_URL}/goals`)).toHaveLength(1);
 });
 
-test('shows no menu to a client', async () => {
-  await renderDetail({ role: 'client' });
+test('shows a client no menu in an archived project', async () => {
+  await renderDetail({ project: { archived: true }, role: 'client' });
 
   expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
 });
 
-test('offers a team member no management action', async () => {
-  await renderDetail({ role: 'team' });
+test.each([
+  ['team', 'Plan a meeting'],
+  ['client', 'Ask for a call'],
+])('offers the role %s no management action', async (role, expectedAction) => {
+  await renderDetail({ role });
 
   await pressButton('More actions');
 
-  expect(screen.getByRole('button', { name: 'Plan a meeting' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: expectedAction })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /project|Invite/ })).toBeNull();
 });
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cacheRecord } from '../../src/api/cacheUpdates';
 import { SOCKET_WAIT_TIMEOUT_MS } from '../../src/services/offline/realtime.listeners';
-import { syncMeetingsInBackground } from '../../src/services/sync/meetingSync.thunks';
+import { runBackgroundTask } from '../../src/services/backgroundRun';
 import {
   appForegrounded,
   appStarted,
@@ -52,7 +52,7 @@ describe('sync triggers', () => {
     await flushStorage();
     mockMeetings([buildMeeting()]);
 
-    await syncMeetingsInBackground(await createTestRuntime({ services, account: null }));
+    await runBackgroundTask(await createTestRuntime({ services, account: null }));
 
     expect(listEvents()).toMatchObject([{ calendarId: 'work', title: 'Weekly review' }]);
   });
@@ -67,7 +67,7 @@ test('a background run keeps nothing of a project that the user has lost', async
   const backgroundRuntime = await createTestRuntime({ services, account: null });
   await advanceTime(1);
 
-  await syncMeetingsInBackground(backgroundRuntime);
+  await runBackgroundTask(backgroundRuntime);
 
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(storedEntries)).not.toMatch(/Confidential offer|Weekly review/);

@@ -10,6 +10,7 @@ import { formatProjectCounters } from '../../utils/projects/projectCounters';
 import AppText from '../ui/AppText';
 import AvatarStack from '../ui/AvatarStack';
 import Chip from '../ui/Chip';
+import Icon from '../ui/Icon';
 import Touchable from '../ui/Touchable';
 import UnreadDot from '../ui/UnreadDot';
 import ProjectCounters from './ProjectCounters';
@@ -23,6 +24,7 @@ function ProjectCard({ project }) {
   const hasUnread = useHasUnread({ projectId: project.id });
   const isCompact = !project.coverUrl;
   const countersText = formatProjectCounters(project);
+  const stateLabels = [project.isMuted && t('projects.mute.badge'), hasUnread && t('common.unread')];
 
   function renderBadge() {
     if (project.archived) return <Chip icon="archive-outline" label={t('projects.archivedBadge')} />;
@@ -32,7 +34,7 @@ function ProjectCard({ project }) {
 
   return (
     <Touchable
-      aria-label={compact([project.name, hasUnread && t('common.unread'), countersText]).join(', ')}
+      aria-label={compact([project.name, ...stateLabels, countersText]).join(', ')}
       onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
       style={[styles.card, isCompact && styles.compactCard]}
     >
@@ -50,6 +52,7 @@ function ProjectCard({ project }) {
             <AppText variant="heading" style={styles.name}>
               {project.name}
             </AppText>
+            {project.isMuted && <Icon name="notifications-off-outline" size={16} />}
             {hasUnread && <UnreadDot />}
           </View>
           {renderBadge()}

@@ -1,6 +1,7 @@
 import { canAskForCalls, canCreateMeetings, canManagePanel } from '@kwitek/common';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useMuteAction } from '../../hooks/projects/useMuteAction';
 import { useMembership } from '../../hooks/useMembership';
 import { useOverlay } from '../../hooks/useOverlay';
 import ActionSheet from '../ui/ActionSheet';
@@ -13,6 +14,7 @@ export default function ProjectMenu({ project }) {
   const membership = useMembership();
   const menu = useOverlay();
   const lifecycle = useProjectLifecycle(project);
+  const muteAction = useMuteAction(project);
   const canManage = canManagePanel(membership);
   const isActive = !project.archived;
 
@@ -40,6 +42,7 @@ export default function ProjectMenu({ project }) {
         label: t('proposals.askForCall'),
         onPress: () => navigation.navigate('ProposalEditor', { projectId: project.id }),
       },
+    (isActive || project.isMuted) && muteAction,
     ...(canManage ? lifecycle.actions : []),
   ];
 

@@ -4,6 +4,13 @@ export default {
   createProject: 'Create project',
   editProject: 'Edit project',
   planMeeting: 'Plan a meeting',
+  mute: {
+    action: 'Mute',
+    description: 'Only your tickets and meetings, mentions and approvals will notify you',
+    success: 'Project muted',
+    badge: 'Muted',
+  },
+  unmute: { action: 'Unmute', success: 'Project unmuted' },
   allTickets: 'All tickets',
   archiveTitle: 'Archive',
   showActive: 'Show active projects',

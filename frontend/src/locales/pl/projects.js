@@ -4,6 +4,13 @@ export default {
   createProject: 'Utwórz projekt',
   editProject: 'Edytuj projekt',
   planMeeting: 'Zaplanuj spotkanie',
+  mute: {
+    action: 'Wycisz',
+    description: 'Powiadomimy tylko o Twoich zgłoszeniach i spotkaniach, wzmiankach i akceptacjach',
+    success: 'Projekt wyciszony',
+    badge: 'Wyciszony',
+  },
+  unmute: { action: 'Wyłącz wyciszenie', success: 'Wyciszenie wyłączone' },
   allTickets: 'Wszystkie zgłoszenia',
   archiveTitle: 'Archiwum',
   showActive: 'Pokaż aktywne',

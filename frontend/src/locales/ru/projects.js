@@ -4,6 +4,13 @@ export default {
   createProject: 'Создать проект',
   editProject: 'Изменить проект',
   planMeeting: 'Назначить встречу',
+  mute: {
+    action: 'Заглушить',
+    description: 'Сообщим только о ваших заявках и встречах, упоминаниях и согласованиях',
+    success: 'Проект заглушён',
+    badge: 'Заглушён',
+  },
+  unmute: { action: 'Включить уведомления', success: 'Уведомления проекта включены' },
   allTickets: 'Все заявки',
   archiveTitle: 'Архив',
   showActive: 'Показать активные',

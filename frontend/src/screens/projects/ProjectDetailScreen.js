@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import UnsentMessages from '../../components/messages/UnsentMessages';
 import ProjectMenu from '../../components/projects/ProjectMenu';
@@ -24,7 +25,10 @@ export default function ProjectDetailScreen({ navigation, route }) {
         <Screen key={project.id} isKeyboardAvoiding>
           <ScreenHeader
             title={project.name}
-            subtitle={formatProjectCounters(project)}
+            subtitle={compact([
+              project.isMuted && t('projects.mute.badge'),
+              formatProjectCounters(project),
+            ]).join(' · ')}
             action={<ProjectMenu project={project} />}
           />
           <ProjectTabs

@@ -29,6 +29,9 @@ export const localNotifications = {
 
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 
+  /** Resolves to false without the permission on iOS, or on an Android launcher that shows no count. */
+  setBadgeCount: (badgeCount) => Notifications.setBadgeCountAsync(badgeCount),
+
   /** Without it, Android can deliver a scheduled notification an hour late. iOS always grants it. */
   getExactAlarmPermission: () => Notifications.getExactAlarmPermissionsAsync(),
 

@@ -1,10 +1,13 @@
-import { PUSH_DATA_FIELDS, SOCKET_EVENTS } from '@kwitek/common';
-import { pick } from 'es-toolkit';
+import { SOCKET_EVENTS } from '@kwitek/common';
+import { getPageItems } from '../../api/lists';
+import { notificationApi } from '../../api/notification.api';
 import { pushReceived, socketEventReceived } from '../../store/appEvents';
-import { selectActiveTargetId } from '../../store/appStatus.slice';
+import { selectActiveTargetId, selectIsForeground } from '../../store/appStatus.slice';
 import { selectIsSignedIn } from '../../store/auth/session.slice';
+import { notificationsShown } from '../../store/notifications/alerts.slice';
 import { buildReminderId } from '../../utils/sync/reminderId';
 import { claimServerReminder } from '../sync/meetingSync.thunks';
+import { buildAlert } from './alert.thunks';
 
 /** Resolves to whether the notification gets a banner. */
 async function claimBanner({ template, targetId, params }, { dispatch, getState }) {
@@ -21,6 +24,7 @@ export function registerBannerListeners(startListening) {
     if (!selectIsSignedIn(getState()) || receivedIds.has(data.id)) return;
 
     receivedIds.add(data.id);
+    dispatch(notificationsShown([data.id]));
     if (await claimBanner(data, { dispatch, getState })) {
       await localNotifications.present({ id: data.id, title, body, data });
     }
@@ -33,10 +37,15 @@ export function registerBannerListeners(startListening) {
   startListening({
     predicate: (action) =>
       socketEventReceived.match(action) && action.payload.event === SOCKET_EVENTS.notificationCreated,
-    effect(action, listenerApi) {
-      const notification = action.payload.payload;
-      const data = pick(notification, PUSH_DATA_FIELDS);
-      return showBanner({ title: notification.text, body: notification.preview, data }, listenerApi);
+    effect: (action, listenerApi) => showBanner(buildAlert(action.payload.payload), listenerApi),
+  });
+  startListening({
+    // iOS also mounts the screens in a background launch, where nobody sees the list.
+    predicate: (action, state) =>
+      notificationApi.endpoints.listNotifications.matchFulfilled(action) && selectIsForeground(state),
+    effect({ payload }, { dispatch }) {
+      const unreadItems = getPageItems(payload).filter(({ read }) => !read);
+      dispatch(notificationsShown(unreadItems.map(({ id }) => id)));
     },
   });
 }

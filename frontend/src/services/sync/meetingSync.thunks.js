@@ -1,5 +1,4 @@
 import { memoize, noop } from 'es-toolkit';
-import { accountApi } from '../../api/account.api';
 import { sendRequest } from '../../api/httpClient';
 import i18n from '../../locales';
 import { selectUserId } from '../../store/auth/session.slice';
@@ -134,17 +133,4 @@ const getSyncRunner = memoize((dispatch) => createSerialRunner(() => dispatch(ru
 /** Reconciles device events and local reminders with the server. Never rejects; the outcome is in the state. */
 export function syncMeetings() {
   return (dispatch) => getSyncRunner(dispatch)();
-}
-
-export async function syncMeetingsInBackground({ store, ready, flushStorage }) {
-  await ready;
-  await Promise.all([
-    store.dispatch(syncMeetings()),
-    // The account reveals a lost project, whose cached records must not be written to storage again.
-    selectUserId(store.getState()) &&
-      store.dispatch(
-        accountApi.endpoints.getAccount.initiate(undefined, { subscribe: false, forceRefetch: true }),
-      ),
-  ]);
-  await flushStorage();
 }

@@ -1,5 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { sumBy } from 'es-toolkit';
 import { isSessionEnd, sessionExpired, signedIn, signedOut } from '../appEvents';
 
 // These describe the account whose token was revoked, until the next sign-in.
@@ -41,6 +42,10 @@ const sessionSlice = createSlice({
       // An unchanged membership keeps its identity, so a refetch renders none of the rows that use it.
       state.account = copyWithStructuralSharing(original(state.account), account);
     },
+    unreadCountReceived({ account }, { payload: unreadCount }) {
+      const currentPanel = account?.panels.find(({ id }) => id === account.panel.id);
+      if (currentPanel) currentPanel.unreadCount = unreadCount;
+    },
     userPatched(state, { payload: { token, changes } }) {
       if (token === state.token) Object.assign(state.account.user, changes);
     },
@@ -76,6 +81,7 @@ const sessionSlice = createSlice({
     selectAccount: (state) => state.account,
     selectUserId: (state) => state.account?.user.id ?? null,
     selectPanelId: (state) => state.account?.panel.id ?? null,
+    selectTotalUnreadCount: (state) => sumBy(state.account?.panels ?? [], ({ unreadCount }) => unreadCount),
     selectMembership: (state) => state.account?.membership ?? null,
   },
 });
@@ -88,6 +94,7 @@ export const {
   deletionRefused,
   removalReported,
   accountReceived,
+  unreadCountReceived,
   userPatched,
 } = sessionSlice.actions;
 export const {
@@ -101,6 +108,7 @@ export const {
   selectAccount,
   selectUserId,
   selectPanelId,
+  selectTotalUnreadCount,
   selectMembership,
 } = sessionSlice.selectors;
 export default sessionSlice.reducer;
