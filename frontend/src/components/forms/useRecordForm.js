@@ -15,6 +15,7 @@ const TEXT_FIELD_NAMES = [
   'description',
   'note',
   'notes',
+  'summary',
   'location',
   'callUrl',
   'links',
