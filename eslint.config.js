@@ -134,6 +134,10 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
       'max-lines': ['error', 250],
       'no-nested-ternary': 'error',
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Its index loads every function. Import from "date-fns/<name>".' },
+      ],
       'prefer-const': 'error',
     },
   },
@@ -150,10 +154,6 @@ export default defineConfig([
     ignores: ['frontend/src/constants/theme.js'],
     rules: {
       'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
-      'no-restricted-imports': [
-        'error',
-        { name: 'date-fns', message: 'Metro would bundle every function. Import from "date-fns/<name>".' },
-      ],
       'no-restricted-properties': [
         'error',
         ...NON_HERMES_PROPERTIES.map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),

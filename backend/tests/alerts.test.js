@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { addHours, subHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { subHours } from 'date-fns/subHours';
 import { db } from '../src/config/database.js';
 import { createTestGoal } from './helpers/goals.js';
 import { addTestMembership, createPanelWithTicket, createTestPanel } from './helpers/members.js';
