@@ -32,7 +32,7 @@ test("an invited client joins with the code from the admin's screen", async () =
   await fillFields(clientPage, { 'Invite code': code, Name: 'Piotr Mazur', Password: 'a long password' });
   await clickButton(clientPage, 'Accept invite');
 
-  await clientPage.getByRole('button', { name: 'Website' }).waitFor();
+  await clientPage.getByRole('heading', { name: 'Website' }).waitFor();
   await adminPage.getByRole('button', { name: 'Piotr Mazur Website' }).waitFor();
 });
 
@@ -79,6 +79,8 @@ test('a client joins a second panel with a code and switches back', async () => 
   await clickButton(page, 'Enter an invite code');
   await fillFields(page, { 'Invite code': code, 'Current password': client.password });
   await clickButton(page, 'Accept invite');
+  await page.getByRole('heading', { name: 'Postcards' }).waitFor();
+  await clickButton(page, 'Back');
 
   await page.getByRole('button', { name: 'Postcards' }).waitFor();
   assert.equal(await page.getByText('Website').count(), 0);
