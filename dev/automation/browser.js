@@ -1,7 +1,8 @@
 import { chromium } from 'playwright-core';
 import which from 'which';
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is first, because a full browser also renders its own toolbar for every context.
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
   const executablePath =
