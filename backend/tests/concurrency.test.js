@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { WebSocketServer } from 'ws';
 import { toMediaId } from '../src/media/urls.js';
-import { createTicket } from '../src/services/ticket.service.js';
+import { createTicket } from '../src/services/ticketCreation.service.js';
 import { deleteAccount, postInvite } from './helpers/accounts.js';
 import { queueOnRowLock } from './helpers/locks.js';
 import { createProjectMeeting } from './helpers/meetings.js';

@@ -1,7 +1,9 @@
 import { createFollowUpTicket } from '../services/followUp.service.js';
 import { createTicketFromMessage } from '../services/messageTicket.service.js';
 import * as ticketService from '../services/ticket.service.js';
+import * as ticketCreationService from '../services/ticketCreation.service.js';
 import * as ticketListService from '../services/ticketList.service.js';
+import * as ticketUpdateService from '../services/ticketUpdate.service.js';
 
 export async function listTickets({ membership, input }, response) {
   const { projectId: projectIds, ...filters } = input;
@@ -28,7 +30,7 @@ export async function listFieldChanges({ membership, input }, response) {
 function createTicketFromSource(membership, { meetingId, ...fields }) {
   if (fields.messageId) return createTicketFromMessage(membership, fields);
   if (meetingId) return createFollowUpTicket(membership, { ...fields, meetingId });
-  return ticketService.createTicket(membership, fields);
+  return ticketCreationService.createTicket(membership, fields);
 }
 
 export async function createTicket({ membership, input }, response) {
@@ -37,7 +39,7 @@ export async function createTicket({ membership, input }, response) {
 
 export async function updateTicket({ membership, input }, response) {
   const { ticketId, ...fields } = input;
-  response.json(await ticketService.updateTicket(membership, ticketId, fields));
+  response.json(await ticketUpdateService.updateTicket(membership, ticketId, fields));
 }
 
 export async function deleteTicket({ membership, input }, response) {

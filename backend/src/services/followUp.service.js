@@ -5,7 +5,8 @@ import * as meetingModel from '../models/meeting.model.js';
 import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { createNotifications } from './notification.service.js';
-import { getVisibleTicket, insertTicket } from './ticket.service.js';
+import { getVisibleTicket } from './ticket.service.js';
+import { insertTicket } from './ticketCreation.service.js';
 
 /**
  * Continues a write that changed `meeting.summary`. The new notification replaces that of the previous text.

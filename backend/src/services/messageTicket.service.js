@@ -9,7 +9,8 @@ import { publishChange } from './event.service.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { lockWritableProject } from './lock.service.js';
 import { copyAttachment } from './media.service.js';
-import { getVisibleTicket, insertTicket } from './ticket.service.js';
+import { getVisibleTicket } from './ticket.service.js';
+import { insertTicket } from './ticketCreation.service.js';
 
 /** A message that cannot become a ticket has none. The transaction then refuses the request, or replays it. */
 async function listAttachmentsToCopy(membership, messageId) {
