@@ -11,9 +11,9 @@ import { mockNotifications } from './notificationFixtures';
 const READ_ALL_URL = '/notifications/read-all';
 
 describe.each([
-  ['releases', 'release'],
-  ['goals', 'goal_due'],
-])('the %s tab', (tab, template) => {
+  ['releases', ['release', 'release_updated']],
+  ['goals', ['goal_due']],
+])('the %s tab', (tab, templates) => {
   function renderTab() {
     return renderComponent(<ProjectTabs project={buildProject()} selectedTab={tab} />, { role: 'client' });
   }
@@ -22,9 +22,9 @@ describe.each([
     await renderTab();
     await advanceTime();
 
-    expect(listRequests('POST', READ_ALL_URL)).toMatchObject([
-      { body: { projectId: 'project-1', template } },
-    ]);
+    expect(listRequests('POST', READ_ALL_URL)).toMatchObject(
+      templates.map((template) => ({ body: { projectId: 'project-1', template } })),
+    );
   });
 
   test('marks nothing read if its records fail to load', async () => {
