@@ -81,6 +81,38 @@ test("refuses another account's code for the same new address", async () => {
   assert.deepEqual(getStatusAndCode(response), INVALID_CODE);
 });
 
+test('gives an address to one of two accounts that confirm it concurrently', async () => {
+  const { admin, team } = await createTestPanel();
+  const email = createTestEmail();
+  const adminCode = await requestChangeCode(admin, email);
+  const teamCode = await requestChangeCode(team, email);
+
+  const responses = await Promise.all([postConfirmation(admin, adminCode), postConfirmation(team, teamCode)]);
+
+  assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 409]);
+});
+
+test('tells the old address once after two concurrent confirmations', async () => {
+  const owner = await createTestOwner();
+  const code = await requestChangeCode(owner, createTestEmail());
+
+  await Promise.all(range(2).map(() => postConfirmation(owner, code)));
+
+  assert.equal((await listMails(owner)).length, 1);
+});
+
+test('refuses a reset code that was mailed to the old address', async () => {
+  const owner = await createTestOwner();
+  const { email } = owner;
+  await readBody(owner.post('/auth/reset/request').send({ email }));
+  const code = await readLatestCode(owner);
+
+  await changeEmail(owner);
+
+  const response = await owner.post('/auth/reset/confirm').send({ email, code, password });
+  assert.deepEqual(getStatusAndCode(response), INVALID_CODE);
+});
+
 test('limits the requests of an account across new addresses', async () => {
   const owner = await createTestOwner();
   const postRequest = () => owner.post('/me/email/request').send({ email: createTestEmail(), password });
