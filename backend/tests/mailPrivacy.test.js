@@ -39,6 +39,18 @@ test('mails an internal note to staff and not to a client', async () => {
   assert.match((await listMailsAfter(15, team))[0].text, /Olga left an internal note.*Secret/s);
 });
 
+test('says that a mention is in an internal note', async () => {
+  const { admin, team, ticket } = await createPanelWithTicket();
+
+  await createTestComment(admin, ticket, {
+    text: '@Marek, look',
+    isInternal: true,
+    mentionedUserIds: [team.id],
+  });
+
+  assert.match((await listMailsAfter(2, team))[0].text, /Olga mentioned you in an internal note/);
+});
+
 test('omits an internal note if its reader became a client while the mail was queued', async () => {
   const { admin, team, project } = await createPanelWithComments({ isInternal: true });
   const payload = await buildQueuedPayload(team);

@@ -111,6 +111,7 @@ export function renderNotification(row) {
 export function renderMailEntry(row) {
   const reader = { ...row.reader, isZoneShown: true };
   const labelKeys = [`mail.entries.${row.template}`, getTextKey(row)];
+  if (row.params.isInternal) labelKeys.unshift(`mail.entries.${row.template}_internal`);
   const { summary, location, callUrl } = row.meeting ?? {};
   const meetingLines = row.template === 'meeting_summary' ? [summary] : [location, callUrl];
   const previewLines = [getPreview({ ...row, reader }, '\n'), ...meetingLines];

@@ -27,6 +27,7 @@ export default {
     question: '{{actor}} has a question',
     internal_note: '{{actor}} left an internal note',
     mention: '{{actor}} mentioned you',
+    mention_internal: '{{actor}} mentioned you in an internal note',
     answer_reminder: 'The team is waiting for your answer',
     approval_requested: '{{actor}} asks for your approval',
     approval_approved: '{{actor}} approved',

@@ -30,6 +30,7 @@ export default {
     question: '{{actor}} ma pytanie',
     internal_note: '{{actor}} dodaje notatkę wewnętrzną',
     mention: '{{actor}} oznacza Cię',
+    mention_internal: '{{actor}} oznacza Cię w notatce wewnętrznej',
     answer_reminder: 'Zespół czeka na Twoją odpowiedź',
     approval_requested: '{{actor}} prosi o akceptację',
     approval_approved: '{{actor}} akceptuje prośbę',

@@ -30,6 +30,7 @@ export default {
     question: '{{actor}} задаёт вопрос',
     internal_note: '{{actor}} оставляет внутреннюю заметку',
     mention: '{{actor}} упоминает вас',
+    mention_internal: '{{actor}} упоминает вас во внутренней заметке',
     answer_reminder: 'Команда ждёт вашего ответа',
     approval_requested: '{{actor}} запрашивает согласование',
     approval_approved: '{{actor}} согласовывает запрос',
