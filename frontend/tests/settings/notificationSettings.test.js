@@ -4,6 +4,7 @@ import NotificationSettingsScreen from '../../src/screens/settings/NotificationS
 import { setAppState, setConnectivity } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
+import { buildAccount } from '../helpers/records';
 import { renderScreen } from '../helpers/renderScreen';
 
 const SETTINGS_URL = '/me/notification-settings';
@@ -70,4 +71,13 @@ test('hides the warning once the permission is granted in system settings', asyn
   await setAppState('active');
 
   expect(screen.queryByText(DENIED_TEXT)).toBeNull();
+});
+
+test('promises no mail to an unconfirmed address, and offers to confirm it', async () => {
+  const account = buildAccount({ user: { isEmailVerified: false } });
+
+  await renderScreen(NotificationSettingsScreen, { account });
+
+  expect(screen.getByText('These e-mails start once you confirm your address.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeOnTheScreen();
 });

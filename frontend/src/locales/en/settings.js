@@ -61,6 +61,7 @@ export default {
       releases: 'New releases',
       emailDigest: 'E-mail what I miss',
     },
+    unconfirmedHint: 'These e-mails start once you confirm your address.',
     emailHint:
       'What is urgent or needs your answer is sent after 2 minutes unread; the rest after 15, at most once an hour. Changed and cancelled meetings are sent right away.',
   },

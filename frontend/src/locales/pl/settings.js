@@ -64,6 +64,7 @@ export default {
       releases: 'Nowe wydania',
       emailDigest: 'Nieprzeczytane na pocztę',
     },
+    unconfirmedHint: 'Zaczniemy wysyłać te wiadomości, gdy potwierdzisz swój adres.',
     emailHint:
       'Nieprzeczytane sprawy pilne lub czekające na Twoją odpowiedź wysyłamy po 2 minutach, resztę po 15, najwyżej raz na godzinę. O zmienionych i odwołanych spotkaniach piszemy od razu.',
   },

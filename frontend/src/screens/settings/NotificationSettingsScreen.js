@@ -5,6 +5,7 @@ import {
   useUpdateNotificationSettingsMutation,
 } from '../../api/account.api';
 import NotificationPermissionWarning from '../../components/settings/NotificationPermissionWarning';
+import UnconfirmedEmailBanner from '../../components/settings/UnconfirmedEmailBanner';
 import FormScreen from '../../components/ui/FormScreen';
 import ListGroup from '../../components/ui/ListGroup';
 import QueryState from '../../components/ui/QueryState';
@@ -16,13 +17,14 @@ import { runAction } from '../../utils/runAction';
 
 export default function NotificationSettingsScreen() {
   const { t } = useTranslation();
-  const { panels } = useAccount();
+  const { panels, user } = useAccount();
   const query = useGetNotificationSettingsQuery();
   const [updateSettings] = useUpdateNotificationSettingsMutation();
   const isPermissionDenied = useIsNotificationPermissionDenied();
   // The settings apply to all of the user's panels. Only a team gets assignments, and only clients releases.
   const receivesAssignments = panels.some((panel) => isStaff(panel) && panel.hasTeam !== false);
   const receivesReleases = !panels.every(isStaff);
+  const emailHintKey = user.isEmailVerified === false ? 'unconfirmedHint' : 'emailHint';
 
   function saveSetting(name, isEnabled) {
     runAction(() => updateSettings({ [name]: isEnabled }).unwrap(), { isOptimistic: true });
@@ -59,10 +61,11 @@ export default function NotificationSettingsScreen() {
         </ListGroup>
         <ListGroup
           title={t('settings.notifications.sections.email')}
-          hint={t('settings.notifications.emailHint')}
+          hint={t(`settings.notifications.${emailHintKey}`)}
         >
           {renderSwitch('emailDigest', 'mail-outline')}
         </ListGroup>
+        <UnconfirmedEmailBanner />
       </>
     );
   }
