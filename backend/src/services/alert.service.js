@@ -1,6 +1,6 @@
 // The app's background task raises an alert up to hours after its notification, so the rules of mail apply.
 import { PUSH_DATA_FIELDS } from '@kwitek/common';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { pick } from 'es-toolkit';
 import { db } from '../config/database.js';
 import { listCurrentNotifications } from '../domain/currentNotifications.js';
