@@ -136,6 +136,17 @@ describe('a move of the series', () => {
 
     assert.equal(unmovedOccurrenceCount, 1);
   });
+
+  test('returns the same number when the request is repeated', async () => {
+    const panel = await createTestPanel();
+    const [first, second] = await createTestSeries(panel);
+    await shiftMeeting(panel, second, 120);
+    await shiftMeeting(panel, first, DAY_MINUTES, 'following');
+
+    const { unmovedOccurrenceCount } = await shiftMeeting(panel, first, DAY_MINUTES, 'following');
+
+    assert.equal(unmovedOccurrenceCount, 1);
+  });
 });
 
 describe('a series on weekdays', () => {

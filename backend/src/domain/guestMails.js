@@ -1,13 +1,8 @@
 // A guest mail is the latest message to one guest of one meeting. Its `event` is all that the guest learns.
-import { isFuture } from 'date-fns/isFuture';
 import { difference, pick } from 'es-toolkit';
-import { isFieldChanged } from './meetingEdits.js';
+import { isFieldChanged, isUpcoming } from './meetingEdits.js';
 
 const EVENT_FIELDS = ['title', 'startAt', 'endAt', 'reminderMinutes', 'location', 'callUrl', 'notes'];
-
-function isUpcoming(event) {
-  return Boolean(event) && isFuture(event.endAt);
-}
 
 export function buildGuestEvent(meeting, panelName) {
   return { ...pick(meeting, [...EVENT_FIELDS, 'timeZone']), panelName };

@@ -1,13 +1,19 @@
 // An edit is `{previous, updated}`: one occurrence before and after an action. `previous` is absent for an
 // occurrence that enters the calendar, and `updated` for one that leaves it.
+import { isFuture } from 'date-fns/isFuture';
 import { difference, isEqual, omit, union, without } from 'es-toolkit';
 import { getMovedSeriesStart, moveSchedule } from './recurrence.js';
 
+const SCHEDULE_FIELDS = ['startAt', 'endAt', 'timeZone'];
 const MERGED_FIELDS = ['startAt', 'endAt', 'participantIds', 'ticketIds'];
 const SINGLE_OCCURRENCE_FIELDS = ['guestEmails', 'summary'];
 
 export function isFieldChanged({ previous, updated }, name) {
   return !isEqual(previous?.[name], updated?.[name]);
+}
+
+export function isUpcoming(meeting) {
+  return Boolean(meeting) && isFuture(meeting.endAt);
 }
 
 function getDurationMs({ startAt, endAt }) {
@@ -74,8 +80,8 @@ export function computeMeetingEdits([meeting, ...laterOccurrences], fields, scop
   ];
 }
 
-/** Counts the later occurrences that did not take the new time of the first edit. */
-export function countUnmovedOccurrences([edit, ...laterEdits]) {
-  if (!isSeriesMoved(edit) && !isDurationChanged(edit)) return 0;
+/** Counts the later occurrences that do not take the time in `fields`. A repeated request gets the same count. */
+export function countUnmovedOccurrences([, ...laterEdits], fields) {
+  if (!SCHEDULE_FIELDS.some((name) => name in fields)) return 0;
   return laterEdits.filter(({ updated }) => isException(updated)).length;
 }

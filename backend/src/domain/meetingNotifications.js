@@ -1,15 +1,10 @@
 // Builds the drafts for `createNotifications`: one per participant and action, not one per occurrence.
 import { NOTIFICATION_TEMPLATES } from '@kwitek/common';
-import { isFuture } from 'date-fns/isFuture';
 import { difference, groupBy, intersection, minBy, uniq } from 'es-toolkit';
-import { isFieldChanged } from './meetingEdits.js';
+import { isFieldChanged, isUpcoming } from './meetingEdits.js';
 
 const VENUE_FIELDS = ['location', 'callUrl'];
 const MAX_LISTED_MEETING_COUNT = 10;
-
-function isUpcoming(meeting) {
-  return Boolean(meeting) && isFuture(meeting.endAt);
-}
 
 function findEarliestMeeting(meetings) {
   return minBy(meetings, ({ startAt }) => startAt.getTime());

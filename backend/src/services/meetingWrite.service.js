@@ -113,7 +113,7 @@ export async function updateMeeting(
         syncToDevice,
       });
     }
-    return countUnmovedOccurrences(edits);
+    return countUnmovedOccurrences(edits, fields);
   });
 
   const meeting = await getVisibleMeeting(membership, meetingId);
