@@ -82,6 +82,27 @@ for (const [description, runAction] of Object.entries(CANCELLING_ACTIONS)) {
   });
 }
 
+test('mails one invitation for concurrent repeats of an edit', async () => {
+  const panel = await createTestPanel();
+  const scenario = { ...panel, meeting: await createProjectMeeting(panel), email: createTestEmail() };
+
+  await Promise.all(range(2).map(() => editMeeting(scenario, { guestEmails: [scenario.email] })));
+
+  assert.deepEqual(await listSubjects(scenario), [INVITATION]);
+});
+
+test("mails a cancellation when a removed organizer's meeting is deleted", async () => {
+  const { admin, team } = await createTestPanel();
+  const email = createTestEmail();
+  const meeting = await readBody(postMeeting(team, { guestEmails: [email] }));
+  await readBody(admin.delete(`/members/${team.id}`));
+  await waitForJobs();
+
+  await deleteTestMeeting(admin, meeting);
+
+  assert.deepEqual(await listSubjects({ email }), [INVITATION, CANCELLATION]);
+});
+
 test('returns addresses to staff, and only their count to a client', async () => {
   const { team, client, meeting, email } = await createGuestScenario();
 
