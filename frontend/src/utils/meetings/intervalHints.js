@@ -2,11 +2,11 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { isWeekend } from 'date-fns/isWeekend';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { compact } from 'es-toolkit';
-import { hasFollowingOccurrences } from './meetings';
+import { hasFollowingOccurrences, hasMeetingEnded } from './meetings';
 
-function getPastHint({ startAt, endAt }, now) {
-  if (new Date(endAt) <= now) return 'ended';
-  return new Date(startAt) < startOfMinute(now) ? 'started' : null;
+function getPastHint(interval, now) {
+  if (hasMeetingEnded(interval, now)) return 'ended';
+  return new Date(interval.startAt) < startOfMinute(now) ? 'started' : null;
 }
 
 function getWeekendHint({ startAt, frequency }, meeting) {

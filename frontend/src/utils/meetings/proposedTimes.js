@@ -1,10 +1,8 @@
 import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { isAfter } from 'date-fns/isAfter';
-import { setHours } from 'date-fns/setHours';
-import { startOfDay } from 'date-fns/startOfDay';
+import { getDefaultStart } from './meetingForm';
 
-const DEFAULT_START_HOUR = 10;
 const MIN_NOTICE_MINUTES = 30;
 
 export function listFutureTimes({ startTimes }, now) {
@@ -22,7 +20,7 @@ export function getProposalStatus(proposal, now) {
 export function getDefaultTime(preferredStart, now) {
   if (preferredStart && isAfter(preferredStart, addMinutes(now, MIN_NOTICE_MINUTES)))
     return new Date(preferredStart);
-  return setHours(startOfDay(addBusinessDays(now, 1)), DEFAULT_START_HOUR);
+  return getDefaultStart(addBusinessDays(now, 1), now);
 }
 
 /** Prefers the time of `startAt` on the following working day. */
