@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   buildInterval,
+  createProjectMeeting,
   createTestMeeting,
   createTestSeries,
   deleteTestMeeting,
@@ -11,7 +12,7 @@ import {
   updateTestAttendance,
   updateTestMeeting,
 } from './helpers/meetings.js';
-import { createTestPanel } from './helpers/members.js';
+import { createTestMember, createTestPanel } from './helpers/members.js';
 import {
   getProposalStatus,
   listProposals,
@@ -62,6 +63,26 @@ test('an acceptance moves one occurrence at its current duration, and resets the
   ]);
   assert.deepEqual(await getTestMeeting(admin, nextMeeting), nextMeeting);
   assert.equal(await getProposalStatus(admin, proposal), 'accepted');
+});
+
+test('an acceptance applies a proposed durationMinutes', async () => {
+  const { admin, client, meeting } = await createSeriesWithProposal();
+  const proposal = await readBody(postProposal(client, { meetingId: meeting.id, durationMinutes: 20 }));
+
+  const { endAt } = await readBody(postAcceptance(admin, proposal));
+
+  assert.equal(endAt, shiftInstant(PROPOSED_TIMES[1], 20));
+});
+
+test("the organizer's successor can accept an open proposal", async () => {
+  const { admin, team, client, project, panelId } = await createTestPanel();
+  const successor = await createTestMember(panelId, 'team');
+  const meeting = await createTestMeeting(team, { projectId: project.id, participantIds: [client.id] });
+  const proposal = await suggestTimes(client, meeting);
+
+  await readBody(admin.delete(`/members/${team.id}`).query({ successorId: successor.id }));
+
+  assert.equal((await postAcceptance(successor, proposal)).status, 200);
 });
 
 test('a meeting without a project can be moved after the answer tentative', async () => {
@@ -122,6 +143,16 @@ for (const [cause, expectedStatus, applyChange] of CHANGES) {
     assert.equal(await getProposalStatus(panel.admin, panel.proposal), expectedStatus);
   });
 }
+
+test('is obsolete once its meeting has a summary', async () => {
+  const panel = await createTestPanel();
+  const meeting = await createProjectMeeting(panel, { startAt: shiftInstant(new Date(), -10) });
+  const proposal = await suggestTimes(panel.client, meeting);
+
+  await updateTestMeeting(panel.team, meeting, { summary: 'We launch in March.' });
+
+  assert.equal(await getProposalStatus(panel.admin, proposal), 'obsolete');
+});
 
 test('is hidden from a client who was removed from the meeting', async () => {
   const { admin, client, meeting, proposal } = await createSeriesWithProposal();

@@ -27,7 +27,7 @@ const PROPOSAL_COLUMNS = [
   selectPerson('meetingProposals.endedById', 'endedBy'),
   db.raw('coalesce(meetings.title, meeting_proposals.title) as title'),
   db.raw(`coalesce(
-    ceil(extract(epoch from meetings.end_at - meetings.start_at) / 60)::integer, duration_minutes
+    duration_minutes, ceil(extract(epoch from meetings.end_at - meetings.start_at) / 60)::integer
   ) as duration_minutes`),
   db.raw(`case
     when meeting_proposals.status = 'open' and not (${HAS_FUTURE_TIME_SQL}) then 'expired'

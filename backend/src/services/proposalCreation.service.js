@@ -1,12 +1,12 @@
-import { canAskForCalls, canSuggestTime, STAFF_ROLES, validateProposedTimes } from '@kwitek/common';
+import { canAskForCalls, canSuggestTime, validateProposedTimes } from '@kwitek/common';
 import { isFuture } from 'date-fns/isFuture';
 import { compact } from 'es-toolkit';
-import * as meetingModel from '../models/meeting.model.js';
 import * as lockModel from '../models/lock.model.js';
-import * as memberModel from '../models/member.model.js';
+import * as meetingModel from '../models/meeting.model.js';
 import * as proposalModel from '../models/proposal.model.js';
 import * as ticketModel from '../models/ticket.model.js';
-import { ApiError, assertAllowed, assertNoFieldError } from '../utils/errors.js';
+import { ApiError, assertAllowed, assertNoFieldError, assertValidField } from '../utils/errors.js';
+import { isStaffMember } from './access.service.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { lockWritableProject } from './lock.service.js';
 import { lockOccurrences } from './meeting.service.js';
@@ -41,46 +41,44 @@ async function insertProposal(transaction, membership, fields, { title = fields.
   await publishProposalChange(transaction, row);
 }
 
-/** Returns undefined for a ticket that was deleted or moved while the form was open. */
 async function lockProjectTicket(transaction, membership, { ticketId, projectId }) {
-  const isLocked =
-    ticketId && (await lockModel.lockProjectRow(transaction, 'tickets', { id: ticketId, projectId }));
-  return isLocked ? ticketModel.findVisibleTicket(transaction, membership, ticketId) : undefined;
+  const isInProject = await lockModel.lockProjectRow(transaction, 'tickets', { id: ticketId, projectId });
+  assertValidField(isInProject, 'ticketId', 'unavailable');
+  return ticketModel.findVisibleTicket(transaction, membership, ticketId);
 }
 
 async function askForCall(transaction, membership, fields) {
   await lockWritableProject(transaction, membership, fields.projectId);
   assertAllowed(canAskForCalls(membership));
   assertNoFieldError('startTimes', validateProposedTimes(fields.startTimes));
-  const ticket = await lockProjectTicket(transaction, membership, fields);
+  const ticket = fields.ticketId && (await lockProjectTicket(transaction, membership, fields));
 
-  await insertProposal(
-    transaction,
-    membership,
-    { ...fields, ticketId: ticket?.id },
-    { template: 'proposal_call', recipientRoles: ['admin'], recipientIds: compact([ticket?.assigneeId]) },
-  );
+  await insertProposal(transaction, membership, fields, {
+    template: 'proposal_call',
+    recipientRoles: ['admin'],
+    recipientIds: compact([ticket?.assigneeId]),
+  });
 }
 
 /** Replaces the caller's earlier proposal for that meeting. Admins answer for an organizer who has left. */
-async function suggestTime(transaction, membership, { id, meetingId, startTimes, timeZone }) {
+async function suggestTime(
+  transaction,
+  membership,
+  { id, meetingId, startTimes, durationMinutes, timeZone },
+) {
   await lockOccurrences(transaction, membership, meetingId, { scope: 'this' });
   const meeting = await meetingModel.findVisibleMeeting(transaction, membership, meetingId);
   const { panelId, projectId, organizerId, title } = meeting;
   assertAllowed(canSuggestTime(membership, meeting) && isFuture(meeting.endAt));
   assertNoFieldError('startTimes', validateProposedTimes(startTimes, meeting.startAt));
 
-  const isOrganizerStaff = await memberModel.areMembersWithRole(transaction, {
-    panelId,
-    userIds: [organizerId],
-    roles: STAFF_ROLES,
-  });
+  const isOrganizerStaff = await isStaffMember(transaction, { panelId, userId: organizerId });
   const recipients = isOrganizerStaff ? { recipientIds: [organizerId] } : { recipientRoles: ['admin'] };
   await withdrawOwnProposals(transaction, membership, [meetingId]);
   await insertProposal(
     transaction,
     membership,
-    { id, projectId, meetingId, startTimes, timeZone },
+    { id, projectId, meetingId, startTimes, durationMinutes, timeZone },
     { template: 'proposal_move', title, ...recipients },
   );
 }

@@ -5,6 +5,8 @@ import * as proposalModel from '../models/proposal.model.js';
 import { publishChange } from './event.service.js';
 
 const OBSOLETE = { status: 'obsolete' };
+// A summary shows that the meeting was held at its planned time.
+const OBSOLETING_FIELDS = ['startAt', 'projectId', 'summary'];
 
 export function publishProposalChange(transaction, { id, panelId, projectId, proposerId }) {
   const audience = { roles: STAFF_ROLES, userIds: [proposerId] };
@@ -40,12 +42,11 @@ function isObsoleteAfter(edit, { meetingId, proposerId }) {
   if (edit.previous.id !== meetingId) return false;
   return (
     !edit.updated?.participantIds.includes(proposerId) ||
-    isFieldChanged(edit, 'startAt') ||
-    isFieldChanged(edit, 'projectId')
+    OBSOLETING_FIELDS.some((name) => isFieldChanged(edit, name))
   );
 }
 
-/** Ends the proposals for meetings that `edits` move, cancel, or remove the proposer from. */
+/** Ends the proposals for meetings that `edits` move, summarize, cancel, or remove the proposer from. */
 export async function endEditedMeetingProposals(transaction, panelId, edits) {
   const changes = edits.filter((edit) => edit.previous);
   if (changes.length === 0) return;

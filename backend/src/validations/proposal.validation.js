@@ -27,6 +27,11 @@ function createCallChain(name) {
   return body(name).if((_value, { req }) => !req.body?.meetingId);
 }
 
+/** A move without `durationMinutes` keeps the duration of its meeting. */
+function createDurationChain() {
+  return body('durationMinutes').if((value, { req }) => value !== undefined || !req.body?.meetingId);
+}
+
 export const proposalIdRules = [checkId(param('proposalId'))];
 
 export const createProposalRules = [
@@ -34,7 +39,7 @@ export const createProposalRules = [
   checkId(allowNull(body('ticketId'))),
   checkId(createCallChain('projectId')),
   checkText(createCallChain('title'), TEXT_RULES.title),
-  checkInteger(createCallChain('durationMinutes'), DURATION_MINUTES_RANGE),
+  checkInteger(createDurationChain(), DURATION_MINUTES_RANGE),
   checkPredicate(
     checkArray(body('startTimes'), MAX_PROPOSED_TIME_COUNT),
     (instants) => instants.every(isInstant),

@@ -141,6 +141,21 @@ test('a client of several projects must choose one', async () => {
   ]);
 });
 
+test('asks for the call without a ticket that was deleted while the form was open', async () => {
+  const refusal = { code: 'invalid_input', fields: { ticketId: { code: 'unavailable' } } };
+  mockApi.onPost('/meeting-proposals').replyOnce(400, refusal);
+  mockApi.onPost('/meeting-proposals').reply(201, PROPOSAL);
+  await renderEditor({ projectId: 'project-1', ticketId: 'ticket-1', title: PROPOSAL.title });
+
+  await pressButton('Send');
+
+  expect(listRequests('POST', '/meeting-proposals').map(({ body }) => body.ticketId)).toEqual([
+    'ticket-1',
+    null,
+  ]);
+  expect(screen.getByText('Proposal sent')).toBeOnTheScreen();
+});
+
 test('a change after a lost response replaces the stored proposal', async () => {
   mockApi.onPost('/meeting-proposals').replyOnce(500, { code: 'internal_error' });
   mockApi.onPost('/meeting-proposals').reply(201, PROPOSAL);

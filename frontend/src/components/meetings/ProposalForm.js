@@ -48,10 +48,21 @@ export default function ProposalForm({ meeting, projects = [], presets }) {
   const form = useForm({
     defaultValues: meeting ? getMoveValues(meeting, now) : getCallValues(presets, projects, now),
   });
+
+  async function sendProposal(body) {
+    try {
+      return await createProposal(body).unwrap();
+    } catch (error) {
+      if (!error.fields?.ticketId) throw error;
+      // The ticket was deleted or moved while the form was open, and the form has no field to clear it.
+      return createProposal({ ...body, ticketId: null }).unwrap();
+    }
+  }
+
   const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
     isNew: true,
     toFields: (values) => (meeting ? omit(values, ['durationMinutes']) : values),
-    createRecord: (body) => createProposal({ ...body, timeZone }).unwrap(),
+    createRecord: (body) => sendProposal({ ...body, timeZone }),
     deleteRecord: ({ id }) => dismissProposal(id).unwrap(),
     onSaved: () => showToast(t('proposals.sent')),
   });
