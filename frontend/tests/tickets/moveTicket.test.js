@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime } from '../helpers/deviceEvents';
+import { advanceTime, emitSocketEvent } from '../helpers/deviceEvents';
 import { pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildPage, buildPerson, buildProject, buildTicket } from '../helpers/records';
@@ -11,8 +11,12 @@ const TARGET = buildProject({ id: 'project-2', name: 'Online shop' });
 const EMPTY_PREVIEW = { gainingClients: [], losingClients: [], blockingClients: [], formerClients: [] };
 const CLIENT = buildPerson({ name: 'Ewa Lis' });
 
-async function openTargetSheet(targets = [TARGET]) {
+function mockTargets(targets) {
   mockApi.onGet('/projects').reply(200, buildPage([buildProject(), ...targets]));
+}
+
+async function openTargetSheet() {
+  mockTargets([TARGET]);
   await renderTicketDetail();
   await pressButton('More actions');
   await pressButton('Move to project');
@@ -34,8 +38,21 @@ test('does not offer a move to a team member', async () => {
   expect(screen.queryByText('Move to project')).toBeNull();
 });
 
-test('says so when there is no other project', async () => {
-  await openTargetSheet([]);
+test('does not offer a move from the only project', async () => {
+  mockTargets([]);
+  await renderTicketDetail();
+
+  await pressButton('More actions');
+
+  expect(screen.queryByText('Move to project')).toBeNull();
+});
+
+test('says so when the only target is archived meanwhile', async () => {
+  await openTargetSheet();
+  mockTargets([]);
+
+  await emitSocketEvent('resource.changed', { resource: 'project', id: TARGET.id });
+  await advanceTime(1000);
 
   expect(screen.getByText(/^There is no other active project/)).toBeOnTheScreen();
 });

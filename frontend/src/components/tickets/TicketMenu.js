@@ -11,6 +11,7 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useListProjectsQuery } from '../../api/project.api';
 import { useDeleteTicketMutation } from '../../api/ticket.api';
 import { useHasApproval } from '../../hooks/approvals/useHasApproval';
 import { useProject } from '../../hooks/projects/useProject';
@@ -37,6 +38,8 @@ export default function TicketMenu({ ticket, isReadOnly }) {
   const { id: ticketId, projectId, number } = ticket;
   const ticketUrl = useWebUrl({ target: 'ticket', panelId: membership.panelId, targetId: ticketId });
   const { data: project } = useProject(projectId);
+  const { data: projects } = useListProjectsQuery(undefined, { skip: !canMoveTickets(membership) });
+  const isOnlyProject = projects?.length === 1;
   const hasPendingApproval = useHasApproval(ticketId, 'pending');
   const isApproved = useHasApproval(ticketId, 'approved');
   const acceptsApproval =
@@ -76,11 +79,12 @@ export default function TicketMenu({ ticket, isReadOnly }) {
       icon: 'videocam-outline',
       onPress: () => navigation.navigate('ProposalEditor', { projectId, ticketId, title: ticket.title }),
     },
-    canMoveTickets(membership) && {
-      label: t('ticketMove.action'),
-      icon: 'swap-horizontal',
-      onPress: moveTargetSheet.showOverlay,
-    },
+    canMoveTickets(membership) &&
+      !isOnlyProject && {
+        label: t('ticketMove.action'),
+        icon: 'swap-horizontal',
+        onPress: moveTargetSheet.showOverlay,
+      },
     canDeleteTickets(membership) && {
       label: t('tickets.detail.delete'),
       icon: 'trash-outline',
