@@ -11,6 +11,12 @@ beforeEach(async () => {
   await enterText('Title', 'Kickoff');
 });
 
+test('omits the agenda without a project', async () => {
+  await selectOption('Project', /^No project/);
+
+  expect(screen.queryByText('Agenda')).toBeNull();
+});
+
 test('restores the agenda when the project is changed back', async () => {
   await selectOption('Project', 'Shop');
   await selectOption('Project', 'Website');

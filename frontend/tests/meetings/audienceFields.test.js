@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import MeetingEditorScreen from '../../src/screens/meetings/MeetingEditorScreen';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { mockApi } from '../helpers/mockApi';
-import { buildPage, buildProject } from '../helpers/records';
+import { buildAccount, buildPage, buildProject } from '../helpers/records';
 import { renderScreen } from '../helpers/renderScreen';
 import { mockMeeting, renderEditor, selectOption } from './meetingFixtures';
 
@@ -72,4 +72,11 @@ describe('an edited meeting whose project and member requests fail', () => {
   test('names its participants', () => {
     expect(screen.getByRole('button', { name: 'Participants, Marek Nowak, Olga Petrova' })).toBeOnTheScreen();
   });
+});
+
+test("omits the participants for a panel's only member", async () => {
+  await renderEditor({}, { account: buildAccount({ hasTeam: false, hasClients: false }) });
+
+  expect(screen.getByText('Project')).toBeVisible();
+  expect(screen.queryByText('Participants')).toBeNull();
 });

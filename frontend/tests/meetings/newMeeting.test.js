@@ -125,7 +125,7 @@ test.each([
     'A ticket on the agenda was deleted or is in another project. Remove it to save',
   ],
 ])("shows the server's %s error under its field and as a toast", async (fieldName, code, expectedError) => {
-  await renderTitledEditor();
+  await renderTitledEditor({ projectId: 'project-1' });
   mockApi.onPost('/meetings').reply(400, { code: 'invalid_input', fields: { [fieldName]: { code } } });
 
   await saveMeeting();

@@ -20,6 +20,8 @@ export default function AgendaField({ control }) {
     fieldState: { error },
   } = useController({ control, name: 'ticketIds', rules: AGENDA_RULES });
 
+  if (!projectId) return null;
+
   const summary =
     ticketIds.length > 0
       ? t('calendar.counts.ticket', { count: ticketIds.length })
@@ -30,9 +32,8 @@ export default function AgendaField({ control }) {
       <ListRow
         icon="ticket-outline"
         label={t('meetings.fields.agenda')}
-        {...(projectId
-          ? { value: summary, onPress: agendaSheet.showOverlay }
-          : { description: t('meetings.agenda.needsProject') })}
+        value={summary}
+        onPress={agendaSheet.showOverlay}
       />
       {ticketIds.map((ticketId) => (
         <AgendaTicketRow

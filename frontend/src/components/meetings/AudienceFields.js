@@ -7,6 +7,7 @@ import { useListMembersQuery } from '../../api/member.api';
 import { useSuggestedParticipants } from '../../hooks/meetings/useSuggestedParticipants';
 import { useAccount } from '../../hooks/useAccount';
 import { useOverlay } from '../../hooks/useOverlay';
+import { usePanelAudience } from '../../hooks/usePanelAudience';
 import { createFieldRules } from '../../utils/forms';
 import { validateParticipants } from '../../utils/meetings/meetingForm';
 import AvatarStack from '../ui/AvatarStack';
@@ -21,6 +22,7 @@ export default function AudienceFields({ form, meeting, presets }) {
   const participantSheet = useOverlay();
   const ticketIdsByProjectRef = useRef(new Map());
   const { user: currentUser } = useAccount();
+  const { hasTeam, hasClients } = usePanelAudience();
   const membersQuery = useListMembersQuery();
   const members = membersQuery.data ?? [];
 
@@ -57,13 +59,15 @@ export default function AudienceFields({ form, meeting, presets }) {
       hint={clientNames && t('meetings.visibleToClients', { names: clientNames })}
     >
       <ProjectRow meeting={meeting} projectId={projectField.value} onChange={changeProject} />
-      <ListRow
-        icon="people-outline"
-        label={t('meetings.fields.participants')}
-        aria-label={[t('meetings.fields.participants'), ...participants.map(({ name }) => name)].join(', ')}
-        value={<AvatarStack people={participants} />}
-        onPress={participantSheet.showOverlay}
-      />
+      {(hasTeam || hasClients) && (
+        <ListRow
+          icon="people-outline"
+          label={t('meetings.fields.participants')}
+          aria-label={[t('meetings.fields.participants'), ...participants.map(({ name }) => name)].join(', ')}
+          value={<AvatarStack people={participants} />}
+          onPress={participantSheet.showOverlay}
+        />
+      )}
       <ParticipantSheet
         {...participantSheet.props}
         membersQuery={membersQuery}

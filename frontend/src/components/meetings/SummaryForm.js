@@ -2,6 +2,7 @@ import { TEXT_RULES } from '@kwitek/common';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUpdateMeetingMutation } from '../../api/meeting.api';
+import { usePanelAudience } from '../../hooks/usePanelAudience';
 import { useRecordForm } from '../forms/useRecordForm';
 import ControlledInput from '../ui/ControlledInput';
 import FormScreen from '../ui/FormScreen';
@@ -11,6 +12,7 @@ import MeetingHeading from './MeetingHeading';
 
 export default function SummaryForm({ meeting }) {
   const { t } = useTranslation();
+  const { hasClients } = usePanelAudience();
   const [updateMeeting] = useUpdateMeetingMutation();
   const form = useForm({ defaultValues: { summary: meeting.summary ?? '' } });
   const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
@@ -28,7 +30,7 @@ export default function SummaryForm({ meeting }) {
         name="summary"
         label={t('meetings.summary.label')}
         placeholder={t('meetings.summary.placeholder')}
-        hint={t('meetings.summary.hint')}
+        hint={t(hasClients ? 'meetings.summary.hintWithClients' : 'meetings.summary.hint')}
         textRule={TEXT_RULES.description}
         multiline
         autoFocus

@@ -60,7 +60,6 @@ export default {
   clientsNeedProject: 'To invite clients, choose their project first.',
   cannotJoin: 'Can only join meetings of their own projects',
   agenda: {
-    needsProject: 'Choose a project to add its tickets',
     search: 'Search tickets',
     addTickets: 'Add tickets',
     noOpenTickets: 'This project has no open tickets',
@@ -106,7 +105,8 @@ export default {
     edit: 'Edit summary',
     label: 'What was agreed?',
     placeholder: 'Decisions, and who does what next',
-    hint: 'All participants will see it, clients too. Guests will not.',
+    hint: 'All participants will see it. Guests will not.',
+    hintWithClients: 'All participants will see it, clients too. Guests will not.',
   },
   followUp: { title: 'Follow-up', add: 'Add a follow-up ticket' },
   joinCall: 'Join call',

@@ -60,7 +60,6 @@ export default {
   clientsNeedProject: 'Aby zaprosić klientów, najpierw wybierz ich projekt.',
   cannotJoin: 'Może dołączać tylko do spotkań swoich projektów',
   agenda: {
-    needsProject: 'Wybierz projekt, aby dodać zgłoszenia',
     search: 'Szukaj zgłoszeń',
     addTickets: 'Dodaj zgłoszenia',
     noOpenTickets: 'W tym projekcie nie ma otwartych zgłoszeń',
@@ -89,7 +88,7 @@ export default {
   unmovedOccurrences_many: 'Zapisano. {{count}} osobno przeniesionych spotkań zostaje w swoim terminie.',
   unmovedOccurrences_other: 'Zapisano. {{count}} osobno przeniesionego spotkania zostaje w swoim terminie.',
   plannedIn: 'Zaplanowane na {{time}} w strefie {{timeZone}}',
-  visibleToClients: 'Widoczne także po stronie klienta: {{names}}',
+  visibleToClients: 'Zobaczą to też klienci: {{names}}',
   useLastCallLink: 'Użyj ostatniego linku z projektu',
   guests: {
     title: 'Goście',
@@ -112,7 +111,8 @@ export default {
     edit: 'Edytuj podsumowanie',
     label: 'Co ustalono?',
     placeholder: 'Decyzje i kolejne kroki',
-    hint: 'Zobaczą je wszyscy uczestnicy, także klienci. Goście go nie dostaną.',
+    hint: 'Zobaczą je wszyscy uczestnicy. Goście go nie dostaną.',
+    hintWithClients: 'Zobaczą je wszyscy uczestnicy, także klienci. Goście go nie dostaną.',
   },
   followUp: { title: 'Zgłoszenia po spotkaniu', add: 'Dodaj zgłoszenie' },
   joinCall: 'Dołącz do rozmowy',
