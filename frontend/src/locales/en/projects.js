@@ -6,7 +6,7 @@ export default {
   planMeeting: 'Plan a meeting',
   mute: {
     action: 'Mute',
-    description: 'Only your tickets and meetings, mentions and approvals will notify you',
+    description: 'Notifies you only of your tickets, your meetings and what is addressed to you',
     success: 'Project muted',
     badge: 'Muted',
   },
@@ -40,7 +40,7 @@ export default {
     remove: 'Remove {{name}}',
     invite: 'Invite a client',
     notJoined: 'Client hasn’t joined yet',
-    inviteHint: 'They get a code by e-mail',
+    inviteHint: 'They get a link by e-mail',
   },
   limit: { title: 'No room for another project', openPlan: 'See plans and usage' },
   upcomingMeetings_one: '{{count}} upcoming meeting will be cancelled, and its participants will be told.',

@@ -6,7 +6,7 @@ export default {
   planMeeting: 'Zaplanuj spotkanie',
   mute: {
     action: 'Wycisz',
-    description: 'Powiadomimy tylko o Twoich zgłoszeniach i spotkaniach, wzmiankach i akceptacjach',
+    description: 'Powiadomimy tylko o Twoich zgłoszeniach i spotkaniach oraz o tym, co skierowano do Ciebie',
     success: 'Projekt wyciszony',
     badge: 'Wyciszony',
   },
@@ -46,7 +46,7 @@ export default {
     remove: 'Usuń z projektu: {{name}}',
     invite: 'Zaproś klienta',
     notJoined: 'Czekamy na klienta',
-    inviteHint: 'Dostanie kod e-mailem',
+    inviteHint: 'Dostanie link e-mailem',
   },
   limit: { title: 'Brak miejsca na kolejny projekt', openPlan: 'Zobacz plany i limity' },
   upcomingMeetings_one:
