@@ -5,7 +5,7 @@ import ProjectsScreen from '../../src/screens/projects/ProjectsScreen';
 import { emitSocketEvent, runAndSettle } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { createDeferredReply, mockApi } from '../helpers/mockApi';
-import { buildAccount, buildProject } from '../helpers/records';
+import { buildAccount, buildPerson, buildProject } from '../helpers/records';
 import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
 import { mockProjectLists, mockWorkspaces, WORKSPACES } from './projectFixtures';
 
@@ -167,6 +167,15 @@ test("omits the panel's name when the user owns their only panel", async () => {
   await renderProjects();
 
   expect(screen.queryByText('Northline Studio')).toBeNull();
+});
+
+test("omits a client's own avatar from the card", async () => {
+  const clients = [buildPerson({ id: 'user-1', name: 'Olga Petrova' }), buildPerson()];
+  mockProjectLists([buildProject({ clients })]);
+
+  await renderScreen(ProjectsScreen, { role: 'client' });
+
+  expect(screen.getByText(/^(OP|AK)$/, { includeHiddenElements: true })).toHaveTextContent('AK');
 });
 
 test('loads the thumbnail variant of a cover', async () => {

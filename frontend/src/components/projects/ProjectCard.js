@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useHasUnread } from '../../hooks/notifications/useHasUnread';
 import { useIsClientPending } from '../../hooks/projects/useIsClientPending';
+import { useMembership } from '../../hooks/useMembership';
 import { formatProjectCounters } from '../../utils/projects/projectCounters';
 import AppText from '../ui/AppText';
 import AvatarStack from '../ui/AvatarStack';
@@ -20,6 +21,7 @@ import ProjectCover from './ProjectCover';
 function ProjectCard({ project }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { userId } = useMembership();
   const isClientPending = useIsClientPending(project);
   const hasUnread = useHasUnread({ projectId: project.id });
   const isCompact = !project.coverUrl;
@@ -29,7 +31,7 @@ function ProjectCard({ project }) {
   function renderBadge() {
     if (project.archived) return <Chip icon="archive-outline" label={t('projects.archivedBadge')} />;
     if (isClientPending) return <Chip icon="mail-outline" label={t('projects.clients.notJoined')} />;
-    return <AvatarStack people={project.clients} />;
+    return <AvatarStack people={project.clients.filter(({ id }) => id !== userId)} />;
   }
 
   return (
@@ -48,22 +50,23 @@ function ProjectCard({ project }) {
       </ProjectCover>
       <View style={isCompact ? styles.compactBody : styles.body}>
         <View style={styles.titleRow}>
-          <View style={styles.title}>
-            <AppText variant="heading" style={styles.name}>
-              {project.name}
-            </AppText>
-            {project.isMuted && <Icon name="notifications-off-outline" size={16} />}
-            {hasUnread && <UnreadDot />}
+          <View style={styles.texts}>
+            <View style={styles.title}>
+              <AppText variant="heading" style={styles.name}>
+                {project.name}
+              </AppText>
+              {project.isMuted && <Icon name="notifications-off-outline" size={16} />}
+              {hasUnread && <UnreadDot />}
+            </View>
+            {isCompact && (
+              <AppText variant="secondary" color="textMuted">
+                {countersText}
+              </AppText>
+            )}
           </View>
           {renderBadge()}
         </View>
-        {isCompact ? (
-          <AppText variant="secondary" color="textMuted">
-            {countersText}
-          </AppText>
-        ) : (
-          <ProjectCounters openCount={project.openCount} doneCount={project.doneCount} />
-        )}
+        {!isCompact && <ProjectCounters openCount={project.openCount} doneCount={project.doneCount} />}
       </View>
     </Touchable>
   );
@@ -95,6 +98,7 @@ const styles = StyleSheet.create({
     gap: theme.spacing.sm,
   },
   // With flexGrow too, Yoga would give the row's only flexible child a basis of 0, and never wrap.
-  title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
+  texts: { flexShrink: 1 },
+  title: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
   name: { flexShrink: 1 },
 });
