@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestPanel } from './helpers/members.js';
-import { listNotifications } from './helpers/notifications.js';
+import { listNotifications, listUnreadChatPreviews } from './helpers/notifications.js';
 import {
   createTestMessage,
   createTestProject,
@@ -12,11 +12,6 @@ import {
 
 function deleteMessage(member, message) {
   return readBody(member.delete(`/messages/${message.id}`));
-}
-
-async function listUnreadPreviews(member) {
-  const notifications = await listNotifications(member, 'chat');
-  return notifications.filter(({ read }) => !read).map(({ preview }) => preview);
 }
 
 test('keeps only the latest unread chat notification of a project', async () => {
@@ -66,7 +61,7 @@ test('keeps the notification of the first message when the later ones are delete
 
   await Promise.all(laterMessages.map((message) => deleteMessage(client, message)));
 
-  assert.deepEqual(await listUnreadPreviews(admin), ['First']);
+  assert.deepEqual(await listUnreadChatPreviews(admin), ['First']);
 });
 
 test('moves no notification to a message that was read', async () => {
@@ -76,7 +71,7 @@ test('moves no notification to a message that was read', async () => {
 
   await deleteMessage(client, await createTestMessage(client, project));
 
-  assert.deepEqual(await listUnreadPreviews(admin), []);
+  assert.deepEqual(await listUnreadChatPreviews(admin), []);
 });
 
 test("moves no notification to the reader's own message", async () => {
@@ -86,7 +81,7 @@ test("moves no notification to the reader's own message", async () => {
 
   await deleteMessage(client, await createTestMessage(client, project));
 
-  assert.deepEqual(await listUnreadPreviews(admin), ['First']);
+  assert.deepEqual(await listUnreadChatPreviews(admin), ['First']);
 });
 
 test('marks only the notifications of the given projectId and template read', async () => {

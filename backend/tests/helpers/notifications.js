@@ -10,6 +10,11 @@ export async function listNotifications(member, type) {
   return notifications.filter((notification) => notification.type === type);
 }
 
+export async function listUnreadChatPreviews(member) {
+  const notifications = await listNotifications(member, 'chat');
+  return notifications.filter(({ read }) => !read).map(({ preview }) => preview);
+}
+
 /** Returns the pushes of `type` that reached the member's phone, once all queued jobs have run. */
 export async function listPushes(member, type) {
   await waitForJobs();
