@@ -25,10 +25,17 @@ async function captureScreens({ page }) {
   }
 
   await saveScreenshot('projects');
-  await clickControl('button', /^Website/);
-  await saveScreenshot('tickets');
-  await clickControl('button', /Checkout button hidden/);
+  await clickControl('button', /^Needs reply/);
+  await saveScreenshot('queue');
+  await clickControl('button', 'Back');
+  await clickControl('button', /^With client/);
+  await clickControl('button', /Gift cards/);
   await saveScreenshot('ticket');
+  await clickControl('button', 'Back');
+  await page.getByRole('heading', { name: 'All tickets' }).waitFor();
+  await clickControl('button', 'Back');
+  await clickControl('button', /^Website/);
+  await clickControl('button', /Checkout button hidden/);
   await clickControl('button', /Weekly review/);
   await saveScreenshot('meeting');
   await clickControl('button', 'Back');
