@@ -1,23 +1,12 @@
 import { act } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { HEALTH_CHECK_INTERVAL_MS } from '../../src/services/offline/connectivity';
 import { SOCKET_WAIT_TIMEOUT_MS } from '../../src/services/offline/realtime.listeners';
+import { notifyAppStateListeners } from './fakeAppState';
 import { emitNetworkState, getConnectivity } from './fakeNetInfo';
 import { getActiveSocket } from './fakeWebSocket';
 
 // This duration exceeds the delay with which the app coalesces refetches.
 const SETTLE_DURATION_MS = 300;
-
-const appStateListeners = new Set();
-
-export function installFakeAppState() {
-  appStateListeners.clear();
-  AppState.currentState = 'active';
-  AppState.addEventListener.mockImplementation((type, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-}
 
 /** Advances the fake clock by `durationMs`, and applies the responses and renders scheduled within it. */
 export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
@@ -52,7 +41,7 @@ export async function setAppState(appState) {
 }
 
 export function emitAppState(appState) {
-  return runAndSettle(() => appStateListeners.forEach((listener) => listener(appState)));
+  return runAndSettle(() => notifyAppStateListeners(appState));
 }
 
 export function openSocket() {

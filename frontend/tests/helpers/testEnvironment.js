@@ -1,5 +1,6 @@
+// Keep the imports few: they load before every test file, whose `jest.mock` calls do not reach them.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { installFakeAppState } from './deviceEvents';
+import { installFakeAppState } from './fakeAppState';
 import { emitNetworkState } from './fakeNetInfo';
 import { FakeWebSocket } from './fakeWebSocket';
 import { mockApi } from './mockApi';
