@@ -73,7 +73,7 @@ test('refetches a hidden screen when it is first shown', async () => {
 
   for (const tabName of ['Calendar', 'Projects', 'Calendar']) await showTab(tabName);
 
-  expect(listRequestedUrls()).toEqual(['/calendar']);
+  expect(listRequestedUrls()).toEqual(['/calendar', '/meeting-proposals']);
 });
 
 test('refetches the archive when it is first shown', async () => {
