@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPageItems } from '../../api/lists';
 import { useListTicketsInfiniteQuery } from '../../api/ticket.api';
+import { formatTicketName } from '../../utils/ticketName';
 import { describeTicketValue } from '../../utils/tickets/ticketOptions';
 import Button from '../ui/Button';
 import OptionSheet from '../ui/OptionSheet';
@@ -22,7 +23,7 @@ export default function AgendaSheet({ projectId, ...sheetProps }) {
     const { label, color } = describeTicketValue(t, 'status', status);
     return {
       value: id,
-      label: `#${number} ${title}`,
+      label: formatTicketName({ number, title }),
       labelLineCount: 2,
       description: label,
       descriptionColor: color,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useTicket } from '../../hooks/tickets/useTicket';
+import { formatTicketName } from '../../utils/ticketName';
 import { getErrorText } from '../../utils/toast';
 import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';
@@ -15,7 +16,7 @@ export default function AgendaTicketRow({ ticketId, projectId, onRemove }) {
   const { t } = useTranslation();
   const { data: ticket, error } = useTicket(ticketId);
   const placeholder = error ? getErrorText(error) : t('common.loading');
-  const label = ticket ? `#${ticket.number} ${ticket.title}` : placeholder;
+  const label = ticket ? formatTicketName(ticket) : placeholder;
   const unavailabilityKey = getUnavailabilityKey({ ticket, error, projectId });
 
   return (

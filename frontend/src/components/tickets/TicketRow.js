@@ -9,6 +9,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { usePersonName } from '../../hooks/usePersonName';
 import { triggerHaptic } from '../../utils/haptics';
 import { memoizeRow } from '../../utils/memoizeRow';
+import { formatTicketName } from '../../utils/ticketName';
 import { formatExcerpt, formatWait } from '../../utils/tickets/queueText';
 import { isTicketOverdue } from '../../utils/tickets/ticketDueDate';
 import { describeTicketValue } from '../../utils/tickets/ticketOptions';
@@ -41,7 +42,7 @@ function TicketRow({ ticket, hasProjectName = false, onTriage }) {
   const category = describeTicketValue(t, 'category', ticket.category);
 
   const accessibleName = compact([
-    `#${number} ${title}`,
+    formatTicketName({ number, title }),
     hasUnread && t('common.unread'),
     hasProjectName && ticket.projectName,
     isProjectArchived && t('projects.archivedBadge'),

@@ -5,6 +5,7 @@ import { useTicketChanges } from '../../hooks/tickets/useTicketChanges';
 import { useMembership } from '../../hooks/useMembership';
 import { usePanelAudience } from '../../hooks/usePanelAudience';
 import { usePersonName } from '../../hooks/usePersonName';
+import { formatTicketName } from '../../utils/ticketName';
 import { listTicketOptions } from '../../utils/tickets/ticketOptions';
 import AppText from '../ui/AppText';
 import BottomSheet from '../ui/BottomSheet';
@@ -52,7 +53,7 @@ export default function TriageSheet({ listedTicket, onClose }) {
 
   return (
     <BottomSheet
-      title={`#${ticket.number} ${ticket.title}`}
+      title={formatTicketName(ticket)}
       footer={<Button label={t('queue.triage.close')} variant="secondary" onPress={onClose} />}
       onClose={onClose}
     >

@@ -1,12 +1,13 @@
 import { groupBy } from 'es-toolkit';
 import { CALENDAR_APPEARANCE } from '../../constants/calendarAppearance';
+import { formatTicketName } from '../ticketName';
 
 export function isMeetingEntry(entry) {
   return entry.item.type === 'meeting';
 }
 
 export function getItemTitle(item) {
-  return item.type === 'ticket' ? `#${item.number} ${item.title}` : item.title;
+  return item.type === 'ticket' ? formatTicketName(item) : item.title;
 }
 
 export function isItemDeclined(item) {
