@@ -14,6 +14,4 @@ import './release.api';
 import './thread.api';
 import './ticket.api';
 import './ticketMove.api';
-import './ticketCounts.api';
-import './unreadTarget.api';
 import './workspace.api';

@@ -2,7 +2,7 @@ import isMatch from 'es-toolkit/compat/isMatch';
 import { api } from './baseApi';
 import { patchCache, patchOptimistically } from './cacheUpdates';
 import { getChangedTags, getNotificationTag } from './changedTags';
-import { CURSOR_PAGINATION, getPageItems } from './lists';
+import { CURSOR_PAGINATION, getPageItems, getResponseItems } from './lists';
 
 const CHANGED_TAGS = getChangedTags({ resource: 'notification' });
 
@@ -10,8 +10,8 @@ export function getUnreadCount(data) {
   return data?.pages[0].unreadCount ?? 0;
 }
 
-function listProvidedTags(data) {
-  return ['Notification', ...getPageItems(data).map(({ targetId }) => getNotificationTag(targetId))];
+function listProvidedTags(items = []) {
+  return ['Notification', ...items.map(({ targetId }) => getNotificationTag(targetId))];
 }
 
 function setReadFlags({ pages }, conditions) {
@@ -32,6 +32,11 @@ export const notificationApi = api.injectEndpoints({
     listNotifications: build.infiniteQuery({
       infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({ pageParam: cursor }) => ({ url: '/notifications', params: { cursor } }),
+      providesTags: (data) => listProvidedTags(getPageItems(data)),
+    }),
+    listUnreadTargets: build.query({
+      query: () => ({ url: '/notifications/unread-targets' }),
+      transformResponse: getResponseItems,
       providesTags: listProvidedTags,
     }),
     markNotificationRead: build.mutation({
@@ -62,4 +67,5 @@ export const notificationApi = api.injectEndpoints({
   }),
 });
 
-export const { useListNotificationsInfiniteQuery, useMarkAllReadMutation } = notificationApi;
+export const { useListNotificationsInfiniteQuery, useListUnreadTargetsQuery, useMarkAllReadMutation } =
+  notificationApi;

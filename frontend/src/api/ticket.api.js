@@ -46,6 +46,10 @@ const ticketApi = api.injectEndpoints({
       serializeQueryArgs: ({ queryArgs: filters }) => serializeFilters(filters),
       providesTags: ['TicketList'],
     }),
+    getTicketCounts: build.query({
+      query: () => ({ url: '/tickets/counts' }),
+      providesTags: ['TicketList'],
+    }),
     getTicket: build.query({
       query: (ticketId) => ({ url: `/tickets/${ticketId}` }),
       providesTags: getTicketTags,
@@ -98,6 +102,7 @@ export const isTicketCreatedAction = ticketApi.endpoints.createTicket.matchFulfi
 
 export const {
   useListTicketsInfiniteQuery,
+  useGetTicketCountsQuery,
   useGetTicketQuery,
   useListStatusChangesQuery,
   useListFieldChangesQuery,

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useListUnreadTargetsQuery } from '../api/unreadTarget.api';
+import { useListUnreadTargetsQuery } from '../api/notification.api';
 import ExactAlarmPrompt from '../components/notifications/ExactAlarmPrompt';
 import Icon from '../components/ui/Icon';
 import { theme } from '../constants/theme';

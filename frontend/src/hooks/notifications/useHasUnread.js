@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import isMatch from 'es-toolkit/compat/isMatch';
 import { useSelector } from 'react-redux';
-import { unreadTargetApi } from '../../api/unreadTarget.api';
+import { notificationApi } from '../../api/notification.api';
 
-const selectTargetsQuery = unreadTargetApi.endpoints.listUnreadTargets.select();
+const selectTargetsQuery = notificationApi.endpoints.listUnreadTargets.select();
 
 const selectHasUnread = createSelector(
   [(state) => selectTargetsQuery(state).data, (state, conditions) => conditions],

@@ -1,7 +1,7 @@
 import { isStaff } from '@kwitek/common';
 import { useIsFocused } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { useGetTicketCountsQuery } from '../../api/ticketCounts.api';
+import { useGetTicketCountsQuery } from '../../api/ticket.api';
 import { selectIsForeground } from '../../store/appStatus.slice';
 import { OVERDUE_POLLING_INTERVAL_MS } from '../../utils/tickets/ticketViews';
 import { useMembership } from '../useMembership';
