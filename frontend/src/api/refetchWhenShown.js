@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { upperFirst } from 'es-toolkit';
 import { useContext, useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
-import { selectStaleTime } from '../store/appStatus.slice';
+import { selectStaleCutoffTime } from '../store/appStatus.slice';
 
 const HOOK_SUFFIXES = { query: 'Query', infinitequery: 'InfiniteQuery' };
 
@@ -12,28 +12,28 @@ function addRefetchWhenShown(useQuery, useQueryState) {
     const { refetch } = query;
     // Undefined outside a screen. `useIsFocused` would throw there, and render again on every change of focus.
     const navigation = useContext(NavigationContext);
-    const staleTime = useSelector(selectStaleTime);
+    const staleCutoffTime = useSelector(selectStaleCutoffTime);
     // Prevents endless refetches after the phone's clock is set back.
-    const handledStaleTimeRef = useRef(null);
+    const handledStaleCutoffTimeRef = useRef(null);
     const { isStale } = useQueryState(argument, {
       skip: options.skip,
       selectFromResult: ({ isFetching, startedTimeStamp }) => ({
-        isStale: !isFetching && startedTimeStamp < staleTime,
+        isStale: !isFetching && startedTimeStamp < staleCutoffTime,
       }),
     });
 
     useEffect(() => {
-      if (!isStale || handledStaleTimeRef.current === staleTime) return undefined;
+      if (!isStale || handledStaleCutoffTimeRef.current === staleCutoffTime) return undefined;
 
       function refetchIfShown() {
         if (!(isShown ?? navigation?.isFocused() ?? true)) return;
-        handledStaleTimeRef.current = staleTime;
+        handledStaleCutoffTimeRef.current = staleCutoffTime;
         refetch();
       }
 
       refetchIfShown();
       return navigation?.addListener('focus', refetchIfShown);
-    }, [isShown, isStale, navigation, refetch, staleTime]);
+    }, [isShown, isStale, navigation, refetch, staleCutoffTime]);
 
     return query;
   };

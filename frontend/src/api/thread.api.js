@@ -84,9 +84,9 @@ export function insertThreadMessage(threadType, record, { isQueued }) {
 
     const isComplete = () => selectIsThreadComplete(getState(), listEndpoint, threadId);
     // Patching the draft itself would clone every record whose index shifts; this keeps their identity.
-    const recipe = (draft) => createNextState(original(draft), (data) => insertRecord(data, record));
+    const buildPages = (draft) => createNextState(original(draft), (data) => insertRecord(data, record));
     function patchThread() {
-      if (isQueued || isComplete()) dispatch(patchCache(listEndpoint.name, recipe, threadId));
+      if (isQueued || isComplete()) dispatch(patchCache(listEndpoint.name, buildPages, threadId));
     }
     patchThread();
 

@@ -12,7 +12,7 @@ const appStatusSlice = createSlice({
     /** The time, in milliseconds, of the last change of the user's role or projects. */
     accessChangeTime: 0,
     /** A query that started before this time, in milliseconds, refetches when its screen is shown. */
-    staleTime: 0,
+    staleCutoffTime: 0,
     /** The time, in milliseconds, at which the socket last opened. */
     connectionTime: 0,
   },
@@ -37,7 +37,7 @@ const appStatusSlice = createSlice({
         connectivity: 'online',
         connectionTime,
       }))
-      .addCase(eventsMissed, (state, { payload: staleTime }) => ({ ...state, staleTime }))
+      .addCase(eventsMissed, (state, { payload: staleCutoffTime }) => ({ ...state, staleCutoffTime }))
       .addCase(appForegrounded, (state) => ({ ...state, isForeground: true }))
       .addCase(appBackgrounded, (state) => ({ ...state, isForeground: false }));
   },
@@ -47,7 +47,7 @@ const appStatusSlice = createSlice({
     selectIsForeground: (state) => state.isForeground,
     selectAccessChangeTime: (state) => state.accessChangeTime,
     selectConnectionTime: (state) => state.connectionTime,
-    selectStaleTime: (state) => state.staleTime,
+    selectStaleCutoffTime: (state) => state.staleCutoffTime,
     selectActiveTargetId: (state) => state.activeTargetId,
   },
 });
@@ -60,7 +60,7 @@ export const {
   selectIsForeground,
   selectAccessChangeTime,
   selectConnectionTime,
-  selectStaleTime,
+  selectStaleCutoffTime,
   selectActiveTargetId,
 } = appStatusSlice.selectors;
 export default appStatusSlice.reducer;

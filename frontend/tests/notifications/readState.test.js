@@ -45,7 +45,7 @@ describe('a notification opened offline, before a restart', () => {
     expect(screen.getByRole('button', { name: /Anna commented/ })).not.toHaveAccessibleName(/^Unread/);
   }
 
-  async function reconnect() {
+  async function restoreConnection() {
     mockNotifications([notification]);
     await setConnectivity('online');
     await openSocket();
@@ -70,7 +70,7 @@ describe('a notification opened offline, before a restart', () => {
   });
 
   test('is marked read on the server after a reconnect', async () => {
-    await reconnect();
+    await restoreConnection();
 
     expect(listRequests('PATCH', notificationUrl)).toMatchObject([{ body: { read: true } }]);
     expectRowRead();
@@ -79,7 +79,7 @@ describe('a notification opened offline, before a restart', () => {
   test('stays read in a refetched list while its request keeps failing', async () => {
     mockApi.onPatch(notificationUrl).reply(500, { code: 'internal_error' });
 
-    await reconnect();
+    await restoreConnection();
 
     expectRowRead();
   });

@@ -25,8 +25,11 @@ async function flushPendingReads(action, { dispatch, getState, subscribe, unsubs
   subscribe();
 }
 
+function shouldFlushReads(action, state) {
+  return isFlushTrigger(action) && selectPendingReadIds(state).length > 0;
+}
+
 export function registerPendingReadListeners(startListening) {
-  const predicate = (action, state) => isFlushTrigger(action) && selectPendingReadIds(state).length > 0;
-  startListening({ predicate, effect: patchPendingReads });
-  startListening({ predicate, effect: flushPendingReads });
+  startListening({ predicate: shouldFlushReads, effect: patchPendingReads });
+  startListening({ predicate: shouldFlushReads, effect: flushPendingReads });
 }
