@@ -16,7 +16,7 @@ export function runWithConnectionQuota(quotaKey, callback) {
   return quotaKeyStorage.run(quotaKey, callback);
 }
 
-/** Makes a caller whose quota is used up wait outside the pool's queue, where it delays nobody else. */
+/** A caller whose quota is exhausted waits outside the pool's queue, so it delays no other `quotaKey`. */
 class QuotaPool extends pg.Pool {
   #acquirePermit = createKeyedSemaphore(CONNECTION_QUOTA);
 

@@ -6,7 +6,7 @@ import { getDatabaseUrl } from './environment.js';
 export const CONNECTION_TIMEOUT_MS = 10_000;
 
 // The timeouts ascend: PostgreSQL frees the locks of a frozen connection before their waiters fail, and cancels
-// a slow statement before the client takes its connection for frozen.
+// a slow statement before the client closes its connection as frozen.
 const IDLE_TRANSACTION_TIMEOUT_MS = 10_000;
 const LOCK_TIMEOUT_MS = 15_000;
 const STATEMENT_TIMEOUT_MS = 20_000;

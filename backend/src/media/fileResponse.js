@@ -2,7 +2,7 @@ import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { ApiError } from '../utils/errors.js';
 
-/** Streams a file from the media directory. `no-cache` makes an HTTP cache ask, and so authorize, every time. */
+/** Streams a file from the media directory. `no-cache` makes an HTTP cache revalidate, which authorizes each use. */
 export function sendStoredFile(response, { path, name, contentType, isAttachment }) {
   if (isAttachment) response.attachment(name);
   response.set({ 'Content-Type': contentType, 'Cache-Control': 'private, no-cache' });

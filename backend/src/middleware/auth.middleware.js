@@ -13,7 +13,7 @@ export async function requireSession(request, _response, next) {
   next();
 }
 
-/** Stores who calls a public route in `request.requester`. An IPv6 address is reduced to its subnet. */
+/** Stores the caller of a public route in `request.requester`. An IPv6 address is reduced to its subnet. */
 export async function identifyRequester(request, _response, next) {
   const ipAddress = ipKeyGenerator(request.ip);
   const [, membership] = await attemptAsync(() => getMembershipByToken(getToken(request)));

@@ -31,7 +31,7 @@ function throwUploadError(error) {
   throw new ApiError('invalid_input', { fields: { file: { code: 'invalid' } } });
 }
 
-/** Checks the smallest file that `Content-Length` can stand for. The exact size is checked once it is known. */
+/** Checks the minimum file size that `Content-Length` implies. The exact size is checked once it is known. */
 async function assertDeclaredSizeFits({ headers, membership }) {
   const minSize = Math.max(Number(headers['content-length'] ?? 0) - MAX_MULTIPART_OVERHEAD_BYTES, 1);
   if (minSize > MAX_FILE_BYTES) throwFileTooLarge();

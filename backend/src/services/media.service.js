@@ -18,7 +18,7 @@ const PARTIAL_UPLOAD_LIFETIME_HOURS = 1;
 // Holds the largest release, of 20 files of 100 MB.
 const MAX_UNATTACHED_BYTES = 2 * GIGABYTE;
 
-// One photo per user at a time, so that users take turns in the shared queues of `processPhoto`.
+// One photo per user at a time, so that no user can fill the shared queues of `processPhoto`.
 const acquirePhotoPermit = createKeyedSemaphore({ capacity: 1, maxCallerCount: 50, timeoutMs: 60_000 });
 
 async function processUserPhoto(userId, filePath) {

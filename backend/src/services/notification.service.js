@@ -35,7 +35,7 @@ function setReadFlags(membership, conditions, read) {
 }
 
 /**
- * Stores, publishes and pushes each draft for its recipients, and returns `{id, userId}` of the stored rows.
+ * Stores, publishes and pushes each draft for its recipients, and returns `{id, userId, template}` per row.
  *
  * A draft has `template`, `panelId`, and optionally `projectId`, `targetId`, `actorId` and `params`. Its
  * `ticketId`, `commentId`, `messageId`, `goalId`, `meetingId` or `releaseId` names the record that it quotes
