@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { range } from 'es-toolkit';
 import { getStatusAndCode, listMails, postSignIn } from './helpers/accounts.js';
+import { INVALID_CODE } from './helpers/confirmation.js';
 import { createTestPanel } from './helpers/members.js';
 import { readBody } from './helpers/records.js';
 import {
   backdateReset,
   countRequestStatuses,
   createUserWithCode,
-  INVALID_CODE_FAILURE,
   NEW_PASSWORD,
   postConfirmation,
   requestCode,
@@ -53,7 +53,7 @@ test("refuses another address's backup code", async () => {
   const { backupCode } = await createLockedOutUser();
   const { user } = await createLockedOutUser();
 
-  assert.deepEqual(getStatusAndCode(await postConfirmation(user, backupCode)), INVALID_CODE_FAILURE);
+  assert.deepEqual(getStatusAndCode(await postConfirmation(user, backupCode)), INVALID_CODE);
 });
 
 for (const [interval, expectedStatus] of [

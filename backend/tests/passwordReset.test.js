@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { countBy } from 'es-toolkit';
 import { db } from '../src/config/database.js';
 import { getStatusAndCode, listMails, postSignIn } from './helpers/accounts.js';
+import { INVALID_CODE } from './helpers/confirmation.js';
 import { createTestEmail } from './helpers/emails.js';
 import { createTestMember, createTestPanel, TEST_PASSWORD } from './helpers/members.js';
 import { readBody } from './helpers/records.js';
@@ -11,7 +12,6 @@ import {
   backdateReset,
   countRequestStatuses,
   createUserWithCode,
-  INVALID_CODE_FAILURE,
   NEW_PASSWORD,
   postConfirmation,
   postRequest,
@@ -74,7 +74,7 @@ test('refuses the right code after 5 concurrent wrong attempts', async () => {
 
   await sendWrongAttempts(user, code, 5);
 
-  assert.deepEqual(getStatusAndCode(await postConfirmation(user, code)), INVALID_CODE_FAILURE);
+  assert.deepEqual(getStatusAndCode(await postConfirmation(user, code)), INVALID_CODE);
 });
 
 test('keeps the code valid when the new password is too short', async () => {
@@ -97,7 +97,7 @@ test('refuses a code after 15 minutes', async () => {
 
   await backdateReset(user, '15 minutes');
 
-  assert.deepEqual(getStatusAndCode(await postConfirmation(user, code)), INVALID_CODE_FAILURE);
+  assert.deepEqual(getStatusAndCode(await postConfirmation(user, code)), INVALID_CODE);
 });
 
 test('invalidates a code when a new one is requested', async () => {
@@ -105,7 +105,7 @@ test('invalidates a code when a new one is requested', async () => {
 
   const code = await requestCode(user);
 
-  assert.deepEqual(getStatusAndCode(await postConfirmation(user, previousCode)), INVALID_CODE_FAILURE);
+  assert.deepEqual(getStatusAndCode(await postConfirmation(user, previousCode)), INVALID_CODE);
   assert.equal((await postConfirmation(user, code)).status, 204);
 });
 
@@ -113,7 +113,7 @@ test("refuses a code for another account's address", async () => {
   const { code } = await createUserWithCode();
   const { admin } = await createTestPanel();
 
-  assert.deepEqual(getStatusAndCode(await postConfirmation(admin, code)), INVALID_CODE_FAILURE);
+  assert.deepEqual(getStatusAndCode(await postConfirmation(admin, code)), INVALID_CODE);
 });
 
 test('stores a SHA-256 digest in place of the code', async () => {
@@ -198,5 +198,5 @@ test('invalidates a code when the password is changed', async () => {
 
   await readBody(user.put('/me/password').send({ currentPassword: TEST_PASSWORD, password: NEW_PASSWORD }));
 
-  assert.deepEqual(getStatusAndCode(await postConfirmation(user, code)), INVALID_CODE_FAILURE);
+  assert.deepEqual(getStatusAndCode(await postConfirmation(user, code)), INVALID_CODE);
 });

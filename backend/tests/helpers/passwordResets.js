@@ -1,12 +1,11 @@
 import { countBy, range } from 'es-toolkit';
 import { db } from '../../src/config/database.js';
-import { listMails } from './accounts.js';
-import { getResetCode, getWrongResetCode } from './emails.js';
+import { readLatestCode } from './confirmation.js';
+import { getWrongResetCode } from './emails.js';
 import { createApiClient, createTestPanel } from './members.js';
 import { readBody } from './records.js';
 
 export const NEW_PASSWORD = 'a brand new password';
-export const INVALID_CODE_FAILURE = [403, 'reset_code_invalid'];
 
 export function postRequest({ email }) {
   return createApiClient().post('/auth/reset/request').send({ email });
@@ -18,8 +17,7 @@ export function postConfirmation({ email }, code, password = NEW_PASSWORD) {
 
 export async function requestCode(user) {
   await readBody(postRequest(user));
-  const mails = await listMails(user);
-  return getResetCode(mails.at(-1));
+  return readLatestCode(user);
 }
 
 export async function createUserWithCode() {
