@@ -33,7 +33,8 @@ test("an invited client joins with the code from the admin's screen", async () =
   await clickButton(clientPage, 'Accept invite');
 
   await clientPage.getByRole('heading', { name: 'Website' }).waitFor();
-  await adminPage.getByRole('button', { name: 'Piotr Mazur Website' }).waitFor();
+  const memberRow = adminPage.getByRole('button', { name: /Piotr Mazur.*Website/ });
+  await memberRow.getByText('E-mail not confirmed').waitFor();
 });
 
 test("revoking a client's project access removes the project from their phone", async () => {
