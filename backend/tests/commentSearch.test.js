@@ -1,7 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { range } from 'es-toolkit';
+import { db } from '../src/config/database.js';
+import { buildTextVector } from '../src/domain/searchText.js';
 import { createOtherProject, createPanelWithTicket } from './helpers/members.js';
-import { createTestComment, listItems, readBody, updateTestTicket } from './helpers/records.js';
+import {
+  createTestComment,
+  createTestTicket,
+  listItems,
+  readBody,
+  updateTestTicket,
+} from './helpers/records.js';
 
 async function listMatches(member, search) {
   const tickets = await listItems(member, '/tickets', { search, includeArchived: true });
@@ -70,6 +79,15 @@ test('finds a comment after an edit of its ticket', async () => {
   await updateTestTicket(admin, ticket, { title: 'Payment fails' });
 
   assert.equal((await listMatches(admin, 'safari')).length, 1);
+});
+
+test('finds every ticket when over 1,000 texts hold a word that differs from its stem', async () => {
+  const { admin, project, ticket } = await createCommentedTicket({ text: 'Late delivery' });
+  const searchVector = buildTextVector(project.panelId, 'delivery');
+  await db('searchTexts').insert(range(1000).map(() => ({ ticketId: ticket.id, searchVector })));
+  await createTestTicket(admin, project, { title: 'Free delivery' });
+
+  assert.equal((await listMatches(admin, 'delivery')).length, 2);
 });
 
 test('returns no line when the title matches', async () => {

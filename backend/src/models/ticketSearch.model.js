@@ -1,9 +1,11 @@
 import { canUseInternalNotes } from '@kwitek/common';
 import { db } from '../config/database.js';
 import { findSearchMatch } from '../domain/searchMatch.js';
-import { buildTermQuery, parseSearchTerms } from '../domain/searchQuery.js';
+import { buildTermQuery, hasSeveralPatterns, parseSearchTerms } from '../domain/searchQuery.js';
 import { encodeCursor, toSinglePage } from '../utils/pagination.js';
 import { DEFAULT_PAGE_SIZE } from './query.js';
+
+const MAX_RARE_MATCH_COUNT = 1000;
 
 const COMMENT_SQL = `(
   select json_build_object('id', id, 'text', text, 'isInternal', is_internal) from comments where id = comment_id
@@ -20,6 +22,18 @@ function applySearchTerms(query, membership, terms) {
 
   for (const termQuery of termQueries) query.whereRaw(`exists (select ${matchingTextsSql})`, [termQuery]);
   query.select(db.raw(`coalesce(${commentSelects}) as matching_comment`, termQueries));
+}
+
+/**
+ * The planner adds a default estimate for each pattern of a term. It therefore overestimates a rare term that has
+ * several, and would test every ticket of the panel against it.
+ */
+async function restrictToRareMatches(query, termQuery) {
+  const ticketIds = await db('searchTexts')
+    .whereRaw('search_vector @@ ?::tsquery', [termQuery])
+    .limit(MAX_RARE_MATCH_COUNT + 1)
+    .pluck('ticket_id');
+  if (ticketIds.length <= MAX_RARE_MATCH_COUNT) query.whereRaw('tickets.id = any(?)', [ticketIds]);
 }
 
 /** The ticket takes a statement of its own, because a sort key for it would make every page sort all matches. */
@@ -46,6 +60,10 @@ export async function fetchSearchPage(query, page, { membership, search, fetchSo
   if (terms.length === 0) return toSinglePage([]);
 
   applySearchTerms(query, membership, terms);
+  for (const term of terms.filter(hasSeveralPatterns)) {
+    await restrictToRareMatches(query, buildTermQuery(membership.panelId, term));
+  }
+
   const number = terms.find((term) => term.number && term.prefixes.length > 0)?.number;
   const { items, nextCursor } = number
     ? await fetchPageWithNumberFirst(query, page, { number, fetchSorted })
