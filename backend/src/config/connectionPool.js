@@ -46,7 +46,7 @@ class QuotaPool extends pg.Pool {
 export function createConnectionPool(maxConnectionCount) {
   const pool = new QuotaPool({
     Client: DatabaseClient,
-    onConnect: (client) => client.setServerTimeouts(),
+    onConnect: (client) => client.configureSession(),
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,

@@ -29,9 +29,13 @@ export class DatabaseClient extends pg.Client {
     this.on('drain', () => clearTimeout(this.#responseTimer));
   }
 
-  /** Uses a statement, because a pooler refuses these settings as startup parameters. */
-  setServerTimeouts() {
+  /**
+   * Uses a statement, because a pooler refuses these settings as startup parameters.
+   * JIT is off, because compiling a statement over thousands of rows takes longer than running it.
+   */
+  configureSession() {
     return this.query(`
+      set jit = off;
       set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS};
       set lock_timeout = ${LOCK_TIMEOUT_MS};
       set statement_timeout = ${STATEMENT_TIMEOUT_MS}`);
