@@ -22,7 +22,7 @@ export async function up(knex) {
       check (meeting_id is not null or num_nulls(project_id, title, duration_minutes) = 0),
       foreign key (panel_id, project_id) references projects (panel_id, id) on delete cascade
     );
-    create index on meeting_proposals (panel_id, status);
+    create index on meeting_proposals (panel_id, status, (start_times[cardinality(start_times)]));
     create index on meeting_proposals (project_id);
     create index on meeting_proposals (meeting_id) where meeting_id is not null;
     create index on meeting_proposals (ticket_id) where ticket_id is not null;

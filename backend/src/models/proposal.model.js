@@ -3,7 +3,7 @@ import { queryVisibleMeetings } from './meeting.model.js';
 import { selectPerson } from './query.js';
 import { buildProjectAccessSql, whereVisibleTo } from './visibility.js';
 
-const HAS_FUTURE_TIME_SQL = 'now() < any(start_times)';
+const HAS_FUTURE_TIME_SQL = 'start_times[cardinality(start_times)] > now()';
 
 const PROPOSAL_COLUMNS = [
   ...[
