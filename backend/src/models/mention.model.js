@@ -16,7 +16,7 @@ export function listReaderIds(connection, { panelId, projectId, roles }, userIds
     .whereIn('userId', userIds)
     .whereIn('role', roles)
     .whereRaw(buildProjectAccessSql('?'), [projectId])
-    .pluck('userId');
+    .pluck('user_id');
 }
 
 /** Recomputes the ticket's `mentioned_user_ids` from its comments. */
