@@ -134,7 +134,13 @@ export const ROUTE_TABLE = {
 
   'GET /tickets': { access: MEMBERS, query: () => ({ ...TICKET_FILTERS, ...TICKET_VIEWS, ...PAGE }) },
   'POST /tickets': describeProjectWrite(PROJECT_MEMBERS, ({ project }) =>
-    addIdempotencyKey({ ...TICKET, projectId: project.id, requesterId: undefined, messageId: undefined }),
+    addIdempotencyKey({
+      ...TICKET,
+      projectId: project.id,
+      meetingId: null,
+      requesterId: undefined,
+      messageId: undefined,
+    }),
   ),
   'GET /tickets/counts': { access: MEMBERS },
   'GET /tickets/:ticketId': { access: PROJECT_MEMBERS },
@@ -151,7 +157,7 @@ export const ROUTE_TABLE = {
     access: PROJECT_ADMIN,
     query: ({ project }) => ({ projectId: project.id }),
   },
-  'GET /tickets/:ticketId/meetings': { access: PROJECT_MEMBERS },
+  'GET /tickets/:ticketId/meetings': { access: PROJECT_MEMBERS, query: () => ({ includeEnded: true }) },
   'GET /tickets/:ticketId/comments': { access: PROJECT_MEMBERS, query: () => PAGE },
   'POST /tickets/:ticketId/comments': describeProjectWrite(PROJECT_MEMBERS, () =>
     addIdempotencyKey({ ...COMMENT, isInternal: false, isQuestion: false, mentionedUserIds: [] }),
@@ -200,10 +206,20 @@ export const ROUTE_TABLE = {
     }),
   },
   'POST /meetings': describeProjectWrite({ ...PROJECT_MEMBERS, client: 403 }, ({ project }) =>
-    addIdempotencyKey({ ...MEETING, projectId: project.id, syncToDevice: true, recurrence: null }),
+    addIdempotencyKey({
+      ...MEETING,
+      projectId: project.id,
+      syncToDevice: true,
+      recurrence: null,
+      guestEmails: [],
+    }),
   ),
   'GET /meetings/:meetingId': { access: PROJECT_MEMBERS },
-  'PATCH /meetings/:meetingId': describeProjectWrite(PROJECT_ADMIN, () => MEETING, getScopeQuery),
+  'PATCH /meetings/:meetingId': describeProjectWrite(
+    PROJECT_ADMIN,
+    () => ({ ...MEETING, guestEmails: [], summary: null }),
+    getScopeQuery,
+  ),
   'DELETE /meetings/:meetingId': describeProjectWrite(PROJECT_ADMIN, undefined, getScopeQuery),
   'PATCH /meetings/:meetingId/attendance': describeProjectWrite(
     PROJECT_MEMBERS,
