@@ -50,7 +50,7 @@ export default function TicketMenu({ ticket, isReadOnly }) {
     icon: 'link-outline',
     onPress: () => copyText(ticketUrl),
   };
-  const actions = compact([
+  const actions = [
     canEditTicketContent(membership, ticket) && {
       label: t('tickets.editor.editTitle'),
       icon: 'create-outline',
@@ -91,14 +91,14 @@ export default function TicketMenu({ ticket, isReadOnly }) {
       isDestructive: true,
       onPress: deleteDialog.showOverlay,
     },
-  ]);
+  ];
 
   async function handleDelete() {
     await deleteTicket(ticketId).unwrap();
     navigation.goBack();
   }
 
-  if (isReadOnly || actions.length === 1) return <IconButton {...copyAction} />;
+  if (isReadOnly) return <IconButton {...copyAction} />;
 
   return (
     <>
