@@ -101,8 +101,13 @@ test('cancels this and the following meetings after a confirmation', async () =>
 describe('in an archived project', () => {
   beforeEach(async () => {
     mockApi.onGet('/projects/project-1').reply(200, buildProject({ archived: true }));
-    await renderDetail({ attendance: SYNCED_ATTENDANCE });
+    await renderDetail({ attendance: SYNCED_ATTENDANCE, callUrl: 'https://meet.example.com/review' });
     await screen.findByText(/^The project is archived/);
+  });
+
+  test('shows an upcoming meeting as cancelled, without Join call', () => {
+    expect(screen.getByText(/this meeting is cancelled$/)).toBeOnTheScreen();
+    expect(screen.queryByText('Join call')).toBeNull();
   });
 
   test('disables the RSVP', () => {

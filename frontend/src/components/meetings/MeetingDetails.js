@@ -26,8 +26,15 @@ export default function MeetingDetails({ meeting, isArchived, onRefresh }) {
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
       <MeetingHeading meeting={meeting} hasEnded={hasEnded} />
-      {isArchived && <MeetingBanner icon="archive-outline" color="warning" text={t('meetings.archived')} />}
-      <JoinCallButton meeting={meeting} />
+      {isArchived ? (
+        <MeetingBanner
+          icon="archive-outline"
+          color="warning"
+          text={t('meetings.archived', { context: hasEnded ? undefined : 'upcoming' })}
+        />
+      ) : (
+        <JoinCallButton meeting={meeting} />
+      )}
       <SummarySection meeting={meeting} isEditable={canFollowUp} />
       <MeetingTicketList title={t('meetings.followUp.title')} tickets={meeting.followUpTickets} />
       {canFollowUp && <FollowUpButton meeting={meeting} />}

@@ -1,6 +1,7 @@
 export default {
   notFound: 'This meeting is no longer available',
   archived: 'The project is archived, so this meeting cannot be changed',
+  archived_upcoming: 'The project is archived, so this meeting is cancelled',
   ended: 'Ended',
   detailsOffline: "The rest will load when you're back online",
   newMeeting: 'New meeting',

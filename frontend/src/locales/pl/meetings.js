@@ -1,6 +1,7 @@
 export default {
   notFound: 'To spotkanie nie jest już dostępne',
   archived: 'Projekt jest w archiwum, więc spotkania nie można zmieniać',
+  archived_upcoming: 'Projekt jest w archiwum, więc spotkanie zostało odwołane',
   ended: 'Zakończone',
   detailsOffline: 'Reszta wczyta się po połączeniu z internetem',
   newMeeting: 'Nowe spotkanie',
