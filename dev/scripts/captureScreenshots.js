@@ -30,6 +30,7 @@ async function captureScreens({ page }) {
   await clickControl('button', 'Back');
   await clickControl('button', /^With client/);
   await clickControl('button', /Gift cards/);
+  await page.getByText(/^Gift cards as discount codes/).evaluate((text) => text.scrollIntoView());
   await saveScreenshot('ticket');
   await clickControl('button', 'Back');
   await page.getByRole('heading', { name: 'All tickets' }).waitFor();
