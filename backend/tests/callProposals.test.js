@@ -7,6 +7,7 @@ import { createTestMeeting, listMeetingNotifications, shiftInstant } from './hel
 import { createOtherProject, createTestMember, createTestPanel } from './helpers/members.js';
 import {
   createTestProposal,
+  deleteProposal,
   getProposalStatus,
   listProposals,
   listRsvps,
@@ -32,10 +33,6 @@ async function createPanelWithProposal() {
 
 function setStartTimes(proposal, startTimes) {
   return db('meetingProposals').where('id', proposal.id).update({ startTimes });
-}
-
-function deleteProposal(member, proposal) {
-  return member.delete(`/meeting-proposals/${proposal.id}`);
 }
 
 test("notifies the admins and the ticket's assignee, each in their own time zone", async () => {

@@ -22,6 +22,10 @@ export function postAcceptance(member, proposal, startAt = PROPOSED_TIMES[1]) {
   return member.post(`/meeting-proposals/${proposal.id}/accept`).send({ startAt });
 }
 
+export function deleteProposal(member, proposal) {
+  return member.delete(`/meeting-proposals/${proposal.id}`);
+}
+
 export async function getProposalStatus(member, proposal) {
   const { status } = await readBody(member.get(`/meeting-proposals/${proposal.id}`));
   return status;

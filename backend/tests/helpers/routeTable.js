@@ -13,6 +13,7 @@ import {
   getScopeQuery,
   GOAL,
   MEETING,
+  MEETING_UPDATE,
   PAGE,
   PHOTO,
   PROFILE,
@@ -206,20 +207,10 @@ export const ROUTE_TABLE = {
     }),
   },
   'POST /meetings': describeProjectWrite({ ...PROJECT_MEMBERS, client: 403 }, ({ project }) =>
-    addIdempotencyKey({
-      ...MEETING,
-      projectId: project.id,
-      syncToDevice: true,
-      recurrence: null,
-      guestEmails: [],
-    }),
+    addIdempotencyKey({ ...MEETING, projectId: project.id, syncToDevice: true, recurrence: null }),
   ),
   'GET /meetings/:meetingId': { access: PROJECT_MEMBERS },
-  'PATCH /meetings/:meetingId': describeProjectWrite(
-    PROJECT_ADMIN,
-    () => ({ ...MEETING, guestEmails: [], summary: null }),
-    getScopeQuery,
-  ),
+  'PATCH /meetings/:meetingId': describeProjectWrite(PROJECT_ADMIN, () => MEETING_UPDATE, getScopeQuery),
   'DELETE /meetings/:meetingId': describeProjectWrite(PROJECT_ADMIN, undefined, getScopeQuery),
   'PATCH /meetings/:meetingId/attendance': describeProjectWrite(
     PROJECT_MEMBERS,

@@ -47,7 +47,9 @@ export const MEETING = {
   participantIds: [],
   reminderMinutes: 5,
   ticketIds: [],
+  guestEmails: [],
 };
+export const MEETING_UPDATE = { ...MEETING, summary: null };
 
 export const ATTENDANCE = { rsvpStatus: 'tentative', reminderMinutes: 30, syncToDevice: true };
 export const PHOTO = await createTestImage().jpeg().toBuffer();
