@@ -48,6 +48,7 @@ export function createFakePhotoPicker() {
       if (isCorrupt || type === 'video') throw new Error(`Could not decode ${uri}`);
       return { width, height };
     },
+    getFileSize: async (uri) => assetsByUri.get(uri)?.fileSize ?? 0,
     convertImage: async (uri) => uri,
 
     setCameraPermission: cameraPermission.setPermission,

@@ -87,6 +87,8 @@ export function createPreviewDevice({ initialUrl, ...initialSettings } = {}) {
         ...photoPicker,
         getCameraPermission: permissionsByName.camera.getPermission,
         requestCameraPermission: permissionsByName.camera.requestPermission,
+        // expo-file-system has no browser implementation.
+        getFileSize: async (uri) => (await (await fetch(uri)).blob()).size,
       },
     },
     getState: () => ({

@@ -41,7 +41,6 @@ describe('a new ticket', () => {
   test.each([
     ['a video', VIDEO, 'Recording.mov'],
     ['a video without a name', { ...VIDEO, fileName: null }, 'video.mp4'],
-    ['a full-page screenshot', { ...SCREENSHOT, height: 14000 }, 'Page.png'],
   ])('takes %s from the gallery unchanged, as a file', async (description, asset, name) => {
     const convertImage = jest.spyOn(services.photoPicker, 'convertImage');
     services.photoPicker.setNextAssets([asset]);
@@ -51,6 +50,24 @@ describe('a new ticket', () => {
     expect(convertImage).not.toHaveBeenCalled();
     expect(services.fileTransfer.uploads[0].url).toMatch(/mediaType=file$/);
     expect(await createTicket()).toMatchObject({ files: [{ name, size: 9000 }], photoUrls: [] });
+  });
+
+  test.each([
+    ['Page.png', 'Page.png', 'image/png', 'png'],
+    ['Tower v1.2.HEIC', 'Tower v1.2.jpg', 'image/heic', 'jpeg'],
+    ['Tower v1.2', 'Tower v1.2.jpg', 'image/jpeg', 'jpeg'],
+    [null, 'image.jpg', 'image/jpeg', 'jpeg'],
+  ])('re-encodes the very tall %s at full size, as the file %s', async (fileName, name, mimeType, format) => {
+    const { photoPicker } = services;
+    jest.spyOn(photoPicker, 'convertImage').mockResolvedValue('file:///converted');
+    jest.spyOn(photoPicker, 'getFileSize').mockResolvedValue(7000);
+    photoPicker.setNextAssets([{ ...SCREENSHOT, height: 14000, fileName, mimeType }]);
+
+    await addGalleryPhoto();
+
+    expect(photoPicker.convertImage).toHaveBeenCalledWith(SCREENSHOT.uri, { format });
+    expect(photoPicker.getFileSize).toHaveBeenCalledWith('file:///converted');
+    expect(await createTicket()).toMatchObject({ files: [{ name, size: 7000 }], photoUrls: [] });
   });
 
   test('takes an image that is exactly three times as tall as it is wide as a photo', async () => {

@@ -6,12 +6,12 @@ import {
   takePhoto,
 } from '../../src/services/photos/photoSelection';
 
-async function pickOnePhoto(asset) {
+async function pickOnePhoto(asset, options) {
   const photoPicker = createFakePhotoPicker();
   const convertImage = jest.spyOn(photoPicker, 'convertImage').mockResolvedValue('file:///converted');
   photoPicker.setNextAssets([{ uri: 'file:///original', ...asset }]);
 
-  const { pickedFiles } = await pickPhotos(photoPicker, { limit: 1 });
+  const { pickedFiles } = await pickPhotos(photoPicker, { limit: 1, ...options });
 
   const [, conversion] = convertImage.mock.lastCall;
   return { photo: pickedFiles[0], conversion };
@@ -60,6 +60,12 @@ test('offers no video, and resizes a very tall image, where files are not accept
   const { pickedFiles } = await pickPhotos(photoPicker, { limit: 2 });
 
   expect(pickedFiles).toEqual([{ uri: 'file:///tall', name: 'photo.jpg', mimeType: 'image/jpeg' }]);
+});
+
+test('returns the re-encoded copy of a very tall image where files are accepted', async () => {
+  const { photo } = await pickOnePhoto({ width: 1170, height: 14000 }, { acceptsFiles: true });
+
+  expect(photo).toMatchObject({ uri: 'file:///converted', mediaType: 'file' });
 });
 
 test('returns photos in the order of selection', async () => {

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -54,6 +55,8 @@ export const photoPicker = {
   },
 
   getImageSize: (uri) => renderImage(uri, null, ({ width, height }) => ({ width, height })),
+
+  getFileSize: async (uri) => new File(uri).size,
 
   /** `format` is `'jpeg'` or `'png'`; `size` is `{width}` or `{height}`. Resolves to the new file's URI. */
   async convertImage(uri, { format, size }) {

@@ -1,7 +1,7 @@
 import { MAX_PHOTO_EDGE_PX } from '@kwitek/common';
 
-const PNG = { format: 'png', mimeType: 'image/png', name: 'photo.png' };
-const JPEG = { format: 'jpeg', mimeType: 'image/jpeg', name: 'photo.jpg' };
+const PNG = { format: 'png', mimeType: 'image/png', extension: 'png' };
+const JPEG = { format: 'jpeg', mimeType: 'image/jpeg', extension: 'jpg' };
 // A taller image, such as a full-page screenshot, would be unreadable at the size of a stored photo.
 const MAX_HEIGHT_TO_WIDTH_RATIO = 3;
 
@@ -17,16 +17,26 @@ function toOriginalFile({ type, uri, fileName, fileSize, mimeType }) {
   return { uri, name, mimeType, size: fileSize ?? 0, mediaType: 'file' };
 }
 
+/** Re-encodes the image at its full size, which removes its metadata, including the GPS position. */
+async function convertToFile(photoPicker, asset, { format, mimeType, extension }) {
+  const uri = await photoPicker.convertImage(asset.uri, { format });
+  const baseName = asset.fileName?.replace(/\.[a-z]+$/i, '') || 'image';
+  const size = await photoPicker.getFileSize(uri);
+  return { uri, name: `${baseName}.${extension}`, mimeType, size, mediaType: 'file' };
+}
+
 async function convertAsset(photoPicker, asset, { acceptsFiles = false } = {}) {
   if (asset.type === 'video') return toOriginalFile(asset);
   // The picker's own dimensions can be 0.
   const { width, height } = await photoPicker.getImageSize(asset.uri);
-  if (acceptsFiles && height > width * MAX_HEIGHT_TO_WIDTH_RATIO) return toOriginalFile(asset);
+  const encoding = asset.mimeType === PNG.mimeType ? PNG : JPEG;
+  const isVeryTall = height > width * MAX_HEIGHT_TO_WIDTH_RATIO;
+  if (acceptsFiles && isVeryTall) return convertToFile(photoPicker, asset, encoding);
 
-  const { format, mimeType, name } = asset.mimeType === PNG.mimeType ? PNG : JPEG;
+  const { format, mimeType, extension } = encoding;
   const size = getTargetSize({ width, height });
   const uri = await photoPicker.convertImage(asset.uri, { format, size });
-  return { uri, name, mimeType };
+  return { uri, name: `photo.${extension}`, mimeType };
 }
 
 /** Resolves to the `pickedFiles`, and `{fileName, index}` for each of the `unreadableAssets`. */
@@ -49,7 +59,7 @@ export async function canRequestCamera(photoPicker) {
   return status !== 'denied';
 }
 
-/** With `acceptsFiles`, the gallery also offers videos. They and very tall images are picked unchanged, as files. */
+/** With `acceptsFiles`, the gallery also offers videos. They and very tall images are picked as files. */
 export async function pickPhotos(photoPicker, { limit, acceptsFiles }) {
   const assets = await photoPicker.launchGallery({ limit, includesVideos: acceptsFiles });
   return convertAssets(photoPicker, assets, { acceptsFiles });
