@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { range } from 'es-toolkit';
+import { db } from '../src/config/database.js';
 import {
   createTestInvite,
   getStatusAndCode,
@@ -138,3 +139,33 @@ test('ends a requested address change when the password changes', async () => {
 
   assert.deepEqual(getStatusAndCode(await postConfirmation(owner, code)), INVALID_CODE);
 });
+
+test("keepsValidCode mails no second code while the sign-up's is valid", async () => {
+  const owner = await signUpOwner();
+  const code = await readLatestCode(owner);
+
+  await owner.post('/me/email/request').send({ keepsValidCode: true }).expect(204);
+
+  assert.equal((await listMails(owner)).length, 1);
+  await postConfirmation(owner, code).expect(200);
+});
+
+for (const [cause, invalidateCode] of Object.entries({
+  'an abandoned address change': (owner) => requestChangeCode(owner, createTestEmail()),
+  'a password change': (owner) => owner.put('/me/password').send({ currentPassword: password, password }),
+  'the expiry': ({ email }) =>
+    db('emailCodes')
+      .where({ email })
+      .update({ expiresAt: new Date(0) }),
+})) {
+  test(`keepsValidCode mails a new code after ${cause}`, async () => {
+    const owner = await signUpOwner();
+    await readLatestCode(owner);
+    await invalidateCode(owner);
+
+    await owner.post('/me/email/request').send({ keepsValidCode: true }).expect(204);
+
+    const { user } = await readBody(postConfirmation(owner, await readLatestCode(owner)));
+    assert.deepEqual([user.email, user.isEmailVerified], [owner.email, true]);
+  });
+}

@@ -17,6 +17,14 @@ export function findLastRequest(connection, { purpose, email }) {
   return connection('emailCodes').where({ purpose, email }).first('requestId', 'requestedAt');
 }
 
+export async function hasUnexpiredCode(connection, { purpose, email, recipientEmail = email }) {
+  const request = await connection('emailCodes')
+    .where({ purpose, email, recipientEmail })
+    .where('expiresAt', '>', db.fn.now())
+    .first('requestId');
+  return Boolean(request);
+}
+
 /** Invalidates the previous code. Returns `{requestId}`, or undefined at `maxRequestCount`. */
 export async function recordRequest(transaction, { purpose, email, recipientEmail }, maxRequestCount) {
   const [request] = await transaction.raw(

@@ -30,11 +30,16 @@ export async function markEmailVerified(transaction, { userId, email }) {
   if (isChanged) await publishProfileChange(transaction, userId, { isEmailVerified: true });
 }
 
-/** Mails a code to the caller's address or, with their `password`, to the new address `email`. */
-export function requestConfirmation(membership, { email, password }) {
+/**
+ * Mails a code to the caller's address or, with their `password`, to the new address `email`. With
+ * `keepsValidCode`, it does nothing if the account's current code went to that address and has not expired.
+ */
+export function requestConfirmation(membership, { email, password, keepsValidCode }) {
   async function recordRequest(transaction) {
     await lockAccount(transaction, membership);
-    await requestCode(transaction, await buildCodeRequest(transaction, membership.userId, email));
+    const request = await buildCodeRequest(transaction, membership.userId, email);
+    if (keepsValidCode && (await emailCodeModel.hasUnexpiredCode(transaction, request))) return;
+    await requestCode(transaction, request);
   }
 
   return email

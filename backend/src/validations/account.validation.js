@@ -30,6 +30,7 @@ export const changePasswordRules = [checkPassword(body('currentPassword')), newP
 export const requestConfirmationRules = [
   checkEmail(body('email').optional()),
   checkPassword(body('password').if(body('email').exists())),
+  checkBoolean(body('keepsValidCode').optional()),
 ];
 export const confirmEmailRules = [codeRule];
 export const notificationSettingsRules = NOTIFICATION_SETTINGS.map((name) =>

@@ -88,7 +88,10 @@ export const ROUTE_TABLE = {
   },
   'DELETE /me': { access: MEMBERS, body: () => ({ password, confirmName: 'Studio' }) },
   'PUT /me/password': { access: MEMBERS, body: () => ({ currentPassword: password, password }) },
-  'POST /me/email/request': { access: MEMBERS, body: () => ({ email: createTestEmail(), password }) },
+  'POST /me/email/request': {
+    access: MEMBERS,
+    body: () => ({ email: createTestEmail(), password, keepsValidCode: false }),
+  },
   'POST /me/email/confirm': {
     access: mapValues(MEMBERS, (status) => (status === OK ? 403 : status)),
     body: () => ({ code: '123456' }),

@@ -1,6 +1,4 @@
-import { EMAIL_CODE_LIFETIME_MINUTES } from '@kwitek/common';
 import { useNavigation } from '@react-navigation/native';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRequestEmailCodeMutation } from '../../api/account.api';
@@ -14,17 +12,15 @@ export default function UnconfirmedEmailBanner({ style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useAccount();
-  const [requestEmailCode, { isLoading, fulfilledTimeStamp }] = useRequestEmailCodeMutation();
+  const [requestEmailCode, { isLoading }] = useRequestEmailCodeMutation();
 
   // An account that 1.0.0 has stored has no such field, and counts as confirmed.
   if (user.isEmailVerified !== false) return null;
 
   async function openCodeScreen() {
     // A new code would invalidate the one that the user may have just read.
-    const hasValidCode =
-      differenceInMinutes(Date.now(), fulfilledTimeStamp ?? user.createdAt) < EMAIL_CODE_LIFETIME_MINUTES;
-    const isCodeSent = hasValidCode || (await runAction(() => requestEmailCode().unwrap()));
-    if (isCodeSent) navigation.navigate('ConfirmEmail', { email: user.email });
+    const hasValidCode = await runAction(() => requestEmailCode({ keepsValidCode: true }).unwrap());
+    if (hasValidCode) navigation.navigate('ConfirmEmail', { email: user.email });
   }
 
   return (
