@@ -14,7 +14,7 @@ import {
   updateTestMeeting,
 } from './helpers/meetings.js';
 import { createOtherProject, createTestPanel } from './helpers/members.js';
-import { createTestTicket, readBody } from './helpers/records.js';
+import { createTestProject, createTestTicket, readBody } from './helpers/records.js';
 
 const DAY_MINUTES = 24 * 60;
 const SATURDAY = '2090-01-14T09:00:00.000Z';
@@ -194,4 +194,16 @@ test('names a deleted agenda ticket in unavailableTicketIds', async () => {
   const response = await postMeeting(panel.admin, { projectId: panel.project.id, ticketIds });
 
   assert.deepEqual(response.body.unavailableTicketIds, [ticketIds[1]]);
+});
+
+test("rejects a project change that keeps the previous project's agenda", async () => {
+  const panel = await createTestPanel();
+  const { admin, project } = panel;
+  const ticketIds = await createTicketIds(panel, 1);
+  const meeting = await readBody(postMeeting(admin, { projectId: project.id, ticketIds }));
+  const { id: projectId } = await createTestProject(admin);
+
+  const response = await admin.patch(`/meetings/${meeting.id}`).send({ projectId, ticketIds });
+
+  assert.deepEqual(response.body.unavailableTicketIds, ticketIds);
 });

@@ -71,7 +71,8 @@ export async function saveMeetingEdits(transaction, edits) {
   assertMergedListsWithinLimits(edits);
   await assertParticipantsHaveAccess(transaction, edits);
   await assertGuestsAreNotParticipants(transaction, edits[0]);
-  if (isFieldChanged(edits[0], 'ticketIds')) await assertTicketsInProject(transaction, meeting);
+  const isAgendaAffected = ['projectId', 'ticketIds'].some((name) => isFieldChanged(edits[0], name));
+  if (isAgendaAffected) await assertTicketsInProject(transaction, meeting);
   await assertWithinMeetingLimit(transaction, edits);
 
   await meetingModel.saveMeetings(transaction, meetings);
