@@ -21,8 +21,8 @@ test('both phones show who is awaited as a ticket is taken, asked about and answ
 
   await sendComment(clientPage, 'Safari');
   await teamPage.getByText('Needs a reply since').waitFor();
-  await clientPage.getByText('With the team since').waitFor();
+  await clientPage.getByText('Awaiting a reply since').waitFor();
 
   await clickButton(teamPage, 'No reply needed');
-  await clientPage.getByText('With the team since').waitFor({ state: 'detached' });
+  await clientPage.getByText('Awaiting a reply since').waitFor({ state: 'detached' });
 });

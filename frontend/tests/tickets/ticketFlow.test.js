@@ -24,7 +24,7 @@ describe('awaited party', () => {
     ['team', 'Needs a reply since 07:30', 'staff', TODAY],
     ['team', 'With the client since yesterday', 'client', YESTERDAY],
     ['client', 'Needs your answer since 5 Jan', 'client', LAST_WEEK],
-    ['client', 'With the team since 07:30', 'staff', TODAY],
+    ['client', 'Awaiting a reply since 07:30', 'staff', TODAY],
   ])('shows the role %s "%s"', async (role, expectedText, awaitingParty, awaitingSince) => {
     await renderTicketDetail({ role, ticket: { awaitingParty, awaitingSince } });
 

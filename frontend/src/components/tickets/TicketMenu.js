@@ -19,6 +19,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useWebUrl } from '../../hooks/useWebUrl';
 import { copyText } from '../../utils/clipboard';
+import { formatTicketName } from '../../utils/ticketName';
 import ActionSheet from '../ui/ActionSheet';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import IconButton from '../ui/IconButton';
@@ -103,7 +104,7 @@ export default function TicketMenu({ ticket, isReadOnly }) {
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={menu.showOverlay} />
-      <ActionSheet title={`#${number} ${ticket.title}`} actions={actions} {...menu.props} />
+      <ActionSheet title={formatTicketName(ticket)} actions={actions} {...menu.props} />
       <MoveTargetSheet ticket={ticket} onSelect={setMoveTarget} {...moveTargetSheet.props} />
       {moveTarget && (
         <MoveTicketDialog ticket={ticket} project={moveTarget} onClose={() => setMoveTarget(null)} />

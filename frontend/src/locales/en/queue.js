@@ -29,7 +29,7 @@ export default {
     open: 'Open tickets of all projects appear here.',
     overdue: 'No open ticket is past its due date.',
     unassigned: 'Every open ticket has an assignee.',
-    awaitingMyAnswer: 'The team has no open questions for you.',
+    awaitingMyAnswer: 'There are no open questions for you.',
     requestedByMe: 'Open a project to create a ticket.',
   },
   wait: {
@@ -37,7 +37,7 @@ export default {
     hours: '{{hours}} h',
     days_one: '{{count}} d',
     days_other: '{{count}} d',
-    staff: 'With the team for {{wait}}',
+    staff: 'Awaiting a reply for {{wait}}',
     client: 'With the client for {{wait}}',
   },
   you: 'You',

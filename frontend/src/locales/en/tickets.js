@@ -42,7 +42,7 @@ export default {
   },
   statusExplanations: {
     new: 'Received, and not started yet',
-    in_progress: 'The team is working on it',
+    in_progress: 'The work is under way',
     unclear: 'More details are needed to go on',
     on_hold: 'Paused until something else is ready',
     deferred: 'Put off until a later stage',
@@ -51,7 +51,7 @@ export default {
   },
   awaiting: {
     own: { staff: 'Needs a reply {{since}}', client: 'Needs your answer {{since}}' },
-    other: { staff: 'With the team {{since}}', client: 'With the client {{since}}' },
+    other: { staff: 'Awaiting a reply {{since}}', client: 'With the client {{since}}' },
     since: 'since {{time}}',
     sinceYesterday: 'since yesterday',
     dismiss: 'No reply needed',

@@ -12,7 +12,7 @@ export default {
   minutes: '{{minutes}} min',
   addTime: 'Dodaj termin',
   hints: {
-    call: 'Podaj do trzech terminów. Gdy zespół {{panelName}} wybierze jeden, rozmowa pojawi się w Twoim kalendarzu.',
+    call: 'Podaj do trzech terminów. Gdy {{panelName}} wybierze jeden, rozmowa pojawi się w Twoim kalendarzu.',
     move: 'Podaj do trzech terminów. Jeśli organizator wybierze jeden, to spotkanie przeniesie się u wszystkich.',
   },
   send: 'Wyślij',

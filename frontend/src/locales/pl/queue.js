@@ -29,7 +29,7 @@ export default {
     open: 'Tu zobaczysz otwarte zgłoszenia ze wszystkich projektów.',
     overdue: 'Żadne otwarte zgłoszenie nie jest opóźnione.',
     unassigned: 'Każde otwarte zgłoszenie ma wykonawcę.',
-    awaitingMyAnswer: 'Zespół nie ma teraz do Ciebie pytań.',
+    awaitingMyAnswer: 'Nie ma teraz pytań do Ciebie.',
     requestedByMe: 'Otwórz projekt, aby dodać zgłoszenie.',
   },
   wait: {
@@ -39,7 +39,7 @@ export default {
     days_few: '{{count}} dni',
     days_many: '{{count}} dni',
     days_other: '{{count}} dnia',
-    staff: 'Po stronie zespołu: {{wait}}',
+    staff: 'Czeka na odpowiedź: {{wait}}',
     client: 'Po stronie klienta: {{wait}}',
   },
   you: 'Ty',

@@ -44,7 +44,7 @@ export default {
   },
   statusExplanations: {
     new: 'Przyjęte, prace jeszcze nie ruszyły',
-    in_progress: 'Zespół nad tym pracuje',
+    in_progress: 'Prace trwają',
     unclear: 'Potrzeba więcej szczegółów',
     on_hold: 'Czeka na zakończenie innych prac',
     deferred: 'Przełożone na późniejszy etap',
@@ -53,7 +53,7 @@ export default {
   },
   awaiting: {
     own: { staff: 'Do odpisania {{since}}', client: 'Czeka na Twoją odpowiedź {{since}}' },
-    other: { staff: 'Po stronie zespołu {{since}}', client: 'Po stronie klienta {{since}}' },
+    other: { staff: 'Czekasz na odpowiedź {{since}}', client: 'Po stronie klienta {{since}}' },
     since: 'od {{time}}',
     sinceYesterday: 'od wczoraj',
     dismiss: 'Nie wymaga odpowiedzi',

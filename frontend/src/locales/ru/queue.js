@@ -29,7 +29,7 @@ export default {
     open: 'Здесь появятся открытые заявки всех проектов.',
     overdue: 'Просроченных заявок нет.',
     unassigned: 'У каждой открытой заявки есть исполнитель.',
-    awaitingMyAnswer: 'Сейчас команда не ждёт от вас ответа.',
+    awaitingMyAnswer: 'Сейчас к вам нет вопросов.',
     requestedByMe: 'Откройте проект, чтобы создать заявку.',
   },
   wait: {
@@ -39,7 +39,7 @@ export default {
     days_few: '{{count}} дня',
     days_many: '{{count}} дней',
     days_other: '{{count}} дня',
-    staff: 'Ждёт ответа команды {{wait}}',
+    staff: 'Ждёт ответа {{wait}}',
     client: 'Ждёт ответа клиента {{wait}}',
   },
   you: 'Вы',

@@ -44,7 +44,7 @@ export default {
   },
   statusExplanations: {
     new: 'Получена, работа ещё не началась',
-    in_progress: 'Команда работает над заявкой',
+    in_progress: 'Над заявкой идёт работа',
     unclear: 'Нужны подробности, чтобы продолжить',
     on_hold: 'Ждёт решения другого вопроса',
     deferred: 'Перенесена на более поздний этап',
@@ -53,7 +53,7 @@ export default {
   },
   awaiting: {
     own: { staff: 'Без ответа {{since}}', client: 'Ждёт вашего ответа {{since}}' },
-    other: { staff: 'Ждёт ответа команды {{since}}', client: 'У клиента {{since}}' },
+    other: { staff: 'Вы ждёте ответа {{since}}', client: 'У клиента {{since}}' },
     since: 'с {{time}}',
     sinceYesterday: 'со вчерашнего дня',
     dismiss: 'Ответ не нужен',
