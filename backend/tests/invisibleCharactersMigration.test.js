@@ -3,7 +3,9 @@ import { test } from 'node:test';
 import { up as runMigration } from '../migrations/014_invisible_characters.js';
 import { db } from '../src/config/database.js';
 import { createTestInvite, postInviteAcceptance, postSignIn } from './helpers/accounts.js';
-import { createTestOwner, createTestPanel } from './helpers/members.js';
+import { postConfirmation, readLatestCode } from './helpers/confirmation.js';
+import { createTestEmail } from './helpers/emails.js';
+import { createTestOwner, createTestPanel, TEST_PASSWORD } from './helpers/members.js';
 import { readBody } from './helpers/records.js';
 
 const ZERO_WIDTH_SPACE = '\u200B';
@@ -31,6 +33,17 @@ test("keeps an address whose clean form is another account's", async () => {
   const email = await migrateAddress('users', { id: client.id, email: team.email });
 
   assert.equal(email, ZERO_WIDTH_SPACE + team.email);
+});
+
+test('lets a signed-in account replace an address that it kept', async () => {
+  const { team, client } = await createTestPanel();
+  await migrateAddress('users', { id: client.id, email: team.email });
+  const email = createTestEmail();
+
+  await readBody(client.post('/me/email/request').send({ email, password: TEST_PASSWORD }));
+  await readBody(postConfirmation(client, await readLatestCode({ email })));
+
+  assert.equal((await readBody(postSignIn({ email }))).user.id, client.id);
 });
 
 test('gives the clean address to the account that an invite creates', async () => {
