@@ -22,7 +22,8 @@ function buildDetailBlocks({ location, callUrl, notes }, translateKey) {
   ]);
 }
 
-export function composeGuestMail(guestMail) {
+/** With `isMember`, the mail has no calendar part, because device sync would then show the meeting twice. */
+export function composeGuestMail(guestMail, { isMember }) {
   const { kind, event, language } = guestMail;
   const translateKey = createTranslator(language, 'guestMail');
   const values = {
@@ -38,9 +39,9 @@ export function composeGuestMail(guestMail) {
       { text: translateKey(`${kind}.introduction`, values) },
       { text: formatInterval(event, language), detail: translateKey('timeZone', values), style: 'heading' },
       ...(kind === 'cancellation' ? [] : buildDetailBlocks(event, translateKey)),
-      { text: translateKey(`${kind}.steps`), style: 'note' },
+      { text: translateKey(isMember ? `${kind}.memberSteps` : `${kind}.steps`), style: 'note' },
     ],
     footer: translateKey('footer', values),
   });
-  return { ...mail, icalEvent: buildCalendarPart(guestMail, mail.from) };
+  return isMember ? mail : { ...mail, icalEvent: buildCalendarPart(guestMail, mail.from) };
 }

@@ -87,3 +87,11 @@ export async function replaceMemberProjects(transaction, { panelId, userId }, pr
 export async function deleteMembership(transaction, { panelId, userId }) {
   await transaction('memberships').where({ panelId, userId }).delete();
 }
+
+export async function isMemberEmail(connection, { panelId, email }) {
+  const member = await connection('memberships')
+    .join('users', 'users.id', 'memberships.userId')
+    .where({ 'memberships.panelId': panelId, email })
+    .first('users.id');
+  return Boolean(member);
+}

@@ -160,7 +160,3 @@ export async function clearSyncOptOuts(transaction, userId) {
     .where({ userId, syncToDevice: false })
     .update({ syncToDevice: null });
 }
-
-export async function hasAnyEmail(connection, userIds, emails) {
-  return Boolean(await connection('users').whereIn('id', userIds).whereIn('email', emails).first('id'));
-}

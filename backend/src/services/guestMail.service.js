@@ -4,6 +4,7 @@ import { buildGuestEvent, getRequestKind, isMailNeeded, listAffectedGuests } fro
 import { composeGuestMail } from '../mail/guestMail.js';
 import * as guestMailModel from '../models/guestMail.model.js';
 import { enqueueJobs } from '../models/job.model.js';
+import * as memberModel from '../models/member.model.js';
 import * as panelModel from '../models/panel.model.js';
 import * as userModel from '../models/user.model.js';
 import { publishChange } from './event.service.js';
@@ -86,7 +87,10 @@ export async function releaseWithheldGuestMails() {
 /** The event counts as mailed from here on, because a delivery that reports an error may still arrive. */
 export async function prepareGuestMail(payload) {
   const mail = await guestMailModel.claimPendingMail(db, payload);
-  return mail ? composeGuestMail(mail) : null;
+  if (!mail) return null;
+
+  // Only admins may know members' addresses, so membership affects no response, status or quota.
+  return composeGuestMail(mail, { isMember: await memberModel.isMemberEmail(db, mail) });
 }
 
 export function recordGuestDelivery(payload, status) {

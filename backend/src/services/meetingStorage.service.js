@@ -42,16 +42,6 @@ async function assertParticipantsHaveAccess(transaction, edits) {
   }
 }
 
-/** Device sync and a guest's invitation would put the meeting into one calendar twice. */
-async function assertGuestsAreNotParticipants(transaction, edit) {
-  const { guestEmails = [], participantIds } = edit.updated;
-  const isChanged = isFieldChanged(edit, 'guestEmails') || isFieldChanged(edit, 'participantIds');
-  if (!isChanged || guestEmails.length === 0) return;
-
-  const hasOverlap = await participantModel.hasAnyEmail(transaction, participantIds, guestEmails);
-  assertValidField(!hasOverlap, 'guestEmails', 'guest_is_participant');
-}
-
 async function assertTicketsInProject(transaction, meeting) {
   if (meeting.ticketIds.length === 0) return;
 
@@ -70,7 +60,6 @@ export async function saveMeetingEdits(transaction, edits) {
   assertNoFieldError('endAt', validateMeetingInterval(meeting.startAt, meeting.endAt));
   assertMergedListsWithinLimits(edits);
   await assertParticipantsHaveAccess(transaction, edits);
-  await assertGuestsAreNotParticipants(transaction, edits[0]);
   const isAgendaAffected = ['projectId', 'ticketIds'].some((name) => isFieldChanged(edits[0], name));
   if (isAgendaAffected) await assertTicketsInProject(transaction, meeting);
   await assertWithinMeetingLimit(transaction, edits);

@@ -110,7 +110,6 @@ export default {
     participant_without_access: 'Clients can only join meetings of their own projects',
     ticket_outside_project: 'A ticket on the agenda was deleted or is in another project. Remove it to save',
     guests_in_series: 'Guests are set for one meeting at a time, not for a series',
-    guest_is_participant: 'One of these guests is already a participant',
     meeting_not_held: 'This meeting has not taken place yet',
     too_many_in_series: 'A later meeting of the series would have more than {{limit}}',
   },

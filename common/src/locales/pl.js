@@ -110,7 +110,6 @@ export default {
     ticket_outside_project:
       'Zgłoszenie z agendy zostało usunięte lub jest w innym projekcie. Usuń je z agendy, aby zapisać',
     guests_in_series: 'Gości ustawia się dla pojedynczego spotkania, a nie dla serii',
-    guest_is_participant: 'Ktoś z tych gości jest już na liście uczestników',
     meeting_not_held: 'To spotkanie jeszcze się nie odbyło',
     too_many_in_series: 'Jedno z kolejnych spotkań przekroczyłoby limit: {{limit}}',
   },
