@@ -44,6 +44,7 @@ const PROJECT_ADMIN = { ...PROJECT_MEMBERS, client: 403, team: 403 };
 function describeProjectWrite(access, body, query) {
   return { access, body, query, isProjectWrite: true };
 }
+const buildCodeRequestBody = () => ({ email: createTestEmail(), password, keepsValidCode: false });
 
 export const ROUTE_TABLE = {
   'GET /health': { access: PUBLIC },
@@ -88,10 +89,7 @@ export const ROUTE_TABLE = {
   },
   'DELETE /me': { access: MEMBERS, body: () => ({ password, confirmName: 'Studio' }) },
   'PUT /me/password': { access: MEMBERS, body: () => ({ currentPassword: password, password }) },
-  'POST /me/email/request': {
-    access: MEMBERS,
-    body: () => ({ email: createTestEmail(), password, keepsValidCode: false }),
-  },
+  'POST /me/email/request': { access: MEMBERS, body: buildCodeRequestBody },
   'POST /me/email/confirm': {
     access: mapValues(MEMBERS, (status) => (status === OK ? 403 : status)),
     body: () => ({ code: '123456' }),
