@@ -18,6 +18,7 @@ const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 
 export default {
   preset: 'jest-expo',
+  maxWorkers: '100%',
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', './tests/helpers/nativeMocks.js'],
   setupFilesAfterEnv: ['./tests/helpers/testLifecycle.js'],

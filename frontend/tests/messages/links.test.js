@@ -8,7 +8,10 @@ test.each([
   ['Unpack report.zip, then read README.md.', []],
   ['Intro.MOV logo.ai setup.py docs/deploy.sh', []],
   ['logo.new.png offer.pl.pdf example.com.zip', []],
-  ['https://report.zip www.example.md example.ai/pricing', ['https://report.zip', 'https://www.example.md', 'https://example.ai/pricing']],
+  [
+    'https://report.zip www.example.md example.ai/pricing',
+    ['https://report.zip', 'https://www.example.md', 'https://example.ai/pricing'],
+  ],
   ['It is on example.pl. Or example.com', ['https://example.pl', 'https://example.com']],
   ['javascript:alert(1) ftp://example.com file:///photo.jpg anna@example.com', []],
 ])('finds the http and https links in "%s"', (text, expectedUrls) => {
