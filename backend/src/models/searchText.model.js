@@ -2,18 +2,18 @@
 import { db } from '../config/database.js';
 import { buildTextVector, buildTicketVector } from '../domain/searchText.js';
 
-function addIndexInsert(insertQuery, row) {
-  insertQuery.with('searchText', db('searchTexts').insert(row));
+function addIndexInsert(query, row) {
+  query.with('searchText', db('searchTexts').insert(row));
 }
 
-/** Makes `insertQuery`, which inserts `ticket`, index it in the same statement. */
-export function indexNewTicket(insertQuery, ticket) {
-  addIndexInsert(insertQuery, { ticketId: ticket.id, searchVector: buildTicketVector(ticket) });
+/** Makes `query` index `ticket` in the same statement. */
+export function indexNewTicket(query, ticket) {
+  addIndexInsert(query, { ticketId: ticket.id, searchVector: buildTicketVector(ticket) });
 }
 
-/** Makes `insertQuery`, which inserts the comment, index it in the same statement. */
-export function indexNewComment(insertQuery, panelId, { id: commentId, ticketId, isInternal, text }) {
-  addIndexInsert(insertQuery, {
+/** Makes `query` index the comment in the same statement. */
+export function indexNewComment(query, panelId, { id: commentId, ticketId, isInternal, text }) {
+  addIndexInsert(query, {
     ticketId,
     commentId,
     isInternal,

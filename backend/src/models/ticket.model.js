@@ -67,15 +67,19 @@ export function findTicketForWrite(transaction, membership, ticketId) {
     .modify(prepareStatement);
 }
 
-/** Returns the next ticket number. The sequence stays locked until commit, so numbers have no gap. */
-export async function incrementTicketSequence(transaction, panelId) {
-  const [{ ticketSeq }] = await transaction('ticketSequences')
-    .insert({ panelId, ticketSeq: 1 })
+/** Gives `ticket` the next number, and indexes it. The sequence stays locked until commit, so there is no gap. */
+export async function assignTicketNumber(transaction, ticket) {
+  const [{ ticketSeq: number }] = await transaction('ticketSequences')
+    .insert({ panelId: ticket.panelId, ticketSeq: 1 })
     .onConflict('panelId')
     .merge({ ticketSeq: db.raw('ticket_sequences.ticket_seq + 1') })
     .returning('ticketSeq')
     .modify(prepareStatement);
-  return ticketSeq;
+  await transaction('tickets')
+    .where('id', ticket.id)
+    .update({ number })
+    .modify(indexNewTicket, { ...ticket, number })
+    .modify(prepareStatement);
 }
 
 export async function insertTicket(transaction, ticket) {
@@ -87,7 +91,6 @@ export async function insertTicket(transaction, ticket) {
       awaitingSince: ticket.awaitingParty ? createdAt : null,
       createdAt,
     })
-    .modify(indexNewTicket, ticket)
     .modify(prepareStatement);
 }
 

@@ -36,7 +36,7 @@ async function resolveRequesterId(transaction, membership, { panelId, projectId,
   return requesterId;
 }
 
-/** Runs every step of creating the ticket `id`, from the project's lock to the event. */
+/** Runs every step of creating the ticket `id`, starting with the project's lock. */
 export async function insertTicket(transaction, membership, { id, photoUrls, files, ...fields }) {
   const { panelId, userId: authorId } = membership;
   const isFromClient = !isStaff(membership);
@@ -47,13 +47,14 @@ export async function insertTicket(transaction, membership, { id, photoUrls, fil
   const requesterId = await resolveRequesterId(transaction, membership, ticket);
   const awaitingParty = computeAwaitingParty(ticket, { isFromClient });
 
-  const number = await ticketModel.incrementTicketSequence(transaction, panelId);
-  await ticketModel.insertTicket(transaction, { ...ticket, number, requesterId, awaitingParty });
-  await updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status });
+  await ticketModel.insertTicket(transaction, { ...ticket, requesterId, awaitingParty });
   await replaceTicketAttachments(transaction, membership, ticket, { photoUrls, files });
   await notifyTicketCreated(transaction, membership, ticket);
   if (ticket.assigneeId) await notifyTicketAssigned(transaction, membership, ticket);
   await publishChange(transaction, 'ticket', ticket);
+  // The number and the counters come last, because other creates wait from here until the commit.
+  await ticketModel.assignTicketNumber(transaction, ticket);
+  await updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status });
 }
 
 export async function createTicket(membership, { idempotencyKey, ...fields }) {
