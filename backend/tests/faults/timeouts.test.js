@@ -37,7 +37,7 @@ function delayTicketWrites({ settings }) {
   return runQuery(
     settings.DATABASE_URL,
     `create function delay_write() returns trigger language plpgsql as 'begin perform pg_sleep(23); return null; end';
-    create trigger delay_write after update or delete on tickets
+    create trigger delay_write after update of status or delete on tickets
       for each row when (old.title = '${SLOW_TITLE}') execute function delay_write()`,
   );
 }
