@@ -18,9 +18,14 @@ async function listNumbers(member, query) {
   return (await listItems(member, '/tickets', query)).map((ticket) => ticket.number);
 }
 
+async function createTicketsInOrder(member, project, ticketCount) {
+  for (const index of range(ticketCount))
+    await createTestTicket(member, project, { title: `Ticket ${index}` });
+}
+
 test('pages newest first with no repeat when a ticket is added between pages', async () => {
   const { admin, project } = await createTestPanel();
-  await Promise.all(range(4).map(() => createTestTicket(admin, project)));
+  await createTicketsInOrder(admin, project, 4);
   const { nextCursor } = await readBody(admin.get('/tickets?limit=2'));
   await createTestTicket(admin, project);
 
@@ -31,7 +36,7 @@ test('pages newest first with no repeat when a ticket is added between pages', a
 
 test('pages oldest first with sort=oldest', async () => {
   const { admin, project } = await createTestPanel();
-  await Promise.all(range(3).map(() => createTestTicket(admin, project)));
+  await createTicketsInOrder(admin, project, 3);
   const { nextCursor } = await readBody(admin.get('/tickets?limit=1&sort=oldest'));
 
   assert.deepEqual(await listNumbers(admin, { sort: 'oldest', cursor: nextCursor }), [2, 3]);

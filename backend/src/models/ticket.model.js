@@ -67,7 +67,21 @@ export function findTicketForWrite(transaction, membership, ticketId) {
     .modify(prepareStatement);
 }
 
-/** Gives `ticket` the next number, and indexes it. The sequence stays locked until commit, so there is no gap. */
+/** `assignTicketNumber` must follow in the same transaction. */
+export async function insertTicket(transaction, ticket) {
+  await transaction('tickets')
+    .insert({
+      ...ticket,
+      dueSetAt: ticket.dueAt && getDatabaseTime(),
+      awaitingSince: ticket.awaitingParty && getDatabaseTime(),
+    })
+    .modify(prepareStatement);
+}
+
+/**
+ * Gives a new `ticket` the next number, and indexes it. The sequence stays locked until commit, so there is no gap.
+ * The creation time is taken under that lock too, so that lists by time are also in the order of the numbers.
+ */
 export async function assignTicketNumber(transaction, ticket) {
   const [{ ticketSeq: number }] = await transaction('ticketSequences')
     .insert({ panelId: ticket.panelId, ticketSeq: 1 })
@@ -75,22 +89,12 @@ export async function assignTicketNumber(transaction, ticket) {
     .merge({ ticketSeq: db.raw('ticket_sequences.ticket_seq + 1') })
     .returning('ticketSeq')
     .modify(prepareStatement);
-  await transaction('tickets')
-    .where('id', ticket.id)
-    .update({ number })
-    .modify(indexNewTicket, { ...ticket, number })
-    .modify(prepareStatement);
-}
 
-export async function insertTicket(transaction, ticket) {
   const createdAt = db.raw('statement_timestamp()');
   await transaction('tickets')
-    .insert({
-      ...ticket,
-      dueSetAt: ticket.dueAt ? getDatabaseTime() : null,
-      awaitingSince: ticket.awaitingParty ? createdAt : null,
-      createdAt,
-    })
+    .where('id', ticket.id)
+    .update({ number, createdAt, updatedAt: createdAt, awaitingSince: ticket.awaitingParty && createdAt })
+    .modify(indexNewTicket, { ...ticket, number })
     .modify(prepareStatement);
 }
 
