@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import { range, sumBy } from 'es-toolkit';
 import { db } from '../src/config/database.js';
-import { buildTicketVector } from '../src/domain/searchText.js';
+import { buildLexeme, buildTicketVector } from '../src/domain/searchText.js';
 import { createTestPanel } from './helpers/members.js';
 import { listItems } from './helpers/records.js';
 import { runQuery } from './helpers/testDatabase.js';
@@ -12,6 +12,8 @@ const TICKETS_PER_PANEL = 5000;
 const MAX_READ_ROW_COUNT = 100;
 // PostgreSQL estimates the matches of a prefix only from statistics of at least 100 words.
 const DESCRIPTION = range(60).join(' ');
+// Each ticket also has a word of its own, which is this prefix and its number.
+const UNIQUE_WORD_PREFIX = 'Q';
 
 let admin;
 
@@ -27,8 +29,9 @@ async function createPanelWithHistory(title) {
     [panelId, project.id, title, panel.admin.id, TICKETS_PER_PANEL],
   );
   await db.raw(
-    'insert into search_texts (ticket_id, search_vector) select id, ? from tickets where panel_id = ?',
-    [searchVector, panelId],
+    `insert into search_texts (ticket_id, search_vector)
+    select id, ?::tsvector || (?::text || number)::tsvector from tickets where panel_id = ?`,
+    [searchVector, buildLexeme(panelId, UNIQUE_WORD_PREFIX), panelId],
   );
   return panel;
 }
@@ -64,6 +67,8 @@ for (const [description, filters] of [
   ['an unfiltered list, when two projects hold all tickets,', {}],
   ['a search for a word that is common only in another panel', { search: 'invoice' }],
   ["a search for a word in all of the panel's tickets", { search: 'checkout' }],
+  ['a search for the prefix of a different word in each ticket', { search: UNIQUE_WORD_PREFIX }],
+  ['a search for a common word and a rare one', { search: `checkout ${UNIQUE_WORD_PREFIX}1234` }],
   ...['awaitingReply', 'awaitingClient', 'assignedToMe', 'overdue'].map((view) => [
     `the view ${view}`,
     { [view]: true, sort: 'urgency' },

@@ -1,5 +1,4 @@
-import { hash } from 'node:crypto';
-import { memoize, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import pg from 'pg';
 import { getDatabaseUrl } from './environment.js';
 
@@ -12,11 +11,13 @@ const LOCK_TIMEOUT_MS = 15_000;
 const STATEMENT_TIMEOUT_MS = 20_000;
 const RESPONSE_TIMEOUT_MS = 22_000;
 
-const getStatementName = memoize((sql) => hash('sha1', sql));
+// PostgreSQL keeps each prepared plan in memory, and a request's filters can vary a statement without bound.
+const MAX_PREPARED_STATEMENT_COUNT = 200;
 
 /** Adds two options to a statement: `isPrepared` and `responseTimeoutMs`. `models/query.js` sets them. */
 export class DatabaseClient extends pg.Client {
   #responseTimer;
+  #statementNames = new Map();
 
   constructor() {
     super({
@@ -49,8 +50,16 @@ export class DatabaseClient extends pg.Client {
 
     // pg prepares a named statement on first use.
     return super.query(
-      isPrepared ? { text, values, name: getStatementName(text) } : statement,
+      isPrepared ? { text, values, name: this.#getStatementName(text) } : statement,
       ...otherArguments,
     );
+  }
+
+  /** Returns undefined for a new statement once the connection has reached its limit. */
+  #getStatementName(sql) {
+    const names = this.#statementNames;
+    if (!names.has(sql) && names.size < MAX_PREPARED_STATEMENT_COUNT)
+      names.set(sql, `statement_${names.size}`);
+    return names.get(sql);
   }
 }

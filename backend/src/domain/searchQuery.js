@@ -35,17 +35,8 @@ export function parseSearchTerms(search) {
     .map(buildTerm);
 }
 
-function listPatterns({ prefixes, number }) {
-  return compact([...prefixes.map((prefix) => `${prefix}:*`), number && `#${number}`]);
-}
-
-export function hasSeveralPatterns(term) {
-  return listPatterns(term).length > 1;
-}
-
 /** Returns the term as a `tsquery` literal. */
-export function buildTermQuery(panelId, term) {
-  return listPatterns(term)
-    .map((pattern) => buildLexeme(panelId, pattern))
-    .join(' | ');
+export function buildTermQuery(panelId, { prefixes, number }) {
+  const patterns = compact([...prefixes.map((prefix) => `${prefix}:*`), number && `#${number}`]);
+  return patterns.map((pattern) => buildLexeme(panelId, pattern)).join(' | ');
 }

@@ -37,7 +37,7 @@ function getCounterColumn(comment) {
 
 export function listVisibleComments(connection, membership, ticketId, page) {
   const query = selectVisibleComments(connection, membership).where({ ticketId });
-  return fetchPage(query, page, { table: 'comments', isPrepared: true });
+  return fetchPage(prepareStatement(query), page, { table: 'comments' });
 }
 
 export function findVisibleComment(connection, membership, commentId) {

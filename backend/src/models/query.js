@@ -33,7 +33,7 @@ export function getDatabaseTime() {
  * expressions, and `getCursor` returns those fields for a row.
  */
 export async function fetchSortedPage(query, { limit = DEFAULT_PAGE_SIZE, cursor }, options) {
-  const { sortKeys, getCursor, direction = 'desc', isPrepared = false } = options;
+  const { sortKeys, getCursor, direction = 'desc' } = options;
   const sortColumns = Object.values(sortKeys);
 
   query.orderBy(sortColumns.map((column) => ({ column, order: direction })));
@@ -45,7 +45,7 @@ export async function fetchSortedPage(query, { limit = DEFAULT_PAGE_SIZE, cursor
     query.whereRaw(conditionSql, [...sortColumns, ...values]);
   }
 
-  const rows = await (isPrepared ? prepareStatement(query) : query);
+  const rows = await query;
   const items = rows.slice(0, limit);
   const hasNextPage = rows.length > limit;
   return { items, nextCursor: hasNextPage ? encodeCursor(getCursor(items.at(-1))) : null };

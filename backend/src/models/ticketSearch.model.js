@@ -1,39 +1,57 @@
+// The planner cannot estimate how many texts match a prefix, so a search first looks each term up in the index.
+// It then sorts the matches of its rare terms or, without one, tests the tickets in their sort order.
 import { canUseInternalNotes } from '@kwitek/common';
+import { intersection } from 'es-toolkit';
 import { db } from '../config/database.js';
 import { findSearchMatch } from '../domain/searchMatch.js';
-import { buildTermQuery, hasSeveralPatterns, parseSearchTerms } from '../domain/searchQuery.js';
+import { buildTermQuery, parseSearchTerms } from '../domain/searchQuery.js';
 import { encodeCursor, toSinglePage } from '../utils/pagination.js';
-import { DEFAULT_PAGE_SIZE } from './query.js';
+import { DEFAULT_PAGE_SIZE, prepareStatement } from './query.js';
 
-const MAX_RARE_MATCH_COUNT = 1000;
+const MAX_RARE_MATCH_COUNT = 2000;
 
 const COMMENT_SQL = `(
   select json_build_object('id', id, 'text', text, 'isInternal', is_internal) from comments where id = comment_id
 )`;
 
-/** Terms may match different texts of a ticket. `matchingComment` has a term that the ticket's own text lacks. */
-function applySearchTerms(query, membership, terms) {
-  const matchingTextsSql = `from search_texts where ticket_id = tickets.id and search_vector @@ ?::tsquery
-    ${canUseInternalNotes(membership) ? '' : 'and not is_internal'}`;
-  const termQueries = terms.map((term) => buildTermQuery(membership.panelId, term));
-  const commentSelects = terms.map(
-    () => `(select ${COMMENT_SQL} ${matchingTextsSql} order by position limit 1)`,
-  );
-
-  for (const termQuery of termQueries) query.whereRaw(`exists (select ${matchingTextsSql})`, [termQuery]);
-  query.select(db.raw(`coalesce(${commentSelects}) as matching_comment`, termQueries));
+/** Returns the `from` and `where` clauses for the readable texts that match one bound term. */
+function buildMatchingTextsSql(membership) {
+  const accessSql = canUseInternalNotes(membership) ? '' : 'and not is_internal';
+  return `from search_texts where search_vector @@ ?::tsquery ${accessSql}`;
 }
 
-/**
- * The planner adds a default estimate for each pattern of a term. It therefore overestimates a rare term that has
- * several, and would test every ticket of the panel against it.
- */
-async function restrictToRareMatches(query, termQuery) {
-  const ticketIds = await db('searchTexts')
-    .whereRaw('search_vector @@ ?::tsquery', [termQuery])
-    .limit(MAX_RARE_MATCH_COUNT + 1)
-    .pluck('ticket_id');
-  if (ticketIds.length <= MAX_RARE_MATCH_COUNT) query.whereRaw('tickets.id = any(?)', [ticketIds]);
+/** Returns the ids of the matching tickets, or null if the term is common. */
+async function findRareMatchIds(matchingTextsSql, termQuery) {
+  const idsSql = `select ticket_id ${matchingTextsSql} limit ${MAX_RARE_MATCH_COUNT + 1}`;
+  const [{ ids }] = await prepareStatement(db.raw(`select to_json(array(${idsSql})) as ids`, [termQuery]));
+  return ids.length <= MAX_RARE_MATCH_COUNT ? ids : null;
+}
+
+/** The `with` clause takes the place of the table, so that one plan suits every value of the other filters. */
+function restrictToTickets(query, ticketIds) {
+  query.withMaterialized('tickets', db.raw('select * from tickets where id = any(?)', [ticketIds]));
+  prepareStatement(query);
+}
+
+/** Terms may match different texts of a ticket. */
+async function restrictToMatches(query, matchingTextsSql, termQueries) {
+  // A single common term soon fills a page. `offset 0` keeps the planner from collecting all of its matches.
+  const offsetSql = termQueries.length === 1 ? 'offset 0' : '';
+  const commonTermSql = `exists (select ${matchingTextsSql} and ticket_id = tickets.id ${offsetSql})`;
+
+  const rareMatchIdLists = [];
+  for (const termQuery of termQueries) {
+    const rareMatchIds = await findRareMatchIds(matchingTextsSql, termQuery);
+    if (rareMatchIds) rareMatchIdLists.push(rareMatchIds);
+    else query.whereRaw(commonTermSql, [termQuery]);
+  }
+  if (rareMatchIdLists.length > 0) restrictToTickets(query, rareMatchIdLists.reduce(intersection));
+}
+
+/** Selects the first comment with a term that the ticket's own text lacks. */
+function selectMatchingComment(matchingTextsSql, termQueries) {
+  const commentSql = `(select ${COMMENT_SQL} ${matchingTextsSql} and ticket_id = tickets.id order by position limit 1)`;
+  return db.raw(`coalesce(${termQueries.map(() => commentSql)}) as matching_comment`, termQueries);
 }
 
 /** The ticket takes a statement of its own, because a sort key for it would make every page sort all matches. */
@@ -59,10 +77,10 @@ export async function fetchSearchPage(query, page, { membership, search, fetchSo
   const terms = parseSearchTerms(search);
   if (terms.length === 0) return toSinglePage([]);
 
-  applySearchTerms(query, membership, terms);
-  for (const term of terms.filter(hasSeveralPatterns)) {
-    await restrictToRareMatches(query, buildTermQuery(membership.panelId, term));
-  }
+  const matchingTextsSql = buildMatchingTextsSql(membership);
+  const termQueries = terms.map((term) => buildTermQuery(membership.panelId, term));
+  await restrictToMatches(query, matchingTextsSql, termQueries);
+  query.select(selectMatchingComment(matchingTextsSql, termQueries));
 
   const number = terms.find((term) => term.number && term.prefixes.length > 0)?.number;
   const { items, nextCursor } = number
