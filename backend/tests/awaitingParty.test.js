@@ -84,6 +84,9 @@ for (const [stepNames, commentStepName] of [
   [[], 'reply'],
   [['question'], 'client comment'],
   [['set unclear'], 'client comment'],
+  [['reply', 'client comment', 'client comment'], 'reply'],
+  [['question', 'reply'], 'client comment'],
+  [['reply', 'client comment', 'internal question', 'client comment'], 'question'],
 ]) {
   test(`deleting a ${commentStepName} after [${stepNames}] restores the party and its start`, async () => {
     const panel = await createPanelWithTicket();

@@ -1,6 +1,15 @@
 import { db } from '../config/database.js';
 import { getDatabaseTime } from './query.js';
 
+// A staff comment ends a wait for staff, and a client's later comment starts a new one. No event before such a
+// pair affects the result, so a replay may begin at the latest pair that stays in the thread.
+const REPLAY_START_SQL = `
+  select coalesce(max(created_at), '-infinity') from comments
+  where ticket_id = :ticketId and id <> :commentId and not is_from_client and not is_internal and created_at < (
+    select max(created_at) from comments
+    where ticket_id = :ticketId and id <> :commentId and is_from_client and sign_off is distinct from 'accepted'
+  )`;
+
 const LIST_EVENTS_SQL = `
   select id, at, event, exists (
     select from approvals where ticket_id = :ticketId and tstzrange(created_at, decided_at) @> at
@@ -24,6 +33,7 @@ const LIST_EVENTS_SQL = `
     from approvals where ticket_id = :ticketId and status <> 'pending'
   ) as events
   where at > (select coalesce(checkpoint_at, '-infinity') from tickets where id = :ticketId)
+    and at >= (${REPLAY_START_SQL})
   order by at`;
 
 // A ticket or project that is locked for a write is left to the next scan.
@@ -40,7 +50,7 @@ const CLAIM_REMINDERS_SQL = `
     select user_id from project_clients where (project_id, user_id) = (tickets.project_id, tickets.requester_id)
   ) as requester_id`;
 
-/** Call it after an event that `listEventsAfterCheckpoint` cannot list, so that no replay undoes that event. */
+/** Call it after an event that `listReplayEvents` cannot list, so that no replay undoes that event. */
 export async function saveCheckpoint(transaction, ticketId) {
   await transaction('tickets')
     .where('id', ticketId)
@@ -70,9 +80,9 @@ export function findCheckpoint(connection, ticketId) {
     .first('checkpointParty as awaitingParty', 'checkpointSince as awaitingSince');
 }
 
-/** Returns the input of `replayAwaitingEvents`. Each event has the `id` of its record. */
-export async function listEventsAfterCheckpoint(connection, ticketId) {
-  const rows = await connection.raw(LIST_EVENTS_SQL, { ticketId });
+/** Returns the events that decide the wait both with and without `commentId`. Each has the `id` of its record. */
+export async function listReplayEvents(connection, ticketId, commentId) {
+  const rows = await connection.raw(LIST_EVENTS_SQL, { ticketId, commentId });
   return rows.map(({ event, ...columns }) => ({ ...columns, ...event }));
 }
 

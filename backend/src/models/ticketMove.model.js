@@ -4,14 +4,18 @@ import { buildNotificationAccessSql } from './visibility.js';
 
 // The only definition of the clients who appear in a ticket. A new way to name a client there adds a line.
 const APPEARING_CLIENT_IDS_SQL = `
+  with public_comments as (
+    select distinct author_id, is_from_client, mentioned_user_ids from comments
+    where ticket_id = :ticketId and not is_internal
+  )
   select requester_id from tickets where id = :ticketId
-  union select author_id from comments where ticket_id = :ticketId and is_from_client
+  union select author_id from public_comments where is_from_client
   union select user_id from memberships where (panel_id, role) = (:panelId, 'client') and user_id in (
     select author_id from tickets where id = :ticketId
-    union select author_id from comments where ticket_id = :ticketId and not is_internal
+    union select author_id from public_comments
   )
   union select decided_by_id from approvals where ticket_id = :ticketId and status in ('approved', 'declined')
-  union select unnest(mentioned_user_ids) from comments where ticket_id = :ticketId and not is_internal
+  union select unnest(mentioned_user_ids) from public_comments
   union select unnest(mentioned_user_ids || author_id) from messages where ticket_id = :ticketId`;
 
 const LIST_AFFECTED_CLIENTS_SQL = `

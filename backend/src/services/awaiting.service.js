@@ -12,7 +12,7 @@ const CLIENT_REMINDER_DELAY_HOURS = 3 * 24;
  */
 export async function computeWaitWithoutComment(transaction, ticket, commentId) {
   const checkpoint = await awaitingModel.findCheckpoint(transaction, ticket.id);
-  const events = await awaitingModel.listEventsAfterCheckpoint(transaction, ticket.id);
+  const events = await awaitingModel.listReplayEvents(transaction, ticket.id, commentId);
   const remainingEvents = events.filter(({ id }) => id !== commentId);
   const initialState = { ...checkpoint, hasClient: ticket.hasClient };
 
