@@ -1,7 +1,12 @@
 import { Buffer } from 'node:buffer';
-import { noop } from 'es-toolkit';
+import { noop, uniq } from 'es-toolkit';
 
-/** The part of expo-file-system that the app calls, as on an Android phone whose only viewer opens PDFs. */
+export const APP_CONTAINER_URI = 'file:///app';
+
+/**
+ * The part of expo-file-system that the app calls. It has the directories of iOS, and otherwise behaves as on
+ * an Android phone whose only viewer opens PDFs.
+ */
 export function createFakeExpoFileSystem() {
   const storedFiles = new Map();
   const joinPath = (parts) => parts.map((part) => part.uri ?? part).join('/');
@@ -74,6 +79,17 @@ export function createFakeExpoFileSystem() {
       return listFileUris(this).length > 0;
     }
 
+    get name() {
+      return this.uri.split('/').at(-1);
+    }
+
+    list() {
+      const names = listFileUris(this).map((uri) => uri.slice(this.uri.length + 1).split('/')[0]);
+      return uniq(names).map((name) =>
+        storedFiles.has(joinPath([this, name])) ? new File(this, name) : new Directory(this, name),
+      );
+    }
+
     /** A document provider adds a suffix to a name that is taken. */
     createFile(name) {
       const isTaken = storedFiles.has(joinPath([this, name]));
@@ -83,6 +99,7 @@ export function createFakeExpoFileSystem() {
     }
 
     delete() {
+      if (!this.exists) throw new Error(`${this.uri} does not exist`);
       listFileUris(this).forEach((uri) => storedFiles.delete(uri));
     }
   }
@@ -90,7 +107,7 @@ export function createFakeExpoFileSystem() {
   return {
     File,
     Directory,
-    Paths: { cache: new Directory('file:///cache') },
+    Paths: { cache: new Directory(APP_CONTAINER_URI, 'Library/Caches') },
     FileMode: { ReadOnly: 'r', WriteOnly: 'w' },
     UploadType: { MULTIPART: 1 },
     storedFiles,

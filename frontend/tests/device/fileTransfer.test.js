@@ -1,5 +1,5 @@
 import * as DocumentPicker from 'expo-document-picker';
-import { Directory, File, storedFiles } from 'expo-file-system';
+import { Directory, File, Paths, storedFiles } from 'expo-file-system';
 import { activeTags } from 'expo-keep-awake';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -8,7 +8,12 @@ import { fileTransfer } from '../../src/services/device/fileTransfer';
 jest.mock('expo-file-system', () =>
   jest.requireActual('../../../dev/fakes/fakeExpoFileSystem').createFakeExpoFileSystem(),
 );
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({
+  __esModule: true,
+  ...jest
+    .requireActual('../../../dev/fakes/fakeExpoDocumentPicker')
+    .createFakeExpoDocumentPicker(jest.requireMock('expo-file-system')),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-keep-awake', () => {
   const tags = new Set();
@@ -20,7 +25,7 @@ jest.mock('expo-keep-awake', () => {
 });
 
 function storeDownload(name, content = Buffer.from('content')) {
-  const uri = `file:///cache/downloads/1/${name}`;
+  const uri = `${Paths.cache.uri}/downloads/1/${name}`;
   storedFiles.set(uri, content);
   return { uri, name };
 }
@@ -28,6 +33,7 @@ function storeDownload(name, content = Buffer.from('content')) {
 beforeEach(() => {
   storedFiles.clear();
   activeTags.clear();
+  jest.restoreAllMocks();
 });
 
 test.each([
@@ -35,7 +41,7 @@ test.each([
   ['ios', true],
 ])('on %s, picks documents with copyToCacheDirectory %s', async (platform, copyToCacheDirectory) => {
   jest.replaceProperty(Platform, 'OS', platform);
-  DocumentPicker.getDocumentAsync.mockResolvedValue({ assets: null });
+  jest.spyOn(DocumentPicker, 'getDocumentAsync').mockResolvedValue({ assets: null });
 
   await fileTransfer.pickDocuments();
 
@@ -43,7 +49,7 @@ test.each([
 });
 
 test('resolves the upload of a missing file to null', async () => {
-  const file = { uri: 'file:///cache/ImagePicker/1.jpg', name: '1.jpg' };
+  const file = { uri: `${Paths.cache.uri}/ImagePicker/1.jpg`, name: '1.jpg' };
 
   expect(await fileTransfer.uploadFile({ file })).toBeNull();
 });
@@ -81,6 +87,18 @@ test('shares a file that no viewer can open', async () => {
   expect(Sharing.shareAsync).toHaveBeenLastCalledWith(download.uri, { dialogTitle: 'Logo.sketch' });
 });
 
+test.each([
+  ['android', 'application/pdf'],
+  ['ios', undefined],
+])('on %s, shares a file with mimeType %s', async (platform, mimeType) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  const download = storeDownload('Report.PDF');
+
+  await fileTransfer.shareFile(download);
+
+  expect(Sharing.shareAsync).toHaveBeenLastCalledWith(download.uri, { dialogTitle: 'Report.PDF', mimeType });
+});
+
 test('saves a file whole, beside an existing file of the same name', async () => {
   const content = Buffer.alloc(2_500_000, 'abc');
   storedFiles.set('content://documents/Handbook.pdf', Buffer.from('older'));
@@ -103,12 +121,40 @@ test('leaves no partial file when saving fails', async () => {
   expect(storedFiles.size).toBe(0);
 });
 
-test("deletes the pickers' copies and nothing else", async () => {
+test.each(['android', 'ios'])("on %s, deletes the pickers' copies and nothing else", async (platform) => {
+  jest.replaceProperty(Platform, 'OS', platform);
   for (const directoryName of ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'fonts']) {
-    storedFiles.set(`file:///cache/${directoryName}/1`, Buffer.from('x'));
+    storedFiles.set(`${Paths.cache.uri}/${directoryName}/1`, Buffer.from('x'));
   }
+  storedFiles.set('file:///app/tmp/WebKit/1', Buffer.from('x'));
 
   await fileTransfer.deletePickedFiles();
 
-  expect([...storedFiles.keys()]).toEqual(['file:///cache/fonts/1']);
+  expect([...storedFiles.keys()]).toEqual([`${Paths.cache.uri}/fonts/1`, 'file:///app/tmp/WebKit/1']);
+});
+
+describe.each([
+  ['an iOS build', 'file:///app/Library/Caches'],
+  ['Expo Go on iOS', 'file:///app/Library/Caches/ExponentExperienceData/kwitek'],
+])('in %s', (description, cacheUri) => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    jest.replaceProperty(Paths, 'cache', new Directory(cacheUri));
+  });
+
+  test("deletes the system's copy of a document that an earlier process picked", async () => {
+    await DocumentPicker.getDocumentAsync({ copyToCacheDirectory: true });
+
+    await fileTransfer.deletePickedFiles();
+
+    expect([...storedFiles.keys()]).toEqual([]);
+  });
+
+  test('deletes the request body of an upload during which the app ended', async () => {
+    storedFiles.set('file:///app/Library/Caches/uploads/1', Buffer.from('x'));
+
+    await fileTransfer.deletePickedFiles();
+
+    expect([...storedFiles.keys()]).toEqual([]);
+  });
 });

@@ -50,13 +50,24 @@ function ignoreCancellation(error) {
   if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
 }
 
-function deleteCacheDirectory(name) {
-  const directory = new Directory(Paths.cache, name);
+function deleteDirectory(directory) {
   if (directory.exists) directory.delete();
 }
 
+/**
+ * iOS copies each picked document to `tmp/<bundle id>-Inbox`, and an upload's request body stays in `uploads`
+ * if the app ends meanwhile. `Paths` names neither, and in Expo Go `Paths.cache` lies below `Library/Caches`.
+ */
+function listIosCopyDirectories() {
+  const [containerUri] = Paths.cache.uri.split('/Library/Caches');
+  const inboxes = new Directory(containerUri, 'tmp').list().filter(({ name }) => name.endsWith('-Inbox'));
+  return [...inboxes, new Directory(containerUri, 'Library/Caches/uploads')];
+}
+
 function shareFile({ uri, name }) {
-  return Sharing.shareAsync(uri, { dialogTitle: name, mimeType: getMimeType(name) });
+  // iOS would share another copy, with the type's preferred extension appended: `photo.jpg.jpeg`.
+  const mimeType = isAndroid() ? getMimeType(name) : undefined;
+  return Sharing.shareAsync(uri, { dialogTitle: name, mimeType });
 }
 
 export const fileTransfer = {
@@ -127,7 +138,10 @@ export const fileTransfer = {
     await (hasViewer ? file.preview({ title: name, mimeType }) : shareFile({ uri, name }));
   },
 
-  /** Copies the file to a directory that the user picks, and resolves to false if they cancel. */
+  /**
+   * Copies the file to a directory that the user picks, and resolves to false if they cancel. No Expo module
+   * returns the URI of an `ACTION_CREATE_DOCUMENT`, which would also allow the root of Download.
+   */
   async saveFile({ uri, name }) {
     const directory = await Directory.pickDirectoryAsync().catch(ignoreCancellation);
     if (!directory) return false;
@@ -147,6 +161,10 @@ export const fileTransfer = {
   },
 
   shareFile,
-  deleteDownloads: async () => deleteCacheDirectory(DOWNLOADS_DIRECTORY_NAME),
-  deletePickedFiles: async () => PICKER_DIRECTORY_NAMES.forEach(deleteCacheDirectory),
+  deleteDownloads: async () => deleteDirectory(new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME)),
+
+  async deletePickedFiles() {
+    PICKER_DIRECTORY_NAMES.forEach((name) => deleteDirectory(new Directory(Paths.cache, name)));
+    if (!isAndroid()) listIosCopyDirectories().forEach(deleteDirectory);
+  },
 };
