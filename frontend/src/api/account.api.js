@@ -4,6 +4,7 @@ import { accountReceived, selectAccount, selectToken, userPatched } from '../sto
 import { api } from './baseApi';
 import { dispatchMeetingsChanged, patchCache, patchOptimistically } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
+import { createQueryHook } from './queryHooks';
 
 const patchSettings = patchOptimistically((changes) =>
   patchCache('getNotificationSettings', (settings) => Object.assign(settings, changes)),
@@ -62,11 +63,11 @@ export const accountApi = api.injectEndpoints({
   }),
 });
 
+export const useGetAccountQuery = createQueryHook(accountApi.endpoints.getAccount);
+export const useGetNotificationSettingsQuery = createQueryHook(accountApi.endpoints.getNotificationSettings);
 export const {
-  useGetAccountQuery,
   useRequestEmailCodeMutation,
   useConfirmEmailMutation,
   useUpdateAccountMutation,
-  useGetNotificationSettingsQuery,
   useUpdateNotificationSettingsMutation,
 } = accountApi;

@@ -2,6 +2,7 @@ import { api } from './baseApi';
 import { dispatchOnSuccess, patchCache } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
 import { getResponseItems } from './lists';
+import { createQueryHook } from './queryHooks';
 
 // A refusal invalidates the ticket too, because it means that the cached approvals are stale.
 const WRITE_OPTIONS = {
@@ -41,4 +42,5 @@ export function selectCachedApprovals(state, ticketId) {
   return approvalApi.endpoints.listApprovals.select(ticketId)(state).data ?? [];
 }
 
-export const { useListApprovalsQuery, useCreateApprovalMutation, useDecideApprovalMutation } = approvalApi;
+export const useListApprovalsQuery = createQueryHook(approvalApi.endpoints.listApprovals);
+export const { useCreateApprovalMutation, useDecideApprovalMutation } = approvalApi;

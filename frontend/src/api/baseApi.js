@@ -1,7 +1,6 @@
-import { buildCreateApi, coreModule, reactHooksModule } from '@reduxjs/toolkit/query/react';
+import { createApi } from '@reduxjs/toolkit/query/react';
 import { isTemporaryError } from './apiError';
 import { sendRequest } from './httpClient';
-import { refetchWhenShownModule } from './refetchWhenShown';
 
 export const TAG_TYPES = [
   'Account',
@@ -33,8 +32,6 @@ async function runBaseQuery(request, { dispatch, getState, queryCacheKey, signal
     return { error: previousError?.status === 404 && isTemporaryError(error) ? previousError : error };
   }
 }
-
-const createApi = buildCreateApi(coreModule(), reactHooksModule(), refetchWhenShownModule);
 
 /** Each `<resource>.api.js` injects its endpoints. A `query` returns an axios request config. */
 export const api = createApi({

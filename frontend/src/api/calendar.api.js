@@ -1,5 +1,6 @@
 import { api } from './baseApi';
 import { getResponseItems } from './lists';
+import { createQueryHook } from './queryHooks';
 
 const calendarApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -11,7 +12,7 @@ const calendarApi = api.injectEndpoints({
   }),
 });
 
-export const { useListCalendarItemsQuery } = calendarApi;
+export const useListCalendarItemsQuery = createQueryHook(calendarApi.endpoints.listCalendarItems);
 export const useCalendarQueryState = calendarApi.endpoints.listCalendarItems.useQueryState;
 
 export function selectCalendarItems(state, range) {

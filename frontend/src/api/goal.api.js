@@ -2,6 +2,7 @@ import { api } from './baseApi';
 import { patchCache, patchOptimistically } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
 import { getResponseItems } from './lists';
+import { createQueryHook } from './queryHooks';
 
 const CHANGED_TAGS = getChangedTags({ resource: 'goal' });
 
@@ -33,5 +34,5 @@ const goalApi = api.injectEndpoints({
   }),
 });
 
-export const { useListGoalsQuery, useCreateGoalMutation, useUpdateGoalMutation, useDeleteGoalMutation } =
-  goalApi;
+export const useListGoalsQuery = createQueryHook(goalApi.endpoints.listGoals);
+export const { useCreateGoalMutation, useUpdateGoalMutation, useDeleteGoalMutation } = goalApi;

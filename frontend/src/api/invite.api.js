@@ -1,6 +1,7 @@
 import { api } from './baseApi';
 import { getChangedTags } from './changedTags';
 import { getResponseItems } from './lists';
+import { createQueryHook } from './queryHooks';
 
 const CHANGED_TAGS = getChangedTags({ resource: 'invite' });
 
@@ -26,9 +27,5 @@ const inviteApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useListInvitesQuery,
-  useCreateInviteMutation,
-  useResendInviteMutation,
-  useRevokeInviteMutation,
-} = inviteApi;
+export const useListInvitesQuery = createQueryHook(inviteApi.endpoints.listInvites);
+export const { useCreateInviteMutation, useResendInviteMutation, useRevokeInviteMutation } = inviteApi;

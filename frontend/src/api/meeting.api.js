@@ -3,6 +3,7 @@ import { api } from './baseApi';
 import { dispatchMeetingsChanged, patchCache, patchOptimistically } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
 import { getResponseItems } from './lists';
+import { createQueryHook } from './queryHooks';
 
 const CHANGED_TAGS = getChangedTags({ resource: 'meeting' });
 
@@ -84,10 +85,10 @@ const meetingApi = api.injectEndpoints({
   }),
 });
 
+export const useGetMeetingQuery = createQueryHook(meetingApi.endpoints.getMeeting);
+export const useListTicketMeetingsQuery = createQueryHook(meetingApi.endpoints.listTicketMeetings);
+export const useListMeetingConflictsQuery = createQueryHook(meetingApi.endpoints.listMeetingConflicts);
 export const {
-  useGetMeetingQuery,
-  useListTicketMeetingsQuery,
-  useListMeetingConflictsQuery,
   useCreateMeetingMutation,
   useUpdateMeetingMutation,
   useDeleteMeetingMutation,

@@ -1,6 +1,7 @@
 import { api } from './baseApi';
 import { getChangedTags } from './changedTags';
 import { getResponseItems } from './lists';
+import { createQueryHook } from './queryHooks';
 
 const CHANGED_TAGS = getChangedTags({ resource: 'member' });
 
@@ -26,4 +27,5 @@ const memberApi = api.injectEndpoints({
   }),
 });
 
-export const { useListMembersQuery, useUpdateMemberMutation, useRemoveMemberMutation } = memberApi;
+export const useListMembersQuery = createQueryHook(memberApi.endpoints.listMembers);
+export const { useUpdateMemberMutation, useRemoveMemberMutation } = memberApi;

@@ -3,6 +3,7 @@ import { api } from './baseApi';
 import { patchCache, patchOptimistically } from './cacheUpdates';
 import { getChangedTags, getNotificationTag } from './changedTags';
 import { CURSOR_PAGINATION, getPageItems, getResponseItems } from './lists';
+import { createInfiniteQueryHook, createQueryHook } from './queryHooks';
 
 const CHANGED_TAGS = getChangedTags({ resource: 'notification' });
 
@@ -67,5 +68,8 @@ export const notificationApi = api.injectEndpoints({
   }),
 });
 
-export const { useListNotificationsInfiniteQuery, useListUnreadTargetsQuery, useMarkAllReadMutation } =
-  notificationApi;
+export const useListNotificationsInfiniteQuery = createInfiniteQueryHook(
+  notificationApi.endpoints.listNotifications,
+);
+export const useListUnreadTargetsQuery = createQueryHook(notificationApi.endpoints.listUnreadTargets);
+export const { useMarkAllReadMutation } = notificationApi;

@@ -1,5 +1,6 @@
 import { api } from './baseApi';
 import { getChangedTags } from './changedTags';
+import { createQueryHook } from './queryHooks';
 
 const panelApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -14,4 +15,5 @@ const panelApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetPanelQuery, useUpdatePanelMutation } = panelApi;
+export const useGetPanelQuery = createQueryHook(panelApi.endpoints.getPanel);
+export const { useUpdatePanelMutation } = panelApi;

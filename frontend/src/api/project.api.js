@@ -2,6 +2,7 @@ import { api } from './baseApi';
 import { cacheRecord, dispatchOnSuccess, listCachedData } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
 import { getResponseItems } from './lists';
+import { createQueryHook } from './queryHooks';
 
 const CHANGED_TAGS = getChangedTags({ resource: 'project' });
 const cacheSavedProject = dispatchOnSuccess((project) => cacheRecord('getProject', project));
@@ -57,9 +58,9 @@ const projectApi = api.injectEndpoints({
   }),
 });
 
+export const useListProjectsQuery = createQueryHook(projectApi.endpoints.listProjects);
+export const useGetProjectQuery = createQueryHook(projectApi.endpoints.getProject);
 export const {
-  useListProjectsQuery,
-  useGetProjectQuery,
   useCreateProjectMutation,
   useUpdateProjectMutation,
   useSetProjectMutedMutation,

@@ -2,6 +2,7 @@ import { api } from './baseApi';
 import { dispatchMeetingsChanged } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
 import { getResponseItems } from './lists';
+import { createQueryHook } from './queryHooks';
 
 const CHANGED_TAGS = getChangedTags({ resource: 'proposal' });
 
@@ -37,10 +38,7 @@ const proposalApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useListProposalsQuery,
-  useGetProposalQuery,
-  useCreateProposalMutation,
-  useAcceptProposalMutation,
-  useDismissProposalMutation,
-} = proposalApi;
+export const useListProposalsQuery = createQueryHook(proposalApi.endpoints.listProposals);
+export const useGetProposalQuery = createQueryHook(proposalApi.endpoints.getProposal);
+export const { useCreateProposalMutation, useAcceptProposalMutation, useDismissProposalMutation } =
+  proposalApi;

@@ -1,6 +1,7 @@
 import { api } from './baseApi';
 import { getChangedTags } from './changedTags';
 import { CURSOR_PAGINATION } from './lists';
+import { createInfiniteQueryHook } from './queryHooks';
 
 const CHANGED_TAGS = getChangedTags({ resource: 'release' });
 
@@ -46,10 +47,6 @@ const releaseApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useListReleasesInfiniteQuery,
-  useListDownloadsInfiniteQuery,
-  useCreateReleaseMutation,
-  useUpdateReleaseMutation,
-  useDeleteReleaseMutation,
-} = releaseApi;
+export const useListReleasesInfiniteQuery = createInfiniteQueryHook(releaseApi.endpoints.listReleases);
+export const useListDownloadsInfiniteQuery = createInfiniteQueryHook(releaseApi.endpoints.listDownloads);
+export const { useCreateReleaseMutation, useUpdateReleaseMutation, useDeleteReleaseMutation } = releaseApi;

@@ -8,10 +8,12 @@ import { commentApi } from './comment.api';
 import { sendRequest } from './httpClient';
 import { findPageItem } from './lists';
 import { messageApi } from './message.api';
+import { createInfiniteQueryHook } from './queryHooks';
 
 export const THREAD_TYPES = {
   comment: {
     listEndpoint: commentApi.endpoints.listComments,
+    useListQuery: createInfiniteQueryHook(commentApi.endpoints.listComments),
     threadIdField: 'ticketId',
     emptyContent: {
       text: '',
@@ -27,6 +29,7 @@ export const THREAD_TYPES = {
   },
   chat: {
     listEndpoint: messageApi.endpoints.listMessages,
+    useListQuery: createInfiniteQueryHook(messageApi.endpoints.listMessages),
     threadIdField: 'projectId',
     emptyContent: { text: null, photoUrl: null, files: [] },
     getUrl: (projectId) => `/projects/${projectId}/messages`,

@@ -9,6 +9,7 @@ import {
 } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
 import { CURSOR_PAGINATION, getPageItems, getResponseItems, removePageItem, updatePageItem } from './lists';
+import { createInfiniteQueryHook, createQueryHook } from './queryHooks';
 
 /** Joins array values with commas, and omits filters that are empty or false. */
 function serializeFilters(filters = {}) {
@@ -100,13 +101,9 @@ export function prefetchTicketList(filters) {
 
 export const isTicketCreatedAction = ticketApi.endpoints.createTicket.matchFulfilled;
 
-export const {
-  useListTicketsInfiniteQuery,
-  useGetTicketCountsQuery,
-  useGetTicketQuery,
-  useListStatusChangesQuery,
-  useListFieldChangesQuery,
-  useCreateTicketMutation,
-  useUpdateTicketMutation,
-  useDeleteTicketMutation,
-} = ticketApi;
+export const useListTicketsInfiniteQuery = createInfiniteQueryHook(ticketApi.endpoints.listTickets);
+export const useGetTicketCountsQuery = createQueryHook(ticketApi.endpoints.getTicketCounts);
+export const useGetTicketQuery = createQueryHook(ticketApi.endpoints.getTicket);
+export const useListStatusChangesQuery = createQueryHook(ticketApi.endpoints.listStatusChanges);
+export const useListFieldChangesQuery = createQueryHook(ticketApi.endpoints.listFieldChanges);
+export const { useCreateTicketMutation, useUpdateTicketMutation, useDeleteTicketMutation } = ticketApi;

@@ -1,6 +1,7 @@
 import { api } from './baseApi';
 import { cacheRecord, dispatchOnSuccess } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
+import { createQueryHook } from './queryHooks';
 
 const ticketMoveApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -19,4 +20,5 @@ const ticketMoveApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetMovePreviewQuery, useMoveTicketMutation } = ticketMoveApi;
+export const useGetMovePreviewQuery = createQueryHook(ticketMoveApi.endpoints.getMovePreview);
+export const { useMoveTicketMutation } = ticketMoveApi;

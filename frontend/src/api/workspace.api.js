@@ -3,6 +3,7 @@ import { api } from './baseApi';
 import { patchCache, patchOptimistically } from './cacheUpdates';
 import { getChangedTags } from './changedTags';
 import { getResponseItems } from './lists';
+import { createQueryHook } from './queryHooks';
 
 const CHANGED_TAGS = getChangedTags({ resource: 'workspace' });
 
@@ -46,8 +47,8 @@ const workspaceApi = api.injectEndpoints({
   }),
 });
 
+export const useListWorkspacesQuery = createQueryHook(workspaceApi.endpoints.listWorkspaces);
 export const {
-  useListWorkspacesQuery,
   useCreateWorkspaceMutation,
   useRenameWorkspaceMutation,
   useMoveWorkspaceMutation,

@@ -22,7 +22,7 @@ export const networkTypeChanged = createAction('connection/networkTypeChanged');
 export const connectionFailed = createAction('connection/failed');
 /** The socket opened. The payload is that time in milliseconds; earlier events were missed. */
 export const connectionRestored = createAction('connection/restored', () => ({ payload: Date.now() }));
-/** Payload: the current time in milliseconds. Data requested before it may lack changes that had no event. */
+/** Payload: the request id of each cached query. Their data may lack changes that had no event. */
 export const eventsMissed = createAction('connection/eventsMissed');
 /** Payload `{event, payload}`: one frame of the socket. */
 export const socketEventReceived = createAction('connection/socketEventReceived');

@@ -11,8 +11,8 @@ const appStatusSlice = createSlice({
     activeTargetId: null,
     /** The time, in milliseconds, of the last change of the user's role or projects. */
     accessChangeTime: 0,
-    /** A query that started before this time, in milliseconds, refetches when its screen is shown. */
-    staleCutoffTime: 0,
+    /** A query whose latest request is one of these refetches when its screen is shown. */
+    staleRequestIds: [],
     /** The time, in milliseconds, at which the socket last opened. */
     connectionTime: 0,
   },
@@ -37,7 +37,7 @@ const appStatusSlice = createSlice({
         connectivity: 'online',
         connectionTime,
       }))
-      .addCase(eventsMissed, (state, { payload: staleCutoffTime }) => ({ ...state, staleCutoffTime }))
+      .addCase(eventsMissed, (state, { payload: staleRequestIds }) => ({ ...state, staleRequestIds }))
       .addCase(appForegrounded, (state) => ({ ...state, isForeground: true }))
       .addCase(appBackgrounded, (state) => ({ ...state, isForeground: false }));
   },
@@ -47,7 +47,7 @@ const appStatusSlice = createSlice({
     selectIsForeground: (state) => state.isForeground,
     selectAccessChangeTime: (state) => state.accessChangeTime,
     selectConnectionTime: (state) => state.connectionTime,
-    selectStaleCutoffTime: (state) => state.staleCutoffTime,
+    selectStaleRequestIds: (state) => state.staleRequestIds,
     selectActiveTargetId: (state) => state.activeTargetId,
   },
 });
@@ -60,7 +60,7 @@ export const {
   selectIsForeground,
   selectAccessChangeTime,
   selectConnectionTime,
-  selectStaleCutoffTime,
+  selectStaleRequestIds,
   selectActiveTargetId,
 } = appStatusSlice.selectors;
 export default appStatusSlice.reducer;

@@ -31,8 +31,8 @@ function mergeMessages(queuedMessages, storedMessages) {
  */
 export function useThread(threadType, threadId, { targetMessageId } = {}) {
   const dispatch = useDispatch();
-  const { listEndpoint, emptyContent } = THREAD_TYPES[threadType];
-  const query = listEndpoint.useInfiniteQuery(threadId);
+  const { useListQuery, emptyContent } = THREAD_TYPES[threadType];
+  const query = useListQuery(threadId);
   const storedMessages = getPageItems(query.currentData);
   const queuedMessages = useSelector(
     (state) => selectQueuedMessages(state).filter((message) => message.threadId === threadId),

@@ -1,6 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
 import { addListener } from '@reduxjs/toolkit';
-import { noop } from 'es-toolkit';
 import { httpClient } from '../../api/httpClient';
 import {
   appForegrounded,
@@ -25,21 +24,27 @@ async function checkHealth(apiUrl) {
   return response?.status === 200;
 }
 
-/** Checks the server after a failed connection, and again until it responds or the app leaves the foreground. */
-async function pollHealth(action, { condition, delay, dispatch, extra, getState, subscribe, unsubscribe }) {
-  unsubscribe();
-  // Rejects if this effect ends first.
-  const socketOpening = condition(connectionRestored.match).catch(noop);
-
+/** Checks the server until it responds, the network is lost or the app leaves the foreground. */
+async function pollHealth({ dispatch, extra, getState }, { delay, pause }) {
   while (selectIsForeground(getState()) && !selectIsOffline(getState())) {
-    const isReachable = await Promise.race([socketOpening, checkHealth(extra.apiUrl)]);
-    const connectivity = isReachable ? 'online' : 'unreachable';
-    if (!['offline', connectivity].includes(selectConnectivity(getState()))) {
-      dispatch(connectivityChanged(connectivity));
+    const isReachable = await pause(checkHealth(extra.apiUrl));
+    const connectivity = selectConnectivity(getState());
+    if (isReachable) {
+      if (connectivity === 'unreachable') dispatch(connectivityChanged('online'));
+      return;
     }
-    if (isReachable || (await Promise.race([socketOpening, delay(HEALTH_CHECK_INTERVAL_MS)]))) break;
+    if (connectivity === 'online') dispatch(connectivityChanged('unreachable'));
+    await delay(HEALTH_CHECK_INTERVAL_MS);
   }
-  subscribe();
+}
+
+/** Runs one `pollHealth` at a time, and cancels it when the socket opens. */
+async function handleConnectionFailure(action, listenerApi) {
+  listenerApi.unsubscribe();
+  const pollingTask = listenerApi.fork((forkApi) => pollHealth(listenerApi, forkApi));
+  await Promise.race([pollingTask.result, listenerApi.take(connectionRestored.match)]);
+  pollingTask.cancel();
+  listenerApi.subscribe();
 }
 
 /** Keeps the store's `connectivity` current, and returns a function that unsubscribes. */
@@ -62,7 +67,7 @@ export function watchConnectivity({ store }) {
 
   const removeNetInfoListener = NetInfo.addEventListener(applyNetworkState);
   const removeFailureListener = store.dispatch(
-    addListener({ actionCreator: connectionFailed, effect: pollHealth }),
+    addListener({ actionCreator: connectionFailed, effect: handleConnectionFailure }),
   );
   // iOS reports no network change to an app in the background.
   const removeForegroundListener = store.dispatch(

@@ -44,10 +44,11 @@ function applySocketEvent(dispatch, { event, payload }) {
  * A return to the foreground replaces the socket, and a refetch before that one opens would have to be
  * repeated. The timeout covers networks that block sockets.
  */
-async function reportMissedEvents(action, { cancelActiveListeners, delay, dispatch }) {
+async function reportMissedEvents(action, { cancelActiveListeners, delay, dispatch, getState }) {
   cancelActiveListeners();
   if (appForegrounded.match(action)) await delay(SOCKET_WAIT_TIMEOUT_MS);
-  dispatch(eventsMissed(Date.now()));
+  const queries = Object.values(getState()[api.reducerPath].queries);
+  dispatch(eventsMissed(queries.map(({ requestId }) => requestId)));
 }
 
 export function registerRealtimeListeners(startListening) {
