@@ -1,8 +1,9 @@
-import { canAskForCalls, canSuggestTime, validateProposedTimes } from '@kwitek/common';
+import { canAskForCalls, canSuggestTime, isAdmin, validateProposedTimes } from '@kwitek/common';
 import { isFuture } from 'date-fns/isFuture';
 import { compact } from 'es-toolkit';
 import * as lockModel from '../models/lock.model.js';
 import * as meetingModel from '../models/meeting.model.js';
+import * as memberModel from '../models/member.model.js';
 import * as proposalModel from '../models/proposal.model.js';
 import * as ticketModel from '../models/ticket.model.js';
 import { ApiError, assertAllowed, assertNoFieldError, assertValidField } from '../utils/errors.js';
@@ -16,6 +17,12 @@ import { publishProposalChange, withdrawOwnProposals } from './proposalEnding.se
 
 // Bounds the list of open proposals, which is not paged.
 const MAX_OPEN_PROPOSALS_PER_MEMBER = 10;
+
+/** A proposal expires unanswered, so it names each admin: unlike a role, an id reaches one who muted the project. */
+async function listAdminIds(transaction, panelId) {
+  const members = await memberModel.listPanelMemberships(transaction, panelId);
+  return members.filter(isAdmin).map(({ userId }) => userId);
+}
 
 /** `draft` has the template and the recipients of the proposal's notification. */
 async function insertProposal(transaction, membership, fields, { title = fields.title, ...draft }) {
@@ -52,11 +59,11 @@ async function askForCall(transaction, membership, fields) {
   assertAllowed(canAskForCalls(membership));
   assertNoFieldError('startTimes', validateProposedTimes(fields.startTimes));
   const ticket = fields.ticketId && (await lockProjectTicket(transaction, membership, fields));
+  const adminIds = await listAdminIds(transaction, membership.panelId);
 
   await insertProposal(transaction, membership, fields, {
     template: 'proposal_call',
-    recipientRoles: ['admin'],
-    recipientIds: compact([ticket?.assigneeId]),
+    recipientIds: compact([...adminIds, ticket?.assigneeId]),
   });
 }
 
@@ -73,13 +80,13 @@ async function suggestTime(
   assertNoFieldError('startTimes', validateProposedTimes(startTimes, meeting.startAt));
 
   const isOrganizerStaff = await isStaffMember(transaction, { panelId, userId: organizerId });
-  const recipients = isOrganizerStaff ? { recipientIds: [organizerId] } : { recipientRoles: ['admin'] };
+  const recipientIds = isOrganizerStaff ? [organizerId] : await listAdminIds(transaction, panelId);
   await withdrawOwnProposals(transaction, membership, [meetingId]);
   await insertProposal(
     transaction,
     membership,
     { id, projectId, meetingId, startTimes, durationMinutes, timeZone },
-    { template: 'proposal_move', title, ...recipients },
+    { template: 'proposal_move', title, recipientIds },
   );
 }
 
