@@ -7,7 +7,7 @@ const VENUE_FIELDS = ['location', 'callUrl'];
 const MAX_LISTED_MEETING_COUNT = 10;
 
 function findEarliestMeeting(meetings) {
-  return minBy(meetings, ({ startAt }) => startAt.getTime());
+  return minBy(meetings, ({ startAt }) => new Date(startAt).getTime());
 }
 
 function summarizeMeetings(meetings) {
@@ -77,6 +77,15 @@ export function buildEditDrafts(actor, edits) {
   );
 }
 
+/** Counts the chronological `meetings` and lists the first of them, with one item per series. */
+export function buildMeetingListParams(meetings) {
+  const groups = Object.values(groupBy(meetings, ({ id, seriesId, title }) => `${seriesId ?? id} ${title}`));
+  return {
+    meetingCount: meetings.length,
+    meetings: groups.slice(0, MAX_LISTED_MEETING_COUNT).map(summarizeMeetings),
+  };
+}
+
 /** `edits` cancel or restore all upcoming meetings of a project, in chronological order. */
 export function buildProjectDrafts(actor, edits) {
   const isRestored = !edits[0].previous;
@@ -85,20 +94,13 @@ export function buildProjectDrafts(actor, edits) {
 
   return uniq(meetings.flatMap((meeting) => meeting.participantIds)).map((userId) => {
     const ownMeetings = meetings.filter(({ participantIds }) => participantIds.includes(userId));
-    const groups = Object.values(
-      groupBy(ownMeetings, ({ id, seriesId, title }) => `${seriesId ?? id} ${title}`),
-    );
     return {
       template: isRestored ? 'project_meetings_restored' : 'project_meetings_cancelled',
       panelId: actor.panelId,
       // A cancellation must outlive the project, so only its `params` has the id.
       projectId: isRestored ? projectId : null,
       actorId: actor.userId,
-      params: {
-        projectId,
-        meetingCount: ownMeetings.length,
-        meetings: groups.slice(0, MAX_LISTED_MEETING_COUNT).map(summarizeMeetings),
-      },
+      params: { projectId, ...buildMeetingListParams(ownMeetings) },
       recipientIds: [userId],
     };
   });

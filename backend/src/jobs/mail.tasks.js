@@ -4,6 +4,7 @@ import { prepareDigestMail, prepareMeetingChangeMail } from '../services/digest.
 import { prepareAddressChangeMail, prepareConfirmationMail } from '../services/emailAddress.service.js';
 import { prepareGuestMail, recordGuestDelivery } from '../services/guestMail.service.js';
 import { prepareInviteMail, recordInviteDelivery } from '../services/invite.service.js';
+import { prepareMeetingAccessMail } from '../services/meetingAccess.service.js';
 import { prepareResetMail } from '../services/password.service.js';
 
 // `prepareMail(payload)` returns the mail, or null if it is no longer needed. `recordDelivery(payload, status)`
@@ -16,6 +17,7 @@ const MAIL_TASKS = {
   sendAddressChangeMail: { prepareMail: prepareAddressChangeMail },
   sendDigestMail: { prepareMail: prepareDigestMail },
   sendMeetingChangeMail: { prepareMail: prepareMeetingChangeMail },
+  sendMeetingAccessMail: { prepareMail: prepareMeetingAccessMail },
 };
 
 /** Returns the final status, or throws so that the job is retried. */

@@ -9,7 +9,10 @@ import { buildSections } from './notificationSections.js';
 // Keeps a mail of the longest comments within what mail servers accept.
 const MAX_ENTRY_COUNT = 200;
 
-function renderNotificationMail(recipient, { panelName, subject, blocks, link }) {
+function renderNotificationMail(
+  recipient,
+  { panelName, subject, blocks, link, footerKey = 'notificationFooter' },
+) {
   const { language } = recipient;
   const translateKey = createTranslator(language, 'mail');
   const buttonText = translateText(language, [`mail.buttons.${link.target}`, 'mail.buttons.default']);
@@ -18,7 +21,7 @@ function renderNotificationMail(recipient, { panelName, subject, blocks, link })
     panelName,
     subject,
     blocks: [...blocks, { text: buttonText, link }],
-    footer: translateKey('notificationFooter', { panel: panelName }),
+    footer: translateKey(footerKey, { panel: panelName }),
     threadId: link.targetId && `${link.target}-${link.targetId}`,
     unsubscribeLink: { text: translateKey('unsubscribe'), url: buildUnsubscribeUrl(recipient) },
   });
@@ -75,5 +78,22 @@ export function composeMeetingChangeMail(recipient, row) {
       { text: translateKey('steps'), style: 'note' },
     ],
     link: getNotificationLink(row),
+  });
+}
+
+/** The link names no panel, because the recipient may no longer be a member. */
+export function composeMeetingAccessMail(recipient, { panelName, reader, params }) {
+  const translateKey = createTranslator(recipient.language, 'mail.meetingAccess');
+  const { label, preview } = renderMailEntry({ template: 'meetings_inaccessible', reader, params });
+
+  return renderNotificationMail(recipient, {
+    panelName,
+    subject: label,
+    blocks: [
+      ...buildEntryBlocks({ label: translateKey('introduction', { panel: panelName }), body: preview }),
+      { text: translateKey('steps'), style: 'note' },
+    ],
+    link: { target: 'calendar' },
+    footerKey: 'meetingAccess.footer',
   });
 }

@@ -10,12 +10,17 @@ import { runWithConfirmedPassword, runWithVerifiedUser, verifyCredentials } from
 import { publishUserChange } from './event.service.js';
 import { cancelPanelGuests } from './guestMail.service.js';
 import { lockPanelAndProjects } from './lock.service.js';
+import { mailInaccessibleMeetings } from './meetingAccess.service.js';
 import { removeMembership } from './member.service.js';
 
-async function deletePanel(transaction, panelId) {
+async function deletePanel(transaction, panelId, ownerId) {
   await lockPanelAndProjects(transaction, panelId);
   const members = await memberModel.listPanelMemberships(transaction, panelId);
   await cancelPanelGuests(transaction, panelId);
+  for (const member of members.filter(({ userId }) => userId !== ownerId)) {
+    await memberModel.deleteMembership(transaction, member);
+    await mailInaccessibleMeetings(transaction, member);
+  }
   await panelModel.deletePanel(transaction, panelId);
 
   // A member who is signed in to another panel still lists this one and holds its meetings.
@@ -40,7 +45,7 @@ export function deleteAccount(membership, { password, confirmName }) {
     );
 
     for (const { panelId } of await memberModel.listUserMemberships(transaction, userId)) {
-      if (panelId === ownedPanel?.id) await deletePanel(transaction, panelId);
+      if (panelId === ownedPanel?.id) await deletePanel(transaction, panelId, userId);
       else await removeMembership(transaction, { panelId, userId });
     }
 

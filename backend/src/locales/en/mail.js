@@ -43,6 +43,8 @@ export default {
     due_changed: '{{actor}} set a new due date',
     due_removed: '{{actor}} removed the due date',
     goal_due: 'Due soon',
+    meetings_inaccessible_one: 'You no longer take part in {{count}} upcoming meeting',
+    meetings_inaccessible_other: 'You no longer take part in {{count}} upcoming meetings',
   },
   meetingChange: {
     default: 'Current details:',
@@ -51,6 +53,11 @@ export default {
     project_meetings_cancelled: 'Cancelled:',
     project_meetings_restored: 'Back in the calendar:',
     steps: 'Open Kwitek to update the calendar and reminders on your phone.',
+  },
+  meetingAccess: {
+    introduction: 'Your access to {{panel}} has changed. You are no longer a participant of:',
+    steps: 'Open Kwitek to update the reminders on your phone. If an event stays in its calendar, delete it.',
+    footer: 'Sent by Kwitek for {{panel}}. Replies to this e-mail are not read.',
   },
   notificationFooter:
     'Sent by Kwitek for {{panel}}. Replies to this e-mail are not read, so please answer in the app.',

@@ -46,6 +46,10 @@ export default {
     due_changed: '{{actor}} ustala nowy termin',
     due_removed: '{{actor}} usuwa termin',
     goal_due: 'Zbliża się termin',
+    meetings_inaccessible_one: 'Nie bierzesz już udziału w {{count}} zaplanowanym spotkaniu',
+    meetings_inaccessible_few: 'Nie bierzesz już udziału w {{count}} zaplanowanych spotkaniach',
+    meetings_inaccessible_many: 'Nie bierzesz już udziału w {{count}} zaplanowanych spotkaniach',
+    meetings_inaccessible_other: 'Nie bierzesz już udziału w {{count}} zaplanowanego spotkania',
   },
   meetingChange: {
     default: 'Aktualne szczegóły:',
@@ -54,6 +58,12 @@ export default {
     project_meetings_cancelled: 'Odwołano:',
     project_meetings_restored: 'Znów w kalendarzu:',
     steps: 'Otwórz aplikację Kwitek, aby zaktualizować kalendarz i przypomnienia w telefonie.',
+  },
+  meetingAccess: {
+    introduction: 'Twój dostęp do panelu {{panel}} się zmienił. Nie uczestniczysz już w:',
+    steps:
+      'Otwórz aplikację Kwitek, aby zaktualizować przypomnienia w telefonie. Jeśli wydarzenie zostanie w kalendarzu, usuń je.',
+    footer: 'Wiadomość z panelu {{panel}} w aplikacji Kwitek. Nikt nie czyta odpowiedzi na ten e-mail.',
   },
   notificationFooter:
     'Wiadomość z panelu {{panel}} w aplikacji Kwitek. Nikt nie czyta odpowiedzi na ten e-mail, więc odpisz w aplikacji.',

@@ -46,6 +46,10 @@ export default {
     due_changed: '{{actor}} назначает новый срок',
     due_removed: '{{actor}} убирает срок',
     goal_due: 'Скоро срок',
+    meetings_inaccessible_one: 'Вы больше не участвуете в {{count}} предстоящей встрече',
+    meetings_inaccessible_few: 'Вы больше не участвуете в {{count}} предстоящих встречах',
+    meetings_inaccessible_many: 'Вы больше не участвуете в {{count}} предстоящих встречах',
+    meetings_inaccessible_other: 'Вы больше не участвуете в {{count}} предстоящей встречи',
   },
   meetingChange: {
     default: 'Актуальные данные:',
@@ -54,6 +58,12 @@ export default {
     project_meetings_cancelled: 'Отменено:',
     project_meetings_restored: 'Снова в календаре:',
     steps: 'Откройте Kwitek, чтобы обновить календарь и напоминания на телефоне.',
+  },
+  meetingAccess: {
+    introduction: 'Ваш доступ к панели {{panel}} изменился. Ваше участие отменено:',
+    steps:
+      'Откройте Kwitek, чтобы обновить напоминания на телефоне. Если событие останется в календаре, удалите его.',
+    footer: 'Письмо из панели {{panel}} в Kwitek. Ответы на него никто не читает.',
   },
   notificationFooter:
     'Письмо из панели {{panel}} в Kwitek. Ответы на него никто не читает, поэтому отвечайте в приложении.',

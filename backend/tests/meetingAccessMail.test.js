@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { prepareMeetingAccessMail } from '../src/services/meetingAccess.service.js';
+import { deleteAccount, listMails } from './helpers/accounts.js';
+import { createProjectMeeting, createTestSeries } from './helpers/meetings.js';
+import { createTestPanel } from './helpers/members.js';
+import { readBody, updateTestProject } from './helpers/records.js';
+
+/** The client takes part in five of the project's six upcoming meetings. */
+async function createPanelWithMeetings() {
+  const panel = await createTestPanel();
+  await createTestSeries(panel, { notes: 'Budget', location: 'Room 2' });
+  await createProjectMeeting(panel, { title: 'Launch', startAt: '2090-01-10T12:00:00.000Z' });
+  await createProjectMeeting(panel, { title: 'Pricing', participantIds: [panel.team.id] });
+  await createProjectMeeting(panel, { title: 'Kickoff', startAt: '2020-01-06T09:00:00.000Z' });
+  return panel;
+}
+
+function deletePanel({ admin }) {
+  return readBody(deleteAccount(admin, { confirmName: 'Studio' }));
+}
+
+for (const revokeAccess of [deletePanel]) {
+  test(`${revokeAccess.name} mails a client the titles and times of their upcoming meetings`, async () => {
+    const panel = await createPanelWithMeetings();
+
+    await revokeAccess(panel);
+
+    const [mail, ...otherMails] = await listMails(panel.client);
+    assert.deepEqual([mail?.subject, otherMails], ['You no longer take part in 5 upcoming meetings', []]);
+    assert.ok(mail.text.includes('Design review (4 meetings from Monday, 9 January, 09:00 UTC)'));
+    assert.ok(mail.text.includes('Launch (Tuesday, 10 January, 12:00 UTC)'));
+    assert.doesNotMatch(mail.text, /Budget|Room 2|Pricing|Kickoff|Website/);
+  });
+}
+
+test("does not repeat the cancellation of an archived project's meetings", async () => {
+  const panel = await createPanelWithMeetings();
+  await updateTestProject(panel.admin, panel.project, { archived: true });
+  const previousMails = await listMails(panel.client);
+
+  await deletePanel(panel);
+
+  assert.deepEqual(await listMails(panel.client), previousMails);
+});
+
+for (const settingName of ['meetings', 'emailDigest']) {
+  test(`mails no member who has turned ${settingName} off`, async () => {
+    const panel = await createPanelWithMeetings();
+    await readBody(panel.client.patch('/me/notification-settings').send({ [settingName]: false }));
+
+    await deletePanel(panel);
+
+    assert.deepEqual(await listMails(panel.client), []);
+  });
+}
+
+test('omits a meeting that the user rejoined while the mail was queued', async () => {
+  const panel = await createTestPanel();
+  const meetings = [await createProjectMeeting(panel)];
+
+  const mail = await prepareMeetingAccessMail({ userId: panel.client.id, panelName: 'Studio', meetings });
+
+  assert.equal(mail, null);
+});
