@@ -9,10 +9,10 @@ export async function createInvite({ membership, input }, response) {
 }
 
 export async function resendInvite({ membership, input }, response) {
-  response.json(await inviteService.resendInvite(membership, input.inviteId));
+  response.json(await inviteService.resendInvite(membership, input));
 }
 
 export async function revokeInvite({ membership, input }, response) {
-  await inviteService.revokeInvite(membership, input.inviteId);
+  await inviteService.revokeInvite(membership, input);
   response.status(204).end();
 }

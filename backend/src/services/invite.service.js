@@ -73,7 +73,10 @@ async function lockUnusedInvite(transaction, membership, inviteId) {
   return requireRecord(await inviteModel.findUnusedInvite(transaction, { id: inviteId, panelId }));
 }
 
-async function getInvite({ panelId }, inviteId) {
+/** A repeated `idempotencyKey` skips the write and its permission check, so the read has its own. */
+async function getInvite(membership, inviteId) {
+  const { panelId } = membership;
+  assertAllowed(canManagePanel(membership));
   return requireRecord(await inviteModel.findInvite(db, { id: inviteId, panelId }));
 }
 
@@ -114,18 +117,21 @@ export async function createInvite(membership, { idempotencyKey, email, role, ..
   return getInvite(membership, inviteId);
 }
 
-export async function resendInvite(membership, inviteId) {
-  await runTransaction(async (transaction) => {
+export async function resendInvite(membership, { inviteId, idempotencyKey }) {
+  await createRecordOnce(membership, idempotencyKey, async (transaction) => {
     const invite = await lockUnusedInvite(transaction, membership, inviteId);
     await renewInvite(transaction, membership, invite);
+    return { existingId: inviteId };
   });
   return getInvite(membership, inviteId);
 }
 
-export async function revokeInvite(membership, inviteId) {
+/** With `projectIds`, it takes back only those projects, and the code stays valid. */
+export async function revokeInvite(membership, { inviteId, projectIds }) {
   await runTransaction(async (transaction) => {
     const invite = await lockUnusedInvite(transaction, membership, inviteId);
-    await deleteInvite(transaction, invite);
+    if (projectIds) await inviteModel.removeInviteProjects(transaction, inviteId, projectIds);
+    else await deleteInvite(transaction, invite);
     await publishInviteChange(transaction, invite);
   });
 }

@@ -17,7 +17,15 @@ const inviteApi = api.injectEndpoints({
       invalidatesTags: CHANGED_TAGS,
     }),
     resendInvite: build.mutation({
-      query: (inviteId) => ({ method: 'POST', url: `/invites/${inviteId}/resend` }),
+      query: ({ inviteId, ...data }) => ({ method: 'POST', url: `/invites/${inviteId}/resend`, data }),
+      invalidatesTags: CHANGED_TAGS,
+    }),
+    revokeInviteProjects: build.mutation({
+      query: ({ inviteId, projectIds }) => ({
+        method: 'DELETE',
+        url: `/invites/${inviteId}`,
+        params: { projectIds: projectIds.join(',') },
+      }),
       invalidatesTags: CHANGED_TAGS,
     }),
     revokeInvite: build.mutation({
@@ -28,4 +36,9 @@ const inviteApi = api.injectEndpoints({
 });
 
 export const useListInvitesQuery = createQueryHook(inviteApi.endpoints.listInvites);
-export const { useCreateInviteMutation, useResendInviteMutation, useRevokeInviteMutation } = inviteApi;
+export const {
+  useCreateInviteMutation,
+  useResendInviteMutation,
+  useRevokeInviteMutation,
+  useRevokeInviteProjectsMutation,
+} = inviteApi;

@@ -1,4 +1,6 @@
 import { isStaff } from '@kwitek/common';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useResendInviteMutation } from '../../api/invite.api';
@@ -15,11 +17,14 @@ import InviteCodeCard from './InviteCodeCard';
 export default function InviteSheet({ invite, projectsText, isVisible, onRevoke, onClose }) {
   const { t } = useTranslation();
   const [resendInvite, { isLoading: isResending }] = useResendInviteMutation();
+  // Only a response renews the key, so a retry after a lost one sends no second mail.
+  const [idempotencyKey, setIdempotencyKey] = useState(randomUUID);
   const { isExpired, isUnsent, mailMessage } = useInviteStatus(invite);
   const roleText = t(`members.roles.${invite.role}`);
 
   async function resendMail() {
-    const { mailStatus } = await resendInvite(invite.id).unwrap();
+    const { mailStatus } = await resendInvite({ inviteId: invite.id, idempotencyKey }).unwrap();
+    setIdempotencyKey(randomUUID());
     if (['pending', 'sent'].includes(mailStatus)) showToast(t('members.invite.resent'));
     else showFailureToast(t(`members.invite.mail.${mailStatus}.title`));
   }

@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { difference, xor } from 'es-toolkit';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useListProjectsQuery } from '../../api/project.api';
@@ -11,9 +11,9 @@ export default function ProjectsField({ control, grantedProjectIds = [] }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'projectIds' });
   const activeProjectsQuery = useListProjectsQuery();
-  const { data: archivedProjects = [] } = useListProjectsQuery({ archived: true });
+  const { data: archivedProjects } = useListProjectsQuery({ archived: true });
   // An archived project accepts no new client, so it is listed only to be kept or deselected.
-  const listedArchivedProjects = archivedProjects.filter(
+  const listedArchivedProjects = (archivedProjects ?? []).filter(
     ({ id }) => grantedProjectIds.includes(id) || field.value.includes(id),
   );
 
@@ -33,8 +33,15 @@ export default function ProjectsField({ control, grantedProjectIds = [] }) {
     );
   }
 
+  /** A selected project that was deleted fails the save, so it must stay listed until it is deselected. */
+  function listDeletedProjects(activeProjects) {
+    if (!archivedProjects) return [];
+    const existingIds = [...activeProjects, ...archivedProjects].map(({ id }) => id);
+    return difference(field.value, existingIds).map((id) => ({ id, name: t('projects.notFound') }));
+  }
+
   function renderProjects(activeProjects) {
-    const projects = [...activeProjects, ...listedArchivedProjects];
+    const projects = [...activeProjects, ...listedArchivedProjects, ...listDeletedProjects(activeProjects)];
     if (projects.length === 0) return <ListRow label={t('members.projects.none')} color="textMuted" />;
     return projects.map(renderProject);
   }

@@ -1,9 +1,13 @@
-import { validateEmail } from '@kwitek/common';
-import { difference } from 'es-toolkit';
+import { normalizeEmail, validateEmail } from '@kwitek/common';
+import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCreateInviteMutation, useRevokeInviteMutation } from '../../api/invite.api';
+import {
+  useCreateInviteMutation,
+  useRevokeInviteMutation,
+  useRevokeInviteProjectsMutation,
+} from '../../api/invite.api';
 import { useRecordForm } from '../../components/forms/useRecordForm';
 import AccessFields from '../../components/members/AccessFields';
 import InviteConfirmation from '../../components/members/InviteConfirmation';
@@ -13,29 +17,35 @@ import FormScreen from '../../components/ui/FormScreen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
 
 export default function InviteEditorScreen({ navigation, route }) {
-  const { projectIds = [] } = route.params ?? {};
   const { t } = useTranslation();
   const [createInvite] = useCreateInviteMutation();
   const [revokeInvite] = useRevokeInviteMutation();
+  const [revokeInviteProjects] = useRevokeInviteProjectsMutation();
   const [invite, setInvite] = useState(null);
-  const form = useForm({ defaultValues: { email: '', role: 'client', projectIds } });
+  const form = useForm({
+    defaultValues: { email: '', role: 'client', projectIds: route.params?.projectIds ?? [] },
+  });
   const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
     isNew: true,
     createRecord: (body) => createInvite(body).unwrap(),
-    // An invite cannot be edited, and the code that went to a mistyped address must stop working.
     deleteRecord: undoInvite,
     onSuccess: (createdInvite) => setInvite(createdInvite),
     fieldByErrorCode: { already_member: 'email', staff_limit_reached: 'role' },
   });
 
-  /** The server may have merged an attempt into an older invite, whose projects must stay offered. */
-  async function undoInvite({ id, email, role, projectIds: storedIds }, attempts) {
-    const olderIds = difference(
-      storedIds,
-      attempts.flatMap((attempt) => attempt.projectIds),
+  /**
+   * Takes back what the earlier `attempts` offered. Only the code for a mistyped address is revoked: the server
+   * may have merged an attempt into an older invite, and the invited person may already hold its code.
+   */
+  async function undoInvite(storedInvite, attempts) {
+    const [projectIds, olderProjectIds] = partition(storedInvite.projectIds, (projectId) =>
+      attempts.some((attempt) => attempt.projectIds.includes(projectId)),
     );
-    await revokeInvite(id).unwrap();
-    if (olderIds.length > 0) await createInvite({ email, role, projectIds: olderIds }).unwrap();
+    const isSameAddress = storedInvite.email === normalizeEmail(form.getValues('email'));
+    const inviteId = storedInvite.id;
+
+    if (!isSameAddress && olderProjectIds.length === 0) await revokeInvite(inviteId).unwrap();
+    else if (projectIds.length > 0) await revokeInviteProjects({ inviteId, projectIds }).unwrap();
   }
 
   if (invite) return <InviteConfirmation invite={invite} onDone={() => navigation.goBack()} />;
