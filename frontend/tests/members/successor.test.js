@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import MemberEditorScreen from '../../src/screens/members/MemberEditorScreen';
+import { emitSocketEvent } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
-import { buildAccount } from '../helpers/records';
+import { buildAccount, buildMember, buildPage } from '../helpers/records';
 import { renderScreen } from '../helpers/renderScreen';
 import { mockPanelLists } from './memberFixtures';
 
@@ -30,4 +31,14 @@ test.each([
   await pressButton('Remove');
 
   expect(listRequests('DELETE', MEMBER_URL)[0].params).toEqual({ successorId: expectedId });
+});
+
+test('asks again if the chosen successor leaves the staff before the confirmation', async () => {
+  await pressControl('radio', /Olga Petrova/);
+  mockApi.onGet('/members').reply(200, buildPage([buildMember({ role: 'team', projectIds: [] })]));
+
+  await emitSocketEvent('resource.changed', { resource: 'member', id: 'user-1' });
+
+  expect(screen.getByText('Who takes over?')).toBeOnTheScreen();
+  expect(screen.queryByText('Remove this member?')).toBeNull();
 });

@@ -37,6 +37,12 @@ export default function RemoveMemberRow({ member, onRemove }) {
     },
   ];
 
+  // The chosen successor can leave the staff while the dialog is open.
+  if (dialog.props.isVisible && successorId && !successor) {
+    dialog.props.onClose();
+    successorSheet.showOverlay();
+  }
+
   function selectSuccessor(userId) {
     setSuccessorId(userId);
     dialog.showOverlay();
