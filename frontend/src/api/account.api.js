@@ -66,6 +66,7 @@ export const accountApi = api.injectEndpoints({
 export const useGetAccountQuery = createQueryHook(accountApi.endpoints.getAccount);
 export const useGetNotificationSettingsQuery = createQueryHook(accountApi.endpoints.getNotificationSettings);
 export const {
+  useLazyGetAccountQuery,
   useRequestEmailCodeMutation,
   useConfirmEmailMutation,
   useUpdateAccountMutation,

@@ -134,15 +134,19 @@ test('sends one of two concurrent panel switches', async () => {
   expect(listRequests('POST', '/auth/switch-panel')).toHaveLength(1);
 });
 
-test('opens the own panel that a lost request has created', async () => {
+test('opens the own panel that a lost request has created, under the corrected name', async () => {
   const { store } = await renderComponent(null);
   mockPanelSwitch(buildAccount({ panel: { id: 'panel-2' } }));
   mockApi.onPost('/panels').reply(409, { code: 'already_owner' });
   mockApi.onGet('/me').reply(200, { ...buildAccount(), panels: [{ id: 'panel-2', isOwner: true }] });
+  mockApi.onPatch('/panel').reply(200, {});
 
-  await runAndSettle(() => store.dispatch(createPanel({})));
+  await runAndSettle(() => store.dispatch(createPanel({ name: 'Southline' })));
 
   expect(listRequests('POST', '/auth/switch-panel')[0].body).toEqual({ panelId: 'panel-2' });
+  expect(listRequests('PATCH', '/panel')).toMatchObject([
+    { body: { name: 'Southline' }, headers: { Authorization: 'Bearer token-panel-2' } },
+  ]);
 });
 
 test('confirms the retried deletion of an account without a panel', async () => {

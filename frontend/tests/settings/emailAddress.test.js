@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { navigationRef } from '../../src/utils/navigationRef';
 import { advanceTime, runAndSettle } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
-import { listRequests, mockApi } from '../helpers/mockApi';
+import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
 import { buildAccount } from '../helpers/records';
 import { renderApp } from '../helpers/renderApp';
 import { getCurrentRoute } from '../helpers/renderScreen';
@@ -58,6 +58,20 @@ test.each([
 
   expect(getCurrentRoute().name).toBe('Projects');
   expect(screen.queryByText(UNCONFIRMED_TEXT)).toBeNull();
+});
+
+test('does not call a code wrong that an earlier attempt has used', async () => {
+  await renderUnconfirmedApp();
+  await pressButton('Confirm');
+  const { waitForReply, sendReply } = createDeferredReply();
+  mockApi.onGet('/me').reply(waitForReply);
+  mockApi.onPost(CONFIRM_URL).reply(403, { code: 'reset_code_invalid' });
+
+  await enterCode();
+  expect(screen.queryByText('This code is wrong or has expired')).toBeNull();
+  await runAndSettle(() => sendReply(200, buildAccount()));
+
+  expect(screen.getByText('Address confirmed')).toBeOnTheScreen();
 });
 
 test('requests a code with keepsValidCode on Confirm, also right after the sign-up', async () => {

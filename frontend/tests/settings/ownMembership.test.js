@@ -69,3 +69,16 @@ test.each([
     expect(selectPanelId(store.getState())).toBe(expectedPanelId);
   },
 );
+
+test('confirms leaving the only panel on a retry after a lost response', async () => {
+  mockApi.onDelete('/me/membership').timeoutOnce();
+  mockApi.onDelete('/me/membership').reply(401, { code: 'unauthenticated' });
+  await openPanelsAsClient([STUDIO]);
+  mockApi.onGet('/me').timeout();
+  await leaveStudio();
+
+  await pressButton('Leave panel');
+
+  expect(screen.getByText('You left “Northline Studio”')).toBeOnTheScreen();
+  expect(screen.queryByText(/Sign in again/)).toBeNull();
+});

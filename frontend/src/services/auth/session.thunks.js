@@ -118,9 +118,11 @@ export function createPanel(fields) {
       await dispatch(authenticateUser('/panels', fields));
     } catch (error) {
       if (error.code !== 'already_owner') throw error;
-      // An attempt whose response was lost has created the panel.
+      // An attempt whose response was lost has created the panel. The retry may correct its name.
       const { panels } = await dispatch(sendRequest({ url: '/me' }));
-      await dispatch(switchPanel(panels.find(({ isOwner }) => isOwner).id));
+      const { id, name } = panels.find(({ isOwner }) => isOwner);
+      await dispatch(switchPanel(id));
+      if (name !== fields.name) await dispatch(sendRequest({ method: 'PATCH', url: '/panel', data: fields }));
     }
   };
 }
@@ -150,7 +152,7 @@ export function signOut() {
   };
 }
 
-/** `deletedErrorCode` is the server's answer to `request` once the account is gone. */
+/** `deletedErrorCode` is the server's answer to `request` once the account or membership is gone. */
 function requestDeletion(request, deletedErrorCode) {
   return async (dispatch, getState) => {
     try {
@@ -164,13 +166,13 @@ function requestDeletion(request, deletedErrorCode) {
   };
 }
 
-/** Signs out after `requestThunk`, whose request revokes the token. */
-function sendFinalRequest(requestThunk) {
+/** Signs out after `request`, a deletion that revokes the token. */
+function sendFinalRequest(request) {
   return async (dispatch, getState, { secureStorage }) => {
     const userId = selectUserId(getState());
     dispatch(tokenChangeStarted());
     try {
-      await dispatch(requestThunk);
+      await dispatch(requestDeletion(request, 'unauthenticated'));
       dispatch(signedOut({ userId }));
       await deleteToken(secureStorage);
     } finally {
@@ -180,8 +182,7 @@ function sendFinalRequest(requestThunk) {
 }
 
 export function deleteAccount(confirmation) {
-  const request = { method: 'DELETE', url: '/me', data: confirmation };
-  return sendFinalRequest(requestDeletion(request, 'unauthenticated'));
+  return sendFinalRequest({ method: 'DELETE', url: '/me', data: confirmation });
 }
 
 export function deleteAccountWithoutPanel(credentials) {
@@ -199,15 +200,11 @@ export function leavePanel() {
   return async (dispatch, getState) => {
     const { panel, panels } = selectAccount(getState());
     const nextPanel = panels.find(({ id }) => id !== panel.id);
-    const requestThunk = sendRequest({
-      method: 'DELETE',
-      url: '/me/membership',
-      params: { panelId: panel.id },
-    });
-    if (!nextPanel) return dispatch(sendFinalRequest(requestThunk));
+    const request = { method: 'DELETE', url: '/me/membership', params: { panelId: panel.id } };
+    if (!nextPanel) return dispatch(sendFinalRequest(request));
 
     await dispatch(switchPanel(nextPanel.id));
-    return dispatch(requestThunk);
+    return dispatch(sendRequest(request));
   };
 }
 

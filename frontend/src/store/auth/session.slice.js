@@ -14,7 +14,7 @@ const sessionSlice = createSlice({
     ...NO_EXPIRED_SESSION,
     /** Requests in flight that replace or revoke the token. */
     tokenChangeCount: 0,
-    /** A request to delete the account got no response, and no later one has shown that the account exists. */
+    /** The deletion of the account or of its last membership got no response, and no later one has disproved it. */
     isDeletionUnconfirmed: false,
   },
   reducers: {
