@@ -7,10 +7,12 @@ import ProposalDetailScreen from '../../src/screens/meetings/ProposalDetailScree
 import ProposalEditorScreen from '../../src/screens/meetings/ProposalEditorScreen';
 import ProposalsScreen from '../../src/screens/meetings/ProposalsScreen';
 import { buildMeetingItem, mockCalendarItems } from '../calendar/calendarFixtures';
+import { emitSocketEvent } from '../helpers/deviceEvents';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildPage, buildProject } from '../helpers/records';
 import { getCurrentRoute, renderComponent, renderScreen } from '../helpers/renderScreen';
+import { mockMeeting, SYNCED_ATTENDANCE } from './meetingFixtures';
 
 const PAST_TIME = '2027-01-11T09:00:00.000Z';
 const PROPOSAL = {
@@ -34,6 +36,7 @@ function renderList(fields, options) {
 }
 
 function renderEditor(params) {
+  mockApi.onGet('/projects/project-1').reply(200, buildProject());
   mockApi
     .onGet('/projects')
     .reply(200, buildPage([buildProject(), buildProject({ id: 'project-2', name: 'Shop' })]));
@@ -169,4 +172,38 @@ test('a change after a lost response replaces the stored proposal', async () => 
   const keys = listRequests('POST', '/meeting-proposals').map(({ body }) => body.idempotencyKey);
   expect(keys.map((key) => key === keys[0])).toEqual([true, true, false]);
   expect(listRequests('DELETE', '/meeting-proposals/proposal-1')).toHaveLength(1);
+});
+
+test('says why no time can be suggested after the meeting has moved', async () => {
+  mockMeeting({ attendance: { ...SYNCED_ATTENDANCE, rsvpStatus: 'declined' } });
+  await renderEditor({ meetingId: 'meeting-1' });
+  mockMeeting({ startAt: '2027-01-13T10:00:00.000Z' });
+
+  await emitSocketEvent('resource.changed', { resource: 'meeting', id: 'meeting-1' });
+
+  expect(screen.getByText(/^This meeting has changed/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('keeps the form of a call whose project is archived, and says so', async () => {
+  await renderEditor({ projectId: 'project-1', title: PROPOSAL.title });
+  mockApi.onGet('/projects').reply(200, buildPage([]));
+  mockApi.onGet('/projects/project-1').reply(200, buildProject({ archived: true }));
+
+  await emitSocketEvent('resource.changed', { resource: 'project', id: 'project-1' });
+
+  expect(screen.getByText('This project is archived and read-only')).toBeOnTheScreen();
+  expect(screen.getByLabelText('What about?')).toHaveDisplayValue(PROPOSAL.title);
+});
+
+test('offers the only remaining project after the chosen one is deleted', async () => {
+  await renderEditor({});
+  await pressButton(/Choose a project/);
+  await pressControl('radio', 'Shop');
+  mockApi.onGet('/projects').reply(200, buildPage([buildProject()]));
+
+  await emitSocketEvent('resource.changed', { resource: 'project', id: 'project-2' });
+  await pressButton(/Project/);
+
+  expect(screen.getByRole('radio', { name: 'Website' })).not.toBeChecked();
 });

@@ -11,7 +11,7 @@ import OptionRow from './OptionRow';
 const DURATION_MINUTES = [15, 30, 60];
 const PROJECT_RULES = createFieldRules((projectId) => (projectId ? null : { code: 'required' }));
 
-/** The title, project and duration of a new call. The project is a field only among several `projects`. */
+/** The title, project and duration of a new call. The project is a field only if `projects` has another. */
 export default function CallFields({ control, projects }) {
   const { t } = useTranslation();
   const { field: durationField } = useController({ control, name: 'durationMinutes' });
@@ -32,7 +32,7 @@ export default function CallFields({ control, projects }) {
         placeholder={t('proposals.titlePlaceholder')}
         textRule={TEXT_RULES.title}
       />
-      {projects.length > 1 && (
+      {projects.some(({ id }) => id !== projectField.value) && (
         <ListGroup error={fieldState.error?.message}>
           <OptionRow
             icon="albums-outline"

@@ -1,8 +1,10 @@
+import { canSuggestTime } from '@kwitek/common';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { omit } from 'es-toolkit';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateProposalMutation, useDismissProposalMutation } from '../../api/proposal.api';
+import { useProject } from '../../hooks/projects/useProject';
 import { useAccount } from '../../hooks/useAccount';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -15,6 +17,7 @@ import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 import ScreenHeader from '../ui/ScreenHeader';
 import CallFields from './CallFields';
+import MeetingBanner from './MeetingBanner';
 import ProposedTimesField from './ProposedTimesField';
 
 const DEFAULT_DURATION_MINUTES = 30;
@@ -40,7 +43,7 @@ function getMoveValues({ id, startAt, endAt }, now) {
 /** Suggests other times for `meeting` or, without one, asks for a call in one of `projects`. */
 export default function ProposalForm({ meeting, projects = [], presets }) {
   const { t } = useTranslation();
-  const { panel } = useAccount();
+  const { panel, membership } = useAccount();
   const { formatDateTime, timeZone } = useDateFormat();
   const now = useCurrentTime();
   const [createProposal] = useCreateProposalMutation();
@@ -48,6 +51,14 @@ export default function ProposalForm({ meeting, projects = [], presets }) {
   const form = useForm({
     defaultValues: meeting ? getMoveValues(meeting, now) : getCallValues(presets, projects, now),
   });
+  const projectId = useWatch({ control: form.control, name: 'projectId' }) ?? meeting?.projectId;
+  const { data: project } = useProject(projectId);
+
+  // A move resets the user's answer, without which they may not suggest a time.
+  const isMeetingChanged = Boolean(meeting) && !canSuggestTime(membership, meeting);
+  const warning = project?.archived
+    ? t('errors.project_archived')
+    : isMeetingChanged && t('proposals.meetingChanged');
 
   async function sendProposal(body) {
     try {
@@ -70,7 +81,7 @@ export default function ProposalForm({ meeting, projects = [], presets }) {
   const header = (
     <ScreenHeader
       title={meeting ? t('proposals.anotherTime') : t('proposals.askForCall')}
-      subtitle={projects.length === 1 && projects[0].name}
+      subtitle={projects.length === 1 && projects[0].id === projectId && projects[0].name}
       hasCloseButton
     />
   );
@@ -78,8 +89,16 @@ export default function ProposalForm({ meeting, projects = [], presets }) {
   return (
     <FormScreen
       header={header}
-      footer={<Button label={t('proposals.send')} isLoading={isSubmitting} onPress={submitForm} />}
+      footer={
+        <Button
+          label={t('proposals.send')}
+          isLoading={isSubmitting}
+          isDisabled={Boolean(warning)}
+          onPress={submitForm}
+        />
+      }
     >
+      {warning && <MeetingBanner icon="warning-outline" color="warning" text={warning} />}
       {meeting ? (
         <ListGroup>
           <ListRow

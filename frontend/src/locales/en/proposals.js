@@ -15,6 +15,7 @@ export default {
     call: 'Offer up to three times. When {{panelName}} picks one, the call appears in your calendar.',
     move: 'Offer up to three times. If the organizer picks one, this meeting moves for everyone.',
   },
+  meetingChanged: 'This meeting has changed. Go back and check its time and your answer.',
   send: 'Send',
   sent: 'Proposal sent',
   headings: {

@@ -15,6 +15,7 @@ export default {
     call: 'Podaj do trzech terminów. Gdy {{panelName}} wybierze jeden, rozmowa pojawi się w Twoim kalendarzu.',
     move: 'Podaj do trzech terminów. Jeśli organizator wybierze jeden, to spotkanie przeniesie się u wszystkich.',
   },
+  meetingChanged: 'To spotkanie się zmieniło. Wróć i sprawdź jego termin oraz swoją odpowiedź.',
   send: 'Wyślij',
   sent: 'Propozycja wysłana',
   headings: {

@@ -4,12 +4,14 @@ import { useGetMeetingQuery } from '../../api/meeting.api';
 import { useListProjectsQuery } from '../../api/project.api';
 import EditorScreen from '../../components/forms/EditorScreen';
 import ProposalForm from '../../components/meetings/ProposalForm';
+import { useProject } from '../../hooks/projects/useProject';
 
 export default function ProposalEditorScreen({ route }) {
   const { t } = useTranslation();
   const { meetingId, projectId, ...presets } = route.params;
   const meetingQuery = useGetMeetingQuery(meetingId ?? skipToken);
-  const projectsQuery = useListProjectsQuery(meetingId ? skipToken : undefined);
+  const projectQuery = useProject(projectId);
+  const projectsQuery = useListProjectsQuery(meetingId || projectId ? skipToken : undefined);
 
   if (meetingId) {
     return (
@@ -23,15 +25,13 @@ export default function ProposalEditorScreen({ route }) {
     );
   }
 
-  const isOffered = ({ id }) => !projectId || id === projectId;
   return (
     <EditorScreen
-      query={projectsQuery}
-      findRecord={(projects) => (projects.some(isOffered) ? projects : null)}
+      query={projectId ? projectQuery : projectsQuery}
       title={t('proposals.askForCall')}
       notFoundTitle={t('projects.notFound')}
     >
-      {(projects) => <ProposalForm projects={projects.filter(isOffered)} presets={presets} />}
+      {(data) => <ProposalForm projects={projectId ? [data] : data} presets={presets} />}
     </EditorScreen>
   );
 }
