@@ -80,3 +80,12 @@ test("omits the participants for a panel's only member", async () => {
   expect(screen.getByText('Project')).toBeVisible();
   expect(screen.queryByText('Participants')).toBeNull();
 });
+
+test("chooses a new meeting's project and its only client with one tap", async () => {
+  await renderEditor();
+
+  await pressButton('Shop');
+
+  expect(screen.getByText('Also visible to Jan Lis')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Website' })).toBeNull();
+});

@@ -15,6 +15,7 @@ import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 import ParticipantSheet from './ParticipantSheet';
 import ProjectRow from './ProjectRow';
+import ProjectSuggestions from './ProjectSuggestions';
 
 /** The project and the participants. They share a card because the project decides who may join. */
 export default function AudienceFields({ form, meeting, presets }) {
@@ -59,6 +60,7 @@ export default function AudienceFields({ form, meeting, presets }) {
       hint={clientNames && t('meetings.visibleToClients', { names: clientNames })}
     >
       <ProjectRow meeting={meeting} projectId={projectField.value} onChange={changeProject} />
+      {!meeting && !projectField.value && hasClients && <ProjectSuggestions onSelect={changeProject} />}
       {(hasTeam || hasClients) && (
         <ListRow
           icon="people-outline"
