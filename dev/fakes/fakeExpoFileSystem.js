@@ -99,7 +99,6 @@ export function createFakeExpoFileSystem() {
     }
 
     delete() {
-      if (!this.exists) throw new Error(`${this.uri} does not exist`);
       listFileUris(this).forEach((uri) => storedFiles.delete(uri));
     }
   }

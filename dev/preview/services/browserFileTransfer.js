@@ -56,8 +56,16 @@ export const browserFileTransfer = {
   },
 
   async downloadFile({ url, headers, onProgress, signal }) {
-    const onDownloadProgress = createProgressHandler(onProgress);
-    const { data } = await sendRequest({ url, headers, signal, responseType: 'blob', onDownloadProgress });
+    const { status, data } = await sendRequest({
+      url,
+      headers,
+      signal,
+      responseType: 'blob',
+      validateStatus: (statusCode) => statusCode === 200 || statusCode === 404,
+      onDownloadProgress: createProgressHandler(onProgress),
+    });
+    if (status === 404) return null;
+
     const uri = URL.createObjectURL(data);
     downloadedUris.push(uri);
     return { uri };

@@ -9,6 +9,7 @@ import { getAuthorizationHeaders, REQUEST_TIMEOUT_MS, sendRequest, unwrapRespons
 
 const FILE_TOO_LARGE_ERROR = { status: 413, code: 'file_too_large', limit: MAX_FILE_BYTES / 1024 ** 2 };
 const FILE_MISSING_ERROR = { status: 400, code: 'file_missing' };
+const NOT_FOUND_ERROR = { status: 404, code: 'not_found' };
 // Equals the timeout of Android's own upload client.
 const BUFFERED_UPLOAD_TIMEOUT_MS = 60_000;
 // An upload is complete only when the server has responded.
@@ -89,10 +90,13 @@ export function deleteUpload(url) {
 
 /** Resolves to `{uri}` of the local copy. `onProgress` receives a fraction from 0 to 1. */
 export function downloadFile({ path, fileName, onProgress = noop, signal }) {
-  return (dispatch, getState, { apiUrl, fileTransfer }) => {
+  return async (dispatch, getState, { apiUrl, fileTransfer }) => {
     const url = apiUrl + path;
     const startDownload = (options) => fileTransfer.downloadFile({ url, fileName, ...options });
-    // The native download reports no HTTP status, so an HTTP error and a network failure share one code.
-    return dispatch(runTransfer(startDownload, { onProgress, signal, failureCode: 'download_failed' }));
+    const localFile = await dispatch(
+      runTransfer(startDownload, { onProgress, signal, failureCode: 'download_failed' }),
+    );
+    if (!localFile) throw NOT_FOUND_ERROR;
+    return localFile;
   };
 }

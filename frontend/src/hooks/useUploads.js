@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { uploadMedia } from '../api/media.api';
 import { uploadsReleased } from '../services/files/uploads.listeners';
 import { getMediaType } from '../utils/files/pickedFiles';
-import { showErrorToast } from '../utils/toast';
+import { hideToast, showErrorToast } from '../utils/toast';
 import { useConnectivity } from './useConnectivity';
 
 const TRANSLATION_PREFIXES = { photo: 'photos', file: 'files' };
@@ -73,6 +73,11 @@ export function useUploads(onUploaded, { interruptedFiles = [] } = {}) {
     newUploads.forEach(sendUpload);
   }
 
+  function retryUpload(upload) {
+    hideToast();
+    sendUpload(upload);
+  }
+
   function cancelUpload({ id, controller }) {
     controller.abort();
     removeUpload(id);
@@ -87,7 +92,7 @@ export function useUploads(onUploaded, { interruptedFiles = [] } = {}) {
   }
 
   const retryDisconnectedUploads = useEffectEvent(() =>
-    uploads.filter(({ hasConnectionError }) => hasConnectionError).forEach(sendUpload),
+    uploads.filter(({ hasConnectionError }) => hasConnectionError).forEach(retryUpload),
   );
   useEffect(() => {
     if (isOnline) retryDisconnectedUploads();
@@ -106,7 +111,7 @@ export function useUploads(onUploaded, { interruptedFiles = [] } = {}) {
     blockingReason: getBlockingReason(),
     setIsPreparing,
     startUploads,
-    retryUpload: sendUpload,
+    retryUpload,
     cancelUpload,
     releaseUpload: (url) => releaseUploads([url]),
   };

@@ -2,7 +2,7 @@ import { MAX_FILE_BYTES } from '@kwitek/common';
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import TicketEditorScreen from '../../src/screens/tickets/TicketEditorScreen';
-import { advanceTime } from '../helpers/deviceEvents';
+import { advanceTime, setConnectivity } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildChatMessage, buildProject, buildTicket } from '../helpers/records';
@@ -103,6 +103,16 @@ describe('a new ticket', () => {
 
     expect(await createTicket()).toBeUndefined();
     expect(screen.getByText(/^A file is still uploading/)).toBeVisible();
+  });
+
+  test('hides the error of an upload that is sent when the network returns', async () => {
+    await setConnectivity('offline');
+    await attachDocuments(services);
+
+    await setConnectivity('online');
+
+    expect(services.fileTransfer.uploads).toHaveLength(1);
+    expect(screen.queryByText("You're offline")).toBeNull();
   });
 
   test('omits a removed file', async () => {

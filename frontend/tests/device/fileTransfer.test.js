@@ -14,7 +14,7 @@ jest.mock('expo-document-picker', () => ({
     .requireActual('../../../dev/fakes/fakeExpoDocumentPicker')
     .createFakeExpoDocumentPicker(jest.requireMock('expo-file-system')),
 }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ __esModule: true, shareAsync: async () => {} }));
 jest.mock('expo-keep-awake', () => {
   const tags = new Set();
   return {
@@ -34,6 +34,7 @@ beforeEach(() => {
   storedFiles.clear();
   activeTags.clear();
   jest.restoreAllMocks();
+  jest.spyOn(Sharing, 'shareAsync');
 });
 
 test.each([
@@ -52,6 +53,31 @@ test('resolves the upload of a missing file to null', async () => {
   const file = { uri: `${Paths.cache.uri}/ImagePicker/1.jpg`, name: '1.jpg' };
 
   expect(await fileTransfer.uploadFile({ file })).toBeNull();
+});
+
+test.each([
+  ['android', 'Unable to download a file: response has status: 404'],
+  ['ios', 'Unable to download a file: response has status 404'],
+])('on %s, resolves the download of a deleted file to null', async (platform, message) => {
+  jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error(message));
+
+  expect(await fileTransfer.downloadFile({ fileName: 'Handbook.pdf' })).toBeNull();
+});
+
+test('rejects a download that fails with another status', async () => {
+  jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('response has status 502'));
+
+  await expect(fileTransfer.downloadFile({ fileName: 'Handbook.pdf' })).rejects.toThrow('502');
+});
+
+test.each([
+  ['openFile', File.prototype, 'preview', 'ERR_FILE_PREVIEW_IN_PROGRESS', undefined],
+  ['shareFile', Sharing, 'shareAsync', 'ERR_SHARING_IN_PROGRESS', undefined],
+  ['pickDocuments', DocumentPicker, 'getDocumentAsync', 'ERR_PICKING_IN_PROGRESS', []],
+])('%s ignores the second call of a double tap', async (methodName, module, nativeName, code, expected) => {
+  jest.spyOn(module, nativeName).mockRejectedValueOnce({ code });
+
+  expect(await fileTransfer[methodName](storeDownload('Handbook.pdf'))).toEqual(expected);
 });
 
 test('keeps the screen awake until the last of two transfers has ended', async () => {

@@ -121,7 +121,7 @@ describe.each([
   });
 });
 
-test('reports no upload as complete before the server has answered', async () => {
+test('reports no upload as complete before the server has responded', async () => {
   const onProgress = jest.fn();
 
   await store.dispatch(uploadMedia({ file: FILE, onProgress }));

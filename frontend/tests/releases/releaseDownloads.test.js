@@ -99,6 +99,26 @@ test('starts no download while offline', async () => {
   expect(services.fileTransfer.downloads).toEqual([]);
 });
 
+test('hides the error of a download when it is retried', async () => {
+  const { services } = await renderReleasesTab();
+  jest.spyOn(services.fileTransfer, 'downloadFile').mockRejectedValueOnce(new Error('Connection reset'));
+  await pressButton(DOWNLOAD_BUTTON);
+  expect(screen.getByText(/couldn't be downloaded/)).toBeOnTheScreen();
+
+  await pressButton('Retry download of Handbook.pdf');
+
+  expect(screen.queryByText(/couldn't be downloaded/)).toBeNull();
+});
+
+test('says that a file no longer exists if it was deleted before its download', async () => {
+  const { services } = await renderReleasesTab();
+  jest.spyOn(services.fileTransfer, 'downloadFile').mockResolvedValue(null);
+
+  await pressButton(DOWNLOAD_BUTTON);
+
+  expect(screen.getByText(/^This no longer exists/)).toBeOnTheScreen();
+});
+
 describe('a downloaded file', () => {
   async function downloadOnPlatform(platform) {
     const { services } = await renderReleasesTab();

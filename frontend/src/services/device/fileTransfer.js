@@ -12,6 +12,14 @@ const DOWNLOADS_DIRECTORY_NAME = 'downloads';
 // Expo's modules write their copies to these directories of the cache, and never delete them.
 const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 const COPY_CHUNK_BYTES = 1024 ** 2;
+// The second call of a double tap rejects with one of these codes, while the first opens its system screen.
+const IN_PROGRESS_CODES = [
+  'ERR_PICKING_IN_PROGRESS',
+  'ERR_FILE_PREVIEW_IN_PROGRESS',
+  'ERR_SHARING_IN_PROGRESS',
+];
+// A failed download has its HTTP status only in the error's message.
+const NOT_FOUND_PATTERN = /response has status:? 404/;
 
 function isAndroid() {
   return Platform.OS === 'android';
@@ -50,6 +58,10 @@ function ignoreCancellation(error) {
   if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
 }
 
+function ignoreRepeatedCall(error) {
+  if (!IN_PROGRESS_CODES.includes(error.code)) throw error;
+}
+
 function deleteDirectory(directory) {
   if (directory.exists) directory.delete();
 }
@@ -67,7 +79,7 @@ function listIosCopyDirectories() {
 function shareFile({ uri, name }) {
   // iOS would share another copy, with the type's preferred extension appended: `photo.jpg.jpeg`.
   const mimeType = isAndroid() ? getMimeType(name) : undefined;
-  return Sharing.shareAsync(uri, { dialogTitle: name, mimeType });
+  return Sharing.shareAsync(uri, { dialogTitle: name, mimeType }).catch(ignoreRepeatedCall);
 }
 
 export const fileTransfer = {
@@ -78,11 +90,12 @@ export const fileTransfer = {
 
   async pickDocuments() {
     // Android would copy a file of any size on the main thread. Its upload reads the `content:` URI instead.
-    const { assets } = await DocumentPicker.getDocumentAsync({
+    const result = await DocumentPicker.getDocumentAsync({
       multiple: true,
       copyToCacheDirectory: !isAndroid(),
-    });
-    return (assets ?? []).map(({ uri, name, mimeType, size }) => ({ uri, name, mimeType, size: size ?? 0 }));
+    }).catch(ignoreRepeatedCall);
+    const assets = result?.assets ?? [];
+    return assets.map(({ uri, name, mimeType, size }) => ({ uri, name, mimeType, size: size ?? 0 }));
   },
 
   /**
@@ -108,7 +121,7 @@ export const fileTransfer = {
     });
   },
 
-  /** Streams the response to the cache directory, and rejects on a non-2xx status. */
+  /** Streams the response to the cache directory. Resolves to null on a 404, and rejects on another error. */
   async downloadFile({ url, headers, fileName, onProgress, signal }) {
     // A directory per download keeps equal file names apart.
     const directory = new Directory(Paths.cache, DOWNLOADS_DIRECTORY_NAME, randomUUID());
@@ -123,7 +136,8 @@ export const fileTransfer = {
       return { uri };
     } catch (error) {
       // Android leaves a partial file.
-      directory.delete();
+      deleteDirectory(directory);
+      if (NOT_FOUND_PATTERN.test(error.message)) return null;
       throw error;
     }
   },
@@ -135,7 +149,8 @@ export const fileTransfer = {
     const file = new File(uri);
     const mimeType = getMimeType(name);
     const hasViewer = await file.canPreview({ mimeType });
-    await (hasViewer ? file.preview({ title: name, mimeType }) : shareFile({ uri, name }));
+    if (hasViewer) await file.preview({ title: name, mimeType }).catch(ignoreRepeatedCall);
+    else await shareFile({ uri, name });
   },
 
   /**

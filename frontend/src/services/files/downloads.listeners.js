@@ -9,7 +9,7 @@ import {
   downloadRequested,
 } from '../../store/files/downloads.slice';
 import { triggerHaptic } from '../../utils/haptics';
-import { showErrorToast } from '../../utils/toast';
+import { hideToast, showErrorToast } from '../../utils/toast';
 
 async function runDownload({ payload: { path, name, url } }, { dispatch, extra, take }) {
   const controller = new AbortController();
@@ -17,6 +17,8 @@ async function runDownload({ payload: { path, name, url } }, { dispatch, extra, 
   const isCleared = (action) => downloadCleared.match(action) && action.payload.url === url;
   // `take` rejects when this effect ends first.
   take((action) => isCleared(action) || isSessionEnd(action)).then(() => controller.abort(), noop);
+  // The error of an earlier attempt may still be shown.
+  hideToast();
 
   try {
     const onProgress = (progress) => dispatch(downloadProgressed({ url, progress }));
