@@ -2,24 +2,13 @@ import { isNull, isUndefined, omitBy } from 'es-toolkit';
 import { matchedData, validationResult } from 'express-validator';
 import { ApiError } from '../utils/errors.js';
 
-/** express-validator would await every step of an optional rule, although none applies to an absent field. */
-function isRuleApplicable(rule, request) {
-  const { optional, locations, fields } = rule.builder.build();
-  return (
-    !optional ||
-    locations.some((location) => fields.some((field) => request[location]?.[field] !== undefined))
-  );
-}
-
 /** Runs `rules` and stores the sanitized values in `request.input`, the only input that controllers read. */
 export function parseInput(rules) {
   return async (request, _response, next) => {
     // Null clears a field in an update. A POST has nothing to clear, so there it means the default.
     if (request.method === 'POST') request.body = omitBy(request.body ?? {}, isNull);
 
-    for (const rule of rules) {
-      if (isRuleApplicable(rule, request)) await rule.run(request);
-    }
+    for (const rule of rules) await rule.run(request);
 
     const validationErrors = validationResult(request);
     if (!validationErrors.isEmpty()) {
