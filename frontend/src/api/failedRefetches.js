@@ -10,12 +10,10 @@ function isFailedRefetch({ status, data, error }) {
 export const selectFailedRefetches = createSelector(
   [(state) => state[api.reducerPath].queries, (state) => state[api.reducerPath].subscriptions],
   (queries, subscriptions) =>
-    Object.entries(queries)
-      .filter(
-        ([cacheKey, entry]) =>
-          isFailedRefetch(entry) && Object.keys(subscriptions[cacheKey] ?? {}).length > 0,
-      )
-      .map(([, entry]) => entry),
+    Object.keys(queries)
+      .filter((cacheKey) => Object.keys(subscriptions[cacheKey] ?? {}).length > 0)
+      .map((cacheKey) => queries[cacheKey])
+      .filter(isFailedRefetch),
 );
 
 export function retryFailedRefetches() {

@@ -35,13 +35,9 @@ async function requestWithCache(config, responseCache) {
   const uri = httpClient.getUri(config);
   const cachedResponse = responseCache.getResponse(uri);
   const headers = { ...config.headers, 'If-None-Match': cachedResponse?.etag };
-  const {
-    status,
-    data,
-    headers: { etag },
-  } = await httpClient.request({ ...config, headers });
+  const { status, data, headers: responseHeaders } = await httpClient.request({ ...config, headers });
 
-  const response = status === 304 ? cachedResponse : { status, data, etag };
+  const response = status === 304 ? cachedResponse : { status, data, etag: responseHeaders.etag };
   if (response.status === 200 && response.etag) responseCache.storeResponse(uri, response);
   return response;
 }

@@ -4,7 +4,7 @@ import { createClientError } from '../api/apiError';
 const CANCELLED_ERROR = { ...createClientError('cancelled'), isUnsent: true };
 
 /**
- * Lets an action await the user's answer. `showPrompt(props)` sets `prompt` to `{...props, onSelect, onClose}`
+ * Lets an action await the user's selection. `showPrompt(props)` sets `prompt` to `{...props, onSelect, onClose}`
  * and resolves with the argument of `onSelect`. `onClose` rejects with `cancelled`, which shows no toast.
  */
 export function usePrompt() {

@@ -9,8 +9,6 @@ import { getMediaType } from '../utils/files/pickedFiles';
 import { hideToast, showErrorToast } from '../utils/toast';
 import { useConnectivity } from './useConnectivity';
 
-const TRANSLATION_PREFIXES = { photo: 'photos', file: 'files' };
-
 function createUpload(file) {
   return { id: randomUUID(), file, controller: new AbortController() };
 }
@@ -86,9 +84,8 @@ export function useUploads(onUploaded, { interruptedFiles = [] } = {}) {
   function getBlockingReason() {
     if (uploads.length === 0) return isPreparing ? t('files.preparing') : null;
     const { file, hasFailed } = uploads.find((upload) => upload.hasFailed) ?? uploads[0];
-    return t(
-      `${TRANSLATION_PREFIXES[getMediaType(file)]}.${hasFailed ? 'uploadFailed' : 'uploadInProgress'}`,
-    );
+    const keyPrefix = getMediaType(file) === 'photo' ? 'photos' : 'files';
+    return hasFailed ? t(`${keyPrefix}.uploadFailed`) : t(`${keyPrefix}.uploadInProgress`);
   }
 
   const retryDisconnectedUploads = useEffectEvent(() =>

@@ -20,7 +20,7 @@ test('resends a changed field that currentValues does not have', async () => {
   ]);
 });
 
-test('stops when the server refuses its own currentValues', async () => {
+test('stops when the server rejects its own currentValues', async () => {
   const updateRecord = jest.fn().mockRejectedValueOnce(CONFLICT).mockRejectedValueOnce(CONFLICT);
 
   await expect(sendRecordEdit({ ...EDIT, updateRecord })).rejects.toEqual(CONFLICT);

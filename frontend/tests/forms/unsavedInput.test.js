@@ -80,7 +80,7 @@ describe('closing New ticket', () => {
   test.each([
     ['is in flight', (handler) => handler.reply(createDeferredReply().waitForReply), 'Still saving'],
     ['timed out', (handler) => handler.timeout(), 'This may have been saved'],
-    ['was refused', (handler) => handler.reply(403, { code: 'not_allowed' }), /hasn't been saved/],
+    ['was rejected', (handler) => handler.reply(403, { code: 'not_allowed' }), /hasn't been saved/],
     ['was not sent', () => setConnectivity('offline'), /hasn't been saved/],
   ])('says what is known about a request that %s', async (description, prepareRequest, expectedText) => {
     await prepareRequest(mockApi.onPost('/tickets'));

@@ -1,5 +1,4 @@
 import { MAX_FILE_COUNT, MAX_PHOTO_COUNT } from '@kwitek/common';
-import { without } from 'es-toolkit';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -56,7 +55,7 @@ export default function AttachmentField({
         <AttachmentTiles
           photoUrls={photoUrls}
           mediaUploads={mediaUploads}
-          onRemove={(url) => updateValues({ photoUrls: without(photoUrls, url) })}
+          onChange={(keptUrls) => updateValues({ photoUrls: keptUrls })}
         />
         {canPick && (
           <IconButton
@@ -74,7 +73,7 @@ export default function AttachmentField({
           <EditableFileRows
             files={files}
             mediaUploads={mediaUploads}
-            onRemove={(file) => updateValues({ files: without(files, file) })}
+            onChange={(keptFiles) => updateValues({ files: keptFiles })}
           />
         </View>
       )}

@@ -1,4 +1,3 @@
-import { without } from 'es-toolkit';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { theme } from '../../constants/theme';
@@ -28,12 +27,12 @@ export default function AttachmentStrip({ photoUrls, files, mediaUploads, onChan
       <AttachmentTiles
         photoUrls={photoUrls}
         mediaUploads={mediaUploads}
-        onRemove={(url) => onChange({ photoUrls: without(photoUrls, url) })}
+        onChange={(keptUrls) => onChange({ photoUrls: keptUrls })}
       />
       <EditableFileRows
         files={files}
         mediaUploads={mediaUploads}
-        onRemove={(file) => onChange({ files: without(files, file) })}
+        onChange={(keptFiles) => onChange({ files: keptFiles })}
         nameProps={FILE_NAME_PROPS}
         style={[fileStyles.card, styles.file]}
       />

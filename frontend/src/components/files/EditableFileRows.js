@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { filterUploads } from '../../utils/files/pickedFiles';
 import IconButton from '../ui/IconButton';
@@ -5,12 +6,12 @@ import FileRow from './FileRow';
 import UploadRow from './UploadRow';
 
 /** The rows of the uploaded `files`, then the files of `mediaUploads`, a result of `useUploads`. */
-export default function EditableFileRows({ files, mediaUploads, onRemove, ...rowProps }) {
+export default function EditableFileRows({ files, mediaUploads, onChange, ...rowProps }) {
   const { t } = useTranslation();
   const { uploads, retryUpload, cancelUpload, releaseUpload } = mediaUploads;
 
   function removeFile(file) {
-    onRemove(file);
+    onChange(without(files, file));
     releaseUpload(file.url);
   }
 

@@ -19,7 +19,12 @@ export default function ConflictSheet({ groups, versions, onSelect, onClose }) {
   const [choices, setChoices] = useState({});
 
   function confirmChoices() {
-    onSelect(Object.assign({}, ...groups.map((names) => pick(versions[choices[names[0]]], names))));
+    const chosenValues = {};
+    for (const names of groups) {
+      const versionName = choices[names[0]];
+      Object.assign(chosenValues, pick(versions[versionName], names));
+    }
+    onSelect(chosenValues);
   }
 
   function renderGroup([name]) {

@@ -47,12 +47,9 @@ export function useRecordSaver({
   }
 
   async function sendLaterChanges(record, fields, attempts) {
-    const [mutableFields, ...baselines] = [fields, ...attempts].map((version) =>
-      omit(version, immutableNames),
-    );
     const updatedRecord = await sendRecordEdit({
-      fields: mutableFields,
-      baselines,
+      fields: omit(fields, immutableNames),
+      baselines: attempts.map((attempt) => omit(attempt, immutableNames)),
       updateRecord: (body) => updateRecord(body, record),
       chooseValues,
     });

@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { filterUploads } from '../../utils/files/pickedFiles';
@@ -8,13 +9,13 @@ import UploadTile from './UploadTile';
 import { usePhotoViewer } from './usePhotoViewer';
 
 /** The tiles of the uploaded `photoUrls`, then the photos of `mediaUploads`, a result of `useUploads`. */
-export default function AttachmentTiles({ photoUrls, mediaUploads, onRemove }) {
+export default function AttachmentTiles({ photoUrls, mediaUploads, onChange }) {
   const { t } = useTranslation();
   const { uploads, isPreparing, retryUpload, cancelUpload, releaseUpload } = mediaUploads;
   const { openPhoto, viewer } = usePhotoViewer(photoUrls);
 
   function removePhoto(url) {
-    onRemove(url);
+    onChange(without(photoUrls, url));
     releaseUpload(url);
   }
 

@@ -25,8 +25,9 @@ export default function DownloaderList({ release, clients }) {
 
   function getSummaryText() {
     const downloadedCount = downloaders.filter(isClient).filter(hasAllFiles).length;
-    if (downloadedCount === 0)
+    if (downloadedCount === 0) {
       return t(hasDownloads ? 'releases.noCompleteDownloads' : 'releases.noDownloads');
+    }
     if (clients.length === 1) return t('releases.downloadedByOnlyClient');
     return t('releases.downloadedByClients', { downloadedCount, clientCount: clients.length });
   }

@@ -1,5 +1,4 @@
 import { MAX_FILE_BYTES, MAX_RELEASE_FILE_COUNT } from '@kwitek/common';
-import { without } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,12 +13,12 @@ import EditableFileRows from '../files/EditableFileRows';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 
-/** Shows the uploaded `files` of a react-hook-form `form`, then `fileUploads`, a result of `useUploads`. */
-export default function ReleaseFilesField({ form, fileUploads, onChange }) {
+/** Shows the uploaded `files` of a react-hook-form `form`, then `mediaUploads`, a result of `useUploads`. */
+export default function ReleaseFilesField({ form, mediaUploads, onChange }) {
   const { t } = useTranslation();
   const { fileTransfer } = useServices();
   const [selectionErrorText, setSelectionErrorText] = useState('');
-  const { uploads, blockingReason, startUploads } = fileUploads;
+  const { uploads, blockingReason, startUploads } = mediaUploads;
   const { value: files, errorText } = useUploadFieldController({
     control: form.control,
     name: 'files',
@@ -46,11 +45,7 @@ export default function ReleaseFilesField({ form, fileUploads, onChange }) {
     >
       {fileCount > 0 && (
         <View style={styles.files}>
-          <EditableFileRows
-            files={files}
-            mediaUploads={fileUploads}
-            onRemove={(file) => onChange(without(files, file))}
-          />
+          <EditableFileRows files={files} mediaUploads={mediaUploads} onChange={onChange} />
         </View>
       )}
       {fileCount < MAX_RELEASE_FILE_COUNT && (

@@ -33,14 +33,14 @@ export default function ReleaseForm({ projectId, release }) {
   const [updateRelease] = useUpdateReleaseMutation();
   const form = useForm({ defaultValues: toFormValues(release) });
   const setFiles = (files) => form.setValue('files', files, { shouldDirty: true });
-  const fileUploads = useUploads((file) => setFiles([...form.getValues('files'), file]));
+  const mediaUploads = useUploads((file) => setFiles([...form.getValues('files'), file]));
 
   const { submitForm, isSubmitting, overlays } = useRecordForm(form, {
     isNew: !release,
     toFields: toRequestFields,
     createRecord: (body) => createRelease({ projectId, ...body }).unwrap(),
     updateRecord: (body, { id } = release) => updateRelease({ releaseId: id, ...body }).unwrap(),
-    guardProps: { hasChanges: form.formState.isDirty || fileUploads.uploads.length > 0 },
+    guardProps: { hasChanges: form.formState.isDirty || mediaUploads.uploads.length > 0 },
   });
 
   function handleSubmitPress() {
@@ -67,7 +67,7 @@ export default function ReleaseForm({ projectId, release }) {
       }
     >
       <TitleDescriptionFields form={form} keyPrefix="releases" descriptionName="note" autoFocus={!release} />
-      <ReleaseFilesField form={form} fileUploads={fileUploads} onChange={setFiles} />
+      <ReleaseFilesField form={form} mediaUploads={mediaUploads} onChange={setFiles} />
       <ReleaseLinksField form={form} />
       {overlays}
     </FormScreen>

@@ -13,8 +13,9 @@ export function useMuteAction({ id: projectId, isMuted }) {
     });
   }
 
-  if (isMuted)
+  if (isMuted) {
     return { icon: 'notifications-outline', label: t('projects.unmute.action'), onPress: toggleMute };
+  }
   return {
     icon: 'notifications-off-outline',
     label: t('projects.mute.action'),

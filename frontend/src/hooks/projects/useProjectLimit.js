@@ -6,13 +6,10 @@ import { useAccount } from '../useAccount';
 /** Returns the plan's number of active projects, or Infinity if it is unlimited or unknown. */
 export function useProjectLimit() {
   const account = useAccount();
+  const canManage = canManagePanel(account.membership);
   // The limit changes only with the plan, which every refetch of the account reports.
-  const { data: panel, refetch } = useGetPanelQuery(undefined, {
-    skip: !canManagePanel(account.membership),
-    isShown: false,
-  });
-  const isPlanOutdated =
-    canManagePanel(account.membership) && panel !== undefined && panel.plan !== account.panel.plan;
+  const { data: panel, refetch } = useGetPanelQuery(undefined, { skip: !canManage, isShown: false });
+  const isPlanOutdated = canManage && panel !== undefined && panel.plan !== account.panel.plan;
 
   useEffect(() => {
     if (isPlanOutdated) refetch();

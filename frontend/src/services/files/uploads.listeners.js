@@ -13,6 +13,7 @@ const DELETION_DELAY_MS = 500;
 /** Payload: the URLs of uploads that a form no longer holds. */
 export const uploadsReleased = createAction('uploads/released');
 
+/** Searches the JSON of `value`, because drafts, queued messages and records hold URLs under different keys. */
 function listMediaUrls(value) {
   return uniq(JSON.stringify(value).match(MEDIA_URL_PATTERN) ?? []);
 }
