@@ -3,6 +3,9 @@ import { db, migrateDatabase } from '../../src/config/database.js';
 import { startServer } from '../../src/startServer.js';
 import { waitUntil } from './waitUntil.js';
 
+// No test of this server needs a commit to survive a crash of PostgreSQL.
+const PGOPTIONS = '-c synchronous_commit=off';
+
 /**
  * Migrates the database of `environment` and starts a server that records its mails and pushes.
  * Both are destroyed after the file's last test.
@@ -10,7 +13,7 @@ import { waitUntil } from './waitUntil.js';
 export async function startRecordingServer(environment, settingOverrides) {
   const sentMails = [];
   const sentPushes = [];
-  Object.assign(process.env, environment.settings, settingOverrides);
+  Object.assign(process.env, environment.settings, { PGOPTIONS }, settingOverrides);
 
   await migrateDatabase();
   // Tests call the scheduled tasks themselves, with a time of their own.

@@ -5,12 +5,16 @@ import { createTestEnvironment } from './testEnvironment.js';
 
 const environment = await createTestEnvironment();
 
-export const { listStoredFileNames } = environment;
 export const { serverUrl, sentMails, sentPushes } = await startRecordingServer(environment);
 export { waitForJobs };
 
-/** Returns whether the file or thumbnail of `mediaUrl` is on disk, once all queued deletions have run. */
-export async function isMediaStored(mediaUrl) {
+/** Lists the media directory, once all queued deletions have run. */
+export async function listStoredFileNames() {
   await waitForJobs();
+  return environment.listStoredFileNames();
+}
+
+/** Returns whether the file or thumbnail of `mediaUrl` is on disk. */
+export async function isMediaStored(mediaUrl) {
   return (await listStoredFileNames()).some((fileName) => fileName.startsWith(toMediaId(mediaUrl)));
 }

@@ -1,0 +1,3 @@
+import { importTestFiles } from '@kwitek/backend/tests/helpers/importTestFiles.js';
+
+await importTestFiles(import.meta.url);
