@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createApp } from '../src/app.js';
+import { createTestInvite } from './helpers/accounts.js';
 import { createApiClient } from './helpers/members.js';
 import { readBody } from './helpers/records.js';
 import { callRoute } from './helpers/routeRequests.js';
@@ -39,14 +40,14 @@ for (const [route, { access }] of Object.entries(ROUTE_TABLE)) {
 
   test(`${route} returns the expected status to each caller`, async () => {
     const statuses = {};
-    let scenario = isRead ? readOnlyScenario : null;
+    const scenario = isRead ? readOnlyScenario : await createScenarioWithCallers();
 
     for (const callerName of Object.keys(access)) {
-      scenario ??= await createScenarioWithCallers();
       const response = await callRoute(scenario[callerName], route, scenario);
       statuses[callerName] = response.ok ? 'ok' : response.status;
       // An invite can be accepted only once.
-      if (route === 'POST /auth/invite/accept') scenario = null;
+      if (route === 'POST /auth/invite/accept')
+        scenario.invite = await createTestInvite(scenario.admin, { role: 'client' });
     }
 
     assert.deepEqual(statuses, access);

@@ -53,7 +53,7 @@ for (const route of Object.keys(ROUTE_TABLE)) {
   });
 
   test(`${route} returns no 5xx for arbitrary values`, async () => {
-    const scenario = await createScenario();
+    const scenario = route.startsWith('GET') ? sharedScenario : await createScenario();
     const fieldValues = fc.oneof(
       ...fields.map((field) => fc.tuple(fc.constant(field), ARBITRARIES[field.location])),
     );

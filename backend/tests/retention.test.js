@@ -6,6 +6,7 @@ import { pruneOldRecords } from '../src/services/retention.service.js';
 import { createTestInvite, postInviteAcceptance } from './helpers/accounts.js';
 import { createPanelWithTicket, createTestOwner } from './helpers/members.js';
 import { listItems, readBody } from './helpers/records.js';
+import { waitForJobs } from './helpers/testServer.js';
 
 function pruneAfterDays(dayCount) {
   return pruneOldRecords(addDays(new Date(), dayCount));
@@ -47,6 +48,8 @@ for (const [description, daysSinceExpiry, expectedCount] of [
   test(description, async () => {
     const admin = await createTestOwner();
     const invite = await createTestInvite(admin);
+    // Pruning skips a row while the mail job has it locked.
+    await waitForJobs();
 
     await pruneOldRecords(addDays(invite.expiresAt, daysSinceExpiry));
 

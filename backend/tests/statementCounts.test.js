@@ -20,6 +20,7 @@ import { createTestRelease } from './helpers/releases.js';
 import { callRoute } from './helpers/routeRequests.js';
 import { ROUTE_TABLE } from './helpers/routeTable.js';
 import { createScenario } from './helpers/scenario.js';
+import { waitForJobs } from './helpers/testServer.js';
 
 function addRowToEveryList(scenario, index) {
   const { admin, client, panelId, project, params } = scenario;
@@ -58,6 +59,7 @@ setPushTransport(null);
 const smallScenario = await createScenario();
 const largeScenario = await createScenario({ plan: 'pro' });
 for (const index of range(100)) await addRowToEveryList(largeScenario, index);
+await waitForJobs();
 
 for (const route of Object.keys(ROUTE_TABLE).filter(isAuthenticatedRead)) {
   test(`${route} runs as many statements with 100 more rows`, async () => {

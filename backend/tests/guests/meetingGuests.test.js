@@ -16,7 +16,7 @@ import {
   updateTestMeeting,
 } from '../helpers/meetings.js';
 import { createTestPanel } from '../helpers/members.js';
-import { readBody, updateTestProject } from '../helpers/records.js';
+import { deleteTestProject, readBody, updateTestProject } from '../helpers/records.js';
 import { waitForJobs } from '../helpers/testServer.js';
 
 const INVITATION = 'Invitation: Design review';
@@ -55,8 +55,7 @@ const CANCELLING_ACTIONS = {
   'the guest is removed': (scenario) => editMeeting(scenario, { guestEmails: [], title: 'Confidential' }),
   'the meeting is deleted': ({ admin, meeting }) => deleteTestMeeting(admin, meeting),
   'the project is archived': ({ admin, project }) => updateTestProject(admin, project, { archived: true }),
-  'the project is deleted': ({ admin, project }) =>
-    readBody(admin.delete(`/projects/${project.id}`).query({ confirmName: project.name })),
+  'the project is deleted': ({ admin, project }) => deleteTestProject(admin, project),
   'the panel is deleted': async ({ admin }) =>
     readBody(deleteAccount(admin, { confirmName: (await readBody(admin.get('/panel'))).name })),
 };

@@ -1,10 +1,11 @@
 import { db } from '../../src/config/database.js';
 import { waitUntil } from './waitUntil.js';
 
+/** Ignores the brief waits of any commit with `NOTIFY` (`object`) and of any insert (`extend`). */
 export async function countBlockedConnections() {
-  const connections = await db.raw(
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-  );
+  const connections = await db.raw(`
+    select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock' and wait_event not in ('object', 'extend')`);
   return connections.length;
 }
 

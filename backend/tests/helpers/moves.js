@@ -12,7 +12,7 @@ export function requestMove({ admin, ticket, otherProject }, fields) {
   return admin.patch(`/tickets/${ticket.id}`).send({ projectId: otherProject.id, ...fields });
 }
 
-export async function getCounters(admin, project) {
-  const { openCount, doneCount } = await readBody(admin.get(`/projects/${project.id}`));
+export async function getCounters(member, project) {
+  const { openCount, doneCount } = await readBody(member.get(`/projects/${project.id}`));
   return { openCount, doneCount };
 }

@@ -1,5 +1,8 @@
-import { listItems, readBody } from './records.js';
+import { db } from '../../src/config/database.js';
+import { createTestPanel } from './members.js';
+import { createTestTicket, listItems, readBody } from './records.js';
 
+export const PAST_TIME = '2020-01-06T09:00:00.000Z';
 export const PROPOSED_TIMES = ['2090-01-10T09:00:00.000Z', '2090-01-11T13:30:00.000Z'];
 
 export const PROPOSAL = {
@@ -16,6 +19,16 @@ export function postProposal(member, fields) {
 /** Asks for a call as the panel's client. */
 export function createTestProposal({ client, project }, fields) {
   return readBody(postProposal(client, { projectId: project.id, ...fields }));
+}
+
+export async function createPanelWithProposal() {
+  const panel = await createTestPanel();
+  const ticket = await createTestTicket(panel.admin, panel.project, { assigneeId: panel.team.id });
+  return { ...panel, ticket, proposal: await createTestProposal(panel, { ticketId: ticket.id }) };
+}
+
+export function setStartTimes(proposal, startTimes) {
+  return db('meetingProposals').where('id', proposal.id).update({ startTimes });
 }
 
 export function postAcceptance(member, proposal, startAt = PROPOSED_TIMES[1]) {

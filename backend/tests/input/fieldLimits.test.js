@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { range } from 'es-toolkit';
-import { buildRouteInput, sendRouteInput } from '../helpers/routeRequests.js';
+import { sendRouteField } from '../helpers/routeRequests.js';
 import { createScenario } from '../helpers/scenario.js';
 
 const buildIds = (length) => range(length).map(() => randomUUID());
@@ -35,13 +35,9 @@ for (const [route, field, code, limit, buildValue] of [
   ['POST /meetings', 'ticketIds', 'too_many', 50, buildIds],
 ]) {
   test(`${route} rejects ${field} of length ${limit + 1}`, async () => {
-    const input = buildRouteInput(route, scenario);
     const location = route.startsWith('GET') ? 'query' : 'body';
 
-    const { body } = await sendRouteInput(scenario.admin, route, {
-      ...input,
-      [location]: { ...input[location], [field]: buildValue(limit + 1) },
-    });
+    const { body } = await sendRouteField(scenario, route, { location, name: field }, buildValue(limit + 1));
 
     assert.deepEqual(body.fields, { [field]: { code, limit } });
   });

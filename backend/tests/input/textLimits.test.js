@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TEXT_RULES } from '@kwitek/common';
 import fc from 'fast-check';
-import { buildRouteInput, sendRouteInput } from '../helpers/routeRequests.js';
+import { sendRouteField } from '../helpers/routeRequests.js';
 import { createScenario } from '../helpers/scenario.js';
 
 const { title, description, message, location } = TEXT_RULES;
@@ -31,8 +31,7 @@ const textsWithoutWhitespace = fc
 const scenario = await createScenario({ plan: 'pro' });
 
 function sendText(route, field, text) {
-  const input = buildRouteInput(route, scenario);
-  return sendRouteInput(scenario.admin, route, { ...input, body: { ...input.body, [field]: text } });
+  return sendRouteField(scenario, route, { location: 'body', name: field }, text);
 }
 
 for (const { route, field, rule } of TEXT_FIELDS) {

@@ -12,7 +12,7 @@ import {
 } from '../helpers/accounts.js';
 import { createTestEmail } from '../helpers/emails.js';
 import { createTestMember, createTestPanel } from '../helpers/members.js';
-import { listItems, readBody, updateTestProject } from '../helpers/records.js';
+import { deleteTestProject, listItems, readBody, updateTestProject } from '../helpers/records.js';
 import { connectTestSocket } from '../helpers/sockets.js';
 import { waitForJobs } from '../helpers/testServer.js';
 
@@ -119,7 +119,7 @@ test('drops a deleted project from an invite', async () => {
   const { admin, project } = await createTestPanel();
   await createTestInvite(admin, { role: 'client', projectIds: [project.id] });
 
-  await readBody(admin.delete(`/projects/${project.id}`).query({ confirmName: project.name }));
+  await deleteTestProject(admin, project);
 
   const [invite] = await listItems(admin, '/invites');
   assert.deepEqual(invite.projectIds, []);

@@ -9,7 +9,7 @@ import {
 } from '../helpers/meetings.js';
 import { createTestPanel } from '../helpers/members.js';
 import { listMailsAfter } from '../helpers/notifications.js';
-import { createTestProject, createTestTicket, listItems, readBody } from '../helpers/records.js';
+import { createTestProject, createTestTicket, listItems, postTicket, readBody } from '../helpers/records.js';
 
 const PAST_START_AT = '2020-01-06T09:00:00.000Z';
 const SUMMARY = 'The campaign starts on 1 March.';
@@ -133,16 +133,17 @@ describe('a follow-up ticket', () => {
     assert.deepEqual((await getTestMeeting(client, meeting)).followUpTickets, []);
   });
 
-  test('returns 403 for a client and 404 for another panel', async () => {
+  test('returns 403 for a client', async () => {
     const { client, project, meeting } = await createEndedMeeting();
-    const otherPanel = await createTestPanel();
-    const postTicket = (member, { id }) =>
-      member
-        .post('/tickets')
-        .send({ projectId: id, title: 'Banners', category: 'bug', meetingId: meeting.id });
 
-    assert.equal((await postTicket(client, project)).status, 403);
-    assert.equal((await postTicket(otherPanel.admin, otherPanel.project)).status, 404);
+    assert.equal((await postTicket(client, project, { meetingId: meeting.id })).status, 403);
+  });
+
+  test("returns 404 for another panel's meeting", async () => {
+    const { meeting } = await createEndedMeeting();
+    const { admin, project } = await createTestPanel();
+
+    assert.equal((await postTicket(admin, project, { meetingId: meeting.id })).status, 404);
   });
 });
 

@@ -38,11 +38,18 @@ test('lists nothing for a session that receives pushes', async () => {
   assert.deepEqual(await listAlerts(team, 'template'), ['ticket_new']);
 });
 
-test('lists no internal note for a client, and nothing of a project that they lost', async () => {
-  const { admin, client, project, ticket } = await createPanelWithTicket();
+test('lists no internal note for a client', async () => {
+  const { admin, client, ticket } = await createPanelWithTicket();
   await createTestComment(admin, ticket, { text: 'Reply' });
+
   await createTestComment(admin, ticket, { text: 'Note', isInternal: true });
+
   assert.deepEqual(await listAlerts(client, 'preview'), ['Reply']);
+});
+
+test('lists nothing of a project that a client has lost', async () => {
+  const { admin, client, project, ticket } = await createPanelWithTicket();
+  await createTestComment(admin, ticket);
 
   await updateTestProject(admin, project, { clientIds: [] });
 

@@ -64,7 +64,10 @@ test('sends nothing for a write that is rolled back', async () => {
   const { admin, client, ticket } = await createPanelWithTicket();
   const socket = await connectTestSocket(client);
 
-  await admin.patch(`/tickets/${ticket.id}`).send({ status: 'done', photoUrls: [`/media/${randomUUID()}`] });
+  await admin
+    .patch(`/tickets/${ticket.id}`)
+    .send({ status: 'done', photoUrls: [`/media/${randomUUID()}`] })
+    .expect(400);
 
   assert.deepEqual(await socket.readFrames(), []);
 });

@@ -5,7 +5,7 @@ import { listMails } from '../helpers/accounts.js';
 import { createProjectMeeting, createTestSeries, shiftInstant, START_AT } from '../helpers/meetings.js';
 import { createTestPanel } from '../helpers/members.js';
 import { listNotifications } from '../helpers/notifications.js';
-import { readBody, updateTestProject } from '../helpers/records.js';
+import { deleteTestProject, readBody, updateTestProject } from '../helpers/records.js';
 
 const EXPECTED_PREVIEW =
   'Design review (4 meetings from Monday, 9 January, 09:00); Launch (Tuesday, 10 January, 12:00)';
@@ -25,7 +25,7 @@ function archiveProject({ admin, project }) {
 }
 
 function deleteProject({ admin, project }) {
-  return readBody(admin.delete(`/projects/${project.id}`).query({ confirmName: project.name }));
+  return deleteTestProject(admin, project);
 }
 
 async function listProjectNotices(member) {

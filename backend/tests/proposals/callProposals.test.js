@@ -2,38 +2,22 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { range } from 'es-toolkit';
-import { db } from '../../src/config/database.js';
 import { createTestMeeting, listMeetingNotifications, shiftInstant } from '../helpers/meetings.js';
 import { createOtherProject, createTestMember, createTestPanel } from '../helpers/members.js';
 import {
+  createPanelWithProposal,
   createTestProposal,
   deleteProposal,
   getProposalStatus,
   listProposals,
   listRsvps,
+  PAST_TIME,
   postAcceptance,
   postProposal,
   PROPOSED_TIMES,
+  setStartTimes,
 } from '../helpers/proposals.js';
-import {
-  createTestTicket,
-  listItems,
-  readBody,
-  updateTestProject,
-  updateTestTicket,
-} from '../helpers/records.js';
-
-const PAST_TIME = '2020-01-06T09:00:00.000Z';
-
-async function createPanelWithProposal() {
-  const panel = await createTestPanel();
-  const ticket = await createTestTicket(panel.admin, panel.project, { assigneeId: panel.team.id });
-  return { ...panel, ticket, proposal: await createTestProposal(panel, { ticketId: ticket.id }) };
-}
-
-function setStartTimes(proposal, startTimes) {
-  return db('meetingProposals').where('id', proposal.id).update({ startTimes });
-}
+import { createTestTicket, listItems, readBody, updateTestTicket } from '../helpers/records.js';
 
 test("notifies the admins and the ticket's assignee, each in their own time zone", async () => {
   const panel = await createTestPanel();
@@ -80,7 +64,7 @@ test("lists only the reader's own overlapping meetings", async () => {
 });
 
 test('an acceptance books the time for both as going, with the ticket on the agenda', async () => {
-  const { admin, team, client, ticket, proposal } = await createPanelWithProposal();
+  const { team, ticket, proposal } = await createPanelWithProposal();
 
   const meeting = await readBody(postAcceptance(team, proposal));
 
@@ -92,8 +76,22 @@ test('an acceptance books the time for both as going, with the ticket on the age
     ['Marek', 'accepted'],
     ['Anna', 'accepted'],
   ]);
+});
+
+test('an acceptance notifies the proposer of the booking', async () => {
+  const { team, client, proposal } = await createPanelWithProposal();
+
+  const meeting = await readBody(postAcceptance(team, proposal));
+
   const [booking] = await listMeetingNotifications(client, 'meeting_booked');
   assert.deepEqual([booking.text, booking.targetId], ['Marek booked your call: Spring campaign', meeting.id]);
+});
+
+test('an acceptance ends the request for the other staff', async () => {
+  const { admin, team, proposal } = await createPanelWithProposal();
+
+  await readBody(postAcceptance(team, proposal));
+
   const [request] = await listMeetingNotifications(admin, 'proposal_call');
   assert.deepEqual([request.read, await listProposals(admin)], [true, []]);
 });
@@ -110,14 +108,20 @@ test('one of two concurrent acceptances wins', async () => {
   assert.equal((await listItems(client, '/me/meetings')).length, 1);
 });
 
-test('a repeated create or acceptance returns the first record', async () => {
+test('a repeated create returns the first proposal, also after its acceptance', async () => {
   const panel = await createTestPanel();
   const fields = { idempotencyKey: randomUUID() };
   const proposal = await createTestProposal(panel, fields);
-  const meeting = await readBody(postAcceptance(panel.team, proposal));
+  await readBody(postAcceptance(panel.team, proposal));
 
   assert.equal((await createTestProposal(panel, fields)).id, proposal.id);
-  assert.deepEqual(await readBody(postAcceptance(panel.team, proposal, PROPOSED_TIMES[0])), meeting);
+});
+
+test('a repeated acceptance returns the first meeting', async () => {
+  const { team, proposal } = await createPanelWithProposal();
+  const meeting = await readBody(postAcceptance(team, proposal));
+
+  assert.deepEqual(await readBody(postAcceptance(team, proposal, PROPOSED_TIMES[0])), meeting);
 });
 
 test('rejects the acceptance of a past or unproposed time, and stays open', async () => {
@@ -158,64 +162,6 @@ test('rejects an eleventh open proposal of one member', async () => {
 
   assert.equal(body.code, 'proposal_limit_reached');
 });
-
-test('a repeated decline notifies the proposer once', async () => {
-  const { team, client, proposal } = await createPanelWithProposal();
-
-  await readBody(deleteProposal(team, proposal));
-  await readBody(deleteProposal(team, proposal));
-
-  const notifications = await listMeetingNotifications(client, 'proposal_declined');
-  assert.deepEqual(
-    notifications.map(({ targetId }) => targetId),
-    [proposal.id],
-  );
-});
-
-test('a booked proposal cannot be withdrawn', async () => {
-  const { team, client, proposal } = await createPanelWithProposal();
-  await readBody(postAcceptance(team, proposal));
-
-  const { status, body } = await deleteProposal(client, proposal);
-
-  assert.deepEqual([status, body.reason], [409, 'accepted']);
-});
-
-const ENDINGS = [
-  ['a decline', 'declined', ({ team, proposal }) => deleteProposal(team, proposal)],
-  ['a withdrawal', 'withdrawn', ({ client, proposal }) => deleteProposal(client, proposal)],
-  ['its last time', 'expired', ({ proposal }) => setStartTimes(proposal, [PAST_TIME])],
-  [
-    "the proposer's removal from the panel",
-    'obsolete',
-    ({ admin, client }) => admin.delete(`/members/${client.id}`),
-  ],
-  ["the proposer's departure", 'obsolete', ({ client }) => client.delete('/me/membership')],
-  [
-    "the proposer's removal from the project",
-    'obsolete',
-    ({ admin, project }) => updateTestProject(admin, project, { clientIds: [] }),
-  ],
-  [
-    'an archival and a restore',
-    'obsolete',
-    async ({ admin, project }) => {
-      await updateTestProject(admin, project, { archived: true });
-      await updateTestProject(admin, project, { archived: false });
-    },
-  ],
-];
-
-for (const [cause, expectedStatus, endProposal] of ENDINGS) {
-  test(`is ${expectedStatus} after ${cause}`, async () => {
-    const panel = await createPanelWithProposal();
-
-    await endProposal(panel);
-
-    const { status, body } = await postAcceptance(panel.admin, panel.proposal);
-    assert.deepEqual([status, body.reason, await listProposals(panel.admin)], [409, expectedStatus, []]);
-  });
-}
 
 function deleteTicket(admin, ticket) {
   return readBody(admin.delete(`/tickets/${ticket.id}`));

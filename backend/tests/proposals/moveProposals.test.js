@@ -104,13 +104,18 @@ test('notifies the admins if the organizer was removed', async () => {
   assert.equal((await listMeetingNotifications(admin, 'proposal_move')).length, 1);
 });
 
-test("rejects a participant without an answer, and the meeting's current start", async () => {
-  const { team, client, meeting } = await createSeriesWithProposal();
+test('returns 403 for a participant without an answer', async () => {
+  const { team, meeting } = await createSeriesWithProposal();
 
-  const unansweredResponse = await postProposal(team, { meetingId: meeting.id });
+  assert.equal((await postProposal(team, { meetingId: meeting.id })).status, 403);
+});
+
+test("rejects the meeting's current start", async () => {
+  const { client, meeting } = await createSeriesWithProposal();
+
   const { body } = await postProposal(client, { meetingId: meeting.id, startTimes: [meeting.startAt] });
 
-  assert.deepEqual([unansweredResponse.status, body.fields.startTimes.code], [403, 'time_unchanged']);
+  assert.equal(body.fields.startTimes.code, 'time_unchanged');
 });
 
 function moveMeeting(admin, meeting) {

@@ -1,13 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TICKET_STATUSES } from '@kwitek/common';
-import { pick, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { createTestPanel } from '../helpers/members.js';
+import { getCounters } from '../helpers/moves.js';
 import { createTestTicket, listItems, readBody, updateTestTicket } from '../helpers/records.js';
-
-async function getCounters(member, project) {
-  return pick(await readBody(member.get(`/projects/${project.id}`)), ['openCount', 'doneCount']);
-}
 
 test('records a status change in the history', async () => {
   const { admin, client, project } = await createTestPanel();
