@@ -4,6 +4,7 @@ import {
   canWithdrawApprovals,
   OPEN_TICKET_STATUSES,
 } from '@kwitek/common';
+import { isEqual, pick } from 'es-toolkit';
 import { db, runTransaction } from '../config/database.js';
 import { applyAwaitingEvent } from '../domain/awaitingParty.js';
 import * as approvalModel from '../models/approval.model.js';
@@ -79,14 +80,14 @@ export async function createApproval(membership, ticketId, { idempotencyKey, ...
   return getVisibleApproval(membership, approvalId);
 }
 
-export async function decideApproval(membership, approvalId, { status, reason }) {
+export async function decideApproval(membership, approvalId, { status, reason = null }) {
   const decision = { status, reason, decidedById: membership.userId };
   const isWithdrawal = status === 'withdrawn';
 
   await runTransaction(async (transaction) => {
     const { ticket, approval } = await lockWritableApproval(transaction, membership, approvalId);
     assertAllowed(isWithdrawal ? canWithdrawApprovals(membership) : canAnswerApprovals(membership));
-    const isRepeat = approval.status === status && approval.decidedById === membership.userId;
+    const isRepeat = isEqual(pick(approval, Object.keys(decision)), decision);
     if (isRepeat) return;
     if (approval.status !== 'pending') throw new ApiError('approval_decided', { reason: approval.status });
 

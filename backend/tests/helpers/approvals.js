@@ -1,3 +1,4 @@
+import { createPanelWithTicket } from './members.js';
 import { readBody } from './records.js';
 
 export const APPROVAL = { text: 'Form and export', amountMinorUnits: 240050, currency: 'PLN' };
@@ -8,6 +9,11 @@ export function postApproval(member, ticket, fields) {
 
 export function createTestApproval(member, ticket, fields) {
   return readBody(postApproval(member, ticket, fields));
+}
+
+export async function createPanelWithApproval() {
+  const panel = await createPanelWithTicket();
+  return { ...panel, approval: await createTestApproval(panel.admin, panel.ticket) };
 }
 
 export function postDecision(member, approval, status, reason) {
