@@ -2,9 +2,8 @@ import Toast from 'react-native-toast-message';
 import { runAndSettle, setConnectivity } from '../helpers/deviceEvents';
 import { mockApi } from '../helpers/mockApi';
 import { buildChatMessage } from '../helpers/records';
+import { MESSAGES_URL } from './messageFixtures';
 import { getThread, listShownTexts, renderThread, sendTexts } from './threadProbe';
-
-const MESSAGES_URL = '/projects/project-1/messages';
 
 async function queueMessageForArchivedProject() {
   jest.spyOn(Toast, 'show').mockClear();

@@ -1,7 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import CalendarScreen from '../../src/screens/calendar/CalendarScreen';
 import NotificationSettingsScreen from '../../src/screens/settings/NotificationSettingsScreen';
-import { runAndSettle } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { mockApi } from '../helpers/mockApi';
 import { buildAccount, buildComment, buildPage, buildProject, buildTicket } from '../helpers/records';
@@ -10,6 +9,7 @@ import { renderScreen } from '../helpers/renderScreen';
 import { mockProjectLists } from '../projects/projectFixtures';
 import {
   getLastListParameters,
+  longPressTicketRow,
   OPEN_STATUSES,
   renderNewTicket,
   renderTicketDetail,
@@ -20,7 +20,7 @@ async function renderTriageSheet(options) {
   mockApi.onGet('/tickets').reply(200, buildPage([buildTicket()]));
   mockApi.onGet('/tickets/ticket-1').reply(200, buildTicket());
   await renderTicketsTab(options);
-  await runAndSettle(() => fireEvent(screen.getByRole('button', { name: /^#1 / }), 'longPress'));
+  await longPressTicketRow();
 }
 
 describe.each([true, false])('with hasTeam %s', (hasTeam) => {

@@ -1,13 +1,15 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import ProjectTabs from '../../src/screens/projects/ProjectTabs';
 import TicketDetailScreen from '../../src/screens/tickets/TicketDetailScreen';
 import TicketEditorScreen from '../../src/screens/tickets/TicketEditorScreen';
-import { advanceTime } from '../helpers/deviceEvents';
+import { advanceTime, runAndSettle } from '../helpers/deviceEvents';
 import { pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildMember, buildPage, buildPerson, buildProject, buildTicket } from '../helpers/records';
 import { renderComponent, renderScreen } from '../helpers/renderScreen';
 
 export const CURRENT_USER = buildPerson({ id: 'user-1', name: 'Olga Petrova' });
+export const CLIENT = buildPerson();
 export const TEAM_MEMBER = buildPerson({ id: 'user-marek', name: 'Marek Nowak' });
 export const PROJECT_URL = '/projects/project-1';
 export const TICKET_URL = '/tickets/ticket-1';
@@ -47,6 +49,11 @@ export function renderNewTicket({ project, ...options } = {}) {
   mockApi.onGet(PROJECT_URL).reply(200, buildProject(project));
   mockApi.onPost('/tickets').reply(201, buildTicket({ number: 7 }));
   return renderScreen(TicketEditorScreen, { params: { projectId: 'project-1' }, ...options });
+}
+
+export async function longPressTicketRow() {
+  await runAndSettle(() => fireEvent(screen.getByRole('button', { name: /^#1 / }), 'longPress'));
+  await advanceTime();
 }
 
 export async function addGalleryPhoto() {

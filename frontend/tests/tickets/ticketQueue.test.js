@@ -4,14 +4,13 @@ import AllTicketsScreen from '../../src/screens/tickets/AllTicketsScreen';
 import { advanceTime, emitSocketEvent, openSocket, setConnectivity } from '../helpers/deviceEvents';
 import { pressButton } from '../helpers/interactions';
 import { mockApi } from '../helpers/mockApi';
-import { buildPage, buildPerson, buildProject, buildTicket } from '../helpers/records';
+import { buildPage, buildProject, buildTicket } from '../helpers/records';
 import { renderApp } from '../helpers/renderApp';
 import { renderScreen } from '../helpers/renderScreen';
 import { mockProjectLists } from '../projects/projectFixtures';
-import { CURRENT_USER, getLastListParameters } from './ticketFixtures';
+import { CLIENT, CURRENT_USER, getLastListParameters } from './ticketFixtures';
 
 const COUNTS = { awaitingReply: 4, awaitingClient: 2, assignedToMe: 6, unassigned: 3, overdue: 1 };
-const CLIENT = buildPerson({ id: 'user-anna', name: 'Anna Kowalska' });
 
 function mockCounts(counts) {
   mockApi.onGet('/tickets/counts').reply(200, { ...COUNTS, ...counts });

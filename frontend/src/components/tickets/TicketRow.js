@@ -33,9 +33,10 @@ function TicketRow({ ticket, hasProjectName = false, onTriage }) {
   const hasUnread = useHasUnread({ targetId: ticket.id });
   const { number, title, assignee, dueAt, commentCount, awaitingParty, awaitingSince } = ticket;
   const { searchMatch, isProjectArchived } = ticket;
-  const isQueued = 'lastComment' in ticket;
-  const hasWait = isQueued && awaitingParty !== null;
-  const excerpt = isQueued && !searchMatch && formatExcerpt(t, ticket, userId);
+  // Only the queue's views list a ticket with its `lastComment`.
+  const isInQueueView = 'lastComment' in ticket;
+  const hasWait = isInQueueView && awaitingParty !== null;
+  const excerpt = isInQueueView && !searchMatch && formatExcerpt(t, ticket, userId);
   const signOff = ticket.status === 'done' && ticket.signOff;
   const status = describeTicketValue(t, 'status', ticket.status);
   const priority = describeTicketValue(t, 'priority', ticket.priority);
