@@ -2,14 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime, emitSocketEvent } from '../helpers/deviceEvents';
 import { pressButton } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
-import { buildPage, buildPerson, buildProject, buildTicket } from '../helpers/records';
+import { buildPage, buildProject, buildTicket } from '../helpers/records';
 import { getCurrentRoute } from '../helpers/renderScreen';
-import { renderTicketDetail, TICKET_URL } from './ticketFixtures';
+import { CLIENT, renderTicketDetail, TICKET_URL } from './ticketFixtures';
 
 const PREVIEW_URL = `${TICKET_URL}/move-preview`;
 const TARGET = buildProject({ id: 'project-2', name: 'Online shop' });
 const EMPTY_PREVIEW = { gainingClients: [], losingClients: [], blockingClients: [], formerClients: [] };
-const CLIENT = buildPerson({ name: 'Ewa Lis' });
 
 function mockTargets(targets) {
   mockApi.onGet('/projects').reply(200, buildPage([buildProject(), ...targets]));
@@ -66,7 +65,7 @@ test.each([
   await openMoveDialog({ [group]: [CLIENT] });
 
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
-  expect(screen.getByText('Ewa Lis')).toBeOnTheScreen();
+  expect(screen.getByText(CLIENT.name)).toBeOnTheScreen();
 });
 
 test('moves the ticket from the project that it shows', async () => {
@@ -94,4 +93,25 @@ test('cannot be confirmed without the preview', async () => {
   await openMoveDialog({}, 500);
 
   expect(screen.getByRole('button', { name: 'Move ticket' })).toBeDisabled();
+});
+
+test('cannot be confirmed, and says why, after the target is archived', async () => {
+  await openMoveDialog();
+
+  mockTargets([]);
+  await emitSocketEvent('resource.changed', { resource: 'project', id: TARGET.id });
+  await advanceTime(1000);
+
+  expect(screen.getByText('That project was archived or deleted.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Move ticket' })).toBeDisabled();
+});
+
+test('closes the dialog when a refetch shows a move whose response was lost', async () => {
+  mockApi.onPatch(TICKET_URL).timeout();
+  await openMoveDialog();
+  mockApi.onGet(TICKET_URL).reply(200, buildTicket({ projectId: TARGET.id }));
+
+  await pressButton('Move ticket');
+
+  expect(screen.queryByRole('button', { name: 'Move ticket' })).toBeNull();
 });

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useListProjectsQuery } from '../../api/project.api';
 import { useGetMovePreviewQuery, useMoveTicketMutation } from '../../api/ticketMove.api';
 import { showToast } from '../../utils/toast';
 import ConfirmDialog from '../ui/ConfirmDialog';
@@ -13,8 +15,21 @@ export default function MoveTicketDialog({ ticket, project, onClose }) {
   const move = { ticketId: ticket.id, projectId: project.id };
   const query = useGetMovePreviewQuery(move);
   const [moveTicket] = useMoveTicketMutation();
+  const { data: activeProjects } = useListProjectsQuery();
+  const isTargetUnavailable = activeProjects?.every(({ id }) => id !== project.id);
+  const isMoved = ticket.projectId === project.id;
   const isBlocked = query.currentData?.blockingClients.length > 0;
   const textValues = { number: ticket.number, name: project.name };
+
+  // Another admin, or a request whose response was lost, can have made the same move.
+  useEffect(() => {
+    if (isMoved) onClose();
+  }, [isMoved, onClose]);
+
+  function getMessage() {
+    if (isTargetUnavailable) return t('ticketMove.unavailableMessage');
+    return t(isBlocked ? 'ticketMove.blockedMessage' : 'ticketMove.message');
+  }
 
   async function handleConfirm() {
     await moveTicket({ ...move, expectedValues: { projectId: ticket.projectId } }).unwrap();
@@ -29,16 +44,18 @@ export default function MoveTicketDialog({ ticket, project, onClose }) {
     <ConfirmDialog
       icon="swap-horizontal"
       title={t('ticketMove.title', textValues)}
-      message={t(isBlocked ? 'ticketMove.blockedMessage' : 'ticketMove.message')}
+      message={getMessage()}
       confirmLabel={t(isBlocked ? 'ticketMove.addClients' : 'ticketMove.confirm')}
       isDestructive={false}
-      isDisabled={!query.isSuccess || query.isFetching}
+      isDisabled={isTargetUnavailable || !query.isSuccess || query.isFetching}
       onConfirm={isBlocked ? openProjectEditor : handleConfirm}
       onClose={onClose}
     >
-      <QueryState query={query} isCompact RowComponent={SheetRow}>
-        {(preview) => <MovePreview preview={preview} isBlocked={isBlocked} />}
-      </QueryState>
+      {!isTargetUnavailable && (
+        <QueryState query={query} isCompact RowComponent={SheetRow}>
+          {(preview) => <MovePreview preview={preview} isBlocked={isBlocked} />}
+        </QueryState>
+      )}
     </ConfirmDialog>
   );
 }

@@ -5,6 +5,7 @@ export default {
   title: 'Move #{{number}} to “{{name}}”?',
   message: 'It keeps its number, comments and files, and leaves any meeting agenda.',
   blockedMessage: 'Every client who appears in this ticket must be on that project first.',
+  unavailableMessage: 'That project was archived or deleted.',
   blockingClients: 'Not on that project',
   gainingClients: 'Will see it',
   losingClients: 'Will no longer see it',

@@ -5,6 +5,7 @@ export default {
   title: 'Przenieść #{{number}} do projektu „{{name}}”?',
   message: 'Zgłoszenie zachowa numer, komentarze i pliki, ale zniknie z agend spotkań.',
   blockedMessage: 'Najpierw dodaj do tego projektu wszystkich klientów, którzy występują w zgłoszeniu.',
+  unavailableMessage: 'Wybrany projekt został zarchiwizowany lub usunięty.',
   blockingClients: 'Kogo brakuje w projekcie',
   gainingClients: 'Kto zyska dostęp',
   losingClients: 'Kto straci dostęp',
