@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import TicketEditorScreen from '../../src/screens/tickets/TicketEditorScreen';
 import { getMessageTicketValues } from '../../src/utils/tickets/sourceMessage';
 import { advanceTime, emitSocketEvent } from '../helpers/deviceEvents';
-import { pressButton, pressControl } from '../helpers/interactions';
+import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildChatMessage, buildProject, buildTicket } from '../helpers/records';
 import { getCurrentRoute } from '../helpers/renderScreen';
@@ -45,6 +45,16 @@ test('omits messageId from the next submit after the message was deleted', async
   await pressButton('Create ticket');
 
   expect(listRequests('POST', '/tickets').map(({ body }) => body.messageId)).toEqual([MESSAGE.id, undefined]);
+});
+
+test('keeps the draft readable when the project is deleted', async () => {
+  await openTicketForm();
+  await enterText('Title', 'Sharpen the logo');
+  mockApi.onGet(PROJECT_URL).reply(404, { code: 'not_found' });
+
+  await emitSocketEvent('resource.changed', { resource: 'project', id: 'project-1' });
+
+  expect(screen.getByText(/^Sharpen the logo/)).toBeVisible();
 });
 
 test('offers the requester field once the sender has left the project', async () => {

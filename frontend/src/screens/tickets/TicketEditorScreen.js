@@ -30,7 +30,7 @@ export default function TicketEditorScreen({ route }) {
       query={projectQuery}
       title={t('tickets.editor.newTitle')}
       notFoundTitle={t('projects.notFound')}
-      notFoundFooter={<UnsentMessages targetId={projectId} />}
+      notFoundFooter={<UnsentMessages targetId={sourceMessage?.id ?? projectId} />}
       hasCloseButton
     >
       {() => <NewTicketForm projectId={projectId} sourceMessage={sourceMessage} meetingId={meetingId} />}
