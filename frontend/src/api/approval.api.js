@@ -38,9 +38,5 @@ const approvalApi = api.injectEndpoints({
   }),
 });
 
-export function selectCachedApprovals(state, ticketId) {
-  return approvalApi.endpoints.listApprovals.select(ticketId)(state).data ?? [];
-}
-
 export const useListApprovalsQuery = createQueryHook(approvalApi.endpoints.listApprovals);
 export const { useCreateApprovalMutation, useDecideApprovalMutation } = approvalApi;

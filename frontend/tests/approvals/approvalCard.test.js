@@ -1,16 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime } from '../helpers/deviceEvents';
+import { selectUnsentCount } from '../../src/store/messages/unsent.selectors';
+import { advanceTime, emitSocketEvent } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
 import { buildPage } from '../helpers/records';
-import { CURRENT_USER } from '../tickets/ticketFixtures';
-import {
-  APPROVALS_URL,
-  buildApproval,
-  CLIENT,
-  DECISION_URL,
-  renderTicketWithApprovals,
-} from './approvalFixtures';
+import { CLIENT, CURRENT_USER, TICKET_URL } from '../tickets/ticketFixtures';
+import { APPROVALS_URL, buildApproval, DECISION_URL, renderTicketWithApprovals } from './approvalFixtures';
 
 /** A dialog repeats the label of the card's button that opened it. */
 async function pressDialogButton(name) {
@@ -55,6 +50,57 @@ test('declines with a reason', async () => {
   await pressDialogButton('Decline');
 
   expect(listRequests('POST', DECISION_URL)[0].body).toEqual({ status: 'declined', reason: 'Too much' });
+});
+
+test.each([
+  ['Approve', 'client'],
+  ['Withdraw', 'team'],
+])('a double tap on %s does not confirm its dialog', async (name, role) => {
+  await renderTicketWithApprovals([buildApproval()], { role });
+
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(100);
+  await pressDialogButton(name);
+
+  expect(listRequests('POST', DECISION_URL)).toEqual([]);
+});
+
+describe('a typed reason', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderTicketWithApprovals([buildApproval()], { role: 'client' });
+    await pressButton('Decline');
+    await enterText('Reason (optional)', 'Too much');
+    await advanceTime();
+  });
+
+  test('is restored after a restart', async () => {
+    await app.restartApp();
+    await advanceTime();
+
+    await pressButton('Decline');
+
+    expect(screen.getByLabelText('Reason (optional)')).toHaveDisplayValue('Too much');
+  });
+
+  test('stays readable after its ticket is deleted', async () => {
+    mockApi.onGet(TICKET_URL).reply(404, { code: 'not_found' });
+
+    await emitSocketEvent('resource.changed', { resource: 'ticket', id: 'ticket-1' });
+    await advanceTime(1000);
+
+    expect(screen.getByText('Reason for declining')).toBeVisible();
+    expect(screen.getByText('Too much')).toBeVisible();
+  });
+
+  test('leaves no draft once it is sent', async () => {
+    mockApi.onPost(DECISION_URL).reply(200, buildApproval({ status: 'declined' }));
+
+    await pressDialogButton('Decline');
+
+    expect(selectUnsentCount(app.store.getState())).toBe(0);
+  });
 });
 
 test('shows the outcome when someone else decided first', async () => {

@@ -1,10 +1,9 @@
 import { mockApi } from '../helpers/mockApi';
-import { buildPage, buildPerson } from '../helpers/records';
-import { renderTicketDetail, TEAM_MEMBER, TICKET_URL } from '../tickets/ticketFixtures';
+import { buildPage } from '../helpers/records';
+import { CLIENT, renderTicketDetail, TEAM_MEMBER, TICKET_URL } from '../tickets/ticketFixtures';
 
 export const APPROVALS_URL = `${TICKET_URL}/approvals`;
 export const DECISION_URL = '/approvals/approval-1/decision';
-export const CLIENT = buildPerson();
 
 export function buildApproval({ status = 'pending', ...fields } = {}) {
   const isPending = status === 'pending';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDecideApprovalMutation } from '../../api/approval.api';
 import { theme } from '../../constants/theme';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMembership } from '../../hooks/useMembership';
 import { useOverlay } from '../../hooks/useOverlay';
 import AppText from '../ui/AppText';
@@ -12,13 +13,19 @@ import AnswerButtons from './AnswerButtons';
 import DeclineSheet from './DeclineSheet';
 
 /** An open dialog stays if someone else decides first, so that the server's refusal can say what happened. */
-export default function ApprovalActions({ approval: { id, ticketId, text, status }, amountText }) {
+export default function ApprovalActions({
+  approval: { id, ticketId, text, status },
+  amountText,
+  ticketName,
+}) {
   const { t } = useTranslation();
   const membership = useMembership();
   const [decideApproval] = useDecideApprovalMutation();
   const approveDialog = useOverlay();
   const declineSheet = useOverlay();
   const withdrawDialog = useOverlay();
+  // A dialog's confirm button can appear above the card's button, where a double tap would press it.
+  const canConfirm = useDebouncedValue(approveDialog.props.isVisible || withdrawDialog.props.isVisible);
   const isPending = status === 'pending';
   const sendDecision = (decision) => decideApproval({ approvalId: id, ticketId, ...decision }).unwrap();
 
@@ -51,6 +58,7 @@ export default function ApprovalActions({ approval: { id, ticketId, text, status
         message={t('approvals.approve.message')}
         confirmLabel={t('approvals.approve.action')}
         isDestructive={false}
+        isDisabled={!canConfirm}
         onConfirm={() => sendDecision({ status: 'approved' })}
         {...approveDialog.props}
       >
@@ -58,15 +66,20 @@ export default function ApprovalActions({ approval: { id, ticketId, text, status
           {text}
         </AppText>
       </ConfirmDialog>
-      <DeclineSheet
-        onDecline={({ reason }) => sendDecision({ status: 'declined', reason })}
-        {...declineSheet.props}
-      />
+      {declineSheet.props.isVisible && (
+        <DeclineSheet
+          ticketId={ticketId}
+          targetName={ticketName}
+          onDecline={({ reason }) => sendDecision({ status: 'declined', reason })}
+          onClose={declineSheet.props.onClose}
+        />
+      )}
       <ConfirmDialog
         icon="arrow-undo-outline"
         title={t('approvals.withdraw.title')}
         message={t('approvals.withdraw.message')}
         confirmLabel={t('approvals.withdraw.action')}
+        isDisabled={!canConfirm}
         onConfirm={() => sendDecision({ status: 'withdrawn' })}
         {...withdrawDialog.props}
       />

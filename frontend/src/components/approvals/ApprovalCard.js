@@ -1,8 +1,8 @@
+import { formatAmount } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { APPROVAL_APPEARANCE } from '../../constants/approvalAppearance';
 import { getTint, theme } from '../../constants/theme';
-import { useAmountFormat } from '../../hooks/approvals/useAmountFormat';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { usePersonName } from '../../hooks/usePersonName';
 import { memoizeRow } from '../../utils/memoizeRow';
@@ -12,13 +12,12 @@ import Chip from '../ui/Chip';
 import IconText from '../ui/IconText';
 import ApprovalActions from './ApprovalActions';
 
-function ApprovalCard({ approval, isReadOnly }) {
-  const { t } = useTranslation();
+function ApprovalCard({ approval, ticketName, isReadOnly }) {
+  const { t, i18n } = useTranslation();
   const getPersonName = usePersonName();
   const { formatDateTime } = useDateFormat();
-  const formatApprovalAmount = useAmountFormat();
   const { status, decidedBy, reason } = approval;
-  const amountText = formatApprovalAmount(approval);
+  const amountText = approval.currency && formatAmount(approval, i18n.language);
   const isWithdrawn = status === 'withdrawn';
   const contentColor = isWithdrawn ? 'textMuted' : 'text';
 
@@ -55,7 +54,7 @@ function ApprovalCard({ approval, isReadOnly }) {
           </AppText>
         </View>
       )}
-      {!isReadOnly && <ApprovalActions approval={approval} amountText={amountText} />}
+      {!isReadOnly && <ApprovalActions approval={approval} amountText={amountText} ticketName={ticketName} />}
     </View>
   );
 }

@@ -1,20 +1,34 @@
 import { TEXT_RULES } from '@kwitek/common';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useDraft } from '../../hooks/useDraft';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
 import ControlledInput from '../ui/ControlledInput';
 
-/** Closes once `onDecline({reason})` resolves. A dismissed sheet keeps its reason for the next opening. */
-export default function DeclineSheet({ isVisible, onDecline, onClose }) {
+/** Closes once `onDecline({reason})` resolves. Until then the reason is a draft, which `targetName` labels. */
+export default function DeclineSheet({ ticketId, targetName, onDecline, onClose }) {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: { reason: '' } });
-  const { submitForm, isSubmitting } = useFormSubmit(form, onDecline, { onSuccess: onClose });
+  const { initialDraft, saveDraft, clearDraft } = useDraft(`declineReason:${ticketId}`);
+  const form = useForm({ defaultValues: { reason: initialDraft?.content.text ?? '' } });
+
+  useEffect(() => {
+    const updateDraft = ({ values: { reason } }) =>
+      reason ? saveDraft({ targetName, content: { text: reason } }) : clearDraft();
+    return form.subscribe({ formState: { values: true }, callback: updateDraft });
+  }, [clearDraft, form, saveDraft, targetName]);
+
+  async function sendReason(values) {
+    await onDecline(values);
+    clearDraft();
+  }
+
+  const { submitForm, isSubmitting } = useFormSubmit(form, sendReason, { onSuccess: onClose });
 
   return (
     <BottomSheet
-      isVisible={isVisible}
       title={t('approvals.decline.title')}
       footer={
         <Button

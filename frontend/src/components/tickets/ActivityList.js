@@ -1,19 +1,14 @@
 import { canAnswerApprovals } from '@kwitek/common';
 import { isSameDay } from 'date-fns/isSameDay';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useListApprovalsQuery } from '../../api/approval.api';
-import { useListTicketMeetingsQuery } from '../../api/meeting.api';
-import { useListFieldChangesQuery, useListStatusChangesQuery } from '../../api/ticket.api';
 import { theme } from '../../constants/theme';
 import { useScrollToRow } from '../../hooks/messages/useScrollToRow';
+import { useTicketActivity } from '../../hooks/tickets/useTicketActivity';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useMembership } from '../../hooks/useMembership';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { hasMeetingEnded } from '../../utils/meetings/meetings';
-import { buildActivityItems } from '../../utils/messages/threadItems';
 import ApprovalCard from '../approvals/ApprovalCard';
 import OlderMessagesButton from '../messages/OlderMessagesButton';
 import SectionTitle from '../ui/SectionTitle';
@@ -32,8 +27,9 @@ const INITIAL_ROW_COUNT = 5;
  */
 export default function ActivityList({
   ticketId,
+  ticketName,
   targetCommentId,
-  thread: { messages, query },
+  thread,
   actions,
   summary,
   footer,
@@ -46,34 +42,9 @@ export default function ActivityList({
   const now = useCurrentTime();
   const membership = useMembership();
   const { formatTime, formatDateTime } = useDateFormat();
-  const { currentData: statusChanges, refetch: refetchStatusChanges } = useListStatusChangesQuery(ticketId);
-  const { currentData: fieldChanges, refetch: refetchFieldChanges } = useListFieldChangesQuery(ticketId);
-  const { currentData: approvals, refetch: refetchApprovals } = useListApprovalsQuery(ticketId);
-  const { currentData: meetings, refetch: refetchMeetings } = useListTicketMeetingsQuery(ticketId);
-  const refreshControl = useRefreshControl(() =>
-    Promise.all([
-      onRefresh(),
-      query.refetch(),
-      refetchStatusChanges(),
-      refetchFieldChanges(),
-      refetchApprovals(),
-      refetchMeetings(),
-    ]),
-  );
+  const { items, pendingApproval, refetchActivity } = useTicketActivity(ticketId, thread, now);
+  const refreshControl = useRefreshControl(() => Promise.all([onRefresh(), refetchActivity()]));
 
-  const items = useMemo(
-    () =>
-      buildActivityItems({
-        comments: messages,
-        changes: [...(fieldChanges ?? []), ...(statusChanges ?? [])],
-        approvals,
-        meetings: meetings?.filter((meeting) => hasMeetingEnded(meeting, now)),
-        hasOlderComments: query.hasNextPage,
-      }),
-    [messages, query.hasNextPage, fieldChanges, statusChanges, approvals, meetings, now],
-  );
-
-  const pendingApproval = approvals?.find(({ status }) => status === 'pending');
   const targetId = targetCommentId ?? (canAnswerApprovals(membership) ? pendingApproval?.id : undefined);
   const isTarget = ({ comment, approval, meeting, change }) =>
     (comment ?? approval ?? meeting ?? change).id === targetId;
@@ -81,7 +52,7 @@ export default function ActivityList({
   const retryScroll = useScrollToRow(listRef, { rowId: targetId, rowIndex: targetIndex });
 
   function renderItem({ item: { at, comment, approval, meeting, change }, index }) {
-    if (approval) return <ApprovalCard approval={approval} isReadOnly={isReadOnly} />;
+    if (approval) return <ApprovalCard approval={approval} ticketName={ticketName} isReadOnly={isReadOnly} />;
     if (meeting) return <EndedMeetingRow meeting={meeting} />;
     const time = isSameDay(at, now) ? formatTime(at) : formatDateTime(at, now);
     if (change) return <ChangeRow change={change} time={time} />;
@@ -104,12 +75,15 @@ export default function ActivityList({
         <View style={styles.header}>
           {summary}
           <SectionTitle>{t('tickets.detail.activity')}</SectionTitle>
-          <OlderMessagesButton query={query} />
+          <OlderMessagesButton query={thread.query} />
         </View>
       }
       ListFooterComponent={
         <>
-          <CommentsPlaceholder query={query} isEmpty={!footer && items.every(({ change }) => change)} />
+          <CommentsPlaceholder
+            query={thread.query}
+            isEmpty={!footer && items.every(({ change }) => change)}
+          />
           {footer}
         </>
       }

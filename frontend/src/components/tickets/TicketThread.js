@@ -115,6 +115,7 @@ export default function TicketThread({
     <ThreadLayout composer={!isReadOnly && composer}>
       <ActivityList
         ticketId={ticket.id}
+        ticketName={targetName}
         targetCommentId={targetCommentId}
         thread={thread}
         actions={messageActions}

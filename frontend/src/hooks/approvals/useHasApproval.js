@@ -1,9 +1,7 @@
-import { useSelector } from 'react-redux';
-import { selectCachedApprovals } from '../../api/approval.api';
+import { useListApprovalsQuery } from '../../api/approval.api';
 
-/** Says whether the ticket has an approval with `status`. It reads the list that the ticket's thread fetches. */
+/** Returns whether the ticket has an approval with `status`, and false until its approvals have loaded. */
 export function useHasApproval(ticketId, status) {
-  return useSelector((state) =>
-    selectCachedApprovals(state, ticketId).some((approval) => approval.status === status),
-  );
+  const { currentData: approvals = [] } = useListApprovalsQuery(ticketId);
+  return approvals.some((approval) => approval.status === status);
 }

@@ -16,6 +16,7 @@ export default {
       note: 'Internal note',
       commentEdit: 'Edited comment',
       chat: 'Chat message',
+      declineReason: 'Reason for declining',
       meetingTicket: 'Follow-up ticket',
       messageTicket: 'Ticket from chat',
       ticket: 'New ticket',

@@ -16,6 +16,7 @@ export default {
       note: 'Notatka wewnętrzna',
       commentEdit: 'Edycja komentarza',
       chat: 'Wiadomość',
+      declineReason: 'Powód odrzucenia',
       meetingTicket: 'Zgłoszenie po spotkaniu',
       messageTicket: 'Zgłoszenie z czatu',
       ticket: 'Nowe zgłoszenie',

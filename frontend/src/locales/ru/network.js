@@ -16,6 +16,7 @@ export default {
       note: 'Внутренняя заметка',
       commentEdit: 'Правка комментария',
       chat: 'Сообщение',
+      declineReason: 'Причина отказа',
       meetingTicket: 'Заявка по итогам встречи',
       messageTicket: 'Заявка из чата',
       ticket: 'Новая заявка',

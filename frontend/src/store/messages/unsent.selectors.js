@@ -1,6 +1,6 @@
 // An unsent item is a queued message or a draft with text or files:
 // `{id, type, panelId, targetId, targetName?, text, files, isInternal?, signOff?, status, error?}`.
-// `type` is `comment`, `commentEdit`, `chat`, `ticket` or `messageTicket`. `status` is `pending`, `failed` or `draft`.
+// `type` is a key of the `network.unsent.types` texts. `status` is `pending`, `failed` or `draft`.
 import { createSelector } from '@reduxjs/toolkit';
 import { compact, pick } from 'es-toolkit';
 import { selectExpiredUserId, selectUserId } from '../auth/session.slice';
