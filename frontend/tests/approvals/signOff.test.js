@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import TicketRow from '../../src/components/tickets/TicketRow';
 import { attachDocuments } from '../attachments/attachmentFixtures';
 import { advanceTime, emitSocketEvent, setConnectivity } from '../helpers/deviceEvents';
@@ -140,8 +140,23 @@ test('staff reopen a disputed ticket in one tap', async () => {
 
   await pressButton('Reopen');
 
-  expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({ status: 'in_progress' });
+  expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({
+    status: 'in_progress',
+    expectedValues: { status: 'done' },
+  });
   expect(screen.queryByText('Reported as not fixed')).toBeNull();
+});
+
+test('keeps the wait when a double tap on Reopen hits "No reply needed"', async () => {
+  const wait = { awaitingParty: 'staff', awaitingSince: new Date().toISOString() };
+  mockApi.onPatch(TICKET_URL).reply(createDeferredReply().waitForReply);
+  await renderTicketDetail({ ticket: { ...buildSignOffFields('disputed', 'user-2'), ...wait } });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Reopen' }));
+  await advanceTime(100);
+  await pressButton('No reply needed');
+
+  expect(listRequests('PATCH', TICKET_URL)).toHaveLength(1);
 });
 
 test('the row of a disputed ticket says "Not fixed"', async () => {

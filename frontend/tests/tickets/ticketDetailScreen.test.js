@@ -77,17 +77,17 @@ describe('status change', () => {
 });
 
 test.each([
-  ['Priority: Normal', 'Urgent', { priority: 'urgent' }],
-  ['Category: Bug', 'Question', { category: 'question' }],
-  ['Assignee: Olga Petrova', 'Marek Nowak', { assigneeId: TEAM_MEMBER.id }],
-  ['Assignee: Olga Petrova', 'Unassigned', { assigneeId: null }],
-])('sends one field when "%s" is set to "%s"', async (buttonName, optionName, expectedBody) => {
+  ['Priority: Normal', 'Urgent', { priority: 'urgent' }, { priority: 'normal' }],
+  ['Category: Bug', 'Question', { category: 'question' }, { category: 'bug' }],
+  ['Assignee: Olga Petrova', 'Marek Nowak', { assigneeId: TEAM_MEMBER.id }, { assigneeId: CURRENT_USER.id }],
+  ['Assignee: Olga Petrova', 'Unassigned', { assigneeId: null }, { assigneeId: CURRENT_USER.id }],
+])('sends one field when "%s" is set to "%s"', async (buttonName, optionName, changes, expectedValues) => {
   await renderTicketDetail({ ticket: { assignee: CURRENT_USER } });
 
   await pressButton(buttonName);
   await pressControl('radio', optionName);
 
-  expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual(expectedBody);
+  expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({ ...changes, expectedValues });
 });
 
 test('removes the due date', async () => {
@@ -96,7 +96,10 @@ test('removes the due date', async () => {
   await pressButton(/^Due date:/);
   await pressButton('Remove due date');
 
-  expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({ dueAt: null });
+  expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({
+    dueAt: null,
+    expectedValues: { dueAt: PAST_INSTANT },
+  });
 });
 
 test.each([

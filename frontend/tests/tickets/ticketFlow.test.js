@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { enterText, pressButton, pressControl } from '../helpers/interactions';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
-import { buildComment, buildPage, buildPerson } from '../helpers/records';
+import { buildComment, buildPage } from '../helpers/records';
 import { mockMessageCreation } from '../messages/messageFixtures';
 import {
+  CLIENT,
   COMMENTS_URL,
   CURRENT_USER,
   renderNewTicket,
@@ -15,7 +16,6 @@ import {
 const TODAY = '2027-01-12T06:30:00.000Z';
 const YESTERDAY = '2027-01-11T12:00:00.000Z';
 const LAST_WEEK = '2027-01-05T12:00:00.000Z';
-const CLIENT = buildPerson();
 const PROJECT_WITH_CLIENT = { clients: [CLIENT], clientIds: [CLIENT.id] };
 const AWAITING_STAFF = { awaitingParty: 'staff', awaitingSince: TODAY };
 
@@ -105,7 +105,10 @@ describe('assignment', () => {
     await pressButton('Assignee: Olga Petrova');
     await pressControl('radio', 'Give it back');
 
-    expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({ assigneeId: null });
+    expect(listRequests('PATCH', TICKET_URL)[0].body).toEqual({
+      assigneeId: null,
+      expectedValues: { assigneeId: CURRENT_USER.id },
+    });
   });
 });
 

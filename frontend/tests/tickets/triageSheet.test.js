@@ -1,12 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import AllTicketsScreen from '../../src/screens/tickets/AllTicketsScreen';
 import { getDueDatePresets } from '../../src/utils/tickets/ticketDueDate';
-import { advanceTime, runAndSettle } from '../helpers/deviceEvents';
+import { APPROVALS_URL, buildApproval } from '../approvals/approvalFixtures';
+import { advanceTime } from '../helpers/deviceEvents';
 import { pressButton, pressControl } from '../helpers/interactions';
 import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildPage, buildTicket } from '../helpers/records';
 import { renderScreen } from '../helpers/renderScreen';
-import { CURRENT_USER, mockMembers, renderTicketsTab, TEAM_MEMBER, TICKET_URL } from './ticketFixtures';
+import {
+  CURRENT_USER,
+  longPressTicketRow,
+  mockMembers,
+  renderTicketsTab,
+  TEAM_MEMBER,
+  TICKET_URL,
+} from './ticketFixtures';
 
 /** Serves one ticket, which applies each PATCH and is listed until the first one. */
 function mockTicket(fields) {
@@ -17,15 +25,10 @@ function mockTicket(fields) {
   mockApi.onPatch(TICKET_URL).reply(({ data }) => [200, Object.assign(ticket, JSON.parse(data))]);
 }
 
-async function longPressRow() {
-  await runAndSettle(() => fireEvent(screen.getByRole('button', { name: /^#1 / }), 'longPress'));
-  await advanceTime();
-}
-
 async function openSheet({ role, ...fields } = {}) {
   mockTicket(fields);
   await renderScreen(AllTicketsScreen, { role });
-  await longPressRow();
+  await longPressTicketRow();
 }
 
 function listFieldNames() {
@@ -37,13 +40,14 @@ test('saves each choice with one tap, also after the row has left the list', asy
 
   for (const name of ['Marek Nowak', 'Tomorrow', 'In progress']) {
     await pressControl('radio', name);
+    await advanceTime();
     expect(screen.getByRole('radio', { name })).toBeChecked();
   }
 
   expect(listRequests('PATCH', TICKET_URL).map(({ body }) => body)).toEqual([
-    { assigneeId: TEAM_MEMBER.id },
-    { dueAt: new Date(2027, 0, 13, 17).toISOString() },
-    { status: 'in_progress' },
+    { assigneeId: TEAM_MEMBER.id, expectedValues: { assigneeId: null } },
+    { dueAt: new Date(2027, 0, 13, 17).toISOString(), expectedValues: { dueAt: null } },
+    { status: 'in_progress', expectedValues: { status: 'new' } },
   ]);
 });
 
@@ -56,6 +60,37 @@ test('takes a ticket off the queue with "No reply needed"', async () => {
     awaitingParty: null,
     expectedValues: { awaitingParty: 'staff', commentCount: 0 },
   });
+});
+
+test('omits "No reply needed" while an approval awaits the client', async () => {
+  mockApi.onGet(APPROVALS_URL).reply(200, buildPage([buildApproval()]));
+
+  await openSheet({ awaitingParty: 'client', awaitingSince: new Date().toISOString() });
+
+  expect(screen.getByText(/^With the client/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'No reply needed' })).toBeNull();
+});
+
+test.each([
+  ['No reply needed', 'admin'],
+  ['Take it', 'team'],
+])('ignores a status that a double tap on "%s" hits', async (buttonName, role) => {
+  await openSheet({ role, awaitingParty: 'staff', awaitingSince: new Date().toISOString() });
+
+  fireEvent.press(screen.getByRole('button', { name: buttonName }));
+  await advanceTime(100);
+  await pressControl('radio', 'Rejected');
+
+  expect(listRequests('PATCH', TICKET_URL)).toHaveLength(1);
+});
+
+test('says that the ticket has changed when a colleague set the same field first', async () => {
+  await openSheet();
+  mockApi.onPatch(TICKET_URL).reply(409, { code: 'edit_conflict' });
+
+  await pressControl('radio', 'Marek Nowak');
+
+  expect(screen.getByText('This ticket has just changed. Check its activity first.')).toBeOnTheScreen();
 });
 
 test('restores the previous choice when the server refuses', async () => {
@@ -91,7 +126,7 @@ test.each([
   mockTicket({ assignee: TEAM_MEMBER });
   await renderTicketsTab(options);
 
-  await longPressRow();
+  await longPressTicketRow();
 
   expect(screen.queryByRole('button', { name: 'Back to the list' })).toBeNull();
 });
@@ -101,7 +136,7 @@ test('offers no field of a ticket that was deleted meanwhile', async () => {
   await renderTicketsTab();
   mockApi.onGet(TICKET_URL).reply(404, { code: 'not_found' });
 
-  await longPressRow();
+  await longPressTicketRow();
 
   expect(screen.getByText(/^It was deleted/)).toBeOnTheScreen();
   expect(listFieldNames()).toEqual([]);

@@ -1,4 +1,4 @@
-import { canDismissWait, isStaff } from '@kwitek/common';
+import { canDismissWait } from '@kwitek/common';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +8,7 @@ import { useTicketChanges } from '../../hooks/tickets/useTicketChanges';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useMembership } from '../../hooks/useMembership';
+import { isAwaitingMember } from '../../utils/tickets/awaitingParty';
 import IconText from '../ui/IconText';
 import Pill from '../ui/Pill';
 
@@ -18,10 +19,9 @@ export default function AwaitingLine({ ticket }) {
   const now = useCurrentTime();
   const { formatDate, formatTime } = useDateFormat();
   const membership = useMembership();
-  const { dismissWait } = useTicketChanges(id);
-  const awaitsApproval = useHasApproval(id, 'pending') && awaitingParty === 'client';
-  const ownParty = isStaff(membership) ? 'staff' : 'client';
-  const isOwnTurn = awaitingParty === ownParty;
+  const { dismissWait } = useTicketChanges(ticket);
+  const isAwaitingApproval = useHasApproval(id, 'pending') && awaitingParty === 'client';
+  const isUserAwaited = isAwaitingMember(ticket, membership);
 
   function formatSince() {
     const dayCount = differenceInCalendarDays(now, awaitingSince);
@@ -34,18 +34,13 @@ export default function AwaitingLine({ ticket }) {
   return (
     <View style={styles.line}>
       <IconText
-        icon={isOwnTurn ? 'chatbubble-ellipses-outline' : 'hourglass-outline'}
-        color={isOwnTurn ? 'accent' : 'textMuted'}
+        icon={isUserAwaited ? 'chatbubble-ellipses-outline' : 'hourglass-outline'}
+        color={isUserAwaited ? 'accent' : 'textMuted'}
       >
-        {t(`tickets.awaiting.${isOwnTurn ? 'own' : 'other'}.${awaitingParty}`, { since: formatSince() })}
+        {t(`tickets.awaiting.${isUserAwaited ? 'own' : 'other'}.${awaitingParty}`, { since: formatSince() })}
       </IconText>
-      {canDismissWait(membership) && !awaitsApproval && (
-        <Pill
-          label={t('tickets.awaiting.dismiss')}
-          color="text"
-          isRaised
-          onPress={() => dismissWait(ticket)}
-        />
+      {canDismissWait(membership) && !isAwaitingApproval && (
+        <Pill label={t('tickets.awaiting.dismiss')} color="text" isRaised onPress={dismissWait} />
       )}
     </View>
   );

@@ -12,7 +12,7 @@ import Button from '../ui/Button';
 export default function SignOffLine({ ticket, isReadOnly }) {
   const { t } = useTranslation();
   const membership = useMembership();
-  const { saveChanges } = useTicketChanges(ticket.id);
+  const { saveChanges } = useTicketChanges(ticket);
   const { status, signOff } = ticket;
   const canReopen = signOff === 'disputed' && !isReadOnly && canChangeStatus(membership, ticket);
 

@@ -21,7 +21,7 @@ export default function TicketFields({ ticket, isReadOnly }) {
   const { t } = useTranslation();
   const membership = useMembership();
   const { hasTeam } = usePanelAudience();
-  const { saveChanges, takeTicket } = useTicketChanges(ticket.id);
+  const { saveChanges, takeTicket } = useTicketChanges(ticket);
   const isStatusEditable = !isReadOnly && canChangeStatus(membership, ticket);
   const canTriage = !isReadOnly && canTriageTickets(membership);
   const isAssigneeEditable = !isReadOnly && canChangeAssignee(membership, ticket);
@@ -32,6 +32,7 @@ export default function TicketFields({ ticket, isReadOnly }) {
       <TicketEnumPill ticket={ticket} field="status" isEditable={isStatusEditable} onChange={saveChanges} />
       <TicketEnumPill ticket={ticket} field="priority" isEditable={canTriage} onChange={saveChanges} />
       <TicketEnumPill ticket={ticket} field="category" isEditable={canTriage} onChange={saveChanges} />
+      <DueDatePill ticket={ticket} isEditable={canTriage} onChange={saveChanges} />
       <AssigneePill ticket={ticket} isEditable={isAssigneeEditable} onChange={saveChanges} />
       {hasTeam && !isReadOnly && needsWork && canTakeTicket(membership, ticket) && (
         <Pill
@@ -41,7 +42,6 @@ export default function TicketFields({ ticket, isReadOnly }) {
           onPress={takeTicket}
         />
       )}
-      <DueDatePill ticket={ticket} isEditable={canTriage} onChange={saveChanges} />
     </View>
   );
 }

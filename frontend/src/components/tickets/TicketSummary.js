@@ -14,6 +14,7 @@ import AwaitingLine from './AwaitingLine';
 import SignOffLine from './SignOffLine';
 import TicketFields from './TicketFields';
 import TicketMeetings from './TicketMeetings';
+import TicketTapGuard from './TicketTapGuard';
 
 function TicketSummary({ ticket, isReadOnly }) {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ function TicketSummary({ ticket, isReadOnly }) {
   const { formatDateTime } = useDateFormat();
 
   return (
-    <View style={styles.summary}>
+    <TicketTapGuard ticket={ticket} style={styles.summary}>
       <View style={styles.titles}>
         <LinkedText role="heading" variant="title" text={ticket.title} />
         <View style={styles.byline}>
@@ -56,7 +57,7 @@ function TicketSummary({ ticket, isReadOnly }) {
       <DownloadList files={ticket.files} />
       <TicketMeetings ticketId={ticket.id} />
       {Boolean(ticket.awaitingParty) && !isReadOnly && <AwaitingLine ticket={ticket} />}
-    </View>
+    </TicketTapGuard>
   );
 }
 

@@ -1,5 +1,7 @@
 import { canChangeAssignee, canChangeStatus, canTakeTicket, canTriageTickets } from '@kwitek/common';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { theme } from '../../constants/theme';
 import { useTicket } from '../../hooks/tickets/useTicket';
 import { useTicketChanges } from '../../hooks/tickets/useTicketChanges';
 import { useMembership } from '../../hooks/useMembership';
@@ -11,6 +13,7 @@ import AppText from '../ui/AppText';
 import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
 import AwaitingLine from './AwaitingLine';
+import TicketTapGuard from './TicketTapGuard';
 import TriageAssignee from './TriageAssignee';
 import TriageDueDate from './TriageDueDate';
 import TriageOptions from './TriageOptions';
@@ -22,7 +25,7 @@ export default function TriageSheet({ listedTicket, onClose }) {
   const { hasTeam } = usePanelAudience();
   const getPersonName = usePersonName();
   const { data: ticket = listedTicket, error } = useTicket(listedTicket.id);
-  const { saveChanges, takeTicket } = useTicketChanges(ticket.id);
+  const { saveChanges, takeTicket } = useTicketChanges(ticket);
 
   function renderAssignee() {
     if (canChangeAssignee(membership, ticket)) {
@@ -36,7 +39,7 @@ export default function TriageSheet({ listedTicket, onClose }) {
   }
 
   const fields = (
-    <>
+    <TicketTapGuard ticket={ticket} style={styles.fields}>
       {ticket.awaitingParty && <AwaitingLine ticket={ticket} />}
       {canChangeStatus(membership, ticket) && (
         <TriageOptions
@@ -48,7 +51,7 @@ export default function TriageSheet({ listedTicket, onClose }) {
       )}
       {canTriageTickets(membership) && <TriageDueDate dueAt={ticket.dueAt} onChange={saveChanges} />}
       {hasTeam && renderAssignee()}
-    </>
+    </TicketTapGuard>
   );
 
   return (
@@ -61,3 +64,7 @@ export default function TriageSheet({ listedTicket, onClose }) {
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: theme.spacing.lg },
+});

@@ -68,7 +68,7 @@ export default {
   detail: {
     title: 'Заявка',
     activity: 'Обсуждение и история',
-    take: 'Взять себе',
+    take: 'Взять',
     giveBack: 'Снять с себя',
     requestedBy: 'По просьбе клиента: {{name}}',
     descriptionEdited: 'Описание изменено',
