@@ -16,6 +16,10 @@ export function isUpcoming(meeting) {
   return Boolean(meeting) && isFuture(meeting.endAt);
 }
 
+export function isOverlapping(interval, otherInterval) {
+  return interval.startAt < otherInterval.endAt && interval.endAt > otherInterval.startAt;
+}
+
 function getDurationMs({ startAt, endAt }) {
   return endAt - startAt;
 }

@@ -1,7 +1,7 @@
 import { canCreateMeetings, validateMeetingInterval } from '@kwitek/common';
 import { sortBy, uniq } from 'es-toolkit';
 import { db } from '../config/database.js';
-import { computeMeetingEdits } from '../domain/meetingEdits.js';
+import { computeMeetingEdits, isOverlapping } from '../domain/meetingEdits.js';
 import { expandSchedule } from '../domain/recurrence.js';
 import * as meetingModel from '../models/meeting.model.js';
 import * as participantModel from '../models/participant.model.js';
@@ -27,8 +27,8 @@ async function listPlannedOccurrences(
   return schedules.map((schedule) => ({ ...fields, ...schedule, id: excludeId }));
 }
 
-function isConflictOf({ startAt, endAt, participantIds }, conflict) {
-  return conflict.startAt < endAt && conflict.endAt > startAt && participantIds.includes(conflict.user.id);
+function isConflictOf(occurrence, conflict) {
+  return isOverlapping(occurrence, conflict) && occurrence.participantIds.includes(conflict.user.id);
 }
 
 /** Also returns the `intervals` of the occurrences, which the phone compares with its own calendar. */

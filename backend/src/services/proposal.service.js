@@ -2,6 +2,7 @@ import { canAnswerProposal, canWithdrawProposal } from '@kwitek/common';
 import { addMinutes } from 'date-fns/addMinutes';
 import { omit, sortBy } from 'es-toolkit';
 import { db } from '../config/database.js';
+import { isOverlapping } from '../domain/meetingEdits.js';
 import * as participantModel from '../models/participant.model.js';
 import * as proposalModel from '../models/proposal.model.js';
 import { requireRecord } from '../utils/errors.js';
@@ -18,7 +19,7 @@ function listIntervals({ startTimes, durationMinutes }) {
 function isConflictOf(proposal, conflict) {
   return (
     conflict.meetingId !== proposal.meetingId &&
-    listIntervals(proposal).some(({ startAt, endAt }) => conflict.startAt < endAt && conflict.endAt > startAt)
+    listIntervals(proposal).some((interval) => isOverlapping(interval, conflict))
   );
 }
 

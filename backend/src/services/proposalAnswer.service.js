@@ -21,9 +21,9 @@ import { endProposals } from './proposalEnding.service.js';
 /** Returns the proposal as it is under the lock, with the `occurrences` that it would move, if any. */
 async function lockProposal(transaction, membership, proposalId) {
   const { meetingId, projectId } = await getVisibleProposal(transaction, membership, proposalId);
-  const occurrences =
-    meetingId && (await lockOccurrences(transaction, membership, meetingId, { scope: 'this' }));
-  if (!meetingId) await lockWritableProject(transaction, membership, projectId);
+  let occurrences = [];
+  if (meetingId) occurrences = await lockOccurrences(transaction, membership, meetingId, { scope: 'this' });
+  else await lockWritableProject(transaction, membership, projectId);
   await lockModel.lockRow(transaction, 'meetingProposals', proposalId);
   return { ...(await getVisibleProposal(transaction, membership, proposalId)), occurrences };
 }

@@ -4,7 +4,7 @@ import { pressButton, pressControl } from '../helpers/interactions';
 import { mockApi } from '../helpers/mockApi';
 import { buildAccount, buildPage, buildProject } from '../helpers/records';
 import { renderScreen } from '../helpers/renderScreen';
-import { mockMeeting, renderEditor, selectOption } from './meetingFixtures';
+import { mockMeeting, renderEditor, renderMeetingEditor, selectOption } from './meetingFixtures';
 
 test.each([
   ['only staff without a project', null, ['Olga Petrova', 'Marek Nowak']],
@@ -27,8 +27,7 @@ test('keeps the organizer among the participants', async () => {
 });
 
 test('reports a client who may not join after the project changes', async () => {
-  mockMeeting();
-  await renderEditor({ meetingId: 'meeting-1' });
+  await renderMeetingEditor();
   await pressButton(/^Participants/);
   await pressControl('checkbox', 'Anna Kowalska');
   await pressButton('Done');

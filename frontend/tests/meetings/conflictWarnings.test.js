@@ -10,6 +10,7 @@ import {
   OLGA,
   pickDateTime,
   renderEditor,
+  renderMeetingEditor,
   selectOption,
   SERIES_FIELDS,
 } from './meetingFixtures';
@@ -56,9 +57,7 @@ test('saves despite a conflict', async () => {
 });
 
 test('excludes the edited meeting from the conflicts', async () => {
-  mockMeeting();
-
-  await renderEditor({ meetingId: 'meeting-1' });
+  await renderMeetingEditor();
 
   expect(listRequests('GET', '/meetings/conflicts')[0].params).toMatchObject({
     excludeId: 'meeting-1',
@@ -166,8 +165,7 @@ test('warns of the overlaps of the following meetings when a series is moved', a
   mockApi
     .onGet('/meetings/conflicts')
     .reply(({ params }) => [200, buildPage(params.scope === 'following' ? [conflict] : [])]);
-  mockMeeting(SERIES_FIELDS);
-  const { services } = await renderEditor({ meetingId: 'meeting-1' });
+  const { services } = await renderMeetingEditor(SERIES_FIELDS);
 
   await pickDateTime(services, /^Starts, time/, '2027-01-13T12:00');
 

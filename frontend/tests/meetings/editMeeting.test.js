@@ -8,14 +8,9 @@ import {
   MEETING_URL,
   mockMeeting,
   pickDateTime,
-  renderEditor,
+  renderMeetingEditor,
   SERIES_FIELDS,
 } from './meetingFixtures';
-
-function renderMeetingEditor(fields) {
-  mockMeeting(fields);
-  return renderEditor({ meetingId: 'meeting-1' });
-}
 
 function listUpdates() {
   return listRequests('PATCH', MEETING_URL).map(({ body, params }) => ({ ...params, ...body }));

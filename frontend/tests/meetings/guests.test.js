@@ -5,9 +5,9 @@ import { enterText, pressButton } from '../helpers/interactions';
 import { listRequests } from '../helpers/mockApi';
 import {
   MEETING_URL,
-  mockMeeting,
   renderDetail,
   renderEditor,
+  renderMeetingEditor,
   selectOption,
   SERIES_FIELDS,
 } from './meetingFixtures';
@@ -72,8 +72,7 @@ test('saves a series only after its guest is removed', async () => {
 });
 
 test("asks for no scope when only an occurrence's guests change", async () => {
-  mockMeeting(SERIES_FIELDS);
-  await renderEditor({ meetingId: 'meeting-1' });
+  await renderMeetingEditor(SERIES_FIELDS);
   await enterText(GUEST_INPUT, 'ewa@example.com');
 
   await pressButton('Save');

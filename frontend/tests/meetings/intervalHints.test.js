@@ -1,19 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
-  mockMeeting,
   PAST_INTERVAL,
   pickDateTime,
   renderEditor,
+  renderMeetingEditor,
   selectOption,
   SERIES_FIELDS,
 } from './meetingFixtures';
 
 const RESET_HINT = /resets the other participants’ answers/;
-
-function renderMeetingEditor(fields) {
-  mockMeeting(fields);
-  return renderEditor({ meetingId: 'meeting-1' });
-}
 
 test.each([
   ['has ended', PAST_INTERVAL.startAt, /^This time has passed/],

@@ -75,6 +75,11 @@ export function renderEditor(params, options) {
   return renderScreen(MeetingEditorScreen, { params, ...options });
 }
 
+export function renderMeetingEditor(fields) {
+  mockMeeting(fields);
+  return renderEditor({ meetingId: 'meeting-1' });
+}
+
 export async function selectOption(rowName, optionName) {
   await pressButton(rowName);
   await pressControl('radio', optionName);

@@ -35,7 +35,7 @@ function renderList(fields, options) {
   return renderScreen(ProposalsScreen, options);
 }
 
-function renderEditor(params) {
+function renderProposalEditor(params) {
   mockApi.onGet('/projects/project-1').reply(200, buildProject());
   mockApi
     .onGet('/projects')
@@ -114,7 +114,7 @@ test('a booked proposal names who booked it, and opens its meeting', async () =>
 test("the form warns of the proposer's own meeting", async () => {
   mockCalendarItems([buildMeetingItem('2027-01-13T10:00', '2027-01-13T11:00', { isMine: true })]);
 
-  await renderEditor({ projectId: 'project-1' });
+  await renderProposalEditor({ projectId: 'project-1' });
 
   expect(await screen.findByText('You have “Weekly review”')).toBeOnTheScreen();
 });
@@ -130,7 +130,7 @@ test("a client asks for a call from a project's menu", async () => {
 });
 
 test('a client of several projects must choose one', async () => {
-  await renderEditor({});
+  await renderProposalEditor({});
   await enterText('What about?', 'Spring campaign');
   await pressButton('Send');
   expect(screen.getByText('Fill this in')).toBeOnTheScreen();
@@ -148,7 +148,7 @@ test('asks for the call without a ticket that was deleted while the form was ope
   const refusal = { code: 'invalid_input', fields: { ticketId: { code: 'unavailable' } } };
   mockApi.onPost('/meeting-proposals').replyOnce(400, refusal);
   mockApi.onPost('/meeting-proposals').reply(201, PROPOSAL);
-  await renderEditor({ projectId: 'project-1', ticketId: 'ticket-1', title: PROPOSAL.title });
+  await renderProposalEditor({ projectId: 'project-1', ticketId: 'ticket-1', title: PROPOSAL.title });
 
   await pressButton('Send');
 
@@ -163,7 +163,7 @@ test('a change after a lost response replaces the stored proposal', async () => 
   mockApi.onPost('/meeting-proposals').replyOnce(500, { code: 'internal_error' });
   mockApi.onPost('/meeting-proposals').reply(201, PROPOSAL);
   mockApi.onDelete('/meeting-proposals/proposal-1').reply(204);
-  await renderEditor({ projectId: 'project-1', title: PROPOSAL.title });
+  await renderProposalEditor({ projectId: 'project-1', title: PROPOSAL.title });
   await pressButton('Send');
 
   await enterText('What about?', 'Summer campaign');
@@ -176,7 +176,7 @@ test('a change after a lost response replaces the stored proposal', async () => 
 
 test('says why no time can be suggested after the meeting has moved', async () => {
   mockMeeting({ attendance: { ...SYNCED_ATTENDANCE, rsvpStatus: 'declined' } });
-  await renderEditor({ meetingId: 'meeting-1' });
+  await renderProposalEditor({ meetingId: 'meeting-1' });
   mockMeeting({ startAt: '2027-01-13T10:00:00.000Z' });
 
   await emitSocketEvent('resource.changed', { resource: 'meeting', id: 'meeting-1' });
@@ -186,7 +186,7 @@ test('says why no time can be suggested after the meeting has moved', async () =
 });
 
 test('keeps the form of a call whose project is archived, and says so', async () => {
-  await renderEditor({ projectId: 'project-1', title: PROPOSAL.title });
+  await renderProposalEditor({ projectId: 'project-1', title: PROPOSAL.title });
   mockApi.onGet('/projects').reply(200, buildPage([]));
   mockApi.onGet('/projects/project-1').reply(200, buildProject({ archived: true }));
 
@@ -197,7 +197,7 @@ test('keeps the form of a call whose project is archived, and says so', async ()
 });
 
 test('offers the only remaining project after the chosen one is deleted', async () => {
-  await renderEditor({});
+  await renderProposalEditor({});
   await pressButton(/Choose a project/);
   await pressControl('radio', 'Shop');
   mockApi.onGet('/projects').reply(200, buildPage([buildProject()]));

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { listSuggestedParticipantIds } from '../../src/utils/meetings/meetingForm';
 import { buildMember, buildPerson } from '../helpers/records';
-import { MAREK, mockMeeting, renderEditor, selectOption } from './meetingFixtures';
+import { MAREK, renderEditor, renderMeetingEditor, selectOption } from './meetingFixtures';
 
 function expectParticipants(names) {
   expect(screen.getByRole('button', { name: `Participants, ${names}` })).toBeOnTheScreen();
@@ -23,9 +23,7 @@ test('replaces the preselected client when the project changes', async () => {
 });
 
 test('preselects nobody in an existing meeting', async () => {
-  mockMeeting();
-
-  await renderEditor({ meetingId: 'meeting-1' });
+  await renderMeetingEditor();
 
   expectParticipants('Olga Petrova, Marek Nowak');
 });

@@ -3,7 +3,7 @@ import { navigationRef } from '../../src/utils/navigationRef';
 import { advanceTime, runAndSettle } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
-import { buildAccount } from '../helpers/records';
+import { buildAccount, buildPage } from '../helpers/records';
 import { renderApp } from '../helpers/renderApp';
 import { getCurrentRoute } from '../helpers/renderScreen';
 
@@ -147,8 +147,8 @@ test('marks only the unconfirmed people in Members', async () => {
     role: 'team',
     projectIds: [],
   }));
-  mockApi.onGet('/members').reply(200, { items, nextCursor: null });
-  mockApi.onGet('/invites').reply(200, { items: [], nextCursor: null });
+  mockApi.onGet('/members').reply(200, buildPage(items));
+  mockApi.onGet('/invites').reply(200, buildPage([]));
   await renderApp();
 
   await runAndSettle(() => navigationRef.navigate('Members'));

@@ -164,7 +164,7 @@ test("names the ticket of a comment's draft", async () => {
 });
 
 test.each([
-  ['drafted', () => {}],
+  ['drafted', noop],
   ['queued', () => pressButton('Add internal note')],
 ])(
   'lists a %s note as an internal note of its ticket, which is no longer cached',

@@ -4,9 +4,9 @@ import { theme } from '../../constants/theme';
 import { copyText } from '../../utils/clipboard';
 import AppText from '../ui/AppText';
 import AuthorizedImage from '../ui/AuthorizedImage';
+import Card from '../ui/Card';
 import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
-import Touchable from '../ui/Touchable';
 import { useFieldPreview } from './useFieldPreview';
 
 /** A radio button that shows the field `name` of `fields`. A typed text can be copied, to merge it by hand. */
@@ -17,7 +17,7 @@ export default function VersionCard({ title, name, fields, isSelected, onPress }
 
   return (
     <View>
-      <Touchable
+      <Card
         role="radio"
         aria-checked={isSelected}
         onPress={onPress}
@@ -34,7 +34,7 @@ export default function VersionCard({ title, name, fields, isSelected, onPress }
         ) : (
           <AppText>{text}</AppText>
         )}
-      </Touchable>
+      </Card>
       {isTyped && (
         <IconButton
           icon="copy-outline"
@@ -50,14 +50,7 @@ export default function VersionCard({ title, name, fields, isSelected, onPress }
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: theme.spacing.sm,
-    padding: theme.spacing.md,
-    borderWidth: 1,
-    borderColor: theme.colors.border,
-    borderRadius: theme.radii.md,
-    backgroundColor: theme.colors.surfaceRaised,
-  },
+  card: { backgroundColor: theme.colors.surfaceRaised },
   selectedCard: { borderColor: theme.colors.accent },
   header: {
     flexDirection: 'row',

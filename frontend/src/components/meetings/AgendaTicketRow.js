@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { theme } from '../../constants/theme';
 import { useTicket } from '../../hooks/tickets/useTicket';
 import { formatTicketName } from '../../utils/ticketName';
 import { getErrorText } from '../../utils/toast';
-import IconButton from '../ui/IconButton';
-import ListRow from '../ui/ListRow';
+import RemovableRow from './RemovableRow';
 
 function getUnavailabilityKey({ ticket, error, projectId }) {
   if (error?.status === 404) return 'meetings.agenda.ticketDeleted';
@@ -20,25 +17,12 @@ export default function AgendaTicketRow({ ticketId, projectId, onRemove }) {
   const unavailabilityKey = getUnavailabilityKey({ ticket, error, projectId });
 
   return (
-    <ListRow
+    <RemovableRow
       label={label}
       labelLineCount={2}
       description={unavailabilityKey && t(unavailabilityKey)}
       descriptionColor="danger"
-      trailing={
-        <IconButton
-          icon="close"
-          iconSize={18}
-          color="textMuted"
-          label={`${t('common.remove')}: ${label}`}
-          onPress={onRemove}
-        />
-      }
-      style={styles.row}
+      onRemove={onRemove}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingRight: theme.spacing.xs },
-});

@@ -2,14 +2,12 @@ import { MAX_EMAIL_LENGTH, MAX_GUEST_COUNT } from '@kwitek/common';
 import { without } from 'es-toolkit';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { theme } from '../../constants/theme';
 import { listGuestEmails, validateGuests } from '../../utils/meetings/guests';
 import ControlledInput from '../ui/ControlledInput';
 import FormField from '../ui/FormField';
 import IconButton from '../ui/IconButton';
 import ListGroup from '../ui/ListGroup';
-import ListRow from '../ui/ListRow';
+import RemovableRow from './RemovableRow';
 
 export default function GuestsField({ form }) {
   const { t } = useTranslation();
@@ -32,18 +30,8 @@ export default function GuestsField({ form }) {
   }
 
   function renderGuest(email) {
-    const removeButton = (
-      <IconButton
-        icon="close"
-        iconSize={18}
-        color="textMuted"
-        label={`${t('common.remove')}: ${email}`}
-        onPress={() => field.onChange(without(guestEmails, email))}
-      />
-    );
-    return (
-      <ListRow key={email} icon="mail-outline" label={email} trailing={removeButton} style={styles.row} />
-    );
+    const removeGuest = () => field.onChange(without(guestEmails, email));
+    return <RemovableRow key={email} icon="mail-outline" label={email} onRemove={removeGuest} />;
   }
 
   return (
@@ -78,7 +66,3 @@ export default function GuestsField({ form }) {
     </FormField>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingRight: theme.spacing.xs },
-});

@@ -10,6 +10,7 @@ import { listFutureTimes } from '../../utils/meetings/proposedTimes';
 import { runAction } from '../../utils/runAction';
 import { showToast } from '../../utils/toast';
 import Button from '../ui/Button';
+import Card from '../ui/Card';
 import ProposalHeader from './ProposalHeader';
 import ProposedTime from './ProposedTime';
 
@@ -30,7 +31,7 @@ export default function ProposalCard({ proposal, isCompact = false, style }) {
   }
 
   return (
-    <View style={[styles.card, style]}>
+    <Card style={style}>
       <ProposalHeader proposal={proposal} lineCount={isCompact ? 2 : undefined} />
       {listFutureTimes(proposal, now).map((startAt) => (
         <View key={startAt} style={canAnswer && styles.bookableRow}>
@@ -49,19 +50,11 @@ export default function ProposalCard({ proposal, isCompact = false, style }) {
           )}
         </View>
       ))}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: theme.spacing.sm,
-    padding: theme.spacing.md,
-    borderWidth: 1,
-    borderColor: theme.colors.border,
-    borderRadius: theme.radii.md,
-    backgroundColor: theme.colors.surface,
-  },
   bookableRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { theme } from '../../constants/theme';
 import { useCalendarMonth } from '../../hooks/calendar/useCalendarMonth';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { isItemDeclined } from '../../utils/calendar/calendarItems';
 import Icon from '../ui/Icon';
-import IconButton from '../ui/IconButton';
 import Touchable from '../ui/Touchable';
 import ProposedTime from './ProposedTime';
+import RemoveButton from './RemoveButton';
 
 function listAttendedMeetings(calendarItems = []) {
   return calendarItems
@@ -17,7 +16,6 @@ function listAttendedMeetings(calendarItems = []) {
 
 /** One time of an unsent `proposal`, which has no `conflicts` yet, so they are read from the calendar. */
 export default function ProposedTimeRow({ startAt, proposal, onPress, onRemove }) {
-  const { t } = useTranslation();
   const { formatDateTime } = useDateFormat();
   const conflicts = listAttendedMeetings(useCalendarMonth(startAt, null).query.currentData);
 
@@ -27,15 +25,7 @@ export default function ProposedTimeRow({ startAt, proposal, onPress, onRemove }
         <ProposedTime startAt={startAt} proposal={{ ...proposal, conflicts }} />
         <Icon name="chevron-down" size={14} />
       </Touchable>
-      {onRemove && (
-        <IconButton
-          icon="close"
-          iconSize={18}
-          color="textMuted"
-          label={`${t('common.remove')}: ${formatDateTime(startAt)}`}
-          onPress={onRemove}
-        />
-      )}
+      {onRemove && <RemoveButton itemLabel={formatDateTime(startAt)} onPress={onRemove} />}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { isValidOccurrenceCount, validateMeetingInterval } from '@kwitek/common';
 import { useWatch } from 'react-hook-form';
 import { useListMeetingConflictsQuery } from '../../api/meeting.api';
+import { isOverlapping } from '../../utils/meetings/meetings';
 import { useMembership } from '../useMembership';
 import { useOverlappingDeviceEvents } from './useOverlappingDeviceEvents';
 
@@ -30,13 +31,15 @@ export function useMeetingConflicts(control, meetingId, scope) {
   const excludedMeetingIds = [meetingId, ...[...intervals, ...conflicts].map((item) => item.meetingId)];
   const deviceEvents = useOverlappingDeviceEvents(intervals, excludedMeetingIds);
 
-  function isInScope(start, end) {
-    return scope === 'this' || new Date(start) >= new Date(endAt) || new Date(end) <= new Date(startAt);
+  function isInScope(interval) {
+    return scope === 'this' || !isOverlapping(interval, { startAt, endAt });
   }
 
   const ownDeviceEvents = isIntervalValid && participantIds.includes(userId) ? deviceEvents : [];
   return {
-    conflicts: conflicts.filter((conflict) => isInScope(conflict.startAt, conflict.endAt)),
-    deviceEvents: ownDeviceEvents.filter((event) => isInScope(event.startDate, event.endDate)),
+    conflicts: conflicts.filter(isInScope),
+    deviceEvents: ownDeviceEvents.filter((event) =>
+      isInScope({ startAt: event.startDate, endAt: event.endDate }),
+    ),
   };
 }

@@ -1,9 +1,14 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { isBefore } from 'date-fns/isBefore';
 
 const JOIN_LEAD_MINUTES = 15;
 
 export function hasMeetingEnded({ endAt }, now) {
   return new Date(endAt) <= now;
+}
+
+export function isOverlapping(interval, otherInterval) {
+  return isBefore(interval.startAt, otherInterval.endAt) && isBefore(otherInterval.startAt, interval.endAt);
 }
 
 export function isJoinTime(meeting, now) {

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { theme } from '../../constants/theme';
+import ListRow from '../ui/ListRow';
+import RemoveButton from './RemoveButton';
+
+export default function RemovableRow({ label, onRemove, ...rowProps }) {
+  const removeButton = <RemoveButton itemLabel={label} onPress={onRemove} />;
+  return <ListRow label={label} trailing={removeButton} style={styles.row} {...rowProps} />;
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: theme.spacing.xs },
+});
