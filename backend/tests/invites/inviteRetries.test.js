@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { createTestInvite, listMails, postInvite, postInviteAcceptance } from './helpers/accounts.js';
-import { createTestMember, createTestPanel } from './helpers/members.js';
-import { createTestProject, readBody } from './helpers/records.js';
+import { createTestInvite, listMails, postInvite, postInviteAcceptance } from '../helpers/accounts.js';
+import { createTestMember, createTestPanel } from '../helpers/members.js';
+import { createTestProject, readBody } from '../helpers/records.js';
 
 test('mails a resend once per idempotencyKey', async () => {
   const { admin } = await createTestPanel();

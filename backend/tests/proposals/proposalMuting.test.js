@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createTestMeeting, listMeetingNotifications, updateTestAttendance } from './helpers/meetings.js';
-import { createTestPanel } from './helpers/members.js';
-import { createTestProposal } from './helpers/proposals.js';
-import { readBody } from './helpers/records.js';
+import { createTestMeeting, listMeetingNotifications, updateTestAttendance } from '../helpers/meetings.js';
+import { createTestPanel } from '../helpers/members.js';
+import { createTestProposal } from '../helpers/proposals.js';
+import { readBody } from '../helpers/records.js';
 
 async function createPanelMutedByAdmin() {
   const panel = await createTestPanel();

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { prepareMeetingAccessMail } from '../src/services/meetingAccess.service.js';
-import { deleteAccount, listMails } from './helpers/accounts.js';
-import { createProjectMeeting, createTestSeries } from './helpers/meetings.js';
-import { createTestPanel } from './helpers/members.js';
-import { readBody, updateTestProject } from './helpers/records.js';
+import { prepareMeetingAccessMail } from '../../src/services/meetingAccess.service.js';
+import { deleteAccount, listMails } from '../helpers/accounts.js';
+import { createProjectMeeting, createTestSeries } from '../helpers/meetings.js';
+import { createTestPanel } from '../helpers/members.js';
+import { readBody, updateTestProject } from '../helpers/records.js';
 
 /** The client takes part in five of the project's six upcoming meetings. */
 async function createPanelWithMeetings() {
