@@ -6,7 +6,7 @@ import { idempotencyKeyRule } from './shared.validation.js';
 
 const MAX_REVOKED_PROJECT_COUNT = 100;
 
-export const inviteIdRules = [checkId(param('inviteId'))];
+const inviteIdRules = [checkId(param('inviteId'))];
 
 export const createInviteRules = [
   checkEmail(body('email')),
