@@ -16,7 +16,7 @@ const PARAM_NAMES_BY_TARGET = {
   chat: { required: ['panelId', 'projectId'] },
   goals: { required: ['panelId', 'projectId'] },
   releases: { required: ['panelId', 'projectId'] },
-  calendar: { required: ['panelId'] },
+  calendar: { required: [], optional: ['panelId'] },
   notifications: { required: ['panelId'] },
 };
 const FLAG_NAMES = ['hasAccount', 'isInternal'];

@@ -7,6 +7,7 @@ import * as projectModel from '../models/project.model.js';
 import { requireRecord } from '../utils/errors.js';
 import { withdrawApprovalsWithoutClient } from './approvalWithdrawal.service.js';
 import { publishChange, publishUserChange } from './event.service.js';
+import { mailInaccessibleMeetings } from './meetingAccess.service.js';
 import { endInaccessibleProposals } from './proposalEnding.service.js';
 
 export async function assertProjectVisible(membership, projectId) {
@@ -18,7 +19,8 @@ export function isStaffMember(connection, { panelId, userId }) {
 }
 
 /** Brings the panel's data in line with a user's new role or projects, or with their removal. */
-export async function applyAccessChange(transaction, { panelId, userId }) {
+export async function applyAccessChange(transaction, actor, { panelId, userId }) {
+  if (userId !== actor.userId) await mailInaccessibleMeetings(transaction, { panelId, userId });
   await accessModel.deleteInaccessibleParticipations(transaction, { panelId, userId });
   await accessModel.deleteInaccessibleNotifications(transaction, { panelId, userId });
   await endInaccessibleProposals(transaction, { panelId, userId });

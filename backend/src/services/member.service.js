@@ -34,7 +34,7 @@ async function assertCanManageMember(transaction, membership, userId) {
 
 async function revokePreviousAccess(transaction, actor, member) {
   await unassignFormerStaff(transaction, actor, member);
-  await applyAccessChange(transaction, member);
+  await applyAccessChange(transaction, actor, member);
   if (!canManagePanel(member)) return;
 
   // An admin can read the code of every open invite, and could otherwise rejoin with one.

@@ -36,7 +36,7 @@ function replaceCover(transaction, membership, project, coverUrl) {
   });
 }
 
-async function replaceClients(transaction, project, clientIds) {
+async function replaceClients(transaction, actor, project, clientIds) {
   const { panelId } = project;
   const areClients = await memberModel.areMembersWithRole(transaction, {
     panelId,
@@ -47,7 +47,7 @@ async function replaceClients(transaction, project, clientIds) {
 
   await projectModel.replaceProjectClients(transaction, project, clientIds);
   for (const userId of xor(project.clientIds, clientIds)) {
-    await applyAccessChange(transaction, { panelId, userId });
+    await applyAccessChange(transaction, actor, { panelId, userId });
   }
 }
 
@@ -92,7 +92,7 @@ export async function createProject(membership, { idempotencyKey, name, coverUrl
     const project = { id, panelId, workspaceId, name };
     await projectModel.insertProject(transaction, project);
     await assertWithinPlan(transaction, panelId, 'activeProjects');
-    if (clientIds) await replaceClients(transaction, { ...project, clientIds: [] }, clientIds);
+    if (clientIds) await replaceClients(transaction, membership, { ...project, clientIds: [] }, clientIds);
     await replaceCover(transaction, membership, project, coverUrl);
     await publishProjectChange(transaction, project);
   });
@@ -114,7 +114,7 @@ export async function updateProject(membership, projectId, { expectedValues, ...
     // A client whom this edit removes is told of a cancellation, but not of a restore.
     if (changes.archived)
       await propagateProjectState(transaction, membership, projectId, { isActive: false });
-    if (clientIds) await replaceClients(transaction, project, clientIds);
+    if (clientIds) await replaceClients(transaction, membership, project, clientIds);
     if (changes.archived === false)
       await propagateProjectState(transaction, membership, projectId, { isActive: true });
     if ('coverUrl' in changes) await replaceCover(transaction, membership, project, coverUrl);
@@ -143,8 +143,11 @@ export function deleteProject(membership, projectId, confirmName = '') {
 
     if (!project.archived)
       await propagateProjectState(transaction, membership, projectId, { isActive: false });
-    await replaceClients(transaction, project, []);
     await projectModel.deleteProject(transaction, projectId);
+    // This follows the deletion, because the clients would otherwise be mailed about the meetings twice.
+    for (const userId of project.clientIds) {
+      await applyAccessChange(transaction, membership, { panelId: project.panelId, userId });
+    }
     await publishProjectChange(transaction, project, attendeeIds);
   });
 }

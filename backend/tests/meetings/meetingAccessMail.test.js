@@ -20,7 +20,19 @@ function deletePanel({ admin }) {
   return readBody(deleteAccount(admin, { confirmName: 'Studio' }));
 }
 
-for (const revokeAccess of [deletePanel]) {
+function removeFromPanel({ admin, client }) {
+  return readBody(admin.delete(`/members/${client.id}`));
+}
+
+function removeFromProject({ admin, project }) {
+  return updateTestProject(admin, project, { clientIds: [] });
+}
+
+function clearProjectIds({ admin, client }) {
+  return readBody(admin.patch(`/members/${client.id}`).send({ projectIds: [] }));
+}
+
+for (const revokeAccess of [deletePanel, removeFromPanel, removeFromProject, clearProjectIds]) {
   test(`${revokeAccess.name} mails a client the titles and times of their upcoming meetings`, async () => {
     const panel = await createPanelWithMeetings();
 
@@ -62,4 +74,12 @@ test('omits a meeting that the user rejoined while the mail was queued', async (
   const mail = await prepareMeetingAccessMail({ userId: panel.client.id, panelName: 'Studio', meetings });
 
   assert.equal(mail, null);
+});
+
+test('mails no member who leaves the panel', async () => {
+  const { client } = await createPanelWithMeetings();
+
+  await readBody(client.delete('/me/membership'));
+
+  assert.deepEqual(await listMails(client), []);
 });
