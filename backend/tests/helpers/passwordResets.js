@@ -4,6 +4,7 @@ import { readLatestCode } from './confirmation.js';
 import { getWrongResetCode } from './emails.js';
 import { createApiClient, createTestPanel } from './members.js';
 import { readBody } from './records.js';
+import { waitForJobs } from './testServer.js';
 
 export const NEW_PASSWORD = 'a brand new password';
 
@@ -30,8 +31,9 @@ export function sendWrongAttempts(user, code, attemptCount) {
   return Promise.all(range(attemptCount).map(() => postConfirmation(user, wrongCode)));
 }
 
-/** Subtracts `interval` from the timestamps of the address's `email_codes` row. */
+/** Subtracts `interval` from the timestamps of the address's `email_codes` row, once no job can write it. */
 export async function backdateReset({ email }, interval) {
+  await waitForJobs();
   await db('emailCodes')
     .where({ email })
     .update({
