@@ -8,15 +8,15 @@ import {
   createTestApproval,
   postApproval,
   postDecision,
-} from './helpers/approvals.js';
-import { createPanelWithTicket, createTestMember } from './helpers/members.js';
+} from '../helpers/approvals.js';
+import { createPanelWithTicket, createTestMember } from '../helpers/members.js';
 import {
   createTestComment,
   listItems,
   readBody,
   updateTestProject,
   updateTestTicket,
-} from './helpers/records.js';
+} from '../helpers/records.js';
 
 function listApprovals({ admin, ticket }) {
   return listItems(admin, `/tickets/${ticket.id}/approvals`);

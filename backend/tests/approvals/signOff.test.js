@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createPanelWithTicket, createTestMember } from './helpers/members.js';
-import { listNotifications } from './helpers/notifications.js';
-import { createTestComment, listItems, readBody, updateTestTicket } from './helpers/records.js';
+import { createPanelWithTicket, createTestMember } from '../helpers/members.js';
+import { listNotifications } from '../helpers/notifications.js';
+import { createTestComment, listItems, readBody, updateTestTicket } from '../helpers/records.js';
 
 const ACCEPTANCE = { signOff: 'accepted', text: undefined };
 const DISPUTE = { signOff: 'disputed', text: 'Still fails' };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createPanelWithApproval, postDecision } from './helpers/approvals.js';
-import { readBody } from './helpers/records.js';
+import { createPanelWithApproval, postDecision } from '../helpers/approvals.js';
+import { readBody } from '../helpers/records.js';
 
 for (const reason of ['Too much', '', undefined]) {
   test(`returns the stored decision when it is repeated with the reason ${JSON.stringify(reason)}`, async () => {
