@@ -1,8 +1,8 @@
-import { canFollowUpMeeting } from '@kwitek/common';
+import { canFollowUpMeeting, isStaff } from '@kwitek/common';
 import { isFuture } from 'date-fns/isFuture';
 import * as followUpModel from '../models/followUp.model.js';
 import * as meetingModel from '../models/meeting.model.js';
-import { assertAllowed, assertValidField, requireRecord } from '../utils/errors.js';
+import { assertAllowed, assertValidField } from '../utils/errors.js';
 import { createRecordOnce } from './idempotency.service.js';
 import { createNotifications } from './notification.service.js';
 import { getVisibleTicket } from './ticket.service.js';
@@ -35,8 +35,10 @@ export async function recordSummaryChange(transaction, actor, meeting) {
 
 export async function createFollowUpTicket(membership, { idempotencyKey, meetingId, ...fields }) {
   const ticketId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
-    const meeting = requireRecord(await meetingModel.findVisibleMeeting(transaction, membership, meetingId));
-    assertAllowed(canFollowUpMeeting(membership, meeting));
+    assertAllowed(isStaff(membership));
+    const meeting = await meetingModel.findVisibleMeeting(transaction, membership, meetingId);
+    const isAvailable = meeting && canFollowUpMeeting(membership, meeting);
+    assertValidField(isAvailable, 'meetingId', 'unavailable', 'source_meeting');
 
     await insertTicket(transaction, membership, { ...fields, id });
     await followUpModel.linkFollowUpTicket(transaction, meetingId, id);

@@ -23,9 +23,16 @@ function patchMeeting(member, meeting, fields) {
   return member.patch(`/meetings/${meeting.id}`).send({ summary: SUMMARY, ...fields });
 }
 
-async function listSummaryNotices(member) {
+async function listSummaryNotifications(member) {
   const notifications = await listMeetingNotifications(member, 'meeting_summary');
   return notifications.map(({ text, preview }) => `${text}: ${preview}`);
+}
+
+function assertMeetingUnavailable({ status, body }) {
+  assert.deepEqual(
+    [status, body.reason, body.fields],
+    [400, 'source_meeting', { meetingId: { code: 'unavailable' } }],
+  );
 }
 
 function listTicketMeetings(member, ticket) {
@@ -40,7 +47,7 @@ describe('a summary', () => {
 
     const { summary, summaryAuthor } = await getTestMeeting(client, meeting);
     assert.deepEqual([summary, summaryAuthor.id], [SUMMARY, team.id]);
-    assert.deepEqual(await listSummaryNotices(client), [
+    assert.deepEqual(await listSummaryNotifications(client), [
       `Marek wrote a summary of Design review: ${SUMMARY}`,
     ]);
   });
@@ -64,7 +71,7 @@ describe('a summary', () => {
 
       await updateTestMeeting(admin, meeting, { summary });
 
-      assert.deepEqual(await listSummaryNotices(client), expectedNotices);
+      assert.deepEqual(await listSummaryNotifications(client), expectedNotices);
     });
   }
 
@@ -139,11 +146,17 @@ describe('a follow-up ticket', () => {
     assert.equal((await postTicket(client, project, { meetingId: meeting.id })).status, 403);
   });
 
-  test("returns 404 for another panel's meeting", async () => {
+  test("is refused for another panel's meeting", async () => {
     const { meeting } = await createEndedMeeting();
     const { admin, project } = await createTestPanel();
 
-    assert.equal((await postTicket(admin, project, { meetingId: meeting.id })).status, 404);
+    assertMeetingUnavailable(await postTicket(admin, project, { meetingId: meeting.id }));
+  });
+
+  test('is refused for a team member who is no participant', async () => {
+    const { team, project, meeting } = await createEndedMeeting({ participantIds: [] });
+
+    assertMeetingUnavailable(await postTicket(team, project, { meetingId: meeting.id }));
   });
 });
 

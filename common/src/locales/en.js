@@ -12,6 +12,8 @@ export default {
     invalid_input: 'Check what you entered and try again',
     invalid_input_mention: 'Someone you mentioned has no access to this',
     invalid_input_source_message: 'The chat message was deleted',
+    invalid_input_source_meeting:
+      'That meeting is no longer available. You can create the ticket without it.',
     invalid_credentials: 'Wrong e-mail or password',
     wrong_password: 'Wrong password',
     account_password_required: 'The invited address already has an account. Enter its current password.',

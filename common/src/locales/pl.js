@@ -12,6 +12,7 @@ export default {
     invalid_input: 'Sprawdź wpisane dane i spróbuj ponownie',
     invalid_input_mention: 'Jedna z oznaczonych osób nie ma tu dostępu',
     invalid_input_source_message: 'Wiadomość z czatu została usunięta',
+    invalid_input_source_meeting: 'To spotkanie nie jest już dostępne. Możesz utworzyć zgłoszenie bez niego.',
     invalid_credentials: 'Nieprawidłowy e-mail lub hasło',
     wrong_password: 'Nieprawidłowe hasło',
     account_password_required: 'Konto z adresem z zaproszenia już istnieje. Wpisz swoje obecne hasło.',

@@ -12,6 +12,7 @@ export default {
     invalid_input: 'Проверьте введённые данные и повторите попытку',
     invalid_input_mention: 'У кого-то из упомянутых нет сюда доступа',
     invalid_input_source_message: 'Сообщение в чате удалено',
+    invalid_input_source_meeting: 'Эта встреча больше недоступна. Заявку можно создать без неё.',
     invalid_credentials: 'Неверный адрес почты или пароль',
     wrong_password: 'Неверный пароль',
     account_password_required: 'Аккаунт с адресом из приглашения уже есть. Введите свой текущий пароль.',

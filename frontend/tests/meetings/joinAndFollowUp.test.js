@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import TicketEditorScreen from '../../src/screens/tickets/TicketEditorScreen';
 import { isJoinTime } from '../../src/utils/meetings/meetings';
-import { pressButton } from '../helpers/interactions';
-import { mockApi } from '../helpers/mockApi';
+import { enterText, pressButton } from '../helpers/interactions';
+import { listRequests, mockApi } from '../helpers/mockApi';
 import { buildPage, buildProject } from '../helpers/records';
-import { getCurrentRoute } from '../helpers/renderScreen';
+import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
 import {
   buildMeeting,
   MAREK,
@@ -62,4 +63,20 @@ test("asks for the follow-up ticket's project if the meeting has none", async ()
     name: 'TicketEditor',
     params: { projectId: 'project-1', meetingId: 'meeting-1' },
   });
+});
+
+test('omits meetingId from the next submit after the meeting became unavailable', async () => {
+  const fields = { meetingId: { code: 'unavailable' } };
+  mockApi.onGet('/projects/project-1').reply(200, buildProject());
+  mockApi.onPost('/tickets').reply(400, { code: 'invalid_input', reason: 'source_meeting', fields });
+  await renderScreen(TicketEditorScreen, { params: { projectId: 'project-1', meetingId: 'meeting-1' } });
+  await enterText('Title', 'Send the offer');
+  await pressButton('Create ticket');
+
+  await pressButton('Create ticket');
+
+  expect(listRequests('POST', '/tickets').map(({ body }) => body.meetingId)).toEqual([
+    'meeting-1',
+    undefined,
+  ]);
 });

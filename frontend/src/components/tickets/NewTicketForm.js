@@ -63,6 +63,7 @@ export default function NewTicketForm({ projectId, sourceMessage, meetingId }) {
   const [createTicket] = useCreateTicketMutation();
   const [updateTicket] = useUpdateTicketMutation();
   const [message, setMessage] = useState(sourceMessage);
+  const [linkedMeetingId, setLinkedMeetingId] = useState(meetingId);
   const [initialValues] = useState({
     ...EMPTY_VALUES,
     ...(meetingId && { category: 'change' }),
@@ -99,11 +100,12 @@ export default function NewTicketForm({ projectId, sourceMessage, meetingId }) {
         ...omitForbiddenFields(body, membership),
         projectId,
         messageId: message?.id,
-        meetingId,
+        meetingId: linkedMeetingId,
       }).unwrap();
     } catch (error) {
-      // After the message's deletion, the next submit creates the ticket without it.
+      // Once its message or meeting is unavailable, the next submit creates the ticket without it.
       if (error.fields?.messageId) setMessage(undefined);
+      if (error.fields?.meetingId) setLinkedMeetingId(undefined);
       throw error;
     }
   }
