@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDecideApprovalMutation } from '../../api/approval.api';
 import { theme } from '../../constants/theme';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMembership } from '../../hooks/useMembership';
 import { useOverlay } from '../../hooks/useOverlay';
 import AppText from '../ui/AppText';
@@ -24,8 +23,6 @@ export default function ApprovalActions({
   const approveDialog = useOverlay();
   const declineSheet = useOverlay();
   const withdrawDialog = useOverlay();
-  // A dialog's confirm button can appear above the card's button, where a double tap would press it.
-  const canConfirm = useDebouncedValue(approveDialog.props.isVisible || withdrawDialog.props.isVisible);
   const isPending = status === 'pending';
   const sendDecision = (decision) => decideApproval({ approvalId: id, ticketId, ...decision }).unwrap();
 
@@ -58,7 +55,6 @@ export default function ApprovalActions({
         message={t('approvals.approve.message')}
         confirmLabel={t('approvals.approve.action')}
         isDestructive={false}
-        isDisabled={!canConfirm}
         onConfirm={() => sendDecision({ status: 'approved' })}
         {...approveDialog.props}
       >
@@ -79,7 +75,6 @@ export default function ApprovalActions({
         title={t('approvals.withdraw.title')}
         message={t('approvals.withdraw.message')}
         confirmLabel={t('approvals.withdraw.action')}
-        isDisabled={!canConfirm}
         onConfirm={() => sendDecision({ status: 'withdrawn' })}
         {...withdrawDialog.props}
       />

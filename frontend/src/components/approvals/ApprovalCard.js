@@ -8,6 +8,7 @@ import { usePersonName } from '../../hooks/usePersonName';
 import { memoizeRow } from '../../utils/memoizeRow';
 import LinkedText from '../messages/LinkedText';
 import AppText from '../ui/AppText';
+import Card from '../ui/Card';
 import Chip from '../ui/Chip';
 import IconText from '../ui/IconText';
 import ApprovalActions from './ApprovalActions';
@@ -22,7 +23,7 @@ function ApprovalCard({ approval, ticketName, isReadOnly }) {
   const contentColor = isWithdrawn ? 'textMuted' : 'text';
 
   return (
-    <View style={[styles.card, status === 'pending' && styles.pendingCard]}>
+    <Card style={[styles.card, status === 'pending' && styles.pendingCard]}>
       <View style={styles.header}>
         <IconText icon="receipt-outline">{t('approvals.title')}</IconText>
         <Chip label={t(`approvals.status.${status}`)} {...APPROVAL_APPEARANCE[status]} />
@@ -55,22 +56,14 @@ function ApprovalCard({ approval, ticketName, isReadOnly }) {
         </View>
       )}
       {!isReadOnly && <ApprovalActions approval={approval} amountText={amountText} ticketName={ticketName} />}
-    </View>
+    </Card>
   );
 }
 
 export default memoizeRow(ApprovalCard);
 
 const styles = StyleSheet.create({
-  card: {
-    gap: theme.spacing.sm,
-    marginVertical: theme.spacing.sm,
-    padding: theme.spacing.lg,
-    borderWidth: 1,
-    borderColor: theme.colors.border,
-    borderRadius: theme.radii.md,
-    backgroundColor: theme.colors.surface,
-  },
+  card: { marginVertical: theme.spacing.sm, padding: theme.spacing.lg },
   pendingCard: { borderColor: getTint('violet', 0.5) },
   header: {
     flexDirection: 'row',

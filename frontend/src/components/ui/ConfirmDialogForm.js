@@ -8,6 +8,8 @@ import { runAction } from '../../utils/runAction';
 import Button from './Button';
 import FormInput from './FormInput';
 
+const DOUBLE_TAP_INTERVAL_MS = 250;
+
 /**
  * Scrolls `children` and the name input above fixed buttons. Closes the dialog when `onConfirm(typedName)`
  * resolves. If it rejects, the dialog stays open and a toast shows the error.
@@ -27,8 +29,15 @@ export default function ConfirmDialogForm({
   const { t } = useTranslation();
   const [typedName, setTypedName] = useState('');
   const [isPending, setIsPending] = useState(false);
+  const [isOpening, setIsOpening] = useState(true);
   const scrollViewRef = useRef(null);
   const isNameRequired = Boolean(expectedName);
+
+  // The confirm button can appear above the control that opened the dialog, where a double tap would press it.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsOpening(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   // The keyboard shrinks the dialog, whose input is at the end of its content. On Android, React Native's
   // own `keyboardDidShow` does not wait for the end of the animation.
@@ -77,7 +86,7 @@ export default function ConfirmDialogForm({
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
           isLoading={isPending}
-          isDisabled={isDisabled || (isNameRequired && !isSameName(typedName, expectedName))}
+          isDisabled={isDisabled || isOpening || (isNameRequired && !isSameName(typedName, expectedName))}
           onPress={handleConfirm}
         />
         <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onClose} />
