@@ -1,5 +1,5 @@
 import { triggerHaptic } from './haptics';
-import { showErrorToast, showToast } from './toast';
+import { hideToast, showErrorToast, showToast } from './toast';
 
 /**
  * Runs a user's action outside a form, and resolves to whether `sendRequest()` succeeded. A success gives a
@@ -7,6 +7,7 @@ import { showErrorToast, showToast } from './toast';
  * before the response, so the haptic is also given immediately.
  */
 export async function runAction(sendRequest, { successText, isOptimistic = false } = {}) {
+  hideToast();
   if (isOptimistic) triggerHaptic();
   try {
     await sendRequest();

@@ -30,5 +30,7 @@ export function hideToast() {
 }
 
 export function showErrorToast(error) {
-  if (error.code !== 'cancelled') showFailureToast(getErrorText(error));
+  // RTK Query aborts the pending requests when a session ends.
+  const isCancelled = error.code === 'cancelled' || error.name === 'AbortError';
+  if (!isCancelled) showFailureToast(getErrorText(error));
 }

@@ -4,7 +4,7 @@ import { createClientError } from '../../src/api/apiError';
 import { runAction } from '../../src/utils/runAction';
 
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(), ImpactFeedbackStyle: {} }));
-jest.mock('react-native-toast-message', () => ({ show: jest.fn() }));
+jest.mock('react-native-toast-message', () => ({ show: jest.fn(), hide: jest.fn() }));
 
 const sendFailingRequest = () => Promise.reject(createClientError('offline'));
 
@@ -22,6 +22,18 @@ test('shows only the error of a failure', async () => {
 
   expect(impactAsync).not.toHaveBeenCalled();
   expect(Toast.show.mock.calls).toMatchObject([[{ type: 'error' }]]);
+});
+
+test('hides the error of an earlier attempt', async () => {
+  await runAction(() => Promise.resolve());
+
+  expect(Toast.hide).toHaveBeenCalled();
+});
+
+test('shows no error for a request that the end of the session aborted', async () => {
+  await runAction(() => Promise.reject({ name: 'AbortError', message: 'Aborted' }));
+
+  expect(Toast.show).not.toHaveBeenCalled();
 });
 
 test('gives an optimistic action one haptic, before the response', async () => {
