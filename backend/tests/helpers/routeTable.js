@@ -114,8 +114,14 @@ export const ROUTE_TABLE = {
     access: ADMINS,
     body: () => addIdempotencyKey({ email: createTestEmail(), role: 'client', projectIds: [] }),
   },
-  'POST /invites/:inviteId/resend': { access: { ...ADMINS, otherAdmin: 404 } },
-  'DELETE /invites/:inviteId': { access: { ...ADMINS, otherAdmin: 404 } },
+  'POST /invites/:inviteId/resend': {
+    access: { ...ADMINS, otherAdmin: 404 },
+    body: () => addIdempotencyKey({}),
+  },
+  'DELETE /invites/:inviteId': {
+    access: { ...ADMINS, otherAdmin: 404 },
+    query: ({ project }) => ({ projectIds: project.id }),
+  },
 
   'GET /workspaces': { access: MEMBERS },
   'POST /workspaces': { access: ADMINS, body: () => addIdempotencyKey({ name: 'Retainers', order: 0 }) },
