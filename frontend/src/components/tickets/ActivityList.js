@@ -19,6 +19,8 @@ import EndedMeetingRow from './EndedMeetingRow';
 
 // The summary takes about half of the viewport.
 const INITIAL_ROW_COUNT = 5;
+// These fill the viewport. With fewer, the scroll to the target reaches the list's end, and then follows it.
+const ROW_COUNT_FROM_TARGET = 20;
 
 /**
  * Scrolls `summary` together with the ticket's comments, approvals and changes, oldest first, and `footer`.
@@ -67,7 +69,7 @@ export default function ActivityList({
       data={items}
       renderItem={renderItem}
       refreshControl={refreshControl}
-      initialNumToRender={Math.max(targetIndex, 0) + INITIAL_ROW_COUNT}
+      initialNumToRender={targetIndex === -1 ? INITIAL_ROW_COUNT : targetIndex + ROW_COUNT_FROM_TARGET}
       onScrollToIndexFailed={retryScroll}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
