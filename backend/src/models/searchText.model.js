@@ -2,23 +2,10 @@
 import { db } from '../config/database.js';
 import { buildTextVector, buildTicketVector } from '../domain/searchText.js';
 
-function addIndexInsert(query, row) {
-  query.with('searchText', db('searchTexts').insert(row));
-}
-
-/** Makes `query` index `ticket` in the same statement. */
-export function indexNewTicket(query, ticket) {
-  addIndexInsert(query, { ticketId: ticket.id, searchVector: buildTicketVector(ticket) });
-}
-
 /** Makes `query` index the comment in the same statement. */
 export function indexNewComment(query, panelId, { id: commentId, ticketId, isInternal, text }) {
-  addIndexInsert(query, {
-    ticketId,
-    commentId,
-    isInternal,
-    searchVector: buildTextVector(panelId, text),
-  });
+  const searchVector = buildTextVector(panelId, text);
+  query.with('searchText', db('searchTexts').insert({ ticketId, commentId, isInternal, searchVector }));
 }
 
 export async function reindexTicket(transaction, ticket) {

@@ -1,8 +1,9 @@
 import { canUseInternalNotes } from '@kwitek/common';
 import { db } from '../config/database.js';
+import { buildTicketVector } from '../domain/searchText.js';
 import { selectFiles, selectPhotoUrls } from './media.model.js';
 import { getDatabaseTime, prepareStatement, selectPerson } from './query.js';
-import { indexNewTicket, reindexTicket } from './searchText.model.js';
+import { reindexTicket } from './searchText.model.js';
 import { whereVisibleTo } from './visibility.js';
 
 const TICKET_COLUMNS = [
@@ -36,6 +37,19 @@ const DISPLAY_COLUMNS = [
   selectPerson('tickets.requesterId', 'requester'),
   selectPerson('tickets.assigneeId', 'assignee'),
 ];
+
+const ASSIGN_NUMBER_SQL = `
+  with sequence as (
+    insert into ticket_sequences (panel_id, ticket_seq) values (:panelId, 1)
+    on conflict (panel_id) do update set ticket_seq = ticket_sequences.ticket_seq + 1
+    returning ticket_seq, clock_timestamp() as numbered_at
+  ), search_text as (
+    insert into search_texts (ticket_id, search_vector)
+    select :ticketId, format(:vectorFormat, ticket_seq)::tsvector from sequence
+  )
+  update tickets set number = ticket_seq, created_at = numbered_at, updated_at = numbered_at,
+    awaiting_since = case when awaiting_party is not null then numbered_at end
+  from sequence where id = :ticketId`;
 
 function selectTicketColumns(connection, membership) {
   const commentCountSql = canUseInternalNotes(membership)
@@ -83,19 +97,10 @@ export async function insertTicket(transaction, ticket) {
  * The creation time is taken under that lock too, so that lists by time are also in the order of the numbers.
  */
 export async function assignTicketNumber(transaction, ticket) {
-  const [{ ticketSeq: number }] = await transaction('ticketSequences')
-    .insert({ panelId: ticket.panelId, ticketSeq: 1 })
-    .onConflict('panelId')
-    .merge({ ticketSeq: db.raw('ticket_sequences.ticket_seq + 1') })
-    .returning('ticketSeq')
-    .modify(prepareStatement);
-
-  const createdAt = db.raw('statement_timestamp()');
-  await transaction('tickets')
-    .where('id', ticket.id)
-    .update({ number, createdAt, updatedAt: createdAt, awaitingSince: ticket.awaitingParty && createdAt })
-    .modify(indexNewTicket, { ...ticket, number })
-    .modify(prepareStatement);
+  const vectorFormat = buildTicketVector({ ...ticket, number: '%s' });
+  await prepareStatement(
+    transaction.raw(ASSIGN_NUMBER_SQL, { ticketId: ticket.id, panelId: ticket.panelId, vectorFormat }),
+  );
 }
 
 /** `changes` must hold only values that differ from `ticket`. */

@@ -53,7 +53,7 @@ export async function insertTicket(transaction, membership, { id, photoUrls, fil
   if (ticket.assigneeId) await notifyTicketAssigned(transaction, membership, ticket);
   await publishChange(transaction, 'ticket', ticket);
   // The number and the counters come last, because other creates wait from here until the commit.
-  await ticketModel.assignTicketNumber(transaction, { ...ticket, awaitingParty });
+  await ticketModel.assignTicketNumber(transaction, ticket);
   await updateCounters(transaction, ticket.projectId, { from: null, to: ticket.status });
 }
 
