@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { camelCase, mapKeys, memoize, retry, snakeCase } from 'es-toolkit';
+import { camelCase, isPlainObject, memoize, retry, snakeCase } from 'es-toolkit';
 import { runMigrations } from 'graphile-worker';
 import knex from 'knex';
 import pg from 'pg';
@@ -13,8 +13,18 @@ const MAX_DEADLOCK_RETRY_COUNT = 2;
 const toColumnName = memoize((identifier) => (identifier === '*' ? identifier : snakeCase(identifier)));
 const toPropertyName = memoize(camelCase);
 
-function toRecord(row) {
-  return typeof row === 'object' && row !== null ? mapKeys(row, (_value, key) => toPropertyName(key)) : row;
+/** Returns `rows` with camelCase keys. Plucked values and row counts have none, and stay as they are. */
+function toRecords(rows) {
+  if (!isPlainObject(rows[0])) return rows;
+
+  const columnNames = Object.keys(rows[0]);
+  // V8 serializes copies of one template faster than wide objects that have grown key by key.
+  const template = Object.fromEntries(columnNames.map((columnName) => [toPropertyName(columnName), null]));
+  return rows.map((row) => {
+    const record = { ...template };
+    for (const columnName of columnNames) record[toPropertyName(columnName)] = row[columnName];
+    return record;
+  });
 }
 
 function createKnex(pool) {
@@ -27,7 +37,7 @@ function createKnex(pool) {
     wrapIdentifier: (identifier, quoteIdentifier) => quoteIdentifier(toColumnName(identifier)),
     postProcessResponse: (result) => {
       const rows = result?.rows ?? result;
-      return Array.isArray(rows) ? rows.map(toRecord) : toRecord(rows);
+      return Array.isArray(rows) ? toRecords(rows) : toRecords([rows])[0];
     },
   });
 }

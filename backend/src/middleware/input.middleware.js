@@ -5,12 +5,14 @@ import { ApiError } from '../utils/errors.js';
 /** Runs `rules` and stores the sanitized values in `request.input`, the only input that controllers read. */
 export function parseInput(rules) {
   return async (request, _response, next) => {
+    // Express parses the query string on each access, so the rules read a copy.
+    const sources = { params: request.params, query: request.query, body: request.body, file: request.file };
     // Null clears a field in an update. A POST has nothing to clear, so there it means the default.
-    if (request.method === 'POST') request.body = omitBy(request.body ?? {}, isNull);
+    if (request.method === 'POST') sources.body = omitBy(request.body ?? {}, isNull);
 
-    for (const rule of rules) await rule.run(request);
+    for (const rule of rules) await rule.run(sources);
 
-    const validationErrors = validationResult(request);
+    const validationErrors = validationResult(sources);
     if (!validationErrors.isEmpty()) {
       throw new ApiError('invalid_input', {
         fields: validationErrors.formatWith((error) => error.msg).mapped(),
@@ -18,7 +20,7 @@ export function parseInput(rules) {
     }
 
     // Without `includeOptionals`, a null that clears a field would be dropped.
-    request.input = omitBy(matchedData(request, { includeOptionals: true }), isUndefined);
+    request.input = omitBy(matchedData(sources, { includeOptionals: true }), isUndefined);
     next();
   };
 }

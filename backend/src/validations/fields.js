@@ -42,8 +42,7 @@ export function allowNull(chain) {
 
 /** Starts the rule of every free-form string, so that no other work sees an oversized one. */
 export function checkString(chain, maxLength = DEFAULT_MAX_STRING_LENGTH) {
-  checkPredicate(chain, (value) => typeof value === 'string');
-  return checkWithValidator(chain, (text) => validateRawString(text, maxLength));
+  return checkWithValidator(chain, (value) => validateRawString(value, maxLength));
 }
 
 export function checkPassword(chain) {

@@ -13,6 +13,7 @@ const MAX_PADDING_LENGTH = 1000;
  * quadratic time. `maxLength` counts code points after normalization, each of up to two UTF-16 units.
  */
 export function validateRawString(text, maxLength) {
+  if (typeof text !== 'string') return { code: text === undefined ? 'required' : 'invalid' };
   if (text.length > 2 * maxLength + MAX_PADDING_LENGTH) return { code: 'too_long', limit: maxLength };
   // PostgreSQL cannot store NUL, and would store a lone surrogate as another character.
   return text.isWellFormed() && !text.includes('\0') ? null : { code: 'invalid_characters' };
