@@ -2,7 +2,7 @@ import { isNull, isUndefined, omitBy } from 'es-toolkit';
 import { matchedData, validationResult } from 'express-validator';
 import { ApiError } from '../utils/errors.js';
 
-/** Runs `rules` and stores the sanitized values in `request.input`, the only input that controllers read. */
+/** Runs `rules` and adds the sanitized values to `request.input`, the only input that controllers read. */
 export function parseInput(rules) {
   return async (request, _response, next) => {
     // Express parses the query string on each access, so the rules read a copy.
@@ -20,7 +20,8 @@ export function parseInput(rules) {
     }
 
     // Without `includeOptionals`, a null that clears a field would be dropped.
-    request.input = omitBy(matchedData(sources, { includeOptionals: true }), isUndefined);
+    const values = omitBy(matchedData(sources, { includeOptionals: true }), isUndefined);
+    request.input = { ...request.input, ...values };
     next();
   };
 }
