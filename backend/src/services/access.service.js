@@ -2,6 +2,7 @@ import { STAFF_ROLES } from '@kwitek/common';
 import { db } from '../config/database.js';
 import * as accessModel from '../models/access.model.js';
 import * as awaitingModel from '../models/awaiting.model.js';
+import * as meetingAccessModel from '../models/meetingAccess.model.js';
 import * as memberModel from '../models/member.model.js';
 import * as projectModel from '../models/project.model.js';
 import { requireRecord } from '../utils/errors.js';
@@ -21,7 +22,7 @@ export function isStaffMember(connection, { panelId, userId }) {
 /** Brings the panel's data in line with a user's new role or projects, or with their removal. */
 export async function applyAccessChange(transaction, actor, { panelId, userId }) {
   if (userId !== actor.userId) await mailInaccessibleMeetings(transaction, { panelId, userId });
-  await accessModel.deleteInaccessibleParticipations(transaction, { panelId, userId });
+  await meetingAccessModel.deleteInaccessibleParticipations(transaction, { panelId, userId });
   await accessModel.deleteInaccessibleNotifications(transaction, { panelId, userId });
   await endInaccessibleProposals(transaction, { panelId, userId });
   await withdrawApprovalsWithoutClient(transaction, panelId);

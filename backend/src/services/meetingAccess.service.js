@@ -25,8 +25,10 @@ export async function mailInaccessibleMeetings(transaction, { panelId, userId })
 /** Leaves out the meetings that ended, or that the user rejoined, while the job was queued. */
 export async function prepareMeetingAccessMail({ userId, panelName, meetings: queuedMeetings }) {
   const queuedIds = queuedMeetings.map(({ id }) => id);
-  const joinedIds = await meetingAccessModel.listJoinedMeetingIds(db, userId, queuedIds);
-  const meetings = queuedMeetings.filter((meeting) => isUpcoming(meeting) && !joinedIds.includes(meeting.id));
+  const rejoinedIds = await meetingAccessModel.listParticipatingMeetingIds(db, userId, queuedIds);
+  const meetings = queuedMeetings.filter(
+    (meeting) => isUpcoming(meeting) && !rejoinedIds.includes(meeting.id),
+  );
   const recipient = await digestModel.findMailRecipient(db, userId);
   if (!recipient || meetings.length === 0) return null;
 

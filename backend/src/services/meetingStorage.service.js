@@ -1,6 +1,6 @@
 import { MAX_AGENDA_TICKET_COUNT, MAX_PARTICIPANT_COUNT, validateMeetingInterval } from '@kwitek/common';
 import { difference, uniqBy } from 'es-toolkit';
-import { isFieldChanged } from '../domain/meetingEdits.js';
+import { isFieldChanged, isUpcoming } from '../domain/meetingEdits.js';
 import * as agendaModel from '../models/agenda.model.js';
 import * as meetingModel from '../models/meeting.model.js';
 import * as participantModel from '../models/participant.model.js';
@@ -24,10 +24,14 @@ function assertMergedListsWithinLimits([firstEdit, ...laterEdits]) {
   }
 }
 
-/** A past meeting keeps participants who have lost access since, so only those who join are checked. */
+/**
+ * A past meeting keeps participants who have lost access since, so only those who join are checked. Everyone
+ * joins a meeting that changes its project or becomes upcoming again.
+ */
 function listJoiningUserIds({ previous, updated }) {
   const isSameProject = previous?.projectId === updated.projectId;
-  return difference(updated.participantIds, isSameProject ? previous.participantIds : []);
+  const becomesUpcoming = isUpcoming(updated) && !isUpcoming(previous);
+  return difference(updated.participantIds, isSameProject && !becomesUpcoming ? previous.participantIds : []);
 }
 
 async function assertParticipantsHaveAccess(transaction, edits) {

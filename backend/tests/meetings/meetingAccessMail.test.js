@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { up as runMigration } from '../../migrations/032_inaccessible_participants.js';
+import { db } from '../../src/config/database.js';
 import { prepareMeetingAccessMail } from '../../src/services/meetingAccess.service.js';
 import { deleteAccount, listMails } from '../helpers/accounts.js';
-import { createProjectMeeting, createTestSeries } from '../helpers/meetings.js';
+import {
+  buildInterval,
+  createProjectMeeting,
+  createTestSeries,
+  getTestMeeting,
+} from '../helpers/meetings.js';
 import { createTestPanel } from '../helpers/members.js';
 import { readBody, updateTestProject } from '../helpers/records.js';
 
@@ -82,4 +89,29 @@ test('mails no member who leaves the panel', async () => {
   await readBody(client.delete('/me/membership'));
 
   assert.deepEqual(await listMails(client), []);
+});
+
+async function createPastMeetingWithFormerClient() {
+  const panel = await createTestPanel();
+  const meeting = await createProjectMeeting(panel, { startAt: '2020-01-06T09:00:00.000Z' });
+  await removeFromProject(panel);
+  return { ...panel, meeting, futureInterval: buildInterval('2090-01-10T12:00:00.000Z') };
+}
+
+test('refuses to move a past meeting to the future with a participant who lost access', async () => {
+  const { admin, meeting, futureInterval } = await createPastMeetingWithFormerClient();
+
+  const { body } = await admin.patch(`/meetings/${meeting.id}`).send(futureInterval);
+
+  assert.deepEqual(body.fields, { participantIds: { code: 'participant_without_access' } });
+});
+
+test('the migration removes only the participants who may not read an upcoming meeting', async () => {
+  const { admin, client, meeting, futureInterval } = await createPastMeetingWithFormerClient();
+  await db('meetings').where('id', meeting.id).update(futureInterval);
+
+  await runMigration(db);
+
+  const expectedIds = meeting.participantIds.filter((userId) => userId !== client.id);
+  assert.deepEqual((await getTestMeeting(admin, meeting)).participantIds, expectedIds);
 });
