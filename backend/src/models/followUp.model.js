@@ -16,12 +16,12 @@ export function selectFollowUpTickets(membership) {
   return db.raw('to_json(array ?) as follow_up_tickets', [tickets]);
 }
 
-/** The row lock skips a meeting that is deleted concurrently. */
+export async function preventMeetingDeletion(transaction, panelId, meetingId) {
+  await transaction('meetings').where({ id: meetingId, panelId }).select('id').forKeyShare();
+}
+
 export async function linkFollowUpTicket(transaction, meetingId, ticketId) {
-  await transaction.raw(
-    'insert into follow_up_tickets (ticket_id, meeting_id) select ?, id from meetings where id = ? for key share',
-    [ticketId, meetingId],
-  );
+  await transaction('followUpTickets').insert({ ticketId, meetingId });
 }
 
 export async function setSummaryAuthor(transaction, meetingId, summaryAuthorId) {

@@ -4,6 +4,7 @@ import * as followUpModel from '../models/followUp.model.js';
 import * as meetingModel from '../models/meeting.model.js';
 import { assertAllowed, assertValidField } from '../utils/errors.js';
 import { createRecordOnce } from './idempotency.service.js';
+import { lockWritableProject } from './lock.service.js';
 import { createNotifications } from './notification.service.js';
 import { getVisibleTicket } from './ticket.service.js';
 import { insertTicket } from './ticketCreation.service.js';
@@ -35,6 +36,9 @@ export async function recordSummaryChange(transaction, actor, meeting) {
 
 export async function createFollowUpTicket(membership, { idempotencyKey, meetingId, ...fields }) {
   const ticketId = await createRecordOnce(membership, idempotencyKey, async (transaction, id) => {
+    await lockWritableProject(transaction, membership, fields.projectId);
+    // A wait for this lock after `insertTicket` would hold the panel's ticket sequence.
+    await followUpModel.preventMeetingDeletion(transaction, membership.panelId, meetingId);
     assertAllowed(isStaff(membership));
     const meeting = await meetingModel.findVisibleMeeting(transaction, membership, meetingId);
     const isAvailable = meeting && canFollowUpMeeting(membership, meeting);

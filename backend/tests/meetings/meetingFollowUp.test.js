@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { queueOnRowLock } from '../helpers/locks.js';
 import {
   createProjectMeeting,
   createTestSeries,
@@ -151,6 +152,15 @@ describe('a follow-up ticket', () => {
     const { admin, project } = await createTestPanel();
 
     assertMeetingUnavailable(await postTicket(admin, project, { meetingId: meeting.id }));
+  });
+
+  test("that waits for its meeting's lock does not block other new tickets", async () => {
+    const { admin, client, project, meeting } = await createEndedMeeting();
+    const request = postTicket(admin, project, { meetingId: meeting.id });
+
+    await queueOnRowLock('meetings', meeting.id, [request], () => createTestTicket(client, project));
+
+    assert.equal((await getTestMeeting(admin, meeting)).followUpTickets[0].number, 2);
   });
 
   test('is refused for a team member who is no participant', async () => {
