@@ -1,4 +1,4 @@
-// Importing this module starts a browser and a server for the test file.
+// Importing this module starts a browser and a server for the test process.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach } from 'node:test';

@@ -12,7 +12,7 @@ const STATEMENT_TIMEOUT_MS = 20_000;
 const RESPONSE_TIMEOUT_MS = 22_000;
 
 // PostgreSQL keeps each prepared plan in memory, and a request's filters can vary a statement without bound.
-const MAX_PREPARED_STATEMENT_COUNT = 200;
+const MAX_PREPARED_STATEMENT_COUNT = 100;
 
 /** Adds two options to a statement: `isPrepared` and `responseTimeoutMs`. `models/query.js` sets them. */
 export class DatabaseClient extends pg.Client {

@@ -42,7 +42,16 @@ export function buildTextVector(panelId, text) {
   return words.map((word) => buildLexeme(panelId, word)).join(' ');
 }
 
+/** Returns the parts of a ticket's vector that are known before its number. */
+export function buildTicketVectorParts({ panelId, title, description }) {
+  return {
+    numberPrefix: buildLexeme(panelId, '#'),
+    textVector: buildTextVector(panelId, `${title} ${description}`),
+  };
+}
+
 /** Returns a `tsvector` literal that holds the ticket's words and its number, as in `#42`. */
-export function buildTicketVector({ panelId, number, title, description }) {
-  return `${buildLexeme(panelId, `#${number}`)} ${buildTextVector(panelId, `${title} ${description}`)}`;
+export function buildTicketVector(ticket) {
+  const { numberPrefix, textVector } = buildTicketVectorParts(ticket);
+  return `${numberPrefix}${ticket.number} ${textVector}`;
 }

@@ -1,6 +1,6 @@
 import { canUseInternalNotes } from '@kwitek/common';
 import { db } from '../config/database.js';
-import { buildTicketVector } from '../domain/searchText.js';
+import { buildTicketVectorParts } from '../domain/searchText.js';
 import { selectFiles, selectPhotoUrls } from './media.model.js';
 import { getDatabaseTime, prepareStatement, selectPerson } from './query.js';
 import { reindexTicket } from './searchText.model.js';
@@ -45,7 +45,7 @@ const ASSIGN_NUMBER_SQL = `
     returning ticket_seq, clock_timestamp() as numbered_at
   ), search_text as (
     insert into search_texts (ticket_id, search_vector)
-    select :ticketId, format(:vectorFormat, ticket_seq)::tsvector from sequence
+    select :ticketId, concat(:numberPrefix::text, ticket_seq, ' ', :textVector::text)::tsvector from sequence
   )
   update tickets set number = ticket_seq, created_at = numbered_at, updated_at = numbered_at,
     awaiting_since = case when awaiting_party is not null then numbered_at end
@@ -94,13 +94,11 @@ export async function insertTicket(transaction, ticket) {
 
 /**
  * Gives a new `ticket` the next number, and indexes it. The sequence stays locked until commit, so there is no gap.
- * The creation time is taken under that lock too, so that lists by time are also in the order of the numbers.
+ * The creation time is taken under that lock too, so that a higher number never has an earlier time.
  */
 export async function assignTicketNumber(transaction, ticket) {
-  const vectorFormat = buildTicketVector({ ...ticket, number: '%s' });
-  await prepareStatement(
-    transaction.raw(ASSIGN_NUMBER_SQL, { ticketId: ticket.id, panelId: ticket.panelId, vectorFormat }),
-  );
+  const bindings = { ticketId: ticket.id, panelId: ticket.panelId, ...buildTicketVectorParts(ticket) };
+  await prepareStatement(transaction.raw(ASSIGN_NUMBER_SQL, bindings));
 }
 
 /** `changes` must hold only values that differ from `ticket`. */

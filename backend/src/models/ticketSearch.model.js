@@ -8,7 +8,7 @@ import { buildTermQuery, parseSearchTerms } from '../domain/searchQuery.js';
 import { encodeCursor, toSinglePage } from '../utils/pagination.js';
 import { DEFAULT_PAGE_SIZE, prepareStatement } from './query.js';
 
-const MAX_RARE_MATCH_COUNT = 2000;
+export const MAX_RARE_MATCH_COUNT = 2000;
 
 const COMMENT_SQL = `(
   select json_build_object('id', id, 'text', text, 'isInternal', is_internal) from comments where id = comment_id
@@ -27,7 +27,7 @@ async function findRareMatchIds(matchingTextsSql, termQuery) {
   return ids.length <= MAX_RARE_MATCH_COUNT ? ids : null;
 }
 
-/** The `with` clause takes the place of the table, so that one plan suits every value of the other filters. */
+/** The `with` clause shadows `tickets` in all of `query`, so that one plan suits every value of the other filters. */
 function restrictToTickets(query, ticketIds) {
   query.withMaterialized('tickets', db.raw('select * from tickets where id = any(?)', [ticketIds]));
   prepareStatement(query);
@@ -35,7 +35,7 @@ function restrictToTickets(query, ticketIds) {
 
 /** Terms may match different texts of a ticket. */
 async function restrictToMatches(query, matchingTextsSql, termQueries) {
-  // A single common term soon fills a page. `offset 0` keeps the planner from collecting all of its matches.
+  // A single common term usually fills a page early. `offset 0` keeps the planner from sorting all matches.
   const offsetSql = termQueries.length === 1 ? 'offset 0' : '';
   const commonTermSql = `exists (select ${matchingTextsSql} and ticket_id = tickets.id ${offsetSql})`;
 

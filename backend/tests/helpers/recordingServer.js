@@ -8,7 +8,7 @@ const PGOPTIONS = '-c synchronous_commit=off';
 
 /**
  * Migrates the database of `environment` and starts a server that records its mails and pushes.
- * Both are destroyed after the file's last test.
+ * Both are destroyed after the process's last test.
  */
 export async function startRecordingServer(environment, settingOverrides) {
   const sentMails = [];

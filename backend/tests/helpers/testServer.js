@@ -1,4 +1,4 @@
-// Importing this module starts a server with its own database and media directory for the test file.
+// Importing this module starts a server with its own database and media directory for the test process.
 import { toMediaId } from '../../src/media/urls.js';
 import { startRecordingServer, waitForJobs } from './recordingServer.js';
 import { createTestEnvironment } from './testEnvironment.js';

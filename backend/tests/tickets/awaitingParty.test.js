@@ -2,15 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addHours } from 'date-fns/addHours';
 import { pick } from 'es-toolkit';
-import { sendDueReminders } from '../src/services/reminder.service.js';
-import { createPanelWithTicket, createTestMember } from './helpers/members.js';
+import { sendDueReminders } from '../../src/services/reminder.service.js';
+import { createPanelWithTicket, createTestMember } from '../helpers/members.js';
 import {
   createTestComment,
   listItems,
   readBody,
   updateTestProject,
   updateTestTicket,
-} from './helpers/records.js';
+} from '../helpers/records.js';
 
 async function deleteComment({ admin, ticket }, index) {
   const comments = await listItems(admin, `/tickets/${ticket.id}/comments`);

@@ -4,7 +4,7 @@ import {
   applyAwaitingEvent,
   computeAwaitingParty,
   replayAwaitingEvents,
-} from '../src/domain/awaitingParty.js';
+} from '../../src/domain/awaitingParty.js';
 
 const PREVIOUS_PARTIES = [null, 'staff', 'client'];
 const QUESTION = { isComment: true, isQuestion: true };

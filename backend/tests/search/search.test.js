@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { db } from '../src/config/database.js';
-import { parseSearchTerms } from '../src/domain/searchQuery.js';
-import { createTestPanel } from './helpers/members.js';
+import { db } from '../../src/config/database.js';
+import { parseSearchTerms } from '../../src/domain/searchQuery.js';
+import { createTestPanel } from '../helpers/members.js';
 import {
   createTestTicket,
   listItems,
   readBody,
   updateTestProject,
   updateTestTicket,
-} from './helpers/records.js';
+} from '../helpers/records.js';
 
 async function searchNumbers(member, search) {
   return (await listItems(member, '/tickets', { search })).map((ticket) => ticket.number);

@@ -1,0 +1,3 @@
+import { importTestFiles } from '../helpers/importTestFiles.js';
+
+await importTestFiles(import.meta.url);
