@@ -1,4 +1,4 @@
-import { mapValues, pickBy } from 'es-toolkit';
+import { mapValues, pickBy, takeWhile } from 'es-toolkit';
 import { api } from './baseApi';
 import {
   cacheRecord,
@@ -35,6 +35,25 @@ export function patchCachedTicket(ticketId, changes) {
   ];
 }
 
+const patchTicketOptimistically = patchOptimistically(({ ticketId, expectedValues, ...changes }) =>
+  patchCachedTicket(ticketId, changes),
+);
+
+/**
+ * Waits for the ticket's PATCHes that started before `request`. A PATCH expects the values of the previous one,
+ * and a GET would replace them with older ones.
+ */
+function waitForEarlierUpdates(request) {
+  const isTicketUpdate = ({ arg }) =>
+    arg.endpointName === 'updateTicket' && arg.originalArgs.ticketId === request.ticketId;
+
+  return (dispatch) => {
+    const runningMutations = dispatch(api.util.getRunningMutationsThunk());
+    const earlierMutations = takeWhile(runningMutations, ({ arg }) => arg.originalArgs !== request);
+    return Promise.all(earlierMutations.filter(isTicketUpdate));
+  };
+}
+
 const ticketApi = api.injectEndpoints({
   endpoints: (build) => ({
     listTickets: build.infiniteQuery({
@@ -52,7 +71,10 @@ const ticketApi = api.injectEndpoints({
       providesTags: ['TicketList'],
     }),
     getTicket: build.query({
-      query: (ticketId) => ({ url: `/tickets/${ticketId}` }),
+      async queryFn(ticketId, { dispatch }, extraOptions, baseQuery) {
+        await dispatch(waitForEarlierUpdates({ ticketId }));
+        return baseQuery({ url: `/tickets/${ticketId}` });
+      },
       providesTags: getTicketTags,
     }),
     listStatusChanges: build.query({
@@ -75,15 +97,20 @@ const ticketApi = api.injectEndpoints({
     }),
     updateTicket: build.mutation({
       // `assignee` is the person of `assigneeId`, for the optimistic update only.
-      query: ({ ticketId, assignee, ...changes }) => ({
-        method: 'PATCH',
-        url: `/tickets/${ticketId}`,
-        data: changes,
-      }),
+      async queryFn(request, { dispatch }, extraOptions, baseQuery) {
+        const { ticketId, assignee, ...changes } = request;
+        await dispatch(waitForEarlierUpdates(request));
+        return baseQuery({ method: 'PATCH', url: `/tickets/${ticketId}`, data: changes });
+      },
       invalidatesTags: (ticket, error, { ticketId }) => getChangedTags({ resource: 'ticket', id: ticketId }),
-      onQueryStarted: patchOptimistically(({ ticketId, expectedValues, ...changes }) =>
-        patchCachedTicket(ticketId, changes),
-      ),
+      onQueryStarted(request, lifecycleApi) {
+        const patchTicket = () => patchTicketOptimistically(request, lifecycleApi);
+        patchTicket();
+        // A GET in flight predates this change, and its response replaces the patched ticket.
+        lifecycleApi
+          .dispatch(api.util.getRunningQueryThunk('getTicket', request.ticketId))
+          ?.then(patchTicket);
+      },
     }),
     deleteTicket: build.mutation({
       query: (ticketId) => ({ method: 'DELETE', url: `/tickets/${ticketId}` }),
