@@ -77,10 +77,6 @@ export async function addInviteProjects(transaction, inviteId, projectIds) {
     .ignore();
 }
 
-export async function removeInviteProjects(transaction, inviteId, projectIds) {
-  await transaction('inviteProjects').where({ inviteId }).whereIn('projectId', projectIds).delete();
-}
-
 export async function insertInvite(transaction, { projectIds, ...invite }) {
   await transaction('invites').insert(invite);
   await addInviteProjects(transaction, invite.id, projectIds);

@@ -108,13 +108,17 @@ export async function createInvite(membership, { idempotencyKey, email, role, ..
     if (previousInvite) await deleteInvite(transaction, previousInvite);
     await inviteModel.insertInvite(transaction, {
       ...invite,
+      idempotencyKey,
       code: generateInviteCode(),
       expiresAt: getNewExpiry(),
     });
     if (isStaff(invite)) await assertWithinPlan(transaction, panelId, 'staff');
     await dispatchInvite(transaction, invite);
   });
-  return getInvite(membership, inviteId);
+  const storedInvite = await getInvite(membership, inviteId);
+  if (!idempotencyKey) return storedInvite;
+  const insertedInvite = await inviteModel.findInvite(db, { id: inviteId, idempotencyKey });
+  return { ...storedInvite, isMerged: !insertedInvite };
 }
 
 export async function resendInvite(membership, { inviteId, idempotencyKey }) {
@@ -126,12 +130,10 @@ export async function resendInvite(membership, { inviteId, idempotencyKey }) {
   return getInvite(membership, inviteId);
 }
 
-/** With `projectIds`, it takes back only those projects, and the code stays valid. */
-export async function revokeInvite(membership, { inviteId, projectIds }) {
+export async function revokeInvite(membership, { inviteId }) {
   await runTransaction(async (transaction) => {
     const invite = await lockUnusedInvite(transaction, membership, inviteId);
-    if (projectIds) await inviteModel.removeInviteProjects(transaction, inviteId, projectIds);
-    else await deleteInvite(transaction, invite);
+    await deleteInvite(transaction, invite);
     await publishInviteChange(transaction, invite);
   });
 }

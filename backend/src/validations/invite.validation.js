@@ -1,12 +1,10 @@
 import { ROLES } from '@kwitek/common';
-import { body, param, query } from 'express-validator';
-import { checkEmail, checkEnum, checkId, checkIds, splitCommaList } from './fields.js';
+import { body, param } from 'express-validator';
+import { checkEmail, checkEnum, checkId } from './fields.js';
 import { projectIdsRule } from './member.validation.js';
 import { idempotencyKeyRule } from './shared.validation.js';
 
-const MAX_REVOKED_PROJECT_COUNT = 100;
-
-const inviteIdRules = [checkId(param('inviteId'))];
+export const inviteIdRules = [checkId(param('inviteId'))];
 
 export const createInviteRules = [
   checkEmail(body('email')),
@@ -16,8 +14,3 @@ export const createInviteRules = [
 ];
 
 export const resendInviteRules = [...inviteIdRules, idempotencyKeyRule];
-
-export const revokeInviteRules = [
-  ...inviteIdRules,
-  checkIds(splitCommaList(query('projectIds').optional()), MAX_REVOKED_PROJECT_COUNT),
-];

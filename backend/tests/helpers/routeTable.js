@@ -118,10 +118,7 @@ export const ROUTE_TABLE = {
     access: { ...ADMINS, otherAdmin: 404 },
     body: () => addIdempotencyKey({}),
   },
-  'DELETE /invites/:inviteId': {
-    access: { ...ADMINS, otherAdmin: 404 },
-    query: ({ project }) => ({ projectIds: project.id }),
-  },
+  'DELETE /invites/:inviteId': { access: { ...ADMINS, otherAdmin: 404 } },
 
   'GET /workspaces': { access: MEMBERS },
   'POST /workspaces': { access: ADMINS, body: () => addIdempotencyKey({ name: 'Retainers', order: 0 }) },

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { createTestInvite, listMails, postInvite, postInviteAcceptance } from '../helpers/accounts.js';
+import { createTestInvite, listMails, postInvite } from '../helpers/accounts.js';
 import { createTestMember, createTestPanel } from '../helpers/members.js';
-import { createTestProject, readBody } from '../helpers/records.js';
+import { readBody } from '../helpers/records.js';
 
 test('mails a resend once per idempotencyKey', async () => {
   const { admin } = await createTestPanel();
@@ -16,15 +16,17 @@ test('mails a resend once per idempotencyKey', async () => {
   assert.equal((await listMails(invite)).length, 2);
 });
 
-test('revokes only projectIds of a merged invite, and keeps its code', async () => {
+test('reports isMerged only for the idempotencyKey that extended an older invite', async () => {
   const { admin, project } = await createTestPanel();
-  const otherProject = await createTestProject(admin);
-  const invite = await createTestInvite(admin, { role: 'client', projectIds: [project.id, otherProject.id] });
+  const fields = { role: 'client', projectIds: [project.id], idempotencyKey: randomUUID() };
+  const { email } = await createTestInvite(admin, fields);
+  const laterFields = { ...fields, email, idempotencyKey: randomUUID() };
+  await createTestInvite(admin, laterFields);
 
-  await readBody(admin.delete(`/invites/${invite.id}`).query({ projectIds: otherProject.id }));
+  const firstRetry = await createTestInvite(admin, { ...fields, email });
+  const laterRetry = await createTestInvite(admin, laterFields);
 
-  const { membership } = await readBody(postInviteAcceptance(invite));
-  assert.deepEqual(membership.projectIds, [project.id]);
+  assert.deepEqual([firstRetry.isMerged, laterRetry.isMerged], [false, true]);
 });
 
 test("returns 403 when a demoted admin repeats an invite's creation", async () => {

@@ -20,14 +20,6 @@ const inviteApi = api.injectEndpoints({
       query: ({ inviteId, ...data }) => ({ method: 'POST', url: `/invites/${inviteId}/resend`, data }),
       invalidatesTags: CHANGED_TAGS,
     }),
-    revokeInviteProjects: build.mutation({
-      query: ({ inviteId, projectIds }) => ({
-        method: 'DELETE',
-        url: `/invites/${inviteId}`,
-        params: { projectIds: projectIds.join(',') },
-      }),
-      invalidatesTags: CHANGED_TAGS,
-    }),
     revokeInvite: build.mutation({
       query: (inviteId) => ({ method: 'DELETE', url: `/invites/${inviteId}` }),
       invalidatesTags: CHANGED_TAGS,
@@ -36,9 +28,4 @@ const inviteApi = api.injectEndpoints({
 });
 
 export const useListInvitesQuery = createQueryHook(inviteApi.endpoints.listInvites);
-export const {
-  useCreateInviteMutation,
-  useResendInviteMutation,
-  useRevokeInviteMutation,
-  useRevokeInviteProjectsMutation,
-} = inviteApi;
+export const { useCreateInviteMutation, useResendInviteMutation, useRevokeInviteMutation } = inviteApi;

@@ -7,7 +7,7 @@ import EmptyState from '../ui/EmptyState';
 import FormScreen from '../ui/FormScreen';
 import InviteCodeCard from './InviteCodeCard';
 
-export default function InviteConfirmation({ invite: createdInvite, onDone }) {
+export default function InviteConfirmation({ invite: createdInvite, warning, onDone }) {
   const { t } = useTranslation();
   // The mail leaves after the response, and a socket event then refreshes this list.
   const { data: invites } = useListInvitesQuery();
@@ -16,6 +16,7 @@ export default function InviteConfirmation({ invite: createdInvite, onDone }) {
 
   return (
     <FormScreen footer={<Button label={t('common.done')} onPress={onDone} />} contentStyle={styles.content}>
+      {warning}
       <View>
         <EmptyState
           icon={isUnsent ? 'alert-circle-outline' : 'paper-plane-outline'}

@@ -39,6 +39,10 @@ export default {
     action: 'Invite',
     title: 'New invite',
     submit: 'Send invite',
+    earlierAccepted:
+      '{{email}} has already accepted the earlier invite and joined the panel. If that was a mistake, remove this person.',
+    earlierMerged:
+      'Your earlier attempt was merged with another invite for {{email}}. Check it in the list of invites.',
     mail: {
       pending: {
         title: 'Sending the invite…',

@@ -39,6 +39,10 @@ export default {
     action: 'Zaproś',
     title: 'Nowe zaproszenie',
     submit: 'Wyślij zaproszenie',
+    earlierAccepted:
+      'Osoba z adresem {{email}} przyjęła już wcześniejsze zaproszenie i dołączyła do panelu. Jeśli to pomyłka, usuń ją.',
+    earlierMerged:
+      'Poprzednia próba została połączona z innym zaproszeniem dla {{email}}. Sprawdź je na liście zaproszeń.',
     mail: {
       pending: {
         title: 'Wysyłamy zaproszenie…',
