@@ -7,7 +7,7 @@ import { draftCleared, draftSaved, selectDraft } from '../store/drafts.slice';
 /**
  * Keeps a JSON value under `draftKey` across restarts, for the current account and panel.
  * `initialDraft` is read once per key, so saving a keystroke renders nothing.
- * The key of a typed text is `<type>:<targetId>`, which `selectUnsentItems` parses.
+ * The key of a typed text starts with `<type>:<targetId>`, which `selectUnsentItems` parses.
  */
 export function useDraft(draftKey) {
   const store = useStore();

@@ -1,9 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { selectUnsentCount } from '../../src/store/messages/unsent.selectors';
-import { advanceTime, emitSocketEvent } from '../helpers/deviceEvents';
+import UnsentScreen from '../../src/screens/settings/UnsentScreen';
+import { discardUnsentItem } from '../../src/services/messages/unsent.thunks';
+import { selectUnsentCount, selectUnsentItems } from '../../src/store/messages/unsent.selectors';
+import { advanceTime, dispatchAndSettle, emitSocketEvent } from '../helpers/deviceEvents';
 import { enterText, pressButton } from '../helpers/interactions';
 import { createDeferredReply, listRequests, mockApi } from '../helpers/mockApi';
 import { buildPage } from '../helpers/records';
+import { getCurrentRoute, renderScreen } from '../helpers/renderScreen';
 import { CLIENT, CURRENT_USER, TICKET_URL } from '../tickets/ticketFixtures';
 import { APPROVALS_URL, buildApproval, DECISION_URL, renderTicketWithApprovals } from './approvalFixtures';
 
@@ -92,6 +95,45 @@ describe('a typed reason', () => {
 
     expect(screen.getByText('Reason for declining')).toBeVisible();
     expect(screen.getByText('Too much')).toBeVisible();
+  });
+
+  test('leaves no draft once its author approves instead', async () => {
+    const { store } = await app.restartApp();
+    await advanceTime();
+    mockApi.onPost(DECISION_URL).reply(200, buildApproval({ status: 'approved' }));
+
+    await pressButton('Approve');
+    await pressDialogButton('Approve');
+
+    expect(selectUnsentCount(store.getState())).toBe(0);
+  });
+
+  test('does not prefill the next approval', async () => {
+    const approvals = [buildApproval({ id: 'approval-2' }), buildApproval({ status: 'withdrawn' })];
+    mockApi.onGet(APPROVALS_URL).reply(200, buildPage(approvals));
+    await app.restartApp();
+    await advanceTime();
+
+    await pressButton('Decline');
+
+    expect(screen.getByLabelText('Reason (optional)')).toHaveDisplayValue('');
+  });
+
+  test('opens its ticket from Unsent', async () => {
+    screen.unmount();
+    await renderScreen(UnsentScreen, { account: null, services: app.services });
+
+    await pressButton('Open');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'TicketDetail', params: { ticketId: 'ticket-1' } });
+  });
+
+  test('can be deleted as an unsent item', async () => {
+    const [item] = selectUnsentItems(app.store.getState());
+
+    await dispatchAndSettle(app.store, discardUnsentItem(item));
+
+    expect(selectUnsentCount(app.store.getState())).toBe(0);
   });
 
   test('leaves no draft once it is sent', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDecideApprovalMutation } from '../../api/approval.api';
 import { theme } from '../../constants/theme';
+import { useDeclineDraft } from '../../hooks/approvals/useDeclineDraft';
 import { useMembership } from '../../hooks/useMembership';
 import { useOverlay } from '../../hooks/useOverlay';
 import AppText from '../ui/AppText';
@@ -12,19 +13,22 @@ import AnswerButtons from './AnswerButtons';
 import DeclineSheet from './DeclineSheet';
 
 /** An open dialog stays if someone else decides first, so that the server's refusal can say what happened. */
-export default function ApprovalActions({
-  approval: { id, ticketId, text, status },
-  amountText,
-  ticketName,
-}) {
+export default function ApprovalActions({ approval, amountText, targetName }) {
+  const { id, ticketId, text, status } = approval;
   const { t } = useTranslation();
   const membership = useMembership();
   const [decideApproval] = useDecideApprovalMutation();
+  const { clearDraft } = useDeclineDraft(approval);
   const approveDialog = useOverlay();
   const declineSheet = useOverlay();
   const withdrawDialog = useOverlay();
   const isPending = status === 'pending';
   const sendDecision = (decision) => decideApproval({ approvalId: id, ticketId, ...decision }).unwrap();
+
+  async function approveRequest() {
+    await sendDecision({ status: 'approved' });
+    clearDraft();
+  }
 
   return (
     <>
@@ -55,7 +59,7 @@ export default function ApprovalActions({
         message={t('approvals.approve.message')}
         confirmLabel={t('approvals.approve.action')}
         isDestructive={false}
-        onConfirm={() => sendDecision({ status: 'approved' })}
+        onConfirm={approveRequest}
         {...approveDialog.props}
       >
         <AppText variant="secondary" style={styles.quote}>
@@ -64,8 +68,8 @@ export default function ApprovalActions({
       </ConfirmDialog>
       {declineSheet.props.isVisible && (
         <DeclineSheet
-          ticketId={ticketId}
-          targetName={ticketName}
+          approval={approval}
+          targetName={targetName}
           onDecline={({ reason }) => sendDecision({ status: 'declined', reason })}
           onClose={declineSheet.props.onClose}
         />

@@ -13,7 +13,7 @@ import Chip from '../ui/Chip';
 import IconText from '../ui/IconText';
 import ApprovalActions from './ApprovalActions';
 
-function ApprovalCard({ approval, ticketName, isReadOnly }) {
+function ApprovalCard({ approval, targetName, isReadOnly }) {
   const { t, i18n } = useTranslation();
   const getPersonName = usePersonName();
   const { formatDateTime } = useDateFormat();
@@ -55,7 +55,7 @@ function ApprovalCard({ approval, ticketName, isReadOnly }) {
           </AppText>
         </View>
       )}
-      {!isReadOnly && <ApprovalActions approval={approval} amountText={amountText} ticketName={ticketName} />}
+      {!isReadOnly && <ApprovalActions approval={approval} amountText={amountText} targetName={targetName} />}
     </Card>
   );
 }

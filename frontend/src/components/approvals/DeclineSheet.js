@@ -2,16 +2,16 @@ import { TEXT_RULES } from '@kwitek/common';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDraft } from '../../hooks/useDraft';
+import { useDeclineDraft } from '../../hooks/approvals/useDeclineDraft';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import BottomSheet from '../ui/BottomSheet';
 import Button from '../ui/Button';
 import ControlledInput from '../ui/ControlledInput';
 
 /** Closes once `onDecline({reason})` resolves. Until then the reason is a draft, which `targetName` labels. */
-export default function DeclineSheet({ ticketId, targetName, onDecline, onClose }) {
+export default function DeclineSheet({ approval, targetName, onDecline, onClose }) {
   const { t } = useTranslation();
-  const { initialDraft, saveDraft, clearDraft } = useDraft(`declineReason:${ticketId}`);
+  const { initialDraft, saveDraft, clearDraft } = useDeclineDraft(approval);
   const form = useForm({ defaultValues: { reason: initialDraft?.content.text ?? '' } });
 
   useEffect(() => {

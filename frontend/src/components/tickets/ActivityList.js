@@ -19,7 +19,8 @@ import EndedMeetingRow from './EndedMeetingRow';
 
 // The summary takes about half of the viewport.
 const INITIAL_ROW_COUNT = 5;
-// These fill the viewport. With fewer, the scroll to the target reaches the list's end, and then follows it.
+// The first render includes this many rows from the target on, to fill the viewport below it. With fewer,
+// scrolling to the target would reach the end of the content, which turns on scrolling to each new row.
 const ROW_COUNT_FROM_TARGET = 20;
 
 /**
@@ -29,7 +30,7 @@ const ROW_COUNT_FROM_TARGET = 20;
  */
 export default function ActivityList({
   ticketId,
-  ticketName,
+  targetName,
   targetCommentId,
   thread,
   actions,
@@ -54,7 +55,7 @@ export default function ActivityList({
   const retryScroll = useScrollToRow(listRef, { rowId: targetId, rowIndex: targetIndex });
 
   function renderItem({ item: { at, comment, approval, meeting, change }, index }) {
-    if (approval) return <ApprovalCard approval={approval} ticketName={ticketName} isReadOnly={isReadOnly} />;
+    if (approval) return <ApprovalCard approval={approval} targetName={targetName} isReadOnly={isReadOnly} />;
     if (meeting) return <EndedMeetingRow meeting={meeting} />;
     const time = isSameDay(at, now) ? formatTime(at) : formatDateTime(at, now);
     if (change) return <ChangeRow change={change} time={time} />;

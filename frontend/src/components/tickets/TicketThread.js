@@ -115,7 +115,7 @@ export default function TicketThread({
     <ThreadLayout composer={!isReadOnly && composer}>
       <ActivityList
         ticketId={ticket.id}
-        ticketName={targetName}
+        targetName={targetName}
         targetCommentId={targetCommentId}
         thread={thread}
         actions={messageActions}

@@ -10,6 +10,7 @@ import { selectUnsentItems } from '../../store/messages/unsent.selectors';
 // The draft of a comment's edit does not name its ticket, so it has no route.
 const ROUTE_BUILDERS = {
   comment: (ticketId) => ['TicketDetail', { ticketId }],
+  declineReason: (ticketId) => ['TicketDetail', { ticketId }],
   chat: (projectId) => ['ProjectDetail', { projectId, tab: 'chat' }],
   ticket: (projectId) => ['TicketEditor', { projectId }],
 };

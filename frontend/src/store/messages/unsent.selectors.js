@@ -1,5 +1,5 @@
 // An unsent item is a queued message or a draft with text or files:
-// `{id, type, panelId, targetId, targetName?, text, files, isInternal?, signOff?, status, error?}`.
+// `{id, type, panelId, targetId, targetName?, text, files, isInternal?, signOff?, status, error?, draftKey?}`.
 // `type` is a key of the `network.unsent.types` texts. `status` is `pending`, `failed` or `draft`.
 import { createSelector } from '@reduxjs/toolkit';
 import { compact, pick } from 'es-toolkit';
@@ -13,10 +13,12 @@ function buildMessageItem({ id, threadType, panelId, threadId, deliveryStatus, f
 
 /** A composer's draft has `content`, and a new ticket's has `title`, `description` and `files`. */
 function buildDraftItem([entryKey, { targetName, content, title, description, files = [] }]) {
-  const [panelId, type, targetId] = entryKey.split(':');
+  const [panelId, ...draftKeyParts] = entryKey.split(':');
+  const [type, targetId] = draftKeyParts;
   const text = compact([content?.text, title, description]).join('\n\n').trim();
   return {
     id: entryKey,
+    draftKey: draftKeyParts.join(':'),
     type,
     panelId,
     targetId,
