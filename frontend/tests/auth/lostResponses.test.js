@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import ChangePasswordScreen from '../../src/screens/settings/ChangePasswordScreen';
-import { createPanel, switchPanel } from '../../src/services/auth/session.thunks';
+import PanelsScreen from '../../src/screens/settings/PanelsScreen';
+import { switchPanel } from '../../src/services/auth/session.thunks';
 import { selectToken } from '../../src/store/auth/session.slice';
 import { navigationRef } from '../../src/utils/navigationRef';
 import { closeSocket, runAndSettle } from '../helpers/deviceEvents';
@@ -134,19 +135,45 @@ test('sends one of two concurrent panel switches', async () => {
   expect(listRequests('POST', '/auth/switch-panel')).toHaveLength(1);
 });
 
-test('opens the own panel that a lost request has created, under the corrected name', async () => {
-  const { store } = await renderComponent(null);
-  mockPanelSwitch(buildAccount({ panel: { id: 'panel-2' } }));
-  mockApi.onPost('/panels').reply(409, { code: 'already_owner' });
-  mockApi.onGet('/me').reply(200, { ...buildAccount(), panels: [{ id: 'panel-2', isOwner: true }] });
-  mockApi.onPatch('/panel').reply(200, {});
+describe('creating a panel when the account already owns one', () => {
+  async function submitPanelName(name) {
+    await enterText('Panel name', name);
+    await pressButton('Save');
+  }
 
-  await runAndSettle(() => store.dispatch(createPanel({ name: 'Southline' })));
+  beforeEach(async () => {
+    const account = buildAccount({ role: 'team' });
+    const [currentPanel] = account.panels;
+    const ownPanel = { ...currentPanel, id: 'panel-2', name: 'Sothline', role: 'admin', isOwner: true };
+    await renderScreen(PanelsScreen, { account });
+    await pressButton(/^Create/);
+    mockPanelSwitch(buildAccount({ panel: { id: 'panel-2' } }));
+    mockApi.onGet('/me').reply(200, { ...account, panels: [currentPanel, ownPanel] });
+    mockApi.onPatch('/panel').reply(200, {});
+  });
 
-  expect(listRequests('POST', '/auth/switch-panel')[0].body).toEqual({ panelId: 'panel-2' });
-  expect(listRequests('PATCH', '/panel')).toMatchObject([
-    { body: { name: 'Southline' }, headers: { Authorization: 'Bearer token-panel-2' } },
-  ]);
+  test('opens the own panel that a lost request has created, under the corrected name', async () => {
+    mockApi.onPost('/panels').timeoutOnce();
+    mockApi.onPost('/panels').reply(409, { code: 'already_owner' });
+    await submitPanelName('Sothline');
+
+    await submitPanelName('Southline');
+
+    expect(listRequests('POST', '/auth/switch-panel')[0].body).toEqual({ panelId: 'panel-2' });
+    expect(listRequests('PATCH', '/panel')).toMatchObject([
+      { body: { name: 'Southline' }, headers: { Authorization: 'Bearer token-panel-2' } },
+    ]);
+  });
+
+  test('lists a panel from another phone without renaming it', async () => {
+    mockApi.onPost('/panels').reply(409, { code: 'already_owner' });
+
+    await submitPanelName('Southline');
+
+    expect(listRequests('PATCH', '/panel')).toEqual([]);
+    expect(screen.getByText('You already have a panel of your own')).toBeOnTheScreen();
+    expect(screen.getByText('Sothline')).toBeOnTheScreen();
+  });
 });
 
 test('confirms the retried deletion of an account without a panel', async () => {

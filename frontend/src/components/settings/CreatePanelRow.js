@@ -1,5 +1,7 @@
 import { TEXT_RULES } from '@kwitek/common';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isUnconfirmedError } from '../../api/apiError';
 import { useSessionActions } from '../../hooks/auth/useSessionActions';
 import { useOverlay } from '../../hooks/useOverlay';
 import ListRow from '../ui/ListRow';
@@ -9,6 +11,16 @@ export default function CreatePanelRow() {
   const { t } = useTranslation();
   const { createPanel } = useSessionActions();
   const sheet = useOverlay();
+  const [hasUnconfirmedAttempt, setHasUnconfirmedAttempt] = useState(false);
+
+  async function savePanel(fields) {
+    try {
+      await createPanel(fields, { hasUnconfirmedAttempt });
+    } catch (error) {
+      if (isUnconfirmedError(error)) setHasUnconfirmedAttempt(true);
+      throw error;
+    }
+  }
 
   return (
     <>
@@ -24,7 +36,7 @@ export default function CreatePanelRow() {
         label={t('settings.panelName.label')}
         hint={t('settings.panelName.hint')}
         textRule={TEXT_RULES.panelName}
-        onSave={createPanel}
+        onSave={savePanel}
         {...sheet.props}
       />
     </>

@@ -1,6 +1,7 @@
 import { bindActionCreators } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
+import { createPanel } from '../../services/auth/panel.thunks';
 import {
   changePassword,
   resumePasswordChange,
@@ -9,7 +10,6 @@ import {
 } from '../../services/auth/password.thunks';
 import {
   acceptInvite,
-  createPanel,
   deleteAccount,
   deleteAccountWithoutPanel,
   leavePanel,

@@ -44,7 +44,7 @@ export function startSession({ token, ...account }) {
   };
 }
 
-function authenticateUser(url, data) {
+export function authenticateUser(url, data) {
   return async (dispatch) => {
     dispatch(tokenChangeStarted());
     try {
@@ -109,21 +109,6 @@ export function revokeToken(token) {
   return async (dispatch, getState, { secureStorage }) => {
     await queueTokenRevocation(secureStorage, token);
     dispatch(revokeQueuedTokens());
-  };
-}
-
-export function createPanel(fields) {
-  return async (dispatch) => {
-    try {
-      await dispatch(authenticateUser('/panels', fields));
-    } catch (error) {
-      if (error.code !== 'already_owner') throw error;
-      // An attempt whose response was lost has created the panel. The retry may correct its name.
-      const { panels } = await dispatch(sendRequest({ url: '/me' }));
-      const { id, name } = panels.find(({ isOwner }) => isOwner);
-      await dispatch(switchPanel(id));
-      if (name !== fields.name) await dispatch(sendRequest({ method: 'PATCH', url: '/panel', data: fields }));
-    }
   };
 }
 
