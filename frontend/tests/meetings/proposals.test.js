@@ -207,3 +207,13 @@ test('offers the only remaining project after the chosen one is deleted', async 
 
   expect(screen.getByRole('radio', { name: 'Website' })).not.toBeChecked();
 });
+
+test("replaces the form when the client's last project is deleted", async () => {
+  await renderProposalEditor({});
+  mockApi.onGet('/projects').reply(200, buildPage([]));
+
+  await emitSocketEvent('resource.changed', { resource: 'project', id: 'project-1' });
+
+  expect(screen.getByText(/project is gone/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();
+});

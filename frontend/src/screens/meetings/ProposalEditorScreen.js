@@ -28,6 +28,7 @@ export default function ProposalEditorScreen({ route }) {
   return (
     <EditorScreen
       query={projectId ? projectQuery : projectsQuery}
+      findRecord={(data) => (projectId || data.length > 0 ? data : null)}
       title={t('proposals.askForCall')}
       notFoundTitle={t('projects.notFound')}
     >
