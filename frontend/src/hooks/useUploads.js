@@ -6,7 +6,7 @@ import { useDispatch } from 'react-redux';
 import { uploadMedia } from '../api/media.api';
 import { uploadsReleased } from '../services/files/uploads.listeners';
 import { getMediaType } from '../utils/files/pickedFiles';
-import { hideToast, showErrorToast } from '../utils/toast';
+import { hideConnectionErrorToast, showErrorToast } from '../utils/toast';
 import { useConnectivity } from './useConnectivity';
 
 function createUpload(file) {
@@ -72,7 +72,7 @@ export function useUploads(onUploaded, { interruptedFiles = [] } = {}) {
   }
 
   function retryUpload(upload) {
-    hideToast();
+    hideConnectionErrorToast();
     sendUpload(upload);
   }
 

@@ -1,5 +1,5 @@
 import { triggerHaptic } from './haptics';
-import { hideToast, showErrorToast, showToast } from './toast';
+import { hideConnectionErrorToast, showErrorToast, showToast } from './toast';
 
 /**
  * Runs a user's action outside a form, and resolves to whether `sendRequest()` succeeded. A success gives a
@@ -7,7 +7,7 @@ import { hideToast, showErrorToast, showToast } from './toast';
  * before the response, so the haptic is also given immediately.
  */
 export async function runAction(sendRequest, { successText, isOptimistic = false } = {}) {
-  hideToast();
+  hideConnectionErrorToast();
   if (isOptimistic) triggerHaptic();
   try {
     await sendRequest();

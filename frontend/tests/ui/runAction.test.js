@@ -24,10 +24,22 @@ test('shows only the error of a failure', async () => {
   expect(Toast.show.mock.calls).toMatchObject([[{ type: 'error' }]]);
 });
 
-test('hides the error of an earlier attempt', async () => {
+test('hides the connection error of an earlier attempt', async () => {
+  await runAction(sendFailingRequest);
+  Toast.hide.mockClear();
+
   await runAction(() => Promise.resolve());
 
   expect(Toast.hide).toHaveBeenCalled();
+});
+
+test('keeps the refusal of an earlier action', async () => {
+  await runAction(() => Promise.reject({ status: 403, code: 'not_allowed' }));
+  Toast.hide.mockClear();
+
+  await runAction(() => Promise.resolve());
+
+  expect(Toast.hide).not.toHaveBeenCalled();
 });
 
 test('shows no error for a request that the end of the session aborted', async () => {

@@ -9,7 +9,7 @@ import {
   downloadRequested,
 } from '../../store/files/downloads.slice';
 import { triggerHaptic } from '../../utils/haptics';
-import { hideToast, showErrorToast } from '../../utils/toast';
+import { hideConnectionErrorToast, showErrorToast } from '../../utils/toast';
 
 async function runDownload({ payload: { path, name, url } }, { dispatch, extra, take }) {
   const controller = new AbortController();
@@ -18,7 +18,7 @@ async function runDownload({ payload: { path, name, url } }, { dispatch, extra, 
   // `take` rejects when this effect ends first.
   take((action) => isCleared(action) || isSessionEnd(action)).then(() => controller.abort(), noop);
   // The error of an earlier attempt may still be shown.
-  hideToast();
+  hideConnectionErrorToast();
 
   try {
     const onProgress = (progress) => dispatch(downloadProgressed({ url, progress }));
