@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../constants/gestures';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
 /**
@@ -7,7 +8,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
  */
 export default function TicketTapGuard({ ticket: { status, assigneeId, awaitingParty }, style, children }) {
   const layoutKey = `${status}:${assigneeId}:${awaitingParty}`;
-  const isLayoutStable = useDebouncedValue(layoutKey) === layoutKey;
+  const isLayoutStable = useDebouncedValue(layoutKey, DOUBLE_TAP_INTERVAL_MS) === layoutKey;
 
   return (
     <View collapsable={false} pointerEvents={isLayoutStable ? 'auto' : 'box-only'} style={style}>

@@ -3,12 +3,11 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../constants/gestures';
 import { theme } from '../../constants/theme';
 import { runAction } from '../../utils/runAction';
 import Button from './Button';
 import FormInput from './FormInput';
-
-const DOUBLE_TAP_INTERVAL_MS = 250;
 
 /**
  * Scrolls `children` and the name input above fixed buttons. Closes the dialog when `onConfirm(typedName)`
