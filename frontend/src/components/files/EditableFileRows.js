@@ -1,7 +1,7 @@
 import { without } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { filterUploads } from '../../utils/files/pickedFiles';
-import IconButton from '../ui/IconButton';
+import RemoveButton from '../ui/RemoveButton';
 import FileRow from './FileRow';
 import UploadRow from './UploadRow';
 
@@ -19,12 +19,7 @@ export default function EditableFileRows({ files, mediaUploads, onChange, ...row
     <>
       {files.map((file) => (
         <FileRow key={file.url} file={file} {...rowProps}>
-          <IconButton
-            icon="close"
-            color="textMuted"
-            label={t('files.removeFile', { name: file.name })}
-            onPress={() => removeFile(file)}
-          />
+          <RemoveButton label={t('files.removeFile', { name: file.name })} onPress={() => removeFile(file)} />
         </FileRow>
       ))}
       {filterUploads(uploads, 'file').map((upload) => (

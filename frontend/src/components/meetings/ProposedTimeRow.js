@@ -4,9 +4,9 @@ import { useCalendarMonth } from '../../hooks/calendar/useCalendarMonth';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { isItemDeclined } from '../../utils/calendar/calendarItems';
 import Icon from '../ui/Icon';
+import RemoveButton from '../ui/RemoveButton';
 import Touchable from '../ui/Touchable';
 import ProposedTime from './ProposedTime';
-import RemoveButton from './RemoveButton';
 
 function listAttendedMeetings(calendarItems = []) {
   return calendarItems
@@ -25,7 +25,7 @@ export default function ProposedTimeRow({ startAt, proposal, onPress, onRemove }
         <ProposedTime startAt={startAt} proposal={{ ...proposal, conflicts }} />
         <Icon name="chevron-down" size={14} />
       </Touchable>
-      {onRemove && <RemoveButton itemLabel={formatDateTime(startAt)} onPress={onRemove} />}
+      {onRemove && <RemoveButton itemLabel={formatDateTime(startAt)} iconSize={18} onPress={onRemove} />}
     </View>
   );
 }

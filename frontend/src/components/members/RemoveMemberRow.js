@@ -4,48 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { useListMembersQuery } from '../../api/member.api';
 import { useOverlay } from '../../hooks/useOverlay';
 import AppText from '../ui/AppText';
-import Avatar from '../ui/Avatar';
 import ConfirmDialog from '../ui/ConfirmDialog';
-import IconCircle from '../ui/IconCircle';
 import ListRow from '../ui/ListRow';
-import OptionSheet from '../ui/OptionSheet';
 import InviteExpiryWarning from './InviteExpiryWarning';
+import PersonSheet from './PersonSheet';
 
 /** Asks for a staff member's successor, and then for a confirmation. Calls `onRemove(successorId?)`. */
 export default function RemoveMemberRow({ member, onRemove }) {
   const { t } = useTranslation();
   const { data: members = [] } = useListMembersQuery();
-  const [successorId, setSuccessorId] = useState(null);
-  const successorSheet = useOverlay();
-  const dialog = useOverlay();
+  // `successorId` is undefined before the choice, and null for no successor.
+  const [successorId, setSuccessorId] = useState();
+  const { showOverlay, props: overlayProps } = useOverlay();
   const candidates = members
     .filter(isStaff)
     .map(({ user }) => user)
     .filter(({ id }) => id !== member.user.id);
   const successor = candidates.find(({ id }) => id === successorId);
+  // The chosen successor can leave the staff while the dialog is open, which shows the sheet again.
+  const hasValidChoice = successorId === null || successor !== undefined;
 
-  const options = [
-    ...candidates.map((user) => ({
-      value: user.id,
-      label: user.name,
-      leading: <Avatar person={user} size={32} />,
-    })),
-    {
-      value: null,
-      label: t('members.removal.noSuccessor'),
-      leading: <IconCircle icon="person-outline" color="textMuted" size={32} />,
-    },
-  ];
-
-  // The chosen successor can leave the staff while the dialog is open.
-  if (dialog.props.isVisible && successorId && !successor) {
-    dialog.props.onClose();
-    successorSheet.showOverlay();
-  }
-
-  function selectSuccessor(userId) {
+  function openRemoval(userId) {
     setSuccessorId(userId);
-    dialog.showOverlay();
+    showOverlay();
   }
 
   return (
@@ -55,14 +36,16 @@ export default function RemoveMemberRow({ member, onRemove }) {
         color="danger"
         label={t('members.removal.label')}
         hasChevron={false}
-        onPress={isStaff(member) ? successorSheet.showOverlay : () => selectSuccessor(null)}
+        onPress={() => openRemoval(isStaff(member) ? undefined : null)}
       />
-      <OptionSheet
+      <PersonSheet
         title={t('members.removal.successorTitle')}
         header={<AppText color="textMuted">{t('members.removal.successorHint')}</AppText>}
-        options={options}
-        onChange={selectSuccessor}
-        {...successorSheet.props}
+        extraOptions={[{ value: null, label: t('members.removal.noSuccessor'), icon: 'person-outline' }]}
+        people={candidates}
+        onChange={openRemoval}
+        isVisible={overlayProps.isVisible && !hasValidChoice}
+        onClose={overlayProps.onClose}
       />
       <ConfirmDialog
         icon="person-remove-outline"
@@ -73,7 +56,8 @@ export default function RemoveMemberRow({ member, onRemove }) {
         })}
         confirmLabel={t('members.removal.confirm')}
         onConfirm={() => onRemove(successor?.id)}
-        {...dialog.props}
+        isVisible={overlayProps.isVisible && hasValidChoice}
+        onClose={overlayProps.onClose}
       >
         {isAdmin(member) && <InviteExpiryWarning />}
       </ConfirmDialog>

@@ -6,11 +6,11 @@ import { useListMembersQuery } from '../../api/member.api';
 import { theme } from '../../constants/theme';
 import { useOverlay } from '../../hooks/useOverlay';
 import Avatar from '../ui/Avatar';
-import IconButton from '../ui/IconButton';
 import IconCircle from '../ui/IconCircle';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 import OptionSheet from '../ui/OptionSheet';
+import RemoveButton from '../ui/RemoveButton';
 import ProjectInviteRows from './ProjectInviteRows';
 
 function getClientRowProps(client) {
@@ -41,9 +41,7 @@ export default function ClientsField({ control, project }) {
 
   function renderClient(client) {
     const removeButton = (
-      <IconButton
-        icon="close"
-        color="textMuted"
+      <RemoveButton
         label={t('projects.clients.remove', { name: client.name })}
         onPress={() => field.onChange(without(field.value, client.id))}
         style={styles.removeButton}

@@ -3,9 +3,9 @@ import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import ControlledInput from '../ui/ControlledInput';
 import FormField from '../ui/FormField';
-import IconButton from '../ui/IconButton';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
+import RemoveButton from '../ui/RemoveButton';
 
 /** Edits the value `links` of a react-hook-form `form`: an array of `{url}`, where `url` may be blank. */
 export default function ReleaseLinksField({ form }) {
@@ -33,9 +33,7 @@ export default function ReleaseLinksField({ form }) {
           placeholder="staging.example.com"
           returnKeyType="done"
           trailing={
-            <IconButton
-              icon="close"
-              color="textMuted"
+            <RemoveButton
               label={t('releases.removeLink', { number: index + 1 })}
               onPress={() => remove(index)}
             />

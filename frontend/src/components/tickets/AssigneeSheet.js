@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../hooks/tickets/useStaff';
+import PersonSheet, { AVATAR_SIZE } from '../members/PersonSheet';
 import IconCircle from '../ui/IconCircle';
 import QueryState from '../ui/QueryState';
 import SheetRow from '../ui/SheetRow';
-import PersonSheet, { AVATAR_SIZE } from './PersonSheet';
 
 function IconCircleRow({ icon, iconColor, ...rowProps }) {
   return <SheetRow leading={<IconCircle icon={icon} color={iconColor} size={AVATAR_SIZE} />} {...rowProps} />;

@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOverlay } from '../../hooks/useOverlay';
+import PersonSheet from '../members/PersonSheet';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
-import PersonSheet from './PersonSheet';
 
 /** Picks which of the project's `clients` a ticket is filed for. */
 export default function RequesterField({ control, clients }) {
