@@ -1,8 +1,8 @@
 import { query } from 'express-validator';
-import { checkId, checkInstant } from './fields.js';
+import { checkId, checkInstant, checkOptionalQuery } from './fields.js';
 
 export const listCalendarItemsRules = [
   checkInstant(query('from')),
   checkInstant(query('to')),
-  checkId(query('projectId').optional()),
+  checkOptionalQuery('projectId', checkId),
 ];

@@ -24,6 +24,7 @@ import {
   checkInstant,
   checkLink,
   checkNullableText,
+  checkOptionalQuery,
   checkPredicate,
   checkQueryBoolean,
   checkString,
@@ -96,7 +97,7 @@ export const updateMeetingRules = [
 
 export const listTicketMeetingsRules = [
   ...ticketIdRules,
-  checkQueryBoolean(query('includeEnded').optional()),
+  checkOptionalQuery('includeEnded', checkQueryBoolean),
 ];
 
 export const updateAttendanceRules = [
@@ -118,9 +119,9 @@ export const listConflictsRules = [
     splitCommaList(query('participantIds')).customSanitizer((ids) => compact(ids)),
     MAX_PARTICIPANT_COUNT,
   ),
-  checkId(query('excludeId').optional()),
+  checkOptionalQuery('excludeId', checkId),
   scopeRule,
-  checkEnum(query('frequency').optional(), RECURRENCE_FREQUENCIES),
+  checkOptionalQuery('frequency', checkEnum, RECURRENCE_FREQUENCIES),
   checkPredicate(
     checkString(createSeriesChain('occurrenceCount')).customSanitizer(Number),
     isValidOccurrenceCount,

@@ -1,11 +1,12 @@
 import { TEXT_RULES } from '@kwitek/common';
-import { body, query } from 'express-validator';
+import { body } from 'express-validator';
 import {
   allowNull,
   checkBoolean,
   checkId,
   checkIds,
   checkMediaUrl,
+  checkOptionalQuery,
   checkQueryBoolean,
   checkString,
   checkText,
@@ -21,8 +22,8 @@ const optionalFieldRules = [
 ];
 
 export const listProjectsRules = [
-  checkId(query('workspaceId').optional()),
-  checkQueryBoolean(query('archived').optional()),
+  checkOptionalQuery('workspaceId', checkId),
+  checkOptionalQuery('archived', checkQueryBoolean),
 ];
 
 export const createProjectRules = [
@@ -42,4 +43,4 @@ export const updateProjectRules = [
 
 export const projectNotificationSettingsRules = [...projectIdRules, checkBoolean(body('isMuted'))];
 
-export const deleteProjectRules = [...projectIdRules, checkString(query('confirmName').optional())];
+export const deleteProjectRules = [...projectIdRules, checkOptionalQuery('confirmName', checkString)];

@@ -1,8 +1,8 @@
 import { MAX_MENTION_COUNT } from '@kwitek/common';
 import { isPlainObject, isUndefined, omitBy } from 'es-toolkit';
-import { body, matchedData, param, query, validationResult } from 'express-validator';
+import { body, matchedData, param, validationResult } from 'express-validator';
 import { decodeCursor } from '../utils/pagination.js';
-import { allowNull, checkId, checkIds, checkString, checkPredicate } from './fields.js';
+import { allowNull, checkId, checkIds, checkOptionalQuery, checkPredicate, checkString } from './fields.js';
 import { isInstant, isUuid } from './formats.js';
 
 const MAX_PAGE_SIZE = 100;
@@ -37,8 +37,10 @@ export function addExpectedValuesRule(fieldRules, expectedRules = fieldRules) {
 }
 
 export const pageRules = [
-  checkPredicate(checkString(query('limit').optional()), isPageSize).toInt(),
-  checkPredicate(checkString(query('cursor').optional()), isCursor).customSanitizer(decodeCursor),
+  checkOptionalQuery('limit', (chain) => checkPredicate(checkString(chain), isPageSize).toInt()),
+  checkOptionalQuery('cursor', (chain) =>
+    checkPredicate(checkString(chain), isCursor).customSanitizer(decodeCursor),
+  ),
 ];
 
 export const idempotencyKeyRule = checkId(body('idempotencyKey').optional());
