@@ -7,6 +7,16 @@ import { createTestEmail } from './emails.js';
 import { TEST_PASSWORD as password } from './members.js';
 import { PROPOSAL, PROPOSED_TIMES } from './proposals.js';
 import {
+  ADMINS,
+  MEMBERS,
+  OK,
+  PANEL_ADMIN,
+  PROJECT_ADMIN,
+  PROJECT_MEMBERS,
+  PUBLIC,
+  STAFF,
+} from './routeAccess.js';
+import {
   addIdempotencyKey,
   ATTENDANCE,
   COMMENT,
@@ -24,22 +34,6 @@ import {
   TICKET_FILTERS,
   TICKET_VIEWS,
 } from './sampleInput.js';
-
-const OK = 'ok';
-const PUBLIC = {
-  anonymous: OK,
-  removedMember: OK,
-  otherAdmin: OK,
-  otherClient: OK,
-  client: OK,
-  team: OK,
-  admin: OK,
-};
-const MEMBERS = { ...PUBLIC, anonymous: 401, removedMember: 401 };
-const STAFF = { ...MEMBERS, otherClient: 403, client: 403 };
-const ADMINS = { ...STAFF, team: 403 };
-const PROJECT_MEMBERS = { ...MEMBERS, otherAdmin: 404, otherClient: 404 };
-const PROJECT_ADMIN = { ...PROJECT_MEMBERS, client: 403, team: 403 };
 
 function describeProjectWrite(access, body, query) {
   return { access, body, query, isProjectWrite: true };
@@ -114,11 +108,8 @@ export const ROUTE_TABLE = {
     access: ADMINS,
     body: () => addIdempotencyKey({ email: createTestEmail(), role: 'client', projectIds: [] }),
   },
-  'POST /invites/:inviteId/resend': {
-    access: { ...ADMINS, otherAdmin: 404 },
-    body: () => addIdempotencyKey({}),
-  },
-  'DELETE /invites/:inviteId': { access: { ...ADMINS, otherAdmin: 404 } },
+  'POST /invites/:inviteId/resend': { access: PANEL_ADMIN, body: () => addIdempotencyKey({}) },
+  'DELETE /invites/:inviteId': { access: PANEL_ADMIN },
 
   'GET /workspaces': { access: MEMBERS },
   'POST /workspaces': { access: ADMINS, body: () => addIdempotencyKey({ name: 'Retainers', order: 0 }) },
