@@ -4,24 +4,10 @@ import { up as runMigration } from '../../migrations/032_inaccessible_participan
 import { db } from '../../src/config/database.js';
 import { prepareMeetingAccessMail } from '../../src/services/meetingAccess.service.js';
 import { deleteAccount, listMails } from '../helpers/accounts.js';
-import {
-  buildInterval,
-  createProjectMeeting,
-  createTestSeries,
-  getTestMeeting,
-} from '../helpers/meetings.js';
+import { buildInterval, createProjectMeeting, getTestMeeting } from '../helpers/meetings.js';
+import { createPanelWithMeetings } from '../helpers/meetingScenario.js';
 import { createTestPanel } from '../helpers/members.js';
 import { readBody, updateTestProject } from '../helpers/records.js';
-
-/** The client takes part in five of the project's six upcoming meetings. */
-async function createPanelWithMeetings() {
-  const panel = await createTestPanel();
-  await createTestSeries(panel, { notes: 'Budget', location: 'Room 2' });
-  await createProjectMeeting(panel, { title: 'Launch', startAt: '2090-01-10T12:00:00.000Z' });
-  await createProjectMeeting(panel, { title: 'Pricing', participantIds: [panel.team.id] });
-  await createProjectMeeting(panel, { title: 'Kickoff', startAt: '2020-01-06T09:00:00.000Z' });
-  return panel;
-}
 
 function deletePanel({ admin }) {
   return readBody(deleteAccount(admin, { confirmName: 'Studio' }));

@@ -2,23 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { range } from 'es-toolkit';
 import { listMails } from '../helpers/accounts.js';
-import { createProjectMeeting, createTestSeries, shiftInstant, START_AT } from '../helpers/meetings.js';
+import { createProjectMeeting, shiftInstant, START_AT } from '../helpers/meetings.js';
+import { createPanelWithMeetings } from '../helpers/meetingScenario.js';
 import { createTestPanel } from '../helpers/members.js';
 import { listNotifications } from '../helpers/notifications.js';
 import { deleteTestProject, readBody, updateTestProject } from '../helpers/records.js';
 
 const EXPECTED_PREVIEW =
   'Design review (4 meetings from Monday, 9 January, 09:00); Launch (Tuesday, 10 January, 12:00)';
-
-/** The client takes part in five of the project's six upcoming meetings. */
-async function createPanelWithMeetings() {
-  const panel = await createTestPanel();
-  await createTestSeries(panel, { notes: 'Budget', location: 'Room 2' });
-  await createProjectMeeting(panel, { title: 'Launch', startAt: '2090-01-10T12:00:00.000Z' });
-  await createProjectMeeting(panel, { title: 'Pricing', participantIds: [panel.team.id] });
-  await createProjectMeeting(panel, { title: 'Kickoff', startAt: '2020-01-06T09:00:00.000Z' });
-  return panel;
-}
 
 function archiveProject({ admin, project }) {
   return updateTestProject(admin, project, { archived: true });
