@@ -1,6 +1,6 @@
-import { isNull, isUndefined, omitBy } from 'es-toolkit';
-import { matchedData, validationResult } from 'express-validator';
+import { isNull, omitBy } from 'es-toolkit';
 import { ApiError } from '../utils/errors.js';
+import { runRules } from '../validations/runRules.js';
 
 /** Runs `rules` and adds the sanitized values to `request.input`, the only input that controllers read. */
 export function parseInput(rules) {
@@ -10,17 +10,10 @@ export function parseInput(rules) {
     // Null clears a field in an update. A POST has nothing to clear, so there it means the default.
     if (request.method === 'POST') sources.body = omitBy(request.body ?? {}, isNull);
 
-    for (const rule of rules) await rule.run(sources);
+    const { values, errors } = await runRules(rules, sources);
+    if (!errors.isEmpty())
+      throw new ApiError('invalid_input', { fields: errors.formatWith((error) => error.msg).mapped() });
 
-    const validationErrors = validationResult(sources);
-    if (!validationErrors.isEmpty()) {
-      throw new ApiError('invalid_input', {
-        fields: validationErrors.formatWith((error) => error.msg).mapped(),
-      });
-    }
-
-    // Without `includeOptionals`, a null that clears a field would be dropped.
-    const values = omitBy(matchedData(sources, { includeOptionals: true }), isUndefined);
     request.input = { ...request.input, ...values };
     next();
   };

@@ -1,8 +1,8 @@
 import { query } from 'express-validator';
-import { checkId, checkInstant, checkOptionalQuery } from './fields.js';
+import { checkId, checkInstant } from './fields.js';
 
 export const listCalendarItemsRules = [
   checkInstant(query('from')),
   checkInstant(query('to')),
-  checkOptionalQuery('projectId', checkId),
+  checkId(query('projectId').optional()),
 ];

@@ -14,7 +14,6 @@ import {
   validateText,
 } from '@kwitek/common';
 import { uniq } from 'es-toolkit';
-import { query } from 'express-validator';
 import { normalizeTimeZone } from '../utils/timeZones.js';
 import { isInstant, isMediaUrl, isUuid, validateRawString } from './formats.js';
 
@@ -34,15 +33,6 @@ export function checkPredicate(chain, isValid, code = 'invalid') {
     .custom((value) => isValid(value))
     .withMessage((value) => ({ code: value === undefined ? 'required' : code }))
     .bail();
-}
-
-/**
- * Returns a rule that applies `addChecks(chain, option)` only if the query has the parameter `name`. A chain with
- * `.optional()` awaits each of its steps even for an absent parameter, and a list has many such parameters.
- */
-export function checkOptionalQuery(name, addChecks, option) {
-  const chain = addChecks(query(name), option);
-  return { run: (request) => name in request.query && chain.run(request) };
 }
 
 /** The field may be absent or null. */

@@ -1,6 +1,6 @@
 import { TEXT_RULES } from '@kwitek/common';
 import { body, param, query } from 'express-validator';
-import { checkEnum, checkId, checkOptionalQuery, checkText } from './fields.js';
+import { checkEnum, checkId, checkText } from './fields.js';
 
 export const mediaTypeRules = [checkEnum(query('mediaType').default('photo'), ['photo', 'file'])];
 
@@ -15,5 +15,5 @@ export const uploadIdRules = [checkId(param('uploadId'))];
 
 export const getMediaRules = [
   checkId(param('mediaId')),
-  checkOptionalQuery('variant', checkEnum, ['thumbnail']),
+  checkEnum(query('variant').optional(), ['thumbnail']),
 ];

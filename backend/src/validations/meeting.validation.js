@@ -24,7 +24,6 @@ import {
   checkInstant,
   checkLink,
   checkNullableText,
-  checkOptionalQuery,
   checkPredicate,
   checkQueryBoolean,
   checkString,
@@ -97,7 +96,7 @@ export const updateMeetingRules = [
 
 export const listTicketMeetingsRules = [
   ...ticketIdRules,
-  checkOptionalQuery('includeEnded', checkQueryBoolean),
+  checkQueryBoolean(query('includeEnded').optional()),
 ];
 
 export const updateAttendanceRules = [
@@ -119,9 +118,9 @@ export const listConflictsRules = [
     splitCommaList(query('participantIds')).customSanitizer((ids) => compact(ids)),
     MAX_PARTICIPANT_COUNT,
   ),
-  checkOptionalQuery('excludeId', checkId),
+  checkId(query('excludeId').optional()),
   scopeRule,
-  checkOptionalQuery('frequency', checkEnum, RECURRENCE_FREQUENCIES),
+  checkEnum(query('frequency').optional(), RECURRENCE_FREQUENCIES),
   checkPredicate(
     checkString(createSeriesChain('occurrenceCount')).customSanitizer(Number),
     isValidOccurrenceCount,

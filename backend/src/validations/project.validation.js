@@ -1,12 +1,11 @@
 import { TEXT_RULES } from '@kwitek/common';
-import { body } from 'express-validator';
+import { body, query } from 'express-validator';
 import {
   allowNull,
   checkBoolean,
   checkId,
   checkIds,
   checkMediaUrl,
-  checkOptionalQuery,
   checkQueryBoolean,
   checkString,
   checkText,
@@ -22,8 +21,8 @@ const optionalFieldRules = [
 ];
 
 export const listProjectsRules = [
-  checkOptionalQuery('workspaceId', checkId),
-  checkOptionalQuery('archived', checkQueryBoolean),
+  checkId(query('workspaceId').optional()),
+  checkQueryBoolean(query('archived').optional()),
 ];
 
 export const createProjectRules = [
@@ -43,4 +42,4 @@ export const updateProjectRules = [
 
 export const projectNotificationSettingsRules = [...projectIdRules, checkBoolean(body('isMuted'))];
 
-export const deleteProjectRules = [...projectIdRules, checkOptionalQuery('confirmName', checkString)];
+export const deleteProjectRules = [...projectIdRules, checkString(query('confirmName').optional())];

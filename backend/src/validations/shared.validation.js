@@ -1,9 +1,10 @@
 import { MAX_MENTION_COUNT } from '@kwitek/common';
-import { isPlainObject, isUndefined, omitBy } from 'es-toolkit';
-import { body, matchedData, param, validationResult } from 'express-validator';
+import { isPlainObject } from 'es-toolkit';
+import { body, param, query } from 'express-validator';
 import { decodeCursor } from '../utils/pagination.js';
-import { allowNull, checkId, checkIds, checkOptionalQuery, checkPredicate, checkString } from './fields.js';
+import { allowNull, checkId, checkIds, checkString, checkPredicate } from './fields.js';
 import { isInstant, isUuid } from './formats.js';
+import { runRules } from './runRules.js';
 
 const MAX_PAGE_SIZE = 100;
 
@@ -16,17 +17,13 @@ function isCursor(value) {
   return isInstant(instant) && isUuid(id) && /^\d{1,4}$/.test(rank);
 }
 
-/** Returns `values` as `fieldRules` sanitize them, or false if one of them is malformed. */
-async function parseExpectedValues(values, fieldRules) {
-  const request = { body: { ...values } };
-  for (const rule of fieldRules) await rule.run(request);
+/** Returns `expectedValues` as `fieldRules` sanitize them, or false if one of them is malformed. */
+async function parseExpectedValues(expectedValues, fieldRules) {
+  const { values, errors } = await runRules(fieldRules, { body: { ...expectedValues } });
 
   // A stored text can consist of invisible characters, and must remain editable.
-  const isMalformed = validationResult(request)
-    .array()
-    .some(({ msg }) => msg.code !== 'required');
-  if (isMalformed) return false;
-  return omitBy(matchedData(request, { includeOptionals: true, onlyValidData: false }), isUndefined);
+  const isMalformed = errors.array().some(({ msg }) => msg.code !== 'required');
+  return isMalformed ? false : values;
 }
 
 /** Returns an update's `fieldRules`, and the rule of `expectedValues`, whose fields follow `expectedRules`. */
@@ -37,10 +34,8 @@ export function addExpectedValuesRule(fieldRules, expectedRules = fieldRules) {
 }
 
 export const pageRules = [
-  checkOptionalQuery('limit', (chain) => checkPredicate(checkString(chain), isPageSize).toInt()),
-  checkOptionalQuery('cursor', (chain) =>
-    checkPredicate(checkString(chain), isCursor).customSanitizer(decodeCursor),
-  ),
+  checkPredicate(checkString(query('limit').optional()), isPageSize).toInt(),
+  checkPredicate(checkString(query('cursor').optional()), isCursor).customSanitizer(decodeCursor),
 ];
 
 export const idempotencyKeyRule = checkId(body('idempotencyKey').optional());

@@ -1,9 +1,9 @@
 import { TEXT_RULES, TICKET_CATEGORIES, TICKET_PRIORITIES, TICKET_STATUSES } from '@kwitek/common';
+import { query } from 'express-validator';
 import {
   checkEnum,
   checkId,
   checkIds,
-  checkOptionalQuery,
   checkPredicate,
   checkQueryBoolean,
   checkText,
@@ -15,30 +15,32 @@ import { pageRules } from './shared.validation.js';
 const UNASSIGNED = 'none';
 const MAX_FILTER_PROJECT_COUNT = 50;
 
-function checkEnumFilter(chain, values) {
-  return checkPredicate(splitCommaList(chain), (items) => items.every((item) => values.includes(item)));
+function checkEnumFilter(name, values) {
+  return checkPredicate(splitCommaList(query(name).optional()), (items) =>
+    items.every((item) => values.includes(item)),
+  );
 }
 
-function checkAssigneeFilter(chain) {
-  checkPredicate(chain, (value) => value === UNASSIGNED || isUuid(value));
-  return chain.customSanitizer((value) => (value === UNASSIGNED ? null : value));
-}
+const assigneeFilterRule = checkPredicate(
+  query('assigneeId').optional(),
+  (value) => value === UNASSIGNED || isUuid(value),
+).customSanitizer((value) => (value === UNASSIGNED ? null : value));
 
 export const listTicketsRules = [
-  checkOptionalQuery('projectId', (chain) => checkIds(splitCommaList(chain), MAX_FILTER_PROJECT_COUNT)),
-  checkOptionalQuery('status', checkEnumFilter, TICKET_STATUSES),
-  checkOptionalQuery('priority', checkEnumFilter, TICKET_PRIORITIES),
-  checkOptionalQuery('category', checkEnumFilter, TICKET_CATEGORIES),
-  checkOptionalQuery('assigneeId', checkAssigneeFilter),
-  checkOptionalQuery('authorId', checkId),
-  checkOptionalQuery('requesterId', checkId),
-  checkOptionalQuery('awaitingReply', checkQueryBoolean),
-  checkOptionalQuery('awaitingClient', checkQueryBoolean),
-  checkOptionalQuery('assignedToMe', checkQueryBoolean),
-  checkOptionalQuery('unassigned', checkQueryBoolean),
-  checkOptionalQuery('overdue', checkQueryBoolean),
-  checkOptionalQuery('includeArchived', checkQueryBoolean),
-  checkOptionalQuery('search', checkText, TEXT_RULES.search),
-  checkOptionalQuery('sort', checkEnum, ['newest', 'oldest', 'urgency']),
+  checkIds(splitCommaList(query('projectId').optional()), MAX_FILTER_PROJECT_COUNT),
+  checkEnumFilter('status', TICKET_STATUSES),
+  checkEnumFilter('priority', TICKET_PRIORITIES),
+  checkEnumFilter('category', TICKET_CATEGORIES),
+  assigneeFilterRule,
+  checkId(query('authorId').optional()),
+  checkId(query('requesterId').optional()),
+  checkQueryBoolean(query('awaitingReply').optional()),
+  checkQueryBoolean(query('awaitingClient').optional()),
+  checkQueryBoolean(query('assignedToMe').optional()),
+  checkQueryBoolean(query('unassigned').optional()),
+  checkQueryBoolean(query('overdue').optional()),
+  checkQueryBoolean(query('includeArchived').optional()),
+  checkText(query('search').optional(), TEXT_RULES.search),
+  checkEnum(query('sort').optional(), ['newest', 'oldest', 'urgency']),
   ...pageRules,
 ];
