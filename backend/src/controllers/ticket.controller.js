@@ -3,6 +3,7 @@ import { createTicketFromMessage } from '../services/messageTicket.service.js';
 import * as ticketService from '../services/ticket.service.js';
 import * as ticketCreationService from '../services/ticketCreation.service.js';
 import * as ticketListService from '../services/ticketList.service.js';
+import * as ticketMoveService from '../services/ticketMove.service.js';
 import * as ticketUpdateService from '../services/ticketUpdate.service.js';
 
 export async function listTickets({ membership, input }, response) {
@@ -24,6 +25,10 @@ export async function listStatusChanges({ membership, input }, response) {
 
 export async function listFieldChanges({ membership, input }, response) {
   response.json(await ticketService.listFieldChanges(membership, input.ticketId));
+}
+
+export async function getMovePreview({ membership, input }, response) {
+  response.json(await ticketMoveService.getMovePreview(membership, input.ticketId, input.projectId));
 }
 
 /** A ticket has one source, and a message takes precedence. */

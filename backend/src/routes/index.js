@@ -17,7 +17,6 @@ import proposalRouter from './proposal.routes.js';
 import releaseRouter from './release.routes.js';
 import sessionRouter from './session.routes.js';
 import ticketRouter from './ticket.routes.js';
-import ticketMoveRouter from './ticketMove.routes.js';
 import workspaceRouter from './workspace.routes.js';
 
 /** Routes under `/auth` that need no token. */
@@ -25,7 +24,6 @@ export const publicRouters = [authRouter];
 
 export const authenticatedRouters = [
   ticketRouter,
-  ticketMoveRouter,
   commentRouter,
   approvalRouter,
   mediaRouter,

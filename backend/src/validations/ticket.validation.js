@@ -1,5 +1,5 @@
 import { TEXT_RULES, TICKET_CATEGORIES, TICKET_PRIORITIES, TICKET_STATUSES } from '@kwitek/common';
-import { body } from 'express-validator';
+import { body, query } from 'express-validator';
 import {
   allowNull,
   checkEnum,
@@ -52,3 +52,5 @@ export const updateTicketRules = [
     ],
   ),
 ];
+
+export const movePreviewRules = [...ticketIdRules, checkId(query('projectId'))];
