@@ -1,17 +1,15 @@
 import { db } from '../config/database.js';
-import { selectFiles, selectPhotoUrls } from './media.model.js';
+import { joinAttachments } from './media.model.js';
 import { selectMentionedUsers } from './mention.model.js';
-import { fetchPage, getDatabaseTime, prepareStatement, selectPerson } from './query.js';
+import { fetchPage, getDatabaseTime, prepareStatement } from './query.js';
 import { indexNewComment, reindexComment } from './searchText.model.js';
 import { buildCommentAccessSql, whereVisibleTo } from './visibility.js';
 
 const COMMENT_COLUMNS = [
-  'id',
+  'comments.id',
   'ticketId',
   'authorId',
   'text',
-  selectPhotoUrls('comments'),
-  selectFiles('comments'),
   'isInternal',
   'isQuestion',
   'signOff',
@@ -20,15 +18,18 @@ const COMMENT_COLUMNS = [
   'idempotencyKey',
   'createdAt',
   'editedAt',
-  selectPerson('comments.authorId', 'author'),
+  'people.person as author',
 ];
 
+/** A thread has few authors. With the outer join, unlike with `selectPerson`, PostgreSQL builds each one once. */
 function selectVisibleComments(connection, membership) {
   const visibleTicketIds = db('tickets').modify(whereVisibleTo, membership, 'tickets').select('id');
   return connection('comments')
+    .joinRaw('left join people on people.id = author_id')
     .whereIn('ticketId', visibleTicketIds)
     .whereRaw(buildCommentAccessSql('?'), [membership.role])
-    .select(COMMENT_COLUMNS);
+    .select(COMMENT_COLUMNS)
+    .modify(joinAttachments, 'comments');
 }
 
 function getCounterColumn(comment) {
@@ -42,7 +43,7 @@ export function listVisibleComments(connection, membership, ticketId, page) {
 
 export function findVisibleComment(connection, membership, commentId) {
   return selectVisibleComments(connection, membership)
-    .where('id', commentId)
+    .where('comments.id', commentId)
     .first()
     .modify(prepareStatement);
 }

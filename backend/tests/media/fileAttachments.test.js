@@ -80,6 +80,19 @@ for (const recordType of ['ticket', 'comment']) {
     assert.deepEqual([photoUrls, files], [[url], [file]]);
   });
 
+  test(`returns a ${recordType}'s photos and files in the order of its last edit`, async () => {
+    const { client, file, recordPath } = await createRecordWithFile(recordType);
+    const photos = [await uploadTestPhoto(client), await uploadTestPhoto(client)];
+    const expectedFiles = [await uploadTestFile(client), file];
+    const expectedUrls = [photos[1].url, photos[0].url];
+
+    const { photoUrls, files } = await readBody(
+      client.patch(recordPath).send({ photoUrls: expectedUrls, files: expectedFiles }),
+    );
+
+    assert.deepEqual([photoUrls, files], [expectedUrls, expectedFiles]);
+  });
+
   test(`deletes the file that an edit of a ${recordType} replaces`, async () => {
     const { client, file, recordPath } = await createRecordWithFile(recordType);
     const newFile = await uploadTestFile(client, { name: 'Brief.pdf' });
@@ -115,6 +128,26 @@ for (const recordType of ['comment', 'message']) {
     assert.equal(await getLatestPreview(admin), 'Brief.pdf');
   });
 }
+
+test('lists each comment of a thread with its own author and attachments', async () => {
+  const { admin, client, ticket } = await createPanelWithTicket();
+  const photoUrls = [(await uploadTestPhoto(admin)).url];
+  const files = [await uploadTestFile(client)];
+  await createTestComment(admin, ticket, { photoUrls });
+  await createTestComment(client, ticket, { files });
+  await createTestComment(admin, ticket);
+
+  const comments = await listItems(client, `/tickets/${ticket.id}/comments`);
+
+  assert.deepEqual(
+    comments.map((comment) => [comment.author.id, comment.photoUrls, comment.files]),
+    [
+      [admin.id, [], []],
+      [client.id, [], files],
+      [admin.id, photoUrls, []],
+    ],
+  );
+});
 
 test('previews the text and then every file name', async () => {
   const { admin, client, ticket } = await createPanelWithTicket();
