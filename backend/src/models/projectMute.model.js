@@ -18,9 +18,8 @@ export function buildNotMutedSql(table) {
     or ${table}.template = any('{${UNMUTABLE_TEMPLATES}}')
     or (${table}.type = 'meeting' and memberships.user_id = any(${table}.recipient_ids))
     or memberships.user_id in (
-      select unnest(array[author_id, requester_id, assignee_id]) from tickets where id = ${table}.ticket_id
-      union all
-      select author_id from comments where ticket_id = ${table}.ticket_id
+      select unnest(array[author_id, requester_id, assignee_id] || commenter_ids)
+      from tickets where id = ${table}.ticket_id
     )
   )`;
 }
