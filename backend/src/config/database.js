@@ -18,11 +18,12 @@ function toRecords(rows) {
   if (!isPlainObject(rows[0])) return rows;
 
   const columnNames = Object.keys(rows[0]);
+  const propertyNames = columnNames.map((columnName) => toPropertyName(columnName));
   // V8 serializes copies of one template faster than wide objects that have grown key by key.
-  const template = Object.fromEntries(columnNames.map((columnName) => [toPropertyName(columnName), null]));
+  const template = Object.fromEntries(propertyNames.map((propertyName) => [propertyName, null]));
   return rows.map((row) => {
     const record = { ...template };
-    for (const columnName of columnNames) record[toPropertyName(columnName)] = row[columnName];
+    columnNames.forEach((columnName, index) => (record[propertyNames[index]] = row[columnName]));
     return record;
   });
 }
