@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { prepareStatement } from './query.js';
+import { runPreparedSql } from './query.js';
 
 export const EVENT_CHANNEL = 'kwitek_events';
 
@@ -14,8 +14,6 @@ export async function publishEvent(transaction, event, payload, { panelId, proje
   const userIdBatches = userIds.length > 0 ? chunk(userIds, MAX_USER_IDS_PER_MESSAGE) : [[]];
   for (const userIdBatch of userIdBatches) {
     const message = { event, payload, audience: { panelId, projectId, roles, userIds: userIdBatch } };
-    await prepareStatement(
-      transaction.raw('select pg_notify(?, ?)', [EVENT_CHANNEL, JSON.stringify(message)]),
-    );
+    await runPreparedSql(transaction, 'select pg_notify(?, ?)', [EVENT_CHANNEL, JSON.stringify(message)]);
   }
 }

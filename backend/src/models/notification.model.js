@@ -2,7 +2,7 @@ import { mapKeys, snakeCase } from 'es-toolkit';
 import { db } from '../config/database.js';
 import { buildFileNamesSql } from './media.model.js';
 import { buildNotMutedSql } from './projectMute.model.js';
-import { fetchPage, prepareStatement, selectPerson } from './query.js';
+import { fetchPage, runPreparedSql, selectPerson } from './query.js';
 import { buildNotificationAccessSql } from './visibility.js';
 
 const MAX_QUOTE_LENGTH = 200;
@@ -69,7 +69,7 @@ function queryOwnNotifications(connection, membership) {
 /** Inserts one row per draft and recipient, except for the actor and members who muted or may not read it. */
 export function insertNotifications(transaction, drafts) {
   const rows = drafts.map((draft) => mapKeys(draft, (_value, key) => snakeCase(key)));
-  return prepareStatement(transaction.raw(INSERT_NOTIFICATIONS_SQL, [JSON.stringify(rows)]));
+  return runPreparedSql(transaction, INSERT_NOTIFICATIONS_SQL, [JSON.stringify(rows)]);
 }
 
 export function listOwnNotifications(connection, membership, page) {

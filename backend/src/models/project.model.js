@@ -2,7 +2,7 @@ import { db } from '../config/database.js';
 import { selectPhotoUrl } from './media.model.js';
 import { selectLastCallUrl, selectUpcomingMeetingCount } from './meeting.model.js';
 import { selectIsMuted } from './projectMute.model.js';
-import { getDatabaseTime, prepareStatement, runLongStatement } from './query.js';
+import { getDatabaseTime, runLongStatement, runPreparedSql } from './query.js';
 import { buildProjectAccessSql, whereVisibleTo } from './visibility.js';
 
 const PROJECT_COLUMNS = [
@@ -46,13 +46,14 @@ export function findVisibleProject(connection, membership, projectId) {
 }
 
 /** Returns the user's stored `role` and the project's `archived` flag, if the user may read the project. */
-export function findProjectAccess(connection, { panelId, userId }, projectId) {
-  return connection('projects')
-    .join('memberships', 'memberships.panelId', 'projects.panelId')
-    .where({ 'projects.id': projectId, 'projects.panelId': panelId, userId })
-    .whereRaw(buildProjectAccessSql('projects.id'))
-    .first('role', 'archived')
-    .modify(prepareStatement);
+export async function findProjectAccess(connection, { panelId, userId }, projectId) {
+  const [access] = await runPreparedSql(
+    connection,
+    `select role, archived from projects join memberships using (panel_id)
+    where projects.id = ? and panel_id = ? and user_id = ? and ${buildProjectAccessSql('projects.id')}`,
+    [projectId, panelId, userId],
+  );
+  return access;
 }
 
 export async function insertProject(transaction, project) {
@@ -66,10 +67,11 @@ export async function updateProject(transaction, projectId, changes) {
 }
 
 export async function incrementTicketCounters(transaction, projectId, { openCount, doneCount }) {
-  await transaction('projects')
-    .where('id', projectId)
-    .increment({ openCount, doneCount })
-    .modify(prepareStatement);
+  await runPreparedSql(
+    transaction,
+    'update projects set open_count = open_count + ?, done_count = done_count + ? where id = ?',
+    [openCount, doneCount, projectId],
+  );
 }
 
 export async function replaceProjectClients(transaction, project, clientIds) {

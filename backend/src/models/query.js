@@ -12,6 +12,11 @@ export function prepareStatement(query) {
   return query.options({ isPrepared: true });
 }
 
+/** Does the same for a statement of one fixed shape, for which the query builder would only cost time. */
+export function runPreparedSql(connection, sql, bindings) {
+  return prepareStatement(connection.raw(sql, bindings));
+}
+
 /** Runs `query`, a statement of `transaction` whose duration grows with a panel's whole history. */
 export async function runLongStatement(transaction, query) {
   await transaction.raw(`set local statement_timeout = ${LONG_STATEMENT_TIMEOUT_MS}`);

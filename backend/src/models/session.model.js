@@ -1,37 +1,26 @@
 import { db } from '../config/database.js';
 import { selectProjectIds } from './member.model.js';
-import { prepareStatement } from './query.js';
+import { runPreparedSql } from './query.js';
 import { buildProjectAccessSql } from './visibility.js';
 
-function selectSessionMemberships(connection) {
-  return connection('sessions')
-    .join('memberships', {
-      'memberships.panelId': 'sessions.panelId',
-      'memberships.userId': 'sessions.userId',
-    })
-    .select(
-      'memberships.id',
-      'memberships.panelId',
-      'memberships.userId',
-      'memberships.role',
-      'sessions.id as sessionId',
-      selectProjectIds(),
-    );
+const SESSION_MEMBERSHIPS_SQL = `
+  select memberships.id, panel_id, user_id, role, ${selectProjectIds()},
+    sessions.id as session_id, sessions.last_used_at, replaced_session_id
+  from sessions join memberships using (panel_id, user_id)`;
+
+export async function findSessionMembership(connection, sessionId) {
+  const sql = `${SESSION_MEMBERSHIPS_SQL} where sessions.id = ?`;
+  const [membership] = await runPreparedSql(connection, sql, [sessionId]);
+  return membership;
 }
 
-export function findSessionMembership(connection, sessionId) {
-  return selectSessionMemberships(connection)
-    .select('sessions.lastUsedAt', 'sessions.replacedSessionId')
-    .where('sessions.id', sessionId)
-    .first()
-    .modify(prepareStatement);
-}
-
-export function listAudienceSessionMemberships(connection, { panelId, projectId, roles }) {
-  const query = selectSessionMemberships(connection).where('memberships.panelId', panelId);
-  if (projectId) query.whereRaw(buildProjectAccessSql('?'), [projectId]);
-  if (roles) query.whereIn('memberships.role', roles);
-  return prepareStatement(query);
+/** An absent `projectId` or `roles` excludes nobody. */
+export function listAudienceSessionMemberships(connection, { panelId, projectId = null, roles = null }) {
+  const sql = `${SESSION_MEMBERSHIPS_SQL}
+    where panel_id = :panelId
+      and (:projectId::uuid is null or ${buildProjectAccessSql(':projectId')})
+      and (:roles::text[] is null or role = any(:roles))`;
+  return runPreparedSql(connection, sql, { panelId, projectId, roles });
 }
 
 export async function insertSession(connection, { panelId, userId, replacedSessionId }) {

@@ -1,4 +1,4 @@
-import { prepareStatement, selectPerson } from './query.js';
+import { runPreparedSql, selectPerson } from './query.js';
 
 export function listStatusChanges(connection, ticketId) {
   return connection('statusChanges')
@@ -10,9 +10,11 @@ export function listStatusChanges(connection, ticketId) {
 
 /** Returns the instant of the change. */
 export async function insertStatusChange(transaction, statusChange) {
-  const [{ createdAt }] = await transaction('statusChanges')
-    .insert(statusChange)
-    .returning('createdAt')
-    .modify(prepareStatement);
+  const [{ createdAt }] = await runPreparedSql(
+    transaction,
+    `insert into status_changes (ticket_id, from_status, to_status, by_id)
+    values (:ticketId, :fromStatus, :toStatus, :byId) returning created_at`,
+    statusChange,
+  );
   return createdAt;
 }

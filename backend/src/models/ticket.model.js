@@ -2,7 +2,7 @@ import { canUseInternalNotes } from '@kwitek/common';
 import { db } from '../config/database.js';
 import { buildTicketVectorParts } from '../domain/searchText.js';
 import { selectFiles, selectPhotoUrls } from './media.model.js';
-import { getDatabaseTime, prepareStatement, selectPerson } from './query.js';
+import { getDatabaseTime, prepareStatement, runPreparedSql, selectPerson } from './query.js';
 import { reindexTicket } from './searchText.model.js';
 import { whereVisibleTo } from './visibility.js';
 
@@ -98,7 +98,7 @@ export async function insertTicket(transaction, ticket) {
  */
 export async function assignTicketNumber(transaction, ticket) {
   const bindings = { ticketId: ticket.id, panelId: ticket.panelId, ...buildTicketVectorParts(ticket) };
-  await prepareStatement(transaction.raw(ASSIGN_NUMBER_SQL, bindings));
+  await runPreparedSql(transaction, ASSIGN_NUMBER_SQL, bindings);
 }
 
 /** `changes` must hold only values that differ from `ticket`. */

@@ -6,7 +6,7 @@ import { db } from '../config/database.js';
 import { findSearchMatch } from '../domain/searchMatch.js';
 import { buildTermQuery, parseSearchTerms } from '../domain/searchQuery.js';
 import { encodeCursor, toSinglePage } from '../utils/pagination.js';
-import { DEFAULT_PAGE_SIZE, prepareStatement } from './query.js';
+import { DEFAULT_PAGE_SIZE, prepareStatement, runPreparedSql } from './query.js';
 
 export const MAX_RARE_MATCH_COUNT = 2000;
 
@@ -23,7 +23,7 @@ function buildMatchingTextsSql(membership) {
 /** Returns the ids of the matching tickets, or null if the term is common. */
 async function findRareMatchIds(matchingTextsSql, termQuery) {
   const idsSql = `select ticket_id ${matchingTextsSql} limit ${MAX_RARE_MATCH_COUNT + 1}`;
-  const [{ ids }] = await prepareStatement(db.raw(`select to_json(array(${idsSql})) as ids`, [termQuery]));
+  const [{ ids }] = await runPreparedSql(db, `select to_json(array(${idsSql})) as ids`, [termQuery]);
   return ids.length <= MAX_RARE_MATCH_COUNT ? ids : null;
 }
 
