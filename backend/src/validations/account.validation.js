@@ -2,7 +2,6 @@ import { LANGUAGES, NOTIFICATION_SETTINGS, TEXT_RULES } from '@kwitek/common';
 import { body } from 'express-validator';
 import { codeRule, newPasswordRule } from './auth.validation.js';
 import {
-  allowNull,
   checkBoolean,
   checkEmail,
   checkEnum,
@@ -12,27 +11,28 @@ import {
   checkText,
   checkTimeZone,
 } from './fields.js';
+import { readNullableField, readOptionalField } from './optionalFields.js';
 
 export const updateAccountRules = [
-  checkText(body('name').optional(), TEXT_RULES.userName),
-  checkMediaUrl(allowNull(body('avatarUrl'))),
-  checkEnum(body('language').optional(), LANGUAGES),
-  checkEnum(allowNull(body('chosenLanguage')), LANGUAGES),
-  checkTimeZone(body('timeZone').optional()),
-  checkBoolean(body('syncAllMeetings').optional()),
+  checkText(readOptionalField('name'), TEXT_RULES.userName),
+  checkMediaUrl(readNullableField('avatarUrl')),
+  checkEnum(readOptionalField('language'), LANGUAGES),
+  checkEnum(readNullableField('chosenLanguage'), LANGUAGES),
+  checkTimeZone(readOptionalField('timeZone')),
+  checkBoolean(readOptionalField('syncAllMeetings')),
 ];
 
 export const deleteAccountRules = [
   checkPassword(body('password')),
-  checkString(allowNull(body('confirmName'))),
+  checkString(readNullableField('confirmName')),
 ];
 export const changePasswordRules = [checkPassword(body('currentPassword')), newPasswordRule];
 export const requestConfirmationRules = [
-  checkEmail(body('email').optional()),
+  checkEmail(readOptionalField('email')),
   checkPassword(body('password').if(body('email').exists())),
-  checkBoolean(body('keepsValidCode').optional()),
+  checkBoolean(readOptionalField('keepsValidCode')),
 ];
 export const confirmEmailRules = [codeRule];
 export const notificationSettingsRules = NOTIFICATION_SETTINGS.map((name) =>
-  checkBoolean(body(name).optional()),
+  checkBoolean(readOptionalField(name)),
 );

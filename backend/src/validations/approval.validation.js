@@ -1,14 +1,7 @@
 import { APPROVAL_DECISIONS, CURRENCIES, MAX_AMOUNT_MINOR_UNITS, TEXT_RULES } from '@kwitek/common';
 import { body, param } from 'express-validator';
-import {
-  allowNull,
-  checkEnum,
-  checkId,
-  checkInteger,
-  checkNullableText,
-  checkString,
-  checkText,
-} from './fields.js';
+import { checkEnum, checkId, checkInteger, checkNullableText, checkString, checkText } from './fields.js';
+import { readNullableField } from './optionalFields.js';
 import { idempotencyKeyRule, ticketIdRules } from './shared.validation.js';
 
 const CURRENCY_CODES = CURRENCIES.map(({ code }) => code);
@@ -23,13 +16,13 @@ function checkCurrency(chain) {
 export const createApprovalRules = [
   ...ticketIdRules,
   checkText(body('text'), TEXT_RULES.approval),
-  checkInteger(allowNull(body('amountMinorUnits')), { min: 0, max: MAX_AMOUNT_MINOR_UNITS }),
-  checkCurrency(allowNull(body('currency'))),
+  checkInteger(readNullableField('amountMinorUnits'), { min: 0, max: MAX_AMOUNT_MINOR_UNITS }),
+  checkCurrency(readNullableField('currency')),
   idempotencyKeyRule,
 ];
 
 export const decideApprovalRules = [
   checkId(param('approvalId')),
   checkEnum(body('status'), APPROVAL_DECISIONS),
-  checkNullableText(body('reason'), TEXT_RULES.message),
+  checkNullableText('reason', TEXT_RULES.message),
 ];

@@ -9,6 +9,7 @@ import {
   checkTimeZone,
   checkWithValidator,
 } from './fields.js';
+import { readOptionalField } from './optionalFields.js';
 
 const emailRule = checkEmail(body('email'));
 const passwordRule = checkPassword(body('password'));
@@ -17,14 +18,14 @@ export const codeRule = checkString(body('code')).customSanitizer(normalizeCode)
 export const newPasswordRule = checkWithValidator(checkPassword(body('password')), validatePassword);
 
 const profileRules = [
-  checkNullableText(body('name'), { ...TEXT_RULES.userName, isRequired: false }),
-  checkEnum(body('language').optional(), LANGUAGES),
-  checkTimeZone(body('timeZone').optional()),
+  checkNullableText('name', { ...TEXT_RULES.userName, isRequired: false }),
+  checkEnum(readOptionalField('language'), LANGUAGES),
+  checkTimeZone(readOptionalField('timeZone')),
 ];
 
 export const signUpRules = [
   emailRule,
-  checkNullableText(body('panelName'), { ...TEXT_RULES.panelName, isRequired: false }),
+  checkNullableText('panelName', { ...TEXT_RULES.panelName, isRequired: false }),
   newPasswordRule,
   ...profileRules,
 ];
@@ -32,8 +33,8 @@ export const signInRules = [emailRule, passwordRule];
 // The service checks the length of `password`, because only a new account's password has to meet it.
 export const acceptInviteRules = [
   codeRule,
-  checkString(body('emailToken').optional()),
-  checkEmail(body('email').optional()),
+  checkString(readOptionalField('emailToken')),
+  checkEmail(readOptionalField('email')),
   passwordRule,
   ...profileRules,
 ];

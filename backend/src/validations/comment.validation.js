@@ -1,14 +1,7 @@
 import { SIGN_OFFS, TEXT_RULES } from '@kwitek/common';
-import { body, param } from 'express-validator';
-import {
-  allowNull,
-  checkBoolean,
-  checkEnum,
-  checkFiles,
-  checkId,
-  checkOptionalText,
-  checkPhotoUrls,
-} from './fields.js';
+import { param } from 'express-validator';
+import { checkBoolean, checkEnum, checkFiles, checkId, checkOptionalText, checkPhotoUrls } from './fields.js';
+import { readNullableField, readOptionalField } from './optionalFields.js';
 import {
   addExpectedValuesRule,
   idempotencyKeyRule,
@@ -18,10 +11,10 @@ import {
 } from './shared.validation.js';
 
 const contentRules = [
-  checkOptionalText(body('text'), TEXT_RULES.message),
-  checkPhotoUrls(body('photoUrls').optional()),
-  checkFiles(body('files').optional()),
-  checkBoolean(body('isInternal').optional()),
+  checkOptionalText('text', TEXT_RULES.message),
+  checkPhotoUrls(readOptionalField('photoUrls')),
+  checkFiles(readOptionalField('files')),
+  checkBoolean(readOptionalField('isInternal')),
 ];
 
 export const commentIdRules = [checkId(param('commentId'))];
@@ -31,8 +24,8 @@ export const listCommentsRules = [...ticketIdRules, ...pageRules];
 export const createCommentRules = [
   ...ticketIdRules,
   ...contentRules,
-  checkBoolean(body('isQuestion').optional()),
-  checkEnum(allowNull(body('signOff')), SIGN_OFFS),
+  checkBoolean(readOptionalField('isQuestion')),
+  checkEnum(readNullableField('signOff'), SIGN_OFFS),
   mentionedUserIdsRule,
   idempotencyKeyRule,
 ];

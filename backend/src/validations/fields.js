@@ -1,4 +1,4 @@
-// Each function extends a `body`, `query` or `param` chain. All use custom validators on the whole value,
+// Each function returns a `body`, `query` or `param` chain. All use custom validators on the whole value,
 // because express-validator's standard ones coerce it to a string and accept an array of valid elements.
 import {
   MAX_EMAIL_LENGTH,
@@ -16,6 +16,7 @@ import {
 import { uniq } from 'es-toolkit';
 import { normalizeTimeZone } from '../utils/timeZones.js';
 import { isInstant, isMediaUrl, isUuid, validateRawString } from './formats.js';
+import { readNullableField, readOptionalField } from './optionalFields.js';
 
 const DEFAULT_MAX_STRING_LENGTH = 200;
 const MAX_COMMA_LIST_LENGTH = 4000;
@@ -35,11 +36,6 @@ export function checkPredicate(chain, isValid, code = 'invalid') {
     .bail();
 }
 
-/** The field may be absent or null. */
-export function allowNull(chain) {
-  return chain.optional({ values: 'null' });
-}
-
 /** Starts the rule of every free-form string, so that no other work sees an oversized one. */
 export function checkString(chain, maxLength = DEFAULT_MAX_STRING_LENGTH) {
   return checkWithValidator(chain, (value) => validateRawString(value, maxLength));
@@ -54,17 +50,17 @@ export function checkText(chain, rule) {
   return chain.customSanitizer((text) => normalizeText(text, rule));
 }
 
-/** The field may be absent; null becomes the empty string. */
-export function checkOptionalText(chain, rule) {
+/** The body's field `name` may be absent; null becomes the empty string. */
+export function checkOptionalText(name, rule) {
   return checkText(
-    chain.optional().customSanitizer((value) => value ?? ''),
+    readOptionalField(name).customSanitizer((value) => value ?? ''),
     rule,
   );
 }
 
-/** The field may be absent; a blank string becomes null. */
-export function checkNullableText(chain, rule) {
-  return checkText(allowNull(chain), rule).customSanitizer((text) => text || null);
+/** The body's field `name` may be absent; a blank string becomes null. */
+export function checkNullableText(name, rule) {
+  return checkText(readNullableField(name), rule).customSanitizer((text) => text || null);
 }
 
 export function checkEmail(chain) {

@@ -1,11 +1,12 @@
 import { TEXT_RULES } from '@kwitek/common';
 import { body, param } from 'express-validator';
 import { checkBoolean, checkId, checkInstant, checkNullableText, checkText } from './fields.js';
+import { readOptionalField } from './optionalFields.js';
 import { addExpectedValuesRule, idempotencyKeyRule, projectIdRules } from './shared.validation.js';
 
 const optionalFieldRules = [
-  checkNullableText(body('description'), TEXT_RULES.description),
-  checkBoolean(body('done').optional()),
+  checkNullableText('description', TEXT_RULES.description),
+  checkBoolean(readOptionalField('done')),
 ];
 
 export const goalIdRules = [checkId(param('goalId'))];
@@ -21,8 +22,8 @@ export const createGoalRules = [
 export const updateGoalRules = [
   ...goalIdRules,
   ...addExpectedValuesRule([
-    checkText(body('title').optional(), TEXT_RULES.title),
-    checkInstant(body('deadline').optional()),
+    checkText(readOptionalField('title'), TEXT_RULES.title),
+    checkInstant(readOptionalField('deadline')),
     ...optionalFieldRules,
   ]),
 ];

@@ -15,7 +15,6 @@ import {
 import { compact, isString, uniq } from 'es-toolkit';
 import { body, param, query } from 'express-validator';
 import {
-  allowNull,
   checkArray,
   checkBoolean,
   checkEnum,
@@ -33,6 +32,7 @@ import {
   splitCommaList,
 } from './fields.js';
 import { validateRawString } from './formats.js';
+import { readNullableField, readOptionalField, readOptionalQuery } from './optionalFields.js';
 import { addExpectedValuesRule, idempotencyKeyRule, ticketIdRules } from './shared.validation.js';
 
 function isRecurrence({ frequency, occurrenceCount }) {
@@ -63,13 +63,13 @@ function createCoreFieldRules(createChain) {
 }
 
 const optionalFieldRules = [
-  checkId(allowNull(body('projectId'))),
-  checkNullableText(body('location'), TEXT_RULES.location),
-  checkLink(allowNull(body('callUrl'))).customSanitizer((link) => link || null),
-  checkNullableText(body('notes'), TEXT_RULES.description),
-  checkIds(body('ticketIds').optional(), MAX_AGENDA_TICKET_COUNT),
-  checkGuestEmails(body('guestEmails').optional()),
-  checkBoolean(body('syncToDevice').optional()),
+  checkId(readNullableField('projectId')),
+  checkNullableText('location', TEXT_RULES.location),
+  checkLink(readNullableField('callUrl')).customSanitizer((link) => link || null),
+  checkNullableText('notes', TEXT_RULES.description),
+  checkIds(readOptionalField('ticketIds'), MAX_AGENDA_TICKET_COUNT),
+  checkGuestEmails(readOptionalField('guestEmails')),
+  checkBoolean(readOptionalField('syncToDevice')),
 ];
 
 export const meetingIdRules = [checkId(param('meetingId'))];
@@ -81,29 +81,29 @@ export const scopedMeetingRules = [...meetingIdRules, scopeRule];
 export const createMeetingRules = [
   ...createCoreFieldRules(body),
   ...optionalFieldRules,
-  checkPredicate(body('recurrence').optional(), isRecurrence),
+  checkPredicate(readOptionalField('recurrence'), isRecurrence),
   idempotencyKeyRule,
 ];
 
 export const updateMeetingRules = [
   ...scopedMeetingRules,
   ...addExpectedValuesRule([
-    ...createCoreFieldRules((name) => body(name).optional()),
+    ...createCoreFieldRules(readOptionalField),
     ...optionalFieldRules,
-    checkNullableText(body('summary'), TEXT_RULES.description),
+    checkNullableText('summary', TEXT_RULES.description),
   ]),
 ];
 
 export const listTicketMeetingsRules = [
   ...ticketIdRules,
-  checkQueryBoolean(query('includeEnded').optional()),
+  checkQueryBoolean(readOptionalQuery('includeEnded')),
 ];
 
 export const updateAttendanceRules = [
   ...scopedMeetingRules,
-  checkEnum(allowNull(body('rsvpStatus')), RSVP_STATUSES),
-  checkEnum(allowNull(body('reminderMinutes')), REMINDER_MINUTES),
-  checkBoolean(body('syncToDevice').optional()),
+  checkEnum(readNullableField('rsvpStatus'), RSVP_STATUSES),
+  checkEnum(readNullableField('reminderMinutes'), REMINDER_MINUTES),
+  checkBoolean(readOptionalField('syncToDevice')),
 ];
 
 /** The query parameter `name` is required with `frequency`, and ignored without it. */
@@ -118,9 +118,9 @@ export const listConflictsRules = [
     splitCommaList(query('participantIds')).customSanitizer((ids) => compact(ids)),
     MAX_PARTICIPANT_COUNT,
   ),
-  checkId(query('excludeId').optional()),
+  checkId(readOptionalQuery('excludeId')),
   scopeRule,
-  checkEnum(query('frequency').optional(), RECURRENCE_FREQUENCIES),
+  checkEnum(readOptionalQuery('frequency'), RECURRENCE_FREQUENCIES),
   checkPredicate(
     checkString(createSeriesChain('occurrenceCount')).customSanitizer(Number),
     isValidOccurrenceCount,

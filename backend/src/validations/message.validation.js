@@ -1,6 +1,7 @@
 import { TEXT_RULES } from '@kwitek/common';
-import { body, param } from 'express-validator';
+import { param } from 'express-validator';
 import { checkFiles, checkId, checkMediaUrl, checkNullableText } from './fields.js';
+import { readOptionalField } from './optionalFields.js';
 import { idempotencyKeyRule, mentionedUserIdsRule, pageRules, projectIdRules } from './shared.validation.js';
 
 export const messageIdRules = [checkId(param('messageId'))];
@@ -9,9 +10,9 @@ export const listMessagesRules = [...projectIdRules, ...pageRules];
 
 export const createMessageRules = [
   ...projectIdRules,
-  checkNullableText(body('text'), TEXT_RULES.message),
-  checkMediaUrl(body('photoUrl').optional()),
-  checkFiles(body('files').optional()),
+  checkNullableText('text', TEXT_RULES.message),
+  checkMediaUrl(readOptionalField('photoUrl')),
+  checkFiles(readOptionalField('files')),
   mentionedUserIdsRule,
   idempotencyKeyRule,
 ];

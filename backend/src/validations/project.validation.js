@@ -1,7 +1,6 @@
 import { TEXT_RULES } from '@kwitek/common';
-import { body, query } from 'express-validator';
+import { body } from 'express-validator';
 import {
-  allowNull,
   checkBoolean,
   checkId,
   checkIds,
@@ -10,19 +9,20 @@ import {
   checkString,
   checkText,
 } from './fields.js';
+import { readNullableField, readOptionalField, readOptionalQuery } from './optionalFields.js';
 import { addExpectedValuesRule, idempotencyKeyRule, projectIdRules } from './shared.validation.js';
 
 const MAX_CLIENT_COUNT = 1000;
 
 const optionalFieldRules = [
-  checkId(body('workspaceId').optional()),
-  checkMediaUrl(allowNull(body('coverUrl'))),
-  checkIds(body('clientIds').optional(), MAX_CLIENT_COUNT),
+  checkId(readOptionalField('workspaceId')),
+  checkMediaUrl(readNullableField('coverUrl')),
+  checkIds(readOptionalField('clientIds'), MAX_CLIENT_COUNT),
 ];
 
 export const listProjectsRules = [
-  checkId(query('workspaceId').optional()),
-  checkQueryBoolean(query('archived').optional()),
+  checkId(readOptionalQuery('workspaceId')),
+  checkQueryBoolean(readOptionalQuery('archived')),
 ];
 
 export const createProjectRules = [
@@ -34,12 +34,12 @@ export const createProjectRules = [
 export const updateProjectRules = [
   ...projectIdRules,
   ...addExpectedValuesRule([
-    checkText(body('name').optional(), TEXT_RULES.projectName),
-    checkBoolean(body('archived').optional()),
+    checkText(readOptionalField('name'), TEXT_RULES.projectName),
+    checkBoolean(readOptionalField('archived')),
     ...optionalFieldRules,
   ]),
 ];
 
 export const projectNotificationSettingsRules = [...projectIdRules, checkBoolean(body('isMuted'))];
 
-export const deleteProjectRules = [...projectIdRules, checkString(query('confirmName').optional())];
+export const deleteProjectRules = [...projectIdRules, checkString(readOptionalQuery('confirmName'))];

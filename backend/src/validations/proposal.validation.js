@@ -2,7 +2,6 @@ import { MAX_PROPOSED_TIME_COUNT, TEXT_RULES } from '@kwitek/common';
 import { uniq } from 'es-toolkit';
 import { body, param } from 'express-validator';
 import {
-  allowNull,
   checkArray,
   checkId,
   checkInstant,
@@ -12,6 +11,7 @@ import {
   checkTimeZone,
 } from './fields.js';
 import { isInstant } from './formats.js';
+import { readNullableField } from './optionalFields.js';
 import { idempotencyKeyRule } from './shared.validation.js';
 
 const DURATION_MINUTES_RANGE = { min: 5, max: 24 * 60 };
@@ -35,8 +35,8 @@ function createDurationChain() {
 export const proposalIdRules = [checkId(param('proposalId'))];
 
 export const createProposalRules = [
-  checkId(allowNull(body('meetingId'))),
-  checkId(allowNull(body('ticketId'))),
+  checkId(readNullableField('meetingId')),
+  checkId(readNullableField('ticketId')),
   checkId(createCallChain('projectId')),
   checkText(createCallChain('title'), TEXT_RULES.title),
   checkInteger(createDurationChain(), DURATION_MINUTES_RANGE),

@@ -18,6 +18,7 @@ import {
   checkWithValidator,
 } from './fields.js';
 import { validateRawString } from './formats.js';
+import { readOptionalField } from './optionalFields.js';
 import { addExpectedValuesRule, idempotencyKeyRule, pageRules, projectIdRules } from './shared.validation.js';
 
 function getLinkError(link) {
@@ -34,9 +35,9 @@ function checkLinks(chain) {
 }
 
 const optionalFieldRules = [
-  checkNullableText(body('note'), TEXT_RULES.description),
-  checkFiles(body('files').optional(), MAX_RELEASE_FILE_COUNT),
-  checkLinks(body('links').optional()),
+  checkNullableText('note', TEXT_RULES.description),
+  checkFiles(readOptionalField('files'), MAX_RELEASE_FILE_COUNT),
+  checkLinks(readOptionalField('links')),
 ];
 
 export const releaseIdRules = [checkId(param('releaseId'))];
@@ -52,7 +53,7 @@ export const createReleaseRules = [
 
 export const updateReleaseRules = [
   ...releaseIdRules,
-  ...addExpectedValuesRule([checkText(body('title').optional(), TEXT_RULES.title), ...optionalFieldRules]),
+  ...addExpectedValuesRule([checkText(readOptionalField('title'), TEXT_RULES.title), ...optionalFieldRules]),
 ];
 
 export const downloadFileRules = [...releaseIdRules, checkString(param('fileName'))];

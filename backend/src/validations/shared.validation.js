@@ -1,9 +1,10 @@
 import { MAX_MENTION_COUNT } from '@kwitek/common';
 import { isPlainObject } from 'es-toolkit';
-import { body, param, query } from 'express-validator';
+import { param } from 'express-validator';
 import { decodeCursor } from '../utils/pagination.js';
-import { allowNull, checkId, checkIds, checkString, checkPredicate } from './fields.js';
+import { checkId, checkIds, checkPredicate, checkString } from './fields.js';
 import { isInstant, isUuid } from './formats.js';
+import { readNullableField, readOptionalField, readOptionalQuery } from './optionalFields.js';
 import { runRules } from './runRules.js';
 
 const MAX_PAGE_SIZE = 100;
@@ -28,19 +29,19 @@ async function parseExpectedValues(expectedValues, fieldRules) {
 
 /** Returns an update's `fieldRules`, and the rule of `expectedValues`, whose fields follow `expectedRules`. */
 export function addExpectedValuesRule(fieldRules, expectedRules = fieldRules) {
-  const chain = checkPredicate(allowNull(body('expectedValues')), isPlainObject);
+  const chain = checkPredicate(readNullableField('expectedValues'), isPlainObject);
   chain.customSanitizer((values) => parseExpectedValues(values, expectedRules));
   return [...fieldRules, checkPredicate(chain, isPlainObject)];
 }
 
 export const pageRules = [
-  checkPredicate(checkString(query('limit').optional()), isPageSize).toInt(),
-  checkPredicate(checkString(query('cursor').optional()), isCursor).customSanitizer(decodeCursor),
+  checkPredicate(checkString(readOptionalQuery('limit')), isPageSize).toInt(),
+  checkPredicate(checkString(readOptionalQuery('cursor')), isCursor).customSanitizer(decodeCursor),
 ];
 
-export const idempotencyKeyRule = checkId(body('idempotencyKey').optional());
+export const idempotencyKeyRule = checkId(readOptionalField('idempotencyKey'));
 
 export const projectIdRules = [checkId(param('projectId'))];
 export const ticketIdRules = [checkId(param('ticketId'))];
 
-export const mentionedUserIdsRule = checkIds(body('mentionedUserIds').optional(), MAX_MENTION_COUNT);
+export const mentionedUserIdsRule = checkIds(readOptionalField('mentionedUserIds'), MAX_MENTION_COUNT);

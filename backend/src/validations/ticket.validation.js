@@ -1,7 +1,6 @@
 import { TEXT_RULES, TICKET_CATEGORIES, TICKET_PRIORITIES, TICKET_STATUSES } from '@kwitek/common';
 import { body, query } from 'express-validator';
 import {
-  allowNull,
   checkEnum,
   checkFiles,
   checkId,
@@ -11,44 +10,45 @@ import {
   checkPhotoUrls,
   checkText,
 } from './fields.js';
+import { readNullableField, readOptionalField } from './optionalFields.js';
 import { addExpectedValuesRule, idempotencyKeyRule, ticketIdRules } from './shared.validation.js';
 
 const optionalFieldRules = [
-  checkOptionalText(body('description'), TEXT_RULES.description),
-  checkEnum(body('priority').optional(), TICKET_PRIORITIES),
-  checkPhotoUrls(body('photoUrls').optional()),
-  checkFiles(body('files').optional()),
-  checkId(allowNull(body('assigneeId'))),
-  checkInstant(allowNull(body('dueAt'))),
+  checkOptionalText('description', TEXT_RULES.description),
+  checkEnum(readOptionalField('priority'), TICKET_PRIORITIES),
+  checkPhotoUrls(readOptionalField('photoUrls')),
+  checkFiles(readOptionalField('files')),
+  checkId(readNullableField('assigneeId')),
+  checkInstant(readNullableField('dueAt')),
 ];
 
 export const createTicketRules = [
   checkId(body('projectId')),
   checkText(body('title'), TEXT_RULES.title),
   checkEnum(body('category'), TICKET_CATEGORIES),
-  checkId(body('requesterId').optional()),
-  checkId(body('messageId').optional()),
-  checkId(body('meetingId').optional()),
+  checkId(readOptionalField('requesterId')),
+  checkId(readOptionalField('messageId')),
+  checkId(readOptionalField('meetingId')),
   ...optionalFieldRules,
   idempotencyKeyRule,
 ];
 
 const editableFieldRules = [
-  checkId(body('projectId').optional()),
-  checkText(body('title').optional(), TEXT_RULES.title),
-  checkEnum(body('category').optional(), TICKET_CATEGORIES),
-  checkEnum(body('status').optional(), TICKET_STATUSES),
+  checkId(readOptionalField('projectId')),
+  checkText(readOptionalField('title'), TEXT_RULES.title),
+  checkEnum(readOptionalField('category'), TICKET_CATEGORIES),
+  checkEnum(readOptionalField('status'), TICKET_STATUSES),
   ...optionalFieldRules,
 ];
 
 export const updateTicketRules = [
   ...ticketIdRules,
   ...addExpectedValuesRule(
-    [...editableFieldRules, checkEnum(body('awaitingParty').optional(), [null])],
+    [...editableFieldRules, checkEnum(readOptionalField('awaitingParty'), [null])],
     [
       ...editableFieldRules,
-      checkEnum(body('awaitingParty').optional(), ['staff', 'client', null]),
-      checkInteger(body('commentCount').optional(), { min: 0, max: Infinity }),
+      checkEnum(readOptionalField('awaitingParty'), ['staff', 'client', null]),
+      checkInteger(readOptionalField('commentCount'), { min: 0, max: Infinity }),
     ],
   ),
 ];

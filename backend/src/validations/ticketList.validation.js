@@ -1,5 +1,4 @@
 import { TEXT_RULES, TICKET_CATEGORIES, TICKET_PRIORITIES, TICKET_STATUSES } from '@kwitek/common';
-import { query } from 'express-validator';
 import {
   checkEnum,
   checkId,
@@ -10,37 +9,38 @@ import {
   splitCommaList,
 } from './fields.js';
 import { isUuid } from './formats.js';
+import { readOptionalQuery } from './optionalFields.js';
 import { pageRules } from './shared.validation.js';
 
 const UNASSIGNED = 'none';
 const MAX_FILTER_PROJECT_COUNT = 50;
 
 function checkEnumFilter(name, values) {
-  return checkPredicate(splitCommaList(query(name).optional()), (items) =>
+  return checkPredicate(splitCommaList(readOptionalQuery(name)), (items) =>
     items.every((item) => values.includes(item)),
   );
 }
 
 const assigneeFilterRule = checkPredicate(
-  query('assigneeId').optional(),
+  readOptionalQuery('assigneeId'),
   (value) => value === UNASSIGNED || isUuid(value),
 ).customSanitizer((value) => (value === UNASSIGNED ? null : value));
 
 export const listTicketsRules = [
-  checkIds(splitCommaList(query('projectId').optional()), MAX_FILTER_PROJECT_COUNT),
+  checkIds(splitCommaList(readOptionalQuery('projectId')), MAX_FILTER_PROJECT_COUNT),
   checkEnumFilter('status', TICKET_STATUSES),
   checkEnumFilter('priority', TICKET_PRIORITIES),
   checkEnumFilter('category', TICKET_CATEGORIES),
   assigneeFilterRule,
-  checkId(query('authorId').optional()),
-  checkId(query('requesterId').optional()),
-  checkQueryBoolean(query('awaitingReply').optional()),
-  checkQueryBoolean(query('awaitingClient').optional()),
-  checkQueryBoolean(query('assignedToMe').optional()),
-  checkQueryBoolean(query('unassigned').optional()),
-  checkQueryBoolean(query('overdue').optional()),
-  checkQueryBoolean(query('includeArchived').optional()),
-  checkText(query('search').optional(), TEXT_RULES.search),
-  checkEnum(query('sort').optional(), ['newest', 'oldest', 'urgency']),
+  checkId(readOptionalQuery('authorId')),
+  checkId(readOptionalQuery('requesterId')),
+  checkQueryBoolean(readOptionalQuery('awaitingReply')),
+  checkQueryBoolean(readOptionalQuery('awaitingClient')),
+  checkQueryBoolean(readOptionalQuery('assignedToMe')),
+  checkQueryBoolean(readOptionalQuery('unassigned')),
+  checkQueryBoolean(readOptionalQuery('overdue')),
+  checkQueryBoolean(readOptionalQuery('includeArchived')),
+  checkText(readOptionalQuery('search'), TEXT_RULES.search),
+  checkEnum(readOptionalQuery('sort'), ['newest', 'oldest', 'urgency']),
   ...pageRules,
 ];

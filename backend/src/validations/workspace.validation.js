@@ -1,11 +1,12 @@
 import { TEXT_RULES } from '@kwitek/common';
 import { body, param } from 'express-validator';
 import { checkId, checkInteger, checkText } from './fields.js';
+import { readOptionalField } from './optionalFields.js';
 import { idempotencyKeyRule } from './shared.validation.js';
 
 const MAX_ORDER = 100_000;
 
-const orderRule = checkInteger(body('order').optional(), { min: 0, max: MAX_ORDER });
+const orderRule = checkInteger(readOptionalField('order'), { min: 0, max: MAX_ORDER });
 
 export const workspaceIdRules = [checkId(param('workspaceId'))];
 
@@ -17,6 +18,6 @@ export const createWorkspaceRules = [
 
 export const updateWorkspaceRules = [
   ...workspaceIdRules,
-  checkText(body('name').optional(), TEXT_RULES.workspaceName),
+  checkText(readOptionalField('name'), TEXT_RULES.workspaceName),
   orderRule,
 ];
