@@ -1,10 +1,8 @@
 import accountRouter from './account.routes.js';
 import approvalRouter from './approval.routes.js';
 import authRouter from './auth.routes.js';
-import calendarRouter from './calendar.routes.js';
 import commentRouter from './comment.routes.js';
 import goalRouter from './goal.routes.js';
-import idempotencyRouter from './idempotency.routes.js';
 import inviteRouter from './invite.routes.js';
 import mediaRouter from './media.routes.js';
 import meetingRouter from './meeting.routes.js';
@@ -31,7 +29,6 @@ export const authenticatedRouters = [
   notificationRouter,
   projectRouter,
   workspaceRouter,
-  calendarRouter,
   meetingRouter,
   proposalRouter,
   goalRouter,
@@ -41,5 +38,4 @@ export const authenticatedRouters = [
   panelRouter,
   memberRouter,
   inviteRouter,
-  idempotencyRouter,
 ];

@@ -1,6 +1,8 @@
 import { Router } from 'express';
+import { listCalendarItems } from '../controllers/calendar.controller.js';
 import * as controller from '../controllers/meeting.controller.js';
 import { parseInput } from '../middleware/input.middleware.js';
+import { listCalendarItemsRules } from '../validations/calendar.validation.js';
 import {
   createMeetingRules,
   listConflictsRules,
@@ -13,6 +15,7 @@ import {
 
 const router = Router();
 
+router.get('/calendar', parseInput(listCalendarItemsRules), listCalendarItems);
 router.get('/me/meetings', controller.listAttendedMeetings);
 router.get('/tickets/:ticketId/meetings', parseInput(listTicketMeetingsRules), controller.listTicketMeetings);
 router.get('/meetings/conflicts', parseInput(listConflictsRules), controller.listConflicts);
