@@ -2,6 +2,8 @@ import { chunk } from 'es-toolkit';
 import { runPreparedSql } from './query.js';
 
 export const EVENT_CHANNEL = 'kwitek_events';
+// A trigger publishes this event, because cascades delete sessions too. It never reaches the app.
+export const SESSION_ENDED_EVENT = 'session.ended';
 
 // This many ids keep a message under the 8,000-byte limit of NOTIFY.
 const MAX_USER_IDS_PER_MESSAGE = 150;

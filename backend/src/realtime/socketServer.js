@@ -1,5 +1,6 @@
 import { SOCKET_CLOSE_CODES } from '@kwitek/common';
 import { WebSocketServer } from 'ws';
+import { SESSION_ENDED_EVENT } from '../models/event.model.js';
 import { getMembershipByToken } from '../services/session.service.js';
 import { ApiError } from '../utils/errors.js';
 import { createDeliveryQueue } from './deliveryQueue.js';
@@ -55,7 +56,7 @@ export async function startSocketServer(httpServer) {
   }
 
   function handleMessage(message) {
-    if (message.event === 'session.ended') {
+    if (message.event === SESSION_ENDED_EVENT) {
       for (const socket of registry.getSockets(message.id)) socket.close(SOCKET_CLOSE_CODES.sessionEnded);
       return;
     }
