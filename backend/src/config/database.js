@@ -23,7 +23,7 @@ function toRecords(rows) {
   const template = Object.fromEntries(propertyNames.map((propertyName) => [propertyName, null]));
   return rows.map((row) => {
     const record = { ...template };
-    columnNames.forEach((columnName, index) => (record[propertyNames[index]] = row[columnName]));
+    for (const [index, columnName] of columnNames.entries()) record[propertyNames[index]] = row[columnName];
     return record;
   });
 }

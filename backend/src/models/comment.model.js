@@ -1,5 +1,5 @@
 import { db } from '../config/database.js';
-import { joinAttachments } from './media.model.js';
+import { joinCommentAttachments } from './media.model.js';
 import { selectMentionedUsers } from './mention.model.js';
 import { fetchPage, getDatabaseTime, prepareStatement } from './query.js';
 import { indexNewComment, reindexComment } from './searchText.model.js';
@@ -21,7 +21,10 @@ const COMMENT_COLUMNS = [
   'people.person as author',
 ];
 
-/** A thread has few authors. With the outer join, unlike with `selectPerson`, PostgreSQL builds each one once. */
+/**
+ * A thread has few authors. PostgreSQL evaluates a view's columns before an outer join, so it can build each
+ * author once. With an inner join or `selectPerson`, it builds one per comment.
+ */
 function selectVisibleComments(connection, membership) {
   const visibleTicketIds = db('tickets').modify(whereVisibleTo, membership, 'tickets').select('id');
   return connection('comments')
@@ -29,7 +32,7 @@ function selectVisibleComments(connection, membership) {
     .whereIn('ticketId', visibleTicketIds)
     .whereRaw(buildCommentAccessSql('?'), [membership.role])
     .select(COMMENT_COLUMNS)
-    .modify(joinAttachments, 'comments');
+    .modify(joinCommentAttachments);
 }
 
 function getCounterColumn(comment) {

@@ -47,13 +47,16 @@ export function selectFiles(table) {
   return db.raw(`to_json(array(${buildAttachmentsSql(table, 'file', FILE_SQL)})) as files`);
 }
 
-/** Selects what `selectPhotoUrls` and `selectFiles` do, with one index lookup per `table` row instead of two. */
-export function joinAttachments(query, table) {
+/**
+ * Selects a comment's `photoUrls` and `files` with one index lookup, where the subqueries above take two.
+ * With `group by`, a comment without attachments yields no group, so PostgreSQL starts no sort for it.
+ */
+export function joinCommentAttachments(query) {
   query.select(db.raw(`coalesce(photo_urls, '[]') as photo_urls, coalesce(files, '[]') as files`)).joinRaw(`
     left join lateral (
       select json_agg(${URL_SQL} order by position) filter (where media_type = 'photo') as photo_urls,
         json_agg(${FILE_SQL} order by position) filter (where media_type = 'file') as files
-      from media where owner_id = ${table}.id group by owner_id
+      from media where owner_id = comments.id group by owner_id
     ) as attachments on true`);
 }
 

@@ -12,7 +12,7 @@ export function prepareStatement(query) {
   return query.options({ isPrepared: true });
 }
 
-/** Does the same for a statement of one fixed shape, for which the query builder would only cost time. */
+/** Runs `sql` through `prepareStatement`. For a frequent statement, this saves the query builder's CPU time. */
 export function runPreparedSql(connection, sql, bindings) {
   return prepareStatement(connection.raw(sql, bindings));
 }

@@ -1,26 +1,27 @@
 import { db } from '../config/database.js';
 import { selectProjectIds } from './member.model.js';
-import { runPreparedSql } from './query.js';
+import { prepareStatement, runPreparedSql } from './query.js';
 import { buildProjectAccessSql } from './visibility.js';
 
-const SESSION_MEMBERSHIPS_SQL = `
-  select memberships.id, panel_id, user_id, role, ${selectProjectIds()},
+const FIND_SESSION_MEMBERSHIP_SQL = `
+  select memberships.id, panel_id, user_id, role, ${selectProjectIds().toString()},
     sessions.id as session_id, sessions.last_used_at, replaced_session_id
-  from sessions join memberships using (panel_id, user_id)`;
+  from sessions join memberships using (panel_id, user_id)
+  where sessions.id = ?`;
 
 export async function findSessionMembership(connection, sessionId) {
-  const sql = `${SESSION_MEMBERSHIPS_SQL} where sessions.id = ?`;
-  const [membership] = await runPreparedSql(connection, sql, [sessionId]);
+  const [membership] = await runPreparedSql(connection, FIND_SESSION_MEMBERSHIP_SQL, [sessionId]);
   return membership;
 }
 
-/** An absent `projectId` or `roles` excludes nobody. */
-export function listAudienceSessionMemberships(connection, { panelId, projectId = null, roles = null }) {
-  const sql = `${SESSION_MEMBERSHIPS_SQL}
-    where panel_id = :panelId
-      and (:projectId::uuid is null or ${buildProjectAccessSql(':projectId')})
-      and (:roles::text[] is null or role = any(:roles))`;
-  return runPreparedSql(connection, sql, { panelId, projectId, roles });
+export function listAudienceSessionMemberships(connection, { panelId, projectId, roles }) {
+  const query = connection('sessions')
+    .joinRaw('join memberships using (panel_id, user_id)')
+    .where({ panelId })
+    .select('panelId', 'userId', 'role', 'sessions.id as sessionId', selectProjectIds());
+  if (projectId) query.whereRaw(buildProjectAccessSql('?'), [projectId]);
+  if (roles) query.whereIn('role', roles);
+  return prepareStatement(query);
 }
 
 export async function insertSession(connection, { panelId, userId, replacedSessionId }) {
