@@ -35,43 +35,43 @@ export function buildMeetingDraft(actor, { template, userId, meetings, changedFi
   };
 }
 
-function buildNotices(template, meeting, userIds, changedFields = []) {
+function buildEntries(template, meeting, userIds, changedFields = []) {
   return userIds.map((userId) => ({ template, userId, meeting, changedFields }));
 }
 
-/** A notice is what one participant is told about one occurrence. */
-function listNotices(edit) {
+/** An entry is what one participant is told about one occurrence. A notification groups several. */
+function listEntries(edit) {
   const { previous, updated } = edit;
   if (!isUpcoming(previous) && !isUpcoming(updated)) return [];
   if (!previous) {
     const template = updated.isFromProposal ? 'meeting_booked' : 'meeting_invited';
-    return buildNotices(template, updated, updated.participantIds);
+    return buildEntries(template, updated, updated.participantIds);
   }
-  if (!updated) return buildNotices('meeting_cancelled', previous, previous.participantIds);
+  if (!updated) return buildEntries('meeting_cancelled', previous, previous.participantIds);
 
   const retainedIds = intersection(previous.participantIds, updated.participantIds);
   const listOtherIds = (meeting) =>
     isUpcoming(meeting) ? difference(meeting.participantIds, retainedIds) : [];
-  const notices = [
-    ...buildNotices('meeting_invited', updated, listOtherIds(updated)),
-    ...buildNotices('meeting_removed', previous, listOtherIds(previous)),
+  const entries = [
+    ...buildEntries('meeting_invited', updated, listOtherIds(updated)),
+    ...buildEntries('meeting_removed', previous, listOtherIds(previous)),
   ];
 
   const isMoved = isFieldChanged(edit, 'startAt');
   const changedFields = VENUE_FIELDS.filter((name) => isFieldChanged(edit, name));
-  if (!isMoved && changedFields.length === 0) return notices;
+  if (!isMoved && changedFields.length === 0) return entries;
   const template = isMoved ? 'meeting_moved' : 'meeting_updated';
-  return [...notices, ...buildNotices(template, updated, retainedIds, changedFields)];
+  return [...entries, ...buildEntries(template, updated, retainedIds, changedFields)];
 }
 
 export function buildEditDrafts(actor, edits) {
-  const noticeGroups = groupBy(edits.flatMap(listNotices), ({ template, userId }) => `${template} ${userId}`);
-  return Object.values(noticeGroups).map((notices) =>
+  const entryGroups = groupBy(edits.flatMap(listEntries), ({ template, userId }) => `${template} ${userId}`);
+  return Object.values(entryGroups).map((entries) =>
     buildMeetingDraft(actor, {
-      ...notices[0],
-      meetings: notices.map((notice) => notice.meeting),
+      ...entries[0],
+      meetings: entries.map((entry) => entry.meeting),
       changedFields: VENUE_FIELDS.filter((name) =>
-        notices.some((notice) => notice.changedFields.includes(name)),
+        entries.some((entry) => entry.changedFields.includes(name)),
       ),
     }),
   );

@@ -11,7 +11,7 @@ export function respondToClientPings(socket) {
   });
 }
 
-/** Terminates sockets that leave a ping unanswered, as those of a suspended phone do. */
+/** Terminates sockets that do not respond to a ping, as those of a suspended phone do. */
 export function startHeartbeat(socketServer) {
   const unansweredSockets = new WeakSet();
 

@@ -62,7 +62,7 @@ describe('a summary', () => {
     assert.ok((await listMailsAfter(16, client))[0].text.includes(summary));
   });
 
-  for (const [summary, expectedNotices] of [
+  for (const [summary, expectedNotifications] of [
     ['April', ['Olga wrote a summary of Design review: April']],
     [' ', []],
   ]) {
@@ -72,7 +72,7 @@ describe('a summary', () => {
 
       await updateTestMeeting(admin, meeting, { summary });
 
-      assert.deepEqual(await listSummaryNotifications(client), expectedNotices);
+      assert.deepEqual(await listSummaryNotifications(client), expectedNotifications);
     });
   }
 

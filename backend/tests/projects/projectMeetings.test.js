@@ -19,7 +19,7 @@ function deleteProject({ admin, project }) {
   return deleteTestProject(admin, project);
 }
 
-async function listProjectNotices(member) {
+async function listProjectNotifications(member) {
   const notifications = await listNotifications(member, 'meeting');
   return notifications
     .filter(({ template }) => template !== 'meeting_invited')
@@ -32,7 +32,7 @@ for (const closeProject of [archiveProject, deleteProject]) {
 
     await closeProject(panel);
 
-    assert.deepEqual(await listProjectNotices(panel.client), [
+    assert.deepEqual(await listProjectNotifications(panel.client), [
       { text: 'Olga cancelled 5 upcoming meetings', preview: EXPECTED_PREVIEW },
     ]);
   });
@@ -56,8 +56,8 @@ test('notifies and mails again when the project is restored', async () => {
 
   await updateTestProject(panel.admin, panel.project, { archived: false });
 
-  const [notice] = await listProjectNotices(panel.client);
-  assert.deepEqual(notice, { text: 'Olga restored 5 upcoming meetings', preview: EXPECTED_PREVIEW });
+  const [notification] = await listProjectNotifications(panel.client);
+  assert.deepEqual(notification, { text: 'Olga restored 5 upcoming meetings', preview: EXPECTED_PREVIEW });
   assert.equal((await listMails(panel.client)).length, 2);
 });
 
@@ -68,7 +68,7 @@ test('keeps one notification when a project is archived twice and then deleted',
   await archiveProject(panel);
   await deleteProject(panel);
 
-  assert.equal((await listProjectNotices(panel.client)).length, 1);
+  assert.equal((await listProjectNotifications(panel.client)).length, 1);
 });
 
 test('names ten meetings and counts the rest', async () => {
@@ -78,8 +78,8 @@ test('names ten meetings and counts the rest', async () => {
 
   await archiveProject(panel);
 
-  const [notice] = await listProjectNotices(panel.client);
-  assert.match(notice.preview, /09:09\); 2 more meetings$/);
+  const [notification] = await listProjectNotifications(panel.client);
+  assert.match(notification.preview, /09:09\); 2 more meetings$/);
 });
 
 test('counts the upcoming meetings that the caller may see', async () => {

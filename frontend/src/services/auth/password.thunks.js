@@ -39,7 +39,7 @@ export function resumePasswordReset({ email, password }, sentPassword) {
       if (isCorrected) await dispatch(changePassword({ currentPassword: sentPassword, password, token }));
       await dispatch(revokeToken(token));
     } catch (error) {
-      // The server answers `no_panel` only to the right password.
+      // The server returns `no_panel` only for the right password.
       if (error.code !== 'no_panel' || isCorrected) throw error;
     }
   };

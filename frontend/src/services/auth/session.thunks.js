@@ -137,7 +137,7 @@ export function signOut() {
   };
 }
 
-/** `deletedErrorCode` is the server's answer to `request` once the account or membership is gone. */
+/** `deletedErrorCode` is the server's response to `request` once the account or membership is gone. */
 function requestDeletion(request, deletedErrorCode) {
   return async (dispatch, getState) => {
     try {
