@@ -4,11 +4,11 @@ const BATCH_SIZE = 1000;
 
 // A ticket's own text comes first, and its comments follow from the oldest.
 const LIST_TEXTS_SQL = `
-  select id as ticket_id, null::uuid as comment_id, false as is_internal, panel_id, number, title,
+  select id as ticket_id, null::uuid as comment_id, false as is_internal, panel_id, title,
     description as text, null::timestamptz as commented_at
   from tickets
   union all
-  select ticket_id, comments.id, is_internal, panel_id, null, null, text, comments.created_at
+  select ticket_id, comments.id, is_internal, panel_id, null, text, comments.created_at
   from comments join tickets on tickets.id = ticket_id
   order by commented_at nulls first`;
 
@@ -38,7 +38,7 @@ export async function up(knex) {
     create table search_texts (
       ticket_id uuid not null,
       position bigint generated always as identity,
-      -- Null for the ticket's number, title and description.
+      -- Null for the ticket's title and description.
       comment_id uuid,
       is_internal boolean not null default false,
       search_vector tsvector not null

@@ -20,7 +20,7 @@ let admin;
 async function createPanelWithHistory(title) {
   const panel = await createTestPanel();
   const { panelId, project } = panel;
-  const searchVector = buildTicketVector({ panelId, number: 0, title, description: DESCRIPTION });
+  const searchVector = buildTicketVector({ panelId, title, description: DESCRIPTION });
   await db.raw(
     `insert into tickets (
       id, panel_id, project_id, number, title, description, priority, category, author_id, is_from_client
@@ -41,20 +41,25 @@ function countReadRows(plan) {
   return (plan['Actual Rows'] + (plan['Rows Removed by Filter'] ?? 0)) * plan['Actual Loops'];
 }
 
-/** Returns the number of ticket rows that the statement behind `GET /tickets` reads. */
+async function explainStatement({ sql, bindings }) {
+  const { rows } = await runQuery(
+    process.env.DATABASE_URL,
+    `explain (analyze, format json) ${sql}`,
+    bindings,
+  );
+  return rows[0]['QUERY PLAN'][0].Plan;
+}
+
+/** Returns the number of ticket rows that the statements behind `GET /tickets` read. */
 async function explainTicketList(filters) {
   const statements = [];
   const recordStatement = (statement) => statements.push(statement);
   db.on('query', recordStatement);
   await listItems(admin, '/tickets', filters).finally(() => db.off('query', recordStatement));
 
-  const { sql, bindings } = statements.find((statement) => statement.sql.includes('from "tickets"'));
-  const { rows } = await runQuery(
-    process.env.DATABASE_URL,
-    `explain (analyze, format json) ${sql}`,
-    bindings,
-  );
-  return countReadRows(rows[0]['QUERY PLAN'][0].Plan);
+  const ticketStatements = statements.filter(({ sql }) => sql.includes('from "tickets"'));
+  assert.ok(ticketStatements.length > 0);
+  return sumBy(await Promise.all(ticketStatements.map(explainStatement)), countReadRows);
 }
 
 before(async () => {
@@ -69,6 +74,8 @@ for (const [description, filters] of [
   ["a search for a word in all of the panel's tickets", { search: 'checkout' }],
   ['a search for the prefix of a different word in each ticket', { search: UNIQUE_WORD_PREFIX }],
   ['a search for a common word and a rare one', { search: `checkout ${UNIQUE_WORD_PREFIX}1234` }],
+  ['a search for a ticket number', { search: '#1234' }],
+  ['a search for a number that is also a common word', { search: '59' }],
   ...['awaitingReply', 'awaitingClient', 'assignedToMe', 'overdue'].map((view) => [
     `the view ${view}`,
     { [view]: true, sort: 'urgency' },

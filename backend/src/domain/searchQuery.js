@@ -1,11 +1,11 @@
 // A search is a list of terms, all of which a ticket must match. A term is `{prefixes, number?}`: it matches a
 // word that starts with one of `prefixes`, and the ticket that has `number`.
-import { compact, uniq, uniqBy } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import { buildLexeme, foldText, splitWords } from './searchText.js';
 import { listStems } from './wordStems.js';
 
-const TICKET_REFERENCE_PATTERN = /^[#№]\s*(\d+)$/;
 // Nine digits always fit the `integer` column.
+const TICKET_REFERENCE_PATTERN = /^[#№]\s*(\d{1,9})$/;
 const TICKET_NUMBER_PATTERN = /^\d{1,9}$/;
 const MAX_TERM_COUNT = 8;
 
@@ -35,8 +35,7 @@ export function parseSearchTerms(search) {
     .map(buildTerm);
 }
 
-/** Returns the term as a `tsquery` literal. */
-export function buildTermQuery(panelId, { prefixes, number }) {
-  const patterns = compact([...prefixes.map((prefix) => `${prefix}:*`), number && `#${number}`]);
-  return patterns.map((pattern) => buildLexeme(panelId, pattern)).join(' | ');
+/** Returns a `tsquery` literal that matches a word with one of `prefixes`. Without any, it matches nothing. */
+export function buildTextQuery(panelId, prefixes) {
+  return prefixes.map((prefix) => `${buildLexeme(panelId, prefix)}:*`).join(' | ');
 }

@@ -42,16 +42,6 @@ export function buildTextVector(panelId, text) {
   return words.map((word) => buildLexeme(panelId, word)).join(' ');
 }
 
-/** Returns the parts of a ticket's vector that are known before its number. */
-export function buildTicketVectorParts({ panelId, title, description }) {
-  return {
-    numberPrefix: buildLexeme(panelId, '#'),
-    textVector: buildTextVector(panelId, `${title} ${description}`),
-  };
-}
-
-/** Returns a `tsvector` literal that holds the ticket's words and its number, as in `#42`. */
-export function buildTicketVector(ticket) {
-  const { numberPrefix, textVector } = buildTicketVectorParts(ticket);
-  return `${numberPrefix}${ticket.number} ${textVector}`;
+export function buildTicketVector({ panelId, title, description }) {
+  return buildTextVector(panelId, `${title} ${description}`);
 }

@@ -2,6 +2,12 @@
 import { db } from '../config/database.js';
 import { buildTextVector, buildTicketVector } from '../domain/searchText.js';
 
+/** Makes `query` index the ticket in the same statement. */
+export function indexNewTicket(query, ticket) {
+  const searchVector = buildTicketVector(ticket);
+  query.with('searchText', db('searchTexts').insert({ ticketId: ticket.id, searchVector }));
+}
+
 /** Makes `query` index the comment in the same statement. */
 export function indexNewComment(query, panelId, { id: commentId, ticketId, isInternal, text }) {
   const searchVector = buildTextVector(panelId, text);

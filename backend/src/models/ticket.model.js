@@ -1,9 +1,8 @@
 import { canUseInternalNotes } from '@kwitek/common';
 import { db } from '../config/database.js';
-import { buildTicketVectorParts } from '../domain/searchText.js';
 import { selectFiles, selectPhotoUrls } from './media.model.js';
 import { getDatabaseTime, prepareStatement, runPreparedSql, selectPerson } from './query.js';
-import { reindexTicket } from './searchText.model.js';
+import { indexNewTicket, reindexTicket } from './searchText.model.js';
 import { whereVisibleTo } from './visibility.js';
 
 const TICKET_COLUMNS = [
@@ -43,9 +42,6 @@ const ASSIGN_NUMBER_SQL = `
     insert into ticket_sequences (panel_id, ticket_seq) values (:panelId, 1)
     on conflict (panel_id) do update set ticket_seq = ticket_sequences.ticket_seq + 1
     returning ticket_seq, clock_timestamp() as numbered_at
-  ), search_text as (
-    insert into search_texts (ticket_id, search_vector)
-    select :ticketId, concat(:numberPrefix::text, ticket_seq, ' ', :textVector::text)::tsvector from sequence
   )
   update tickets set number = ticket_seq, created_at = numbered_at, updated_at = numbered_at,
     awaiting_since = case when awaiting_party is not null then numbered_at end
@@ -89,16 +85,16 @@ export async function insertTicket(transaction, ticket) {
       dueSetAt: ticket.dueAt && getDatabaseTime(),
       awaitingSince: ticket.awaitingParty && getDatabaseTime(),
     })
+    .modify(indexNewTicket, ticket)
     .modify(prepareStatement);
 }
 
 /**
- * Gives a new `ticket` the next number, and indexes it. The sequence stays locked until commit, so there is no gap.
+ * Gives a new `ticket` the next number. The sequence stays locked until commit, so there is no gap.
  * The creation time is taken under that lock too, so that a higher number never has an earlier time.
  */
 export async function assignTicketNumber(transaction, ticket) {
-  const bindings = { ticketId: ticket.id, panelId: ticket.panelId, ...buildTicketVectorParts(ticket) };
-  await runPreparedSql(transaction, ASSIGN_NUMBER_SQL, bindings);
+  await runPreparedSql(transaction, ASSIGN_NUMBER_SQL, { ticketId: ticket.id, panelId: ticket.panelId });
 }
 
 /** `changes` must hold only values that differ from `ticket`. */

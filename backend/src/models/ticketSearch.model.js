@@ -4,7 +4,7 @@ import { canUseInternalNotes } from '@kwitek/common';
 import { intersection } from 'es-toolkit';
 import { db } from '../config/database.js';
 import { findSearchMatch } from '../domain/searchMatch.js';
-import { buildTermQuery, parseSearchTerms } from '../domain/searchQuery.js';
+import { buildTextQuery, parseSearchTerms } from '../domain/searchQuery.js';
 import { encodeCursor, toSinglePage } from '../utils/pagination.js';
 import { DEFAULT_PAGE_SIZE, prepareStatement, runPreparedSql } from './query.js';
 
@@ -20,11 +20,14 @@ function buildMatchingTextsSql(membership) {
   return `from search_texts where search_vector @@ ?::tsquery ${accessSql}`;
 }
 
-/** Returns the ids of the matching tickets, or null if the term is common. */
-async function findRareMatchIds(matchingTextsSql, termQuery) {
+/** Returns the ids of the tickets that match the term by a text or by their number, or null if it is common. */
+async function findRareMatchIds(matchingTextsSql, { panelId, textQuery, number }) {
   const idsSql = `select ticket_id ${matchingTextsSql} limit ${MAX_RARE_MATCH_COUNT + 1}`;
-  const [{ ids }] = await runPreparedSql(db, `select to_json(array(${idsSql})) as ids`, [termQuery]);
-  return ids.length <= MAX_RARE_MATCH_COUNT ? ids : null;
+  const [{ ids }] = await runPreparedSql(db, `select to_json(array(${idsSql})) as ids`, [textQuery]);
+  if (ids.length > MAX_RARE_MATCH_COUNT) return null;
+
+  const numberMatchIds = number ? await db('tickets').where({ panelId, number }).pluck('id') : [];
+  return [...ids, ...numberMatchIds];
 }
 
 /** The `with` clause shadows `tickets` in all of `query`, so that one plan suits every value of the other filters. */
@@ -42,16 +45,22 @@ async function restrictToMatches(query, matchingTextsSql, termQueries) {
   const rareMatchIdLists = [];
   for (const termQuery of termQueries) {
     const rareMatchIds = await findRareMatchIds(matchingTextsSql, termQuery);
+    const { textQuery, number } = termQuery;
     if (rareMatchIds) rareMatchIdLists.push(rareMatchIds);
-    else query.whereRaw(commonTermSql, [termQuery]);
+    else if (number) query.whereRaw(`(number = ? or ${commonTermSql})`, [number, textQuery]);
+    else query.whereRaw(commonTermSql, [textQuery]);
   }
   if (rareMatchIdLists.length > 0) restrictToTickets(query, rareMatchIdLists.reduce(intersection));
 }
 
-/** Selects the first comment with a term that the ticket's own text lacks. */
+/** Selects the first comment with a term that neither the ticket's own text nor its number matches. */
 function selectMatchingComment(matchingTextsSql, termQueries) {
-  const commentSql = `(select ${COMMENT_SQL} ${matchingTextsSql} and ticket_id = tickets.id order by position limit 1)`;
-  return db.raw(`coalesce(${termQueries.map(() => commentSql)}) as matching_comment`, termQueries);
+  const commentSql = `(
+    select ${COMMENT_SQL} ${matchingTextsSql} and ticket_id = tickets.id and tickets.number is distinct from ?
+    order by position limit 1
+  )`;
+  const bindings = termQueries.flatMap(({ textQuery, number }) => [textQuery, number]);
+  return db.raw(`coalesce(${termQueries.map(() => commentSql)}) as matching_comment`, bindings);
 }
 
 /** The ticket takes a statement of its own, because a sort key for it would make every page sort all matches. */
@@ -78,7 +87,12 @@ export async function fetchSearchPage(query, page, { membership, search, fetchSo
   if (terms.length === 0) return toSinglePage([]);
 
   const matchingTextsSql = buildMatchingTextsSql(membership);
-  const termQueries = terms.map((term) => buildTermQuery(membership.panelId, term));
+  const { panelId } = membership;
+  const termQueries = terms.map(({ prefixes, number = null }) => ({
+    panelId,
+    textQuery: buildTextQuery(panelId, prefixes),
+    number,
+  }));
   await restrictToMatches(query, matchingTextsSql, termQueries);
   query.select(selectMatchingComment(matchingTextsSql, termQueries));
 

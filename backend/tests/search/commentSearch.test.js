@@ -85,7 +85,7 @@ test('finds a comment after an edit of its ticket', async () => {
 describe('a word that is too common to list its matches', () => {
   async function createPanelWithCommonWord() {
     const panel = await createCommentedTicket({ text: 'Late delivery' });
-    const row = { ticketId: panel.ticket.id, searchVector: buildTextVector(panel.panelId, 'delivery') };
+    const row = { ticketId: panel.ticket.id, searchVector: buildTextVector(panel.panelId, 'delivery 3') };
     await db('searchTexts').insert(range(MAX_RARE_MATCH_COUNT).map(() => row));
     const otherTicket = await createTestTicket(panel.admin, panel.project, { title: 'Shipping' });
     await createTestComment(panel.admin, otherTicket, { text: 'Free delivery', isInternal: true });
@@ -98,6 +98,9 @@ describe('a word that is too common to list its matches', () => {
     ['admin', 'delivery shipping', [2]],
     ['admin', 'delivery de', [2, 1]],
     ['client', 'delivery', [1]],
+    ['admin', '3', [3, 1]],
+    ['admin', '3 shipping', [3]],
+    ['admin', '3 delivery', [1]],
   ]) {
     test(`in "${search}" finds the tickets ${expectedNumbers} for the ${role}`, async () => {
       const panel = await createPanelWithCommonWord();
@@ -110,6 +113,14 @@ describe('a word that is too common to list its matches', () => {
       );
     });
   }
+});
+
+test("shows the line of the other word, not of a comment that repeats the ticket's number", async () => {
+  const { admin, ticket } = await createCommentedTicket({ text: 'Step 1000' });
+  await createTestComment(admin, ticket, { text: 'On my PC' });
+  await db('tickets').where('id', ticket.id).update({ number: 1000 });
+
+  assert.equal((await listMatches(admin, '1000 pc'))[0].text, 'On my PC');
 });
 
 test('returns no line when the title matches', async () => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { db } from '../../src/config/database.js';
 import { parseSearchTerms } from '../../src/domain/searchQuery.js';
-import { createTestPanel } from '../helpers/members.js';
+import { createOtherProject, createPanelWithTicket, createTestPanel } from '../helpers/members.js';
 import {
   createTestTicket,
   listItems,
@@ -55,7 +55,7 @@ for (const search of ['heckout', 'checkout footer', '%', 'buts']) {
   });
 }
 
-for (const search of ['#42', '42', '№ 42', '#42 checkout']) {
+for (const search of ['#42', '42', '№ 42', '#042', '#42 checkout']) {
   test(`"${search}" finds ticket 42 and not ticket 420`, async () => {
     const { admin, project, panelId } = await createTestPanel();
     for (const ticketSeq of [41, 419]) {
@@ -66,6 +66,19 @@ for (const search of ['#42', '42', '№ 42', '#42 checkout']) {
     assert.deepEqual(await searchNumbers(admin, search), [42]);
   });
 }
+
+test("does not find the number of a ticket in another client's project", async () => {
+  const { admin } = await createPanelWithTicket();
+  const { otherClient } = await createOtherProject(admin);
+
+  assert.deepEqual(await searchNumbers(otherClient, '#1'), []);
+});
+
+test('finds nothing for a reference that exceeds the range of ticket numbers', async () => {
+  const { admin } = await createPanelWithTicket();
+
+  assert.deepEqual(await searchNumbers(admin, '#99999999999'), []);
+});
 
 test('searches for a repeated word once', () => {
   assert.deepEqual(parseSearchTerms('a Á '.repeat(49)), parseSearchTerms('a'));
