@@ -2,7 +2,7 @@ import { isNull, omitBy } from 'es-toolkit';
 import { ApiError } from '../utils/errors.js';
 import { runRules } from '../validations/runRules.js';
 
-/** Runs `rules` and adds the sanitized values to `request.input`, the only input that controllers read. */
+/** Runs `rules` and adds the sanitized values to `request.input`, from which controllers read them. */
 export function parseInput(rules) {
   return async (request, _response, next) => {
     // Express parses the query string on each access, so the rules read a copy.

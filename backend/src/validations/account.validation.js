@@ -11,28 +11,28 @@ import {
   checkText,
   checkTimeZone,
 } from './fields.js';
-import { readNullableField, readOptionalField } from './optionalFields.js';
+import { selectNullableBody, selectOptionalBody } from './optionalFields.js';
 
 export const updateAccountRules = [
-  checkText(readOptionalField('name'), TEXT_RULES.userName),
-  checkMediaUrl(readNullableField('avatarUrl')),
-  checkEnum(readOptionalField('language'), LANGUAGES),
-  checkEnum(readNullableField('chosenLanguage'), LANGUAGES),
-  checkTimeZone(readOptionalField('timeZone')),
-  checkBoolean(readOptionalField('syncAllMeetings')),
+  checkText(selectOptionalBody('name'), TEXT_RULES.userName),
+  checkMediaUrl(selectNullableBody('avatarUrl')),
+  checkEnum(selectOptionalBody('language'), LANGUAGES),
+  checkEnum(selectNullableBody('chosenLanguage'), LANGUAGES),
+  checkTimeZone(selectOptionalBody('timeZone')),
+  checkBoolean(selectOptionalBody('syncAllMeetings')),
 ];
 
 export const deleteAccountRules = [
   checkPassword(body('password')),
-  checkString(readNullableField('confirmName')),
+  checkString(selectNullableBody('confirmName')),
 ];
 export const changePasswordRules = [checkPassword(body('currentPassword')), newPasswordRule];
 export const requestConfirmationRules = [
-  checkEmail(readOptionalField('email')),
+  checkEmail(selectOptionalBody('email')),
   checkPassword(body('password').if(body('email').exists())),
-  checkBoolean(readOptionalField('keepsValidCode')),
+  checkBoolean(selectOptionalBody('keepsValidCode')),
 ];
 export const confirmEmailRules = [codeRule];
 export const notificationSettingsRules = NOTIFICATION_SETTINGS.map((name) =>
-  checkBoolean(readOptionalField(name)),
+  checkBoolean(selectOptionalBody(name)),
 );

@@ -1,7 +1,7 @@
 import { APPROVAL_DECISIONS, CURRENCIES, MAX_AMOUNT_MINOR_UNITS, TEXT_RULES } from '@kwitek/common';
 import { body, param } from 'express-validator';
 import { checkEnum, checkId, checkInteger, checkNullableText, checkString, checkText } from './fields.js';
-import { readNullableField } from './optionalFields.js';
+import { selectNullableBody } from './optionalFields.js';
 import { idempotencyKeyRule, ticketIdRules } from './shared.validation.js';
 
 const CURRENCY_CODES = CURRENCIES.map(({ code }) => code);
@@ -16,8 +16,8 @@ function checkCurrency(chain) {
 export const createApprovalRules = [
   ...ticketIdRules,
   checkText(body('text'), TEXT_RULES.approval),
-  checkInteger(readNullableField('amountMinorUnits'), { min: 0, max: MAX_AMOUNT_MINOR_UNITS }),
-  checkCurrency(readNullableField('currency')),
+  checkInteger(selectNullableBody('amountMinorUnits'), { min: 0, max: MAX_AMOUNT_MINOR_UNITS }),
+  checkCurrency(selectNullableBody('currency')),
   idempotencyKeyRule,
 ];
 

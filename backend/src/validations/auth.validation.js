@@ -9,7 +9,7 @@ import {
   checkTimeZone,
   checkWithValidator,
 } from './fields.js';
-import { readOptionalField } from './optionalFields.js';
+import { selectOptionalBody } from './optionalFields.js';
 
 const emailRule = checkEmail(body('email'));
 const passwordRule = checkPassword(body('password'));
@@ -19,8 +19,8 @@ export const newPasswordRule = checkWithValidator(checkPassword(body('password')
 
 const profileRules = [
   checkNullableText('name', { ...TEXT_RULES.userName, isRequired: false }),
-  checkEnum(readOptionalField('language'), LANGUAGES),
-  checkTimeZone(readOptionalField('timeZone')),
+  checkEnum(selectOptionalBody('language'), LANGUAGES),
+  checkTimeZone(selectOptionalBody('timeZone')),
 ];
 
 export const signUpRules = [
@@ -33,8 +33,8 @@ export const signInRules = [emailRule, passwordRule];
 // The service checks the length of `password`, because only a new account's password has to meet it.
 export const acceptInviteRules = [
   codeRule,
-  checkString(readOptionalField('emailToken')),
-  checkEmail(readOptionalField('email')),
+  checkString(selectOptionalBody('emailToken')),
+  checkEmail(selectOptionalBody('email')),
   passwordRule,
   ...profileRules,
 ];

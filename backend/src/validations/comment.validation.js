@@ -1,7 +1,7 @@
 import { SIGN_OFFS, TEXT_RULES } from '@kwitek/common';
 import { param } from 'express-validator';
 import { checkBoolean, checkEnum, checkFiles, checkId, checkOptionalText, checkPhotoUrls } from './fields.js';
-import { readNullableField, readOptionalField } from './optionalFields.js';
+import { selectNullableBody, selectOptionalBody } from './optionalFields.js';
 import {
   addExpectedValuesRule,
   idempotencyKeyRule,
@@ -12,9 +12,9 @@ import {
 
 const contentRules = [
   checkOptionalText('text', TEXT_RULES.message),
-  checkPhotoUrls(readOptionalField('photoUrls')),
-  checkFiles(readOptionalField('files')),
-  checkBoolean(readOptionalField('isInternal')),
+  checkPhotoUrls(selectOptionalBody('photoUrls')),
+  checkFiles(selectOptionalBody('files')),
+  checkBoolean(selectOptionalBody('isInternal')),
 ];
 
 export const commentIdRules = [checkId(param('commentId'))];
@@ -24,8 +24,8 @@ export const listCommentsRules = [...ticketIdRules, ...pageRules];
 export const createCommentRules = [
   ...ticketIdRules,
   ...contentRules,
-  checkBoolean(readOptionalField('isQuestion')),
-  checkEnum(readNullableField('signOff'), SIGN_OFFS),
+  checkBoolean(selectOptionalBody('isQuestion')),
+  checkEnum(selectNullableBody('signOff'), SIGN_OFFS),
   mentionedUserIdsRule,
   idempotencyKeyRule,
 ];

@@ -16,7 +16,7 @@ import {
 import { uniq } from 'es-toolkit';
 import { normalizeTimeZone } from '../utils/timeZones.js';
 import { isInstant, isMediaUrl, isUuid, validateRawString } from './formats.js';
-import { readNullableField, readOptionalField } from './optionalFields.js';
+import { selectNullableBody, selectOptionalBody } from './optionalFields.js';
 
 const DEFAULT_MAX_STRING_LENGTH = 200;
 const MAX_COMMA_LIST_LENGTH = 4000;
@@ -53,14 +53,14 @@ export function checkText(chain, rule) {
 /** The body's field `name` may be absent; null becomes the empty string. */
 export function checkOptionalText(name, rule) {
   return checkText(
-    readOptionalField(name).customSanitizer((value) => value ?? ''),
+    selectOptionalBody(name).customSanitizer((value) => value ?? ''),
     rule,
   );
 }
 
 /** The body's field `name` may be absent; a blank string becomes null. */
 export function checkNullableText(name, rule) {
-  return checkText(readNullableField(name), rule).customSanitizer((text) => text || null);
+  return checkText(selectNullableBody(name), rule).customSanitizer((text) => text || null);
 }
 
 export function checkEmail(chain) {

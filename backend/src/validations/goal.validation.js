@@ -1,12 +1,12 @@
 import { TEXT_RULES } from '@kwitek/common';
 import { body, param } from 'express-validator';
 import { checkBoolean, checkId, checkInstant, checkNullableText, checkText } from './fields.js';
-import { readOptionalField } from './optionalFields.js';
+import { selectOptionalBody } from './optionalFields.js';
 import { addExpectedValuesRule, idempotencyKeyRule, projectIdRules } from './shared.validation.js';
 
 const optionalFieldRules = [
   checkNullableText('description', TEXT_RULES.description),
-  checkBoolean(readOptionalField('done')),
+  checkBoolean(selectOptionalBody('done')),
 ];
 
 export const goalIdRules = [checkId(param('goalId'))];
@@ -22,8 +22,8 @@ export const createGoalRules = [
 export const updateGoalRules = [
   ...goalIdRules,
   ...addExpectedValuesRule([
-    checkText(readOptionalField('title'), TEXT_RULES.title),
-    checkInstant(readOptionalField('deadline')),
+    checkText(selectOptionalBody('title'), TEXT_RULES.title),
+    checkInstant(selectOptionalBody('deadline')),
     ...optionalFieldRules,
   ]),
 ];

@@ -1,7 +1,7 @@
 import { TEXT_RULES } from '@kwitek/common';
 import { body, param, query } from 'express-validator';
 import { checkEnum, checkId, checkText } from './fields.js';
-import { readOptionalQuery } from './optionalFields.js';
+import { selectOptionalQuery } from './optionalFields.js';
 
 export const mediaTypeRules = [checkEnum(query('mediaType').default('photo'), ['photo', 'file'])];
 
@@ -16,5 +16,5 @@ export const uploadIdRules = [checkId(param('uploadId'))];
 
 export const getMediaRules = [
   checkId(param('mediaId')),
-  checkEnum(readOptionalQuery('variant'), ['thumbnail']),
+  checkEnum(selectOptionalQuery('variant'), ['thumbnail']),
 ];

@@ -32,7 +32,7 @@ import {
   splitCommaList,
 } from './fields.js';
 import { validateRawString } from './formats.js';
-import { readNullableField, readOptionalField, readOptionalQuery } from './optionalFields.js';
+import { selectNullableBody, selectOptionalBody, selectOptionalQuery } from './optionalFields.js';
 import { addExpectedValuesRule, idempotencyKeyRule, ticketIdRules } from './shared.validation.js';
 
 function isRecurrence({ frequency, occurrenceCount }) {
@@ -63,13 +63,13 @@ function createCoreFieldRules(createChain) {
 }
 
 const optionalFieldRules = [
-  checkId(readNullableField('projectId')),
+  checkId(selectNullableBody('projectId')),
   checkNullableText('location', TEXT_RULES.location),
-  checkLink(readNullableField('callUrl')).customSanitizer((link) => link || null),
+  checkLink(selectNullableBody('callUrl')).customSanitizer((link) => link || null),
   checkNullableText('notes', TEXT_RULES.description),
-  checkIds(readOptionalField('ticketIds'), MAX_AGENDA_TICKET_COUNT),
-  checkGuestEmails(readOptionalField('guestEmails')),
-  checkBoolean(readOptionalField('syncToDevice')),
+  checkIds(selectOptionalBody('ticketIds'), MAX_AGENDA_TICKET_COUNT),
+  checkGuestEmails(selectOptionalBody('guestEmails')),
+  checkBoolean(selectOptionalBody('syncToDevice')),
 ];
 
 export const meetingIdRules = [checkId(param('meetingId'))];
@@ -81,14 +81,14 @@ export const scopedMeetingRules = [...meetingIdRules, scopeRule];
 export const createMeetingRules = [
   ...createCoreFieldRules(body),
   ...optionalFieldRules,
-  checkPredicate(readOptionalField('recurrence'), isRecurrence),
+  checkPredicate(selectOptionalBody('recurrence'), isRecurrence),
   idempotencyKeyRule,
 ];
 
 export const updateMeetingRules = [
   ...scopedMeetingRules,
   ...addExpectedValuesRule([
-    ...createCoreFieldRules(readOptionalField),
+    ...createCoreFieldRules(selectOptionalBody),
     ...optionalFieldRules,
     checkNullableText('summary', TEXT_RULES.description),
   ]),
@@ -96,14 +96,14 @@ export const updateMeetingRules = [
 
 export const listTicketMeetingsRules = [
   ...ticketIdRules,
-  checkQueryBoolean(readOptionalQuery('includeEnded')),
+  checkQueryBoolean(selectOptionalQuery('includeEnded')),
 ];
 
 export const updateAttendanceRules = [
   ...scopedMeetingRules,
-  checkEnum(readNullableField('rsvpStatus'), RSVP_STATUSES),
-  checkEnum(readNullableField('reminderMinutes'), REMINDER_MINUTES),
-  checkBoolean(readOptionalField('syncToDevice')),
+  checkEnum(selectNullableBody('rsvpStatus'), RSVP_STATUSES),
+  checkEnum(selectNullableBody('reminderMinutes'), REMINDER_MINUTES),
+  checkBoolean(selectOptionalBody('syncToDevice')),
 ];
 
 /** The query parameter `name` is required with `frequency`, and ignored without it. */
@@ -118,9 +118,9 @@ export const listConflictsRules = [
     splitCommaList(query('participantIds')).customSanitizer((ids) => compact(ids)),
     MAX_PARTICIPANT_COUNT,
   ),
-  checkId(readOptionalQuery('excludeId')),
+  checkId(selectOptionalQuery('excludeId')),
   scopeRule,
-  checkEnum(readOptionalQuery('frequency'), RECURRENCE_FREQUENCIES),
+  checkEnum(selectOptionalQuery('frequency'), RECURRENCE_FREQUENCIES),
   checkPredicate(
     checkString(createSeriesChain('occurrenceCount')).customSanitizer(Number),
     isValidOccurrenceCount,

@@ -1,7 +1,7 @@
 import { TEXT_RULES } from '@kwitek/common';
 import { param } from 'express-validator';
 import { checkFiles, checkId, checkMediaUrl, checkNullableText } from './fields.js';
-import { readOptionalField } from './optionalFields.js';
+import { selectOptionalBody } from './optionalFields.js';
 import { idempotencyKeyRule, mentionedUserIdsRule, pageRules, projectIdRules } from './shared.validation.js';
 
 export const messageIdRules = [checkId(param('messageId'))];
@@ -11,8 +11,8 @@ export const listMessagesRules = [...projectIdRules, ...pageRules];
 export const createMessageRules = [
   ...projectIdRules,
   checkNullableText('text', TEXT_RULES.message),
-  checkMediaUrl(readOptionalField('photoUrl')),
-  checkFiles(readOptionalField('files')),
+  checkMediaUrl(selectOptionalBody('photoUrl')),
+  checkFiles(selectOptionalBody('files')),
   mentionedUserIdsRule,
   idempotencyKeyRule,
 ];

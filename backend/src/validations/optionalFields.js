@@ -6,15 +6,15 @@ function addAbsenceCheck(chain, sourceName, fieldName) {
   return Object.assign(chain, { isAbsent: (sources) => sources[sourceName]?.[fieldName] === undefined });
 }
 
-export function readOptionalField(name) {
+export function selectOptionalBody(name) {
   return addAbsenceCheck(body(name).optional(), 'body', name);
 }
 
 /** The field may be absent or null. */
-export function readNullableField(name) {
+export function selectNullableBody(name) {
   return addAbsenceCheck(body(name).optional({ values: 'null' }), 'body', name);
 }
 
-export function readOptionalQuery(name) {
+export function selectOptionalQuery(name) {
   return addAbsenceCheck(query(name).optional(), 'query', name);
 }

@@ -9,20 +9,20 @@ import {
   checkString,
   checkText,
 } from './fields.js';
-import { readNullableField, readOptionalField, readOptionalQuery } from './optionalFields.js';
+import { selectNullableBody, selectOptionalBody, selectOptionalQuery } from './optionalFields.js';
 import { addExpectedValuesRule, idempotencyKeyRule, projectIdRules } from './shared.validation.js';
 
 const MAX_CLIENT_COUNT = 1000;
 
 const optionalFieldRules = [
-  checkId(readOptionalField('workspaceId')),
-  checkMediaUrl(readNullableField('coverUrl')),
-  checkIds(readOptionalField('clientIds'), MAX_CLIENT_COUNT),
+  checkId(selectOptionalBody('workspaceId')),
+  checkMediaUrl(selectNullableBody('coverUrl')),
+  checkIds(selectOptionalBody('clientIds'), MAX_CLIENT_COUNT),
 ];
 
 export const listProjectsRules = [
-  checkId(readOptionalQuery('workspaceId')),
-  checkQueryBoolean(readOptionalQuery('archived')),
+  checkId(selectOptionalQuery('workspaceId')),
+  checkQueryBoolean(selectOptionalQuery('archived')),
 ];
 
 export const createProjectRules = [
@@ -34,12 +34,12 @@ export const createProjectRules = [
 export const updateProjectRules = [
   ...projectIdRules,
   ...addExpectedValuesRule([
-    checkText(readOptionalField('name'), TEXT_RULES.projectName),
-    checkBoolean(readOptionalField('archived')),
+    checkText(selectOptionalBody('name'), TEXT_RULES.projectName),
+    checkBoolean(selectOptionalBody('archived')),
     ...optionalFieldRules,
   ]),
 ];
 
 export const projectNotificationSettingsRules = [...projectIdRules, checkBoolean(body('isMuted'))];
 
-export const deleteProjectRules = [...projectIdRules, checkString(readOptionalQuery('confirmName'))];
+export const deleteProjectRules = [...projectIdRules, checkString(selectOptionalQuery('confirmName'))];

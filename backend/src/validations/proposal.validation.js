@@ -11,7 +11,7 @@ import {
   checkTimeZone,
 } from './fields.js';
 import { isInstant } from './formats.js';
-import { readNullableField } from './optionalFields.js';
+import { selectNullableBody } from './optionalFields.js';
 import { idempotencyKeyRule } from './shared.validation.js';
 
 const DURATION_MINUTES_RANGE = { min: 5, max: 24 * 60 };
@@ -35,8 +35,8 @@ function createDurationChain() {
 export const proposalIdRules = [checkId(param('proposalId'))];
 
 export const createProposalRules = [
-  checkId(readNullableField('meetingId')),
-  checkId(readNullableField('ticketId')),
+  checkId(selectNullableBody('meetingId')),
+  checkId(selectNullableBody('ticketId')),
   checkId(createCallChain('projectId')),
   checkText(createCallChain('title'), TEXT_RULES.title),
   checkInteger(createDurationChain(), DURATION_MINUTES_RANGE),

@@ -18,7 +18,7 @@ import {
   checkWithValidator,
 } from './fields.js';
 import { validateRawString } from './formats.js';
-import { readOptionalField } from './optionalFields.js';
+import { selectOptionalBody } from './optionalFields.js';
 import { addExpectedValuesRule, idempotencyKeyRule, pageRules, projectIdRules } from './shared.validation.js';
 
 function getLinkError(link) {
@@ -36,8 +36,8 @@ function checkLinks(chain) {
 
 const optionalFieldRules = [
   checkNullableText('note', TEXT_RULES.description),
-  checkFiles(readOptionalField('files'), MAX_RELEASE_FILE_COUNT),
-  checkLinks(readOptionalField('links')),
+  checkFiles(selectOptionalBody('files'), MAX_RELEASE_FILE_COUNT),
+  checkLinks(selectOptionalBody('links')),
 ];
 
 export const releaseIdRules = [checkId(param('releaseId'))];
@@ -53,7 +53,7 @@ export const createReleaseRules = [
 
 export const updateReleaseRules = [
   ...releaseIdRules,
-  ...addExpectedValuesRule([checkText(readOptionalField('title'), TEXT_RULES.title), ...optionalFieldRules]),
+  ...addExpectedValuesRule([checkText(selectOptionalBody('title'), TEXT_RULES.title), ...optionalFieldRules]),
 ];
 
 export const downloadFileRules = [...releaseIdRules, checkString(param('fileName'))];

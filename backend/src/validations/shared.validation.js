@@ -4,7 +4,7 @@ import { param } from 'express-validator';
 import { decodeCursor } from '../utils/pagination.js';
 import { checkId, checkIds, checkPredicate, checkString } from './fields.js';
 import { isInstant, isUuid } from './formats.js';
-import { readNullableField, readOptionalField, readOptionalQuery } from './optionalFields.js';
+import { selectNullableBody, selectOptionalBody, selectOptionalQuery } from './optionalFields.js';
 import { runRules } from './runRules.js';
 
 const MAX_PAGE_SIZE = 100;
@@ -29,19 +29,19 @@ async function parseExpectedValues(expectedValues, fieldRules) {
 
 /** Returns an update's `fieldRules`, and the rule of `expectedValues`, whose fields follow `expectedRules`. */
 export function addExpectedValuesRule(fieldRules, expectedRules = fieldRules) {
-  const chain = checkPredicate(readNullableField('expectedValues'), isPlainObject);
+  const chain = checkPredicate(selectNullableBody('expectedValues'), isPlainObject);
   chain.customSanitizer((values) => parseExpectedValues(values, expectedRules));
   return [...fieldRules, checkPredicate(chain, isPlainObject)];
 }
 
 export const pageRules = [
-  checkPredicate(checkString(readOptionalQuery('limit')), isPageSize).toInt(),
-  checkPredicate(checkString(readOptionalQuery('cursor')), isCursor).customSanitizer(decodeCursor),
+  checkPredicate(checkString(selectOptionalQuery('limit')), isPageSize).toInt(),
+  checkPredicate(checkString(selectOptionalQuery('cursor')), isCursor).customSanitizer(decodeCursor),
 ];
 
-export const idempotencyKeyRule = checkId(readOptionalField('idempotencyKey'));
+export const idempotencyKeyRule = checkId(selectOptionalBody('idempotencyKey'));
 
 export const projectIdRules = [checkId(param('projectId'))];
 export const ticketIdRules = [checkId(param('ticketId'))];
 
-export const mentionedUserIdsRule = checkIds(readOptionalField('mentionedUserIds'), MAX_MENTION_COUNT);
+export const mentionedUserIdsRule = checkIds(selectOptionalBody('mentionedUserIds'), MAX_MENTION_COUNT);

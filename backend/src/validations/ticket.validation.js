@@ -10,45 +10,45 @@ import {
   checkPhotoUrls,
   checkText,
 } from './fields.js';
-import { readNullableField, readOptionalField } from './optionalFields.js';
+import { selectNullableBody, selectOptionalBody } from './optionalFields.js';
 import { addExpectedValuesRule, idempotencyKeyRule, ticketIdRules } from './shared.validation.js';
 
 const optionalFieldRules = [
   checkOptionalText('description', TEXT_RULES.description),
-  checkEnum(readOptionalField('priority'), TICKET_PRIORITIES),
-  checkPhotoUrls(readOptionalField('photoUrls')),
-  checkFiles(readOptionalField('files')),
-  checkId(readNullableField('assigneeId')),
-  checkInstant(readNullableField('dueAt')),
+  checkEnum(selectOptionalBody('priority'), TICKET_PRIORITIES),
+  checkPhotoUrls(selectOptionalBody('photoUrls')),
+  checkFiles(selectOptionalBody('files')),
+  checkId(selectNullableBody('assigneeId')),
+  checkInstant(selectNullableBody('dueAt')),
 ];
 
 export const createTicketRules = [
   checkId(body('projectId')),
   checkText(body('title'), TEXT_RULES.title),
   checkEnum(body('category'), TICKET_CATEGORIES),
-  checkId(readOptionalField('requesterId')),
-  checkId(readOptionalField('messageId')),
-  checkId(readOptionalField('meetingId')),
+  checkId(selectOptionalBody('requesterId')),
+  checkId(selectOptionalBody('messageId')),
+  checkId(selectOptionalBody('meetingId')),
   ...optionalFieldRules,
   idempotencyKeyRule,
 ];
 
 const editableFieldRules = [
-  checkId(readOptionalField('projectId')),
-  checkText(readOptionalField('title'), TEXT_RULES.title),
-  checkEnum(readOptionalField('category'), TICKET_CATEGORIES),
-  checkEnum(readOptionalField('status'), TICKET_STATUSES),
+  checkId(selectOptionalBody('projectId')),
+  checkText(selectOptionalBody('title'), TEXT_RULES.title),
+  checkEnum(selectOptionalBody('category'), TICKET_CATEGORIES),
+  checkEnum(selectOptionalBody('status'), TICKET_STATUSES),
   ...optionalFieldRules,
 ];
 
 export const updateTicketRules = [
   ...ticketIdRules,
   ...addExpectedValuesRule(
-    [...editableFieldRules, checkEnum(readOptionalField('awaitingParty'), [null])],
+    [...editableFieldRules, checkEnum(selectOptionalBody('awaitingParty'), [null])],
     [
       ...editableFieldRules,
-      checkEnum(readOptionalField('awaitingParty'), ['staff', 'client', null]),
-      checkInteger(readOptionalField('commentCount'), { min: 0, max: Infinity }),
+      checkEnum(selectOptionalBody('awaitingParty'), ['staff', 'client', null]),
+      checkInteger(selectOptionalBody('commentCount'), { min: 0, max: Infinity }),
     ],
   ),
 ];

@@ -1,12 +1,12 @@
 import { TEXT_RULES } from '@kwitek/common';
 import { body, param } from 'express-validator';
 import { checkId, checkInteger, checkText } from './fields.js';
-import { readOptionalField } from './optionalFields.js';
+import { selectOptionalBody } from './optionalFields.js';
 import { idempotencyKeyRule } from './shared.validation.js';
 
 const MAX_ORDER = 100_000;
 
-const orderRule = checkInteger(readOptionalField('order'), { min: 0, max: MAX_ORDER });
+const orderRule = checkInteger(selectOptionalBody('order'), { min: 0, max: MAX_ORDER });
 
 export const workspaceIdRules = [checkId(param('workspaceId'))];
 
@@ -18,6 +18,6 @@ export const createWorkspaceRules = [
 
 export const updateWorkspaceRules = [
   ...workspaceIdRules,
-  checkText(readOptionalField('name'), TEXT_RULES.workspaceName),
+  checkText(selectOptionalBody('name'), TEXT_RULES.workspaceName),
   orderRule,
 ];

@@ -3,16 +3,16 @@ import { test } from 'node:test';
 import { body } from 'express-validator';
 import { checkBoolean, checkQueryBoolean } from '../../src/validations/fields.js';
 import {
-  readNullableField,
-  readOptionalField,
-  readOptionalQuery,
+  selectNullableBody,
+  selectOptionalBody,
+  selectOptionalQuery,
 } from '../../src/validations/optionalFields.js';
 import { runRules } from '../../src/validations/runRules.js';
 
 const REQUIRED_RULE = checkBoolean(body('flag'));
-const OPTIONAL_RULE = checkBoolean(readOptionalField('flag'));
-const NULLABLE_RULE = checkBoolean(readNullableField('flag'));
-const OPTIONAL_QUERY_RULE = checkQueryBoolean(readOptionalQuery('flag'));
+const OPTIONAL_RULE = checkBoolean(selectOptionalBody('flag'));
+const NULLABLE_RULE = checkBoolean(selectNullableBody('flag'));
+const OPTIONAL_QUERY_RULE = checkQueryBoolean(selectOptionalQuery('flag'));
 
 for (const [description, rule, sources, expectedValues] of [
   ['an absent optional field', OPTIONAL_RULE, { body: {} }, {}],
