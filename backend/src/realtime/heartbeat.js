@@ -11,14 +11,14 @@ export function respondToClientPings(socket) {
   });
 }
 
-/** Terminates sockets that do not respond to a ping, as those of a suspended phone do. */
+/** Terminates sockets that send no pong, such as those of a suspended phone. */
 export function startHeartbeat(socketServer) {
-  const unansweredSockets = new WeakSet();
+  const pingedSockets = new WeakSet();
 
   function pingSocket(socket) {
-    if (unansweredSockets.has(socket)) return socket.terminate();
-    unansweredSockets.add(socket);
-    socket.once('pong', () => unansweredSockets.delete(socket));
+    if (pingedSockets.has(socket)) return socket.terminate();
+    pingedSockets.add(socket);
+    socket.once('pong', () => pingedSockets.delete(socket));
     socket.ping();
   }
 
