@@ -76,6 +76,7 @@ for (const [description, filters] of [
   ['a search for a common word and a rare one', { search: `checkout ${UNIQUE_WORD_PREFIX}1234` }],
   ['a search for a ticket number', { search: '#1234' }],
   ['a search for a number that is also a common word', { search: '59' }],
+  ['a search for a common number and a common word', { search: '59 checkout' }],
   ...['awaitingReply', 'awaitingClient', 'assignedToMe', 'overdue'].map((view) => [
     `the view ${view}`,
     { [view]: true, sort: 'urgency' },

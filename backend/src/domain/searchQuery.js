@@ -6,7 +6,8 @@ import { listStems } from './wordStems.js';
 
 // Nine digits always fit the `integer` column.
 const TICKET_REFERENCE_PATTERN = /^[#№]\s*(\d{1,9})$/;
-const TICKET_NUMBER_PATTERN = /^\d{1,9}$/;
+// A word such as the `05` of `10:05` is not a ticket's number.
+const TICKET_NUMBER_PATTERN = /^[1-9]\d{0,8}$/;
 const MAX_TERM_COUNT = 8;
 
 /** The words keep their diacritics, which the stemmers need. `compound` is `email` for both words of `e-mail`. */

@@ -77,7 +77,10 @@ export function findTicketForWrite(transaction, membership, ticketId) {
     .modify(prepareStatement);
 }
 
-/** `assignTicketNumber` must follow in the same transaction. */
+/**
+ * `assignTicketNumber` must follow in the same transaction. The words are indexed here, because a flush of the
+ * search index under the sequence's lock would delay the panel's other creates.
+ */
 export async function insertTicket(transaction, ticket) {
   await transaction('tickets')
     .insert({

@@ -1,5 +1,6 @@
 // The planner cannot estimate how many texts match a prefix, so a search first looks each term up in the index.
 // It then sorts the matches of its rare terms or, without one, tests the tickets in their sort order.
+// Ticket numbers are not in the index, so a numeric term is also compared with the `number` column.
 import { canUseInternalNotes } from '@kwitek/common';
 import { intersection } from 'es-toolkit';
 import { db } from '../config/database.js';
@@ -20,14 +21,17 @@ function buildMatchingTextsSql(membership) {
   return `from search_texts where search_vector @@ ?::tsquery ${accessSql}`;
 }
 
-/** Returns the ids of the tickets that match the term by a text or by their number, or null if it is common. */
-async function findRareMatchIds(matchingTextsSql, { panelId, textQuery, number }) {
+/** Returns the ids of the tickets with a matching text, or null if the term is common. */
+async function findRareMatchIds(matchingTextsSql, textQuery) {
+  if (textQuery === '') return [];
+
   const idsSql = `select ticket_id ${matchingTextsSql} limit ${MAX_RARE_MATCH_COUNT + 1}`;
   const [{ ids }] = await runPreparedSql(db, `select to_json(array(${idsSql})) as ids`, [textQuery]);
-  if (ids.length > MAX_RARE_MATCH_COUNT) return null;
+  return ids.length <= MAX_RARE_MATCH_COUNT ? ids : null;
+}
 
-  const numberMatchIds = number ? await db('tickets').where({ panelId, number }).pluck('id') : [];
-  return [...ids, ...numberMatchIds];
+function listNumberMatchIds({ panelId }, number) {
+  return number ? db('tickets').where({ panelId, number }).pluck('id') : [];
 }
 
 /** The `with` clause shadows `tickets` in all of `query`, so that one plan suits every value of the other filters. */
@@ -36,17 +40,17 @@ function restrictToTickets(query, ticketIds) {
   prepareStatement(query);
 }
 
-/** Terms may match different texts of a ticket. */
-async function restrictToMatches(query, matchingTextsSql, termQueries) {
+/** Terms may match different texts of a ticket, or its number. */
+async function restrictToMatches(query, membership, terms) {
+  const matchingTextsSql = buildMatchingTextsSql(membership);
   // A single common term usually fills a page early. `offset 0` keeps the planner from sorting all matches.
-  const offsetSql = termQueries.length === 1 ? 'offset 0' : '';
+  const offsetSql = terms.length === 1 ? 'offset 0' : '';
   const commonTermSql = `exists (select ${matchingTextsSql} and ticket_id = tickets.id ${offsetSql})`;
 
   const rareMatchIdLists = [];
-  for (const termQuery of termQueries) {
-    const rareMatchIds = await findRareMatchIds(matchingTextsSql, termQuery);
-    const { textQuery, number } = termQuery;
-    if (rareMatchIds) rareMatchIdLists.push(rareMatchIds);
+  for (const { textQuery, number } of terms) {
+    const matchIds = await findRareMatchIds(matchingTextsSql, textQuery);
+    if (matchIds) rareMatchIdLists.push([...matchIds, ...(await listNumberMatchIds(membership, number))]);
     else if (number) query.whereRaw(`(number = ? or ${commonTermSql})`, [number, textQuery]);
     else query.whereRaw(commonTermSql, [textQuery]);
   }
@@ -54,13 +58,15 @@ async function restrictToMatches(query, matchingTextsSql, termQueries) {
 }
 
 /** Selects the first comment with a term that neither the ticket's own text nor its number matches. */
-function selectMatchingComment(matchingTextsSql, termQueries) {
+function selectMatchingComment(membership, terms) {
   const commentSql = `(
-    select ${COMMENT_SQL} ${matchingTextsSql} and ticket_id = tickets.id and tickets.number is distinct from ?
+    select ${COMMENT_SQL} ${buildMatchingTextsSql(membership)}
+      and ticket_id = tickets.id and tickets.number is distinct from ?
     order by position limit 1
   )`;
-  const bindings = termQueries.flatMap(({ textQuery, number }) => [textQuery, number]);
-  return db.raw(`coalesce(${termQueries.map(() => commentSql)}) as matching_comment`, bindings);
+  // A term without a number binds null, which is distinct from every number.
+  const bindings = terms.flatMap(({ textQuery, number = null }) => [textQuery, number]);
+  return db.raw(`coalesce(${terms.map(() => commentSql)}) as matching_comment`, bindings);
 }
 
 /** The ticket takes a statement of its own, because a sort key for it would make every page sort all matches. */
@@ -83,18 +89,14 @@ async function fetchPageWithNumberFirst(
 
 /** Runs a `query` of tickets through `fetchSorted` for one page of the matches of `search`. Adds `searchMatch`. */
 export async function fetchSearchPage(query, page, { membership, search, fetchSorted }) {
-  const terms = parseSearchTerms(search);
+  const terms = parseSearchTerms(search).map((term) => ({
+    ...term,
+    textQuery: buildTextQuery(membership.panelId, term.prefixes),
+  }));
   if (terms.length === 0) return toSinglePage([]);
 
-  const matchingTextsSql = buildMatchingTextsSql(membership);
-  const { panelId } = membership;
-  const termQueries = terms.map(({ prefixes, number = null }) => ({
-    panelId,
-    textQuery: buildTextQuery(panelId, prefixes),
-    number,
-  }));
-  await restrictToMatches(query, matchingTextsSql, termQueries);
-  query.select(selectMatchingComment(matchingTextsSql, termQueries));
+  await restrictToMatches(query, membership, terms);
+  query.select(selectMatchingComment(membership, terms));
 
   const number = terms.find((term) => term.number && term.prefixes.length > 0)?.number;
   const { items, nextCursor } = number

@@ -86,7 +86,7 @@ describe('a word that is too common to list its matches', () => {
   async function createPanelWithCommonWord() {
     const panel = await createCommentedTicket({ text: 'Late delivery' });
     const row = { ticketId: panel.ticket.id, searchVector: buildTextVector(panel.panelId, 'delivery 3') };
-    await db('searchTexts').insert(range(MAX_RARE_MATCH_COUNT).map(() => row));
+    await db('searchTexts').insert(range(MAX_RARE_MATCH_COUNT + 1).map(() => row));
     const otherTicket = await createTestTicket(panel.admin, panel.project, { title: 'Shipping' });
     await createTestComment(panel.admin, otherTicket, { text: 'Free delivery', isInternal: true });
     await createTestTicket(panel.admin, panel.project, { title: 'Shipping rates' });

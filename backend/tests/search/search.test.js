@@ -74,10 +74,17 @@ test("does not find the number of a ticket in another client's project", async (
   assert.deepEqual(await searchNumbers(otherClient, '#1'), []);
 });
 
-test('finds nothing for a reference that exceeds the range of ticket numbers', async () => {
+test('searches the texts for a reference that exceeds the range of ticket numbers', async () => {
+  const { admin, project } = await createTestPanel();
+  await createTestTicket(admin, project, { title: 'Order #99999999999' });
+
+  assert.deepEqual(await searchNumbers(admin, '#99999999999'), [1]);
+});
+
+test('does not take a word with a leading zero for a ticket number', async () => {
   const { admin } = await createPanelWithTicket();
 
-  assert.deepEqual(await searchNumbers(admin, '#99999999999'), []);
+  assert.deepEqual(await searchNumbers(admin, '01'), []);
 });
 
 test('searches for a repeated word once', () => {
