@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { runTransaction } from '../../src/config/database.js';
+import { findVisibleComment } from '../../src/models/comment.model.js';
 import { createOtherProject, createPanelWithTicket } from '../helpers/members.js';
 import {
   createTestComment,
@@ -147,6 +149,22 @@ test('lists each comment of a thread with its own author and attachments', async
       [admin.id, photoUrls, []],
     ],
   );
+});
+
+test("orders a comment's attachments by position when no index supplies that order", async () => {
+  const { admin, panelId, ticket } = await createPanelWithTicket();
+  const photoUrls = [(await uploadTestPhoto(admin)).url, (await uploadTestPhoto(admin)).url];
+  const files = [await uploadTestFile(admin), await uploadTestFile(admin, { name: 'Offer.pdf' })];
+  const { id } = await createTestComment(admin, ticket, { photoUrls, files });
+
+  const comment = await runTransaction(async (transaction) => {
+    // An update stores the first attachments behind the others, where a sequential scan reads them last.
+    await transaction('media').where({ commentId: id, position: 1 }).update({ position: 0 });
+    await transaction.raw('set local enable_indexscan = off; set local enable_bitmapscan = off');
+    return findVisibleComment(transaction, { panelId, role: 'admin' }, id).options({ isPrepared: false });
+  });
+
+  assert.deepEqual([comment.photoUrls, comment.files], [photoUrls, files]);
 });
 
 test('previews the text and then every file name', async () => {
